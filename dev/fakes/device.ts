@@ -1,0 +1,5 @@
+import type { Device } from '@/platform/device/types';
+
+export function createFakeDevice(): Device {
+  return { name: 'iPhone 15', os: 'ios', appVersion: '1.0.0' };
+}
