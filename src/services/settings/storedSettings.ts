@@ -1,0 +1,59 @@
+import * as z from 'zod/mini';
+
+import { LANGUAGES } from '@/i18n/languages';
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+/** The settings that belong to the account, and so reach each of its phones. */
+export const userSettingsSchema = z.object({
+  theme: z.enum(THEME_PREFERENCES),
+  languageOverride: z.nullable(z.enum(LANGUAGES)),
+  /** Null until the account's first phone reports its region's currency. */
+  defaultCurrency: z.nullable(z.string()),
+  notifyHour: z.number(),
+  mutedItemIds: z.array(z.string()),
+});
+export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export const storedSettingsSchema = z.object({
+  userId: z.nullable(z.string()),
+  /** The values that the server last confirmed. */
+  syncedValues: userSettingsSchema,
+  pendingChanges: z.partial(userSettingsSchema),
+  /** The interface language that this phone last gave the server, which writes mail in it. */
+  reportedLanguage: z.nullable(z.enum(LANGUAGES)),
+});
+export type StoredSettings = z.infer<typeof storedSettingsSchema>;
+
+export const DEFAULT_STORED_SETTINGS: StoredSettings = {
+  userId: null,
+  syncedValues: { theme: 'system', languageOverride: null, defaultCurrency: null, notifyHour: 9, mutedItemIds: [] },
+  pendingChanges: {},
+  reportedLanguage: null,
+};
+
+/** Takes the server's values and keeps pending changes on top. Mutes merge item by item. */
+export function mergeServerValues(stored: StoredSettings, serverValues: UserSettings): StoredSettings {
+  const pendingChanges = { ...stored.pendingChanges };
+  if (pendingChanges.mutedItemIds) {
+    const previousIds = new Set(stored.syncedValues.mutedItemIds);
+    const localIds = new Set(pendingChanges.mutedItemIds);
+    const keptIds = serverValues.mutedItemIds.filter((id) => localIds.has(id) || !previousIds.has(id));
+    const addedIds = pendingChanges.mutedItemIds.filter((id) => !previousIds.has(id));
+    pendingChanges.mutedItemIds = [...new Set([...keptIds, ...addedIds])];
+  }
+  return { ...stored, syncedValues: serverValues, pendingChanges };
+}
+
+/** Marks `sentChanges` as synced. A setting that changed again during the request stays pending. */
+export function acknowledgeChanges(stored: StoredSettings, sentChanges: Partial<UserSettings>): StoredSettings {
+  const unsentEntries = Object.entries(stored.pendingChanges).filter(
+    ([key, value]) => value !== sentChanges[key as keyof UserSettings],
+  );
+  return {
+    ...stored,
+    syncedValues: { ...stored.syncedValues, ...sentChanges },
+    pendingChanges: Object.fromEntries(unsentEntries),
+  };
+}
