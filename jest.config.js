@@ -1,0 +1,48 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const INTEGRATION_TEST_PATTERN = '\\.integration\\.test\\.tsx?$';
+const ES_MODULE_PACKAGES = ['mrz', 'make-plural', '@shopify/flash-list'];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/dev/jest/mockNativeLibraries.js'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+  ),
+};
+
+/** @type {import('jest').Config} */
+module.exports = {
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testPathIgnorePatterns: [INTEGRATION_TEST_PATTERN],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      // Domain code imports no platform module, so a second run would execute the same code.
+      testPathIgnorePatterns: [INTEGRATION_TEST_PATTERN, '<rootDir>/src/domain/'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'integration',
+      preset: 'jest-expo/ios',
+      // Node's export conditions give axios and ws their real network transports.
+      testEnvironment: 'node',
+      testMatch: ['**/*.integration.test.ts?(x)'],
+    },
+  ],
+  testTimeout: 60_000,
+  collectCoverageFrom: ['src/{domain,services}/**/*.ts', '!**/testing/**'],
+  coverageReporters: ['text-summary', 'json-summary', 'lcov'],
+  coverageThreshold: {
+    './src/domain/': { lines: 90 },
+    './src/services/': { lines: 90 },
+  },
+};
