@@ -1,0 +1,39 @@
+"""The routes, and the OpenAPI document that describes them."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
+
+from foredue.attachments.router import router as attachments_router
+from foredue.auth.router import router as auth_router
+from foredue.error_handlers import add_error_handlers
+from foredue.errors import ErrorResponse
+from foredue.family.router import router as family_router
+from foredue.health.router import router as health_router
+from foredue.sync.router import router as sync_router
+from foredue.users.router import router as users_router
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    app = FastAPI(
+        title="Foredue",
+        version=version("foredue"),
+        lifespan=lifespan,
+        docs=None,
+        redirect_slashes=False,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            "5XX": {"model": ErrorResponse, "description": "Retry later."},
+        },
+    )
+    add_error_handlers(app)
+    app.include_router(auth_router)
+    app.include_router(users_router)
+    app.include_router(family_router)
+    app.include_router(sync_router)
+    app.include_router(attachments_router)
+    app.include_router(health_router)
+    return app

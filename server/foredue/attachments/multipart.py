@@ -1,0 +1,1 @@
+read_file_part = None

@@ -1,0 +1,53 @@
+"""Configuration, read from environment variables of the same names in upper case."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_DISTINCT_SECRET_CHARACTERS = 8
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings that the maintenance commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    cors_origins: Annotated[list[str], NoDecode] = []
+
+    attachment_directory: Path
+    attachment_quota_bytes: PositiveInt = 2 * 1024**3
+
+    smtp_host: str
+    smtp_port: PositiveInt = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_from: str
+
+    code_resend_interval_seconds: NonNegativeInt = 60
+    rate_limit_sign_in_per_ip: PositiveInt = 60
+    rate_limit_sign_up_per_ip: PositiveInt = 10
+    rate_limit_password_reset_per_ip: PositiveInt = 20
+    rate_limit_passwords_per_account: PositiveInt = 10
+    rate_limit_codes_per_account: PositiveInt = 10
+    rate_limit_invites_per_account: PositiveInt = 20
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def reject_trivial_secret(cls, secret: SecretStr) -> SecretStr:
+        if len(set(secret.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
+            raise ValueError("must be random; generate one with `openssl rand -hex 32`")
+        return secret
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, origins: str | list[str]) -> list[str]:
+        return origins.replace(",", " ").split() if isinstance(origins, str) else origins

@@ -1,0 +1,77 @@
+"""Error codes, and the exception that carries one to the client."""
+
+from enum import StrEnum
+
+from fastapi import HTTPException
+
+from foredue.schemas import Schema
+
+
+class ErrorCode(StrEnum):
+    INVALID_REQUEST = "invalid_request"
+    NOT_FOUND = "not_found"
+    METHOD_NOT_ALLOWED = "method_not_allowed"
+    REQUEST_TOO_LARGE = "request_too_large"
+    RATE_LIMITED = "rate_limited"
+    INTERNAL_ERROR = "internal_error"
+    SERVICE_UNAVAILABLE = "service_unavailable"
+    MAIL_UNAVAILABLE = "mail_unavailable"
+
+    INVALID_TOKEN = "invalid_token"
+    SESSION_EXPIRED = "session_expired"
+    SESSION_REVOKED = "session_revoked"
+    SESSION_NOT_FOUND = "session_not_found"
+    EMAIL_TAKEN = "email_taken"
+    INVALID_CREDENTIALS = "invalid_credentials"
+    WRONG_PASSWORD = "wrong_password"
+    WRONG_CODE = "wrong_code"
+    CODE_EXPIRED = "code_expired"
+    CODE_ATTEMPTS_EXCEEDED = "code_attempts_exceeded"
+    CHALLENGE_NOT_FOUND = "challenge_not_found"
+    RESEND_TOO_SOON = "resend_too_soon"
+
+    EMAIL_NOT_VERIFIED = "email_not_verified"
+    GROUP_NOT_FOUND = "group_not_found"
+    NOT_GROUP_OWNER = "not_group_owner"
+    GROUP_FULL = "group_full"
+    ALREADY_IN_GROUP = "already_in_group"
+    ALREADY_INVITED = "already_invited"
+    ALREADY_MEMBER = "already_member"
+    INVITE_NOT_FOUND = "invite_not_found"
+    MEMBER_NOT_FOUND = "member_not_found"
+
+    INVALID_CHANGE = "invalid_change"
+    ITEM_NOT_FOUND = "item_not_found"
+    ITEM_LIMIT_REACHED = "item_limit_reached"
+    NOT_ITEM_OWNER = "not_item_owner"
+    SHARE_OUTDATED = "share_outdated"
+    INVALID_CURSOR = "invalid_cursor"
+    CURSOR_EPOCH_MISMATCH = "cursor_epoch_mismatch"
+
+    ATTACHMENT_NOT_FOUND = "attachment_not_found"
+    ATTACHMENT_KEY_IN_USE = "attachment_key_in_use"
+    ATTACHMENT_NOT_PDF = "attachment_not_pdf"
+    ATTACHMENT_TOO_LARGE = "attachment_too_large"
+    ATTACHMENT_LIMIT_REACHED = "attachment_limit_reached"
+    STORAGE_QUOTA_EXCEEDED = "storage_quota_exceeded"
+    STORAGE_UNAVAILABLE = "storage_unavailable"
+
+
+class ErrorResponse(Schema):
+    """The app translates `code`; `message` is technical English for developers."""
+
+    code: ErrorCode
+    message: str
+
+
+class ApiError(HTTPException):
+    def __init__(
+        self,
+        status_code: int,
+        code: ErrorCode,
+        message: str,
+        *,
+        headers: dict[str, str] | None = None,
+    ) -> None:
+        super().__init__(status_code, message, headers)
+        self.code = code

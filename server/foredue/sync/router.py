@@ -1,0 +1,44 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from foredue.auth.dependencies import CurrentCaller
+from foredue.dependencies import Database
+from foredue.sync import pull, push
+from foredue.sync.schemas import PullResponse, PushRequest, PushResponse
+
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+TOTAL_COUNT_HEADER = "X-Total-Count"
+TOTAL_COUNT_SCHEMA = {
+    "description": "Without `since`: the number of items and removed ids on all pages.",
+    "schema": {"type": "integer"},
+}
+
+
+@router.post("/push")
+async def push_changes(body: PushRequest, db: Database, caller: CurrentCaller) -> PushResponse:
+    """Returns one result per change, in order.
+
+    Rejection codes: `invalid_change`, `item_not_found`, `item_limit_reached`, `not_item_owner`,
+    `share_outdated`.
+    """
+    return PushResponse(results=await push.push_changes(db, caller.user_id, body.changes))
+
+
+@router.get(
+    "/pull",
+    response_model=PullResponse,
+    responses={200: {"headers": {TOTAL_COUNT_HEADER: TOTAL_COUNT_SCHEMA}}},
+)
+async def pull_changes(
+    db: Database,
+    caller: CurrentCaller,
+    since: Annotated[str | None, Query(description="The cursor of the previous page.")] = None,
+) -> Response:
+    """Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`."""
+    headers = {}
+    if since is None:
+        headers[TOTAL_COUNT_HEADER] = str(await pull.count_revisions(db, caller.user_id))
+    page = await pull.build_page_json(db, caller.user_id, caller.epoch, since)
+    return Response(page, media_type="application/json", headers=headers)
