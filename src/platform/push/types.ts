@@ -1,0 +1,10 @@
+export interface PushToken {
+  token: string;
+  platform: 'ios' | 'android';
+}
+
+export interface PushGateway {
+  /** Registers this device with its platform's push service. Resolves to null where the platform gives no token. */
+  registerToken(): Promise<PushToken | null>;
+  send(userId: string, title: string, body: string): Promise<void>;
+}
