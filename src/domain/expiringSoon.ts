@@ -1,0 +1,46 @@
+import { listBindingDeadlines } from './cancellation';
+import { addDays, compareDates, type DateRange } from './dates';
+import type { IsoDate, Item } from './item';
+import { getOutstandingDate, isAutoRenewing } from './schedule';
+import { getPendingTrialEndDate } from './trial';
+
+export const EXPIRING_SOON_DAYS = 30;
+
+export type DateReason = 'due' | 'cancellationDeadline' | 'trialEnd';
+
+export interface ExpiringEntry {
+  item: Item;
+  date: IsoDate;
+  reason: DateReason;
+  /** False only for a routine automatic charge. */
+  needsAction: boolean;
+}
+
+function compareByUrgency(first: ExpiringEntry, second: ExpiringEntry): number {
+  return Number(second.needsAction) - Number(first.needsAction) || compareDates(first.date, second.date);
+}
+
+function findMostUrgentEntry(item: Item, range: DateRange): ExpiringEntry | undefined {
+  const entries: ExpiringEntry[] = [];
+  const trialEndDate = getPendingTrialEndDate(item, range.from);
+  if (trialEndDate !== null && trialEndDate <= range.to) {
+    entries.push({ item, date: trialEndDate, reason: 'trialEnd', needsAction: true });
+  }
+  for (const date of listBindingDeadlines(item, range)) {
+    entries.push({ item, date, reason: 'cancellationDeadline', needsAction: true });
+  }
+  const dueDate = getOutstandingDate(item, range.from);
+  if (dueDate !== null && dueDate <= range.to) {
+    entries.push({ item, date: dueDate, reason: 'due', needsAction: !isAutoRenewing(item) });
+  }
+  return entries.sort(compareByUrgency)[0];
+}
+
+/** Lists each item that is overdue or has a date within 30 days, once: those that need action first, then by date. */
+export function listExpiringSoon(items: readonly Item[], today: IsoDate): ExpiringEntry[] {
+  const range = { from: today, to: addDays(today, EXPIRING_SOON_DAYS) };
+  return items
+    .map((item) => (item.deleted ? undefined : findMostUrgentEntry(item, range)))
+    .filter((entry) => entry !== undefined)
+    .sort(compareByUrgency);
+}

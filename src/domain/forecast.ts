@@ -1,0 +1,88 @@
+import {
+  type DateRange,
+  getLaterDate,
+  getMonth,
+  getMonthRange,
+  type IsoMonth,
+  MONTHS_PER_YEAR,
+  shiftMonth,
+} from './dates';
+import type { IsoDate, ItemFields } from './item';
+import { compareCurrencies, getPrice } from './money';
+import { isAutoRenewing, listOccurrences, type ScheduleFields } from './schedule';
+import { isCancelled } from './status';
+
+export interface MonthForecast {
+  month: IsoMonth;
+  amountMinor: number;
+}
+
+export interface CurrencyForecast {
+  currency: string;
+  /** Twelve months, starting with what is left of the current one. */
+  months: MonthForecast[];
+  totalMinor: number;
+  /** The first of the most expensive months. */
+  highestMonth: MonthForecast;
+}
+
+/** Lists the occurrences that are not settled: an automatic charge settles by itself, a manual one stays overdue. */
+export function listOutstandingOccurrences(item: ScheduleFields, today: IsoDate, range: DateRange): IsoDate[] {
+  if (isCancelled(item, today)) return [];
+  return listOccurrences(item, isAutoRenewing(item) ? { from: getLaterDate(range.from, today), to: range.to } : range);
+}
+
+/** Returns the range from the first day of the current month to the last day of the twelfth. */
+export function getForecastRange(today: IsoDate): DateRange {
+  const month = getMonth(today);
+  return { from: getMonthRange(month).from, to: getMonthRange(shiftMonth(month, MONTHS_PER_YEAR - 1)).to };
+}
+
+/** Sums the current month's outstanding charges in `currency`, one-time and overdue ones included. */
+export function calculateLeftToPay(items: readonly ItemFields[], today: IsoDate, currency: string): number {
+  const range = getMonthRange(getMonth(today));
+  let totalMinor = 0;
+  for (const item of items) {
+    const price = getPrice(item);
+    if (price?.currency !== currency) continue;
+    totalMinor += price.amountMinor * listOutstandingOccurrences(item, today, range).length;
+  }
+  return totalMinor;
+}
+
+function buildForecast(currency: string, amountsByMonth: Map<IsoMonth, number>, today: IsoDate): CurrencyForecast {
+  const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
+    const month = shiftMonth(getMonth(today), index);
+    return { month, amountMinor: amountsByMonth.get(month) ?? 0 };
+  });
+  return {
+    currency,
+    months,
+    totalMinor: months.reduce((total, { amountMinor }) => total + amountMinor, 0),
+    highestMonth: months.reduce((highest, month) => (month.amountMinor > highest.amountMinor ? month : highest)),
+  };
+}
+
+/** Returns what will be charged in each of twelve months, for each currency with a charge, `defaultCurrency` first. */
+export function calculateForecasts(
+  items: readonly ItemFields[],
+  today: IsoDate,
+  defaultCurrency: string,
+): CurrencyForecast[] {
+  const range = getForecastRange(today);
+  const amountsByCurrency = new Map<string, Map<IsoMonth, number>>();
+  for (const item of items) {
+    const price = getPrice(item);
+    if (price === null) continue;
+    const amountsByMonth = amountsByCurrency.get(price.currency) ?? new Map<IsoMonth, number>();
+    amountsByCurrency.set(price.currency, amountsByMonth);
+    for (const date of listOutstandingOccurrences(item, today, range)) {
+      const month = getMonth(date);
+      amountsByMonth.set(month, (amountsByMonth.get(month) ?? 0) + price.amountMinor);
+    }
+  }
+  return [...amountsByCurrency]
+    .map(([currency, amountsByMonth]) => buildForecast(currency, amountsByMonth, today))
+    .filter(({ totalMinor }) => totalMinor > 0)
+    .sort((first, second) => compareCurrencies(first.currency, second.currency, defaultCurrency));
+}

@@ -1,0 +1,101 @@
+import { MONTHS_PER_YEAR } from './dates';
+import type { Category, IsoDate, ItemFields } from './item';
+import { compareCurrencies, getPrice } from './money';
+import { getRecurringCycle, type RecurringCycle } from './schedule';
+import { isCancelled } from './status';
+
+export interface Cost {
+  monthlyMinor: number;
+  yearlyMinor: number;
+}
+
+export interface CurrencyTotal extends Cost {
+  currency: string;
+}
+
+export interface CategoryTotal extends Cost {
+  category: Category;
+}
+
+type PriceFields = Pick<ItemFields, 'kind' | 'amountMinor' | 'currency' | 'cycle' | 'cycleInterval'>;
+
+/** An exact yearly cost as a sum of fractions: each key is a `cycleInterval`, the denominator of its value. */
+type YearlySum = Map<number, bigint>;
+
+const CHARGES_PER_YEAR: Record<RecurringCycle, bigint> = {
+  daily: 365n,
+  weekly: 52n,
+  monthly: 12n,
+  quarterly: 4n,
+  yearly: 1n,
+};
+
+/** Returns the yearly cost multiplied by `cycleInterval`, or null for an item without a recurring price. */
+function getYearlyNumerator(item: PriceFields): bigint | null {
+  const cycle = getRecurringCycle(item);
+  const price = getPrice(item);
+  return cycle === null || price === null ? null : BigInt(price.amountMinor) * CHARGES_PER_YEAR[cycle];
+}
+
+function divideRoundingHalfUp(numerator: bigint, denominator: bigint): number {
+  return Number((2n * numerator + denominator) / (2n * denominator));
+}
+
+function roundSum(sum: YearlySum): Cost {
+  let numerator = 0n;
+  let denominator = 1n;
+  for (const [cycleInterval, termNumerator] of sum) {
+    numerator = numerator * BigInt(cycleInterval) + termNumerator * denominator;
+    denominator *= BigInt(cycleInterval);
+  }
+  return {
+    monthlyMinor: divideRoundingHalfUp(numerator, denominator * BigInt(MONTHS_PER_YEAR)),
+    yearlyMinor: divideRoundingHalfUp(numerator, denominator),
+  };
+}
+
+/** Sums the items that count on `today` into one cost per key. An item whose key is null is left out. */
+function sumCostsByKey<Key>(
+  items: readonly ItemFields[],
+  today: IsoDate,
+  getKey: (item: ItemFields) => Key | null,
+): [Key, Cost][] {
+  const sums = new Map<Key, YearlySum>();
+  for (const item of items) {
+    const key = getKey(item);
+    if (key === null || item.deleted || isCancelled(item, today)) continue;
+    const numerator = getYearlyNumerator(item);
+    if (numerator === null) continue;
+    const sum: YearlySum = sums.get(key) ?? new Map();
+    sums.set(key, sum.set(item.cycleInterval, (sum.get(item.cycleInterval) ?? 0n) + numerator));
+  }
+  return [...sums].map(([key, sum]) => [key, roundSum(sum)]);
+}
+
+/** Returns one total for each currency that has a recurring cost: `defaultCurrency` first, then alphabetically. */
+export function calculateTotals(
+  items: readonly ItemFields[],
+  today: IsoDate,
+  defaultCurrency?: string,
+): CurrencyTotal[] {
+  return sumCostsByKey(items, today, (item) => item.currency)
+    .map(([currency, cost]) => ({ currency, ...cost }))
+    .sort((first, second) => compareCurrencies(first.currency, second.currency, defaultCurrency));
+}
+
+/** Returns the cost of each category in `currency`, highest first. */
+export function calculateCategoryTotals(
+  items: readonly ItemFields[],
+  today: IsoDate,
+  currency: string,
+): CategoryTotal[] {
+  return sumCostsByKey(items, today, (item) => (item.currency === currency ? item.category : null))
+    .map(([category, cost]) => ({ category, ...cost }))
+    .sort((first, second) => second.yearlyMinor - first.yearlyMinor);
+}
+
+/** Returns the cost of a year in minor units, whatever the status, or null for an item without a recurring price. */
+export function getYearlyCost(item: PriceFields): number | null {
+  const numerator = getYearlyNumerator(item);
+  return numerator === null ? null : divideRoundingHalfUp(numerator, BigInt(item.cycleInterval));
+}
