@@ -1,0 +1,30 @@
+CREATE TABLE `items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`snapshot` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `items_state` ON `items` (`state`);--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`item_id` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`changed_fields` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_item_id` ON `outbox` (`item_id`);--> statement-breakpoint
+CREATE TABLE `sync_notices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`item_name` text,
+	`code` text
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` text,
+	`last_synced_at` text,
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL
+);
