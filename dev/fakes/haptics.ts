@@ -1,0 +1,5 @@
+import type { Haptics } from '@/platform/haptics/types';
+
+export function createFakeHaptics(): Haptics {
+  return { confirmAction: () => undefined };
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Row gap="xs" role="alert" aria-live="polite">
+      <Icon name="alert-circle-outline" size={16} color="danger" />
+      <Text variant="small" color="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}

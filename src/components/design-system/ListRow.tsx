@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { IconName, TintName } from '@/theme';
+
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import { RowFrame } from './RowFrame';
+import { Text } from './Text';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tint?: TintName;
+  /** Replaces the icon tile, for an avatar or a thumbnail. */
+  leading?: ReactNode;
+  destructive?: boolean;
+}
+
+export function RowContent({ title, subtitle, icon, tint, leading, destructive }: RowContentProps): ReactElement {
+  return (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tint={destructive ? 'red' : tint} size={38} />)}
+      <Column fill>
+        <Text variant="bodyMedium" color={destructive ? 'danger' : 'heading'}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  /** A short current value, shown at the row's end. */
+  value?: string;
+  /** Static content at the row's end, in place of the chevron. Pass null for nothing. */
+  trailing?: ReactNode;
+  /** A separate control at the row's end. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+/** A settings-style row. */
+export function ListRow({ value, trailing, accessory, onPress, disabled, ...content }: ListRowProps): ReactElement {
+  const hasChevron = onPress && trailing === undefined && !accessory && !content.destructive;
+  return (
+    <RowFrame
+      label={[content.title, content.subtitle, value].filter(Boolean).join(', ')}
+      onPress={onPress && (() => onPress())}
+      disabled={disabled}
+      accessory={accessory}
+    >
+      <RowContent {...content} />
+      {!!value && (
+        <Text variant="small" color="muted" align="right" style={{ maxWidth: '40%' }}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
+    </RowFrame>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { createStyles, sizes, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface ScreenProps {
+  title?: string;
+  /** The header's first button. Both call `navigation.goBack` unless `onBack` is given. */
+  backButton?: 'back' | 'close';
+  onBack?: () => void;
+  /** An icon button at the header's end. */
+  trailing?: ReactNode;
+  /** The main action, which stays above the home bar and the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a FlashList does; it then has no padding. */
+  scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
+/** The frame of a stack screen: header, scrolling content with gaps between its children, and footer. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, backButton = 'back', onBack, trailing, footer, scroll = true, scrollRef, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const { t } = useLocalizer();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <Row gap="md" style={styles.header}>
+        <IconButton
+          icon={backButton === 'back' ? 'arrow-left' : 'close'}
+          label={t(`common.${backButton}`)}
+          onPress={onBack ?? navigation.goBack}
+        />
+        <View style={styles.fill}>
+          {!!title && (
+            <Text role="heading" variant="subheading" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={styles.trailing}>{trailing}</View>
+      </Row>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          bottomOffset={footerHeight + spacing.xxxl}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="interactive"
+          contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  trailing: { minWidth: sizes.touchTarget },
+  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, gap: spacing.lg },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, gap: spacing.xs, backgroundColor: colors.page },
+}));

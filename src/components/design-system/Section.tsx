@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '@/theme';
+
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SectionHeaderProps {
+  title: string;
+  action?: { label: string; onPress: () => void; accessibilityLabel?: string };
+  /** Static text at the header's end. */
+  note?: string;
+}
+
+export function SectionHeader({ title, action, note }: SectionHeaderProps): ReactElement {
+  return (
+    <Row gap="md" justify="space-between" style={styles.header}>
+      <Text role="heading" variant="overline" color="muted">
+        {title}
+      </Text>
+      {!!note && (
+        <Text variant="smallMedium" color="muted" align="right">
+          {note}
+        </Text>
+      )}
+      {action && (
+        <Touchable label={action.accessibilityLabel ?? action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="smallBold" color="primary" align="right">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+interface SectionProps extends SectionHeaderProps {
+  /** An explanation below the content. */
+  footer?: string;
+  children: ReactNode;
+}
+
+export function Section({ footer, children, ...header }: SectionProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <SectionHeader {...header} />
+      {children}
+      {!!footer && (
+        <Text variant="small" color="muted" style={styles.footer}>
+          {footer}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: spacing.xxl, paddingHorizontal: spacing.xs },
+  // The negative margin keeps a full-size touch target from making the header taller.
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, marginVertical: -10, justifyContent: 'center' },
+  footer: { paddingHorizontal: spacing.xs },
+});

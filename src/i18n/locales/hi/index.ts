@@ -1,0 +1,13 @@
+import account from './account.json';
+import common from './common.json';
+import errors from './errors.json';
+import family from './family.json';
+import items from './items.json';
+import planning from './planning.json';
+import reminders from './reminders.json';
+import scanner from './scanner.json';
+import settings from './settings.json';
+import sync from './sync.json';
+import transfer from './transfer.json';
+
+export const hi = { account, common, errors, family, items, planning, reminders, scanner, settings, sync, transfer };

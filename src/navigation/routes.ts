@@ -1,0 +1,56 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ItemKind } from '@/domain/item';
+import type { ItemFilter } from '@/domain/itemFilter';
+import type { ScanResult } from '@/domain/scanning/types';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  Items: { filter: Partial<ItemFilter> } | undefined;
+  Calendar: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Welcome: undefined;
+  SignIn: { email?: string } | undefined;
+  SignUp: undefined;
+  TwoFactor: { challengeId: string; email: string };
+  ForgotPassword: { email?: string } | undefined;
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ItemDetail: { itemId: string };
+  /** Without `itemId` it creates an item. */
+  ItemEditor: { itemId?: string; kind?: ItemKind; scan?: ScanResult } | undefined;
+  /** Without `itemId` it hands its PDF to the editor of a new document. */
+  Scanner: { itemId?: string } | undefined;
+  PdfViewer: { itemId: string; attachmentKey: string };
+  TripCheck: undefined;
+
+  Account: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+  Family: undefined;
+  Reminders: undefined;
+  Appearance: undefined;
+  Language: undefined;
+  Import: undefined;
+  Export: undefined;
+  RecentlyDeleted: undefined;
+  Privacy: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Route extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Route>;
+export type StackNavigation = NativeStackNavigationProp<StackParamList>;
+
+declare global {
+  // React Navigation types `useNavigation` through this global interface.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParamList {}
+  }
+}
