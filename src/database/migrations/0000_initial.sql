@@ -28,3 +28,22 @@ CREATE TABLE `sync_state` (
 	`last_synced_at` text,
 	`clock_offset_ms` integer DEFAULT 0 NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `known_family_ids` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `reminders` (
+	`key` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`event_date` text NOT NULL,
+	`fire_at` integer NOT NULL,
+	`sent` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `snoozes` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`subject` text NOT NULL,
+	`event_date` text NOT NULL,
+	`date` text NOT NULL
+);
