@@ -13,8 +13,6 @@ export interface TransferRequest {
 
 export interface UploadRequest extends TransferRequest {
   mimeType: string;
-  /** Text parts of the multipart body. The file is the part named `file`. */
-  fields: Record<string, string>;
 }
 
 export interface TransferResponse {
@@ -30,6 +28,7 @@ export interface Files {
   exists(path: FilePath): Promise<boolean>;
   getSize(path: FilePath): Promise<number>;
   readText(path: FilePath): Promise<string>;
+  readBase64(path: FilePath): Promise<string>;
   readBytes(path: FilePath): Promise<Uint8Array>;
   /** Returns up to `length` bytes from `offset`, and none at the end of the file. */
   readChunk(path: FilePath, offset: number, length: number): Promise<Uint8Array>;
@@ -43,7 +42,7 @@ export interface Files {
   delete(path: FilePath): Promise<void>;
   /** Returns the names of a directory's entries, and none for a missing directory. */
   list(directory: FilePath): Promise<string[]>;
-  /** Sends a multipart PUT. Resolves for every HTTP status, and rejects when no response arrives. */
+  /** Sends a multipart PUT with one part, `file`. Resolves for every HTTP status, and rejects when no response arrives. */
   upload(request: UploadRequest): Promise<TransferResponse>;
   /** Resolves for every HTTP status, and rejects when no response arrives. A failure can leave a partial file. */
   download(request: TransferRequest): Promise<TransferResponse>;

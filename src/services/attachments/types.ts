@@ -36,6 +36,8 @@ export interface AttachmentService extends SessionService {
   events: Emitter<AttachmentEvents>;
   /** Oldest first. */
   listAttachments(itemId: string): Promise<Attachment[]>;
+  /** The PDFs of every item, deleted items included. */
+  listAllAttachments(): Promise<Attachment[]>;
   /** Takes over the file at `pdf.path` and queues its upload. Rejects with `AttachmentError` when the item is full. */
   addAttachment(itemId: string, pdf: StagedPdf & { createdAt?: IsoTimestamp }): Promise<void>;
   /** Downloads the PDF first if it is not on this phone. Callers only read the file. */

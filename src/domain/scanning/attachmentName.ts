@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+
+const FALLBACK_NAME = 'PDF';
+
+export const attachmentNameSchema = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH));
+
+/** Turns a file name, or any other text, into a name that the server accepts. */
+export function toAttachmentName(text: string): string {
+  const name = text
+    .replace(/\.pdf$/i, '')
+    .replace(/[\u0000-\u001f]/g, ' ')
+    .trim();
+  return Array.from(name).slice(0, MAX_NAME_LENGTH).join('').trim() || FALLBACK_NAME;
+}

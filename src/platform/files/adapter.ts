@@ -1,0 +1,70 @@
+import { Directory, File, FileMode, UploadType } from 'expo-file-system';
+
+import { deleteNativePath, getNativeFile, getNativeUri, moveNativeFile, prepareNativeFile } from './nativePaths';
+import type { FilePath, Files, TransferRequest, TransferResponse, UploadRequest } from './types';
+
+/** `downloadFileAsync` reports an HTTP error only in its message: "status 404" on iOS, "status: 404" on Android. */
+const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
+
+async function readChunk(path: FilePath, offset: number, length: number): Promise<Uint8Array> {
+  const file = getNativeFile(path);
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const byteCount = Math.min(length, file.size - offset);
+    if (byteCount <= 0) return new Uint8Array();
+    handle.offset = offset;
+    return handle.readBytes(byteCount);
+  } finally {
+    handle.close();
+  }
+}
+
+async function list(path: FilePath): Promise<string[]> {
+  const directory = new Directory(getNativeUri(path));
+  return directory.exists ? directory.list().map((entry) => entry.name) : [];
+}
+
+function upload({ url, headers, path, signal, mimeType }: UploadRequest): Promise<TransferResponse> {
+  return getNativeFile(path).upload(url, {
+    httpMethod: 'PUT',
+    uploadType: UploadType.MULTIPART,
+    fieldName: 'file',
+    mimeType,
+    headers,
+    signal,
+    // A background session retries by itself and does not settle while the phone is offline.
+    sessionType: 'foreground',
+  });
+}
+
+async function download({ url, headers, path, signal }: TransferRequest): Promise<TransferResponse> {
+  try {
+    await File.downloadFileAsync(url, prepareNativeFile(path), { headers, signal, idempotent: true });
+    return { status: 200, body: '' };
+  } catch (error) {
+    const status = DOWNLOAD_STATUS_PATTERN.exec(String(error))?.[1];
+    if (status === undefined) throw error;
+    return { status: Number(status), body: '' };
+  }
+}
+
+export function createFilesAdapter(): Files {
+  return {
+    getUri: getNativeUri,
+    exists: async (path) => getNativeFile(path).exists,
+    getSize: async (path) => getNativeFile(path).size,
+    readText: (path) => getNativeFile(path).text(),
+    readBase64: (path) => getNativeFile(path).base64(),
+    readBytes: (path) => getNativeFile(path).bytes(),
+    readChunk,
+    write: async (path, content) => prepareNativeFile(path).write(content),
+    append: async (path, bytes) => prepareNativeFile(path).write(bytes, { append: true }),
+    copy: async (source, destination) =>
+      getNativeFile(source).copy(prepareNativeFile(destination), { overwrite: true }),
+    move: (source, destination) => moveNativeFile(getNativeUri(source), destination),
+    delete: deleteNativePath,
+    list,
+    upload,
+    download,
+  };
+}

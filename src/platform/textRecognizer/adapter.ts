@@ -1,0 +1,15 @@
+import { extractTextFromImage } from 'expo-text-extractor';
+
+import { getNativeUri } from '@/platform/files/nativePaths';
+
+import type { TextRecognizer } from './types';
+
+export function createTextRecognizerAdapter(): TextRecognizer {
+  return {
+    async recognizeLines(imagePath) {
+      // iOS returns lines; Android returns blocks of several lines.
+      const texts = await extractTextFromImage(getNativeUri(imagePath));
+      return texts.flatMap((text) => text.split('\n'));
+    },
+  };
+}
