@@ -1,0 +1,64 @@
+import { createAppStateAdapter } from '@/platform/appState/adapter';
+import { createHapticsAdapter } from '@/platform/haptics/adapter';
+import { createIdsAdapter } from '@/platform/ids/adapter';
+import { createKeyValueStoreAdapter } from '@/platform/keyValueStore/adapter';
+import { createSqliteAdapter } from '@/platform/sqlite/adapter';
+import type { Platform } from '@/platform/types';
+
+import { createFakeBackgroundTask } from '../fakes/backgroundTask';
+import { createFakeClock } from '../fakes/clock';
+import { createFakeDatePicker } from '../fakes/datePicker';
+import { createFakeDevice } from '../fakes/device';
+import { createFakeDeviceLock } from '../fakes/deviceLock';
+import { createFakeImages } from '../fakes/images';
+import { createFakeNotifications } from '../fakes/notifications';
+import { createFakePrinter } from '../fakes/printer';
+import { createFakePush } from '../fakes/push';
+import { createFakeQuickActions } from '../fakes/quickActions';
+import { createFakeSystemSettings } from '../fakes/systemSettings';
+import { createFakeTextRecognizer } from '../fakes/textRecognizer';
+import { createPreviewCamera } from './camera';
+import { createPreviewFilePicker } from './filePicker';
+import { createPreviewFiles } from './files';
+import { createPreviewLocale } from './locale';
+import { createPreviewNetwork } from './network';
+import { createPreviewPdfView } from './pdfView';
+import { createPreviewSecureStore } from './secureStore';
+import { createPreviewShare } from './share';
+
+export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
+
+/** Creates the browser's platform: the phone's adapter where its library runs in a browser, otherwise a fake. */
+export function createPreviewPlatform(apiUrl: string) {
+  const network = createPreviewNetwork();
+  const files = createPreviewFiles({ network });
+  const clock = createFakeClock();
+  return {
+    apiUrl,
+    appState: createAppStateAdapter(),
+    backgroundTask: createFakeBackgroundTask(),
+    camera: createPreviewCamera({ files }),
+    clock,
+    datePicker: createFakeDatePicker(),
+    device: createFakeDevice(),
+    deviceLock: createFakeDeviceLock(),
+    filePicker: createPreviewFilePicker({ files }),
+    files,
+    haptics: createHapticsAdapter(),
+    ids: createIdsAdapter(),
+    images: createFakeImages({ files }),
+    keyValueStore: createKeyValueStoreAdapter(),
+    locale: createPreviewLocale(),
+    network,
+    notifications: createFakeNotifications(clock),
+    pdfView: createPreviewPdfView(),
+    printer: createFakePrinter({ files }),
+    push: createFakePush(),
+    quickActions: createFakeQuickActions(),
+    secureStore: createPreviewSecureStore(),
+    share: createPreviewShare({ files }),
+    sqlite: createSqliteAdapter(),
+    systemSettings: createFakeSystemSettings(),
+    textRecognizer: createFakeTextRecognizer({ files }),
+  } satisfies Platform;
+}

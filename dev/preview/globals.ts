@@ -1,0 +1,15 @@
+import type { AppServices } from '@/services/createAppServices';
+
+import type { PreviewPlatform } from './createPreviewPlatform';
+
+declare global {
+  /** The preview's interface to Playwright and to the browser's console. */
+  interface Window {
+    foreduePlatform: PreviewPlatform;
+    foredueServices: Promise<AppServices>;
+    /** Set before the bundle loads to use another API than that of `npm run dev`. */
+    foredueApiUrl?: string;
+    /** Set before the bundle loads to prepare the fakes for a cold start. */
+    configureForeduePlatform?: (platform: PreviewPlatform) => void;
+  }
+}

@@ -1,0 +1,130 @@
+// `npm run dev`: the API with a demo household, the SMTP sink, Metro for a phone and the browser preview.
+import { spawn, type ChildProcess } from 'node:child_process';
+import { mkdir } from 'node:fs/promises';
+import { networkInterfaces } from 'node:os';
+import path from 'node:path';
+
+import axios from 'axios';
+
+import { DEMO_LOGINS, seedHousehold } from './demo/household';
+import { API_PORT, METRO_PORT, PREVIEW_PORT } from './developmentPorts';
+import { createDatabaseIfMissing, getDevelopmentDatabaseUrl, queryDatabase } from './server/database';
+import { createMailbox } from './server/mailbox';
+import { startMailSink } from './server/mailSink';
+import { findFreePort, LOOPBACK_HOST } from './server/ports';
+import { createSeeder } from './server/seeder';
+import { buildServerEnvironment, migrateDatabase, startApiProcess, stopProcess } from './server/serverProcess';
+import { waitUntil } from './server/waitUntil';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '..');
+const ATTACHMENT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'attachments');
+// Constant, so that sessions survive a restart.
+const JWT_SECRET = 'development-only-secret-0123456789abcdef';
+
+const childProcesses: ChildProcess[] = [];
+let isStopping = false;
+
+async function stopAll(exitCode: number, message?: string): Promise<void> {
+  if (isStopping) {
+    return;
+  }
+  isStopping = true;
+  if (message) {
+    console.error(message);
+  }
+  await Promise.all(childProcesses.map((child) => stopProcess(child, 'SIGTERM')));
+  process.exit(exitCode);
+}
+
+function superviseProcess(name: string, child: ChildProcess): void {
+  childProcesses.push(child);
+  child.on('exit', (code) => void stopAll(code ?? 0, code ? `${name} exited with code ${code}.` : undefined));
+}
+
+/** Returns the address at which a phone on the same network reaches this computer. */
+function getLanHost(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+  return process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lanAddress ?? LOOPBACK_HOST;
+}
+
+async function assertPortsAreFree(): Promise<void> {
+  for (const port of [API_PORT, METRO_PORT, PREVIEW_PORT]) {
+    await findFreePort(port).catch(() => {
+      throw new Error(`Port ${port} is in use. Stop the program that listens on it.`);
+    });
+  }
+}
+
+async function startBackend(): Promise<void> {
+  const databaseUrl = getDevelopmentDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  await mkdir(ATTACHMENT_DIRECTORY, { recursive: true });
+
+  let isSeeded = false;
+  const mailSink = await startMailSink(({ to, subject, text }) => {
+    if (isSeeded) {
+      console.log(`\nMail to ${to}: ${subject}\n${text}`);
+    }
+  });
+  const environment = buildServerEnvironment({
+    databaseUrl,
+    attachmentDirectory: ATTACHMENT_DIRECTORY,
+    jwtSecret: JWT_SECRET,
+    smtpPort: mailSink.smtpPort,
+  });
+  await migrateDatabase(environment);
+  // All interfaces, so that a phone can connect.
+  const onOutput = (text: string): boolean => isSeeded && process.stdout.write(text);
+  superviseProcess('The API', await startApiProcess(environment, { host: '0.0.0.0', port: API_PORT, onOutput }));
+
+  const users = await queryDatabase(databaseUrl, 'SELECT 1 FROM users LIMIT 1');
+  if (users.length === 0) {
+    const apiUrl = `http://${LOOPBACK_HOST}:${API_PORT}`;
+    await seedHousehold(createSeeder({ apiUrl, mailbox: createMailbox(mailSink.url) }), DEMO_LOGINS);
+  }
+  isSeeded = true;
+}
+
+async function startMetro(name: string, port: number, expoArguments: string[], environment: object): Promise<void> {
+  const child = spawn(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'start', ...expoArguments, `--port=${port}`],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { EXPO_OFFLINE: '1', BROWSER: 'none', ...process.env, ...environment },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+  superviseProcess(name, child);
+  const statusUrl = `http://localhost:${port}/status`;
+  await waitUntil(name, () => axios.get(statusUrl, { proxy: false }).catch(() => undefined), 120_000);
+}
+
+async function startAll(): Promise<void> {
+  await assertPortsAreFree();
+  await startBackend();
+  const lanHost = getLanHost();
+  const apiUrl = `http://${lanHost}:${API_PORT}`;
+  await Promise.all([
+    startMetro('Metro', METRO_PORT, ['--dev-client'], { EXPO_PUBLIC_API_URL: apiUrl }),
+    startMetro('The preview', PREVIEW_PORT, ['dev', '--web'], {}),
+  ]);
+
+  const { owner, member } = DEMO_LOGINS;
+  console.log(`
+Foredue is running. Ctrl-C stops it.
+
+  Browser preview    http://localhost:${PREVIEW_PORT}
+  Development build  http://${lanHost}:${METRO_PORT}
+  API                ${apiUrl}
+  Test logins        ${owner.email} or ${member.email}, password ${owner.password}
+
+Mail that the server sends is printed here.
+`);
+}
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => void stopAll(0));
+}
+startAll().catch((error: Error) => stopAll(1, error.message));

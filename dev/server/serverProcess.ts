@@ -1,0 +1,85 @@
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import axios from 'axios';
+
+import { LOOPBACK_HOST } from './ports';
+import { waitUntil } from './waitUntil';
+
+/** The console script that `poetry -C server install` creates. */
+export const SERVER_EXECUTABLE = path.join(__dirname, '..', '..', 'server', '.venv', 'bin', 'foredue');
+
+const UNREACHABLE_RATE_LIMIT = '1000000';
+
+export type ServerEnvironment = Record<string, string>;
+
+interface ServerResources {
+  databaseUrl: string;
+  attachmentDirectory: string;
+  jwtSecret: string;
+  smtpPort: number;
+}
+
+export function buildServerEnvironment(resources: ServerResources): ServerEnvironment {
+  return {
+    DATABASE_URL: resources.databaseUrl,
+    ATTACHMENT_DIRECTORY: resources.attachmentDirectory,
+    JWT_SECRET: resources.jwtSecret,
+    SMTP_HOST: LOOPBACK_HOST,
+    SMTP_PORT: String(resources.smtpPort),
+    SMTP_SECURITY: 'none',
+    SMTP_FROM: 'Foredue <no-reply@example.com>',
+    CORS_ORIGINS: '*',
+    // Every simulated phone has the same IP address.
+    RATE_LIMIT_SIGN_IN_PER_IP: UNREACHABLE_RATE_LIMIT,
+    RATE_LIMIT_SIGN_UP_PER_IP: UNREACHABLE_RATE_LIMIT,
+    RATE_LIMIT_PASSWORD_RESET_PER_IP: UNREACHABLE_RATE_LIMIT,
+  };
+}
+
+export async function migrateDatabase(environment: ServerEnvironment): Promise<void> {
+  if (!existsSync(SERVER_EXECUTABLE)) {
+    throw new Error("The server's packages are not installed. Run `poetry -C server install`.");
+  }
+  await promisify(execFile)(SERVER_EXECUTABLE, ['migrate'], { env: { ...process.env, ...environment } });
+}
+
+/** Starts the API and resolves when it reports healthy. `onOutput` receives its log. */
+export async function startApiProcess(
+  environment: ServerEnvironment,
+  { host, port, onOutput }: { host: string; port: number; onOutput?: (text: string) => void },
+): Promise<ChildProcess> {
+  const child = spawn(SERVER_EXECUTABLE, ['serve', '--host', host, '--port', String(port)], {
+    env: { ...process.env, ...environment },
+  });
+  let outputTail = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text: string) => {
+      outputTail = (outputTail + text).slice(-4000);
+      onOutput?.(text);
+    });
+  }
+
+  try {
+    await waitUntil(`the API on port ${port}`, async () => {
+      if (child.exitCode !== null) {
+        throw new Error(`The API exited with code ${child.exitCode}:\n${outputTail}`);
+      }
+      return axios.get(`http://${LOOPBACK_HOST}:${port}/health`, { proxy: false }).catch(() => undefined);
+    });
+  } catch (error) {
+    await stopProcess(child, 'SIGKILL');
+    throw error;
+  }
+  return child;
+}
+
+export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals): Promise<void> {
+  if (child.exitCode === null && child.signalCode === null) {
+    child.kill(signal);
+    await once(child, 'exit');
+  }
+}

@@ -1,0 +1,83 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createDatabaseIfMissing, dropDatabase, getDevelopmentDatabaseUrl, replaceDatabaseName } from './database';
+import { createMailbox, type Mailbox } from './mailbox';
+import { startMailSink } from './mailSink';
+import { findFreePort, LOOPBACK_HOST } from './ports';
+import {
+  buildServerEnvironment,
+  migrateDatabase,
+  startApiProcess,
+  stopProcess,
+  type ServerEnvironment,
+} from './serverProcess';
+
+export interface TestServer {
+  apiUrl: string;
+  databaseUrl: string;
+  mailSinkUrl: string;
+  mailbox: Mailbox;
+  /** The API's settings, for running its other commands against the same database. */
+  environment: ServerEnvironment;
+  /** Kills the API process, as a crash would. The database stays. */
+  kill(): Promise<void>;
+  /** Starts the API again at the same address, killing it first if it is running. */
+  restart(): Promise<void>;
+  /** Stops everything and deletes the database and the attachments. */
+  stop(): Promise<void>;
+}
+
+interface TestServerOptions {
+  /** Settings that replace the defaults. */
+  environment?: ServerEnvironment;
+  onOutput?: (text: string) => void;
+}
+
+/** Starts the real API on a free port, with a migrated database, an attachment directory and an SMTP sink of its own. */
+export async function startServer({ environment: overrides, onOutput }: TestServerOptions = {}): Promise<TestServer> {
+  const databaseName = `foredue_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), databaseName);
+  await createDatabaseIfMissing(databaseUrl);
+  const attachmentDirectory = await mkdtemp(path.join(tmpdir(), 'foredue-attachments-'));
+  const mailSink = await startMailSink();
+  const jwtSecret = randomBytes(32).toString('hex');
+  const environment = {
+    ...buildServerEnvironment({ databaseUrl, attachmentDirectory, jwtSecret, smtpPort: mailSink.smtpPort }),
+    ...overrides,
+  };
+  const processOptions = { host: LOOPBACK_HOST, port: await findFreePort(), onOutput };
+
+  async function releaseResources(): Promise<void> {
+    mailSink.stop();
+    await dropDatabase(databaseUrl);
+    await rm(attachmentDirectory, { recursive: true });
+  }
+
+  try {
+    await migrateDatabase(environment);
+    let apiProcess = await startApiProcess(environment, processOptions);
+    const kill = (): Promise<void> => stopProcess(apiProcess, 'SIGKILL');
+    return {
+      apiUrl: `http://${LOOPBACK_HOST}:${processOptions.port}`,
+      databaseUrl,
+      mailSinkUrl: mailSink.url,
+      mailbox: createMailbox(mailSink.url),
+      environment,
+      kill,
+      async restart() {
+        await kill();
+        apiProcess = await startApiProcess(environment, processOptions);
+      },
+      async stop() {
+        await kill();
+        await releaseResources();
+      },
+    };
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+}

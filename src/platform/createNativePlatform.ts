@@ -1,0 +1,56 @@
+import { createAppStateAdapter } from './appState/adapter';
+import { createBackgroundTaskAdapter } from './backgroundTask/adapter';
+import { createCameraAdapter } from './camera/adapter';
+import { createClockAdapter } from './clock/adapter';
+import { createDeviceAdapter } from './device/adapter';
+import { createDeviceLockAdapter } from './deviceLock/adapter';
+import { createFilePickerAdapter } from './filePicker/adapter';
+import { createFilesAdapter } from './files/adapter';
+import { createHapticsAdapter } from './haptics/adapter';
+import { createIdsAdapter } from './ids/adapter';
+import { createImagesAdapter } from './images/adapter';
+import { createKeyValueStoreAdapter } from './keyValueStore/adapter';
+import { createLocaleAdapter } from './locale/adapter';
+import { createNetworkAdapter } from './network/adapter';
+import { createNotificationsAdapter } from './notifications/adapter';
+import { createPdfViewAdapter } from './pdfView/adapter';
+import { createPrinterAdapter } from './printer/adapter';
+import { createPushAdapter } from './push/adapter';
+import { createQuickActionsAdapter } from './quickActions/adapter';
+import { createSecureStoreAdapter } from './secureStore/adapter';
+import { createShareAdapter } from './share/adapter';
+import { createSqliteAdapter } from './sqlite/adapter';
+import { createSystemSettingsAdapter } from './systemSettings/adapter';
+import { createTextRecognizerAdapter } from './textRecognizer/adapter';
+import type { Platform } from './types';
+
+export function createNativePlatform(apiUrl: string): Platform {
+  const notifications = createNotificationsAdapter();
+  return {
+    apiUrl,
+    appState: createAppStateAdapter(),
+    backgroundTask: createBackgroundTaskAdapter(),
+    camera: createCameraAdapter(),
+    clock: createClockAdapter(),
+    device: createDeviceAdapter(),
+    deviceLock: createDeviceLockAdapter(),
+    filePicker: createFilePickerAdapter(),
+    files: createFilesAdapter(),
+    haptics: createHapticsAdapter(),
+    ids: createIdsAdapter(),
+    images: createImagesAdapter(),
+    keyValueStore: createKeyValueStoreAdapter(),
+    locale: createLocaleAdapter(),
+    network: createNetworkAdapter(),
+    notifications,
+    pdfView: createPdfViewAdapter(),
+    printer: createPrinterAdapter(),
+    push: createPushAdapter(notifications),
+    quickActions: createQuickActionsAdapter(),
+    secureStore: createSecureStoreAdapter(),
+    share: createShareAdapter(),
+    sqlite: createSqliteAdapter(),
+    systemSettings: createSystemSettingsAdapter(),
+    textRecognizer: createTextRecognizerAdapter(),
+  };
+}
