@@ -1,0 +1,91 @@
+import { getCancellationDeadline, getCancellationOption, listBindingDeadlines } from './cancellation';
+import type { Item } from './item';
+import { buildItem } from './testing/buildItem';
+
+function buildContract(overrides: Partial<Item> = {}): Item {
+  return buildItem({
+    autoRenew: true,
+    nextDate: '2027-02-01',
+    noticePeriodCount: 3,
+    noticePeriodUnit: 'month',
+    termEndDate: '2027-06-01',
+    ...overrides,
+  });
+}
+
+describe('getCancellationDeadline', () => {
+  test('counts calendar months back from the end of the term', () => {
+    expect(getCancellationDeadline(buildContract(), '2027-01-10')).toBe('2027-03-01');
+  });
+
+  test('still applies on its own day', () => {
+    expect(getCancellationDeadline(buildContract(), '2027-03-01')).toBe('2027-03-01');
+  });
+
+  test.each([
+    ['2027-05-31', '2027-02-28'],
+    ['2028-05-31', '2028-02-29'],
+    ['2027-07-31', '2027-04-30'],
+  ])('for a term that ends on %s is the last day of a shorter month, %s', (termEndDate, expected) => {
+    expect(getCancellationDeadline(buildContract({ termEndDate }), '2027-01-10')).toBe(expected);
+  });
+
+  test.each([
+    [30, 'day', '2027-05-02'],
+    [6, 'week', '2027-04-20'],
+  ] as const)('with notice of %i × %s is %s', (noticePeriodCount, noticePeriodUnit, expected) => {
+    const item = buildContract({ noticePeriodCount, noticePeriodUnit });
+
+    expect(getCancellationDeadline(item, '2027-01-10')).toBe(expected);
+  });
+
+  test('moves to the first renewal after the term once its deadline has passed', () => {
+    expect(getCancellationOption(buildContract(), '2027-03-02')).toEqual({
+      deadline: '2027-04-01',
+      endDate: '2027-07-01',
+      basis: 'renewal',
+    });
+  });
+
+  test('without a term belongs to the first renewal that still allows notice', () => {
+    const item = buildContract({ termEndDate: null, cycle: 'yearly', nextDate: '2027-03-01' });
+
+    expect(getCancellationDeadline(item, '2027-01-10')).toBe('2027-12-01');
+  });
+
+  test('skips a month-end renewal whose deadline has just passed', () => {
+    const item = buildContract({ termEndDate: null, nextDate: '2027-01-31', noticePeriodCount: 1 });
+
+    expect(getCancellationDeadline(item, '2027-01-30')).toBe('2027-02-28');
+  });
+
+  test.each<[string, Partial<Item>]>([
+    ['without a notice period', { noticePeriodCount: null, noticePeriodUnit: null }],
+    ['for a cancelled item', { cancelled: true }],
+    ['once a last payment is set', { lastPaymentDate: '2027-06-01' }],
+    ['for a document', { kind: 'document' }],
+    ['when no renewal follows a missed term', { cycle: null, termEndDate: '2027-02-01' }],
+  ])('is null %s', (_, overrides) => {
+    expect(getCancellationDeadline(buildContract(overrides), '2027-01-10')).toBeNull();
+  });
+});
+
+describe('listBindingDeadlines', () => {
+  const range = { from: '2027-01-10', to: '2028-12-31' };
+
+  test('lists only the end of the term for a monthly contract', () => {
+    expect(listBindingDeadlines(buildContract(), range)).toEqual(['2027-03-01']);
+  });
+
+  test('lists each later renewal of a yearly contract', () => {
+    const item = buildContract({ cycle: 'yearly', nextDate: '2027-06-01' });
+
+    expect(listBindingDeadlines(item, range)).toEqual(['2027-03-01', '2028-03-01']);
+  });
+
+  test('lists nothing for a four-weekly contract without a term', () => {
+    expect(
+      listBindingDeadlines(buildContract({ cycle: 'weekly', cycleInterval: 4, termEndDate: null }), range),
+    ).toEqual([]);
+  });
+});

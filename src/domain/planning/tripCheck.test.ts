@@ -1,0 +1,91 @@
+import type { Item } from '../item';
+import { buildDocument, buildItem } from '../testing/buildItem';
+import { checkTrip, listTripSubjects, type Trip, type TripResult, type TripVerdict } from './tripCheck';
+
+const TODAY = '2027-01-10';
+const TRIP: Trip = { departureDate: '2027-08-17', returnDate: '2027-08-31', requiredValidityMonths: 6 };
+
+function buildObligation(overrides: Partial<Item>): Item {
+  return buildItem({ kind: 'vehicle', category: 'vehicle_insurance', vehiclePlate: '4AB 2291', ...overrides });
+}
+
+function checkItems(items: Item[], extraNames: string[] = [], trip = TRIP): TripResult {
+  return checkTrip(listTripSubjects(items, TODAY, extraNames), TODAY, trip);
+}
+
+function getVerdict(item: Item, trip = TRIP): TripVerdict | undefined {
+  return checkItems([item], [], trip).subjectChecks[0]?.itemChecks[0]?.verdict;
+}
+
+describe('listTripSubjects', () => {
+  test('groups documents by holder, ignoring case and spaces', () => {
+    const items = [buildDocument({ holderName: 'Eva Novak' }), buildDocument({ holderName: ' EVA  NOVAK' })];
+
+    expect(listTripSubjects(items, TODAY, ['eva novak'])).toMatchObject([{ name: 'Eva Novak', items }]);
+  });
+
+  test('groups vehicle items by plate', () => {
+    const items = [buildObligation({}), buildObligation({ vehiclePlate: '4ab-2291' })];
+
+    expect(listTripSubjects(items, TODAY, [])).toMatchObject([{ type: 'vehicle', name: '4AB 2291', items }]);
+  });
+
+  test('lists documents without a holder last, attributed to nobody', () => {
+    const items = [buildDocument(), buildDocument({ holderName: 'Tomas' })];
+
+    expect(listTripSubjects(items, TODAY, ['Eva']).map(({ name }) => name)).toEqual(['Eva', 'Tomas', null]);
+  });
+
+  test('leaves out payments and cancelled documents', () => {
+    expect(listTripSubjects([buildItem(), buildDocument({ cancelled: true })], TODAY, [])).toEqual([]);
+  });
+});
+
+describe('checkTrip', () => {
+  test.each([
+    ['2027-08-16', 'expiresBeforeDeparture'],
+    ['2027-08-30', 'expiresDuringTrip'],
+    ['2027-10-31', 'expiresTooSoonAfterReturn'],
+    ['2028-02-28', 'expiresTooSoonAfterReturn'],
+    ['2028-02-29', 'valid'],
+  ])('with six months required, a passport valid until %s is %s', (nextDate, expected) => {
+    expect(getVerdict(buildDocument({ nextDate }))).toBe(expected);
+  });
+
+  test('with no months required, a passport may expire on the day of return', () => {
+    expect(getVerdict(buildDocument({ nextDate: '2027-08-31' }), { ...TRIP, requiredValidityMonths: 0 })).toBe('valid');
+  });
+
+  test('a vehicle obligation only has to last until the return', () => {
+    expect(getVerdict(buildObligation({ nextDate: '2027-09-01' }))).toBe('valid');
+  });
+
+  test('an auto-renewing obligation needs no action', () => {
+    expect(getVerdict(buildObligation({ autoRenew: true }))).toBe('renewsAutomatically');
+  });
+
+  test('an auto-renewing obligation ends with its last payment', () => {
+    expect(getVerdict(buildObligation({ autoRenew: true, lastPaymentDate: '2027-06-15' }))).toBe(
+      'expiresBeforeDeparture',
+    );
+  });
+
+  test('a traveller with no document is never an all-clear', () => {
+    expect(checkItems([], ['Mia'])).toMatchObject({
+      incompleteTravellerCount: 1,
+      subjectChecks: [{ missing: 'anyDocument' }],
+    });
+  });
+
+  test('a health card alone is not an all-clear', () => {
+    const healthCard = buildDocument({ category: 'health_card', nextDate: '2035-01-01' });
+
+    expect(checkItems([healthCard]).subjectChecks[0]?.missing).toBe('identityDocument');
+  });
+
+  test('counts the items to renew across travellers and vehicles', () => {
+    const items = [buildDocument(), buildDocument({ nextDate: '2035-01-01' }), buildObligation({})];
+
+    expect(checkItems(items).renewalCount).toBe(2);
+  });
+});

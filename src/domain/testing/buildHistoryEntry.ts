@@ -1,0 +1,42 @@
+import type { HistoryEntry, IsoDate } from '../item';
+
+const EMPTY_ENTRY: Omit<HistoryEntry, 'field'> = {
+  changeId: 'change',
+  changedAt: '2027-01-05T10:00:00.000Z',
+  userId: 'user',
+  previousAmountMinor: null,
+  amountMinor: null,
+  previousCurrency: null,
+  currency: null,
+  previousCycle: null,
+  cycle: null,
+  previousCycleInterval: null,
+  cycleInterval: null,
+  previousNextDate: null,
+  nextDate: null,
+};
+
+/** Builds a change of a monthly price in EUR, made on 2027-01-05. */
+export function buildPriceChange(
+  previousAmountMinor: number | null,
+  amountMinor: number | null,
+  overrides: Partial<HistoryEntry> = {},
+): HistoryEntry {
+  return {
+    ...EMPTY_ENTRY,
+    field: 'price',
+    previousAmountMinor,
+    amountMinor,
+    previousCurrency: 'EUR',
+    currency: 'EUR',
+    previousCycle: 'monthly',
+    cycle: 'monthly',
+    previousCycleInterval: 1,
+    cycleInterval: 1,
+    ...overrides,
+  };
+}
+
+export function buildDateChange(previousNextDate: IsoDate, nextDate: IsoDate): HistoryEntry {
+  return { ...EMPTY_ENTRY, field: 'date', previousNextDate, nextDate };
+}
