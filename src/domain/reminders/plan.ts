@@ -1,6 +1,6 @@
 import { TZDateMini } from '@date-fns/tz/date/mini';
 
-import { addDays, compareDates, type DateRange, getLaterDate, toIsoDate } from '../dates';
+import { addDays, compareDates, type DateRange, toIsoDate } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { buildSnoozeReminder, hasEvent, listItemReminders } from './itemReminders';
 import { isAwaitingDelivery } from './records';
@@ -56,7 +56,7 @@ function getFireDate(reminder: Reminder, firstDate: IsoDate, { records, now }: P
   if (!reminder.firesLate && record === undefined) return null;
   // A manual item stays overdue, but nothing can be done about a past charge, deadline or trial.
   const outlivesEvent = reminder.subject === 'dueDate' && !reminder.isRoutine;
-  return outlivesEvent || firstDate <= getLaterDate(reminder.eventDate, reminder.date) ? firstDate : null;
+  return outlivesEvent || firstDate <= reminder.eventDate ? firstDate : null;
 }
 
 /** Returns the reminders by the day on which they fire, soonest first. */

@@ -1,0 +1,32 @@
+import type { IsoDate } from '@/domain/item';
+import { getPrice } from '@/domain/money';
+import type { Reminder } from '@/domain/reminders/types';
+import { isAutoRenewing } from '@/domain/schedule';
+import type { TranslationKey } from '@/i18n/catalogues';
+import type { Localizer } from '@/i18n/localizer';
+
+const MAX_LISTED_LINE_COUNT = 4;
+
+function getEventMessageKey({ item, subject, eventDate }: Reminder, fireDate: IsoDate): TranslationKey {
+  if (subject !== 'dueDate') return `reminders.event.${subject}`;
+  const isPast = eventDate < fireDate;
+  if (item.kind === 'document') return isPast ? 'reminders.event.expired' : 'reminders.event.expires';
+  if (isPast) return 'reminders.event.overdue';
+  return isAutoRenewing(item) ? 'reminders.event.renews' : 'reminders.event.due';
+}
+
+/** Names the date and the amount. It appears on lock screens, so it never includes a document number or notes. */
+export function describeReminder(reminder: Reminder, fireDate: IsoDate, localizer: Localizer): string {
+  const date = localizer.formatDate(reminder.eventDate);
+  const event = localizer.t(getEventMessageKey(reminder, fireDate), { date });
+  const price = getPrice(reminder.item);
+  return price === null ? event : `${event} · ${localizer.formatMoney(price.amountMinor, price.currency)}`;
+}
+
+/** Returns a line for each of the first entries, and then the number of the others. */
+export function formatLines<Entry>(entries: Entry[], formatLine: (entry: Entry) => string, { t }: Localizer): string {
+  const lines = entries.slice(0, MAX_LISTED_LINE_COUNT).map(formatLine);
+  const omittedCount = entries.length - lines.length;
+  if (omittedCount > 0) lines.push(t('reminders.notification.more', { count: omittedCount }));
+  return lines.join('\n');
+}
