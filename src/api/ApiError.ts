@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+
+const errorBodySchema = z.object({ code: z.string() });
+
+/** A request that failed. `code` is the server's error code, `offline` without a response, or `server_error`. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: string,
+    /** The HTTP status, or null when no response arrived. */
+    readonly status: number | null,
+    /** From the `Retry-After` header. */
+    readonly retryAfterSeconds: number | null = null,
+  ) {
+    super(`request failed with code=${code}, status=${status}`);
+    this.name = 'ApiError';
+  }
+}
+
+/** Returns the code in an error response's parsed body; a proxy's error page has none. */
+export function getErrorCode(body: unknown): string {
+  return errorBodySchema.safeParse(body).data?.code ?? 'server_error';
+}
+
+export function hasApiErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}

@@ -1,0 +1,105 @@
+import { isAxiosError, type AxiosResponse } from 'axios';
+import mitt, { type Emitter } from 'mitt';
+
+import type { Clock } from '@/platform/clock/types';
+import type { Network } from '@/platform/network/types';
+
+import { ApiError, getErrorCode } from './ApiError';
+import { Sdk } from './generated';
+import { createClient } from './generated/client';
+
+// Android sets no timeout of its own.
+const REQUEST_TIMEOUT_MS = 30_000;
+// The Date header has a resolution of one second and spends time in transit, so a smaller offset is noise.
+const MIN_CLOCK_OFFSET_MS = 5_000;
+
+export type ApiEvents = {
+  /** The server refused the current token. `code` is `session_revoked` when synced data must be erased. */
+  unauthorized: { code: string };
+};
+
+export interface FailedResponse {
+  status: number;
+  /** The parsed JSON body, or anything else if it had none. */
+  body: unknown;
+  requestHeaders: Record<string, unknown>;
+  retryAfter?: string;
+}
+
+export interface ApiClient {
+  /** One method per server operation. Each resolves to the axios response or throws an `ApiError`. */
+  sdk: Sdk;
+  events: Emitter<ApiEvents>;
+  getToken(): string | null;
+  setToken(token: string | null): void;
+  /** For file transfers, which the platform makes without axios. */
+  getRequestHeaders(): Record<string, string>;
+  /** Handles a file transfer's failure as it does any request's, the `unauthorized` event included. */
+  toApiError(response: FailedResponse): ApiError;
+  /** The server's clock minus the phone's, in milliseconds; null until a response has arrived. */
+  getClockOffset(): number | null;
+}
+
+interface Dependencies {
+  platform: { apiUrl: string; network: Pick<Network, 'createHttpClient'>; clock: Clock };
+}
+
+export function createApiClient({ platform }: Dependencies): ApiClient {
+  const events = mitt<ApiEvents>();
+  const http = platform.network.createHttpClient();
+  let token: string | null = null;
+  let clockOffsetMs: number | null = null;
+
+  function recordClockOffset(response: AxiosResponse): void {
+    const serverTime = Date.parse(response.headers.date);
+    if (Number.isNaN(serverTime)) return;
+    const offsetMs = serverTime - platform.clock.getTime();
+    clockOffsetMs = Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : offsetMs;
+  }
+
+  function getRequestHeaders(): Record<string, string> {
+    return token === null ? {} : { Authorization: `Bearer ${token}` };
+  }
+
+  function toApiError({ status, body, requestHeaders, retryAfter }: FailedResponse): ApiError {
+    const code = getErrorCode(body);
+    // A late answer to a previous session's request must not end the current session.
+    if (status === 401 && token !== null && requestHeaders.Authorization === getRequestHeaders().Authorization) {
+      events.emit('unauthorized', { code });
+    }
+    return new ApiError(code, status, Number(retryAfter) || null);
+  }
+
+  http.interceptors.response.use(
+    (response) => {
+      recordClockOffset(response);
+      return response;
+    },
+    (error: unknown) => {
+      if (!isAxiosError(error)) throw error;
+      if (!error.response) throw new ApiError('offline', null);
+      const { status, data, config, headers } = error.response;
+      throw toApiError({ status, body: data, requestHeaders: config.headers, retryAfter: headers['retry-after'] });
+    },
+  );
+
+  const client = createClient({
+    axios: http,
+    baseURL: platform.apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    throwOnError: true,
+    auth: () => token ?? undefined,
+  });
+
+  return {
+    sdk: new Sdk({ client }),
+    events,
+    getToken: () => token,
+    setToken(nextToken) {
+      token = nextToken;
+    },
+    getRequestHeaders,
+    toApiError,
+    getClockOffset: () => clockOffsetMs,
+  };
+}

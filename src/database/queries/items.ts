@@ -1,0 +1,67 @@
+import { and, eq, inArray, sql } from 'drizzle-orm/sql';
+
+import type { Item } from '@/domain/item';
+import { applyChanges } from '@/domain/sync/applyChanges';
+
+import { isInList, splitIntoBatches } from '../batching';
+import type { Connection } from '../database';
+import { items } from '../schema/items';
+import { groupChangesByItemId, listChanges } from './outbox';
+
+export type ItemRow = typeof items.$inferSelect;
+export type ItemRowState = ItemRow['state'];
+
+const isAcknowledged = inArray(items.state, ['stored', 'unverified']);
+
+/** Returns the rows that match every given filter. */
+export async function listItemRows(
+  connection: Connection,
+  { itemIds, state }: { itemIds?: readonly string[]; state?: ItemRowState },
+): Promise<ItemRow[]> {
+  return connection
+    .select()
+    .from(items)
+    .where(and(itemIds && isInList(items.id, itemIds), state && eq(items.state, state)));
+}
+
+/** Returns `itemIds`, or every item, as the user sees them: with the outbox applied, deleted ones included. */
+export async function listItems(connection: Connection, userId: string, itemIds?: readonly string[]): Promise<Item[]> {
+  const rows = await listItemRows(connection, { itemIds });
+  const changesByItemId = groupChangesByItemId(await listChanges(connection, itemIds));
+  return rows.map(({ id, state, snapshot }): Item => {
+    const changes = changesByItemId.get(id);
+    if (changes) return { ...applyChanges(snapshot, changes, userId), syncState: 'pending' };
+    // The snapshot was parsed for this call alone, and copying it would double the time of a full load.
+    return Object.assign(snapshot, { syncState: state === 'rejected' ? 'rejected' : 'synced' } as const);
+  });
+}
+
+/** Returns those of `itemIds` that the server has, and that can therefore take an upload. */
+export async function listStoredItemIds(connection: Connection, itemIds: readonly string[]): Promise<string[]> {
+  const rows = await connection
+    .select({ id: items.id })
+    .from(items)
+    .where(and(isInList(items.id, itemIds), eq(items.state, 'stored')));
+  return rows.map((row) => row.id);
+}
+
+export async function saveItemRows(connection: Connection, rows: readonly ItemRow[]): Promise<void> {
+  for (const batch of splitIntoBatches(rows)) {
+    await connection
+      .insert(items)
+      .values(batch)
+      .onConflictDoUpdate({ target: items.id, set: { state: sql`excluded.state`, snapshot: sql`excluded.snapshot` } });
+  }
+}
+
+export async function markStoredItemsUnverified(connection: Connection): Promise<void> {
+  await connection.update(items).set({ state: 'unverified' }).where(eq(items.state, 'stored'));
+}
+
+export async function deleteItemRows(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection.delete(items).where(isInList(items.id, itemIds));
+}
+
+export async function deleteAcknowledgedItemRows(connection: Connection): Promise<void> {
+  await connection.delete(items).where(isAcknowledged);
+}

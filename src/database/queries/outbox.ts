@@ -1,0 +1,51 @@
+import { asc } from 'drizzle-orm/sql';
+
+import type { ItemChange } from '@/domain/sync/types';
+
+import { isInList, splitIntoBatches } from '../batching';
+import type { Connection } from '../database';
+import { outbox } from '../schema/items';
+
+const CHANGE_COLUMNS = {
+  id: outbox.id,
+  itemId: outbox.itemId,
+  updatedAt: outbox.updatedAt,
+  changedFields: outbox.changedFields,
+};
+
+export async function appendChanges(connection: Connection, changes: readonly ItemChange[]): Promise<void> {
+  for (const batch of splitIntoBatches(changes)) await connection.insert(outbox).values(batch);
+}
+
+export async function listOldestChanges(connection: Connection, maxCount: number): Promise<ItemChange[]> {
+  return connection.select(CHANGE_COLUMNS).from(outbox).orderBy(asc(outbox.sequence)).limit(maxCount);
+}
+
+/** Returns the queued changes of `itemIds`, or of every item, oldest first. */
+export async function listChanges(connection: Connection, itemIds?: readonly string[]): Promise<ItemChange[]> {
+  return connection
+    .select(CHANGE_COLUMNS)
+    .from(outbox)
+    .where(itemIds && isInList(outbox.itemId, itemIds))
+    .orderBy(asc(outbox.sequence));
+}
+
+export function groupChangesByItemId(changes: readonly ItemChange[]): Map<string, ItemChange[]> {
+  const changesByItemId = new Map<string, ItemChange[]>();
+  for (const change of changes) {
+    changesByItemId.set(change.itemId, [...(changesByItemId.get(change.itemId) ?? []), change]);
+  }
+  return changesByItemId;
+}
+
+export async function countChanges(connection: Connection): Promise<number> {
+  return connection.$count(outbox);
+}
+
+export async function deleteChanges(connection: Connection, changeIds: readonly string[]): Promise<void> {
+  await connection.delete(outbox).where(isInList(outbox.id, changeIds));
+}
+
+export async function deleteChangesOfItems(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection.delete(outbox).where(isInList(outbox.itemId, itemIds));
+}

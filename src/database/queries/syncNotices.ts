@@ -1,0 +1,25 @@
+import type { SyncNotice } from '@/domain/sync/types';
+
+import { isInList, splitIntoBatches } from '../batching';
+import type { Connection } from '../database';
+import { syncNotices } from '../schema/items';
+
+export async function listNotices(connection: Connection): Promise<SyncNotice[]> {
+  return connection.select().from(syncNotices);
+}
+
+/** Deletes `noticeIds`, or every notice. */
+export async function deleteNotices(connection: Connection, noticeIds?: readonly string[]): Promise<void> {
+  await connection.delete(syncNotices).where(noticeIds && isInList(syncNotices.id, noticeIds));
+}
+
+/** Replaces any notice with the same id. Among `notices`, the first with each id is kept. */
+export async function saveNotices(connection: Connection, notices: readonly SyncNotice[]): Promise<void> {
+  await deleteNotices(
+    connection,
+    notices.map((notice) => notice.id),
+  );
+  for (const batch of splitIntoBatches(notices)) {
+    await connection.insert(syncNotices).values(batch).onConflictDoNothing();
+  }
+}

@@ -1,0 +1,21 @@
+import { useStore } from 'zustand';
+
+import { useUserServices } from '@/context/ServicesContext';
+import type { SyncEngine, SyncStatus } from '@/services/sync/types';
+
+export interface SyncStatusView extends SyncStatus, Pick<SyncEngine, 'dismissNotices'> {
+  /** While true, an empty list of items does not yet mean an empty account. */
+  isFirstSyncRunning: boolean;
+  synchronize(): ReturnType<SyncEngine['synchronize']>;
+}
+
+export function useSyncStatus(): SyncStatusView {
+  const { sync } = useUserServices();
+  const status = useStore(sync.store);
+  return {
+    ...status,
+    isFirstSyncRunning: status.lastSyncedAt === null && status.phase === 'syncing' && !status.isOffline,
+    synchronize: () => sync.synchronize('manual'),
+    dismissNotices: sync.dismissNotices,
+  };
+}

@@ -1,0 +1,113 @@
+import mitt from 'mitt';
+
+import type { ApiClient } from '@/api/client';
+import { splitIntoBatches } from '@/database/batching';
+import type { Connection, Database } from '@/database/database';
+import { listItems, saveItemRows } from '@/database/queries/items';
+import { appendChanges } from '@/database/queries/outbox';
+import { deleteNotices } from '@/database/queries/syncNotices';
+import { getSyncState } from '@/database/queries/syncState';
+import type { Item, ItemFields } from '@/domain/item';
+import { MAX_OWNED_ITEM_COUNT } from '@/domain/limits';
+import type { Platform } from '@/platform/types';
+
+import { createItemCache } from './itemCache';
+import { ItemError } from './ItemError';
+import { planCreation, planUpdate, type ItemWrite, type WriteContext } from './itemWrites';
+import type { ItemEvents, ItemService } from './types';
+
+export type { ItemService } from './types';
+
+interface Dependencies {
+  userId: string;
+  platform: Pick<Platform, 'clock' | 'ids'>;
+  api: Pick<ApiClient, 'getClockOffset'>;
+  database: Database;
+}
+
+async function saveWrites(connection: Connection, writes: ItemWrite[]): Promise<void> {
+  const rows = writes.flatMap((write) => write.row ?? []);
+  const changes = writes.flatMap((write) => write.changes);
+  await saveItemRows(connection, rows);
+  await appendChanges(connection, changes);
+}
+
+function getOnlyItem([item]: Item[], itemId: string): Item {
+  if (!item) throw new ItemError('item_not_found', `itemId=${itemId} is not on this phone`);
+  return item;
+}
+
+export function createItemService({ userId, platform, api, database }: Dependencies): ItemService {
+  const events = mitt<ItemEvents>();
+  const cache = createItemCache(database, userId);
+
+  async function filterItems(predicate: (item: Item) => boolean): Promise<Item[]> {
+    return [...(await cache.getItemsById()).values()].filter(predicate);
+  }
+
+  /** Runs `write` in one transaction, then publishes and returns the items that it names. */
+  async function writeItems(
+    write: (connection: Connection, context: WriteContext) => Promise<ItemWrite[]>,
+  ): Promise<Item[]> {
+    const writes = await database.write(async (connection) => {
+      const clockOffsetMs = api.getClockOffset() ?? (await getSyncState(connection)).clockOffsetMs;
+      return write(connection, { userId, ids: platform.ids, serverTime: platform.clock.getTime() + clockOffsetMs });
+    });
+    const items = await cache.refreshItems(writes.map(({ itemId }) => itemId));
+    const itemIds = writes.filter(({ row, changes }) => row || changes.length > 0).map(({ itemId }) => itemId);
+    if (itemIds.length > 0) events.emit('changed', { itemIds, source: 'local' });
+    return items;
+  }
+
+  async function createItems(fieldsList: ItemFields[], onProgress?: (completedCount: number) => void): Promise<Item[]> {
+    const ownedItems = await filterItems((item) => item.ownerId === userId && !item.deleted);
+    const itemCount = ownedItems.length + fieldsList.length;
+    if (itemCount > MAX_OWNED_ITEM_COUNT) {
+      throw new ItemError('item_limit_reached', `itemCount must be at most ${MAX_OWNED_ITEM_COUNT}, got ${itemCount}`);
+    }
+    return writeItems(async (connection, context) => {
+      const writes: ItemWrite[] = [];
+      for (const batch of splitIntoBatches(fieldsList)) {
+        const batchWrites = batch.map((fields) => planCreation(context, fields));
+        await saveWrites(connection, batchWrites);
+        writes.push(...batchWrites);
+        onProgress?.(writes.length);
+      }
+      return writes;
+    });
+  }
+
+  function updateItems(itemIds: string[], changes: Partial<ItemFields>): Promise<Item[]> {
+    return writeItems(async (connection, context) => {
+      const items = await listItems(connection, userId, itemIds);
+      const writes = items.map((item) => planUpdate(context, item, changes));
+      await saveWrites(connection, writes);
+      // A new save is the user's answer to a notice about the item.
+      await deleteNotices(connection, itemIds);
+      return writes;
+    });
+  }
+
+  return {
+    events,
+    listItems: () => filterItems((item) => !item.deleted),
+    async listDeletedItems() {
+      const getDeletionTime = (item: Item): number => Date.parse(item.deletedAt ?? item.updatedAt);
+      const items = await filterItems((item) => item.deleted);
+      return items.sort((first, second) => getDeletionTime(second) - getDeletionTime(first));
+    },
+    getItem: async (itemId) => (await cache.getItemsById()).get(itemId) ?? null,
+    createItem: async (fields) => getOnlyItem(await createItems([fields]), 'new'),
+    createItems,
+    updateItem: async (itemId, changes) => getOnlyItem(await updateItems([itemId], changes), itemId),
+    async updateItems(itemIds, changes) {
+      await updateItems(itemIds, changes);
+    },
+    async publishSyncedItems(itemIds, removedItems) {
+      if (itemIds.length === 0 && removedItems.length === 0) return;
+      await cache.refreshItems([...itemIds, ...removedItems.map((item) => item.id)]);
+      if (removedItems.length > 0) events.emit('removed', { items: removedItems });
+      if (itemIds.length > 0) events.emit('changed', { itemIds, source: 'sync' });
+    },
+  };
+}

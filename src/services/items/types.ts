@@ -1,0 +1,33 @@
+import type { Emitter } from 'mitt';
+
+import type { Item, ItemFields } from '@/domain/item';
+
+/** `local` is this user's action on this phone; `sync` is anything that the server caused. */
+export type ItemChangeSource = 'local' | 'sync';
+
+/** Emitted after the transaction has committed. A process killed in between emits nothing. */
+export type ItemEvents = {
+  /** Items were created or changed, deletion and restoration included. */
+  changed: { itemIds: string[]; source: ItemChangeSource };
+  /** Items left this phone: purged, made private by their owner, or no longer shared with this user. */
+  removed: { items: Item[] };
+};
+
+export interface ItemService {
+  events: Emitter<ItemEvents>;
+  /** Items that are not deleted, in no particular order. An unchanged item is the same object in every call. */
+  listItems(): Promise<Item[]>;
+  /** Deleted items that can still be restored, most recently deleted first. */
+  listDeletedItems(): Promise<Item[]>;
+  /** Returns deleted items too. */
+  getItem(itemId: string): Promise<Item | null>;
+  createItem(fields: ItemFields): Promise<Item>;
+  /** Creates all of the items, in the order given, or none. */
+  createItems(fieldsList: ItemFields[], onProgress?: (completedCount: number) => void): Promise<Item[]>;
+  /** Queues the fields that differ. Sharing needs `groupId`. An item that the server rejected is sent whole. */
+  updateItem(itemId: string, changes: Partial<ItemFields>): Promise<Item>;
+  /** Applies the same changes in one transaction, skipping items that are no longer on the phone. */
+  updateItems(itemIds: string[], changes: Partial<ItemFields>): Promise<void>;
+  /** For the sync engine: rereads the items that it wrote, and emits the events. */
+  publishSyncedItems(itemIds: string[], removedItems: Item[]): Promise<void>;
+}

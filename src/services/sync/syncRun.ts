@@ -1,0 +1,46 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { updateSyncState } from '@/database/queries/syncState';
+
+import type { SyncDependencies } from './dependencies';
+import { pullChanges } from './pull';
+import { pushBatch } from './push';
+import { readStoredStatus } from './syncStatus';
+import type { SyncStatus, SyncTask, SyncTaskContext } from './types';
+
+/**
+ * Pulls, then pushes the outbox and pulls its results, until the outbox is empty. The pull comes first because only
+ * it detects a restored server, where an edit could reach the family in an item that was made private after the backup.
+ */
+export async function synchronizeItems(
+  dependencies: SyncDependencies,
+  store: StoreApi<SyncStatus>,
+  signal: AbortSignal,
+): Promise<void> {
+  const { api, database, platform } = dependencies;
+  const refreshStatus = async (): Promise<void> => store.setState(await database.read(readStoredStatus));
+  let hasPushed: boolean;
+  do {
+    await pullChanges(dependencies, { signal, onProgress: (progress) => store.setState({ progress }) });
+    store.setState({ isOffline: false, progress: null });
+    hasPushed = false;
+    while (await pushBatch(dependencies, signal)) {
+      hasPushed = true;
+      await refreshStatus();
+    }
+  } while (hasPushed);
+
+  const lastSyncedAt = new Date(platform.clock.getTime()).toISOString();
+  const clockOffsetMs = api.getClockOffset() ?? 0;
+  await database.write((connection) => updateSyncState(connection, { lastSyncedAt, clockOffsetMs }));
+  await refreshStatus();
+}
+
+/** Runs the tasks in order. One that fails does not hold back the others; the first error is thrown at the end. */
+export async function runTasks(tasks: SyncTask[], context: SyncTaskContext): Promise<void> {
+  const errors: unknown[] = [];
+  for (const task of tasks) {
+    if (!context.signal.aborted) await task(context).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw errors[0];
+}

@@ -1,0 +1,66 @@
+import type { Emitter } from 'mitt';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { IsoTimestamp } from '@/domain/item';
+import type { SyncNotice } from '@/domain/sync/types';
+
+import type { SessionService } from '../types';
+
+export type SyncTrigger =
+  | 'start'
+  | 'localChange'
+  /** A live update, or the event socket connecting, since updates may have been missed without it. */
+  | 'serverEvent'
+  | 'reconnect'
+  | 'foreground'
+  | 'manual'
+  | 'background'
+  | 'retry';
+
+export type SyncOutcome = 'synced' | 'offline' | 'failed' | 'unauthorized' | 'stopped';
+
+export interface SyncProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+export interface SyncStatus {
+  /** `failed` means that the server or the phone's storage failed, and a retry is scheduled. */
+  phase: 'idle' | 'syncing' | 'failed';
+  /** The error code of the last run, or null if it succeeded. */
+  errorCode: string | null;
+  isOffline: boolean;
+  /** Queued changes plus new items that the server rejected: what signing out would lose. */
+  pendingChangeCount: number;
+  /** Null until the first sync on this phone has completed. */
+  lastSyncedAt: IsoTimestamp | null;
+  /** Set while every item is being downloaded. */
+  progress: SyncProgress | null;
+  notices: SyncNotice[];
+}
+
+export interface SyncTaskContext {
+  /** Every reason for this run: requests made during a run share the next one, and a failed run keeps its own. */
+  triggers: ReadonlySet<SyncTrigger>;
+  /** Aborted when the engine stops. */
+  signal: AbortSignal;
+}
+
+/** A task that throws fails the run, which is retried with back-off. It must not await `synchronize`. */
+export type SyncTask = (context: SyncTaskContext) => Promise<void>;
+
+export type SyncEvents = {
+  completed: { outcome: SyncOutcome; triggers: ReadonlySet<SyncTrigger> };
+};
+
+export interface SyncEngine extends SessionService {
+  store: StoreApi<SyncStatus>;
+  events: Emitter<SyncEvents>;
+  /** Resolves after a run that began after this call, ignoring back-off. It never rejects and needs no `start`. */
+  synchronize(trigger?: SyncTrigger): Promise<SyncOutcome>;
+  /** Asks for a run after a local change. During back-off the change waits for the retry. */
+  requestSync(): void;
+  /** Adds work to the end of each run, after items are pushed and pulled. Returns the function that removes it. */
+  addTask(task: SyncTask): () => void;
+  dismissNotices(noticeIds: string[]): Promise<void>;
+}
