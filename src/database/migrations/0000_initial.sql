@@ -1,3 +1,21 @@
+CREATE TABLE `attachment_changes` (
+	`key` text PRIMARY KEY NOT NULL,
+	`name` text,
+	`is_sent` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `attachment_uploads` (
+	`key` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`name` text NOT NULL,
+	`page_count` integer,
+	`size_bytes` integer NOT NULL,
+	`created_at` text NOT NULL,
+	`state` text NOT NULL,
+	`failure_code` text,
+	`item_fields` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`state` text NOT NULL,
