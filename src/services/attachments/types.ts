@@ -34,12 +34,12 @@ export type AttachmentEvents = { changed: undefined };
 
 export interface AttachmentService extends SessionService {
   events: Emitter<AttachmentEvents>;
-  /** Oldest first. */
+  /** Stored PDFs first, then queued ones. */
   listAttachments(itemId: string): Promise<Attachment[]>;
   /** The PDFs of every item, deleted items included. */
   listAllAttachments(): Promise<Attachment[]>;
-  /** Takes over the file at `pdf.path` and queues its upload. Rejects with `AttachmentError` when the item is full. */
-  addAttachment(itemId: string, pdf: StagedPdf & { createdAt?: IsoTimestamp }): Promise<void>;
+  /** Takes over the file at `pdf.path` and queues its upload. Rejects with `PdfError` when the item is full. */
+  addAttachment(itemId: string, pdf: StagedPdf): Promise<void>;
   /** Downloads the PDF first if it is not on this phone. Callers only read the file. */
   getLocalPath(attachment: Pick<Attachment, 'key' | 'itemId'>): Promise<FilePath>;
   renameAttachment(attachment: Attachment, name: string): Promise<void>;
