@@ -38,7 +38,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
     apiUrl,
     appState: createFakeAppState(),
     backgroundTask: createFakeBackgroundTask(),
-    camera: createFakeCamera(),
+    camera: createFakeCamera({ files }),
     clock,
     datePicker: createFakeDatePicker(),
     device: createFakeDevice(),

@@ -1,15 +1,15 @@
-import { createAppStateAdapter } from '@/platform/appState/adapter';
-import { createHapticsAdapter } from '@/platform/haptics/adapter';
 import { createIdsAdapter } from '@/platform/ids/adapter';
 import { createKeyValueStoreAdapter } from '@/platform/keyValueStore/adapter';
 import { createSqliteAdapter } from '@/platform/sqlite/adapter';
 import type { Platform } from '@/platform/types';
 
+import { createFakeAppState } from '../fakes/appState';
 import { createFakeBackgroundTask } from '../fakes/backgroundTask';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeDatePicker } from '../fakes/datePicker';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDeviceLock } from '../fakes/deviceLock';
+import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeImages } from '../fakes/images';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createFakePrinter } from '../fakes/printer';
@@ -32,10 +32,10 @@ export type PreviewPlatform = ReturnType<typeof createPreviewPlatform>;
 export function createPreviewPlatform(apiUrl: string) {
   const network = createPreviewNetwork();
   const files = createPreviewFiles({ network });
-  const clock = createFakeClock();
+  const clock = createFakeClock(Intl.DateTimeFormat().resolvedOptions().timeZone);
   return {
     apiUrl,
-    appState: createAppStateAdapter(),
+    appState: createFakeAppState(),
     backgroundTask: createFakeBackgroundTask(),
     camera: createPreviewCamera({ files }),
     clock,
@@ -44,7 +44,7 @@ export function createPreviewPlatform(apiUrl: string) {
     deviceLock: createFakeDeviceLock(),
     filePicker: createPreviewFilePicker({ files }),
     files,
-    haptics: createHapticsAdapter(),
+    haptics: createFakeHaptics(),
     ids: createIdsAdapter(),
     images: createFakeImages({ files }),
     keyValueStore: createKeyValueStoreAdapter(),

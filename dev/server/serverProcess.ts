@@ -10,7 +10,7 @@ import { LOOPBACK_HOST } from './ports';
 import { waitUntil } from './waitUntil';
 
 /** The console script that `poetry -C server install` creates. */
-export const SERVER_EXECUTABLE = path.join(__dirname, '..', '..', 'server', '.venv', 'bin', 'foredue');
+const SERVER_EXECUTABLE = path.join(__dirname, '..', '..', 'server', '.venv', 'bin', 'foredue');
 
 const UNREACHABLE_RATE_LIMIT = '1000000';
 
@@ -21,6 +21,15 @@ interface ServerResources {
   attachmentDirectory: string;
   jwtSecret: string;
   smtpPort: number;
+}
+
+export interface ApiProcessOptions {
+  host: string;
+  port: number;
+  /** Defaults to the checkout's own console script. */
+  executable?: string;
+  /** Receives the API's log. */
+  onOutput?: (text: string) => void;
 }
 
 export function buildServerEnvironment(resources: ServerResources): ServerEnvironment {
@@ -40,19 +49,19 @@ export function buildServerEnvironment(resources: ServerResources): ServerEnviro
   };
 }
 
-export async function migrateDatabase(environment: ServerEnvironment): Promise<void> {
-  if (!existsSync(SERVER_EXECUTABLE)) {
+export async function migrateDatabase(environment: ServerEnvironment, executable = SERVER_EXECUTABLE): Promise<void> {
+  if (!existsSync(executable)) {
     throw new Error("The server's packages are not installed. Run `poetry -C server install`.");
   }
-  await promisify(execFile)(SERVER_EXECUTABLE, ['migrate'], { env: { ...process.env, ...environment } });
+  await promisify(execFile)(executable, ['migrate'], { env: { ...process.env, ...environment } });
 }
 
-/** Starts the API and resolves when it reports healthy. `onOutput` receives its log. */
+/** Starts the API and resolves when it reports healthy. */
 export async function startApiProcess(
   environment: ServerEnvironment,
-  { host, port, onOutput }: { host: string; port: number; onOutput?: (text: string) => void },
+  { host, port, executable = SERVER_EXECUTABLE, onOutput }: ApiProcessOptions,
 ): Promise<ChildProcess> {
-  const child = spawn(SERVER_EXECUTABLE, ['serve', '--host', host, '--port', String(port)], {
+  const child = spawn(executable, ['serve', '--host', host, '--port', String(port)], {
     env: { ...process.env, ...environment },
   });
   let outputTail = '';

@@ -12,6 +12,7 @@ import {
   migrateDatabase,
   startApiProcess,
   stopProcess,
+  type ApiProcessOptions,
   type ServerEnvironment,
 } from './serverProcess';
 
@@ -30,14 +31,13 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-interface TestServerOptions {
+interface TestServerOptions extends Pick<ApiProcessOptions, 'executable' | 'onOutput'> {
   /** Settings that replace the defaults. */
   environment?: ServerEnvironment;
-  onOutput?: (text: string) => void;
 }
 
 /** Starts the real API on a free port, with a migrated database, an attachment directory and an SMTP sink of its own. */
-export async function startServer({ environment: overrides, onOutput }: TestServerOptions = {}): Promise<TestServer> {
+export async function startServer({ environment: overrides, executable, onOutput }: TestServerOptions = {}): Promise<TestServer> {
   const databaseName = `foredue_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), databaseName);
   await createDatabaseIfMissing(databaseUrl);
@@ -48,7 +48,7 @@ export async function startServer({ environment: overrides, onOutput }: TestServ
     ...buildServerEnvironment({ databaseUrl, attachmentDirectory, jwtSecret, smtpPort: mailSink.smtpPort }),
     ...overrides,
   };
-  const processOptions = { host: LOOPBACK_HOST, port: await findFreePort(), onOutput };
+  const processOptions = { host: LOOPBACK_HOST, port: await findFreePort(), executable, onOutput };
 
   async function releaseResources(): Promise<void> {
     mailSink.stop();
@@ -57,7 +57,7 @@ export async function startServer({ environment: overrides, onOutput }: TestServ
   }
 
   try {
-    await migrateDatabase(environment);
+    await migrateDatabase(environment, executable);
     let apiProcess = await startApiProcess(environment, processOptions);
     const kill = (): Promise<void> => stopProcess(apiProcess, 'SIGKILL');
     return {
