@@ -49,6 +49,7 @@ class ErrorCode(StrEnum):
     CURSOR_EPOCH_MISMATCH = "cursor_epoch_mismatch"
 
     ATTACHMENT_NOT_FOUND = "attachment_not_found"
+    ATTACHMENT_DELETED = "attachment_deleted"
     ATTACHMENT_KEY_IN_USE = "attachment_key_in_use"
     ATTACHMENT_NOT_PDF = "attachment_not_pdf"
     ATTACHMENT_TOO_LARGE = "attachment_too_large"

@@ -32,7 +32,6 @@ UPLOAD_BODY = {
 async def upload_attachment(
     key: UUID,
     item_id: Annotated[UUID, Query(alias="itemId")],
-    page_count: Annotated[int, Query(alias="pageCount", ge=1, le=MAX_PAGE_COUNT)],
     name: Annotated[
         Name,
         BeforeValidator(lambda value: unquote(value)),
@@ -42,12 +41,13 @@ async def upload_attachment(
     db: Database,
     settings: AppSettings,
     caller: CurrentCaller,
+    page_count: Annotated[int | None, Query(alias="pageCount", ge=1, le=MAX_PAGE_COUNT)] = None,
 ) -> AttachmentResponse:
     """A repeated upload returns the stored attachment unchanged.
 
     Errors: `item_not_found`, `attachment_not_pdf`, `attachment_too_large`,
     `attachment_limit_reached`, `attachment_key_in_use`, `storage_quota_exceeded`,
-    `storage_unavailable` (507).
+    `attachment_deleted` (410), `storage_unavailable` (507).
     """
     upload = service.Upload(key=key, item_id=item_id, name=name, page_count=page_count)
     attachment = await service.store_attachment(

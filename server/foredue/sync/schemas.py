@@ -4,14 +4,18 @@ from uuid import UUID
 
 from pydantic import (
     AwareDatetime,
+    ConfigDict,
     Field,
     PlainValidator,
     StrictBool,
     StrictInt,
     StringConstraints,
+    TypeAdapter,
     ValidationError,
     with_config,
 )
+from pydantic.alias_generators import to_camel
+from pydantic.dataclasses import dataclass
 from typing_extensions import TypedDict
 
 from foredue.errors import ErrorCode
@@ -80,18 +84,22 @@ class Change(Schema):
     changed_fields: ChangedFields
 
 
-class MalformedChange(Schema):
+@dataclass(config=ConfigDict(alias_generator=to_camel))
+class MalformedChange:
     """A change that fails validation. It is rejected by itself, so it cannot block the queue."""
 
     id: Annotated[str, StringConstraints(max_length=80)]
     item_id: Annotated[UUID | object, Field(union_mode="left_to_right")] = None
 
 
+malformed_change_adapter = TypeAdapter(MalformedChange)
+
+
 def parse_change(value: object) -> Change | MalformedChange:
     try:
         return Change.model_validate(value)
     except ValidationError:
-        return MalformedChange.model_validate(value)
+        return malformed_change_adapter.validate_python(value)
 
 
 class PushRequest(Schema):
