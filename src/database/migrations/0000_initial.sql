@@ -44,8 +44,7 @@ CREATE TABLE `sync_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` text,
 	`last_synced_at` text,
-	`clock_offset_ms` integer DEFAULT 0 NOT NULL,
-	`restore_count` integer DEFAULT 0 NOT NULL
+	`clock_offset_ms` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `known_family_ids` (
