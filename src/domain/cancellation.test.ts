@@ -1,4 +1,10 @@
-import { getCancellationDeadline, getCancellationOption, listBindingDeadlines } from './cancellation';
+import {
+  getCancellationDeadline,
+  getCancellationOption,
+  getEarliestEndDate,
+  listBindingDeadlines,
+  listCancellationDeadlines,
+} from './cancellation';
 import type { Item } from './item';
 import { buildItem } from './testing/buildItem';
 
@@ -87,5 +93,27 @@ describe('listBindingDeadlines', () => {
     expect(
       listBindingDeadlines(buildContract({ cycle: 'weekly', cycleInterval: 4, termEndDate: null }), range),
     ).toEqual([]);
+  });
+});
+
+test('every later deadline of a monthly contract follows that of its term', () => {
+  expect(listCancellationDeadlines(buildContract(), { from: '2027-01-10', to: '2027-05-01' })).toEqual([
+    '2027-03-01',
+    '2027-04-01',
+    '2027-05-01',
+  ]);
+});
+
+describe('getEarliestEndDate', () => {
+  test('is the end of the term after the last payment was recorded', () => {
+    expect(getEarliestEndDate(buildContract({ lastPaymentDate: '2027-05-01' }), '2027-01-10')).toBe('2027-06-01');
+  });
+
+  test('is the end of a term that has no notice period', () => {
+    expect(getEarliestEndDate(buildContract({ noticePeriodCount: null }), '2027-05-20')).toBe('2027-06-01');
+  });
+
+  test('is null when it is too late for the term and no renewal follows', () => {
+    expect(getEarliestEndDate(buildContract({ cycle: null }), '2027-05-20')).toBeNull();
   });
 });

@@ -52,17 +52,32 @@ export function getCancellationDeadline(item: ContractFields, today: IsoDate): I
   return getCancellationOption(item, today)?.deadline ?? null;
 }
 
-/**
- * Lists the deadlines in `range` that are costly to miss: a term's end, and renewals more than a month apart.
- * Reminders, the calendar and "Expiring soon" use these; a deadline that returns every month would only be noise.
- */
-export function listBindingDeadlines(item: ContractFields, range: DateRange): IsoDate[] {
+/** Lists every deadline in `range`, in order. */
+export function listCancellationDeadlines(item: ContractFields, range: DateRange): IsoDate[] {
   const deadlines: IsoDate[] = [];
-  let option = getCancellationOption(item, range.from);
-  while (option !== null && option.deadline <= range.to && option.deadline < MAX_DATE) {
-    if (option.basis === 'renewal' && repeatsAtLeastMonthly(item)) break;
-    deadlines.push(option.deadline);
-    option = getCancellationOption(item, addDays(option.deadline, 1));
+  let deadline = getCancellationDeadline(item, range.from);
+  while (deadline !== null && deadline <= range.to && deadline < MAX_DATE) {
+    deadlines.push(deadline);
+    deadline = getCancellationDeadline(item, addDays(deadline, 1));
   }
   return deadlines;
+}
+
+/**
+ * Lists the deadlines in `range` that are costly to miss: a term's end, and renewals more than a month apart.
+ * Only these get a reminder; one that returns every month would be noise.
+ */
+export function listBindingDeadlines(item: ContractFields, range: DateRange): IsoDate[] {
+  if (!repeatsAtLeastMonthly(item)) return listCancellationDeadlines(item, range);
+  const option = item.termEndDate === null ? null : getCancellationOption(item, range.from);
+  return option?.basis === 'term' && option.deadline <= range.to ? [option.deadline] : [];
+}
+
+/** Returns the date for a letter of notice, or null when only "the earliest possible date" can be requested. */
+export function getEarliestEndDate(item: ContractFields, today: IsoDate): IsoDate | null {
+  // The user may have recorded the last payment before writing the letter.
+  const option = getCancellationOption({ ...item, lastPaymentDate: null }, today);
+  if (option !== null) return option.endDate;
+  const isTermAhead = item.termEndDate !== null && item.termEndDate >= today;
+  return isTermAhead && getNoticePeriod(item) === null ? item.termEndDate : null;
 }

@@ -47,3 +47,12 @@ test.each([{ cancelled: true }, { deleted: true }, { lastPaymentDate: '2027-01-0
     expect(listExpiringSoon([buildItem({ nextDate: '2027-01-05', ...overrides })], TODAY)).toEqual([]);
   },
 );
+
+test.each([
+  ['2027-01-31', true],
+  ['2027-02-01', false],
+])('for a monthly charge on %s with two weeks of notice, needing action is %s', (nextDate, needsAction) => {
+  const item = buildItem({ nextDate, autoRenew: true, noticePeriodCount: 2, noticePeriodUnit: 'week' });
+
+  expect(listExpiringSoon([item], TODAY)).toMatchObject([{ reason: 'cancellationDeadline', needsAction }]);
+});

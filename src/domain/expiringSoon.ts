@@ -1,5 +1,5 @@
-import { listBindingDeadlines } from './cancellation';
-import { addDays, compareDates, type DateRange } from './dates';
+import { getCancellationDeadline, listBindingDeadlines } from './cancellation';
+import { addDays, compareDates, type DateRange, getDaysBetween } from './dates';
 import type { IsoDate, Item } from './item';
 import { getOutstandingDate, isAutoRenewing } from './schedule';
 import { getPendingTrialEndDate } from './trial';
@@ -12,7 +12,7 @@ export interface ExpiringEntry {
   item: Item;
   date: IsoDate;
   reason: DateReason;
-  /** False only for a routine automatic charge. */
+  /** False for an automatic charge, and for a monthly deadline that is more than `reminderDays` away. */
   needsAction: boolean;
 }
 
@@ -26,12 +26,15 @@ function findMostUrgentEntry(item: Item, range: DateRange): ExpiringEntry | unde
   if (trialEndDate !== null && trialEndDate <= range.to) {
     entries.push({ item, date: trialEndDate, reason: 'trialEnd', needsAction: true });
   }
-  for (const date of listBindingDeadlines(item, range)) {
-    entries.push({ item, date, reason: 'cancellationDeadline', needsAction: true });
-  }
   const dueDate = getOutstandingDate(item, range.from);
   if (dueDate !== null && dueDate <= range.to) {
     entries.push({ item, date: dueDate, reason: 'due', needsAction: !isAutoRenewing(item) });
+  }
+  const deadline = getCancellationDeadline(item, range.from);
+  if (deadline !== null && deadline <= range.to) {
+    const needsAction =
+      getDaysBetween(range.from, deadline) <= item.reminderDays || listBindingDeadlines(item, range).length > 0;
+    entries.push({ item, date: deadline, reason: 'cancellationDeadline', needsAction });
   }
   return entries.sort(compareByUrgency)[0];
 }

@@ -32,6 +32,10 @@ export function listOutstandingOccurrences(item: ScheduleFields, today: IsoDate,
   return listOccurrences(item, isAutoRenewing(item) ? { from: getLaterDate(range.from, today), to: range.to } : range);
 }
 
+export function listForecastMonths(today: IsoDate): IsoMonth[] {
+  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => shiftMonth(getMonth(today), index));
+}
+
 /** Returns the range from the first day of the current month to the last day of the twelfth. */
 export function getForecastRange(today: IsoDate): DateRange {
   const month = getMonth(today);
@@ -51,10 +55,7 @@ export function calculateLeftToPay(items: readonly ItemFields[], today: IsoDate,
 }
 
 function buildForecast(currency: string, amountsByMonth: Map<IsoMonth, number>, today: IsoDate): CurrencyForecast {
-  const months = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
-    const month = shiftMonth(getMonth(today), index);
-    return { month, amountMinor: amountsByMonth.get(month) ?? 0 };
-  });
+  const months = listForecastMonths(today).map((month) => ({ month, amountMinor: amountsByMonth.get(month) ?? 0 }));
   return {
     currency,
     months,

@@ -1,4 +1,4 @@
-import { listBindingDeadlines } from '../cancellation';
+import { listBindingDeadlines, listCancellationDeadlines } from '../cancellation';
 import {
   addDays,
   addMonths,
@@ -42,8 +42,13 @@ export interface CalendarMonth {
   totals: MonthTotal[];
 }
 
-/** Lists the item's outstanding due dates, binding cancellation deadlines and trial end in `range`. */
-export function listOutstandingEntries(item: Item, today: IsoDate, range: DateRange): CalendarEntry[] {
+/** Lists the item's outstanding due dates, cancellation deadlines and trial end in `range`. */
+function listOutstandingEntries(
+  item: Item,
+  today: IsoDate,
+  range: DateRange,
+  listDeadlines: typeof listCancellationDeadlines,
+): CalendarEntry[] {
   const price = getPrice(item);
   const entries = listOutstandingOccurrences(item, today, range).map((date): CalendarEntry => ({
     item,
@@ -52,7 +57,7 @@ export function listOutstandingEntries(item: Item, today: IsoDate, range: DateRa
     state: date < today ? 'overdue' : 'upcoming',
     price,
   }));
-  for (const date of listBindingDeadlines(item, { from: getLaterDate(range.from, today), to: range.to })) {
+  for (const date of listDeadlines(item, { from: getLaterDate(range.from, today), to: range.to })) {
     entries.push({ item, date, reason: 'cancellationDeadline', state: 'upcoming', price: null });
   }
   const trialEndDate = getPendingTrialEndDate(item, today);
@@ -105,7 +110,10 @@ export function buildCalendarMonth(
   const range = getMonthRange(month);
   const entries = items
     .filter((item) => !item.deleted)
-    .flatMap((item) => [...listOutstandingEntries(item, today, range), ...listSettledEntries(item, today, range)]);
+    .flatMap((item) => [
+      ...listOutstandingEntries(item, today, range, listCancellationDeadlines),
+      ...listSettledEntries(item, today, range),
+    ]);
 
   const entriesByDate = new Map<IsoDate, CalendarEntry[]>();
   for (const entry of entries) {
@@ -131,11 +139,11 @@ export function listMonthWeeks(month: IsoMonth, firstWeekday: number): IsoDate[]
   );
 }
 
-/** Lists the entries for another calendar app: all of the coming year, and the next date of each item beyond it. */
+/** Lists the entries for another calendar app: the coming year, and each later next date. Monthly deadlines stay out. */
 export function listExportEntries(items: readonly Item[], today: IsoDate): CalendarEntry[] {
   const yearEnd = addDays(addMonths(today, MONTHS_PER_YEAR), -1);
   return items.flatMap((item) => {
     const to = getLaterDate(yearEnd, getNextDueDate(item, today));
-    return listOutstandingEntries(item, today, { from: today, to });
+    return listOutstandingEntries(item, today, { from: today, to }, listBindingDeadlines);
   });
 }
