@@ -94,7 +94,9 @@ test('shows a notification at once with a trigger that the library accepts', asy
   await createNotificationsAdapter().show(CONTENT);
 
   const trigger = library.scheduleNotificationAsync.mock.calls[0]?.[0].trigger;
-  expect(parseTrigger(trigger)).toEqual(Platform.select({ ios: null, android: { type: 'channel', channelId: 'reminders' } }));
+  expect(parseTrigger(trigger)).toEqual(
+    Platform.select({ ios: null, android: { type: 'channel', channelId: 'reminders' } }),
+  );
 });
 
 test('lists the ids of the pending requests', async () => {

@@ -2,10 +2,19 @@ import type { ReminderEvent } from '@/domain/reminders/types';
 import type { NotificationResponse } from '@/platform/notifications/types';
 import { QUICK_ACTION_IDS, type QuickActionId } from '@/platform/quickActions/types';
 
-import { NOTIFICATION_ACTION_IDS, type NotificationActionId, reminderEventSchema } from '../reminders/notificationContent';
+import {
+  NOTIFICATION_ACTION_IDS,
+  type NotificationActionId,
+  reminderEventSchema,
+} from '../reminders/notificationContent';
+
+export interface ReminderIntent {
+  type: 'openItem' | NotificationActionId;
+  event: ReminderEvent;
+}
 
 /** What the user asked for from outside the app. */
-export type LaunchIntent = { type: QuickActionId } | { type: 'openItem' | NotificationActionId; event: ReminderEvent };
+export type LaunchIntent = { type: QuickActionId } | ReminderIntent;
 
 /** Returns null for an action that this version does not have. */
 export function parseQuickAction(actionId: string): LaunchIntent | null {

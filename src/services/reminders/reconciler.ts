@@ -1,6 +1,11 @@
 import type { Database } from '@/database/database';
 import { type PlanInput, planNotifications } from '@/domain/reminders/plan';
-import { getNotificationId, getRecordChanges, isAwaitingDelivery, listNewlySentRecords } from '@/domain/reminders/records';
+import {
+  getNotificationId,
+  getRecordChanges,
+  isAwaitingDelivery,
+  listNewlySentRecords,
+} from '@/domain/reminders/records';
 import type { PlannedNotification, Snooze } from '@/domain/reminders/types';
 import type { Localizer } from '@/i18n/localizer';
 import type { NotificationPermission } from '@/platform/notifications/types';

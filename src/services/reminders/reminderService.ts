@@ -5,6 +5,7 @@ import { addDays } from '@/domain/dates';
 import type { ReminderEvent } from '@/domain/reminders/types';
 import type { Platform } from '@/platform/types';
 
+import type { AppLockService } from '../appLock/appLockService';
 import type { ItemService } from '../items/types';
 import type { SettingsService } from '../settings/settingsService';
 import type { SyncEngine, SyncEvents } from '../sync/types';
@@ -40,13 +41,14 @@ type Dependencies = ReconcilerDependencies &
   FamilyAnnouncerDependencies &
   PushRegistrationDependencies & {
     platform: Pick<Platform, 'backgroundTask' | 'keyValueStore' | 'systemSettings'>;
+    appLock: Pick<AppLockService, 'runWithoutLocking'>;
     items: Pick<ItemService, 'events'>;
     settings: Pick<SettingsService, 'store'>;
     sync: Pick<SyncEngine, 'events' | 'addTask'>;
   };
 
 export function createReminderService(dependencies: Dependencies): ReminderService {
-  const { platform, items, settings, sync, today } = dependencies;
+  const { platform, appLock, items, settings, sync, today } = dependencies;
   const reconciler = createReconciler(dependencies);
   const announcer = createFamilyAnnouncer(dependencies);
   const pushRegistration = createPushRegistration(dependencies);
@@ -119,11 +121,14 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
     },
     async enableNotifications() {
       if ((await platform.notifications.getPermission()) === 'denied') return platform.systemSettings.open();
-      await platform.notifications.requestPermission();
+      // Android's prompt sends the app to the background.
+      await appLock.runWithoutLocking(() => platform.notifications.requestPermission());
       await reconcile();
     },
     async snooze(event) {
-      await mutex.runExclusive(() => reconciler.saveSnooze({ ...event, date: addDays(today.store.getState().today, 1) }));
+      await mutex.runExclusive(() =>
+        reconciler.saveSnooze({ ...event, date: addDays(today.store.getState().today, 1) }),
+      );
       await reconcile();
     },
     sendTestNotification() {

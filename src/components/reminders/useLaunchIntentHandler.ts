@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getRenewalChanges } from '@/domain/itemChanges';
+import { hasEvent, isRenewable } from '@/domain/reminders/itemReminders';
+import { useReminderActions } from '@/hooks/reminders/useReminderActions';
+import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { LaunchIntent, ReminderIntent } from '@/services/launchIntents/launchIntent';
+
+import { useSnackbar } from '../design-system';
+
+/** Returns the function that carries out a quick action or the response to a notification. */
+export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void> {
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const today = useToday();
+  const { t, formatTime } = useLocalizer();
+  const { notifyHour } = useSettings();
+  const { getItem, updateItem, snooze } = useReminderActions();
+
+  async function handleReminderIntent({ type, event }: ReminderIntent): Promise<void> {
+    const item = await getItem(event.itemId);
+    if (item === null || item.deleted) return showSnackbar({ message: t('reminders.result.unavailable') });
+    navigation.navigate('ItemDetail', { itemId: item.id });
+
+    if (type === 'markRenewed' && isRenewable(item, event, today)) {
+      await updateItem(item.id, getRenewalChanges(item, today));
+    } else if (type === 'snooze' && hasEvent(item, event, today)) {
+      await snooze(event);
+      showSnackbar({ message: t('reminders.result.snoozed', { time: formatTime(notifyHour) }) });
+    } else if (type !== 'openItem') {
+      showSnackbar({ message: t('reminders.result.outdated') });
+    }
+  }
+
+  return async (intent) => {
+    switch (intent.type) {
+      case 'addItem':
+        return navigation.navigate('ItemEditor');
+      case 'scanDocument':
+        return navigation.navigate('Scanner');
+      case 'expiringSoon':
+        return navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
+      default:
+        return handleReminderIntent(intent);
+    }
+  };
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Button, ListCard, ListRow, Section, useSnackbar } from '@/components/design-system';
+import { CategoryTile } from '@/components/items/CategoryTile';
+import { useItems } from '@/hooks/items/useItems';
+import { useMutedItems } from '@/hooks/reminders/useMutedItems';
+import { useAction } from '@/hooks/useAction';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+export function MutedItems(): ReactElement | null {
+  const { t } = useLocalizer();
+  const { isMuted, setMuted } = useMutedItems();
+  const mutedItems = useItems().data?.filter((item) => isMuted(item.id)) ?? [];
+  const unmute = useAction((itemId: string) => setMuted(itemId, false), useSnackbar());
+  if (mutedItems.length === 0) return null;
+
+  return (
+    <Section title={t('reminders.muted')}>
+      <ListCard>
+        {mutedItems.map(({ id, name, category }) => (
+          <ListRow
+            key={id}
+            leading={<CategoryTile category={category} size={38} />}
+            title={name}
+            accessory={
+              <Button
+                compact
+                variant="secondary"
+                label={t('reminders.screen.unmute')}
+                accessibilityLabel={t('reminders.screen.unmuteItem', { name })}
+                onPress={() => unmute.run(id)}
+              />
+            }
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
