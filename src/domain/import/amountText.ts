@@ -1,0 +1,63 @@
+import { parseAmount } from '@/domain/money';
+
+import type { DecimalSeparator } from './types';
+
+export interface AmountText {
+  /** Digits and separators. */
+  number: string;
+  /** A currency symbol or code; empty when there is none. */
+  symbol: string;
+}
+
+const SYMBOL = String.raw`[^\d\s.,/()%=+\-−–]{1,4}\.?`;
+const SYMBOL_PATTERN = new RegExp(`^${SYMBOL}$`);
+/** `,-` closes a whole amount in Czech and German: `1 200,- Kč`. */
+const AMOUNT_PATTERN = new RegExp(String.raw`^(${SYMBOL})?\s*\+?([.,]?\d[\d\s.,'’]*?)(?:[.,][-–]+)?\s*(${SYMBOL})?$`);
+/** One separator before three digits, which may be thousands or decimals. */
+const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+export function isCurrencySymbol(text: string): boolean {
+  return SYMBOL_PATTERN.test(text);
+}
+
+/** Splits `Kč4380.5` or `1.150,00 €`. Returns null for text of any other shape, negative amounts included. */
+export function splitAmount(text: string): AmountText | null {
+  const [, prefix, number, suffix] = AMOUNT_PATTERN.exec(text.normalize('NFKC')) ?? [];
+  if (number === undefined || (prefix && suffix)) return null;
+  // Without a digit before it, the point of `Rs.500` or `kr.50` belongs to the symbol; that of `$.50` does not.
+  if (prefix?.endsWith('.') && !/[a-z]\.$/i.test(prefix)) return { number: `.${number}`, symbol: prefix.slice(0, -1) };
+  return { number, symbol: prefix ?? suffix ?? '' };
+}
+
+function findDecimalSeparator(number: string): DecimalSeparator | null {
+  const separators = number.match(/[.,]/g) ?? [];
+  const lastSeparator = separators.at(-1);
+  if (lastSeparator === undefined || AMBIGUOUS_NUMBER_PATTERN.test(number)) return null;
+  const isGroupSeparator = separators.indexOf(lastSeparator) < separators.length - 1;
+  return (lastSeparator === '.') === isGroupSeparator ? ',' : '.';
+}
+
+export type DecimalSeparatorEvidence = { separator: DecimalSeparator } | { example: string };
+
+/** Finds the separator that the unambiguous `numbers` agree on, or a number that cannot be read without one. */
+export function inferDecimalSeparator(numbers: string[]): DecimalSeparatorEvidence {
+  const example = numbers.find((number) => AMBIGUOUS_NUMBER_PATTERN.test(number));
+  if (example === undefined) return { separator: '.' };
+  const [separator, ...others] = new Set(numbers.map(findDecimalSeparator).filter((entry) => entry !== null));
+  return separator && others.length === 0 ? { separator } : { example };
+}
+
+/** Rewrites a number of the form `1.150` so that it reads the same in every locale. */
+function disambiguateNumber(number: string, decimalSeparator: DecimalSeparator): string {
+  if (!/^\d+[.,]\d{3}$/.test(number)) return number;
+  const separator = AMBIGUOUS_NUMBER_PATTERN.exec(number)?.[1] ?? decimalSeparator;
+  return separator === decimalSeparator ? `${number.replace(',', '.')}0` : number.replace(separator, '');
+}
+
+export function parseImportedAmount(
+  number: string,
+  currency: string,
+  decimalSeparator: DecimalSeparator = '.',
+): number | null {
+  return parseAmount(disambiguateNumber(number, decimalSeparator), currency, 'en');
+}

@@ -1,0 +1,5 @@
+import { useAppServices } from '@/context/ServicesContext';
+
+export function useAppVersion(): string {
+  return useAppServices().platform.device.appVersion;
+}

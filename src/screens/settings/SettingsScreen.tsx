@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { SecuritySettingsRows } from '@/components/account/SecuritySettingsRows';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { CurrencySheet } from '@/components/CurrencySheet';
+import { ListCard, ListRow, Section, TabScreen } from '@/components/design-system';
+import { useDeletedItems } from '@/hooks/items/useItems';
+import { useAppVersion } from '@/hooks/settings/useAppVersion';
+import { useSettings } from '@/hooks/useSettings';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { ProfileCard } from './ProfileCard';
+import { useSettingsUpdate } from './useSettingsUpdate';
+
+export function SettingsScreen(): ReactElement {
+  const { t, language, formatNumber, formatTime } = useLocalizer();
+  const { navigate } = useNavigation();
+  const { theme, defaultCurrency, notifyHour } = useSettings();
+  const updateSettings = useSettingsUpdate();
+  const appVersion = useAppVersion();
+  const deletedItemCount = useDeletedItems().data?.length ?? 0;
+  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
+
+  return (
+    <TabScreen title={t('common.tabs.settings')}>
+      <ProfileCard />
+      <Section title={t('settings.sections.household')}>
+        <ListCard>
+          <ListRow
+            icon="account-group-outline"
+            tint="blue"
+            title={t('settings.family')}
+            onPress={() => navigate('Family')}
+          />
+          <ListRow
+            icon="bell-outline"
+            tint="amber"
+            title={t('settings.reminders')}
+            value={formatTime(notifyHour)}
+            onPress={() => navigate('Reminders')}
+          />
+        </ListCard>
+      </Section>
+      <Section title={t('settings.sections.preferences')}>
+        <ListCard>
+          <ListRow
+            icon="palette-outline"
+            tint="coral"
+            title={t('settings.appearance.title')}
+            value={t(`settings.appearance.themes.${theme}`)}
+            onPress={() => navigate('Appearance')}
+          />
+          <ListRow
+            icon="translate"
+            tint="violet"
+            title={t('settings.language.title')}
+            value={LANGUAGE_NAMES[language]}
+            onPress={() => navigate('Language')}
+          />
+          <ListRow
+            icon="wallet-outline"
+            tint="green"
+            title={t('settings.defaultCurrency')}
+            value={defaultCurrency}
+            onPress={() => setIsCurrencySheetVisible(true)}
+          />
+        </ListCard>
+      </Section>
+      <Section title={t('settings.sections.security')}>
+        <ListCard>
+          <SecuritySettingsRows />
+        </ListCard>
+      </Section>
+      <Section title={t('settings.sections.data')}>
+        <ListCard>
+          <ListRow
+            icon="tray-arrow-down"
+            tint="green"
+            title={t('transfer.import.title')}
+            subtitle={t('settings.importHint')}
+            onPress={() => navigate('Import')}
+          />
+          <ListRow
+            icon="tray-arrow-up"
+            tint="blue"
+            title={t('transfer.export.title')}
+            subtitle={t('settings.exportHint')}
+            onPress={() => navigate('Export')}
+          />
+          <ListRow
+            icon="delete-restore"
+            tint="amber"
+            title={t('settings.deleted.title')}
+            value={deletedItemCount > 0 ? formatNumber(deletedItemCount) : undefined}
+            onPress={() => navigate('RecentlyDeleted')}
+          />
+        </ListCard>
+      </Section>
+      <Section title={t('common.appName')}>
+        <ListCard>
+          <ListRow
+            icon="shield-lock-outline"
+            tint="violet"
+            title={t('settings.privacy.title')}
+            onPress={() => navigate('Privacy')}
+          />
+          <ListRow
+            icon="information-outline"
+            title={t('settings.about.title')}
+            value={appVersion}
+            onPress={() => navigate('About')}
+          />
+          <ListRow
+            destructive
+            icon="account-remove-outline"
+            title={t('settings.deleteAccount')}
+            onPress={() => navigate('DeleteAccount')}
+          />
+        </ListCard>
+      </Section>
+      <SignOutButton />
+      <CurrencySheet
+        visible={isCurrencySheetVisible}
+        value={defaultCurrency}
+        onSelect={(currency) => {
+          updateSettings({ defaultCurrency: currency });
+          setIsCurrencySheetVisible(false);
+        }}
+        onClose={() => setIsCurrencySheetVisible(false)}
+      />
+    </TabScreen>
+  );
+}

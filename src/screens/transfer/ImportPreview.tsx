@@ -1,0 +1,159 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  Column,
+  ListCard,
+  ListCardSegment,
+  ListRow,
+  ProgressBar,
+  Screen,
+  SectionHeader,
+  Text,
+} from '@/components/design-system';
+import type { ImportEntry, ImportPreview as Preview, RowProblem } from '@/domain/import/types';
+import type { ImportFlow, PreviewStep } from '@/hooks/transfer/useImportFlow';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
+
+import { ImportErrorBanner } from './ImportErrorBanner';
+import { EntryRow, ProblemRow } from './PreviewRows';
+
+type SectionName = 'problems' | 'duplicates' | 'ready';
+
+type ListElement =
+  | { type: 'header'; section: SectionName; rows: (ImportEntry | RowProblem)[] }
+  | { type: 'row'; row: ImportEntry | RowProblem; isFirst: boolean; isLast: boolean };
+
+/** What needs the user's attention comes first. */
+function buildListElements({ entries, problems, duplicateRowNumbers }: Preview): ListElement[] {
+  const sections: [SectionName, (ImportEntry | RowProblem)[]][] = [
+    ['problems', problems],
+    ['duplicates', entries.filter(({ rowNumber }) => duplicateRowNumbers.has(rowNumber))],
+    ['ready', entries.filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber))],
+  ];
+  return sections
+    .filter(([, rows]) => rows.length > 0)
+    .flatMap(([section, rows]): ListElement[] => [
+      { type: 'header', section, rows },
+      ...rows.map((row, index) => ({
+        type: 'row' as const,
+        row,
+        isFirst: index === 0,
+        isLast: index === rows.length - 1,
+      })),
+    ]);
+}
+
+export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewStep }): ReactElement {
+  const { t, formatNumber, formatPercent } = useLocalizer();
+  const { source, preview, mappingStep } = step;
+  const [skippedRowNumbers, setSkippedRowNumbers] = useState(preview.duplicateRowNumbers);
+  const elements = useMemo(() => buildListElements(preview), [preview]);
+  const selectedEntries = preview.entries.filter(({ rowNumber }) => !skippedRowNumbers.has(rowNumber));
+
+  function setSelected(rows: { rowNumber: number }[], isSelected: boolean): void {
+    if (flow.isBusy) return;
+    const rowNumbers = new Set(skippedRowNumbers);
+    for (const { rowNumber } of rows) {
+      if (isSelected) rowNumbers.delete(rowNumber);
+      else rowNumbers.add(rowNumber);
+    }
+    setSkippedRowNumbers(rowNumbers);
+  }
+
+  function renderElement(element: ListElement): ReactElement {
+    if (element.type === 'header') {
+      const { section, rows } = element;
+      const hasSkippedRow = rows.some(({ rowNumber }) => skippedRowNumbers.has(rowNumber));
+      const action = {
+        label: t(hasSkippedRow ? 'transfer.import.preview.selectAll' : 'transfer.import.preview.selectNone'),
+        onPress: () => setSelected(rows, hasSkippedRow),
+      };
+      return (
+        <View style={styles.sectionHeader}>
+          <SectionHeader
+            title={`${t(`transfer.import.preview.${section}`)} · ${formatNumber(rows.length)}`}
+            action={section === 'problems' ? undefined : action}
+          />
+        </View>
+      );
+    }
+    const { row, isFirst, isLast } = element;
+    const isSkipped = skippedRowNumbers.has(row.rowNumber);
+    return (
+      <ListCardSegment isFirst={isFirst} isLast={isLast}>
+        {'cause' in row ? (
+          <ProblemRow problem={row} />
+        ) : (
+          <EntryRow entry={row} isSelected={!isSkipped} onToggle={() => setSelected([row], isSkipped)} />
+        )}
+      </ListCardSegment>
+    );
+  }
+
+  function renderFooter(): ReactElement {
+    if (flow.progress !== null) {
+      const label = t('transfer.import.preview.progress', { percentage: formatPercent(flow.progress) });
+      return (
+        <Column gap="sm" style={styles.progress}>
+          <Text variant="smallMedium" align="center">
+            {label}
+          </Text>
+          <ProgressBar label={label} progress={flow.progress} />
+        </Column>
+      );
+    }
+    const count = selectedEntries.length;
+    return (
+      <Column gap="sm">
+        <ImportErrorBanner error={flow.error} />
+        <Button
+          label={count > 0 ? t('transfer.import.preview.action', { count }) : t('transfer.import.preview.nothing')}
+          disabled={count === 0}
+          loading={flow.isBusy}
+          onPress={() => flow.importEntries(step, selectedEntries)}
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <Screen title={t('transfer.import.preview.title')} scroll={false} footer={renderFooter()}>
+      <FlashList
+        data={elements}
+        extraData={skippedRowNumbers}
+        keyExtractor={(element) => (element.type === 'header' ? element.section : String(element.row.rowNumber))}
+        getItemType={(element) => element.type}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <ListCard>
+            <ListRow
+              icon={source.type === 'archive' ? 'folder-zip-outline' : 'file-table-outline'}
+              tint={source.type === 'archive' ? 'violet' : 'green'}
+              title={source.file.name}
+              subtitle={t(`transfer.import.formats.${source.type === 'archive' ? 'archive' : source.table.format}`)}
+            />
+            {mappingStep && (
+              <ListRow
+                icon="table-edit"
+                title={t('transfer.import.preview.editColumns')}
+                disabled={flow.isBusy}
+                onPress={() => flow.editMapping(mappingStep)}
+              />
+            )}
+          </ListCard>
+        }
+        renderItem={({ item }) => renderElement(item)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  progress: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Button, ListCard, ListRow, Screen, Section } from '@/components/design-system';
+import type { ImportFlow } from '@/hooks/transfer/useImportFlow';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { ImportErrorBanner } from './ImportErrorBanner';
+import { StepHeading } from './StepHeading';
+
+const SOURCES = [
+  { key: 'spreadsheet', icon: 'file-table-outline', tint: 'green' },
+  { key: 'foredue', icon: 'folder-zip-outline', tint: 'violet' },
+  { key: 'otherApps', icon: 'swap-horizontal', tint: 'blue' },
+] as const;
+
+export function ImportStart({ flow }: { flow: ImportFlow }): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Screen
+      title={t('transfer.import.title')}
+      footer={
+        <Button
+          icon="folder-open-outline"
+          label={t('transfer.import.start.action')}
+          loading={flow.isBusy}
+          onPress={flow.pickFile}
+        />
+      }
+    >
+      <ImportErrorBanner error={flow.error} />
+      <StepHeading title={t('transfer.import.start.title')} message={t('transfer.import.start.message')} />
+      <Section title={t('transfer.import.start.sources')} footer={t('transfer.import.start.privacy')}>
+        <ListCard>
+          {SOURCES.map(({ key, icon, tint }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              tint={tint}
+              title={t(`transfer.import.start.${key}.title`)}
+              subtitle={t(`transfer.import.start.${key}.text`)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

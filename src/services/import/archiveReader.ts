@@ -1,0 +1,70 @@
+import { strFromU8 } from 'fflate';
+import { unzipRaw, type ZipEntry } from 'unzipit';
+
+import { MANIFEST_PATH } from '@/domain/export/archiveManifest';
+import { parseArchiveManifest } from '@/domain/import/archiveItems';
+import { ImportError } from '@/domain/import/errors';
+import type { ImportEntry } from '@/domain/import/types';
+import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
+import type { FilePath, Files } from '@/platform/files/types';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+/** Above what 10,000 items with long notes need, and below what a phone can parse. */
+const MAX_MANIFEST_SIZE_BYTES = 128 * 1024 * 1024;
+/** Entries that mark Excel, OpenDocument and Numbers files, which are ZIPs too. */
+const WORKBOOK_ENTRY_PATTERN = /^(xl\/|mimetype$|Index\/)/;
+
+type ArchiveFiles = Pick<Files, 'getSize' | 'readChunk'>;
+
+export interface ArchiveReader {
+  entries: ImportEntry[];
+  /** Reads one of the PDFs that `entries` name. */
+  readPdf(path: string): Promise<Uint8Array>;
+}
+
+export async function isZipFile(files: ArchiveFiles, path: FilePath): Promise<boolean> {
+  return strFromU8(await files.readChunk(path, 0, ZIP_SIGNATURE.length), true) === ZIP_SIGNATURE;
+}
+
+function throwDamagedArchive(cause?: unknown): never {
+  throw new ImportError('damagedArchive', {}, { cause });
+}
+
+/**
+ * Finds entries through the ZIP's central directory and reads them on demand. fflate's streaming reader searches
+ * the data for the next header instead, which cuts short a PDF that contains those four bytes.
+ */
+async function listZipEntries(files: ArchiveFiles, path: FilePath): Promise<Map<string, ZipEntry>> {
+  const { entries } = await unzipRaw({
+    getLength: () => files.getSize(path),
+    read: (offset, length) => files.readChunk(path, offset, length),
+  }).catch(throwDamagedArchive);
+  return new Map(entries.map((entry) => [entry.name, entry]));
+}
+
+/** Validates the manifest and checks that each PDF is present. Throws `ImportError`. */
+export async function openArchive(files: ArchiveFiles, path: FilePath): Promise<ArchiveReader> {
+  const zipEntries = await listZipEntries(files, path);
+  const manifestEntry = zipEntries.get(MANIFEST_PATH);
+  if (!manifestEntry) {
+    const isWorkbook = [...zipEntries.keys()].some((name) => WORKBOOK_ENTRY_PATTERN.test(name));
+    throw new ImportError(isWorkbook ? 'workbook' : 'unknownArchive');
+  }
+  if (manifestEntry.size > MAX_MANIFEST_SIZE_BYTES) throwDamagedArchive();
+
+  const entries = parseArchiveManifest(await manifestEntry.json().catch(throwDamagedArchive));
+  for (const { rowNumber, fields, attachments } of entries) {
+    const isComplete = attachments.every(
+      (pdf) => zipEntries.get(pdf.path)?.size === pdf.sizeBytes && pdf.sizeBytes <= MAX_PDF_SIZE_BYTES,
+    );
+    if (!isComplete) throw new ImportError('damagedPdf', { rowNumber, name: fields.name });
+  }
+
+  return {
+    entries,
+    async readPdf(pdfPath) {
+      const entry = zipEntries.get(pdfPath) ?? throwDamagedArchive();
+      return new Uint8Array(await entry.arrayBuffer().catch(throwDamagedArchive));
+    },
+  };
+}

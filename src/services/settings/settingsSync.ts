@@ -1,0 +1,86 @@
+import type { ApiClient } from '@/api/client';
+import type { SyncEngine, SyncTaskContext } from '@/services/sync/types';
+import type { SessionService } from '@/services/types';
+
+import type { SettingsService } from './settingsService';
+import { acknowledgeChanges, DEFAULT_STORED_SETTINGS, mergeServerValues, userSettingsSchema } from './storedSettings';
+
+interface Dependencies {
+  userId: string;
+  api: { sdk: Pick<ApiClient['sdk'], 'getCurrentUser' | 'updateCurrentUser'> };
+  settings: SettingsService;
+  sync: Pick<SyncEngine, 'addTask' | 'addRecoveryTask' | 'requestSync'>;
+}
+
+/** Carries the settings between this phone and the account. Each setting's last arrival wins. */
+export function createSettingsSync({ userId, api, settings, sync }: Dependencies): SessionService {
+  let unsubscribers: (() => void)[] = [];
+
+  /** The language is sent only when it changes here, or two phones in different languages would overwrite each other. */
+  function getUnreportedLanguage() {
+    const { language } = settings.getLocalizer();
+    return language === settings.getStored().reportedLanguage ? undefined : language;
+  }
+
+  function hasUnsentChanges(): boolean {
+    return Object.keys(settings.getStored().pendingChanges).length > 0 || getUnreportedLanguage() !== undefined;
+  }
+
+  async function pullSettings(signal: AbortSignal): Promise<void> {
+    const { data: user } = await api.sdk.getCurrentUser({ signal });
+    const stored = mergeServerValues(settings.getStored(), userSettingsSchema.parse(user));
+    if (user.defaultCurrency === null)
+      stored.pendingChanges.defaultCurrency = settings.store.getState().defaultCurrency;
+    await settings.setStored(stored);
+  }
+
+  async function pushSettings(signal: AbortSignal): Promise<void> {
+    const { pendingChanges } = settings.getStored();
+    const locale = getUnreportedLanguage();
+    await api.sdk.updateCurrentUser({ body: { ...pendingChanges, locale }, signal });
+    const stored = acknowledgeChanges(settings.getStored(), pendingChanges);
+    await settings.setStored({ ...stored, reportedLanguage: locale ?? stored.reportedLanguage });
+  }
+
+  async function synchronizeSettings({ triggers, signal }: SyncTaskContext): Promise<void> {
+    const isOnlyLocalChange = triggers.size === 1 && triggers.has('localChange');
+    if (isOnlyLocalChange && !hasUnsentChanges()) return;
+    await pullSettings(signal);
+    if (hasUnsentChanges()) await pushSettings(signal);
+  }
+
+  /** A server restored from a backup has older values, so this phone's are sent again. */
+  async function requeueSettings(): Promise<void> {
+    const stored = settings.getStored();
+    await settings.setStored({
+      ...stored,
+      syncedValues: DEFAULT_STORED_SETTINGS.syncedValues,
+      pendingChanges: { ...stored.syncedValues, ...stored.pendingChanges },
+    });
+  }
+
+  const requestSync = (): void => sync.requestSync();
+
+  return {
+    async start() {
+      if (settings.getStored().userId !== userId) await settings.setStored({ ...DEFAULT_STORED_SETTINGS, userId });
+      settings.events.on('updated', requestSync);
+      unsubscribers = [
+        () => settings.events.off('updated', requestSync),
+        sync.addTask(synchronizeSettings),
+        sync.addRecoveryTask(requeueSettings),
+      ];
+    },
+    async stop() {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      unsubscribers = [];
+    },
+    async clearData(scope) {
+      if (scope === 'none') return;
+      const { pendingChanges } = settings.getStored();
+      await settings.setStored(
+        scope === 'all' ? DEFAULT_STORED_SETTINGS : { ...DEFAULT_STORED_SETTINGS, userId, pendingChanges },
+      );
+    },
+  };
+}
