@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, notInArray, sql } from 'drizzle-orm/sql';
 
 import type { Connection } from '../database';
 import { attachmentChanges, attachmentUploads } from '../schema/attachments';

@@ -44,6 +44,12 @@ function isRefusal(error: unknown): error is ApiError {
   return error.status >= 400 && error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
 }
 
+/** True when another phone has deleted the PDF, or has taken away the item of a PDF that was already synced. */
+function isUploadObsolete({ state }: UploadRow, error: unknown): boolean {
+  if (hasApiErrorCode(error, 'attachment_deleted')) return true;
+  return state === 'unverified' && hasApiErrorCode(error, 'item_not_found');
+}
+
 export function createAttachmentSync({ repository, transferClient, files, api, items }: Dependencies): AttachmentSync {
   const { readQueue, writeQueue } = repository;
 
@@ -95,8 +101,7 @@ export function createAttachmentSync({ repository, transferClient, files, api, i
       await writeQueue((connection) => updateUpload(connection, key, { state: 'sent' }));
     } catch (error) {
       // The file is missing when the user deleted the PDF meanwhile.
-      const isObsolete =
-        !(await files.exists(path)) || (upload.state === 'unverified' && hasApiErrorCode(error, 'item_not_found'));
+      const isObsolete = !(await files.exists(path)) || isUploadObsolete(upload, error);
       if (isObsolete) await writeQueue((connection) => deleteUpload(connection, key));
       else if (!isRefusal(error)) throw error;
       else

@@ -35,7 +35,7 @@ interface Dependencies extends RepositoryDependencies {
     Platform,
     'apiUrl' | 'files' | 'network' | 'clock' | 'ids' | 'camera' | 'images' | 'printer' | 'filePicker'
   >;
-  api: Pick<ApiClient, 'sdk' | 'getToken'>;
+  api: Pick<ApiClient, 'sdk' | 'getRequestHeaders' | 'toApiError'>;
   items: ItemService;
   sync: Pick<SyncEngine, 'addTask' | 'addRecoveryTask' | 'requestSync'>;
 }
@@ -122,7 +122,7 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
   async function listOrphanedScans(): Promise<OrphanedScan[]> {
     const scans = new Map<string, OrphanedScan>();
     for (const { itemId, itemFields } of await listOrphanedUploads()) {
-      scans.set(itemId, { itemId, itemName: itemFields.name, pdfCount: (scans.get(itemId)?.pdfCount ?? 0) + 1 });
+      scans.set(itemId, { itemId, itemName: itemFields.name });
     }
     return [...scans.values()];
   }

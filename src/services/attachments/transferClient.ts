@@ -1,4 +1,4 @@
-import { ApiError, getErrorCode } from '@/api/ApiError';
+import { ApiError } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import type { UploadAttachmentData } from '@/api/generated';
 import type { UploadRow } from '@/database/queries/attachments';
@@ -14,7 +14,7 @@ export interface TransferClient {
 
 interface Dependencies {
   platform: Pick<Platform, 'apiUrl' | 'files'>;
-  api: Pick<ApiClient, 'getToken'>;
+  api: Pick<ApiClient, 'getRequestHeaders' | 'toApiError'>;
 }
 
 function parseBody(body: string): unknown {
@@ -25,35 +25,30 @@ function parseBody(body: string): unknown {
   }
 }
 
-async function checkResponse(request: Promise<TransferResponse>): Promise<void> {
-  const { status, body } = await request.catch(() => {
-    throw new ApiError('offline', null);
-  });
-  if (status === 200) return;
-  // A download's response has no readable body.
-  const code = status === 404 && body === '' ? 'attachment_not_found' : getErrorCode(parseBody(body));
-  throw new ApiError(code, status);
-}
-
 export function createTransferClient({ platform, api }: Dependencies): TransferClient {
-  const getUrl = (key: string): string => `${platform.apiUrl}/attachments/${key}`;
-  const getAuthorization = (): Record<string, string> => ({ Authorization: `Bearer ${api.getToken()}` });
+  const { apiUrl, files } = platform;
+
+  async function sendRequest(send: (headers: Record<string, string>) => Promise<TransferResponse>): Promise<void> {
+    const requestHeaders = api.getRequestHeaders();
+    const { status, body } = await send(requestHeaders).catch(() => {
+      throw new ApiError('offline', null);
+    });
+    if (status === 200) return;
+    if (body !== '') throw api.toApiError({ status, body: parseBody(body), requestHeaders });
+    // A download exposes no error code. Its 401 must not end the session, since only the code says what to erase.
+    throw new ApiError(status === 404 ? 'attachment_not_found' : 'server_error', status);
+  }
 
   return {
     uploadPdf({ key, itemId, name, pageCount }, path, signal) {
-      const headers: UploadAttachmentData['headers'] = { 'X-Attachment-Name': encodeURIComponent(name) };
-      const query = `itemId=${itemId}${pageCount === null ? '' : `&pageCount=${pageCount}`}`;
-      return checkResponse(
-        platform.files.upload({
-          url: `${getUrl(key)}?${query}`,
-          headers: { ...headers, ...getAuthorization() },
-          mimeType: FILE_TYPES.pdf.mimeType,
-          path,
-          signal,
-        }),
+      const url = `${apiUrl}/attachments/${key}?itemId=${itemId}${pageCount === null ? '' : `&pageCount=${pageCount}`}`;
+      const nameHeader: UploadAttachmentData['headers'] = { 'X-Attachment-Name': encodeURIComponent(name) };
+      const { mimeType } = FILE_TYPES.pdf;
+      return sendRequest((headers) =>
+        files.upload({ url, headers: { ...headers, ...nameHeader }, mimeType, path, signal }),
       );
     },
     downloadPdf: (key, path, signal) =>
-      checkResponse(platform.files.download({ url: getUrl(key), headers: getAuthorization(), path, signal })),
+      sendRequest((headers) => files.download({ url: `${apiUrl}/attachments/${key}`, headers, path, signal })),
   };
 }

@@ -27,7 +27,6 @@ export interface Attachment {
 export interface OrphanedScan {
   itemId: string;
   itemName: string;
-  pdfCount: number;
 }
 
 export type AttachmentEvents = { changed: undefined };

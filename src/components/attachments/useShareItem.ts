@@ -1,0 +1,57 @@
+import { useDialogs, useSnackbar } from '@/components/design-system';
+import type { Item } from '@/domain/item';
+import { useAttachmentActions } from '@/hooks/attachments/useAttachmentActions';
+import { useAttachmentErrorMessage } from '@/hooks/attachments/useAttachmentErrorMessage';
+import { useToday } from '@/hooks/useToday';
+import { describeItemSummary } from '@/i18n/describeItemSummary';
+import { describePdf } from '@/i18n/describePdf';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { Attachment } from '@/services/attachments/types';
+
+import { PDF_TILE } from './pdfTile';
+
+/** Returns the Share action of an item. It asks what to share only when one sheet cannot carry everything. */
+export function useShareItem(): (item: Item) => Promise<void> {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const today = useToday();
+  const dialogs = useDialogs();
+  const showSnackbar = useSnackbar();
+  const actions = useAttachmentActions();
+  const getErrorMessage = useAttachmentErrorMessage();
+
+  async function chooseContent(attachments: Attachment[]): Promise<Attachment | 'summary' | undefined> {
+    const [firstAttachment] = attachments;
+    if (!firstAttachment) return 'summary';
+    if (actions.canCombineTextAndFile && attachments.length === 1 && firstAttachment.isOnDevice) return firstAttachment;
+    return dialogs.choose<Attachment | 'summary'>({
+      title: t('common.share'),
+      options: [
+        {
+          value: 'summary',
+          icon: 'text-short',
+          tint: 'blue',
+          title: t('scanner.share.summary'),
+          subtitle: t('scanner.share.summaryOnly'),
+        },
+        ...attachments.map((attachment) => ({
+          ...PDF_TILE,
+          value: attachment,
+          title: attachment.name,
+          subtitle: actions.canCombineTextAndFile ? t('scanner.share.withSummary') : describePdf(localizer, attachment),
+        })),
+      ],
+    });
+  }
+
+  return async (item) => {
+    try {
+      const summary = describeItemSummary(localizer, item, today);
+      const content = await chooseContent(await actions.listAttachments(item.id));
+      if (content === 'summary') await actions.shareText(summary, item.name);
+      else if (content) await actions.shareAttachment(content, summary);
+    } catch (error) {
+      showSnackbar({ message: getErrorMessage(error) });
+    }
+  };
+}

@@ -1,0 +1,134 @@
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAttachmentMenu } from '@/components/attachments/useAttachmentMenu';
+import { Button, Column, EmptyState, IconButton, Screen, Text } from '@/components/design-system';
+import { useAttachmentErrorMessage } from '@/hooks/attachments/useAttachmentErrorMessage';
+import { useAttachments } from '@/hooks/attachments/useAttachments';
+import { usePdfDocument } from '@/hooks/attachments/usePdfDocument';
+import { describePdf } from '@/i18n/describePdf';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ScreenProps } from '@/navigation/routes';
+import { createStyles, spacing, useTheme } from '@/theme';
+
+export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>): ReactElement {
+  const { itemId, attachmentKey } = route.params;
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const getErrorMessage = useAttachmentErrorMessage();
+  const { data: attachments } = useAttachments(itemId);
+  const { uriQuery, pdfView } = usePdfDocument(itemId, attachmentKey);
+  const { openMenu, shareAttachment, renameSheet } = useAttachmentMenu(navigation.goBack);
+  const [position, setPosition] = useState<{ number: number; total: number } | null>(null);
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const attachment = attachments?.find(({ key }) => key === attachmentKey);
+
+  function renderProblem(): ReactElement | null {
+    // The list follows sync, so a PDF that was made private closes while it is open.
+    if (attachments && !attachment) {
+      return (
+        <EmptyState
+          icon="file-hidden"
+          tint="neutral"
+          title={t('scanner.viewer.errorTitle')}
+          message={t('scanner.errors.notFound')}
+        >
+          <Button label={t('common.close')} variant="neutral" onPress={navigation.goBack} />
+        </EmptyState>
+      );
+    }
+    if (uriQuery.isError) {
+      return (
+        <EmptyState
+          icon="cloud-off-outline"
+          tint="amber"
+          title={t('scanner.viewer.errorTitle')}
+          message={getErrorMessage(uriQuery.error)}
+        >
+          <Button label={t('common.retry')} onPress={uriQuery.refetch} />
+        </EmptyState>
+      );
+    }
+    if (isUnreadable && attachment) {
+      return (
+        <EmptyState
+          icon="file-lock-outline"
+          tint="violet"
+          title={t('scanner.viewer.unreadableTitle')}
+          message={t('scanner.viewer.unreadableMessage')}
+        >
+          <Button label={t('scanner.viewer.openElsewhere')} onPress={() => shareAttachment(attachment)} />
+        </EmptyState>
+      );
+    }
+    return null;
+  }
+
+  function renderDocument(): ReactElement {
+    if (!uriQuery.data || !attachment) {
+      return (
+        <Column fill gap="md" align="center" justify="center">
+          <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
+          {attachment?.isOnDevice === false && <Text color="body">{t('scanner.viewer.downloading')}</Text>}
+        </Column>
+      );
+    }
+    return (
+      <>
+        <View style={styles.document}>
+          <pdfView.Component
+            uri={uriQuery.data}
+            backgroundColor={colors.inset}
+            onPageChange={(pageIndex, total) => setPosition({ number: pageIndex + 1, total })}
+            onError={() => setIsUnreadable(true)}
+          />
+        </View>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          <Text variant="smallMedium" color="muted">
+            {position ? t('scanner.page.title', position) : describePdf(localizer, attachment)}
+          </Text>
+          <Button
+            compact
+            variant="secondary"
+            icon="share-variant-outline"
+            label={t('common.share')}
+            onPress={() => shareAttachment(attachment)}
+          />
+        </View>
+      </>
+    );
+  }
+
+  const problem = renderProblem();
+  return (
+    <Screen
+      title={attachment?.name}
+      scroll={problem !== null}
+      trailing={
+        attachment && (
+          <IconButton icon="dots-horizontal" label={t('common.moreActions')} onPress={() => openMenu(attachment)} />
+        )
+      }
+    >
+      {problem ? <View style={styles.problem}>{problem}</View> : renderDocument()}
+      {renameSheet}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  problem: { paddingTop: spacing.xxxl },
+  document: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+  },
+}));
