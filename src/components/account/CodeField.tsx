@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Button, Column, FieldError, Text } from '@/components/design-system';
+import type { CodeEntry } from '@/hooks/account/useCodeEntry';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { CodeInput } from './CodeInput';
+
+/** The boxes of an e-mailed code, with its error and the resend button. */
+export function CodeField({ entry }: { entry: CodeEntry }): ReactElement {
+  const { t, formatNumber } = useLocalizer();
+  const { errorMessage, isInvalidated, resendDelaySeconds } = entry;
+
+  return (
+    <Column gap="sm">
+      <CodeInput
+        // Mounting again returns the focus after a resend.
+        key={String(isInvalidated)}
+        label={t('account.code.label')}
+        value={entry.code}
+        onChangeText={entry.changeCode}
+        isInvalid={!!errorMessage}
+        isDisabled={isInvalidated}
+      />
+      <FieldError message={errorMessage} />
+      {entry.isResent && !errorMessage && (
+        <Text role="status" variant="small" tint="green">
+          {t('account.code.resent')}
+        </Text>
+      )}
+      <Button
+        compact
+        variant={isInvalidated ? 'secondary' : 'text'}
+        icon="refresh"
+        label={
+          resendDelaySeconds > 0
+            ? t('account.code.resendIn', { seconds: formatNumber(resendDelaySeconds) })
+            : t('account.code.resend')
+        }
+        disabled={resendDelaySeconds > 0}
+        loading={entry.isResending}
+        onPress={entry.resend}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Row, Text } from '@/components/design-system';
+import { CODE_LENGTH } from '@/domain/account/code';
+import { createStyles, radii, useTheme } from '@/theme';
+
+interface CodeInputProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  isInvalid: boolean;
+  isDisabled: boolean;
+}
+
+/** One transparent input lies over the boxes, so that paste, autofill and screen readers meet a single field. */
+export function CodeInput({ label, value, onChangeText, isInvalid, isDisabled }: CodeInputProps): ReactElement {
+  const styles = useStyles();
+  const { isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused && !isDisabled ? Math.min(value.length, CODE_LENGTH - 1) : null;
+
+  return (
+    <View>
+      <Row aria-hidden gap="sm">
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.box,
+              isInvalid && styles.invalidBox,
+              index === activeIndex && styles.activeBox,
+              isDisabled && styles.disabledBox,
+            ]}
+          >
+            {index === activeIndex && !value[index] ? (
+              <View style={styles.caret} />
+            ) : (
+              <Text variant="heading" maxFontSizeMultiplier={1.4}>
+                {value[index]}
+              </Text>
+            )}
+          </View>
+        ))}
+      </Row>
+      <TextInput
+        aria-label={label}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        readOnly={isDisabled}
+        autoFocus
+        caretHidden
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        selectionColor="transparent"
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  box: {
+    flex: 1,
+    height: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  activeBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalidBox: { borderColor: colors.danger },
+  disabledBox: { borderColor: colors.divider, backgroundColor: colors.inset },
+  caret: { width: 2, height: 24, borderRadius: 1, backgroundColor: colors.primary },
+  // iOS sends no touches to a view with an opacity below 0.01, and Android draws `transparent` text in black.
+  input: { opacity: 0.02, color: colors.card, fontSize: 1, outlineWidth: 0, outlineStyle: 'solid' },
+}));

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import type { CodeConfirmation } from '@/api/generated';
+import { Button, Sheet } from '@/components/design-system';
+import { useCodeEntry } from '@/hooks/account/useCodeEntry';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { CodeField } from './CodeField';
+import { useSheetControls } from './useSheetControls';
+
+interface CodeSheetProps {
+  title: string;
+  challengeId: string;
+  onSubmit: (confirmation: CodeConfirmation) => Promise<void>;
+  onClosed: () => void;
+}
+
+/** Asks the signed-in user for the code of a challenge that was just sent. */
+export function CodeSheet({ title, challengeId, onSubmit, onClosed }: CodeSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  const { email } = useCurrentUser();
+  const { sheetProps, close } = useSheetControls(onClosed);
+  const entry = useCodeEntry({ challengeId, onSubmit: (confirmation) => onSubmit(confirmation).then(close) });
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={title}
+      message={t('account.code.message', { email })}
+      footer={
+        <Button
+          label={t('account.code.confirm')}
+          disabled={entry.isInvalidated}
+          loading={entry.isSubmitting}
+          onPress={entry.submit}
+        />
+      }
+    >
+      <CodeField entry={entry} />
+    </Sheet>
+  );
+}

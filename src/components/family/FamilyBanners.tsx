@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function FamilyBanners(): null {
+  return null;
+}

@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { hasApiErrorCode } from '@/api/ApiError';
+import type { CodeConfirmation } from '@/api/generated';
+import { CODE_LENGTH, CODE_RESEND_INTERVAL_SECONDS, extractCodeDigits } from '@/domain/account/code';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { useErrorMessage } from '../useErrorMessage';
+import { useAuth } from './useAuth';
+import { useCountdown } from './useCountdown';
+
+const INVALIDATED_CODE_ERRORS = ['code_attempts_exceeded', 'code_expired', 'challenge_not_found'];
+
+interface CodeEntryOptions {
+  challengeId: string;
+  onSubmit(confirmation: CodeConfirmation): Promise<unknown>;
+  /** Called instead of submitting when the last digit is typed. */
+  onComplete?(): void;
+}
+
+export interface CodeEntry {
+  code: string;
+  changeCode(text: string): void;
+  submit(): void;
+  isSubmitting: boolean;
+  /** The server accepts no code until a new one is sent. */
+  isInvalidated: boolean;
+  errorMessage: string | undefined;
+  resend(): void;
+  isResending: boolean;
+  isResent: boolean;
+  resendDelaySeconds: number;
+}
+
+/** The state of one e-mailed code, from the moment it was sent. */
+export function useCodeEntry({ challengeId, onSubmit, onComplete }: CodeEntryOptions): CodeEntry {
+  const { t } = useLocalizer();
+  const auth = useAuth();
+  const getErrorMessage = useErrorMessage();
+  const countdown = useCountdown(CODE_RESEND_INTERVAL_SECONDS);
+  const [code, setCode] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const [isInvalidated, setIsInvalidated] = useState(false);
+
+  const submission = useMutation({
+    mutationFn: (submittedCode: string) => onSubmit({ challengeId, code: submittedCode }),
+    onError(error) {
+      const isCodeInvalidated = INVALIDATED_CODE_ERRORS.some((errorCode) => hasApiErrorCode(error, errorCode));
+      if (isCodeInvalidated || hasApiErrorCode(error, 'wrong_code')) setCode('');
+      setIsInvalidated(isCodeInvalidated);
+      setErrorMessage(getErrorMessage(error));
+    },
+  });
+
+  const resending = useMutation({
+    mutationFn: () => auth.resendCode(challengeId),
+    onSuccess() {
+      setCode('');
+      setIsInvalidated(false);
+      setErrorMessage(undefined);
+      countdown.restart();
+    },
+    onError: (error) => setErrorMessage(getErrorMessage(error)),
+  });
+
+  function submitCode(submittedCode: string): void {
+    if (submission.isPending || isInvalidated) return;
+    const isComplete = submittedCode.length === CODE_LENGTH;
+    setErrorMessage(isComplete ? undefined : t('account.code.incomplete'));
+    if (isComplete) submission.mutate(submittedCode);
+  }
+
+  return {
+    code,
+    changeCode(text) {
+      const digits = extractCodeDigits(text);
+      if (digits === code) return;
+      setCode(digits);
+      setErrorMessage(undefined);
+      if (digits.length < CODE_LENGTH) return;
+      if (onComplete) onComplete();
+      else submitCode(digits);
+    },
+    submit: () => submitCode(code),
+    isSubmitting: submission.isPending,
+    isInvalidated,
+    errorMessage,
+    resend: () => resending.mutate(),
+    isResending: resending.isPending,
+    isResent: resending.isSuccess,
+    resendDelaySeconds: countdown.remainingSeconds,
+  };
+}

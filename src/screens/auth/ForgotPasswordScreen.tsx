@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from 'react';
+
+import { CodeField } from '@/components/account/CodeField';
+import { ErrorBanner } from '@/components/account/ErrorBanner';
+import { FormField } from '@/components/account/FormField';
+import { Button, Column } from '@/components/design-system';
+import { emailSchema, newPasswordSchema } from '@/domain/account/forms';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useCodeEntry } from '@/hooks/account/useCodeEntry';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AuthScreen } from './AuthScreen';
+
+interface ResetChallenge {
+  challengeId: string;
+  email: string;
+}
+
+export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactElement {
+  const { t } = useLocalizer();
+  const auth = useAuth();
+  const [challenge, setChallenge] = useState<ResetChallenge | null>(null);
+  const form = useServerForm({
+    schema: emailSchema,
+    defaultValues: { email: route.params?.email ?? '' },
+    errorFields: { invalid_request: 'email' },
+    onSubmit: async ({ email }) => setChallenge({ email, challengeId: await auth.requestPasswordReset(email) }),
+  });
+
+  if (challenge) return <NewPasswordStep {...challenge} onBack={() => setChallenge(null)} />;
+
+  return (
+    <AuthScreen
+      icon="key-outline"
+      title={t('account.reset.title')}
+      message={t('account.reset.message')}
+      footer={
+        <Column gap="md">
+          <ErrorBanner message={form.errorMessage} />
+          <Button label={t('account.reset.sendCode')} loading={form.isSubmitting} onPress={form.submit} />
+        </Column>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        kind="ownEmail"
+        label={t('account.fields.email')}
+        isLast
+        onSubmitEditing={form.submit}
+      />
+    </AuthScreen>
+  );
+}
+
+function NewPasswordStep({ challengeId, email, onBack }: ResetChallenge & { onBack: () => void }): ReactElement {
+  const { t } = useLocalizer();
+  const auth = useAuth();
+  const form = useServerForm({
+    schema: newPasswordSchema,
+    defaultValues: { newPassword: '' },
+    onSubmit: async (): Promise<void> => entry.submit(),
+  });
+  const entry = useCodeEntry({
+    challengeId,
+    onSubmit: (confirmation) => auth.resetPassword({ ...confirmation, ...form.getValues() }),
+    onComplete: () => form.setFocus('newPassword'),
+  });
+
+  return (
+    <AuthScreen
+      icon="email-lock-outline"
+      title={t('account.code.title')}
+      message={t('account.reset.codeMessage', { email })}
+      onBack={onBack}
+      footer={
+        <Button
+          label={t('account.reset.action')}
+          disabled={entry.isInvalidated}
+          loading={entry.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <CodeField entry={entry} />
+      <FormField
+        control={form.control}
+        name="newPassword"
+        kind="newPassword"
+        label={t('account.fields.newPassword')}
+        hint={t('account.fields.newPasswordHint')}
+        isLast
+        onSubmitEditing={form.submit}
+      />
+    </AuthScreen>
+  );
+}

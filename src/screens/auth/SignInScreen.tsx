@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { ErrorBanner } from '@/components/account/ErrorBanner';
+import { FormField } from '@/components/account/FormField';
+import { Button, Column } from '@/components/design-system';
+import { signInSchema } from '@/domain/account/forms';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AuthScreen } from './AuthScreen';
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useLocalizer();
+  const auth = useAuth();
+  const form = useServerForm({
+    schema: signInSchema,
+    defaultValues: { email: route.params?.email ?? '', password: '' },
+    errorFields: { invalid_credentials: 'password', invalid_request: 'email' },
+    async onSubmit(values) {
+      const challengeId = await auth.signIn(values);
+      if (challengeId) navigation.navigate('TwoFactor', { challengeId, email: values.email });
+    },
+  });
+
+  return (
+    <AuthScreen
+      icon="hand-wave-outline"
+      title={t('account.signIn.title')}
+      message={t('account.signIn.message')}
+      footer={
+        <Column gap="md">
+          <ErrorBanner message={form.errorMessage} />
+          <Button label={t('account.signIn.action')} loading={form.isSubmitting} onPress={form.submit} />
+        </Column>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="email"
+        kind="ownEmail"
+        label={t('account.fields.email')}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('account.fields.password')}
+        isLast
+        onSubmitEditing={form.submit}
+      />
+      <Column>
+        <Button
+          compact
+          variant="text"
+          label={t('account.signIn.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+        <Button
+          compact
+          variant="text"
+          label={t('account.signIn.signUpInstead')}
+          onPress={() => navigation.replace('SignUp')}
+        />
+      </Column>
+    </AuthScreen>
+  );
+}

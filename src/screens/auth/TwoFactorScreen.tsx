@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { CodeField } from '@/components/account/CodeField';
+import { Button } from '@/components/design-system';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useCodeEntry } from '@/hooks/account/useCodeEntry';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { AuthScreen } from './AuthScreen';
+
+export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactElement {
+  const { challengeId, email } = route.params;
+  const { t } = useLocalizer();
+  const auth = useAuth();
+  const entry = useCodeEntry({ challengeId, onSubmit: auth.verifySignInCode });
+
+  return (
+    <AuthScreen
+      icon="email-lock-outline"
+      title={t('account.code.title')}
+      message={t('account.code.message', { email })}
+      footer={
+        <Button
+          label={t('account.code.confirm')}
+          disabled={entry.isInvalidated}
+          loading={entry.isSubmitting}
+          onPress={entry.submit}
+        />
+      }
+    >
+      <CodeField entry={entry} />
+    </AuthScreen>
+  );
+}

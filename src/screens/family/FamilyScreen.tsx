@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function FamilyScreen(): null {
+  return null;
+}

@@ -1,0 +1,123 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AppStatus } from '@/platform/appState/types';
+import type { Platform } from '@/platform/types';
+
+import type { SettingsService } from '../settings/settingsService';
+
+const STORAGE_KEY = 'isAppLockEnabled';
+// Android's text share resolves before the app enters the background.
+const EXEMPTION_EXTENSION_MS = 1_000;
+// The user can leave for the home screen from inside the scanner or the share sheet.
+const MAX_EXEMPT_BACKGROUND_MS = 5 * 60_000;
+
+export interface AppLockState {
+  isEnabled: boolean;
+  isLocked: boolean;
+  /** The system prompt should open by itself: it has not been shown since the app was last in the background. */
+  isPromptDue: boolean;
+}
+
+export type AppLockChangeOutcome = 'changed' | 'cancelled' | 'unavailable';
+
+export interface AppLockService {
+  store: StoreApi<AppLockState>;
+  /** Turning the lock on or off asks for biometrics or the passcode. */
+  setEnabled(isEnabled: boolean): Promise<AppLockChangeOutcome>;
+  /** Shows the system prompt and unlocks if the user passes it. */
+  requestUnlock(): Promise<void>;
+  /** Unlocks without a prompt, for a user who has just entered the account's password. */
+  unlock(): void;
+  /** Runs an action that opens system UI, which Android reports as the app entering the background. */
+  runWithoutLocking<Result>(action: () => Promise<Result>): Promise<Result>;
+}
+
+interface Dependencies {
+  platform: Pick<Platform, 'deviceLock' | 'keyValueStore' | 'appState' | 'clock'>;
+  settings: Pick<SettingsService, 'getLocalizer'>;
+}
+
+export async function createAppLockService({ platform, settings }: Dependencies): Promise<AppLockService> {
+  const { deviceLock, keyValueStore, appState, clock } = platform;
+  const isEnabledAtLaunch = (await keyValueStore.getItem(STORAGE_KEY)) === 'true';
+  const store = createStore<AppLockState>(() => ({
+    isEnabled: isEnabledAtLaunch,
+    isLocked: isEnabledAtLaunch,
+    isPromptDue: isEnabledAtLaunch,
+  }));
+  let isPromptOpen = false;
+  let exemptActionCount = 0;
+  let exemptionEndTime = 0;
+  let exemptBackgroundStartTime: number | null = null;
+
+  function lock(): void {
+    if (store.getState().isEnabled) store.setState({ isLocked: true, isPromptDue: true });
+  }
+
+  function unlock(): void {
+    store.setState({ isLocked: false, isPromptDue: false });
+  }
+
+  function handleStatusChange(status: AppStatus): void {
+    const time = clock.getTime();
+    if (status === 'background') {
+      if (isPromptOpen || exemptActionCount > 0 || time < exemptionEndTime) exemptBackgroundStartTime ??= time;
+      else lock();
+    } else if (status === 'active' && exemptBackgroundStartTime !== null) {
+      if (time - exemptBackgroundStartTime > MAX_EXEMPT_BACKGROUND_MS) lock();
+      exemptBackgroundStartTime = null;
+    }
+  }
+
+  async function authenticate(): Promise<boolean> {
+    if (isPromptOpen) return false;
+    const { t } = settings.getLocalizer();
+    isPromptOpen = true;
+    try {
+      return await deviceLock.authenticate({
+        promptMessage: t('account.lock.prompt'),
+        cancelLabel: t('common.cancel'),
+      });
+    } finally {
+      isPromptOpen = false;
+    }
+  }
+
+  async function saveEnabled(isEnabled: boolean): Promise<void> {
+    await keyValueStore.setItem(STORAGE_KEY, String(isEnabled));
+    store.setState({ isEnabled });
+  }
+
+  appState.addListener(handleStatusChange);
+
+  return {
+    store,
+    unlock,
+    async setEnabled(isEnabled) {
+      const isAvailable = await deviceLock.isAvailable();
+      if (isEnabled && !isAvailable) return 'unavailable';
+      if (isAvailable && !(await authenticate())) return 'cancelled';
+      await saveEnabled(isEnabled);
+      return 'changed';
+    },
+    async requestUnlock() {
+      store.setState({ isPromptDue: false });
+      if (!(await deviceLock.isAvailable())) {
+        // Removing the passcode required the passcode, and no prompt can succeed without one.
+        await saveEnabled(false);
+        unlock();
+      } else if (await authenticate()) {
+        unlock();
+      }
+    },
+    async runWithoutLocking(action) {
+      exemptActionCount += 1;
+      try {
+        return await action();
+      } finally {
+        exemptActionCount -= 1;
+        exemptionEndTime = clock.getTime() + EXEMPTION_EXTENSION_MS;
+      }
+    },
+  };
+}

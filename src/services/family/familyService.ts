@@ -1,0 +1,111 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiClient } from '@/api/client';
+import type { FamilyResponse } from '@/api/generated';
+import { type FamilyNotice, listFamilyNotices } from '@/domain/family/group';
+import type { Platform } from '@/platform/types';
+
+import { isLocalChangeOnly } from '../sync/triggers';
+import type { SyncEngine } from '../sync/types';
+import type { SessionService } from '../types';
+
+export interface FamilyState extends FamilyResponse {
+  /** False until this phone has received the family for the first time. */
+  isLoaded: boolean;
+  /** Kept until the user dismisses them. */
+  notices: FamilyNotice[];
+}
+
+/** The state is cached for offline use and refreshed by each sync. Every action needs a connection. */
+export interface FamilyService extends SessionService {
+  store: StoreApi<FamilyState>;
+  /** The first invite creates the group. */
+  inviteMember(email: string): Promise<void>;
+  revokeInvite(inviteId: string): Promise<void>;
+  acceptInvite(inviteId: string): Promise<void>;
+  declineInvite(inviteId: string): Promise<void>;
+  removeMember(userId: string): Promise<void>;
+  leaveGroup(): Promise<void>;
+  deleteGroup(): Promise<void>;
+  dismissNotice(notice: FamilyNotice): Promise<void>;
+}
+
+interface Dependencies {
+  userId: string;
+  platform: Pick<Platform, 'keyValueStore'>;
+  api: Pick<ApiClient, 'sdk'>;
+  sync: Pick<SyncEngine, 'addTask' | 'synchronize'>;
+}
+
+type FamilyRequest = () => Promise<{ data: FamilyResponse }>;
+
+const INITIAL_STATE: FamilyState = { group: null, receivedInvites: [], isLoaded: false, notices: [] };
+
+export function createFamilyService({ userId, platform, api: { sdk }, sync }: Dependencies): FamilyService {
+  const { keyValueStore } = platform;
+  const storageKey = `family:${userId}`;
+  const store = createStore<FamilyState>(() => INITIAL_STATE);
+  // Keeps a slow refresh from overwriting the result of a later action.
+  const mutex = new Mutex();
+  let removeSyncTask: (() => void) | null = null;
+
+  async function saveState(changes: Partial<FamilyState>): Promise<void> {
+    const state = { ...store.getState(), ...changes };
+    const json = JSON.stringify(state);
+    const isStopped = removeSyncTask === null;
+    if (isStopped || json === JSON.stringify(store.getState())) return;
+    store.setState(state);
+    await keyValueStore.setItem(storageKey, json);
+  }
+
+  function refreshFamily(signal: AbortSignal): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const { data } = await sdk.getFamily({ signal });
+      const { group, notices } = store.getState();
+      await saveState({
+        ...data,
+        isLoaded: true,
+        notices: [...notices, ...listFamilyNotices(group, data.group, userId)],
+      });
+    });
+  }
+
+  function applyRequest(sendRequest: FamilyRequest): Promise<void> {
+    return mutex.runExclusive(async () => saveState({ ...(await sendRequest()).data, isLoaded: true }));
+  }
+
+  async function changeMembership(sendRequest: FamilyRequest): Promise<void> {
+    // Queued edits to shared items are refused once the membership has changed.
+    await sync.synchronize();
+    await applyRequest(sendRequest);
+    await sync.synchronize();
+  }
+
+  return {
+    store,
+    async start() {
+      const json = await keyValueStore.getItem(storageKey);
+      if (json !== null) store.setState(JSON.parse(json));
+      removeSyncTask = sync.addTask(async ({ triggers, signal }) => {
+        if (!isLocalChangeOnly(triggers)) await refreshFamily(signal);
+      });
+    },
+    async stop() {
+      removeSyncTask?.();
+      removeSyncTask = null;
+    },
+    async clearData(scope) {
+      if (scope !== 'none') await keyValueStore.removeItem(storageKey);
+    },
+
+    inviteMember: (email) => applyRequest(() => sdk.createInvite({ body: { email } })),
+    revokeInvite: (inviteId) => applyRequest(() => sdk.revokeInvite({ path: { inviteId } })),
+    acceptInvite: (inviteId) => changeMembership(() => sdk.acceptInvite({ path: { inviteId } })),
+    declineInvite: (inviteId) => applyRequest(() => sdk.declineInvite({ path: { inviteId } })),
+    removeMember: (memberId) => changeMembership(() => sdk.removeMember({ path: { userId: memberId } })),
+    leaveGroup: () => changeMembership(() => sdk.leaveGroup()),
+    deleteGroup: () => changeMembership(() => sdk.deleteGroup()),
+    dismissNotice: (notice) => saveState({ notices: store.getState().notices.filter((entry) => entry !== notice) }),
+  };
+}

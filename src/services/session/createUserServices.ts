@@ -1,0 +1,56 @@
+import { type Database, openDatabase } from '@/database/database';
+
+import { type AccountService, createAccountService } from '../account/accountService';
+import { createAttachmentService } from '../attachments/createAttachmentService';
+import type { AttachmentService } from '../attachments/types';
+import type { AppServices } from '../createAppServices';
+import { createExportService, type ExportService } from '../export/exportService';
+import { createFamilyService, type FamilyService } from '../family/familyService';
+import { createImportService, type ImportService } from '../import/importService';
+import { createItemService } from '../items/itemService';
+import type { ItemService } from '../items/types';
+import { createReminderService, type ReminderService } from '../reminders/reminderService';
+import { createScanService, type ScanService } from '../scans/createScanService';
+import { createSettingsSync } from '../settings/settingsSync';
+import { createSyncEngine } from '../sync/syncEngine';
+import type { SyncEngine } from '../sync/types';
+import { createUserSession, type UserSession } from './userSession';
+
+/** The services that exist while a user is signed in. */
+export interface UserServices {
+  userId: string;
+  database: Database;
+  items: ItemService;
+  sync: SyncEngine;
+  family: FamilyService;
+  reminders: ReminderService;
+  attachments: AttachmentService;
+  account: AccountService;
+  scans: ScanService;
+  importer: ImportService;
+  exporter: ExportService;
+}
+
+/** Opens the user's database and builds their services, without starting them. */
+export async function createUserServices(appServices: AppServices, userId: string): Promise<UserSession<UserServices>> {
+  const database = await openDatabase({ ...appServices, userId });
+  const common = { ...appServices, userId, database };
+
+  const items = createItemService(common);
+  const sync = createSyncEngine({ ...common, items });
+  const settingsSync = createSettingsSync({ ...common, sync });
+  const family = createFamilyService({ ...common, sync });
+  const reminders = createReminderService({ ...common, items, sync, family });
+  const attachments = createAttachmentService({ ...common, items, sync });
+  const account = createAccountService({ ...common, sync, attachments });
+  const scans = createScanService(common);
+  const importer = createImportService({ ...common, items, attachments });
+  const exporter = createExportService({ ...common, items, attachments });
+
+  return createUserSession({
+    services: { userId, database, items, sync, family, reminders, attachments, account, scans, importer, exporter },
+    // The sync engine starts last and stops first, so that each of its runs includes every other service's task.
+    sessionServices: [settingsSync, family, account, reminders, attachments, sync],
+    database,
+  });
+}
