@@ -142,6 +142,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
+    // Playwright reads a fixture's dependencies from its destructuring pattern, and Metro never bundles this code.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

@@ -78,7 +78,7 @@ async function startBackend(): Promise<void> {
   const onOutput = (text: string): boolean => isSeeded && process.stdout.write(text);
   superviseProcess('The API', await startApiProcess(environment, { host: '0.0.0.0', port: API_PORT, onOutput }));
 
-  const users = await queryDatabase(databaseUrl, 'SELECT 1 FROM users LIMIT 1');
+  const users = await queryDatabase(databaseUrl, 'SELECT 1 FROM app_user LIMIT 1');
   if (users.length === 0) {
     const apiUrl = `http://${LOOPBACK_HOST}:${API_PORT}`;
     await seedHousehold(createSeeder({ apiUrl, mailbox: createMailbox(mailSink.url) }), DEMO_LOGINS);

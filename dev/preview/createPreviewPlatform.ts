@@ -6,7 +6,6 @@ import type { Platform } from '@/platform/types';
 import { createFakeAppState } from '../fakes/appState';
 import { createFakeBackgroundTask } from '../fakes/backgroundTask';
 import { createFakeClock } from '../fakes/clock';
-import { createFakeDatePicker } from '../fakes/datePicker';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDeviceLock } from '../fakes/deviceLock';
 import { createFakeHaptics } from '../fakes/haptics';
@@ -18,6 +17,7 @@ import { createFakeQuickActions } from '../fakes/quickActions';
 import { createFakeSystemSettings } from '../fakes/systemSettings';
 import { createFakeTextRecognizer } from '../fakes/textRecognizer';
 import { createPreviewCamera } from './camera';
+import { createPreviewDatePicker } from './datePicker';
 import { createPreviewFilePicker } from './filePicker';
 import { createPreviewFiles } from './files';
 import { createPreviewLocale } from './locale';
@@ -39,7 +39,7 @@ export function createPreviewPlatform(apiUrl: string) {
     backgroundTask: createFakeBackgroundTask(),
     camera: createPreviewCamera({ files }),
     clock,
-    datePicker: createFakeDatePicker(),
+    datePicker: createPreviewDatePicker(),
     device: createFakeDevice(),
     deviceLock: createFakeDeviceLock(),
     filePicker: createPreviewFilePicker({ files }),

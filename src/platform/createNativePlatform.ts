@@ -2,6 +2,7 @@ import { createAppStateAdapter } from './appState/adapter';
 import { createBackgroundTaskAdapter } from './backgroundTask/adapter';
 import { createCameraAdapter } from './camera/adapter';
 import { createClockAdapter } from './clock/adapter';
+import { createDatePickerAdapter } from './datePicker/adapter';
 import { createDeviceAdapter } from './device/adapter';
 import { createDeviceLockAdapter } from './deviceLock/adapter';
 import { createFilePickerAdapter } from './filePicker/adapter';
@@ -32,6 +33,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     backgroundTask: createBackgroundTaskAdapter(),
     camera: createCameraAdapter(),
     clock: createClockAdapter(),
+    datePicker: createDatePickerAdapter(),
     device: createDeviceAdapter(),
     deviceLock: createDeviceLockAdapter(),
     filePicker: createFilePickerAdapter(),
