@@ -1,6 +1,14 @@
 import type { Item } from '../item';
 import { buildDocument, buildItem } from '../testing/buildItem';
-import { checkTrip, listTripSubjects, type Trip, type TripResult, type TripVerdict } from './tripCheck';
+import {
+  checkTrip,
+  findReturnDateError,
+  listNamesWithoutDocuments,
+  listTripSubjects,
+  type Trip,
+  type TripResult,
+  type TripVerdict,
+} from './tripCheck';
 
 const TODAY = '2027-01-10';
 const TRIP: Trip = { departureDate: '2027-08-17', returnDate: '2027-08-31', requiredValidityMonths: 6 };
@@ -88,4 +96,18 @@ describe('checkTrip', () => {
 
     expect(checkItems(items).renewalCount).toBe(2);
   });
+});
+
+test('a member is not offered beside a holder with a longer form of their name', () => {
+  const items = [buildDocument({ holderName: 'Tomáš Novák' })];
+
+  expect(listNamesWithoutDocuments(['Tomas', 'Eva Novak'], items, TODAY)).toEqual(['Eva Novak']);
+});
+
+test.each([
+  ['2027-08-17', '2027-08-17', null],
+  ['2027-08-17', '2027-08-16', 'returnBeforeDeparture'],
+  ['2027-01-01', '2027-01-09', 'returnInPast'],
+])('a trip from %s to %s has the error %s', (departureDate, returnDate, expected) => {
+  expect(findReturnDateError(departureDate, returnDate, TODAY)).toBe(expected);
 });

@@ -2,6 +2,7 @@ import { addMonths, compareDates } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { getLastPaymentDate, getNextDueDate, isAutoRenewing } from '../schedule';
 import { isCancelled } from '../status';
+import { normalizeSearchText } from '../text';
 
 export const REQUIRED_VALIDITY_MONTHS = [0, 3, 6] as const;
 export type RequiredValidityMonths = (typeof REQUIRED_VALIDITY_MONTHS)[number];
@@ -79,6 +80,36 @@ export function listTripSubjects(items: readonly Item[], today: IsoDate, extraNa
   }
   for (const name of extraNames) ensureSubject('traveller', name);
   return [...subjects.values()].sort(compareSubjects);
+}
+
+function splitIntoWords(name: string): string[] {
+  return normalizeSearchText(name).split(/\s+/).filter(Boolean);
+}
+
+/** Returns whether one name is the other or a shorter form of it, as "Eva" is of "Eva Nováková". */
+function isSimilarName(first: string, second: string): boolean {
+  const firstWords = splitIntoWords(first);
+  const secondWords = splitIntoWords(second);
+  return (
+    firstWords.every((word) => secondWords.includes(word)) || secondWords.every((word) => firstWords.includes(word))
+  );
+}
+
+/** Returns the `names` that resemble no holder, so that the choice of travellers offers each person once. */
+export function listNamesWithoutDocuments(names: readonly string[], items: readonly Item[], today: IsoDate): string[] {
+  const holderNames = listTripSubjects(items, today, []).flatMap(({ type, name }) =>
+    type === 'traveller' && name ? [name] : [],
+  );
+  return names.filter((name) => !holderNames.some((holderName) => isSimilarName(name, holderName)));
+}
+
+export function findReturnDateError(
+  departureDate: IsoDate | null,
+  returnDate: IsoDate,
+  today: IsoDate,
+): 'returnBeforeDeparture' | 'returnInPast' | null {
+  if (departureDate !== null && returnDate < departureDate) return 'returnBeforeDeparture';
+  return returnDate < today ? 'returnInPast' : null;
 }
 
 export function getRequiredValidityDate(trip: Trip): IsoDate {

@@ -1,0 +1,153 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { DateField } from '@/components/DateField';
+import {
+  Card,
+  Chip,
+  ChipGroup,
+  EmptyState,
+  ListCard,
+  LoadErrorState,
+  LoadingState,
+  Screen,
+  Section,
+  SegmentedControl,
+  Text,
+} from '@/components/design-system';
+import type { IsoDate, Item } from '@/domain/item';
+import {
+  findReturnDateError,
+  getSubjectKey,
+  listNamesWithoutDocuments,
+  listTripSubjects,
+  REQUIRED_VALIDITY_MONTHS,
+  type RequiredValidityMonths,
+  type TripSubject,
+} from '@/domain/planning/tripCheck';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useFamily } from '@/hooks/family/useFamily';
+import { useItems } from '@/hooks/items/useItems';
+import { useToday } from '@/hooks/useToday';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { AddTravellerSheet } from './AddTravellerSheet';
+import { describeSubject } from './describeSubject';
+import { TripResults } from './TripResults';
+
+export function TripCheckScreen(): ReactElement {
+  const { t } = useLocalizer();
+  const { data: items, isError, refetch } = useItems();
+
+  function renderContent(): ReactElement {
+    if (isError) return <LoadErrorState onRetry={refetch} />;
+    return items ? <TripCheckForm items={items} /> : <LoadingState />;
+  }
+
+  return <Screen title={t('planning.trip.title')}>{renderContent()}</Screen>;
+}
+
+function useTripSubjects(items: Item[], today: IsoDate, addedNames: string[]): TripSubject[] {
+  const { displayName } = useCurrentUser();
+  const { group } = useFamily();
+  return useMemo(() => {
+    const householdNames = [displayName, ...(group?.members.map((member) => member.displayName) ?? [])];
+    return listTripSubjects(items, today, [...listNamesWithoutDocuments(householdNames, items, today), ...addedNames]);
+  }, [items, today, addedNames, displayName, group]);
+}
+
+function TripCheckForm({ items }: { items: Item[] }): ReactElement {
+  const { t } = useLocalizer();
+  const today = useToday();
+  const [departureDate, setDepartureDate] = useState<IsoDate | null>(null);
+  const [returnDate, setReturnDate] = useState<IsoDate | null>(null);
+  const [requiredValidityMonths, setRequiredValidityMonths] = useState<RequiredValidityMonths>(0);
+  const [addedNames, setAddedNames] = useState<string[]>([]);
+  const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
+  const [isAddingTraveller, setIsAddingTraveller] = useState(false);
+
+  const subjects = useTripSubjects(items, today, addedNames);
+  const travellers = subjects.filter(({ type }) => type === 'traveller');
+  const vehicles = subjects.filter(({ type }) => type === 'vehicle');
+  const selectedSubjects = [...travellers, ...vehicles].filter(({ key }) => selectedKeys.includes(key));
+  const returnDateError = returnDate && findReturnDateError(departureDate, returnDate, today);
+
+  function addTraveller(name: string): void {
+    setAddedNames([...addedNames, name]);
+    setSelectedKeys([...selectedKeys, getSubjectKey('traveller', name)]);
+    setIsAddingTraveller(false);
+  }
+
+  function renderChip(subject: TripSubject): ReactElement {
+    const isSelected = selectedKeys.includes(subject.key);
+    return (
+      <Chip
+        key={subject.key}
+        role="checkbox"
+        icon={isSelected ? 'check' : subject.type === 'vehicle' ? 'car-outline' : 'account-outline'}
+        label={describeSubject(t, subject)}
+        selected={isSelected}
+        onPress={() =>
+          setSelectedKeys(
+            isSelected ? selectedKeys.filter((key) => key !== subject.key) : [...selectedKeys, subject.key],
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <ListCard>
+        <DateField label={t('planning.trip.departure')} value={departureDate} onChange={setDepartureDate} />
+        <DateField
+          label={t('planning.trip.return')}
+          value={returnDate}
+          initialDate={departureDate ?? undefined}
+          error={returnDateError ? t(`planning.trip.${returnDateError}`) : undefined}
+          onChange={setReturnDate}
+        />
+      </ListCard>
+      <Section title={t('planning.trip.validity')}>
+        <SegmentedControl
+          label={t('planning.trip.validity')}
+          options={REQUIRED_VALIDITY_MONTHS.map((count) => ({
+            value: count,
+            label: count === 0 ? t('common.none') : t('common.duration.month', { count }),
+          }))}
+          value={requiredValidityMonths}
+          onChange={setRequiredValidityMonths}
+        />
+      </Section>
+      <Section title={t('planning.trip.travellers')}>
+        <ChipGroup>
+          {travellers.map(renderChip)}
+          <Chip icon="plus" label={t('planning.trip.addTraveller')} onPress={() => setIsAddingTraveller(true)} />
+        </ChipGroup>
+      </Section>
+      {vehicles.length > 0 && (
+        <Section title={t('planning.trip.vehicles')}>
+          <ChipGroup>{vehicles.map(renderChip)}</ChipGroup>
+        </Section>
+      )}
+      {departureDate && returnDate && !returnDateError && selectedSubjects.length > 0 ? (
+        <TripResults
+          subjects={selectedSubjects}
+          today={today}
+          trip={{ departureDate, returnDate, requiredValidityMonths }}
+        />
+      ) : (
+        <Card>
+          <EmptyState
+            icon="bag-suitcase-outline"
+            title={t('planning.trip.promptTitle')}
+            message={t('planning.trip.promptMessage')}
+          />
+        </Card>
+      )}
+      <Text variant="small" color="muted" align="center">
+        {t('planning.trip.disclaimer')}
+      </Text>
+      <AddTravellerSheet visible={isAddingTraveller} onAdd={addTraveller} onClose={() => setIsAddingTraveller(false)} />
+    </>
+  );
+}

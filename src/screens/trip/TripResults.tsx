@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { type BadgeProps, Banner, ListCard, ListRow, Section } from '@/components/design-system';
+import { ItemRowLayout } from '@/components/items/ItemRowLayout';
+import { useOpenItem } from '@/components/items/useOpenItem';
+import type { IsoDate } from '@/domain/item';
+import {
+  checkTrip,
+  getRequiredValidityDate,
+  type SubjectCheck,
+  type Trip,
+  type TripResult,
+  type TripSubject,
+  type TripVerdict,
+} from '@/domain/planning/tripCheck';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { describeSubject } from './describeSubject';
+
+const VERDICT_STYLES: Record<TripVerdict, Omit<BadgeProps, 'label'>> = {
+  valid: { tint: 'green', icon: 'check' },
+  renewsAutomatically: { tint: 'green', icon: 'autorenew' },
+  expiresBeforeDeparture: { tint: 'red', icon: 'alert-circle-outline' },
+  expiresDuringTrip: { tint: 'red', icon: 'alert-circle-outline' },
+  expiresTooSoonAfterReturn: { tint: 'red', icon: 'clock-alert-outline' },
+};
+
+interface TripResultsProps {
+  subjects: readonly TripSubject[];
+  today: IsoDate;
+  trip: Trip;
+}
+
+export function TripResults({ subjects, today, trip }: TripResultsProps): ReactElement {
+  const result = checkTrip(subjects, today, trip);
+  return (
+    <>
+      <TripSummary result={result} trip={trip} />
+      {result.subjectChecks.map((check) => (
+        <SubjectSection key={check.subject.key} check={check} />
+      ))}
+    </>
+  );
+}
+
+function TripSummary({ result, trip }: { result: TripResult; trip: Trip }): ReactElement {
+  const { t, formatDate } = useLocalizer();
+  const message = t('planning.trip.requiredUntil', { date: formatDate(getRequiredValidityDate(trip), 'long') });
+  if (result.renewalCount > 0) {
+    const title = t('planning.trip.renewalCount', { count: result.renewalCount });
+    return <Banner icon="alert-circle-outline" tint="red" title={title} message={message} />;
+  }
+  if (result.incompleteTravellerCount > 0) {
+    return (
+      <Banner icon="help-circle-outline" tint="amber" title={t('planning.trip.documentsMissing')} message={message} />
+    );
+  }
+  return <Banner icon="check-circle-outline" tint="green" title={t('planning.trip.allValid')} message={message} />;
+}
+
+function SubjectSection({ check }: { check: SubjectCheck }): ReactElement {
+  const { t, formatDate } = useLocalizer();
+  const navigation = useNavigation();
+  const openItem = useOpenItem();
+  return (
+    <Section title={describeSubject(t, check.subject)}>
+      <ListCard>
+        {check.missing && (
+          <ListRow
+            icon="file-question-outline"
+            tint="amber"
+            title={t(`planning.trip.missing.${check.missing}`)}
+            subtitle={t('planning.trip.missingHint')}
+            onPress={() => navigation.navigate('ItemEditor', { kind: 'document' })}
+          />
+        )}
+        {check.itemChecks.map(({ item, expiryDate, verdict }) => (
+          <ItemRowLayout
+            key={item.id}
+            item={item}
+            hidesAmount
+            subtitle={t(verdict === 'renewsAutomatically' ? 'planning.trip.renewsOn' : 'planning.trip.validUntil', {
+              date: formatDate(expiryDate),
+            })}
+            badge={{ label: t(`planning.trip.verdicts.${verdict}`), ...VERDICT_STYLES[verdict] }}
+            onPress={() => openItem(item)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
