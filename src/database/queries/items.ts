@@ -11,8 +11,6 @@ import { groupChangesByItemId, listChanges } from './outbox';
 export type ItemRow = typeof items.$inferSelect;
 export type ItemRowState = ItemRow['state'];
 
-const isAcknowledged = inArray(items.state, ['stored', 'unverified']);
-
 /** Returns the rows that match every given filter. */
 export async function listItemRows(
   connection: Connection,
@@ -36,15 +34,6 @@ export async function listItems(connection: Connection, userId: string, itemIds?
   });
 }
 
-/** Returns those of `itemIds` that the server has, and that can therefore take an upload. */
-export async function listStoredItemIds(connection: Connection, itemIds: readonly string[]): Promise<string[]> {
-  const rows = await connection
-    .select({ id: items.id })
-    .from(items)
-    .where(and(isInList(items.id, itemIds), eq(items.state, 'stored')));
-  return rows.map((row) => row.id);
-}
-
 export async function saveItemRows(connection: Connection, rows: readonly ItemRow[]): Promise<void> {
   for (const batch of splitIntoBatches(rows)) {
     await connection
@@ -63,5 +52,5 @@ export async function deleteItemRows(connection: Connection, itemIds: readonly s
 }
 
 export async function deleteAcknowledgedItemRows(connection: Connection): Promise<void> {
-  await connection.delete(items).where(isAcknowledged);
+  await connection.delete(items).where(inArray(items.state, ['stored', 'unverified']));
 }

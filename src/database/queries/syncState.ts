@@ -4,7 +4,7 @@ import { syncState } from '../schema/items';
 export type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
 
 const ROW_ID = 1;
-const INITIAL_SYNC_STATE: SyncState = { cursor: null, lastSyncedAt: null, clockOffsetMs: 0, restoreCount: 0 };
+const INITIAL_SYNC_STATE: SyncState = { cursor: null, lastSyncedAt: null, clockOffsetMs: 0 };
 
 export async function getSyncState(connection: Connection): Promise<SyncState> {
   return (await connection.select().from(syncState).get()) ?? INITIAL_SYNC_STATE;

@@ -42,8 +42,6 @@ export const syncState = sqliteTable('sync_state', {
   cursor: text('cursor'),
   lastSyncedAt: text('last_synced_at'),
   clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
-  /** How often this phone has found the server restored from a backup. */
-  restoreCount: integer('restore_count').notNull().default(0),
 });
 
 export const syncNotices = sqliteTable('sync_notices', {

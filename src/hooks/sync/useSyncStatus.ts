@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useUserServices } from '@/context/ServicesContext';
 import type { SyncEngine, SyncStatus } from '@/services/sync/types';
 
-export interface SyncStatusView extends SyncStatus, Pick<SyncEngine, 'dismissNotices'> {
+export interface SyncStatusView extends SyncStatus {
   /** While true, an empty list of items does not yet mean an empty account. */
   isFirstSyncRunning: boolean;
   synchronize(): ReturnType<SyncEngine['synchronize']>;
@@ -16,6 +16,5 @@ export function useSyncStatus(): SyncStatusView {
     ...status,
     isFirstSyncRunning: status.lastSyncedAt === null && status.phase === 'syncing' && !status.isOffline,
     synchronize: () => sync.synchronize('manual'),
-    dismissNotices: sync.dismissNotices,
   };
 }

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
-import type { Socket } from '@/platform/network/types';
+import type { ApiClient } from '@/api/client';
+import type { Network, Socket } from '@/platform/network/types';
 
 import { getBackoffDelay } from './backoff';
-import type { SyncDependencies } from './dependencies';
 
 // React Native's WebSocket sends no pings, so a dead connection would otherwise look open.
 const HEARTBEAT_INTERVAL_MS = 25_000;
@@ -11,6 +11,11 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 const CLOSE_CODE_UNAUTHORIZED = 4401;
 
 const messageSchema = z.object({ type: z.string() });
+
+interface Dependencies {
+  platform: { apiUrl: string; network: Pick<Network, 'openSocket'> };
+  api: Pick<ApiClient, 'getToken'>;
+}
 
 export interface EventSocket {
   /** Opens a new connection, and reconnects with back-off until `disconnect`. */
@@ -27,10 +32,7 @@ function getMessageType(text: string): string | null {
 }
 
 /** Calls `onChange` whenever the server may have something new, a refused token included. */
-export function createEventSocket(
-  { platform, api }: Pick<SyncDependencies, 'platform' | 'api'>,
-  onChange: () => void,
-): EventSocket {
+export function createEventSocket({ platform, api }: Dependencies, onChange: () => void): EventSocket {
   const url = `${platform.apiUrl.replace(/^http/, 'ws')}/sync/events`;
   let currentSocket: Socket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;

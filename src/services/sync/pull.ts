@@ -8,10 +8,12 @@ import { beginRecovery, queueLostChanges, queueMissingItems } from './recovery';
 import { removeItems } from './removeItems';
 import type { SyncProgress } from './types';
 
-interface PullOptions {
+export interface PullOptions {
   signal: AbortSignal;
   /** Called after each page of a pull that started without a cursor and has more pages. */
   onProgress(progress: SyncProgress): void;
+  /** Awaited before the recovery from a restored server changes anything. */
+  onServerRestored(): Promise<void>;
 }
 
 async function applyPage(dependencies: SyncDependencies, page: PullResponse): Promise<void> {
@@ -60,6 +62,7 @@ export async function pullChanges(dependencies: SyncDependencies, options: PullO
     await pullPages(dependencies, options);
   } catch (error) {
     if (!hasApiErrorCode(error, 'cursor_epoch_mismatch') && !hasApiErrorCode(error, 'invalid_cursor')) throw error;
+    await options.onServerRestored();
     await dependencies.database.write(beginRecovery);
     await pullPages(dependencies, options);
   }

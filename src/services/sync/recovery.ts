@@ -4,7 +4,7 @@ import type { Connection } from '@/database/database';
 import { listItemRows, markStoredItemsUnverified, saveItemRows } from '@/database/queries/items';
 import { appendChanges, deleteChangesOfItems, listChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
-import { getSyncState, updateSyncState } from '@/database/queries/syncState';
+import { updateSyncState } from '@/database/queries/syncState';
 import { buildNewSnapshot } from '@/domain/sync/applyChanges';
 import { pickContentFields } from '@/domain/sync/changedFields';
 import { listLostChanges } from '@/domain/sync/recovery';
@@ -22,8 +22,7 @@ async function queueBeforePendingChanges(connection: Connection, changes: ItemCh
 }
 
 export async function beginRecovery(connection: Connection): Promise<void> {
-  const { restoreCount } = await getSyncState(connection);
-  await updateSyncState(connection, { cursor: null, restoreCount: restoreCount + 1 });
+  await updateSyncState(connection, { cursor: null });
   await markStoredItemsUnverified(connection);
   await saveNotices(connection, [{ id: 'serverRestored', kind: 'serverRestored', itemName: null, code: null }]);
 }

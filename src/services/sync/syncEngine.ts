@@ -22,6 +22,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   const store = createStore(() => INITIAL_SYNC_STATUS);
   const events = mitt<SyncEvents>();
   const tasks = new Set<SyncTask>();
+  const recoveryTasks = new Set<SyncTask>();
   const runMutex = new Mutex();
   const pendingTriggers = new Set<SyncTrigger>();
   let abortController = new AbortController();
@@ -48,7 +49,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
 
   async function attemptRun(triggers: Set<SyncTrigger>, signal: AbortSignal): Promise<SyncFailure | null> {
     try {
-      await synchronizeItems(dependencies, store, signal);
+      const onServerRestored = (): Promise<void> => runTasks([...recoveryTasks], { triggers, signal });
+      await synchronizeItems(dependencies, store, { signal, onServerRestored });
       await runTasks([...tasks], { triggers, signal });
       return null;
     } catch (error) {
@@ -113,6 +115,10 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     addTask(task) {
       tasks.add(task);
       return () => tasks.delete(task);
+    },
+    addRecoveryTask(task) {
+      recoveryTasks.add(task);
+      return () => recoveryTasks.delete(task);
     },
     async dismissNotices(noticeIds) {
       await database.write((connection) => deleteNotices(connection, noticeIds));

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { updateSyncState } from '@/database/queries/syncState';
 
 import type { SyncDependencies } from './dependencies';
-import { pullChanges } from './pull';
+import { pullChanges, type PullOptions } from './pull';
 import { pushBatch } from './push';
 import { readStoredStatus } from './syncStatus';
 import type { SyncStatus, SyncTask, SyncTaskContext } from './types';
@@ -15,13 +15,17 @@ import type { SyncStatus, SyncTask, SyncTaskContext } from './types';
 export async function synchronizeItems(
   dependencies: SyncDependencies,
   store: StoreApi<SyncStatus>,
-  signal: AbortSignal,
+  { signal, onServerRestored }: Omit<PullOptions, 'onProgress'>,
 ): Promise<void> {
   const { api, database, platform } = dependencies;
   const refreshStatus = async (): Promise<void> => store.setState(await database.read(readStoredStatus));
   let hasPushed: boolean;
   do {
-    await pullChanges(dependencies, { signal, onProgress: (progress) => store.setState({ progress }) });
+    await pullChanges(dependencies, {
+      signal,
+      onServerRestored,
+      onProgress: (progress) => store.setState({ progress }),
+    });
     store.setState({ isOffline: false, progress: null });
     hasPushed = false;
     while (await pushBatch(dependencies, signal)) {
@@ -40,7 +44,8 @@ export async function synchronizeItems(
 export async function runTasks(tasks: SyncTask[], context: SyncTaskContext): Promise<void> {
   const errors: unknown[] = [];
   for (const task of tasks) {
-    if (!context.signal.aborted) await task(context).catch((error: unknown) => errors.push(error));
+    if (context.signal.aborted) throw new Error('the sync engine was stopped');
+    await task(context).catch((error: unknown) => errors.push(error));
   }
   if (errors.length > 0) throw errors[0];
 }

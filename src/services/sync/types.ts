@@ -62,5 +62,10 @@ export interface SyncEngine extends SessionService {
   requestSync(): void;
   /** Adds work to the end of each run, after items are pushed and pulled. Returns the function that removes it. */
   addTask(task: SyncTask): () => void;
+  /**
+   * Adds work that runs when the server turns out to be restored from a backup, before any item is replaced.
+   * It runs again if the phone is interrupted. Returns the function that removes it.
+   */
+  addRecoveryTask(task: SyncTask): () => void;
   dismissNotices(noticeIds: string[]): Promise<void>;
 }

@@ -1,0 +1,152 @@
+import type { InternalAxiosRequestConfig } from 'axios';
+
+import type { ErrorCode, FamilyResponse, UserResponse } from '@/api/generated';
+import type { ItemChange, ItemSnapshot } from '@/domain/sync/types';
+import type { Socket, SocketHandlers } from '@/platform/network/types';
+
+import { createFakeClock, type FakeClock } from '../fakes/clock';
+import { settleResponse, type Transport } from '../fakes/network';
+import { createItemStore, purgeDeletedItems, pushChange, readPage, type ItemStore } from './itemStore';
+
+/**
+ * A stand-in for the sync routes, for one user without a family. It also answers the profile and family requests that
+ * follow each sync, so that the whole app can run against it. `syncContract.integration.test.ts` holds it to the
+ * real server's behaviour.
+ */
+export interface InMemoryServer {
+  apiUrl: string;
+  transport: Transport;
+  clock: FakeClock;
+  account: { userId: string; token: string };
+  listItems(): ItemSnapshot[];
+  /** Does what the real server's job does 30 days after a deletion. */
+  purgeDeletedItems(): void;
+  createBackup(): ItemStore;
+  /** Also changes the epoch, as the documented restore does. */
+  restoreBackup(backup: ItemStore): void;
+  /** Answers 401 with `code` from now on; null accepts the token again. */
+  refuseToken(code: ErrorCode | null): void;
+}
+
+type Reply = [status: number, body: unknown, headers?: Record<string, string>];
+
+const CLOSE_CODE_NORMAL = 1000;
+const CLOSE_CODE_UNAUTHORIZED = 4401;
+const NO_FAMILY: FamilyResponse = { group: null, receivedInvites: [] };
+
+function buildUser(): UserResponse {
+  return {
+    id: globalThis.crypto.randomUUID(),
+    email: 'eva@example.com',
+    emailVerified: true,
+    displayName: 'Eva',
+    locale: 'en',
+    languageOverride: null,
+    theme: 'system',
+    defaultCurrency: 'EUR',
+    notifyHour: 9,
+    mutedItemIds: [],
+    twoFactorEnabled: false,
+    createdAt: '2027-01-01T00:00:00Z',
+    deletionRequestedAt: null,
+  };
+}
+
+function copyStore(store: ItemStore): ItemStore {
+  return JSON.parse(JSON.stringify(store));
+}
+
+export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
+  const clock = createFakeClock();
+  const token = globalThis.crypto.randomUUID();
+  const subscribers = new Set<SocketHandlers>();
+  let user = buildUser();
+  let store = createItemStore();
+  let epoch = 1;
+  let refusalCode: ErrorCode | null = null;
+
+  function push(changes: ItemChange[]): Reply {
+    const results = changes.map((change) => pushChange(store, user.id, change, clock.getTime()));
+    subscribers.forEach((handlers) => handlers.onMessage('{"type":"changed"}'));
+    return [200, { results }];
+  }
+
+  function pull(cursor: string | null): Reply {
+    const [cursorEpoch, sinceRevision = 0] = cursor?.split('.').map(Number) ?? [epoch];
+    if (cursorEpoch !== epoch) return [409, { code: 'cursor_epoch_mismatch' }];
+    const { revision, totalCount, ...page } = readPage(store, sinceRevision, pageSize);
+    return [200, { ...page, cursor: `${epoch}.${revision}` }, cursor ? {} : { 'x-total-count': String(totalCount) }];
+  }
+
+  function getRefusalCode(presentedToken: unknown): ErrorCode | null {
+    return presentedToken === token ? refusalCode : 'invalid_token';
+  }
+
+  function handleRequest(request: InternalAxiosRequestConfig): Reply {
+    const code = getRefusalCode(String(request.headers.Authorization).replace('Bearer ', ''));
+    if (code) return [401, { code }];
+    const url = new URL(request.url ?? '');
+    switch (`${request.method?.toUpperCase()} ${url.pathname}`) {
+      case 'POST /sync/push':
+        return push(JSON.parse(request.data).changes);
+      case 'GET /sync/pull':
+        return pull(url.searchParams.get('since'));
+      case 'GET /users/me':
+        return [200, user];
+      case 'PATCH /users/me':
+        user = { ...user, ...JSON.parse(request.data) };
+        return [200, user];
+      case 'GET /family':
+        return [200, NO_FAMILY];
+      case 'PUT /users/me/push-token':
+      case 'POST /auth/sign-out':
+        return [204, ''];
+      default:
+        return [404, { code: 'not_found' }];
+    }
+  }
+
+  function openSocket(_url: string, handlers: SocketHandlers): Socket {
+    const deliver = (callback: () => void): void => void Promise.resolve().then(callback);
+
+    function close(code: number, reason: string): void {
+      subscribers.delete(handlers);
+      deliver(() => handlers.onClose(code, reason));
+    }
+
+    deliver(() => handlers.onOpen());
+    return {
+      send(text) {
+        if (text === 'ping') return deliver(() => handlers.onMessage('{"type":"pong"}'));
+        const code = getRefusalCode(JSON.parse(text).token);
+        if (code) return close(CLOSE_CODE_UNAUTHORIZED, code);
+        subscribers.add(handlers);
+        deliver(() => handlers.onMessage('{"type":"ready"}'));
+      },
+      close: () => close(CLOSE_CODE_NORMAL, ''),
+    };
+  }
+
+  return {
+    apiUrl: 'http://api.foredue.test',
+    clock,
+    account: { userId: user.id, token },
+    transport: {
+      openSocket,
+      async sendRequest(request) {
+        const [status, body, headers] = handleRequest(request);
+        return settleResponse(request, status, body, { date: new Date(clock.getTime()).toUTCString(), ...headers });
+      },
+    },
+    listItems: () => Object.values(store.records).flatMap((record) => record.item ?? []),
+    purgeDeletedItems: () => purgeDeletedItems(store),
+    createBackup: () => copyStore(store),
+    restoreBackup(backup) {
+      store = copyStore(backup);
+      epoch += 1;
+    },
+    refuseToken(code) {
+      refusalCode = code;
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+
+import { createNetworkAdapter } from './adapter';
+
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network/build/Network.types'),
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
+
+test('a local network without internet counts as connected', async () => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true, isInternetReachable: false });
+
+  expect(await createNetworkAdapter().isConnected()).toBe(true);
+});
+
+test('reports a change of connection and skips a repeated state', () => {
+  const listener = jest.fn();
+  createNetworkAdapter().addListener(listener);
+  const [emit] = jest.mocked(addNetworkStateListener).mock.calls[0]!;
+
+  emit({ isConnected: true, type: NetworkStateType.WIFI });
+  emit({ isConnected: true, type: NetworkStateType.WIFI, isInternetReachable: true });
+  emit({ isConnected: true, type: NetworkStateType.CELLULAR });
+  emit({ isConnected: false, type: NetworkStateType.NONE });
+
+  expect(listener.mock.calls).toEqual([[true], [true], [false]]);
+});
