@@ -78,7 +78,8 @@ export interface ItemFields {
 export interface StoredAttachment {
   key: string;
   name: string;
-  pageCount: number;
+  /** Null for a password-protected PDF whose pages cannot be counted. */
+  pageCount: number | null;
   sizeBytes: number;
   createdAt: IsoTimestamp;
 }

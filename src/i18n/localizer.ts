@@ -19,6 +19,8 @@ const DATE_FORMATS = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const WHOLE_NUMBER = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+
 export type DateStyle = keyof typeof DATE_FORMATS;
 
 export interface LocalizerOptions extends ResolvedLocale {
@@ -32,6 +34,8 @@ export interface Localizer extends LocalizerOptions {
   /** `ratio` 0.25 gives 25%. */
   formatPercent: (ratio: number) => string;
   formatMoney: (amountMinor: number, currency: string) => string;
+  /** Returns an empty string where the platform has no name for `currency`. */
+  getCurrencyName: (currency: string) => string;
   formatDate: (date: IsoDate, style?: DateStyle) => string;
   /** Formats a wall-clock time. */
   formatTime: (hour: number, minute?: number) => string;
@@ -75,6 +79,12 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
     formatPercent: (ratio) => percentFormat.format(ratio),
     formatMoney: (amountMinor, currency) =>
       getMoneyFormat(currency).format(amountMinor / 10 ** getCurrencyDigits(currency)),
+    // Hermes has no Intl.DisplayNames, so the name is a formatted amount without its number.
+    getCurrencyName: (currency) =>
+      (1)
+        .toLocaleString(locale, { style: 'currency', currency, currencyDisplay: 'name', ...WHOLE_NUMBER })
+        .replace(new RegExp(`1|${currency}`, 'g'), '')
+        .trim(),
     formatDate: (date, style = 'medium') => getDateFormat(style).format(new Date(`${date}T00:00:00Z`)),
     formatTime: (hour, minute = 0) => timeFormat.format(new Date(Date.UTC(2000, 0, 1, hour, minute))),
     formatFileSize: (sizeBytes) =>

@@ -10,7 +10,10 @@ export type Translate = (key: TranslationKey, values?: TranslationValues) => str
 const PLURAL_RULES: Record<Language, (count: number | string) => string> = { en, cs, de, fr, es, pl, zh, hi };
 
 export function createTranslator(language: Language, formatNumber: (value: number) => string): Translate {
-  const i18n = new I18n({ en: CATALOGUES.en, [language]: CATALOGUES[language] }, { locale: language, enableFallback: true });
+  const i18n = new I18n(
+    { en: CATALOGUES.en, [language]: CATALOGUES[language] },
+    { locale: language, enableFallback: true },
+  );
   i18n.pluralization.register(language, createPluralizer({ pluralizer: PLURAL_RULES[language], includeZero: false }));
   // The default replaces placeholders one after another, so it would also expand a placeholder in a user's text.
   i18n.interpolate = (_i18n, message, values) =>

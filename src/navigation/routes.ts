@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ItemKind } from '@/domain/item';
@@ -44,6 +45,10 @@ export type StackParamList = {
 };
 
 export type ScreenProps<Route extends keyof StackParamList> = NativeStackScreenProps<StackParamList, Route>;
+export type TabScreenProps<Route extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Route>,
+  NativeStackScreenProps<StackParamList>
+>;
 export type StackNavigation = NativeStackNavigationProp<StackParamList>;
 
 declare global {

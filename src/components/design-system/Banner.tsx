@@ -46,7 +46,13 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
           {actions.length > 0 && (
             <Row wrap style={styles.actions}>
               {actions.map(({ label, onPress, disabled }) => (
-                <Touchable key={label} label={label} onPress={() => onPress()} disabled={disabled} style={styles.action}>
+                <Touchable
+                  key={label}
+                  label={label}
+                  onPress={() => onPress()}
+                  disabled={disabled}
+                  style={styles.action}
+                >
                   <Text variant="smallBold" tint={tint} style={styles.actionLabel}>
                     {label}
                   </Text>
@@ -56,7 +62,9 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
           )}
         </Column>
       </Row>
-      {onDismiss && <IconButton variant="plain" icon="close" tint={tint} label={t('common.dismiss')} onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton variant="plain" icon="close" tint={tint} label={t('common.dismiss')} onPress={onDismiss} />
+      )}
     </Row>
   );
 }

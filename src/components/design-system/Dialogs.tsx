@@ -59,7 +59,10 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
       confirm: async (options) =>
         (await openDialog({
           ...options,
-          renderBody: (close) => ({ content: options.content, footer: <ConfirmButtons {...options} onAnswer={close} /> }),
+          renderBody: (close) => ({
+            content: options.content,
+            footer: <ConfirmButtons {...options} onAnswer={close} />,
+          }),
         })) === true,
       choose: <Value,>(options: ChooseOptions<Value>) =>
         openDialog({

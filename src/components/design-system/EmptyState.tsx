@@ -20,7 +20,14 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, tint = 'coral', illustration, title, message, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tint = 'coral',
+  illustration,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" align="center" style={styles.container}>
       {illustration ?? (icon && <IconTile icon={icon} tint={tint} size={64} />)}

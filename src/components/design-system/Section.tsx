@@ -26,7 +26,11 @@ export function SectionHeader({ title, action, note }: SectionHeaderProps): Reac
         </Text>
       )}
       {action && (
-        <Touchable label={action.accessibilityLabel ?? action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          label={action.accessibilityLabel ?? action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
           <Text variant="smallBold" color="primary" align="right">
             {action.label}
           </Text>

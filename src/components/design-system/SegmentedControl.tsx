@@ -13,7 +13,12 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

@@ -106,7 +106,12 @@ function SheetPanel(props: Omit<SheetProps, 'visible' | 'onClosed'>): ReactEleme
             </View>
           </GestureDetector>
           {scroll ? (
-            <ScrollView tabIndex={0} bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              bounces={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {!!message && <Text color="body">{message}</Text>}
               {children}
             </ScrollView>

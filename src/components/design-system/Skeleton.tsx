@@ -9,7 +9,15 @@ import { ListCard } from './Card';
 import { Column } from './Layout';
 import { RowFrame } from './RowFrame';
 
-function SkeletonBlock({ width, height, radius = 6 }: { width: DimensionValue; height: number; radius?: number }): ReactElement {
+function SkeletonBlock({
+  width,
+  height,
+  radius = 6,
+}: {
+  width: DimensionValue;
+  height: number;
+  radius?: number;
+}): ReactElement {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.divider }} />;
 }
@@ -29,7 +37,12 @@ export function LoadingState({ rowCount = 4, heroHeight }: LoadingStateProps): R
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[{ gap: spacing.lg }, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[{ gap: spacing.lg }, pulseStyle]}
+    >
       {heroHeight !== undefined && <SkeletonBlock width="100%" height={heroHeight} radius={radii.sheet} />}
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (

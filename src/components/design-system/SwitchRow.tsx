@@ -21,7 +21,9 @@ const TRACK_PADDING = 3;
 export function SwitchRow({ value, onValueChange, disabled, ...content }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbOffset = value ? TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING : 0;
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(thumbOffset, { duration: 150 }) }] }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(thumbOffset, { duration: 150 }) }],
+  }));
   return (
     <RowFrame
       role="switch"

@@ -46,7 +46,14 @@ interface TabScreenProps {
 }
 
 /** The frame of a tab: a large title above scrolling content with gaps between its children. */
-export function TabScreen({ title, subtitle, trailing, onRefresh, scroll = true, children }: TabScreenProps): ReactElement {
+export function TabScreen({
+  title,
+  subtitle,
+  trailing,
+  onRefresh,
+  scroll = true,
+  children,
+}: TabScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useTabBarClearance();

@@ -1,0 +1,131 @@
+import { type ReactElement, useState } from 'react';
+
+import { addDays, addMonths, DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/domain/dates';
+import type { IsoDate } from '@/domain/item';
+import { useDatePicker } from '@/hooks/useDatePicker';
+import { useToday } from '@/hooks/useToday';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { useTheme } from '@/theme';
+
+import { Button, Chip, ChipGroup, Column, FieldRow, Sheet } from './design-system';
+
+interface DateFieldProps {
+  label: string;
+  value: IsoDate | null;
+  onChange: (date: IsoDate) => void;
+  /** Makes the date optional. */
+  onClear?: () => void;
+  /** The one-tap dates above the calendar: within a year, or years ahead as for a document. */
+  presets?: 'none' | 'months' | 'years';
+  placeholder?: string;
+  error?: string;
+}
+
+/** A row for a `ListCard` that picks a date. */
+export function DateField(props: DateFieldProps): ReactElement {
+  const { label, value, onChange, onClear, presets = 'none', placeholder, error } = props;
+  const { formatDate } = useLocalizer();
+  const datePicker = useDatePicker();
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const clearDate = value === null ? undefined : onClear;
+
+  async function openPicker(): Promise<void> {
+    const needsSheet = datePicker.presentation === 'inline' || presets !== 'none' || clearDate;
+    if (needsSheet) return setIsOpen(true);
+    const date = await datePicker.pickDate(value ?? today);
+    if (date !== null) onChange(date);
+  }
+
+  return (
+    <>
+      <FieldRow
+        label={label}
+        value={value && formatDate(value)}
+        placeholder={placeholder}
+        error={error}
+        onPress={openPicker}
+      />
+      <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <DateChooser
+          initialDate={value ?? today}
+          presets={presets}
+          onSelect={(date) => {
+            setIsOpen(false);
+            onChange(date);
+          }}
+          onClear={
+            clearDate &&
+            (() => {
+              setIsOpen(false);
+              clearDate();
+            })
+          }
+        />
+      </Sheet>
+    </>
+  );
+}
+
+interface DateChooserProps extends Pick<DateFieldProps, 'presets' | 'onClear'> {
+  initialDate: IsoDate;
+  onSelect: (date: IsoDate) => void;
+}
+
+function DateChooser({ initialDate, presets, onSelect, onClear }: DateChooserProps): ReactElement {
+  const { t, locale } = useLocalizer();
+  const { colors, isDark } = useTheme();
+  const datePicker = useDatePicker();
+  const today = useToday();
+  const [date, setDate] = useState(initialDate);
+
+  const buildYearPreset = (count: number): { label: string; date: IsoDate } => ({
+    label: t('common.date.inYears', { count }),
+    date: addMonths(today, count * MONTHS_PER_YEAR),
+  });
+  const presetDates =
+    presets === 'years'
+      ? [1, 2, 5, 10].map(buildYearPreset)
+      : [
+          { label: t('common.today'), date: today },
+          { label: t('common.date.inOneWeek'), date: addDays(today, DAYS_PER_WEEK) },
+          { label: t('common.date.inOneMonth'), date: addMonths(today, 1) },
+          buildYearPreset(1),
+        ];
+
+  return (
+    <>
+      {presets !== 'none' && (
+        <ChipGroup>
+          {presetDates.map((preset) => (
+            <Chip key={preset.date} label={preset.label} onPress={() => onSelect(preset.date)} />
+          ))}
+        </ChipGroup>
+      )}
+      {datePicker.presentation === 'inline' && (
+        <datePicker.Calendar
+          value={date}
+          onChange={setDate}
+          locale={locale}
+          accentColor={colors.primary}
+          isDark={isDark}
+        />
+      )}
+      <Column gap="xs">
+        {datePicker.presentation === 'inline' ? (
+          <Button label={t('common.done')} onPress={() => onSelect(date)} />
+        ) : (
+          <Button
+            label={t('common.date.choose')}
+            icon="calendar-month-outline"
+            onPress={async () => {
+              const pickedDate = await datePicker.pickDate(date);
+              if (pickedDate !== null) onSelect(pickedDate);
+            }}
+          />
+        )}
+        {onClear && <Button variant="dangerText" label={t('common.date.clear')} onPress={onClear} />}
+      </Column>
+    </>
+  );
+}

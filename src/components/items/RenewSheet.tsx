@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+
+import type { IsoDate, Item } from '@/domain/item';
+import { getRenewalChanges } from '@/domain/itemChanges';
+import { formatAmountText } from '@/domain/itemForm';
+import { getPrice, parseAmount } from '@/domain/money';
+import { getNextDueDate, getRenewedDate, isAutoRenewing, isRecurring } from '@/domain/schedule';
+import { useToday } from '@/hooks/useToday';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
+
+import { DateField } from '../DateField';
+import { Button, ListCard, Sheet, Text, TextField } from '../design-system';
+import { describeAmountError } from './describeAmountError';
+import { useItemCommands } from './useItemCommands';
+
+interface RenewSheetProps {
+  item: Item;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function RenewSheet({ item, visible, onClose }: RenewSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Sheet visible={visible} title={t('items.detail.markRenewed')} onClose={onClose}>
+      <RenewForm item={item} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatDate, locale } = localizer;
+  const today = useToday();
+  const { applyChanges } = useItemCommands();
+  // The form describes the item as it was on opening, also while the sheet fades out after the save.
+  const [item] = useState(props.item);
+  const price = getPrice(item);
+  const dueDate = getNextDueDate(item, today);
+  const [nextDate, setNextDate] = useState<IsoDate | null>(getRenewedDate(item, today));
+  const [amountText, setAmountText] = useState(
+    price ? formatAmountText(price.amountMinor, price.currency, locale) : '',
+  );
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const amountMinor = price ? parseAmount(amountText, price.currency, locale) : undefined;
+
+  function getDateError(): string | undefined {
+    if (nextDate === null) return t('items.errors.dateRequired');
+    return nextDate <= dueDate ? t('items.renew.dateNotLater', { date: formatDate(dueDate) }) : undefined;
+  }
+
+  function getMessage(): string {
+    if (isAutoRenewing(item)) return t('items.renew.automatic', { date: formatDate(dueDate) });
+    return t(isRecurring(item) ? 'items.renew.manual' : 'items.renew.askDate');
+  }
+
+  function submitRenewal(): void {
+    setHasSubmitted(true);
+    if (nextDate === null || getDateError() || amountMinor === null) return;
+    const newAmountMinor = amountMinor === price?.amountMinor ? undefined : amountMinor;
+    const changes = getRenewalChanges(item, today, { nextDate, amountMinor: newAmountMinor });
+    props.onClose();
+    void applyChanges(item, changes, t('items.renew.done', { date: formatDate(nextDate) }));
+  }
+
+  return (
+    <>
+      <Text color="body">{getMessage()}</Text>
+      <ListCard>
+        <DateField
+          label={t(item.kind === 'document' ? 'items.renew.newExpiryDate' : 'items.renew.newDueDate')}
+          placeholder={t('items.editor.chooseDate')}
+          presets={item.kind === 'document' ? 'years' : 'months'}
+          value={nextDate}
+          onChange={setNextDate}
+          error={hasSubmitted ? getDateError() : undefined}
+        />
+      </ListCard>
+      {price && (
+        <TextField
+          label={t('items.renew.price')}
+          inputMode="decimal"
+          selectTextOnFocus
+          value={amountText}
+          onChangeText={setAmountText}
+          error={hasSubmitted && amountMinor === null ? describeAmountError(localizer, price.currency) : undefined}
+          trailing={
+            <Text variant="bodyMedium" color="muted" style={{ paddingRight: spacing.lg }}>
+              {price.currency}
+            </Text>
+          }
+        />
+      )}
+      <Button icon="check" label={t('items.detail.markRenewed')} onPress={submitRenewal} />
+    </>
+  );
+}

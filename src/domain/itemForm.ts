@@ -1,0 +1,199 @@
+import * as z from 'zod/mini';
+
+import { addDays, getDayOfMonth } from './dates';
+import {
+  type Category,
+  DEFAULT_ITEM_FIELDS,
+  getCategoryKind,
+  type IsoDate,
+  type ItemFields,
+  type ItemKind,
+} from './item';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_FIELD_LENGTH } from './limits';
+import { getDecimalSeparator, parseAmount, toDecimalString } from './money';
+import { getDefaultExtraReminderDays } from './reminders/defaults';
+import { getCurrentAnchor, isRecurring } from './schedule';
+import type { ItemSuggestion } from './suggestions';
+
+type TextFieldName = 'vehiclePlate' | 'documentNumber' | 'holderName';
+
+/** The editor's state. It keeps the values of fields that the current kind hides, so switching back loses nothing. */
+export type ItemFormValues = Omit<ItemFields, 'amountMinor' | 'currency' | 'nextDate' | TextFieldName> &
+  Record<TextFieldName, string> & { amountText: string; currency: string; nextDate: IsoDate | null };
+
+export type ItemFormChanges = Partial<ItemFormValues>;
+
+export type ItemFormErrorCode =
+  'nameRequired' | 'textTooLong' | 'notesTooLong' | 'amountInvalid' | 'dateRequired' | 'startAfterNextDate';
+
+/** A change to any of these stores the derived date, from which the new schedule starts. */
+const SCHEDULE_FIELD_NAMES = [
+  'kind',
+  'cycle',
+  'cycleInterval',
+  'billingDay',
+  'nextDate',
+  'autoRenew',
+  'trialEndDate',
+  'lastPaymentDate',
+] as const;
+
+const DEFAULT_CYCLES = { payment: 'monthly', vehicle: 'yearly', document: null } as const;
+
+/** Writes an amount as its user would type it, so that `parseAmount` reads it back in the same locale. */
+export function formatAmountText(amountMinor: number, currency: string, locale: string): string {
+  return toDecimalString(amountMinor, currency).replace('.', getDecimalSeparator(locale));
+}
+
+export function createBlankForm(kind: ItemKind, currency: string): ItemFormValues {
+  const { amountMinor, ...defaults } = DEFAULT_ITEM_FIELDS;
+  return {
+    ...defaults,
+    kind,
+    category: 'other',
+    name: '',
+    amountText: '',
+    currency,
+    cycle: DEFAULT_CYCLES[kind],
+    nextDate: null,
+    vehiclePlate: '',
+    documentNumber: '',
+    holderName: '',
+  };
+}
+
+export function createItemForm(
+  item: ItemFields,
+  { today, defaultCurrency, locale }: { today: IsoDate; defaultCurrency: string; locale: string },
+): ItemFormValues {
+  const { amountMinor, ...fields } = item;
+  const currency = item.currency ?? defaultCurrency;
+  return {
+    ...fields,
+    ...getCurrentAnchor(item, today),
+    amountText: amountMinor === null ? '' : formatAmountText(amountMinor, currency, locale),
+    currency,
+    vehiclePlate: item.vehiclePlate ?? '',
+    documentNumber: item.documentNumber ?? '',
+    holderName: item.holderName ?? '',
+  };
+}
+
+/** The extra reminders follow the category until the user has chosen their own. */
+export function selectCategory(values: ItemFormValues, category: Category): ItemFormChanges {
+  const hasDefaultReminders = values.extraReminderDays.join() === getDefaultExtraReminderDays(values.category).join();
+  return hasDefaultReminders ? { category, extraReminderDays: getDefaultExtraReminderDays(category) } : { category };
+}
+
+export function selectKind(values: ItemFormValues, kind: ItemKind): ItemFormChanges {
+  if (kind === values.kind) return {};
+  const hasDefaultCycle = values.cycle === DEFAULT_CYCLES[values.kind] && values.amountText === '';
+  return { kind, ...selectCategory(values, 'other'), cycle: hasDefaultCycle ? DEFAULT_CYCLES[kind] : values.cycle };
+}
+
+export function selectSuggestion(values: ItemFormValues, suggestion: ItemSuggestion): ItemFormChanges {
+  return { ...suggestion, kind: getCategoryKind(suggestion.category), ...selectCategory(values, suggestion.category) };
+}
+
+/** Confirming the date that is already set keeps a billing day that its month is too short for. */
+export function selectNextDate(values: ItemFormValues, nextDate: IsoDate): ItemFormChanges {
+  return nextDate === values.nextDate ? {} : { nextDate, billingDay: getDayOfMonth(nextDate) };
+}
+
+/** Nothing is charged during a trial, so an earlier next date moves to the day after it. */
+export function selectTrialEndDate(values: ItemFormValues, trialEndDate: IsoDate | null): ItemFormChanges {
+  if (trialEndDate === null || (values.nextDate !== null && values.nextDate > trialEndDate)) return { trialEndDate };
+  return { trialEndDate, ...selectNextDate(values, addDays(trialEndDate, 1)) };
+}
+
+/** Applies the values that the user confirmed in the scanner. */
+export function selectScannedFields(values: ItemFormValues, fields: Partial<ItemFields>): ItemFormChanges {
+  return {
+    ...(fields.category && selectCategory(values, fields.category)),
+    ...(fields.nextDate && selectNextDate(values, fields.nextDate)),
+    documentNumber: fields.documentNumber ?? values.documentNumber,
+    holderName: fields.holderName ?? values.holderName,
+  };
+}
+
+export function hasVehiclePlate({ kind, category }: Pick<ItemFields, 'kind' | 'category'>): boolean {
+  return kind === 'vehicle' || category === 'vehicle_registration';
+}
+
+/** Converts valid form values, and clears the fields that do not fit the kind or the cycle. */
+export function toItemFields(values: ItemFormValues, locale: string): ItemFields {
+  const { amountText, nextDate, ...fields } = values;
+  if (nextDate === null) throw new Error('nextDate must be set before the form is converted, got null');
+  const isDocument = values.kind === 'document';
+  const amountMinor = isDocument ? null : parseAmount(amountText, values.currency, locale);
+  return {
+    ...fields,
+    name: values.name.trim(),
+    nextDate,
+    amountMinor,
+    currency: amountMinor === null ? null : values.currency,
+    vehiclePlate: (hasVehiclePlate(values) && values.vehiclePlate.trim()) || null,
+    documentNumber: (isDocument && values.documentNumber.trim()) || null,
+    holderName: (isDocument && values.holderName.trim()) || null,
+    ...(!isRecurring(values) && { autoRenew: false, cycleInterval: 1, trialEndDate: null, lastPaymentDate: null }),
+    ...(isDocument && { cycle: null, noticePeriodCount: null, noticePeriodUnit: null, termEndDate: null }),
+  };
+}
+
+/** Returns only what the user edited, so that saving keeps what another phone changed while the editor was open. */
+export function getEditedFields(initialFields: ItemFields, fields: ItemFields): Partial<ItemFields> {
+  const editedFields: Partial<ItemFields> = Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name as keyof ItemFields]),
+    ),
+  );
+  if (SCHEDULE_FIELD_NAMES.some((name) => name in editedFields)) {
+    Object.assign(editedFields, { nextDate: fields.nextDate, billingDay: fields.billingDay });
+  }
+  // An amount means nothing without the currency and the cycle that the user saw beside it.
+  if ('amountMinor' in editedFields || 'currency' in editedFields) {
+    const { amountMinor, currency, cycle, cycleInterval } = fields;
+    Object.assign(editedFields, { amountMinor, currency, cycle, cycleInterval });
+  }
+  return editedFields;
+}
+
+/** Each issue's message is an `ItemFormErrorCode`. */
+export function createItemFormSchema(locale: string): z.ZodMiniType<ItemFormValues, ItemFormValues> {
+  const createRule = (
+    fieldName: keyof ItemFormValues,
+    code: ItemFormErrorCode,
+    isValid: (values: ItemFormValues) => boolean,
+  ): z.core.$ZodCheck<ItemFormValues> => z.refine(isValid, { path: [fieldName], error: code });
+  const fitsLength = (text: string, maxLength: number): boolean => [...text].length <= maxLength;
+
+  return z.custom<ItemFormValues>().check(
+    createRule('name', 'nameRequired', ({ name }) => name.trim() !== ''),
+    createRule('name', 'textTooLong', ({ name }) => fitsLength(name.trim(), MAX_NAME_LENGTH)),
+    createRule(
+      'amountText',
+      'amountInvalid',
+      ({ kind, amountText, currency }) =>
+        kind === 'document' || amountText.trim() === '' || parseAmount(amountText, currency, locale) !== null,
+    ),
+    createRule('nextDate', 'dateRequired', ({ nextDate }) => nextDate !== null),
+    createRule(
+      'startDate',
+      'startAfterNextDate',
+      ({ startDate, nextDate }) => startDate === null || nextDate === null || startDate <= nextDate,
+    ),
+    createRule(
+      'vehiclePlate',
+      'textTooLong',
+      (values) => !hasVehiclePlate(values) || fitsLength(values.vehiclePlate, MAX_TEXT_FIELD_LENGTH),
+    ),
+    ...(['documentNumber', 'holderName'] as const).map((fieldName) =>
+      createRule(
+        fieldName,
+        'textTooLong',
+        (values) => values.kind !== 'document' || fitsLength(values[fieldName], MAX_TEXT_FIELD_LENGTH),
+      ),
+    ),
+    createRule('notes', 'notesTooLong', ({ notes }) => fitsLength(notes, MAX_NOTES_LENGTH)),
+  );
+}

@@ -1,0 +1,6 @@
+import { useUserServices } from '@/context/ServicesContext';
+import type { ItemService } from '@/services/items/types';
+
+export function useItemWriter(): Pick<ItemService, 'createItem' | 'updateItem'> {
+  return useUserServices().items;
+}

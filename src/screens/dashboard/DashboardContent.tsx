@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, useState } from 'react';
+
+import { FirstItemState } from '@/components/items/FirstItemState';
+import { listExpiringSoon } from '@/domain/expiringSoon';
+import { calculateLeftToPay } from '@/domain/forecast';
+import type { IsoDate, Item } from '@/domain/item';
+import type { ItemFilter } from '@/domain/itemFilter';
+import { calculateCategoryTotals, calculateTotals } from '@/domain/totals';
+import { useSettings } from '@/hooks/useSettings';
+
+import { CategoryChart } from './CategoryChart';
+import { ExpiringSoonSection } from './ExpiringSoonSection';
+import { TotalsCard } from './TotalsCard';
+
+interface DashboardContentProps {
+  items: Item[];
+  today: IsoDate;
+}
+
+/** Memoized, so that a change of the sync status does not recalculate the totals. */
+export const DashboardContent = memo(function DashboardContent({ items, today }: DashboardContentProps): ReactElement {
+  const navigation = useNavigation();
+  const { defaultCurrency } = useSettings();
+  const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
+
+  const totals = calculateTotals(items, today, defaultCurrency);
+  const zeroTotal = { currency: defaultCurrency, monthlyMinor: 0, yearlyMinor: 0 };
+  const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0] ?? zeroTotal;
+  const categoryTotals = calculateCategoryTotals(items, today, total.currency);
+  const openItems = (filter: Partial<ItemFilter>): void =>
+    navigation.navigate('Tabs', { screen: 'Items', params: { filter } });
+
+  return (
+    <>
+      <TotalsCard
+        total={total}
+        leftToPayMinor={items.length === 0 ? null : calculateLeftToPay(items, today, total.currency)}
+        otherTotals={totals.filter((entry) => entry !== total)}
+        onSelectCurrency={setSelectedCurrency}
+      />
+      {items.length === 0 ? (
+        <FirstItemState />
+      ) : (
+        <ExpiringSoonSection
+          entries={listExpiringSoon(items, today)}
+          today={today}
+          onSeeAll={() => openItems({ isDueSoon: true })}
+        />
+      )}
+      {categoryTotals.length > 0 && (
+        <CategoryChart
+          totals={categoryTotals}
+          currency={total.currency}
+          onSelectCategory={(category) => openItems({ category })}
+        />
+      )}
+    </>
+  );
+});

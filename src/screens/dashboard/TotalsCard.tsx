@@ -1,0 +1,102 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Column, Icon, Row, Text, Touchable } from '@/components/design-system';
+import type { CurrencyTotal } from '@/domain/totals';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
+
+interface TotalsCardProps {
+  total: CurrencyTotal;
+  leftToPayMinor: number | null;
+  otherTotals: CurrencyTotal[];
+  onSelectCurrency: (currency: string) => void;
+}
+
+/** Longer than this, the display size would not fit the narrowest phone. */
+const MAX_DISPLAY_LENGTH = 12;
+
+export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
+  const styles = useStyles();
+  const { gradient } = useTheme();
+  const { t, formatMoney } = useLocalizer();
+  const monthlyText = formatMoney(total.monthlyMinor, total.currency);
+
+  return (
+    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
+      <View style={[styles.circle, styles.smallCircle]} />
+      <View style={[styles.circle, styles.largeCircle]} />
+      <Column accessible testID="monthly-total">
+        <Text variant="overline" color="onGradientMuted">
+          {t('items.dashboard.monthlyTotal')}
+        </Text>
+        <Text variant={monthlyText.length > MAX_DISPLAY_LENGTH ? 'heading' : 'display'} color="onGradient">
+          {monthlyText}
+        </Text>
+      </Column>
+      <Column gap="sm">
+        <Row wrap gap="sm" align="stretch">
+          <Figure
+            testID="yearly-total"
+            label={t('items.dashboard.yearlyTotal')}
+            value={formatMoney(total.yearlyMinor, total.currency)}
+          />
+          {leftToPayMinor !== null && (
+            <Figure label={t('items.dashboard.leftToPay')} value={formatMoney(leftToPayMinor, total.currency)} />
+          )}
+        </Row>
+        {otherTotals.map(({ currency, monthlyMinor, yearlyMinor }) => {
+          const totals = t('items.dashboard.otherCurrency', {
+            monthly: formatMoney(monthlyMinor, currency),
+            yearly: formatMoney(yearlyMinor, currency),
+          });
+          return (
+            <Touchable
+              key={currency}
+              label={t('items.dashboard.showCurrency', { currency, totals })}
+              onPress={() => onSelectCurrency(currency)}
+              style={[styles.panel, styles.currencyRow]}
+            >
+              <Text variant="label" color="onGradient" style={styles.currencyText}>
+                {totals}
+              </Text>
+              <Icon name="swap-horizontal" size={18} color="onGradientMuted" />
+            </Touchable>
+          );
+        })}
+      </Column>
+    </LinearGradient>
+  );
+}
+
+function Figure({ label, value, testID }: { label: string; value: string; testID?: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column accessible testID={testID} justify="space-between" style={[styles.panel, styles.figure]}>
+      <Text variant="label" color="onGradientMuted">
+        {label}
+      </Text>
+      <Text variant="bodyBold" color="onGradient">
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radii.sheet, overflow: 'hidden' },
+  circle: { position: 'absolute', borderRadius: radii.pill },
+  smallCircle: { width: 120, height: 120, top: -80, right: 70, backgroundColor: colors.gradientPanel },
+  largeCircle: { width: 160, height: 160, top: -64, right: -40, backgroundColor: colors.gradientGlow },
+  panel: { paddingHorizontal: spacing.md, borderRadius: radii.card, backgroundColor: colors.gradientPanel },
+  figure: { flexGrow: 1, maxWidth: '100%', paddingVertical: 10, gap: 2 },
+  currencyRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  currencyText: { flex: 1 },
+}));

@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+
+import { DateField } from '@/components/DateField';
+import { Banner, Button, ChoiceRow, ListCard, Sheet } from '@/components/design-system';
+import { useItemCommands } from '@/components/items/useItemCommands';
+import type { Item } from '@/domain/item';
+import { getCancellationChanges } from '@/domain/itemChanges';
+import { suggestLastPaymentDate } from '@/domain/lastPayment';
+import { getPrice } from '@/domain/money';
+import { isRecurring } from '@/domain/schedule';
+import { getYearlyCost } from '@/domain/totals';
+import { useToday } from '@/hooks/useToday';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+interface CancelSheetProps {
+  item: Item;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function CancelSheet({ item, visible, onClose }: CancelSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Sheet
+      visible={visible}
+      title={t('items.detail.markCancelled')}
+      message={t('items.cancel.message')}
+      onClose={onClose}
+    >
+      <CancelForm item={item} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): ReactElement {
+  const { t, formatDate, formatMoney } = useLocalizer();
+  const today = useToday();
+  const { applyChanges } = useItemCommands();
+  const [hasLastPayment, setHasLastPayment] = useState(false);
+  const [lastPaymentDate, setLastPaymentDate] = useState(() => suggestLastPaymentDate(item, today));
+  const price = getPrice(item);
+  const yearlyMinor = getYearlyCost(item);
+  const isDatePast = hasLastPayment && lastPaymentDate < today;
+
+  function submitCancellation(): void {
+    const changes = getCancellationChanges(item, today, hasLastPayment ? lastPaymentDate : null);
+    const message = hasLastPayment
+      ? t('items.cancel.scheduled', { date: formatDate(lastPaymentDate) })
+      : t('items.cancel.done');
+    onClose();
+    void applyChanges(item, changes, message);
+  }
+
+  return (
+    <>
+      {isRecurring(item) && (
+        <ListCard>
+          <ChoiceRow
+            title={t('items.cancel.now')}
+            subtitle={t('items.cancel.nowHint')}
+            selected={!hasLastPayment}
+            onPress={() => setHasLastPayment(false)}
+          />
+          <ChoiceRow
+            title={t('items.cancel.later')}
+            subtitle={t('items.cancel.laterHint')}
+            selected={hasLastPayment}
+            onPress={() => setHasLastPayment(true)}
+          />
+          {hasLastPayment && (
+            <DateField
+              label={t('common.fields.lastPaymentDate')}
+              value={lastPaymentDate}
+              onChange={setLastPaymentDate}
+              error={isDatePast ? t('items.cancel.lastPaymentPassed') : undefined}
+            />
+          )}
+        </ListCard>
+      )}
+      {price && !!yearlyMinor && (
+        <Banner
+          icon="piggy-bank-outline"
+          tint="green"
+          message={t('items.cancel.saving', { amount: formatMoney(yearlyMinor, price.currency) })}
+        />
+      )}
+      <Button label={t('items.detail.markCancelled')} disabled={isDatePast} onPress={submitCancellation} />
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
+import { ItemShareSheet } from '@/components/attachments/ItemShareSheet';
+import { Banner, Button, IconButton, Screen } from '@/components/design-system';
+import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
+import { RenewSheet } from '@/components/items/RenewSheet';
+import { useItemCommands } from '@/components/items/useItemCommands';
+import { ContractCard } from '@/components/planning/ContractCard';
+import { HistoryCard } from '@/components/planning/HistoryCard';
+import { ItemReminderCard } from '@/components/reminders/ItemReminderCard';
+import type { Item } from '@/domain/item';
+import { getReactivationChanges } from '@/domain/itemChanges';
+import { getOutstandingDate } from '@/domain/schedule';
+import { isCancelled } from '@/domain/status';
+import { useToday } from '@/hooks/useToday';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { ActionTile, ActionTiles } from './ActionTiles';
+import { CancelSheet } from './CancelSheet';
+import { FieldsSection } from './FieldsSection';
+import { SummaryCard } from './SummaryCard';
+
+export function ItemDetail({ item }: { item: Item }): ReactElement {
+  const navigation = useNavigation();
+  const { t } = useLocalizer();
+  const today = useToday();
+  const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
+  const [openSheet, setOpenSheet] = useState<'renew' | 'cancel' | 'share' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const isItemCancelled = isCancelled(item, today);
+
+  async function handleDelete(): Promise<void> {
+    if (!(await confirmDeletion(item))) return;
+    navigation.goBack();
+    await deleteItem(item);
+  }
+
+  function renderMainAction(): ReactElement | undefined {
+    if (isItemCancelled) {
+      const reactivateItem = (): void =>
+        void applyChanges(item, getReactivationChanges(item, today), t('items.cancel.reactivated'));
+      return <Button icon="restore" label={t('items.detail.reactivate')} onPress={reactivateItem} />;
+    }
+    if (getOutstandingDate(item, today) === null) return undefined;
+    return <Button icon="check" label={t('items.detail.markRenewed')} onPress={() => setOpenSheet('renew')} />;
+  }
+
+  return (
+    <>
+      <Screen
+        trailing={<IconButton icon="trash-can-outline" label={t('common.delete')} onPress={handleDelete} />}
+        footer={renderMainAction()}
+      >
+        {item.syncState === 'rejected' && (
+          <Banner
+            icon="cloud-alert-outline"
+            tint="red"
+            title={t('items.badge.notSynced')}
+            message={t('items.detail.notSyncedMessage')}
+          />
+        )}
+        <SummaryCard item={item} today={today} />
+        <ActionTiles>
+          <ActionTile
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
+          />
+          <ActionTile
+            icon="line-scan"
+            label={t('items.detail.scan')}
+            onPress={() => navigation.navigate('Scanner', { itemId: item.id })}
+          />
+          <ActionTile icon="share-variant-outline" label={t('common.share')} onPress={() => setOpenSheet('share')} />
+          {!isItemCancelled && (
+            <ActionTile icon="cancel" label={t('items.detail.markCancelled')} onPress={() => setOpenSheet('cancel')} />
+          )}
+        </ActionTiles>
+        <ItemReminderCard item={item} />
+        <ContractCard item={item} />
+        <AttachmentsSection item={item} />
+        <FieldsSection item={item} />
+        <HistoryCard item={item} />
+        <ItemOwnershipCard item={item} />
+      </Screen>
+      <RenewSheet item={item} visible={openSheet === 'renew'} onClose={closeSheet} />
+      <CancelSheet item={item} visible={openSheet === 'cancel'} onClose={closeSheet} />
+      <ItemShareSheet item={item} isOpen={openSheet === 'share'} onClose={closeSheet} />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { Chip, ChipGroup, Sheet } from '@/components/design-system';
+import type { Cycle } from '@/domain/item';
+import { MAX_CYCLE_INTERVAL } from '@/domain/limits';
+import { describeCycle } from '@/i18n/describeCycle';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { PeriodForm, type PeriodUnit } from './PeriodForm';
+import type { ItemFormProps } from './types';
+
+interface CycleSheetProps extends Omit<ItemFormProps, 'errors'> {
+  visible: boolean;
+  onClose: () => void;
+}
+
+const PRESETS: [Cycle, number][] = [
+  ['one_time', 1],
+  ['daily', 1],
+  ['weekly', 2],
+  ['quarterly', 1],
+  ['monthly', 6],
+  ['yearly', 2],
+];
+const CYCLES_BY_UNIT: Record<PeriodUnit, Cycle> = { day: 'daily', week: 'weekly', month: 'monthly', year: 'yearly' };
+const UNITS = ['day', 'week', 'month', 'year'] as const;
+
+export function CycleSheet({ visible, values, onChange, onClose }: CycleSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  const unit = UNITS.find((entry) => CYCLES_BY_UNIT[entry] === values.cycle) ?? 'month';
+  const count = values.cycleInterval * (values.cycle === 'quarterly' ? 3 : 1);
+
+  function selectCycle(cycle: Cycle, cycleInterval: number): void {
+    onChange({ cycle, cycleInterval });
+    onClose();
+  }
+
+  return (
+    <Sheet visible={visible} title={t('common.fields.cycle')} onClose={onClose}>
+      <ChipGroup>
+        {PRESETS.map(([cycle, cycleInterval]) => (
+          <Chip
+            key={cycle}
+            label={describeCycle(t, cycle, cycleInterval)}
+            selected={cycle === values.cycle && cycleInterval === values.cycleInterval}
+            onPress={() => selectCycle(cycle, cycleInterval)}
+          />
+        ))}
+      </ChipGroup>
+      <PeriodForm
+        label={t('items.editor.customCycle')}
+        units={UNITS}
+        initialPeriod={{ count, unit }}
+        maxCount={MAX_CYCLE_INTERVAL}
+        onSubmit={(period) => selectCycle(CYCLES_BY_UNIT[period.unit], period.count)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
+import { Button, FieldError, ListCard, ListRow, Screen, SegmentedControl } from '@/components/design-system';
+import { useItemCommands } from '@/components/items/useItemCommands';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
+import { type Item, ITEM_KINDS, type ItemKind } from '@/domain/item';
+import { selectKind, selectScannedFields } from '@/domain/itemForm';
+import type { ScanResult } from '@/domain/scanning/types';
+import { useStagedPdf } from '@/hooks/attachments/useStagedPdf';
+import { useItemWriter } from '@/hooks/items/useItemWriter';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { StackNavigation } from '@/navigation/routes';
+
+import { IdentityFields } from './IdentityFields';
+import { MainFields } from './MainFields';
+import { OptionalFields } from './OptionalFields';
+import { PriceFields } from './PriceFields';
+import { type ItemFormResult, useItemForm } from './useItemForm';
+
+interface ItemEditorProps {
+  /** Null creates an item. */
+  item: Item | null;
+  initialKind?: ItemKind;
+  scan?: ScanResult;
+}
+
+const OPTIONAL_FIELD_NAMES = ['startDate', 'notes'];
+
+export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorProps): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { t } = useLocalizer();
+  const { isDirty, isSubmitting, submit, ...form } = useItemForm(item, initialKind);
+  const { createItem, updateItem } = useItemWriter();
+  const { confirmDeletion, deleteItem } = useItemCommands();
+  const { attachToItem } = useStagedPdf(scan?.pdf);
+  const { allowExit } = useDiscardConfirmation(isDirty || scan !== undefined);
+  const getErrorMessage = useErrorMessage();
+  const haptics = useHaptics();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  // Set once the item exists, so that saving again after its scan failed to attach creates no second item.
+  const createdItemId = useRef<string | null>(null);
+  const [saveError, setSaveError] = useState<unknown>(null);
+  const isDocument = form.values.kind === 'document';
+
+  const applyScan = useEffectEvent(({ fields }: ScanResult) => form.onChange(selectScannedFields(form.values, fields)));
+  useEffect(() => scan && applyScan(scan), [scan]);
+
+  async function storeItem({ fields, editedFields }: ItemFormResult): Promise<string> {
+    const existingItemId = item?.id ?? createdItemId.current;
+    if (existingItemId) return (await updateItem(existingItemId, editedFields)).id;
+    createdItemId.current = (await createItem(fields)).id;
+    return createdItemId.current;
+  }
+
+  async function saveItem(result: ItemFormResult): Promise<void> {
+    try {
+      const itemId = await storeItem(result);
+      await attachToItem(itemId);
+      haptics.confirmAction();
+      allowExit();
+      if (item) navigation.goBack();
+      else navigation.replace('ItemDetail', { itemId });
+    } catch (error) {
+      setSaveError(error);
+    }
+  }
+
+  function revealErrors(fieldNames: string[]): void {
+    if (fieldNames.every((name) => OPTIONAL_FIELD_NAMES.includes(name))) scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  function handleSave(): void {
+    Keyboard.dismiss();
+    setSaveError(null);
+    void submit(saveItem, revealErrors);
+  }
+
+  async function handleDelete(existingItem: Item): Promise<void> {
+    if (!(await confirmDeletion(existingItem)) || !(await deleteItem(existingItem))) return;
+    allowExit();
+    navigation.popToTop();
+  }
+
+  return (
+    <Screen
+      title={t(item ? 'items.editor.editTitle' : 'items.editor.newTitle')}
+      backButton="close"
+      scrollRef={scrollRef}
+      footer={
+        <>
+          <FieldError message={saveError ? getErrorMessage(saveError) : undefined} />
+          <Button label={t('common.save')} loading={isSubmitting} onPress={handleSave} />
+        </>
+      }
+    >
+      <SegmentedControl
+        label={t('common.fields.kind')}
+        options={ITEM_KINDS.map((kind) => ({ value: kind, label: t(`common.kinds.${kind}`) }))}
+        value={form.values.kind}
+        onChange={(kind) => form.onChange(selectKind(form.values, kind))}
+      />
+      {scan && <StagedPdfCard pdf={scan.pdf} />}
+      {isDocument && !item && !scan && (
+        <ListCard>
+          <ListRow
+            icon="line-scan"
+            tint="coral"
+            title={t('items.editor.scanTitle')}
+            subtitle={t('items.editor.scanMessage')}
+            onPress={() => navigation.navigate('Scanner')}
+          />
+        </ListCard>
+      )}
+      {!isDocument && <PriceFields {...form} />}
+      <IdentityFields {...form} showsSuggestions={!item} />
+      <MainFields {...form} ownerId={item?.ownerId ?? null} />
+      <OptionalFields {...form} />
+      {item && (
+        <Button
+          variant="dangerText"
+          icon="trash-can-outline"
+          label={t('items.editor.deleteItem')}
+          onPress={() => handleDelete(item)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+
+import { EmptyState, LoadErrorState, LoadingState, Screen } from '@/components/design-system';
+import type { Item } from '@/domain/item';
+import { useItem } from '@/hooks/items/useItems';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { ItemEditor } from './ItemEditor';
+
+export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
+  const { itemId, kind, scan } = route.params ?? {};
+  return itemId ? <ExistingItemEditor itemId={itemId} /> : <ItemEditor item={null} initialKind={kind} scan={scan} />;
+}
+
+function ExistingItemEditor({ itemId }: { itemId: string }): ReactElement {
+  const { t } = useLocalizer();
+  const { data, isError, refetch } = useItem(itemId);
+  // The form stays open on the item as first read, whatever another phone does to it meanwhile.
+  const [item, setItem] = useState<Item | null>(null);
+  if (!item && data) setItem(data);
+
+  if (item) return <ItemEditor item={item} />;
+  return (
+    <Screen title={t('items.editor.editTitle')} backButton="close">
+      {isError && <LoadErrorState onRetry={refetch} />}
+      {!isError && data === undefined && <LoadingState />}
+      {data === null && (
+        <EmptyState
+          icon="eye-off-outline"
+          tint="neutral"
+          title={t('items.detail.missingTitle')}
+          message={t('items.detail.missingMessage')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { type ReactElement, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { CurrencySheet } from '@/components/CurrencySheet';
+import { Button, Chip, ChipGroup, Column, FieldError, Row, Text } from '@/components/design-system';
+import { formatAmountText } from '@/domain/itemForm';
+import { describeCycle } from '@/i18n/describeCycle';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { createStyles, fontFamilies, spacing, useTheme } from '@/theme';
+
+import { CycleSheet } from './CycleSheet';
+import type { ItemFormProps } from './types';
+
+const COMMON_CYCLES = ['weekly', 'monthly', 'yearly'] as const;
+/** Longer than this, the large size would not fit the narrowest phone. */
+const MAX_LARGE_AMOUNT_LENGTH = 6;
+
+export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const { t, locale } = useLocalizer();
+  const [openSheet, setOpenSheet] = useState<'currency' | 'cycle' | null>(null);
+  const { amountText, currency, cycle, cycleInterval } = values;
+  const commonCycle = COMMON_CYCLES.find((entry) => entry === cycle && cycleInterval === 1);
+  const customCycleLabel = cycle && !commonCycle ? describeCycle(t, cycle, cycleInterval) : null;
+  const placeholder = formatAmountText(0, currency, locale);
+  const amountStyle = [styles.amount, amountText.length > MAX_LARGE_AMOUNT_LENGTH && styles.longAmount];
+
+  return (
+    <Column gap="sm" align="center">
+      <Row gap="md" justify="center" style={styles.amountRow}>
+        <Button
+          compact
+          variant="secondary"
+          icon="chevron-down"
+          label={currency}
+          accessibilityLabel={`${t('common.fields.currency')}, ${currency}`}
+          onPress={() => setOpenSheet('currency')}
+        />
+        <View style={styles.amountBox}>
+          {/* An invisible copy of the text gives the input its width, which keeps the pair centred. */}
+          <Text aria-hidden numberOfLines={1} allowFontScaling={false} style={[amountStyle, styles.sizer]}>
+            {amountText || placeholder}
+          </Text>
+          <TextInput
+            aria-label={t('common.fields.amount')}
+            accessibilityHint={errors.amountText}
+            inputMode="decimal"
+            allowFontScaling={false}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            placeholder={placeholder}
+            placeholderTextColor={colors.inputBorder}
+            selectionColor={colors.plusButton}
+            value={amountText}
+            onChangeText={(text) => onChange({ amountText: text })}
+            style={[amountStyle, styles.input]}
+          />
+        </View>
+      </Row>
+      <FieldError message={errors.amountText} />
+      <ChipGroup layout="center">
+        {COMMON_CYCLES.map((entry) => (
+          <Chip
+            key={entry}
+            label={t(`common.cycles.${entry}`)}
+            selected={entry === commonCycle}
+            onPress={() => onChange({ cycle: entry, cycleInterval: 1 })}
+          />
+        ))}
+        <Chip
+          role="button"
+          label={customCycleLabel ?? t('items.editor.moreCycles')}
+          selected={customCycleLabel !== null}
+          onPress={() => setOpenSheet('cycle')}
+        />
+      </ChipGroup>
+      <CurrencySheet
+        visible={openSheet === 'currency'}
+        value={currency}
+        onSelect={(code) => onChange({ currency: code })}
+        onClose={() => setOpenSheet(null)}
+      />
+      <CycleSheet
+        visible={openSheet === 'cycle'}
+        values={values}
+        onChange={onChange}
+        onClose={() => setOpenSheet(null)}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  amountRow: { alignSelf: 'stretch', paddingVertical: spacing.xs },
+  amountBox: { flexShrink: 1, minWidth: 64, height: 64 },
+  amount: { fontFamily: fontFamilies.bold, fontSize: 46, color: colors.heading },
+  longAmount: { fontSize: 28 },
+  sizer: { opacity: 0, paddingRight: spacing.md },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

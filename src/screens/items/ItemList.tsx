@@ -1,0 +1,91 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader, useRefreshControl, useTabBarClearance } from '@/components/design-system';
+import { RenewSheet } from '@/components/items/RenewSheet';
+import type { IsoDate, Item } from '@/domain/item';
+import { buildListRows, type IndexedItem, type ItemGroup, type ItemListRow } from '@/domain/itemFilter';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
+
+import { SwipeableItemRow } from './SwipeableItemRow';
+
+interface ItemListProps {
+  entries: IndexedItem[];
+  today: IsoDate;
+  /** The list returns to its top when this changes. */
+  scrollResetKey: string;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function ItemList({ entries, today, scrollResetKey, onRefresh }: ItemListProps): ReactElement {
+  const paddingBottom = useTabBarClearance();
+  const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<ItemListRow>>(null);
+  const rows = useMemo(() => buildListRows(entries), [entries]);
+  // The item outlives `isOpen`, so that the sheet keeps its content while it closes.
+  const [renewal, setRenewal] = useState<{ item: Item; isOpen: boolean } | null>(null);
+  const openRenewSheet = useCallback((item: Item) => setRenewal({ item, isOpen: true }), []);
+
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
+
+  const renderRow = useCallback(
+    ({ item: row }: { item: ItemListRow }) =>
+      row.type === 'header' ? (
+        <GroupHeader group={row.group} today={today} />
+      ) : (
+        <SwipeableItemRow
+          item={row.item}
+          isFirst={row.isFirst}
+          isLast={row.isLast}
+          today={today}
+          onOpenRenewSheet={openRenewSheet}
+        />
+      ),
+    [today, openRenewSheet],
+  );
+
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => (row.type === 'header' ? row.group : row.item.id)}
+        getItemType={(row) => row.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.xl, paddingBottom }}
+      />
+      {renewal && (
+        <RenewSheet
+          item={renewal.item}
+          visible={renewal.isOpen}
+          onClose={() => setRenewal({ ...renewal, isOpen: false })}
+        />
+      )}
+    </>
+  );
+}
+
+function GroupHeader({ group, today }: { group: ItemGroup; today: IsoDate }): ReactElement {
+  const { t, formatDate } = useLocalizer();
+  const title =
+    group === 'overdue' || group === 'cancelled'
+      ? t(`common.statuses.${group}`)
+      : formatDate(`${group}-01`, group.startsWith(today.slice(0, 4)) ? 'month' : 'monthYear');
+  return (
+    <View style={styles.header}>
+      <SectionHeader title={title} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md, paddingBottom: 6 },
+});

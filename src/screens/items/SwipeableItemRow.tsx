@@ -1,0 +1,99 @@
+import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon, ListCardSegment, Text, Touchable } from '@/components/design-system';
+import { ItemRow } from '@/components/items/ItemRow';
+import { useItemCommands } from '@/components/items/useItemCommands';
+import { useOpenItem } from '@/components/items/useOpenItem';
+import type { IsoDate, Item } from '@/domain/item';
+import { getRenewalChanges } from '@/domain/itemChanges';
+import { getOutstandingDate, getRenewedDate, isAutoRenewing } from '@/domain/schedule';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { createStyles, type IconName, spacing, type TintName, useTheme } from '@/theme';
+
+interface SwipeableItemRowProps {
+  item: Item;
+  today: IsoDate;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpenRenewSheet: (item: Item) => void;
+}
+
+/** The swipe actions are shortcuts: Item detail offers both, and is where a screen reader finds them. */
+export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableItemRowProps): ReactElement {
+  const { item, today, isFirst, isLast, onOpenRenewSheet } = props;
+  const styles = useStyles();
+  const { t, formatDate } = useLocalizer();
+  const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
+  const openItem = useOpenItem();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  // The list recycles this row for another item, which must not inherit an open action.
+  useEffect(() => swipeableRef.current?.reset(), [item.id]);
+
+  function handleRenew(): void {
+    swipeableRef.current?.close();
+    const renewedDate = getRenewedDate(item, today);
+    if (renewedDate === null || isAutoRenewing(item)) return onOpenRenewSheet(item);
+    void applyChanges(item, getRenewalChanges(item, today), t('items.renew.done', { date: formatDate(renewedDate) }));
+  }
+
+  async function handleDelete(): Promise<void> {
+    swipeableRef.current?.close();
+    if (await confirmDeletion(item)) await deleteItem(item);
+  }
+
+  return (
+    <ListCardSegment isFirst={isFirst} isLast={isLast}>
+      <Swipeable
+        ref={swipeableRef}
+        overshootLeft={false}
+        overshootRight={false}
+        renderLeftActions={
+          getOutstandingDate(item, today) === null
+            ? undefined
+            : () => <SwipeAction icon="check" tint="green" label={t('items.list.renew')} onPress={handleRenew} />
+        }
+        renderRightActions={() => (
+          <SwipeAction icon="trash-can-outline" tint="red" label={t('common.delete')} onPress={handleDelete} />
+        )}
+      >
+        <View style={styles.row}>
+          <ItemRow item={item} today={today} onPress={openItem} />
+        </View>
+      </Swipeable>
+    </ListCardSegment>
+  );
+});
+
+interface SwipeActionProps {
+  icon: IconName;
+  tint: TintName;
+  label: string;
+  onPress: () => void;
+}
+
+function SwipeAction({ icon, tint, label, onPress }: SwipeActionProps): ReactElement {
+  const styles = useStyles();
+  const { tints } = useTheme();
+  return (
+    <Touchable
+      aria-hidden
+      tabIndex={-1}
+      label={label}
+      onPress={onPress}
+      style={[styles.action, { backgroundColor: tints[tint].background }]}
+    >
+      <Icon name={icon} tint={tint} />
+      <Text variant="labelBold" tint={tint}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { backgroundColor: colors.card },
+  action: { minWidth: 88, paddingHorizontal: spacing.md, gap: 2, alignItems: 'center', justifyContent: 'center' },
+}));
