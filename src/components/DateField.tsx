@@ -17,6 +17,8 @@ interface DateFieldProps {
   onClear?: () => void;
   /** The one-tap dates above the calendar: within a year, or years ahead as for a document. */
   presets?: 'none' | 'months' | 'years';
+  /** Where the calendar opens while `value` is null; today by default. */
+  initialDate?: IsoDate;
   placeholder?: string;
   error?: string;
 }
@@ -28,12 +30,13 @@ export function DateField(props: DateFieldProps): ReactElement {
   const datePicker = useDatePicker();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  const initialDate = value ?? props.initialDate ?? today;
   const clearDate = value === null ? undefined : onClear;
 
   async function openPicker(): Promise<void> {
     const needsSheet = datePicker.presentation === 'inline' || presets !== 'none' || clearDate;
     if (needsSheet) return setIsOpen(true);
-    const date = await datePicker.pickDate(value ?? today);
+    const date = await datePicker.pickDate(initialDate);
     if (date !== null) onChange(date);
   }
 
@@ -48,7 +51,7 @@ export function DateField(props: DateFieldProps): ReactElement {
       />
       <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <DateChooser
-          initialDate={value ?? today}
+          initialDate={initialDate}
           presets={presets}
           onSelect={(date) => {
             setIsOpen(false);

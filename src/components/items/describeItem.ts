@@ -25,7 +25,7 @@ function formatRowDate({ formatDate }: Localizer, date: IsoDate, today: IsoDate)
 }
 
 /** Returns what tells this item from others of its name: a plate, a holder or a cycle. */
-function describeQualifier(t: Translate, item: Item): string | null {
+export function describeQualifier(t: Translate, item: Item): string | null {
   const cycle = getRecurringCycle(item);
   return item.vehiclePlate ?? item.holderName ?? (cycle && describeCycle(t, cycle, item.cycleInterval));
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
-import { ItemShareSheet } from '@/components/attachments/ItemShareSheet';
+import { useShareItem } from '@/components/attachments/useShareItem';
 import { Banner, Button, IconButton, Screen } from '@/components/design-system';
 import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
 import { RenewSheet } from '@/components/items/RenewSheet';
@@ -27,7 +27,8 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
   const { t } = useLocalizer();
   const today = useToday();
   const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
-  const [openSheet, setOpenSheet] = useState<'renew' | 'cancel' | 'share' | null>(null);
+  const shareItem = useShareItem();
+  const [openSheet, setOpenSheet] = useState<'renew' | 'cancel' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const isItemCancelled = isCancelled(item, today);
 
@@ -73,7 +74,7 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
             label={t('items.detail.scan')}
             onPress={() => navigation.navigate('Scanner', { itemId: item.id })}
           />
-          <ActionTile icon="share-variant-outline" label={t('common.share')} onPress={() => setOpenSheet('share')} />
+          <ActionTile icon="share-variant-outline" label={t('common.share')} onPress={() => shareItem(item)} />
           {!isItemCancelled && (
             <ActionTile icon="cancel" label={t('items.detail.markCancelled')} onPress={() => setOpenSheet('cancel')} />
           )}
@@ -87,7 +88,6 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
       </Screen>
       <RenewSheet item={item} visible={openSheet === 'renew'} onClose={closeSheet} />
       <CancelSheet item={item} visible={openSheet === 'cancel'} onClose={closeSheet} />
-      <ItemShareSheet item={item} isOpen={openSheet === 'share'} onClose={closeSheet} />
     </>
   );
 }
