@@ -4,6 +4,8 @@ import { classifyRow, createRowReader, getCurrencySymbol, type RowValues } from 
 import type { ColumnMapping, ImportConventions, ImportQuestion, ImportTable } from './types';
 import { listSymbolCurrencies } from './vocabulary/currencySymbols';
 
+const MAX_CURRENCY_OPTION_COUNT = 4;
+
 export interface TableAnalysis {
   /** What the file settles by itself. */
   conventions: ImportConventions;
@@ -17,14 +19,20 @@ function listCurrencyQuestions(pricedRows: RowValues[]): ImportQuestion[] {
     if (symbol === null || questionsBySymbol.has(symbol)) continue;
     const options = listSymbolCurrencies(symbol);
     if (options.length !== 1)
-      questionsBySymbol.set(symbol, { type: 'currency', symbol, options, example: values.name });
+      questionsBySymbol.set(symbol, {
+        type: 'currency',
+        symbol,
+        options: options.slice(0, MAX_CURRENCY_OPTION_COUNT),
+        example: values.name,
+      });
   }
   return [...questionsBySymbol.values()];
 }
 
 /** Lists what must be asked, once each, before the rows can be read without a guess. */
 export function analyzeTable(table: ImportTable, mapping: ColumnMapping): TableAnalysis {
-  const rows = table.rows.map(createRowReader(table, mapping));
+  // A row without a name or a date, such as a total, is unusable whatever the answers are.
+  const rows = table.rows.map(createRowReader(table, mapping)).filter((values) => values.name && values.nextDate);
   const pricedRows = rows.filter((values) => splitAmount(values.amount) && classifyRow(values).kind !== 'document');
   const conventions: ImportConventions = {};
   const questions: ImportQuestion[] = [];

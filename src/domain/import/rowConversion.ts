@@ -75,7 +75,7 @@ function readCurrency(values: RowValues, amountSymbol: string, conventions: Impo
     symbol === null ? undefined : (conventions.currenciesBySymbol?.[symbol] ?? listSymbolCurrencies(symbol)[0]);
   if (currency === undefined) throw new RowError('invalidCurrency', values.currency);
   const symbolCurrencies = listSymbolCurrencies(amountSymbol);
-  if (symbolCurrencies.length === 1 && symbolCurrencies[0] !== currency) {
+  if (values.currency !== '' && symbolCurrencies.length > 0 && !symbolCurrencies.includes(currency)) {
     throw new RowError('conflictingCurrency', `${values.amount} (${values.currency})`);
   }
   return currency;
@@ -122,11 +122,11 @@ function readCoreFields(values: RowValues, conventions: ImportConventions): Item
 }
 
 /** Lists the fields whose text the item has no place for. */
-function listUnusedFields(values: RowValues, { kind }: ItemFields): ImportField[] {
+function listUnusedFields(values: RowValues, { kind, category }: ItemFields): ImportField[] {
   const fields: ImportField[] = kind === 'document' ? [...DOCUMENT_IGNORED_FIELDS] : ['documentNumber', 'holderName'];
   if (kind !== 'vehicle') fields.push('vehiclePlate');
   if (!findCategory(values.category)) fields.push('category');
-  if (!findKind(values.kind)) fields.push('kind');
+  if (findKind(values.kind) !== kind && findCategory(values.kind) !== category) fields.push('kind');
   return fields;
 }
 

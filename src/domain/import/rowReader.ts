@@ -1,5 +1,4 @@
-import type { Category, ItemKind } from '@/domain/item';
-import { CATEGORIES_BY_KIND, getCategoryKind } from '@/domain/item';
+import { CATEGORIES_BY_KIND, type Category, getCategoryKind, type ItemKind } from '@/domain/item';
 
 import { isCurrencySymbol, splitAmount } from './amountText';
 import { splitHeader } from './columnMapping';
@@ -11,7 +10,7 @@ import { findCategory, findKind } from './vocabulary/values';
 export type RowValues = Record<ImportField, string>;
 
 /** Dashes and "n/a" stand for an empty cell. */
-const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/a|#n\/a|null)$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/a|null)$/i;
 const FREE_TEXT_FIELDS: ImportField[] = ['name', 'notes'];
 
 export function createRowReader(table: ImportTable, mapping: ColumnMapping): (row: TableRow) => RowValues {
@@ -24,14 +23,15 @@ export function createRowReader(table: ImportTable, mapping: ColumnMapping): (ro
       const cell = index === -1 ? '' : (cells[index] ?? '');
       values[field] = PLACEHOLDER_PATTERN.test(cell) && !FREE_TEXT_FIELDS.includes(field) ? '' : cell;
     }
+    if (table.format !== 'foredue') values.name = values.name.replace(/\s+/g, ' ');
     values.currency = (values.currency || headerSymbol).normalize('NFKC');
     return values;
   };
 }
 
-/** The category decides the kind, except for `other`, which every kind has. */
+/** The category decides the kind, except for `other`, which every kind has. A "Type" column may hold either. */
 export function classifyRow(values: RowValues): { kind: ItemKind; category: Category } {
-  const category = findCategory(values.category) ?? 'other';
+  const category = findCategory(values.category) ?? findCategory(values.kind) ?? 'other';
   const kind = findKind(values.kind);
   const kindCategories: readonly Category[] = kind ? CATEGORIES_BY_KIND[kind] : [];
   return { category, kind: kind && kindCategories.includes(category) ? kind : getCategoryKind(category) };

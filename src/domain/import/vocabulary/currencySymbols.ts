@@ -1,6 +1,6 @@
 import { isCurrencyCode } from '@/domain/money';
 
-const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'MXN'];
+const DOLLAR_CURRENCIES = ['USD', 'CAD', 'AUD', 'MXN', 'NZD', 'SGD', 'HKD', 'TWD', 'ARS', 'BRL', 'CLP', 'COP'];
 
 /** Keys are in lower case, without points. */
 const CURRENCIES_BY_SYMBOL = new Map<string, string[]>([
@@ -40,7 +40,7 @@ const CURRENCIES_BY_SYMBOL = new Map<string, string[]>([
   ['₱', ['PHP']],
 ]);
 
-/** Lists the currencies that a code or symbol commonly stands for; none for an unknown one. */
+/** Lists the currencies that a code or symbol commonly stands for, the likeliest first; none for an unknown one. */
 export function listSymbolCurrencies(symbol: string): string[] {
   const code = symbol.toUpperCase();
   if (isCurrencyCode(code)) return [code];
