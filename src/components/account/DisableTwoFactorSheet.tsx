@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Button, Sheet, useSnackbar } from '@/components/design-system';
+import { Sheet, useSnackbar } from '@/components/design-system';
 import { passwordSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useServerForm } from '@/hooks/account/useServerForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { ErrorBanner } from './ErrorBanner';
 import { FormField } from './FormField';
+import { SubmitButton } from './SubmitButton';
 import { useSheetControls } from './useSheetControls';
 
 export function DisableTwoFactorSheet({ onClosed }: { onClosed: () => void }): ReactElement {
@@ -31,7 +31,7 @@ export function DisableTwoFactorSheet({ onClosed }: { onClosed: () => void }): R
       {...sheetProps}
       title={t('account.twoFactor.disableTitle')}
       message={t('account.twoFactor.disableMessage')}
-      footer={<Button label={t('account.twoFactor.disable')} loading={form.isSubmitting} onPress={form.submit} />}
+      footer={<SubmitButton form={form} label={t('account.twoFactor.disable')} />}
     >
       <FormField
         control={form.control}
@@ -42,7 +42,6 @@ export function DisableTwoFactorSheet({ onClosed }: { onClosed: () => void }): R
         isLast
         onSubmitEditing={form.submit}
       />
-      <ErrorBanner message={form.errorMessage} />
     </Sheet>
   );
 }

@@ -1,4 +1,55 @@
-// PLACEHOLDER
-export function ChangePasswordScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { FormField } from '@/components/account/FormField';
+import { SubmitButton } from '@/components/account/SubmitButton';
+import { Screen, Text, useSnackbar } from '@/components/design-system';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
+import { passwordChangeSchema } from '@/domain/account/forms';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useServerForm } from '@/hooks/account/useServerForm';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
+  const { t } = useLocalizer();
+  const account = useAccount();
+  const showSnackbar = useSnackbar();
+  const form = useServerForm({
+    schema: passwordChangeSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    errorFields: { wrong_password: 'currentPassword' },
+    async onSubmit(values): Promise<void> {
+      await account.changePassword(values);
+      showSnackbar({ message: t('account.password.changed') });
+      allowExit();
+      navigation.goBack();
+    },
+  });
+  const { allowExit } = useDiscardConfirmation(form.isDirty);
+
+  return (
+    <Screen
+      title={t('account.password.title')}
+      footer={<SubmitButton form={form} label={t('account.password.title')} />}
+    >
+      <Text color="body">{t('account.password.message')}</Text>
+      <FormField
+        control={form.control}
+        name="currentPassword"
+        kind="password"
+        label={t('account.fields.currentPassword')}
+        hint={t('account.password.forgotten')}
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormField
+        control={form.control}
+        name="newPassword"
+        kind="newPassword"
+        label={t('account.fields.newPassword')}
+        hint={t('account.fields.newPasswordHint')}
+        isLast
+        onSubmitEditing={form.submit}
+      />
+    </Screen>
+  );
 }

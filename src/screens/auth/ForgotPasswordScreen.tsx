@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { CodeField } from '@/components/account/CodeField';
-import { ErrorBanner } from '@/components/account/ErrorBanner';
 import { FormField } from '@/components/account/FormField';
-import { Button, Column } from '@/components/design-system';
+import { SubmitButton } from '@/components/account/SubmitButton';
+import { Button } from '@/components/design-system';
 import { emailSchema, newPasswordSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
@@ -36,12 +36,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
       icon="key-outline"
       title={t('account.reset.title')}
       message={t('account.reset.message')}
-      footer={
-        <Column gap="md">
-          <ErrorBanner message={form.errorMessage} />
-          <Button label={t('account.reset.sendCode')} loading={form.isSubmitting} onPress={form.submit} />
-        </Column>
-      }
+      footer={<SubmitButton form={form} label={t('account.reset.sendCode')} />}
     >
       <FormField
         control={form.control}

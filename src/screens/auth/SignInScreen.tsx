@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/account/ErrorBanner';
 import { FormField } from '@/components/account/FormField';
+import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button, Column } from '@/components/design-system';
 import { signInSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
@@ -29,12 +29,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       icon="hand-wave-outline"
       title={t('account.signIn.title')}
       message={t('account.signIn.message')}
-      footer={
-        <Column gap="md">
-          <ErrorBanner message={form.errorMessage} />
-          <Button label={t('account.signIn.action')} loading={form.isSubmitting} onPress={form.submit} />
-        </Column>
-      }
+      footer={<SubmitButton form={form} label={t('account.signIn.action')} />}
     >
       <FormField
         control={form.control}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ErrorBanner } from '@/components/account/ErrorBanner';
 import { FormField } from '@/components/account/FormField';
-import { Button, Column } from '@/components/design-system';
+import { SubmitButton } from '@/components/account/SubmitButton';
+import { Button } from '@/components/design-system';
 import { signUpSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useServerForm } from '@/hooks/account/useServerForm';
@@ -26,12 +26,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       icon="account-plus-outline"
       title={t('account.signUp.title')}
       message={t('account.signUp.message')}
-      footer={
-        <Column gap="md">
-          <ErrorBanner message={form.errorMessage} />
-          <Button label={t('account.signUp.action')} loading={form.isSubmitting} onPress={form.submit} />
-        </Column>
-      }
+      footer={<SubmitButton form={form} label={t('account.signUp.action')} />}
     >
       <FormField
         control={form.control}

@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from 'react';
+
+import { ErrorBanner } from '@/components/account/ErrorBanner';
+import { useSheetControls } from '@/components/account/useSheetControls';
+import { Button, LoadErrorState, LoadingState, Sheet, useSnackbar } from '@/components/design-system';
+import { getDepartureLosses, type GroupMember } from '@/domain/family/group';
+import type { Item } from '@/domain/item';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useFamilyActions } from '@/hooks/family/useFamily';
+import { usePrivateCopy } from '@/hooks/family/usePrivateCopy';
+import { useItems } from '@/hooks/items/useItems';
+import { useAction } from '@/hooks/useAction';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { LostItemSection } from './LostItemSection';
+
+export type Departure = { type: 'leave' | 'delete' } | { type: 'remove'; member: GroupMember };
+
+interface DepartureSheetProps {
+  departure: Departure;
+  onClosed: () => void;
+}
+
+/** Confirms leaving, deleting the group or removing a member, and lists the items that each side loses. */
+export function DepartureSheet({ departure, onClosed }: DepartureSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  const user = useCurrentUser();
+  const family = useFamilyActions();
+  const itemsQuery = useItems();
+  const createPrivateCopy = usePrivateCopy();
+  const showSnackbar = useSnackbar();
+  const { sheetProps, close } = useSheetControls(onClosed);
+  const [copiedItemIds, setCopiedItemIds] = useState<string[]>([]);
+  const member = departure.type === 'remove' ? departure.member : null;
+  const name = member?.displayName ?? '';
+  const losses = itemsQuery.data && getDepartureLosses(itemsQuery.data, member?.userId ?? user.id);
+
+  const copying = useAction(async (item: Item) => {
+    await createPrivateCopy(item);
+    setCopiedItemIds((itemIds) => [...itemIds, item.id]);
+  });
+
+  const confirmation = useAction(async () => {
+    if (member) await family.removeMember(member.userId);
+    else if (departure.type === 'delete') await family.deleteGroup();
+    else await family.leaveGroup();
+    close();
+    showSnackbar({ message: t(`family.departure.${departure.type}.done`) });
+  });
+
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t(`family.departure.${departure.type}.title`, { name })}
+      message={t(`family.departure.${departure.type}.message`)}
+      footer={
+        <>
+          <ErrorBanner message={confirmation.errorMessage ?? copying.errorMessage} />
+          <Button
+            variant="danger"
+            label={t(`family.departure.${departure.type}.action`)}
+            disabled={!losses || copying.isPending}
+            loading={confirmation.isPending}
+            onPress={confirmation.run}
+          />
+          <Button variant="neutral" label={t('common.cancel')} onPress={close} />
+        </>
+      }
+    >
+      {itemsQuery.isPending && <LoadingState rowCount={2} />}
+      {itemsQuery.isError && <LoadErrorState onRetry={itemsQuery.refetch} />}
+      {losses && (
+        <>
+          <LostItemSection
+            title={t(member ? 'family.departure.familyLoses' : 'family.departure.youLose')}
+            items={member ? losses.lostByGroup : losses.lostByUser}
+            copying={{ copiedItemIds, isDisabled: copying.isPending || confirmation.isPending, copyItem: copying.run }}
+          />
+          <LostItemSection
+            title={member ? t('family.departure.memberLoses', { name }) : t('family.departure.othersLose')}
+            items={member ? losses.lostByUser : losses.lostByGroup}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
