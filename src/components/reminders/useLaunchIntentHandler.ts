@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { getRenewalChanges } from '@/domain/itemChanges';
 import { hasEvent, isRenewable } from '@/domain/reminders/itemReminders';
+import { getNextDueDate } from '@/domain/schedule';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -9,15 +10,17 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { LaunchIntent, ReminderIntent } from '@/services/launchIntents/launchIntent';
 
 import { useSnackbar } from '../design-system';
+import { useItemCommands } from '../items/useItemCommands';
 
 /** Returns the function that carries out a quick action or the response to a notification. */
 export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void> {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const today = useToday();
-  const { t, formatTime } = useLocalizer();
+  const { t, formatDate, formatTime } = useLocalizer();
   const { notifyHour } = useSettings();
-  const { getItem, updateItem, snooze } = useReminderActions();
+  const { getItem, snooze } = useReminderActions();
+  const { applyChanges } = useItemCommands();
 
   async function handleReminderIntent({ type, event }: ReminderIntent): Promise<void> {
     const item = await getItem(event.itemId);
@@ -25,7 +28,9 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
     navigation.navigate('ItemDetail', { itemId: item.id });
 
     if (type === 'markRenewed' && isRenewable(item, event, today)) {
-      await updateItem(item.id, getRenewalChanges(item, today));
+      const changes = getRenewalChanges(item, today);
+      const date = formatDate(getNextDueDate({ ...item, ...changes }, today));
+      await applyChanges(item, changes, t('items.renew.done', { date }));
     } else if (type === 'snooze' && hasEvent(item, event, today)) {
       await snooze(event);
       showSnackbar({ message: t('reminders.result.snoozed', { time: formatTime(notifyHour) }) });
@@ -35,11 +40,12 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
   }
 
   return async (intent) => {
+    // `navigate` would replace the parameters of an open editor or scanner, and with them the user's unsaved work.
     switch (intent.type) {
       case 'addItem':
-        return navigation.navigate('ItemEditor');
+        return navigation.dispatch(StackActions.push('ItemEditor'));
       case 'scanDocument':
-        return navigation.navigate('Scanner');
+        return navigation.dispatch(StackActions.push('Scanner'));
       case 'expiringSoon':
         return navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
       default:

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import { expect, scene, seedHousehold } from '../support';
+import { openItem, openTab, pressButton } from '../support/actions';
+
+async function openReminders(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Reminders/);
+}
+
+scene('reminders of a household', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
+  const { page } = phone;
+  await openItem(page, 'Home insurance');
+  await page.getByRole('switch', { name: 'Mute reminders' }).click();
+  await capture(phone, 'reminders-item-muted');
+  await pressButton(page, 'Back');
+
+  await openReminders(page);
+  await capture(phone, 'reminders-list');
+  await pressButton(page, /^Notification time/);
+  await capture(phone, 'reminders-time-sheet');
+
+  await page.evaluate(() => {
+    window.foreduePlatform.notifications.schedule = () => Promise.reject(new Error('alarm limit reached'));
+  });
+  await page.getByRole('radio', { name: '18:00' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(phone, 'reminders-failed');
+});
+
+scene('notification permission', async ({ openPhone, seeder, capture }) => {
+  const account = await seeder.signUp();
+  const phone = await openPhone({
+    account,
+    configurePlatform({ notifications }) {
+      notifications.setPermission('requestable');
+      notifications.setPromptResult('denied');
+    },
+  });
+  const { page } = phone;
+  await openReminders(page);
+  await capture(phone, 'reminders-empty');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Dashboard');
+
+  await seeder.createItems(account, [{ name: 'City Gym', category: 'gym' }]);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(phone, 'reminders-permission-prompt');
+  await pressButton(page, 'Turn on reminders');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await capture(phone, 'reminders-permission-denied');
+});
