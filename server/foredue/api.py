@@ -10,6 +10,7 @@ from foredue.attachments.router import router as attachments_router
 from foredue.auth.router import router as auth_router
 from foredue.error_handlers import add_error_handlers
 from foredue.errors import ErrorResponse
+from foredue.events.router import router as events_router
 from foredue.family.router import router as family_router
 from foredue.health.router import router as health_router
 from foredue.sync.router import router as sync_router
@@ -34,6 +35,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.include_router(users_router)
     app.include_router(family_router)
     app.include_router(sync_router)
+    app.include_router(events_router)
     app.include_router(attachments_router)
     app.include_router(health_router)
     return app

@@ -15,7 +15,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
-    database_pool_size: PositiveInt = 10
+    # Each of the three jobs holds one connection for its lock while it waits for another.
+    database_pool_size: Annotated[int, Field(ge=4)] = 10
 
 
 class Settings(DatabaseSettings):

@@ -1,0 +1,71 @@
+"""Builds one page of a pull. A cursor is `<epoch>.<revision>`."""
+
+import json
+import re
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Text, bindparam, cast, func, select, true
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from foredue.database import get_table
+from foredue.errors import ApiError, ErrorCode
+from foredue.family.household import USER_ID
+from foredue.items.access import IS_READABLE
+from foredue.sync.item_json import ITEM_RESPONSE_COLUMNS, item
+from foredue.sync.models import ItemRevision
+
+PAGE_SIZE = 2000
+CURSOR_PATTERN = re.compile(r"([0-9a-f]+)\.([0-9]{1,18})")
+
+revision = get_table(ItemRevision)
+page = (
+    select(revision.c.item_id, revision.c.revision)
+    .where(revision.c.user_id == USER_ID)
+    .where(revision.c.revision > bindparam("since_revision", type_=BigInteger))
+    .order_by(revision.c.revision)
+    .limit(bindparam("page_size"))
+    .subquery()
+)
+readable_item = (
+    select(*ITEM_RESPONSE_COLUMNS).where(item.c.id == page.c.item_id, IS_READABLE).lateral()
+)
+is_removed = readable_item.c.id.is_(None)
+# One statement, so that the items and the cursor come from one snapshot.
+SELECT_PAGE = select(
+    cast(func.json_agg(readable_item.table_valued()).filter(~is_removed), Text),
+    cast(func.json_agg(page.c.item_id).filter(is_removed), Text),
+    func.max(page.c.revision),
+    select(func.max(revision.c.revision)).where(revision.c.user_id == USER_ID).scalar_subquery(),
+).select_from(page.outerjoin(readable_item, true()))
+COUNT_REVISIONS = select(func.count()).where(revision.c.user_id == USER_ID)
+
+
+def parse_cursor(cursor: str, epoch: str) -> int:
+    match = CURSOR_PATTERN.fullmatch(cursor)
+    if match is None:
+        raise ApiError(422, ErrorCode.INVALID_CURSOR, "since is not a cursor from a pull")
+    if match[1] != epoch:
+        message = f"since has epoch {match[1]}, expected {epoch}; pull without a cursor"
+        raise ApiError(409, ErrorCode.CURSOR_EPOCH_MISMATCH, message)
+    return int(match[2])
+
+
+async def build_page_json(db: AsyncSession, user_id: UUID, epoch: str, since: str | None) -> str:
+    """Return a `PullResponse` as JSON text."""
+    since_revision = 0 if since is None else parse_cursor(since, epoch)
+    connection = await db.connection()
+    result = await connection.execute(
+        SELECT_PAGE, {"user_id": user_id, "since_revision": since_revision, "page_size": PAGE_SIZE}
+    )
+    items, removed_ids, last_revision, latest_revision = result.one()
+    cursor_revision = last_revision or since_revision
+    has_more = cursor_revision < (latest_revision or 0)
+    return (
+        f'{{"items":{items or "[]"},"removedIds":{removed_ids or "[]"},'
+        f'"cursor":"{epoch}.{cursor_revision}","hasMore":{json.dumps(has_more)}}}'
+    )
+
+
+async def count_revisions(db: AsyncSession, user_id: UUID) -> int:
+    connection = await db.connection()
+    return (await connection.execute(COUNT_REVISIONS, {"user_id": user_id})).scalar_one()

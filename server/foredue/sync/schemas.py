@@ -1,21 +1,17 @@
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import (
     AwareDatetime,
-    ConfigDict,
     Field,
     PlainValidator,
     StrictBool,
     StrictInt,
     StringConstraints,
-    TypeAdapter,
     ValidationError,
     with_config,
 )
-from pydantic.alias_generators import to_camel
-from pydantic.dataclasses import dataclass
 from typing_extensions import TypedDict
 
 from foredue.errors import ErrorCode
@@ -84,30 +80,26 @@ class Change(Schema):
     changed_fields: ChangedFields
 
 
-@dataclass(config=ConfigDict(alias_generator=to_camel))
-class MalformedChange:
+class MalformedChange(Schema):
     """A change that fails validation. It is rejected by itself, so it cannot block the queue."""
 
     id: Annotated[str, StringConstraints(max_length=80)]
     item_id: Annotated[UUID | object, Field(union_mode="left_to_right")] = None
 
 
-malformed_change_adapter = TypeAdapter(MalformedChange)
-
-
 def parse_change(value: object) -> Change | MalformedChange:
     try:
         return Change.model_validate(value)
     except ValidationError:
-        return malformed_change_adapter.validate_python(value)
+        return MalformedChange.model_validate(value)
+
+
+# Typed `Any` because FastAPI would list `MalformedChange` in the OpenAPI document.
+ParsedChange = Annotated[Any, PlainValidator(parse_change, json_schema_input_type=Change)]
 
 
 class PushRequest(Schema):
-    changes: list[
-        Annotated[
-            Change | MalformedChange, PlainValidator(parse_change, json_schema_input_type=Change)
-        ]
-    ] = Field(max_length=MAX_CHANGES_PER_PUSH)
+    changes: list[ParsedChange] = Field(max_length=MAX_CHANGES_PER_PUSH)
 
 
 class ChangeResult(Schema):

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Body, Path
 
 from foredue.auth import sessions
 from foredue.auth.dependencies import CurrentCaller
+from foredue.auth.models import ChallengePurpose
 from foredue.auth.schemas import ChallengeResponse, CodeConfirmation
 from foredue.dependencies import AppSettings, Database
 from foredue.users import deletion, security, service
@@ -44,7 +45,7 @@ async def change_password(
 async def request_email_verification(
     db: Database, settings: AppSettings, caller: CurrentCaller
 ) -> ChallengeResponse:
-    return await security.request_email_verification(db, settings, caller.user_id)
+    return await security.request_code(db, settings, caller.user_id, ChallengePurpose.VERIFY_EMAIL)
 
 
 @router.post("/email-verification/confirm")
@@ -59,7 +60,9 @@ async def confirm_email_verification(
 async def request_two_factor(
     db: Database, settings: AppSettings, caller: CurrentCaller
 ) -> ChallengeResponse:
-    return await security.request_two_factor(db, settings, caller.user_id)
+    return await security.request_code(
+        db, settings, caller.user_id, ChallengePurpose.ENABLE_TWO_FACTOR
+    )
 
 
 @router.post("/two-factor/confirm")

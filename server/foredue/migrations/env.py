@@ -1,0 +1,15 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine, func, select
+from sqlmodel import SQLModel
+
+import foredue.api  # noqa: F401  Importing the routes registers every table.
+from foredue.config import DatabaseSettings
+from foredue.database import build_driver_url
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+
+with create_engine(build_driver_url(database_url), poolclass=NullPool).begin() as connection:
+    # Several hosts may migrate at once during a deployment.
+    connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrate"))))
+    context.configure(connection=connection, target_metadata=SQLModel.metadata)
+    context.run_migrations()

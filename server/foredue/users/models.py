@@ -1,0 +1,41 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ARRAY, CheckConstraint, Uuid
+from sqlmodel import Field, SQLModel
+
+from foredue.database import build_enum_type, get_current_time
+from foredue.schemas import DevicePlatform, Language
+from foredue.users.schemas import Theme
+
+
+class User(SQLModel, table=True):
+    __tablename__ = "app_user"
+    __table_args__ = (CheckConstraint("notify_hour BETWEEN 0 AND 23", name="notify_hour"),)
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    email: str = Field(unique=True)
+    email_verified: bool = False
+    password_hash: str
+    display_name: str
+    locale: Language = Field(sa_type=build_enum_type(Language, "locale"))
+    language_override: Language | None = Field(
+        default=None, sa_type=build_enum_type(Language, "language_override")
+    )
+    theme: Theme = Field(default=Theme.SYSTEM, sa_type=build_enum_type(Theme, "theme"))
+    default_currency: str | None = None
+    notify_hour: int = 9
+    muted_item_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    two_factor_enabled: bool = False
+    created_at: datetime = Field(default_factory=get_current_time)
+    deletion_requested_at: datetime | None = None
+
+
+class PushToken(SQLModel, table=True):
+    __tablename__ = "push_token"
+
+    session_id: UUID = Field(foreign_key="user_session.id", ondelete="CASCADE", primary_key=True)
+    user_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", index=True)
+    token: str
+    platform: DevicePlatform = Field(sa_type=build_enum_type(DevicePlatform, "platform"))
+    updated_at: datetime

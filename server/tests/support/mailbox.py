@@ -1,0 +1,50 @@
+"""A real SMTP server that keeps its messages in memory."""
+
+import email
+import email.policy
+import re
+
+from aiosmtpd.controller import Controller
+
+from tests.support.ports import find_free_port
+from tests.support.waiting import wait_until
+
+
+class Mailbox:
+    def __init__(self):
+        self.port = find_free_port()
+        self.messages = []
+        self.controller = None
+
+    def start(self):
+        self.controller = Controller(self, hostname="127.0.0.1", port=self.port, ready_timeout=30)
+        self.controller.start()
+
+    def stop(self):
+        self.controller.stop()
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802  aiosmtpd's hook name
+        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
+        return "250 OK"
+
+    def list_messages(self, address, subject=""):
+        return [
+            message
+            for message in self.messages
+            if message["To"] == address and subject in message["Subject"]
+        ]
+
+    async def wait_for_message(self, address, subject=""):
+        return (await wait_until(lambda: self.list_messages(address, subject)))[-1]
+
+    async def take_code(self, address):
+        """Remove the oldest message to `address` that holds a code, and return the code."""
+
+        def find_code():
+            for message in self.list_messages(address):
+                if match := re.search(r"^(\d{6})\s*$", message.get_content(), re.MULTILINE):
+                    self.messages.remove(message)
+                    return match[1]
+            return None
+
+        return await wait_until(find_code)
