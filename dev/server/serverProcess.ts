@@ -42,6 +42,8 @@ export function buildServerEnvironment(resources: ServerResources): ServerEnviro
     SMTP_SECURITY: 'none',
     SMTP_FROM: 'Foredue <no-reply@example.com>',
     CORS_ORIGINS: '*',
+    // Several test servers share one cluster's connections.
+    DATABASE_POOL_SIZE: '4',
     // Every simulated phone has the same IP address.
     RATE_LIMIT_SIGN_IN_PER_IP: UNREACHABLE_RATE_LIMIT,
     RATE_LIMIT_SIGN_UP_PER_IP: UNREACHABLE_RATE_LIMIT,
