@@ -1,0 +1,133 @@
+import type { Page } from '@playwright/test';
+
+import type { PreviewPlatform } from '../dev/preview/createPreviewPlatform';
+import { expect, test } from './support';
+import { openItem, openTab, pressButton } from './support/actions';
+import { pickDate } from './support/pickDate';
+
+function setDateTo10February(platform: PreviewPlatform): void {
+  platform.clock.setTime('2027-02-10T12:00:00');
+}
+
+function getLastShare(page: Page): Promise<{ text?: string; fileContent?: string }> {
+  return page.evaluate(() => {
+    const record = window.foreduePlatform.share.records.at(-1);
+    return { text: record?.text, fileContent: record?.file?.content };
+  });
+}
+
+/** Returns the day of the pending notification whose text contains `text`, as "21/02/2027". */
+function findReminderDay(page: Page, text: string): Promise<string | undefined> {
+  return page.evaluate((expectedText) => {
+    const request = window.foreduePlatform.notifications.listPending().find(({ body }) => body.includes(expectedText));
+    return request && new Date(request.fireAt).toLocaleDateString('en-GB');
+  }, text);
+}
+
+test("a gym contract with 3 months' notice shows its deadline everywhere", async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp({ displayName: 'Eva' });
+  await seeder.createItems(account, [
+    {
+      name: 'City Gym',
+      category: 'gym',
+      nextDate: '2027-02-20',
+      autoRenew: true,
+      noticePeriodCount: 3,
+      noticePeriodUnit: 'month',
+      termEndDate: '2027-06-01',
+    },
+  ]);
+  const { page } = await openPhone({ account, configurePlatform: setDateTo10February });
+
+  await test.step('in Expiring soon', async () => {
+    await expect(page.getByRole('button', { name: /City Gym.*Cancel by 1 Mar, 19 days left/ })).toBeVisible();
+  });
+  await test.step('in a reminder 7 days ahead', async () => {
+    await expect.poll(() => findReminderDay(page, 'Cancel by')).toBe('22/02/2027');
+  });
+  await test.step('in the calendar', async () => {
+    await openTab(page, 'Calendar');
+    await pressButton(page, 'Next month');
+    await expect(page.getByRole('radio', { name: /\b1 March.*Last day to cancel/ })).toBeChecked();
+  });
+  await test.step('on Item detail', async () => {
+    await pressButton(page, /^City Gym.*Last day to cancel/);
+    await expect(page.getByText('1 March 2027', { exact: true })).toBeVisible();
+  });
+  await test.step('in the letter', async () => {
+    await pressButton(page, 'Write cancellation');
+    await expect.poll(async () => (await getLastShare(page)).text).toContain('“City Gym” with effect from 1 June 2027');
+  });
+});
+
+test('a trial is announced and costs nothing until it ends', async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp();
+  await seeder.createItems(account, [
+    { name: 'Audiobooks', category: 'streaming', nextDate: '2027-02-15', autoRenew: true, trialEndDate: '2027-03-05' },
+  ]);
+  const { page } = await openPhone({ account, configurePlatform: setDateTo10February });
+
+  await test.step('a reminder fires the day before it ends', async () => {
+    await expect.poll(() => findReminderDay(page, 'Free trial ends')).toBe('04/03/2027');
+  });
+  await test.step('the item has a badge', async () => {
+    await openTab(page, 'Items');
+    await expect(page.getByRole('button', { name: /Audiobooks.*Free trial/ })).toBeVisible();
+  });
+  await test.step('the first charge follows the trial', async () => {
+    await openTab(page, 'Calendar');
+    await expect(page.getByText('No payments this month')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'March 2027, €10.00' })).toBeVisible();
+  });
+});
+
+test("a member's price rise appears in the owner's history", async ({ openPhone, seeder }) => {
+  const owner = await seeder.signUp();
+  const member = await seeder.signUp({ displayName: 'Tomas' });
+  await seeder.createFamily(owner, [member]);
+  await seeder.createItems(owner, [{ name: 'Home internet', category: 'internet', visibility: 'family' }]);
+  const memberPhone = await openPhone({ account: member });
+
+  await openItem(memberPhone.page, 'Home internet');
+  await pressButton(memberPhone.page, 'Mark renewed');
+  await memberPhone.page.getByLabel('Price from now on').fill('12.50');
+  await memberPhone.page.getByRole('dialog').getByRole('button', { name: 'Mark renewed' }).click();
+  await expect(memberPhone.page.getByText('€10.00 → €12.50')).toBeVisible();
+  await memberPhone.synchronize();
+
+  const { page } = await openPhone({ account: owner });
+  await openItem(page, 'Home internet');
+  await expect(page.getByText('Up €2.50 (25%)')).toBeVisible();
+  await expect(page.getByText('€10.00 → €12.50').locator('..')).toContainText('Tomas');
+});
+
+test('a passport that expires 2 months after a trip that requires 6 must be renewed', async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp();
+  await seeder.createItems(account, [
+    { name: 'Passport', category: 'passport', holderName: 'Tomas', nextDate: '2027-09-15' },
+  ]);
+  const { page } = await openPhone({ account, configurePlatform: setDateTo10February });
+  await openTab(page, 'Calendar');
+  await pressButton(page, 'Trip check');
+  await pickDate(page, 'Departure', '2027-07-01');
+  await pickDate(page, 'Return', '2027-07-15');
+  await page.getByRole('checkbox', { name: 'Tomas' }).click();
+  await expect(page.getByText('Everything listed lasts')).toBeVisible();
+
+  await page.getByRole('radio', { name: '6 months' }).click();
+
+  await expect(page.getByText('Renew 1 item first')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Passport.*Expires too soon after return/ })).toBeVisible();
+});
+
+test('the calendar shares its dates as a file while offline', async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp();
+  await seeder.createItems(account, [{ name: 'Passport', category: 'passport', nextDate: '2031-09-15' }]);
+  const phone = await openPhone({ account, configurePlatform: setDateTo10February });
+  await phone.setOffline(true);
+
+  await openTab(phone.page, 'Calendar');
+  await pressButton(phone.page, /^Add to your calendar app/);
+
+  await expect.poll(async () => (await getLastShare(phone.page)).fileContent).toContain('DTSTART;VALUE=DATE:20310915');
+});

@@ -1,0 +1,47 @@
+import { getDateFromToday, scene, seedHousehold } from '../support';
+import { openItem, openTab, pressButton } from '../support/actions';
+import { pickDate } from '../support/pickDate';
+
+scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
+  const { page } = phone;
+  await openTab(page, 'Calendar');
+  await capture(phone, 'calendar-month', { isMainScreen: true });
+
+  await pressButton(page, 'Next month');
+  await page
+    .getByRole('radio', { name: /Last day to cancel/ })
+    .first()
+    .click();
+  await pressButton(page, 'Show as a list');
+  await capture(phone, 'calendar-deadline-and-list');
+
+  await pressButton(page, 'Trip check');
+  await capture(phone, 'trip-blank');
+
+  await pressButton(page, 'Add traveller');
+  await pressButton(page, 'Add');
+  await capture(phone, 'trip-add-traveller');
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Grandma');
+  await pressButton(page, 'Add');
+  for (const name of ['Eva', 'Tomas', 'Mia', '4AB 2291']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('radio', { name: '6 months' }).click();
+  await pickDate(page, 'Departure', getDateFromToday(30));
+  await pickDate(page, 'Return', getDateFromToday(44));
+  await capture(phone, 'trip-result', { isMainScreen: true });
+
+  await pressButton(page, 'Back');
+  await openItem(page, 'Home internet');
+  await pressButton(page, 'Mark renewed');
+  await page.getByLabel('Price from now on').fill('38.90');
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark renewed' }).click();
+  await page.getByRole('button', { name: 'Write cancellation' }).scrollIntoViewIfNeeded();
+  await capture(phone, 'contract-and-history');
+});
+
+scene('empty calendar', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: await seeder.signUp() });
+  await openTab(phone.page, 'Calendar');
+  await capture(phone, 'calendar-empty');
+});
