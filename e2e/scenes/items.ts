@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+
+import { expect, getDateFromToday, scene, seedHousehold } from '../support';
+import { openItem, openTab, pressButton } from '../support/actions';
+
+const LONG_NAME = 'Comprehensive household contents and personal liability insurance, Lake Road 128';
+
+async function closeSheet(page: Page): Promise<void> {
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
+  const { page } = phone;
+  await expect(page.getByText('Expiring soon')).toBeVisible();
+  await capture(phone, 'dashboard', { isMainScreen: true });
+
+  await openTab(page, 'Items');
+  await capture(phone, 'items-list', { isMainScreen: true });
+  await pressButton(page, 'Filters');
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Document' }).click();
+  await capture(phone, 'items-filter-sheet');
+  await closeSheet(page);
+  await capture(phone, 'items-filtered');
+  await page.getByRole('searchbox').fill('boat');
+  await capture(phone, 'items-no-results');
+});
+
+scene('item detail', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
+  const { page } = phone;
+  await openItem(page, 'Home insurance');
+  await capture(phone, 'item-detail', { isMainScreen: true });
+  await pressButton(page, 'Mark renewed');
+  await capture(phone, 'item-renew-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Mark cancelled');
+  await page.getByRole('radio', { name: /^After a last payment/ }).click();
+  await capture(phone, 'item-cancel-sheet');
+  await page.getByRole('radio', { name: /^Now/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark cancelled' }).click();
+  await capture(phone, 'item-detail-cancelled');
+  await pressButton(page, 'Delete');
+  await capture(phone, 'item-delete-confirmation');
+  await closeSheet(page);
+  await pressButton(page, 'Back');
+  await openItem(page, 'Passport');
+  await capture(phone, 'item-detail-document');
+});
+
+scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: await seeder.signUp() });
+  const { page } = phone;
+  await expect(page.getByText('Add your first item')).toBeVisible();
+  await capture(phone, 'dashboard-empty');
+  await openTab(page, 'Items');
+  await capture(phone, 'items-empty');
+
+  await page.getByRole('button', { name: 'Add item' }).last().click();
+  await capture(phone, 'editor-blank');
+  await page.getByLabel('Amount').fill('abc');
+  await pressButton(page, 'Save');
+  await capture(phone, 'editor-errors');
+  await page.getByLabel('Amount').fill('13.99');
+  await page.getByLabel('Name').fill('Netf');
+  await pressButton(page, 'Netflix');
+  await pressButton(page, /^Next due date/);
+  await capture(phone, 'editor-date-sheet');
+  await pressButton(page, 'In 1 week');
+  await capture(phone, 'editor', { isMainScreen: true });
+
+  await pressButton(page, /^Start date, notice period/);
+  const sheets = [
+    [/^Currency/, 'editor-currency-sheet'],
+    ['More', 'editor-cycle-sheet'],
+    [/^Category/, 'editor-category-sheet'],
+    [/^Remind me/, 'editor-reminders-sheet'],
+    [/^Visible to/, 'editor-visibility-sheet'],
+    [/^Notice period/, 'editor-notice-sheet'],
+  ] as const;
+  for (const [buttonName, stateName] of sheets) {
+    await pressButton(page, buttonName);
+    await capture(phone, stateName);
+    await closeSheet(page);
+  }
+  await capture(phone, 'editor-expanded');
+
+  await page.getByRole('radio', { name: 'Document' }).click();
+  await capture(phone, 'editor-document');
+  await pressButton(page, 'Close');
+  await capture(phone, 'editor-discard-confirmation');
+});
+
+scene('extreme values and missing items', async ({ openPhone, seeder, capture }) => {
+  const account = await seeder.signUp({ displayName: 'Maximiliane-Alexandra' });
+  const [itemId = ''] = await seeder.createItems(account, [
+    { name: LONG_NAME, category: 'insurance', amountMinor: 123456789, currency: 'CZK', nextDate: getDateFromToday(-128) },
+    { name: 'Manga pass', category: 'streaming', amountMinor: 980, currency: 'JPY', nextDate: getDateFromToday(1) },
+  ]);
+  const phone = await openPhone({ account });
+  await capture(phone, 'dashboard-long-values');
+  await openItem(phone.page, LONG_NAME);
+  await capture(phone, 'item-detail-long-values');
+  await seeder.updateItem(account, itemId, { deleted: true });
+  await expect(phone.page.getByText('This item was deleted')).toBeVisible();
+  await capture(phone, 'item-detail-deleted');
+});
