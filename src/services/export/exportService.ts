@@ -48,6 +48,11 @@ interface Dependencies extends FileExchangeDependencies {
   attachments: Pick<AttachmentService, 'listAllAttachments' | 'getLocalPath'>;
 }
 
+/** React Native's AbortSignal has no method for this. */
+function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new Error('archive export was aborted');
+}
+
 export function createExportService(dependencies: Dependencies): ExportService {
   const { platform, today, items, attachments } = dependencies;
   const fileExchange = createFileExchange(dependencies);
@@ -76,12 +81,12 @@ export function createExportService(dependencies: Dependencies): ExportService {
     );
 
     for (const [index, pdf] of pdfs.entries()) {
+      throwIfAborted(signal);
       const { name, pageCount, createdAt } = pdf;
       const archivedItem = archivedItemsById.get(pdf.itemId);
       const path = buildAttachmentPath(index + 1, archivedItem?.name ?? '', name);
       const sizeBytes = await zip.addFile(path, await attachments.getLocalPath(pdf));
       archivedItem?.attachments.push({ path, name, pageCount, sizeBytes, createdAt });
-      if (signal?.aborted) throw new Error(`archive export aborted after ${index + 1} PDFs`);
       onProgress?.((index + 1) / pdfs.length);
     }
 
@@ -93,6 +98,7 @@ export function createExportService(dependencies: Dependencies): ExportService {
     };
     await zip.addBytes(MANIFEST_PATH, new TextEncoder().encode(JSON.stringify(manifest, null, 2)));
     await zip.close();
+    throwIfAborted(signal);
   }
 
   return {

@@ -1,0 +1,59 @@
+import { expect, scene } from '../support';
+import { pressButton } from '../support/actions';
+import { chooseImportFile, openSettingsRow } from '../support/transfer';
+
+const SPREADSHEET = [
+  'Name;Category;Amount;Cycle;When;Notice period;Paid by',
+  'Rent;Rent;1.150 €;monthly;01/02/2099;3 months;Eva',
+  'Film streaming;Streaming;€14;monthly;03/02/2099;;Tomas',
+  'Photo storage;Software;$99;yearly;08/03/2099;by e-mail;Eva',
+  'Car insurance;Car insurance;€412;;06/05/2099;;Tomas',
+  'Passport;Passport;;;09/10/2099;;',
+  'City Gym;Gym;€39;now and then;05/02/2099;;Eva',
+].join('\n');
+
+scene('import and export', async ({ openPhone, seeder, capture }) => {
+  const account = await seeder.signUp();
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await openSettingsRow(page, 'Export');
+  await capture(phone, 'export-empty');
+  await pressButton(page, 'Back');
+
+  await seeder.createItems(account, [{ name: 'Film streaming', category: 'streaming', amountMinor: 1400 }]);
+  await phone.synchronize();
+  await openSettingsRow(page, 'Import');
+  await capture(phone, 'import-start');
+
+  await chooseImportFile(page, 'Bills.csv', [0xff, 0xfe, 0x4e, 0x00]);
+  await expect(page.getByText('Nothing was imported')).toBeVisible();
+  await capture(phone, 'import-error');
+
+  await chooseImportFile(page, 'Household bills.csv', SPREADSHEET);
+  await expect(page.getByText('Match the columns')).toBeVisible();
+  await capture(phone, 'import-mapping');
+  await pressButton(page, 'When, Add to notes');
+  await capture(phone, 'import-mapping-sheet');
+  await page.getByRole('radio', { name: 'Next due date' }).click();
+  await pressButton(page, 'Continue');
+
+  for (const name of ['1 February 2099', '1150', 'USD', 'Yearly']) {
+    await page.getByRole('radio', { name, exact: true }).click();
+  }
+  await capture(phone, 'import-questions');
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Duplicates · 1')).toBeVisible();
+  await capture(phone, 'import-preview');
+
+  await pressButton(page, 'Import 4 items');
+  await expect(page.getByText('4 items imported')).toBeVisible();
+  await capture(phone, 'import-result');
+  await pressButton(page, 'Close');
+
+  await openSettingsRow(page, 'Export');
+  await capture(phone, 'export-options');
+  await page.evaluate(() => (window.foreduePlatform.files.isStorageFull = true));
+  await pressButton(page, 'Export CSV');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(phone, 'export-error');
+});
