@@ -1,4 +1,5 @@
 import { encodeToBase64 } from '@cantoo/pdf-lib';
+import { isAxiosError, type AxiosResponse } from 'axios';
 import { strFromU8, strToU8 } from 'fflate';
 
 import type { FilePath, Files } from '@/platform/files/types';
@@ -22,8 +23,6 @@ export interface FakeFiles extends Files {
   isStorageFull: boolean;
   /** The next download writes half of the file and rejects. */
   interruptNextDownload(): void;
-  /** The next upload reaches the server and then rejects, as when its response is lost. */
-  dropNextUploadResponse(): void;
 }
 
 export interface FakeFilesOptions {
@@ -50,6 +49,12 @@ function encodeMultipartBody(content: Uint8Array, mimeType: string): ArrayBuffer
   return concatenateBytes(strToU8(header), content, strToU8(`\r\n--${MULTIPART_BOUNDARY}--\r\n`)).buffer;
 }
 
+/** Native transfers resolve for an HTTP error, where axios rejects. */
+function getErrorResponse(error: unknown): AxiosResponse {
+  if (isAxiosError(error) && error.response) return error.response;
+  throw error;
+}
+
 function createMemoryStorage(): FileStorage {
   return { contents: new Map(), ready: Promise.resolve(), persist: () => Promise.resolve() };
 }
@@ -58,7 +63,6 @@ export function createFakeFiles({ network }: FakeFilesOptions, storage = createM
   const httpClient = network.createHttpClient();
   const { contents } = storage;
   let isNextDownloadInterrupted = false;
-  let isNextUploadResponseDropped = false;
 
   async function exists(path: FilePath): Promise<boolean> {
     await storage.ready;
@@ -97,9 +101,6 @@ export function createFakeFiles({ network }: FakeFilesOptions, storage = createM
     interruptNextDownload() {
       isNextDownloadInterrupted = true;
     },
-    dropNextUploadResponse() {
-      isNextUploadResponseDropped = true;
-    },
     getUri: (path) => `file:///${path}`,
     exists,
     getSize: async (path) => (await readBytes(path)).length,
@@ -124,25 +125,23 @@ export function createFakeFiles({ network }: FakeFilesOptions, storage = createM
     },
     async upload(request) {
       const body = encodeMultipartBody(await readBytes(request.path), request.mimeType);
-      const response = await httpClient.put<string>(request.url, body, {
-        headers: { ...request.headers, 'Content-Type': `multipart/form-data; boundary=${MULTIPART_BOUNDARY}` },
-        signal: request.signal,
-        responseType: 'text',
-        validateStatus: () => true,
-      });
-      if (isNextUploadResponseDropped) {
-        isNextUploadResponseDropped = false;
-        throw new Error('The network connection was lost');
-      }
+      const response = await httpClient
+        .put<string>(request.url, body, {
+          headers: { ...request.headers, 'Content-Type': `multipart/form-data; boundary=${MULTIPART_BOUNDARY}` },
+          signal: request.signal,
+          responseType: 'text',
+        })
+        .catch(getErrorResponse);
       return { status: response.status, body: response.data };
     },
     async download({ url, headers, path, signal }) {
-      const { status, data } = await httpClient.get<ArrayBuffer>(url, {
-        headers,
-        signal,
-        responseType: 'arraybuffer',
-        validateStatus: () => true,
-      });
+      const { status, data } = await httpClient
+        .get<ArrayBuffer>(url, {
+          headers,
+          signal,
+          responseType: 'arraybuffer',
+        })
+        .catch(getErrorResponse);
       if (status === 200 && isNextDownloadInterrupted) {
         isNextDownloadInterrupted = false;
         await write(path, new Uint8Array(data).slice(0, data.byteLength / 2));

@@ -14,7 +14,13 @@ test('summarizes a payment without its notes', () => {
 });
 
 test('summarizes a document by its expiry, holder and number', () => {
-  const item = buildDocument({ name: 'Passport', category: 'passport', nextDate: '2032-02-02', holderName: 'Eva', documentNumber: '47120593' });
+  const item = buildDocument({
+    name: 'Passport',
+    category: 'passport',
+    nextDate: '2032-02-02',
+    holderName: 'Eva',
+    documentNumber: '47120593',
+  });
 
   expect(describeItemSummary(localizer, item, '2027-02-01')).toBe(
     'Passport\nCategory: Passport\nExpiry date: 2 February 2032\nHolder: Eva\nDocument number: 47120593',

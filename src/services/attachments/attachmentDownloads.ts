@@ -18,8 +18,9 @@ export interface AttachmentDownloads {
   /** Starts downloading personal documents, and on Wi-Fi everything else, without holding up the caller. */
   startDownloads(): void;
   waitForDownloads(): Promise<void>;
-  /** Aborts every download and waits for it to end. */
-  cancelDownloads(): Promise<void>;
+  /** Aborts every download and waits for it to end. No other starts until `resumeDownloads`. */
+  suspendDownloads(): Promise<void>;
+  resumeDownloads(): void;
 }
 
 interface Dependencies {
@@ -93,10 +94,12 @@ export function createAttachmentDownloads(dependencies: Dependencies): Attachmen
       batchMutex.runExclusive(() => downloadBatch(signal)).catch(() => undefined);
     },
     waitForDownloads: () => batchMutex.runExclusive(() => undefined),
-    async cancelDownloads() {
+    async suspendDownloads() {
       abortController.abort();
       await Promise.allSettled([batchMutex.runExclusive(() => undefined), ...activeDownloads.values()]);
-      abortController = new AbortController();
+    },
+    resumeDownloads() {
+      if (abortController.signal.aborted) abortController = new AbortController();
     },
   };
 }

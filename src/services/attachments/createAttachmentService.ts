@@ -155,11 +155,12 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
   return {
     events: repository.events,
     async start() {
+      downloads.resumeDownloads();
       items.events.on('removed', handleRemovedItems);
     },
     async stop() {
       items.events.off('removed', handleRemovedItems);
-      await Promise.all([removalPromise, downloads.cancelDownloads()]);
+      await Promise.all([removalPromise, downloads.suspendDownloads()]);
     },
     clearData,
     listAttachments,

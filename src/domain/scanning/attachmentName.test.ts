@@ -1,0 +1,13 @@
+import { toAttachmentName } from './attachmentName';
+
+test('drops the extension of a picked file', () => {
+  expect(toAttachmentName('Policy 2027.PDF')).toBe('Policy 2027');
+});
+
+test('shortens a long name without splitting a character', () => {
+  expect(toAttachmentName('🚗'.repeat(100))).toBe('🚗'.repeat(80));
+});
+
+test('names a file that has only an extension', () => {
+  expect(toAttachmentName('.pdf')).toBe('PDF');
+});

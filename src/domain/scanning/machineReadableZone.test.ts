@@ -1,0 +1,53 @@
+import { readMachineReadableZone } from './machineReadableZone';
+
+const NAME_LINE = 'P<CZENOVAK<<TOMAS<<<<<<<<<<<<<<<<<<<<<<<<<<<';
+const DATA_LINE = '47120593<1CZE8503149M3202023<<<<<<<<<<<<<<00';
+const PASSPORT_FIELDS = { nextDate: '2032-02-02', documentNumber: '47120593', holderName: 'Tomas Novak' };
+
+test('reads a passport among other text', () => {
+  expect(readMachineReadableZone(['PASSPORT', 'Surname NOVAK', NAME_LINE, DATA_LINE])).toEqual(PASSPORT_FIELDS);
+});
+
+test('reads the three lines of an identity card', () => {
+  const lines = ['I<UTOD231458907<<<<<<<<<<<<<<<', '7408122F1204159UTO<<<<<<<<<<<6', 'ERIKSSON<<ANNA<MARIA<<<<<<<<<<'];
+
+  expect(readMachineReadableZone(lines)).toEqual({
+    nextDate: '2012-04-15',
+    documentNumber: 'D23145890',
+    holderName: 'Anna Maria Eriksson',
+  });
+});
+
+test('reads the two 36-character lines of an older card', () => {
+  const lines = ['I<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<', 'D231458907UTO7408122F1204159<<<<<<<6'];
+
+  expect(readMachineReadableZone(lines).nextDate).toBe('2012-04-15');
+});
+
+test('accepts spaces, guillemets and miscounted fillers', () => {
+  const lines = ['P<CZE NOVAK«TOMAS<<<<<<<', '47120593<1 CZE8503149M3202023<<<<<<<<<00'];
+
+  expect(readMachineReadableZone(lines)).toEqual(PASSPORT_FIELDS);
+});
+
+test('corrects the letter O in a date', () => {
+  expect(readMachineReadableZone([NAME_LINE, DATA_LINE.replace('320202', '32O2O2')]).nextDate).toBe('2032-02-02');
+});
+
+test('proposes neither the date nor the holder when the date fails its check digit', () => {
+  expect(readMachineReadableZone([NAME_LINE, DATA_LINE.replace('320202', '380202')])).toEqual({
+    documentNumber: '47120593',
+  });
+});
+
+test('proposes neither the number nor the holder when the number fails its check digit', () => {
+  expect(readMachineReadableZone([NAME_LINE, DATA_LINE.replace('4712', '4112')])).toEqual({ nextDate: '2032-02-02' });
+});
+
+test('finds nothing when a line is cut short', () => {
+  expect(readMachineReadableZone([NAME_LINE, DATA_LINE.slice(0, 25)])).toEqual({});
+});
+
+test('finds nothing in ordinary text of the right length', () => {
+  expect(readMachineReadableZone(['A'.repeat(44), '0'.repeat(44)])).toEqual({});
+});

@@ -1,0 +1,327 @@
+import type { Item } from '@/domain/item';
+import { buildDocument } from '@/domain/testing/buildItem';
+
+import { createSeeder, type Account, type ItemSeed } from '../../../dev/server/seeder';
+import { startServer, type TestServer } from '../../../dev/server/startServer';
+import { createAttachmentDevice, type AttachmentDevice } from './testing/attachmentDevice';
+
+let server: TestServer;
+let owner: Account;
+let member: Account;
+let ownerPhone: AttachmentDevice;
+let memberPhone: AttachmentDevice;
+
+async function createSharedItem(seed: Partial<ItemSeed> = {}): Promise<string> {
+  const [itemId] = await createSeeder(server).createItems(owner, [
+    { name: 'Passport', category: 'passport', visibility: 'family', ...seed },
+  ]);
+  await synchronizeBoth();
+  return itemId!;
+}
+
+async function createSharedPdf(seed?: Partial<ItemSeed>) {
+  const itemId = await createSharedItem(seed);
+  const attachment = await ownerPhone.attachPdf(itemId);
+  await synchronizeBoth();
+  return { itemId, attachment };
+}
+
+async function synchronizeBoth(): Promise<void> {
+  await ownerPhone.synchronize();
+  await memberPhone.synchronize();
+}
+
+async function makePrivate(itemId: string): Promise<void> {
+  await ownerPhone.items.updateItem(itemId, { visibility: 'private' });
+  await synchronizeBoth();
+}
+
+async function getDownloadStatus(account: Account, key: string): Promise<number> {
+  return (await account.http.get(`/attachments/${key}`, { validateStatus: () => true })).status;
+}
+
+function createPrivateItem({ items }: AttachmentDevice): Promise<Item> {
+  return items.createItem(buildDocument());
+}
+
+beforeAll(async () => {
+  server = await startServer();
+});
+afterAll(() => server.stop());
+
+beforeEach(async () => {
+  const seeder = createSeeder(server);
+  [owner, member] = [await seeder.signUp(), await seeder.signUp()];
+  await seeder.createFamily(owner, [member]);
+  ownerPhone = await createAttachmentDevice(server, owner);
+  memberPhone = await createAttachmentDevice(server, member);
+});
+
+describe('uploads', () => {
+  test('a PDF added to a new item offline is uploaded after a restart', async () => {
+    ownerPhone.platform.network.setConnected(false);
+    const { id } = await createPrivateItem(ownerPhone);
+    await ownerPhone.attachPdf(id, 'Pojistka č. 5');
+    await ownerPhone.sync.synchronize();
+    ownerPhone = await ownerPhone.restart();
+    expect(await ownerPhone.listStatuses(id)).toEqual(['Pojistka č. 5: waiting']);
+
+    ownerPhone.platform.network.setConnected(true);
+    await ownerPhone.synchronize();
+
+    expect((await ownerPhone.items.getItem(id))?.attachments).toMatchObject([{ name: 'Pojistka č. 5', pageCount: 2 }]);
+  });
+
+  test('a PDF is shown as uploading during its request, and as stored before the next pull', async () => {
+    const itemId = await createSharedItem();
+    const { key } = await ownerPhone.attachPdf(itemId);
+    const statuses: string[] = [];
+    ownerPhone.platform.network.interceptNextRequest(`/attachments/${key}`, async (send) => {
+      statuses.push(...(await ownerPhone.listStatuses(itemId)));
+      return send();
+    });
+
+    await ownerPhone.sync.synchronize();
+
+    expect([...statuses, ...(await ownerPhone.listStatuses(itemId))]).toEqual(['Scan: uploading', 'Scan: stored']);
+  });
+
+  test('a lost response leaves one PDF', async () => {
+    const itemId = await createSharedItem();
+    const { key } = await ownerPhone.attachPdf(itemId);
+    ownerPhone.platform.network.loseNextResponse(`/attachments/${key}`);
+
+    expect(await ownerPhone.sync.synchronize()).toBe('offline');
+    await synchronizeBoth();
+
+    expect(await memberPhone.listStatuses(itemId)).toEqual(['Scan: stored']);
+    expect(await ownerPhone.attachments.countUnsentPdfs()).toBe(0);
+  });
+
+  test('a server error keeps the PDF waiting', async () => {
+    const itemId = await createSharedItem();
+    const { key } = await ownerPhone.attachPdf(itemId);
+    ownerPhone.platform.network.failNextRequest(`/attachments/${key}`, 507, 'storage_unavailable');
+
+    expect(await ownerPhone.sync.synchronize()).toBe('failed');
+
+    expect(await ownerPhone.listStatuses(itemId)).toEqual(['Scan: waiting']);
+  });
+
+  test('a refused PDF blocks no other, and is sent when the user retries', async () => {
+    const itemId = await createSharedItem();
+    const refused = await ownerPhone.attachPdf(itemId, 'A');
+    await ownerPhone.attachPdf(itemId, 'B');
+    ownerPhone.platform.network.failNextRequest(`/attachments/${refused.key}`, 409, 'storage_quota_exceeded');
+    await ownerPhone.synchronize();
+    expect(await ownerPhone.listStatuses(itemId)).toEqual(['B: stored', 'A: failed']);
+
+    await ownerPhone.attachments.retryUpload(refused);
+    await ownerPhone.synchronize();
+
+    expect(await ownerPhone.listStatuses(itemId)).toEqual(['B: stored', 'A: stored']);
+  });
+
+  test('a PDF waits for a switch to private that was made during the same sync', async () => {
+    const itemId = await createSharedItem();
+    const { key } = await ownerPhone.attachPdf(itemId);
+    ownerPhone.platform.network.interceptNextRequest('/sync/pull', async (send) => {
+      await ownerPhone.items.updateItem(itemId, { visibility: 'private' });
+      return send();
+    });
+
+    await ownerPhone.sync.synchronize();
+
+    expect(await getDownloadStatus(member, key)).toBe(404);
+  });
+
+  test('the 21st PDF of an item is refused', async () => {
+    const { id } = await createPrivateItem(ownerPhone);
+    for (let index = 0; index < 20; index += 1) await ownerPhone.attachPdf(id);
+
+    await expect(ownerPhone.attachPdf(id)).rejects.toMatchObject({ problem: { code: 'tooManyAttachments' } });
+  });
+});
+
+describe('renaming and deleting', () => {
+  test('a rename shows at once and reaches the other phone', async () => {
+    const { itemId, attachment } = await createSharedPdf();
+
+    await ownerPhone.attachments.renameAttachment(attachment, 'Photo page');
+    expect(await ownerPhone.listStatuses(itemId)).toEqual(['Photo page: stored']);
+
+    await synchronizeBoth();
+    expect(await memberPhone.listStatuses(itemId)).toEqual(['Photo page: stored']);
+  });
+
+  test("a rename that was sent does not hide the other phone's later one", async () => {
+    const { itemId, attachment } = await createSharedPdf();
+    await ownerPhone.attachments.renameAttachment(attachment, 'First');
+    await synchronizeBoth();
+
+    await memberPhone.attachments.renameAttachment(attachment, 'Second');
+    await memberPhone.synchronize();
+    await ownerPhone.synchronize();
+
+    expect(await ownerPhone.listStatuses(itemId)).toEqual(['Second: stored']);
+  });
+
+  test('a deletion survives a restart and removes the file from both phones', async () => {
+    const { attachment } = await createSharedPdf();
+
+    await ownerPhone.attachments.deleteAttachment(attachment);
+    ownerPhone = await ownerPhone.restart();
+    await synchronizeBoth();
+
+    expect([ownerPhone.listFiles(), memberPhone.listFiles()]).toEqual([[], []]);
+  });
+
+  test('a PDF deleted during its upload is deleted from the server', async () => {
+    const attachment = await ownerPhone.attachPdf(await createSharedItem());
+    ownerPhone.platform.network.interceptNextRequest(`/attachments/${attachment.key}`, async (send) => {
+      await ownerPhone.attachments.deleteAttachment(attachment);
+      return send();
+    });
+
+    await ownerPhone.synchronize();
+
+    expect(await getDownloadStatus(owner, attachment.key)).toBe(404);
+  });
+
+  test('a repeated upload does not bring back a PDF that the other phone deleted', async () => {
+    const attachment = await ownerPhone.attachPdf(await createSharedItem());
+    ownerPhone.platform.network.loseNextResponse(`/attachments/${attachment.key}`);
+    await ownerPhone.sync.synchronize();
+    await member.http.delete(`/attachments/${attachment.key}`);
+
+    await ownerPhone.synchronize();
+
+    expect(ownerPhone.listFiles()).toEqual([]);
+  });
+
+  test('a deleted item keeps its PDF for a restore', async () => {
+    const { itemId } = await createSharedPdf();
+
+    await ownerPhone.items.updateItem(itemId, { deleted: true });
+    await ownerPhone.synchronize();
+
+    expect(await ownerPhone.attachments.listAllAttachments()).toMatchObject([{ itemId, isOnDevice: true }]);
+  });
+});
+
+describe('downloads', () => {
+  test('a personal document downloads on mobile data and opens offline', async () => {
+    memberPhone.platform.network.setWifi(false);
+    const { attachment } = await createSharedPdf();
+    memberPhone.platform.network.setConnected(false);
+
+    const [original, copy] = await Promise.all(
+      [ownerPhone, memberPhone].map(async ({ platform, attachments }) =>
+        platform.files.readBase64(await attachments.getLocalPath(attachment)),
+      ),
+    );
+
+    expect(copy).toBe(original);
+  });
+
+  test('any other PDF waits for Wi-Fi', async () => {
+    memberPhone.platform.network.setWifi(false);
+    await createSharedPdf({ category: 'insurance' });
+    expect(memberPhone.listFiles()).toEqual([]);
+
+    memberPhone.platform.network.setWifi(true);
+    await memberPhone.synchronize();
+
+    expect(memberPhone.listFiles()).toHaveLength(1);
+  });
+
+  test('opening a PDF twice at once downloads it once, on mobile data too', async () => {
+    const { network } = memberPhone.platform;
+    network.setWifi(false);
+    const { attachment } = await createSharedPdf({ category: 'insurance' });
+
+    await Promise.all([
+      memberPhone.attachments.getLocalPath(attachment),
+      memberPhone.attachments.getLocalPath(attachment),
+    ]);
+
+    expect(network.requests.filter((request) => request.includes(attachment.key))).toHaveLength(1);
+  });
+
+  test('an interrupted download leaves no file', async () => {
+    memberPhone.platform.network.setWifi(false);
+    const { attachment } = await createSharedPdf({ category: 'insurance' });
+    memberPhone.platform.files.interruptNextDownload();
+
+    await expect(memberPhone.attachments.getLocalPath(attachment)).rejects.toMatchObject({ code: 'offline' });
+
+    expect(memberPhone.listFiles()).toEqual([]);
+  });
+});
+
+describe('an item that becomes private', () => {
+  test("takes the member's copy away, and its key answers 404", async () => {
+    const { itemId, attachment } = await createSharedPdf();
+    expect(memberPhone.listFiles()).toHaveLength(1);
+
+    await makePrivate(itemId);
+
+    expect(memberPhone.listFiles()).toEqual([]);
+    await expect(memberPhone.attachments.getLocalPath(attachment)).rejects.toMatchObject({
+      code: 'attachment_not_found',
+    });
+  });
+
+  test("leaves the member's private copy with its PDF", async () => {
+    const { itemId } = await createSharedPdf();
+    const copy = await createPrivateItem(memberPhone);
+    await memberPhone.attachments.copyAttachments(itemId, copy.id);
+
+    await makePrivate(itemId);
+
+    expect(await memberPhone.listStatuses(copy.id)).toEqual(['Scan: stored']);
+  });
+
+  test("offers only the member's unsent scan as a new private item", async () => {
+    const { itemId } = await createSharedPdf();
+    await memberPhone.attachPdf(itemId, 'Visa');
+    await makePrivate(itemId);
+    expect(await memberPhone.attachments.listOrphanedScans()).toEqual([{ itemId, itemName: 'Passport' }]);
+
+    const newItemId = await memberPhone.attachments.keepOrphanedScan(itemId);
+    await memberPhone.synchronize();
+
+    expect(await memberPhone.items.getItem(newItemId)).toMatchObject({
+      name: 'Passport',
+      visibility: 'private',
+      attachments: [{ name: 'Visa' }],
+    });
+    expect(await memberPhone.attachments.listOrphanedScans()).toEqual([]);
+  });
+
+  test('deletes an unsent scan that the member discards', async () => {
+    const itemId = await createSharedItem();
+    await memberPhone.attachPdf(itemId);
+    await makePrivate(itemId);
+
+    await memberPhone.attachments.discardOrphanedScan(itemId);
+
+    expect(memberPhone.listFiles()).toEqual([]);
+  });
+});
+
+test.each([
+  ['none', ['stored', 'unsent']],
+  ['synced', ['unsent']],
+  ['all', []],
+] as const)('erasure scope %s keeps the files of %j PDFs', async (scope, expectedKinds) => {
+  const { itemId, attachment } = await createSharedPdf();
+  const keys = { stored: attachment.key, unsent: (await ownerPhone.attachPdf(itemId)).key };
+
+  await ownerPhone.attachments.stop();
+  await ownerPhone.attachments.clearData(scope);
+
+  expect(ownerPhone.listFiles()).toEqual(
+    expectedKinds.map((kind) => `documents/attachments/${owner.userId}/${keys[kind]}.pdf`).sort(),
+  );
+});

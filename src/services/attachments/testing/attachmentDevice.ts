@@ -1,0 +1,61 @@
+import type { FilePath } from '@/platform/files/types';
+import { createTemporaryPath } from '@/services/files/temporaryFiles';
+
+import { createFakePlatform, type FakePlatform } from '../../../../dev/fakes/createFakePlatform';
+import { buildPdf } from '../../../../dev/testing/buildPdf';
+import { createSyncDevice, synchronizeInOrder, type SyncDevice } from '../../../../dev/testing/createSyncDevice';
+import { getTransport, type ReachableServer, type TestAccount } from '../../../../dev/testing/transport';
+import { createAttachmentService } from '../createAttachmentService';
+import type { Attachment, AttachmentService } from '../types';
+
+/** A phone with attachments, which syncs only when the test says so. */
+export interface AttachmentDevice extends Pick<SyncDevice, 'items' | 'sync'> {
+  platform: FakePlatform;
+  attachments: AttachmentService;
+  /** Adds a PDF to the item and returns it as listed. */
+  attachPdf(itemId: string, name?: string): Promise<Attachment>;
+  /** Syncs until what this phone sent has come back, and waits for its downloads. */
+  synchronize(): Promise<void>;
+  /** Returns `name: status` for each PDF of the item. */
+  listStatuses(itemId: string): Promise<string[]>;
+  listFiles(): FilePath[];
+  restart(): Promise<AttachmentDevice>;
+}
+
+async function addAttachmentService(device: SyncDevice, platform: FakePlatform): Promise<AttachmentDevice> {
+  const attachments = createAttachmentService({ ...device, platform });
+  await attachments.start();
+  return {
+    platform,
+    attachments,
+    items: device.items,
+    sync: device.sync,
+    async attachPdf(itemId, name = 'Scan') {
+      const content = await buildPdf({ pageCount: 2 });
+      const path = createTemporaryPath(platform);
+      await platform.files.write(path, content);
+      await attachments.addAttachment(itemId, { path, name, pageCount: 2, sizeBytes: content.length });
+      return (await attachments.listAttachments(itemId)).at(-1)!;
+    },
+    async synchronize() {
+      await synchronizeInOrder(device, device);
+      await attachments.waitForDownloads();
+    },
+    listStatuses: async (itemId) =>
+      (await attachments.listAttachments(itemId)).map(({ name, status }) => `${name}: ${status}`),
+    listFiles: platform.files.listAllPaths,
+    async restart() {
+      await attachments.stop();
+      return addAttachmentService(await device.restart(), platform);
+    },
+  };
+}
+
+/** Returns a phone that has completed its first sync. */
+export async function createAttachmentDevice(server: ReachableServer, account: TestAccount): Promise<AttachmentDevice> {
+  const platform = createFakePlatform(server.apiUrl);
+  platform.network.setTransport(getTransport(server));
+  const device = await addAttachmentService(await createSyncDevice(server, account, platform), platform);
+  await device.synchronize();
+  return device;
+}
