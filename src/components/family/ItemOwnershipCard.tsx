@@ -9,15 +9,14 @@ import { usePrivateCopy } from '@/hooks/family/usePrivateCopy';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-/** Shows whose a family item is, and offers the other members a private copy. A private item needs neither. */
+/** Shows whose a family item is, and offers a private copy. A private item needs neither. */
 export function ItemOwnershipCard({ item }: { item: Item }): ReactElement | null {
   const { t } = useLocalizer();
   const user = useCurrentUser();
   const { getMemberName } = useFamily();
   if (item.visibility === 'private') return null;
 
-  const isOwnItem = item.ownerId === user.id;
-  const ownerName = isOwnItem ? t('common.you') : getMemberName(item.ownerId);
+  const ownerName = item.ownerId === user.id ? t('common.you') : getMemberName(item.ownerId);
 
   return (
     <ListCard>
@@ -27,7 +26,7 @@ export function ItemOwnershipCard({ item }: { item: Item }): ReactElement | null
         label={t('family.ownership.label')}
         value={ownerName ?? t('family.ownership.unknownOwner')}
       />
-      {!isOwnItem && <PrivateCopyRow item={item} />}
+      <PrivateCopyRow item={item} />
     </ListCard>
   );
 }

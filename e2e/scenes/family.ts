@@ -1,0 +1,70 @@
+import { expect, scene, seedHousehold } from '../support';
+import { fillField, openFamily } from '../support/account';
+import { openItem, openTab, pressButton } from '../support/actions';
+
+scene('family owner', async ({ openPhone, seeder, capture }) => {
+  const { owner, member } = await seedHousehold(seeder);
+  await owner.http.post('/family/invites', { email: `anna.${owner.email}` });
+  const phone = await openPhone({ account: owner });
+  const { page } = phone;
+  await openFamily(page);
+  await capture(phone, 'family-owner', { isMainScreen: true });
+
+  await pressButton(page, 'Invite by e-mail');
+  await fillField(page, 'E-mail', member.email);
+  await pressButton(page, 'Send invite');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(phone, 'family-invite');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Remove Tomas');
+  await page
+    .getByRole('button', { name: /^Keep a private copy of/ })
+    .first()
+    .click();
+  await expect(page.getByText('Copied')).toBeVisible();
+  await capture(phone, 'family-remove');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Leave and delete family');
+  await capture(phone, 'family-delete');
+  await pressButton(page, 'Cancel');
+
+  for (const prefix of ['jan', 'alexandra.marie.novakova-dvorakova', 'petr']) {
+    await owner.http.post('/family/invites', { email: `${prefix}.${owner.email}` });
+  }
+  await expect(page.getByRole('button', { name: 'Invite by e-mail' })).toBeDisabled();
+  await capture(phone, 'family-full');
+});
+
+scene('family member', async ({ openPhone, seeder, capture }) => {
+  const { owner } = await seedHousehold(seeder);
+  await seeder.createItems(owner, [{ name: 'Cottage insurance', category: 'insurance', visibility: 'family' }]);
+  const invitee = await seeder.signUp({ displayName: 'Anna' });
+  const phone = await openPhone({ account: invitee });
+  const { page } = phone;
+  await openFamily(page);
+  await capture(phone, 'family-none');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Dashboard');
+  await owner.http.post('/family/invites', { email: invitee.email });
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
+  await capture(phone, 'family-invite-banner');
+  await pressButton(page, 'Accept');
+
+  await openItem(page, 'Cottage insurance');
+  await page.getByRole('button', { name: /^Keep a private copy/ }).scrollIntoViewIfNeeded();
+  await capture(phone, 'family-item-ownership');
+  await pressButton(page, 'Back');
+
+  await openFamily(page);
+  await capture(phone, 'family-member');
+  await pressButton(page, 'Leave family');
+  await capture(phone, 'family-leave');
+  await pressButton(page, 'Cancel');
+
+  await owner.http.delete(`/family/members/${invitee.userId}`);
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+  await capture(phone, 'family-notice');
+});
