@@ -15,6 +15,7 @@ from foredue.config import Settings
 from foredue.database import create_engine, create_session_factory
 from foredue.events.hub import EventHub
 from foredue.jobs.scheduler import create_scheduler
+from foredue.no_store import NoStoreMiddleware
 from foredue.sync.router import TOTAL_COUNT_HEADER
 
 
@@ -38,6 +39,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api(run_services)
     app.state.settings = settings or Settings()
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3, exclude_content_types=("application/pdf",))
     app.add_middleware(
         CORSMiddleware,

@@ -6,8 +6,8 @@ from functools import partial
 import pytest
 import uvicorn
 
+from foredue.auth.passwords import password_context
 from foredue.config import Settings
-from foredue.jobs import scheduler
 from foredue.main import create_app
 from tests.support import databases
 from tests.support.api import Api
@@ -45,6 +45,8 @@ def settings(database_url, mailbox, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def app(settings):
+    # The suite signs up about a thousand users, so it uses the cheapest Argon2 parameters.
+    password_context.update(argon2__memory_cost=8, argon2__rounds=1)
     return create_app(settings)
 
 
@@ -62,7 +64,11 @@ async def api(app, mailbox):
 
 @pytest.fixture
 def run_job(api, app, settings):
-    return partial(scheduler.run_job, session_factory=app.state.session_factory, settings=settings)
+    async def run(job):
+        async with app.state.session_factory() as db:
+            await job(db, settings)
+
+    return run
 
 
 @pytest.fixture

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import (
     AwareDatetime,
+    BeforeValidator,
     Field,
     PlainValidator,
     StrictBool,
@@ -35,6 +36,16 @@ from foredue.schemas import (
 MAX_CHANGES_PER_PUSH = 500
 
 
+def reject_number(value: object) -> object:
+    if isinstance(value, int | float):
+        raise ValueError(f"must be a YYYY-MM-DD string, got {value}")
+    return value
+
+
+# pydantic would read a number as a Unix time.
+IsoDate = Annotated[date, BeforeValidator(reject_number)]
+
+
 @with_config(PARTIAL_UPDATE_CONFIG)
 class ChangedFields(TypedDict, total=False):
     """A new item needs `kind`, `category`, `name` and `nextDate`; the other fields have defaults.
@@ -50,8 +61,8 @@ class ChangedFields(TypedDict, total=False):
     cycle: BillingCycle | None
     cycle_interval: Annotated[StrictInt, Field(ge=1, le=366)]
     billing_day: Annotated[StrictInt, Field(ge=1, le=31)] | None
-    start_date: date | None
-    next_date: date
+    start_date: IsoDate | None
+    next_date: IsoDate
     auto_renew: StrictBool
     reminder_days: Annotated[StrictInt, Field(ge=0, le=60)]
     extra_reminder_days: Annotated[
@@ -59,9 +70,9 @@ class ChangedFields(TypedDict, total=False):
     ]
     notice_period_count: Annotated[StrictInt, Field(ge=0, le=999)] | None
     notice_period_unit: NoticePeriodUnit | None
-    term_end_date: date | None
-    trial_end_date: date | None
-    last_payment_date: date | None
+    term_end_date: IsoDate | None
+    trial_end_date: IsoDate | None
+    last_payment_date: IsoDate | None
     cancelled: StrictBool
     deleted: StrictBool
     vehicle_plate: ShortText | None

@@ -10,6 +10,10 @@ from sqlalchemy import make_url
 from foredue.migrations.runner import migrate_database
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost:5432/postgres")
+TERMINATE_OWN_CONNECTIONS = """
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = %s AND usename = current_user
+"""
 
 
 def replace_database_name(url, name):
@@ -30,7 +34,9 @@ def create_empty_database():
     try:
         yield replace_database_name(SERVER_URL, name)
     finally:
-        run_sql(maintenance_url, f"DROP DATABASE {name} WITH (FORCE)")
+        # WITH (FORCE) fails on an autovacuum worker unless the role is a superuser.
+        run_sql(maintenance_url, TERMINATE_OWN_CONNECTIONS, [name])
+        run_sql(maintenance_url, f"DROP DATABASE {name}")
 
 
 @contextmanager

@@ -1,0 +1,101 @@
+import asyncio
+from datetime import timedelta
+from string import Formatter
+
+import pytest
+
+from foredue.mail import queue
+from foredue.mail.templates import load_catalogue
+from foredue.schemas import Language
+from tests.support.api import generate_email
+from tests.support.ports import find_free_port
+from tests.support.waiting import wait_until
+
+
+def list_placeholders(catalogue):
+    return {
+        (name, part): {field for _, field, _, _ in Formatter().parse(text) if field}
+        for name, template in catalogue.items()
+        for part, text in template.items()
+    }
+
+
+@pytest.mark.parametrize("language", Language)
+def test_catalogue_has_every_template_and_placeholder(language):
+    expected = list_placeholders(load_catalogue(Language.EN))
+
+    assert list_placeholders(load_catalogue(language)) == expected
+
+
+@pytest.mark.parametrize("language", [language for language in Language if language != "en"])
+def test_catalogue_repeats_no_english_text(language):
+    def collect_texts(catalogue):
+        return {text for template in catalogue.values() for text in template.values()}
+
+    assert not collect_texts(load_catalogue(language)) & collect_texts(load_catalogue(Language.EN))
+
+
+async def test_code_is_mailed_in_the_users_language(api, mailbox):
+    user = await api.sign_up(locale="zh")
+
+    await user.post("/users/me/email-verification")
+
+    assert (await mailbox.wait_for_message(user.email))["Subject"] == "验证你的电子邮箱"
+
+
+async def test_invite_uses_the_invitees_language(api, owner, mailbox):
+    invitee = await api.sign_up(locale="cs")
+
+    await owner.create_invite(invitee.email)
+
+    message = await mailbox.wait_for_message(invitee.email)
+    assert message["Subject"] == "Pozvánka do rodiny ve Foredue"
+
+
+async def test_invite_to_a_new_address_uses_the_inviters_language(api, mailbox):
+    email = generate_email()
+
+    await (await api.sign_up(locale="de")).create_invite(email)
+
+    message = await mailbox.wait_for_message(email)
+    assert message["Subject"] == "Einladung in eine Familie bei Foredue"
+
+
+async def test_display_name_stays_text_on_one_line(api, mailbox):
+    inviter = await api.sign_up(displayName="<b>{code}</b>\r\nBcc: x@example.com")
+    email = generate_email()
+
+    await inviter.create_invite(email)
+
+    message = await mailbox.wait_for_message(email)
+    assert (message.get_content_type(), message["Bcc"]) == ("text/plain", None)
+    assert message.get_content().startswith("<b>{code}</b> Bcc: x@example.com (")
+
+
+async def test_four_senders_without_the_job_lock_send_each_mail_once(run_job, owner, mailbox):
+    emails = [generate_email() for _ in range(5)]
+    for email in emails:
+        await owner.create_invite(email)
+
+    await asyncio.gather(*(run_job(queue.send_queued_mail) for _ in range(4)))
+
+    await wait_until(lambda: all(mailbox.list_messages(email) for email in emails))
+    assert [len(mailbox.list_messages(email)) for email in emails] == [1] * 5
+
+
+async def test_undeliverable_mail_is_dropped_after_its_last_attempt(
+    owner, settings, run_sql, monkeypatch, caplog
+):
+    monkeypatch.setattr(settings, "smtp_port", find_free_port())
+    monkeypatch.setattr(queue, "MAX_ATTEMPTS", 1)
+
+    await owner.create_invite(generate_email())
+
+    await wait_until(lambda: not run_sql("SELECT id FROM queued_mail"))
+    assert "dropped after 1 attempts" in caplog.text
+
+
+def test_retries_span_about_three_days():
+    delays = [queue.get_retry_delay(attempts) for attempts in range(1, queue.MAX_ATTEMPTS)]
+
+    assert sum(delays, timedelta()).days == 3
