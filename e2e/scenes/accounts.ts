@@ -41,7 +41,7 @@ scene('account and security', async ({ openPhone, seeder, mailbox, capture }) =>
   await account.http.post('/auth/sign-in', { email: account.email, password: account.password, deviceName: 'Pixel 9' });
   const phone = await openPhone({ account });
   const { page } = phone;
-  await pressButton(page, /account/i);
+  await pressButton(page, 'Your account');
   await capture(phone, 'account-unverified');
 
   await pressButton(page, 'Change your name');

@@ -24,11 +24,11 @@ scene('family owner', async ({ openPhone, seeder, capture }) => {
     .click();
   await expect(page.getByText('Copied')).toBeVisible();
   await capture(phone, 'family-remove');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Leave and delete family');
   await capture(phone, 'family-delete');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
 
   for (const prefix of ['jan', 'alexandra.marie.novakova-dvorakova', 'petr']) {
     await owner.http.post('/family/invites', { email: `${prefix}.${owner.email}` });
@@ -62,7 +62,7 @@ scene('family member', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'family-member');
   await pressButton(page, 'Leave family');
   await capture(phone, 'family-leave');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
 
   await owner.http.delete(`/family/members/${invitee.userId}`);
   await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, Column, FieldError, Text } from '@/components/design-system';
 import type { CodeEntry } from '@/hooks/account/useCodeEntry';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { sizes } from '@/theme';
 
 import { CodeInput } from './CodeInput';
 
@@ -28,19 +29,22 @@ export function CodeField({ entry }: { entry: CodeEntry }): ReactElement {
           {t('account.code.resent')}
         </Text>
       )}
-      <Button
-        compact
-        variant={isInvalidated ? 'secondary' : 'text'}
-        icon="refresh"
-        label={
-          resendDelaySeconds > 0
-            ? t('account.code.resendIn', { seconds: formatNumber(resendDelaySeconds) })
-            : t('account.code.resend')
-        }
-        disabled={resendDelaySeconds > 0}
-        loading={entry.isResending}
-        onPress={entry.resend}
-      />
+      {resendDelaySeconds > 0 ? (
+        <Column justify="center" style={{ minHeight: sizes.touchTarget }}>
+          <Text variant="smallMedium" color="muted" align="center">
+            {t('account.code.resendIn', { seconds: formatNumber(resendDelaySeconds) })}
+          </Text>
+        </Column>
+      ) : (
+        <Button
+          compact
+          variant="secondary"
+          icon="refresh"
+          label={t('account.code.resend')}
+          loading={entry.isResending}
+          onPress={entry.resend}
+        />
+      )}
     </Column>
   );
 }

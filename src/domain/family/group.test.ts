@@ -1,4 +1,4 @@
-import { buildItem } from '../testing/buildItem';
+import { buildDocument, buildItem } from '../testing/buildItem';
 import { getDepartureLosses, type Group, isGroupFull, listFamilyNotices } from './group';
 
 /** The first name is the owner's. Each name is also that member's id. */
@@ -60,4 +60,11 @@ test('divides the shared items by owner and leaves out private ones', () => {
   const loan = buildItem({ name: 'Loan', ownerId: 'Tomas', visibility: 'private' });
 
   expect(getDepartureLosses([rent, gym, loan], 'Tomas')).toEqual({ lostByGroup: [gym], lostByUser: [rent] });
+});
+
+test('lists lost documents before payments', () => {
+  const gym = buildItem({ name: 'Gym', ownerId: 'Eva', visibility: 'family' });
+  const passport = buildDocument({ name: 'Passport', ownerId: 'Eva', visibility: 'family' });
+
+  expect(getDepartureLosses([gym, passport], 'Tomas').lostByUser).toEqual([passport, gym]);
 });

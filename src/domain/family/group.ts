@@ -64,11 +64,15 @@ export interface DepartureLosses {
   lostByUser: Item[];
 }
 
-/** Lists what each side stops seeing when `departingUserId` and the group part. */
+function compareDocumentsFirst(first: Item, second: Item): number {
+  return (
+    Number(second.kind === 'document') - Number(first.kind === 'document') || first.name.localeCompare(second.name)
+  );
+}
+
+/** Lists what each side stops seeing when `departingUserId` is out of the group. Documents, the hardest to replace, come first. */
 export function getDepartureLosses(items: Item[], departingUserId: string): DepartureLosses {
-  const sharedItems = items
-    .filter((item) => item.visibility === 'family')
-    .sort((first, second) => first.name.localeCompare(second.name));
+  const sharedItems = items.filter((item) => item.visibility === 'family').sort(compareDocumentsFirst);
   return {
     lostByGroup: sharedItems.filter((item) => item.ownerId === departingUserId),
     lostByUser: sharedItems.filter((item) => item.ownerId !== departingUserId),

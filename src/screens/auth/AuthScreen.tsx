@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Column, IconTile, Screen, Text } from '@/components/design-system';
-import { type IconName, spacing } from '@/theme';
+import { Logo } from '@/components/account/Logo';
+import { Column, Screen, Text } from '@/components/design-system';
+import { sizes, spacing } from '@/theme';
 
 interface AuthScreenProps {
-  icon: IconName;
   title: string;
   message: string;
   footer: ReactNode;
@@ -14,12 +13,11 @@ interface AuthScreenProps {
 }
 
 /** The frame of a signed-out form. */
-export function AuthScreen({ icon, title, message, footer, onBack, children }: AuthScreenProps): ReactElement {
+export function AuthScreen({ title, message, footer, onBack, children }: AuthScreenProps): ReactElement {
   return (
-    <Screen footer={footer} onBack={onBack}>
-      <Column gap="sm" style={styles.header}>
-        <IconTile icon={icon} tint="coral" size={52} />
-        <Text role="heading" variant="title" style={styles.title}>
+    <Screen footer={footer} onBack={onBack} trailing={<Logo size={sizes.touchTarget} />}>
+      <Column gap="sm" style={{ paddingVertical: spacing.sm }}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         <Text color="body">{message}</Text>
@@ -28,8 +26,3 @@ export function AuthScreen({ icon, title, message, footer, onBack, children }: A
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.sm },
-  title: { marginTop: spacing.xs },
-});

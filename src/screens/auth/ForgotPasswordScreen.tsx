@@ -33,7 +33,6 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
 
   return (
     <AuthScreen
-      icon="key-outline"
       title={t('account.reset.title')}
       message={t('account.reset.message')}
       footer={<SubmitButton form={form} label={t('account.reset.sendCode')} />}
@@ -66,7 +65,6 @@ function NewPasswordStep({ challengeId, email, onBack }: ResetChallenge & { onBa
 
   return (
     <AuthScreen
-      icon="email-lock-outline"
       title={t('account.code.title')}
       message={t('account.reset.codeMessage', { email })}
       onBack={onBack}

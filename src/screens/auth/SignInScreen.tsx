@@ -26,7 +26,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   return (
     <AuthScreen
-      icon="hand-wave-outline"
       title={t('account.signIn.title')}
       message={t('account.signIn.message')}
       footer={<SubmitButton form={form} label={t('account.signIn.action')} />}

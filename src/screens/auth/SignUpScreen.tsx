@@ -23,7 +23,6 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
 
   return (
     <AuthScreen
-      icon="account-plus-outline"
       title={t('account.signUp.title')}
       message={t('account.signUp.message')}
       footer={<SubmitButton form={form} label={t('account.signUp.action')} />}

@@ -17,7 +17,6 @@ export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactEleme
 
   return (
     <AuthScreen
-      icon="email-lock-outline"
       title={t('account.code.title')}
       message={t('account.code.message', { email })}
       footer={

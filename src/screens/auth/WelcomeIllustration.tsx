@@ -5,14 +5,13 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Column, Icon, Row, Text } from '@/components/design-system';
 import { CategoryTile } from '@/components/items/CategoryTile';
-import type { Category } from '@/domain/item';
 import { getCurrencyDigits } from '@/domain/money';
 import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, type IconName, radii, spacing, type TintName, useTheme } from '@/theme';
 
 /** The drawing has a fixed size, and is scaled to the space that the screen's text leaves. */
-const CANVAS = { width: 340, height: 376 };
+const CANVAS = { width: 340, height: 360 };
 const MAX_SCALE = 1.2;
 const BAR_HEIGHTS = [18, 26, 20, 44, 22, 30];
 const MAX_BAR_HEIGHT = Math.max(...BAR_HEIGHTS);
@@ -89,7 +88,7 @@ function SampleTotal(): ReactElement {
 }
 
 interface SampleRowProps {
-  category: Category;
+  category: 'streaming' | 'vehicle_inspection' | 'passport';
   dayCount: number;
   icon: IconName;
   tint: TintName;
@@ -107,7 +106,7 @@ function SampleRow({ category, dayCount, icon, tint, offset, angle }: SampleRowP
       <CategoryTile category={category} />
       <Column fill>
         <Text variant="bodyBold" allowFontScaling={false}>
-          {t(`common.categories.${category}`)}
+          {t(`account.welcome.sampleNames.${category}`)}
         </Text>
         <Text variant="small" color="muted" allowFontScaling={false}>
           {t('account.welcome.sampleDue', { count: dayCount })}

@@ -63,7 +63,6 @@ export function DepartureSheet({ departure, onClosed }: DepartureSheetProps): Re
             loading={confirmation.isPending}
             onPress={confirmation.run}
           />
-          <Button variant="neutral" label={t('common.cancel')} onPress={close} />
         </>
       }
     >

@@ -6,6 +6,7 @@ import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
+import { allowEmailWrap } from './allowEmailWrap';
 import { getMemberTint } from './memberTints';
 
 interface MemberSectionProps {
@@ -41,7 +42,7 @@ export function MemberSection({ members, onRemove }: MemberSectionProps): ReactE
                   {role === 'owner' && <Badge tint="amber" icon="crown-outline" label={t('family.members.owner')} />}
                 </Row>
                 <Text variant="small" color="muted">
-                  {email}
+                  {allowEmailWrap(email)}
                 </Text>
               </Column>
             </RowFrame>

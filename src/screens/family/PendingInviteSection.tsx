@@ -7,6 +7,8 @@ import { useFamilyActions } from '@/hooks/family/useFamily';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { allowEmailWrap } from './allowEmailWrap';
+
 interface PendingInviteSectionProps {
   invites: PendingInvite[];
   canRevoke: boolean;
@@ -37,7 +39,7 @@ export function PendingInviteSection({ invites, canRevoke }: PendingInviteSectio
           <ListRow
             key={invite.id}
             leading={<IconTile icon="email-outline" />}
-            title={invite.email}
+            title={allowEmailWrap(invite.email)}
             subtitle={t('family.invite.expires', {
               date: formatDate(toIsoDate(new Date(invite.expiresAt)), 'dayMonth'),
             })}
