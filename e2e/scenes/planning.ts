@@ -13,7 +13,7 @@ scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
     .getByRole('radio', { name: /Last day to cancel/ })
     .first()
     .click();
-  await pressButton(page, 'Show as a list');
+  await pressButton(page, 'Show list');
   await capture(phone, 'calendar-deadline-and-list');
 
   await pressButton(page, 'Trip check');
@@ -40,8 +40,32 @@ scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'contract-and-history');
 });
 
-scene('empty calendar', async ({ openPhone, seeder, capture }) => {
-  const phone = await openPhone({ account: await seeder.signUp() });
+scene('empty and full calendar', async ({ openPhone, seeder, capture }) => {
+  const account = await seeder.signUp();
+  const phone = await openPhone({ account });
   await openTab(phone.page, 'Calendar');
   await capture(phone, 'calendar-empty');
+
+  const today = getDateFromToday(0);
+  await seeder.createItems(account, [
+    {
+      name: 'Comprehensive household contents and personal liability insurance for the family',
+      category: 'insurance',
+      amountMinor: 123_456_789,
+      nextDate: today,
+    },
+    {
+      name: 'Parking',
+      category: 'other',
+      cycle: 'daily',
+      currency: 'CZK',
+      autoRenew: true,
+      nextDate: getDateFromToday(-40),
+    },
+    { name: 'Yoga', category: 'gym', cycle: 'weekly', currency: 'GBP', nextDate: getDateFromToday(-7) },
+    { name: 'Manga', category: 'streaming', currency: 'JPY', trialEndDate: today, nextDate: getDateFromToday(1) },
+    { name: 'Passport', category: 'passport', holderName: 'Mia', nextDate: today },
+  ]);
+  await phone.synchronize();
+  await capture(phone, 'calendar-full');
 });

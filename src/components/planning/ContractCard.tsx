@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { getCancellationOption, getNoticePeriod } from '@/domain/cancellation';
+import { getDaysBetween } from '@/domain/dates';
+import { EXPIRING_SOON_DAYS } from '@/domain/expiringSoon';
 import type { Item } from '@/domain/item';
 import { isCancelled } from '@/domain/status';
 import { isInTrial } from '@/domain/trial';
@@ -91,17 +93,18 @@ function DeadlineRow({ item }: { item: Item }): ReactElement | null {
   const option = getCancellationOption(item, today);
   if (option === null) return null;
   const badge = describeBadge(t, item, today, { reason: 'cancellationDeadline', date: option.deadline });
+  const tint = getDaysBetween(today, option.deadline) <= EXPIRING_SOON_DAYS ? 'amber' : 'blue';
 
   return (
     <RowFrame label="">
-      <IconTile icon="calendar-clock-outline" tint="amber" size={38} />
+      <IconTile icon="calendar-clock-outline" tint={tint} size={38} />
       <Column fill accessible>
         <Text variant="small" color="muted">
           {t('planning.contract.cancelBy')}
         </Text>
         <Row wrap justify="space-between" gap="xs">
           <Text variant="bodyBold">{formatDate(option.deadline, 'long')}</Text>
-          {badge && <Badge {...badge} />}
+          {badge && <Badge {...badge} tint={tint} />}
         </Row>
         <Text variant="small" color="muted">
           {t('planning.contract.endsOn', { date: formatDate(option.endDate, 'long') })}

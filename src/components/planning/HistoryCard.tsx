@@ -37,8 +37,12 @@ function describePrice({ t, formatMoney }: Localizer, price: CyclePrice | null, 
 }
 
 function describeChange(localizer: Localizer, event: HistoryEvent): string {
-  if (event.type !== 'price')
-    return `${localizer.formatDate(event.previousDate)} → ${localizer.formatDate(event.date)}`;
+  if (event.type !== 'price') {
+    // No-break spaces make a narrow row wrap at the arrow, not inside a date.
+    return [event.previousDate, event.date]
+      .map((date) => localizer.formatDate(date).replace(/ /g, '\u00a0'))
+      .join(' → ');
+  }
   const { previousPrice, price } = event;
   const showsCycle = previousPrice?.cycle !== price?.cycle || previousPrice?.cycleInterval !== price?.cycleInterval;
   return `${describePrice(localizer, previousPrice, showsCycle)} → ${describePrice(localizer, price, showsCycle)}`;

@@ -38,6 +38,12 @@ describe('listTripSubjects', () => {
     expect(listTripSubjects(items, TODAY, [])).toMatchObject([{ type: 'vehicle', name: '4AB 2291', items }]);
   });
 
+  test('counts a vehicle registration as part of a vehicle', () => {
+    const items = [buildDocument({ category: 'vehicle_registration', holderName: 'Eva' })];
+
+    expect(listTripSubjects(items, TODAY, [])).toMatchObject([{ type: 'vehicle', name: null }]);
+  });
+
   test('lists documents without a holder last, attributed to nobody', () => {
     const items = [buildDocument(), buildDocument({ holderName: 'Tomas' })];
 

@@ -1,5 +1,6 @@
 import { addMonths, compareDates } from '../dates';
 import type { IsoDate, Item } from '../item';
+import { hasVehiclePlate } from '../itemForm';
 import { getLastPaymentDate, getNextDueDate, isAutoRenewing } from '../schedule';
 import { isCancelled } from '../status';
 import { normalizeSearchText } from '../text';
@@ -53,7 +54,7 @@ export function getSubjectKey(type: TripSubject['type'], name: string | null): s
 }
 
 function getSubjectIdentity(item: Item): Pick<TripSubject, 'type' | 'name'> | null {
-  if (item.kind === 'vehicle') return { type: 'vehicle', name: item.vehiclePlate?.trim() || null };
+  if (hasVehiclePlate(item)) return { type: 'vehicle', name: item.vehiclePlate?.trim() || null };
   if (item.kind === 'document') return { type: 'traveller', name: item.holderName?.trim() || null };
   return null;
 }
@@ -123,7 +124,7 @@ export function needsRenewal(verdict: TripVerdict): boolean {
 function getVerdict(item: Item, expiryDate: IsoDate, trip: Trip): TripVerdict {
   if (expiryDate < trip.departureDate) return 'expiresBeforeDeparture';
   if (expiryDate < trip.returnDate) return 'expiresDuringTrip';
-  if (item.kind === 'document' && expiryDate < getRequiredValidityDate(trip)) return 'expiresTooSoonAfterReturn';
+  if (!hasVehiclePlate(item) && expiryDate < getRequiredValidityDate(trip)) return 'expiresTooSoonAfterReturn';
   return 'valid';
 }
 

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Button, Card, EmptyState, LoadErrorState, LoadingState, TabScreen } from '@/components/design-system';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  LoadErrorState,
+  LoadingState,
+  TabScreen,
+} from '@/components/design-system';
 import { getMonth, getMonthRange, type IsoMonth } from '@/domain/dates';
 import type { IsoDate, Item } from '@/domain/item';
 import { buildCalendarMonth } from '@/domain/planning/calendar';
@@ -17,10 +26,10 @@ import { ForecastSection } from './ForecastSection';
 import { MonthCard } from './MonthCard';
 
 const MONTH_CARD_HEIGHT = 380;
+const MIN_LABELLED_BUTTON_WIDTH = 360;
 
 export function CalendarScreen(): ReactElement {
   const { t } = useLocalizer();
-  const navigation = useNavigation();
   const { data: items, isError, refetch } = useItems();
   const { isFirstSyncRunning, synchronize } = useSyncStatus();
 
@@ -33,21 +42,26 @@ export function CalendarScreen(): ReactElement {
   }
 
   return (
-    <TabScreen
-      title={t('common.tabs.calendar')}
-      onRefresh={synchronize}
-      trailing={
-        <Button
-          compact
-          variant="secondary"
-          icon="airplane"
-          label={t('planning.trip.title')}
-          onPress={() => navigation.navigate('TripCheck')}
-        />
-      }
-    >
+    <TabScreen title={t('common.tabs.calendar')} onRefresh={synchronize} trailing={<TripCheckButton />}>
       {renderContent()}
     </TabScreen>
+  );
+}
+
+/** Shows only its icon where the label would not fit beside the title. */
+function TripCheckButton(): ReactElement {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const props = {
+    icon: 'airplane',
+    label: t('planning.trip.title'),
+    onPress: () => navigation.navigate('TripCheck'),
+  } as const;
+  return width < MIN_LABELLED_BUTTON_WIDTH ? (
+    <IconButton {...props} color="primary" />
+  ) : (
+    <Button {...props} compact variant="secondary" />
   );
 }
 

@@ -4,9 +4,11 @@ import { type BadgeProps, Button, ListCard, ListRow, Section } from '@/component
 import { describeQualifier } from '@/components/items/describeItem';
 import { ItemRowLayout } from '@/components/items/ItemRowLayout';
 import { useOpenItem } from '@/components/items/useOpenItem';
+import { getCancellationOption } from '@/domain/cancellation';
 import type { IsoDate } from '@/domain/item';
 import type { CalendarEntry, CalendarMonth } from '@/domain/planning/calendar';
 import { isAutoRenewing } from '@/domain/schedule';
+import type { Localizer } from '@/i18n/localizer';
 import type { Translate } from '@/i18n/translator';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -31,8 +33,15 @@ function describeEntryBadge(t: Translate, { item, reason, state }: CalendarEntry
   return { label: t(item.kind === 'document' ? 'planning.entry.expires' : 'planning.entry.due'), tint: 'blue' };
 }
 
+function describeEntrySubtitle({ t, formatDate }: Localizer, { item, reason, date }: CalendarEntry): string {
+  const option = reason === 'cancellationDeadline' ? getCancellationOption(item, date) : null;
+  if (option !== null) return t('planning.entry.toEndOn', { date: formatDate(option.endDate) });
+  return describeQualifier(t, item) ?? t(`common.categories.${item.category}`);
+}
+
 export function DaySection({ calendarMonth, date, onSelectDate, onShowToday }: DaySectionProps): ReactElement {
-  const { t, formatDate } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatDate } = localizer;
   const openItem = useOpenItem();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const entries = calendarMonth.entriesByDate.get(date) ?? [];
@@ -57,7 +66,7 @@ export function DaySection({ calendarMonth, date, onSelectDate, onShowToday }: D
             key={`${entry.item.id}:${entry.reason}`}
             item={{ ...entry.item, ...entry.price }}
             hidesAmount={entry.price === null}
-            subtitle={describeQualifier(t, entry.item) ?? t(`common.categories.${entry.item.category}`)}
+            subtitle={describeEntrySubtitle(localizer, entry)}
             badge={describeEntryBadge(t, entry)}
             onPress={() => openItem(entry.item)}
           />

@@ -1,13 +1,13 @@
 import { memo, type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, Card, Chip, ChipGroup, Column, Row, Section, Text } from '@/components/design-system';
+import { Button, Card, Chip, Column, Row, Section, Text } from '@/components/design-system';
 import { getMonth, getMonthRange, type IsoMonth } from '@/domain/dates';
 import { calculateForecasts, type CurrencyForecast } from '@/domain/forecast';
 import type { IsoDate, Item } from '@/domain/item';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
-import { Figure } from './Figure';
 import { type ChartBar, ForecastChart } from './ForecastChart';
 import { formatMonthTitle } from './formatMonthTitle';
 
@@ -23,16 +23,18 @@ export const ForecastSection = memo(function ForecastSection(props: ForecastSect
   const { t, formatDate } = useLocalizer();
   const forecasts = useMemo(() => calculateForecasts(items, today, defaultCurrency), [items, today, defaultCurrency]);
   const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
+  const [showsList, setShowsList] = useState(false);
   const forecast = forecasts.find(({ currency }) => currency === chosenCurrency) ?? forecasts[0];
   if (!forecast) return null;
 
   const highestMonthName = formatDate(getMonthRange(forecast.highestMonth.month).from, 'month');
   return (
     <Section title={t('planning.forecast.title')} note={t('planning.forecast.highest', { month: highestMonthName })}>
-      <Card style={{ paddingBottom: spacing.xs }}>
-        {forecasts.length > 1 && (
-          <ChipGroup>
-            {forecasts.map(({ currency }) => (
+      <Card style={styles.card}>
+        <ForecastDetails key={forecast.currency} forecast={forecast} today={today} showsList={showsList} />
+        <Row wrap style={styles.controls}>
+          {forecasts.length > 1 &&
+            forecasts.map(({ currency }) => (
               <Chip
                 key={currency}
                 label={currency}
@@ -40,19 +42,30 @@ export const ForecastSection = memo(function ForecastSection(props: ForecastSect
                 onPress={() => setChosenCurrency(currency)}
               />
             ))}
-          </ChipGroup>
-        )}
-        <ForecastDetails key={forecast.currency} forecast={forecast} today={today} />
+          <Button
+            compact
+            variant="text"
+            icon={showsList ? 'chart-bar' : 'format-list-bulleted'}
+            label={t(showsList ? 'planning.forecast.showChart' : 'planning.forecast.showList')}
+            onPress={() => setShowsList(!showsList)}
+            style={styles.viewToggle}
+          />
+        </Row>
       </Card>
     </Section>
   );
 });
 
-function ForecastDetails({ forecast, today }: { forecast: CurrencyForecast; today: IsoDate }): ReactElement {
+interface ForecastDetailsProps {
+  forecast: CurrencyForecast;
+  today: IsoDate;
+  showsList: boolean;
+}
+
+function ForecastDetails({ forecast, today, showsList }: ForecastDetailsProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate, formatMoney } = localizer;
   const [chosenMonth, setChosenMonth] = useState<IsoMonth | null>(null);
-  const [showsList, setShowsList] = useState(false);
 
   const bars = forecast.months.map(({ month, amountMinor }): ChartBar => {
     const title = formatMonthTitle(localizer, month);
@@ -70,24 +83,26 @@ function ForecastDetails({ forecast, today }: { forecast: CurrencyForecast; toda
   return (
     <>
       <Row wrap gap="sm" align="flex-start">
-        <Figure label={t('planning.forecast.total')} amounts={[formatMoney(forecast.totalMinor, forecast.currency)]} />
-        {!showsList && selectedBar && <Figure label={selectedBar.title} amounts={[selectedBar.amount]} />}
+        <Figure label={t('planning.forecast.total')} amount={formatMoney(forecast.totalMinor, forecast.currency)} />
+        {!showsList && selectedBar && <Figure label={selectedBar.title} amount={selectedBar.amount} />}
       </Row>
-      <Column gap="xs">
-        {showsList ? (
-          <ForecastList bars={bars} highestMonth={forecast.highestMonth.month} />
-        ) : (
-          <ForecastChart bars={bars} selectedMonth={selectedMonth} onSelectMonth={setChosenMonth} />
-        )}
-        <Button
-          compact
-          variant="text"
-          icon={showsList ? 'chart-bar' : 'format-list-bulleted'}
-          label={t(showsList ? 'planning.forecast.showChart' : 'planning.forecast.showList')}
-          onPress={() => setShowsList(!showsList)}
-        />
-      </Column>
+      {showsList ? (
+        <ForecastList bars={bars} highestMonth={forecast.highestMonth.month} />
+      ) : (
+        <ForecastChart bars={bars} selectedMonth={selectedMonth} onSelectMonth={setChosenMonth} />
+      )}
     </>
+  );
+}
+
+function Figure({ label, amount }: { label: string; amount: string }): ReactElement {
+  return (
+    <Column accessible style={styles.grow}>
+      <Text variant="small" color="muted">
+        {label}
+      </Text>
+      <Text variant="subheading">{amount}</Text>
+    </Column>
   );
 }
 
@@ -96,7 +111,7 @@ function ForecastList({ bars, highestMonth }: { bars: readonly ChartBar[]; highe
   return (
     <Column gap="sm">
       {bars.map(({ month, title, amount }) => (
-        <Row key={month} accessible wrap justify="space-between" style={{ columnGap: spacing.md }}>
+        <Row key={month} accessible wrap justify="space-between" style={styles.listRow}>
           <Text
             variant={month === highestMonth ? 'smallBold' : 'small'}
             color={month === highestMonth ? 'primary' : 'body'}
@@ -107,7 +122,7 @@ function ForecastList({ bars, highestMonth }: { bars: readonly ChartBar[]; highe
             variant="smallBold"
             color={month === highestMonth ? 'primary' : 'heading'}
             align="right"
-            style={{ flexGrow: 1 }}
+            style={styles.grow}
           >
             {amount}
           </Text>
@@ -116,3 +131,11 @@ function ForecastList({ bars, highestMonth }: { bars: readonly ChartBar[]; highe
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.sm },
+  controls: { columnGap: spacing.sm },
+  viewToggle: { marginLeft: 'auto', paddingHorizontal: 0 },
+  listRow: { columnGap: spacing.md },
+  grow: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,36 +1,47 @@
 import type { ReactElement } from 'react';
 
-import { Row, Text } from '@/components/design-system';
+import { Column, Row, Text } from '@/components/design-system';
 import type { MonthTotal } from '@/domain/planning/calendar';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, radii, spacing } from '@/theme';
-
-import { Figure } from './Figure';
 
 export function MonthTotals({ totals }: { totals: readonly MonthTotal[] }): ReactElement {
   const styles = useStyles();
   const { t, formatMoney } = useLocalizer();
   const isPartlySettled = totals.some(({ totalMinor, outstandingMinor }) => outstandingMinor !== totalMinor);
-  const hasOutstandingAmount = totals.some(({ outstandingMinor }) => outstandingMinor > 0);
+  const outstandingTotals = totals.filter(({ outstandingMinor }) => outstandingMinor > 0);
 
   return (
-    <Row wrap gap="sm" align="flex-start" style={styles.panel}>
+    <Column gap="xs" style={styles.panel}>
       {totals.length === 0 ? (
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" align="center">
           {t('planning.calendar.noPayments')}
         </Text>
       ) : (
-        <Figure
+        <TotalRow
           label={t('planning.calendar.monthTotal')}
           amounts={totals.map(({ totalMinor, currency }) => formatMoney(totalMinor, currency))}
         />
       )}
-      {isPartlySettled && hasOutstandingAmount && (
-        <Figure
+      {isPartlySettled && outstandingTotals.length > 0 && (
+        <TotalRow
           label={t('planning.calendar.leftToPay')}
-          amounts={totals.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))}
+          amounts={outstandingTotals.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))}
         />
       )}
+    </Column>
+  );
+}
+
+/** `amounts` holds one formatted amount per currency. */
+function TotalRow({ label, amounts }: { label: string; amounts: readonly string[] }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row accessible wrap align="flex-start" style={styles.row}>
+      <Text color="body">{label}</Text>
+      <Text variant="bodyBold" align="right" style={styles.amounts}>
+        {amounts.join('\n')}
+      </Text>
     </Row>
   );
 }
@@ -44,4 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
+  row: { columnGap: spacing.md },
+  amounts: { flexGrow: 1 },
 }));

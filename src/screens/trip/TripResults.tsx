@@ -46,7 +46,9 @@ export function TripResults({ subjects, today, trip }: TripResultsProps): ReactE
 
 function TripSummary({ result, trip }: { result: TripResult; trip: Trip }): ReactElement {
   const { t, formatDate } = useLocalizer();
-  const message = t('planning.trip.requiredUntil', { date: formatDate(getRequiredValidityDate(trip), 'long') });
+  const hasTraveller = result.subjectChecks.some(({ subject }) => subject.type === 'traveller');
+  const requiredDate = hasTraveller ? getRequiredValidityDate(trip) : trip.returnDate;
+  const message = t('planning.trip.requiredUntil', { date: formatDate(requiredDate, 'long') });
   if (result.renewalCount > 0) {
     const title = t('planning.trip.renewalCount', { count: result.renewalCount });
     return <Banner icon="alert-circle-outline" tint="red" title={title} message={message} />;

@@ -5,8 +5,8 @@ import type { CalendarEntry } from '@/domain/planning/calendar';
 import type { Localizer } from '@/i18n/localizer';
 
 function describeEntry({ item, reason, price }: CalendarEntry, { t, formatMoney }: Localizer): string {
-  const owner = item.kind === 'document' ? item.holderName : item.kind === 'vehicle' ? item.vehiclePlate : null;
-  const name = owner ? `${item.name} (${owner})` : item.name;
+  const qualifier = item.vehiclePlate ?? item.holderName;
+  const name = qualifier ? `${item.name} (${qualifier})` : item.name;
   if (reason !== 'due') return t(`planning.calendarFile.${reason}`, { name });
   if (price !== null) return `${name} · ${formatMoney(price.amountMinor, price.currency)}`;
   return t(item.kind === 'document' ? 'planning.calendarFile.expiry' : 'planning.calendarFile.due', { name });
