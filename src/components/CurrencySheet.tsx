@@ -41,7 +41,7 @@ function CurrencyList({ value, onSelect }: Pick<CurrencySheetProps, 'value' | 'o
   const currencies = useMemo(
     () =>
       listCurrencies(pinnedCodes).map(({ code, englishName }) => {
-        const name = getCurrencyName(code) || englishName;
+        const name = (getCurrencyName(code) || englishName).replace(/^./, (letter) => letter.toUpperCase());
         return { code, name, searchText: normalizeSearchText(`${code} ${name} ${englishName}`) };
       }),
     [pinnedCodes, getCurrencyName],

@@ -7,7 +7,13 @@ const ITEMS = [
   buildItem({ name: 'Newspaper', nextDate: '2026-11-01', cancelled: true }),
   buildDocument({ name: 'Passport', holderName: 'Tomáš', nextDate: '2029-09-30' }),
   buildItem({ name: 'Music', nextDate: '2026-06-12', autoRenew: true }),
-  buildItem({ name: 'Inspection', kind: 'vehicle', category: 'other', vehiclePlate: '4AB 2291', nextDate: '2027-01-07' }),
+  buildItem({
+    name: 'Inspection',
+    kind: 'vehicle',
+    category: 'other',
+    vehiclePlate: '4AB 2291',
+    nextDate: '2027-01-07',
+  }),
   buildItem({ name: 'Internet', category: 'internet', nextDate: '2027-02-01', notes: 'Rented router' }),
 ];
 

@@ -31,7 +31,11 @@ function editItem(item, changes) {
 
 describe('a blank form', () => {
   test('is private, renews manually and reminds 7 days ahead', () => {
-    expect(createBlankForm('payment', 'EUR')).toMatchObject({ visibility: 'private', autoRenew: false, reminderDays: 7 });
+    expect(createBlankForm('payment', 'EUR')).toMatchObject({
+      visibility: 'private',
+      autoRenew: false,
+      reminderDays: 7,
+    });
   });
 });
 

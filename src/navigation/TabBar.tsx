@@ -12,7 +12,7 @@ import type { TabParamList } from './routes';
 
 const TABS: Record<keyof TabParamList, { labelKey: TranslationKey; icon: IconName; selectedIcon: IconName }> = {
   Dashboard: { labelKey: 'common.tabs.dashboard', icon: 'view-dashboard-outline', selectedIcon: 'view-dashboard' },
-  Items: { labelKey: 'common.tabs.items', icon: 'view-agenda-outline', selectedIcon: 'view-agenda' },
+  Items: { labelKey: 'common.tabs.items', icon: 'format-list-bulleted', selectedIcon: 'format-list-bulleted' },
   Calendar: { labelKey: 'common.tabs.calendar', icon: 'calendar-month-outline', selectedIcon: 'calendar-month' },
   Settings: { labelKey: 'common.tabs.settings', icon: 'cog-outline', selectedIcon: 'cog' },
 };

@@ -146,5 +146,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.sm, paddingVertical: spacing.xs },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xl, gap: spacing.lg },
-  footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md, gap: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.sm },
 }));

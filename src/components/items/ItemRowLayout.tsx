@@ -37,15 +37,11 @@ export function ItemRowLayout({ item, subtitle, badge, hidesAmount, onPress }: I
     <RowFrame label={label.filter(Boolean).join(', ')} onPress={onPress}>
       <CategoryTile category={item.category} />
       <Column fill style={styles.lines}>
-        <Row gap="sm" align="flex-start">
+        <Row wrap align="flex-start" style={styles.details}>
           <Text variant="bodyBold" numberOfLines={2} style={styles.name}>
             {item.name}
           </Text>
-          {!!amount && (
-            <Text variant="bodyBold" align="right" style={styles.amount}>
-              {amount}
-            </Text>
-          )}
+          {!!amount && <Text variant="bodyBold">{amount}</Text>}
         </Row>
         <Row wrap justify="space-between" style={styles.details}>
           <Row gap="xs" style={styles.subtitle}>
@@ -65,8 +61,8 @@ export function ItemRowLayout({ item, subtitle, badge, hidesAmount, onPress }: I
 
 const styles = StyleSheet.create({
   lines: { gap: 2 },
-  name: { flex: 1 },
-  amount: { flexShrink: 0, maxWidth: '60%' },
+  // An amount that leaves the name less than this moves to a line of its own.
+  name: { flexGrow: 1, flexBasis: 104 },
   details: { columnGap: spacing.xs, rowGap: 2 },
   subtitle: { maxWidth: '100%' },
 });

@@ -33,6 +33,7 @@ function describeDaysLeft(t: Translate, item: Item, today: IsoDate): BadgeProps 
 export function SummaryCard({ item, today }: SummaryCardProps): ReactElement {
   const { t, formatMoney } = useLocalizer();
   const price = getPrice(item);
+  const qualifier = item.vehiclePlate ?? item.holderName;
   const isActive = getItemStatus(item, today) !== 'cancelled';
   const trialBadge = isActive && describeTrial(t, item, today);
 
@@ -43,6 +44,11 @@ export function SummaryCard({ item, today }: SummaryCardProps): ReactElement {
         <Text role="heading" variant="heading" align="center" selectable>
           {item.name}
         </Text>
+        {!!qualifier && (
+          <Text color="muted" align="center">
+            {qualifier}
+          </Text>
+        )}
         {price && (
           <Row wrap align="baseline" justify="center" style={styles.price}>
             <Text variant="title" align="center">

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
@@ -30,7 +30,8 @@ interface ItemEditorProps {
   scan?: ScanResult;
 }
 
-const OPTIONAL_FIELD_NAMES = ['startDate', 'notes'];
+/** The fields that can be invalid and that a small screen shows only after scrolling. */
+const LOWER_FIELD_NAMES = ['nextDate', 'startDate', 'notes'];
 
 export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
@@ -43,6 +44,7 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
   const getErrorMessage = useErrorMessage();
   const haptics = useHaptics();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const mainFieldsOffset = useRef(0);
   // Set once the item exists, so that saving again after its scan failed to attach creates no second item.
   const createdItemId = useRef<string | null>(null);
   const [saveError, setSaveError] = useState<unknown>(null);
@@ -72,8 +74,9 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
   }
 
   function revealErrors(fieldNames: string[]): void {
-    if (fieldNames.every((name) => OPTIONAL_FIELD_NAMES.includes(name))) scrollRef.current?.scrollToEnd();
-    else scrollRef.current?.scrollTo({ y: 0 });
+    if (fieldNames.some((name) => !LOWER_FIELD_NAMES.includes(name))) scrollRef.current?.scrollTo({ y: 0 });
+    else if (fieldNames.includes('nextDate')) scrollRef.current?.scrollTo({ y: mainFieldsOffset.current });
+    else scrollRef.current?.scrollToEnd();
   }
 
   function handleSave(): void {
@@ -120,7 +123,9 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
       )}
       {!isDocument && <PriceFields {...form} />}
       <IdentityFields {...form} showsSuggestions={!item} />
-      <MainFields {...form} ownerId={item?.ownerId ?? null} />
+      <View onLayout={(event) => (mainFieldsOffset.current = event.nativeEvent.layout.y)}>
+        <MainFields {...form} ownerId={item?.ownerId ?? null} />
+      </View>
       <OptionalFields {...form} />
       {item && (
         <Button
