@@ -5,6 +5,7 @@ import { isCancelled } from '@/domain/status';
 import { useMutedItems } from '@/hooks/reminders/useMutedItems';
 import { useNextReminderDate } from '@/hooks/reminders/useNextReminderDate';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
+import { useReminderState } from '@/hooks/reminders/useReminderState';
 import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -20,6 +21,7 @@ export function ItemReminderCard({ item }: { item: Item }): ReactElement | null 
   const { notifyHour } = useSettings();
   const { isDeclined } = useNotificationPermission();
   const nextDate = useNextReminderDate(item);
+  const hasFailed = useReminderState((state) => state.hasFailed);
   const mutedItems = useMutedItems();
   const isMuted = mutedItems.isMuted(item.id);
   const setMuted = useAction((value: boolean) => mutedItems.setMuted(item.id, value), useSnackbar());
@@ -27,7 +29,7 @@ export function ItemReminderCard({ item }: { item: Item }): ReactElement | null 
 
   function describeNextReminder(): string {
     if (isMuted) return t('reminders.muted');
-    if (nextDate === undefined) return t('common.loading');
+    if (nextDate === undefined) return t(hasFailed ? 'reminders.screen.failedTitle' : 'common.loading');
     if (nextDate === null) return t('reminders.item.none');
     const date = describeDay(nextDate, today, 'dayMonth', localizer);
     return t('reminders.item.dateAndTime', { date, time: formatTime(notifyHour) });

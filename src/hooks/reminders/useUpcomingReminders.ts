@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 
-import { useUserServices } from '@/context/ServicesContext';
 import type { IsoDate } from '@/domain/item';
 import { listDistinctReminders } from '@/domain/reminders/plan';
 import type { PlannedNotification, Reminder } from '@/domain/reminders/types';
 import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { describeReminder } from '@/services/reminders/reminderText';
+import { describeReminder, getItemTitle } from '@/services/reminders/reminderText';
 
 import { useReminderState } from './useReminderState';
 
@@ -14,7 +13,7 @@ const MAX_LISTED_REMINDER_COUNT = 30;
 
 export interface ReminderDay {
   date: IsoDate;
-  reminders: (Reminder & { description: string })[];
+  reminders: (Reminder & { title: string; description: string })[];
 }
 
 interface UpcomingReminders {
@@ -32,15 +31,18 @@ function listSoonestDays(plan: PlannedNotification[], localizer: Localizer): Upc
     const distinctReminders = listDistinctReminders(notification);
     const reminders = distinctReminders
       .slice(0, remainingCount)
-      .map((reminder) => ({ ...reminder, description: describeReminder(reminder, notification.date, localizer) }));
+      .map((reminder) => ({
+        ...reminder,
+        title: getItemTitle(reminder.item),
+        description: describeReminder(reminder, notification.date, localizer),
+      }));
     days.push({ date: notification.date, reminders });
     remainingCount -= distinctReminders.length;
   }
   return { days, hasMore: remainingCount < 0 };
 }
 
-export function useUpcomingReminders(): UpcomingReminders & { hasFailed: boolean; retry: () => Promise<void> } {
-  const { reconcile } = useUserServices().reminders;
+export function useUpcomingReminders(): UpcomingReminders & { hasFailed: boolean } {
   const localizer = useLocalizer();
   const plan = useReminderState(({ result }) => result?.plan);
   const hasFailed = useReminderState((state) => state.hasFailed);
@@ -48,5 +50,5 @@ export function useUpcomingReminders(): UpcomingReminders & { hasFailed: boolean
     () => (plan ? listSoonestDays(plan, localizer) : { days: null, hasMore: false }),
     [plan, localizer],
   );
-  return { ...upcoming, hasFailed, retry: reconcile };
+  return { ...upcoming, hasFailed };
 }

@@ -6,6 +6,7 @@ import { useItems } from '@/hooks/items/useItems';
 import { useMutedItems } from '@/hooks/reminders/useMutedItems';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
 
 export function MutedItems(): ReactElement | null {
   const { t } = useLocalizer();
@@ -25,6 +26,7 @@ export function MutedItems(): ReactElement | null {
             accessory={
               <Button
                 compact
+                style={{ marginRight: spacing.sm }}
                 variant="secondary"
                 label={t('reminders.screen.unmute')}
                 accessibilityLabel={t('reminders.screen.unmuteItem', { name })}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipGroup, ListRow, Sheet, useSnackbar } from '@/components/design-system';
 import { useAction } from '@/hooks/useAction';
@@ -7,11 +7,15 @@ import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+/** The width, at the normal text size, in which three 12-hour labels fit side by side. */
+const MIN_THREE_COLUMN_WIDTH = 360;
 
 export function NotifyHourRow(): ReactElement {
   const { t, formatTime } = useLocalizer();
   const { notifyHour, updateSettings } = useSettings();
   const [isSheetVisible, setSheetVisible] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%';
   const selectHour = useAction((hour: number) => {
     setSheetVisible(false);
     return updateSettings({ notifyHour: hour });
@@ -34,7 +38,7 @@ export function NotifyHourRow(): ReactElement {
       >
         <ChipGroup>
           {HOURS.map((hour) => (
-            <View key={hour} style={styles.cell}>
+            <View key={hour} style={{ flexBasis: cellWidth, flexGrow: 1 }}>
               <Chip label={formatTime(hour)} selected={hour === notifyHour} onPress={() => selectHour.run(hour)} />
             </View>
           ))}
@@ -43,8 +47,3 @@ export function NotifyHourRow(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Four columns, or fewer where a 12-hour label or large text needs the room.
-  cell: { flexGrow: 1, minWidth: '22%' },
-});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, Screen, useSnackbar } from '@/components/design-system';
 import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
+import { ReminderFailureBanner } from '@/components/reminders/ReminderFailureBanner';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useAction } from '@/hooks/useAction';
@@ -24,6 +25,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title={t('reminders.title')}>
       <NotificationPermissionBanner showsBeforePrompt />
+      <ReminderFailureBanner />
       <ListCard>
         <NotifyHourRow />
         <ListRow
@@ -35,8 +37,8 @@ export function RemindersScreen(): ReactElement {
           onPress={sendTest.run}
         />
       </ListCard>
-      <MutedItems />
       <UpcomingReminders />
+      <MutedItems />
     </Screen>
   );
 }

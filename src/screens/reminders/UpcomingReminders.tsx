@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, EmptyState, ListCard, ListRow, LoadingState, Section } from '@/components/design-system';
+import { Button, Card, EmptyState, ListCard, ListRow, LoadingState, Section, Text } from '@/components/design-system';
 import { CategoryTile } from '@/components/items/CategoryTile';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import { describeDay } from '@/components/reminders/describeDay';
 import { useUpcomingReminders } from '@/hooks/reminders/useUpcomingReminders';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
 
 export function UpcomingReminders(): ReactElement {
   const localizer = useLocalizer();
@@ -15,19 +17,10 @@ export function UpcomingReminders(): ReactElement {
   const navigation = useNavigation();
   const openItem = useOpenItem();
   const today = useToday();
-  const { days, hasMore, hasFailed, retry } = useUpcomingReminders();
+  const { days, hasMore, hasFailed } = useUpcomingReminders();
 
   return (
     <>
-      {hasFailed && (
-        <Banner
-          icon="alert-circle-outline"
-          tint="red"
-          title={t('reminders.screen.failedTitle')}
-          message={t('reminders.screen.failedMessage')}
-          actions={[{ label: t('common.retry'), onPress: retry }]}
-        />
-      )}
       {days === null && !hasFailed && <LoadingState />}
       {days?.length === 0 && (
         <Card>
@@ -40,6 +33,11 @@ export function UpcomingReminders(): ReactElement {
           </EmptyState>
         </Card>
       )}
+      {!!days?.length && (
+        <Text role="heading" variant="subheading" style={styles.heading}>
+          {t('reminders.screen.upcoming')}
+        </Text>
+      )}
       {days?.map(({ date, reminders }, index) => (
         <Section
           key={date}
@@ -47,11 +45,11 @@ export function UpcomingReminders(): ReactElement {
           footer={hasMore && index === days.length - 1 ? t('reminders.screen.laterReminders') : undefined}
         >
           <ListCard>
-            {reminders.map(({ key, item, description }) => (
+            {reminders.map(({ key, item, title, description }) => (
               <ListRow
                 key={key}
                 leading={<CategoryTile category={item.category} size={38} />}
-                title={item.name}
+                title={title}
                 subtitle={description}
                 onPress={() => openItem(item)}
               />
@@ -62,3 +60,7 @@ export function UpcomingReminders(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm, marginBottom: -spacing.sm, paddingHorizontal: spacing.xs },
+});

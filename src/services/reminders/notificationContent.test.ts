@@ -2,12 +2,13 @@ import type { Item } from '@/domain/item';
 import { planNotifications } from '@/domain/reminders/plan';
 import { buildDocument, buildItem } from '@/domain/testing/buildItem';
 import { resolveLocale } from '@/i18n/languages';
-import { createLocalizer } from '@/i18n/localizer';
+import { createLocalizer, type Localizer } from '@/i18n/localizer';
 import type { NotificationRequest } from '@/platform/notifications/types';
 
 import { buildNotificationConfiguration, buildNotificationRequest } from './notificationContent';
 
-const createTestLocalizer = (tag: string) => createLocalizer({ ...resolveLocale([tag], null), firstWeekday: 1 });
+const createTestLocalizer = (tag: string): Localizer =>
+  createLocalizer({ ...resolveLocale([tag], null), firstWeekday: 1 });
 
 /** Returns the first request that is planned at noon on 2027-01-10. */
 function buildFirstRequest(items: Item[], languageTag = 'en-GB'): NotificationRequest {
@@ -27,6 +28,10 @@ test('names the item, the date and the amount', () => {
     title: 'Film streaming',
     body: 'Due on 15 Feb 2027 · €10.00',
   });
+});
+
+test("names a document's holder", () => {
+  expect(buildFirstRequest([buildDocument({ holderName: 'Tomas' })]).title).toBe('Passport (Tomas)');
 });
 
 test("is written in the user's language", () => {
