@@ -69,6 +69,21 @@ test('acceptance check 12: the Scan document quick action opens the Scanner for 
   ).toBeVisible();
 });
 
+test("a quick-action scan above an item's editor starts a new document", async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp();
+  await seeder.createItems(account, [PASSPORT]);
+  const { page } = await openPhone({ account });
+  await openItem(page, 'Passport');
+  await pressButton(page, 'Edit');
+
+  await selectScanAction(page);
+  await capturePages(page, 1);
+  await pressButton(page, 'Save PDF');
+
+  await expect(page.getByText('Attached when you save')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'New item' })).toBeVisible();
+});
+
 test('pages are reordered by dragging and by buttons', async ({ openPhone, seeder }) => {
   const { page } = await openPhone({ account: await seeder.signUp() });
   await selectScanAction(page);
@@ -159,7 +174,6 @@ test("a scan made offline opens on a member's phone, and leaves it once the item
   await pressButton(ownerPhone.page, 'Save PDF');
   await expect(ownerPhone.page.getByText('Waiting to upload')).toBeVisible();
 
-  await ownerPhone.restart();
   await ownerPhone.setOffline(false);
   await openItem(memberPage, 'Passport');
   await pressButton(memberPage, /2 pages.*Stored$/);

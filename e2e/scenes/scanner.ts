@@ -118,8 +118,11 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'attachments-viewer-offline');
 
   await seeder.updateItem(owner, itemId!, { visibility: 'private' });
-  await phone.restart();
   await phone.setOffline(false);
+  await expect(page.getByText('no longer shared with you').filter({ visible: true })).toBeVisible();
+  await capture(phone, 'attachments-viewer-removed');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
   await openTab(page, 'Dashboard');
   await expect(page.getByText("A scan wasn't uploaded")).toBeVisible();
   await capture(phone, 'attachments-orphaned');

@@ -38,8 +38,8 @@ export function PageSheet({ pages, page, onMove, onDelete, onClosed }: PageSheet
             <Button
               variant="neutral"
               icon="arrow-left"
-              label={t('scanner.page.earlier')}
-              accessibilityLabel={t('scanner.page.moveEarlier')}
+              compact
+              label={t('scanner.page.moveEarlier')}
               disabled={index === 0}
               onPress={() => onMove(index, index - 1)}
               style={styles.fill}
@@ -47,8 +47,8 @@ export function PageSheet({ pages, page, onMove, onDelete, onClosed }: PageSheet
             <Button
               variant="neutral"
               icon="arrow-right"
-              label={t('scanner.page.later')}
-              accessibilityLabel={t('scanner.page.moveLater')}
+              compact
+              label={t('scanner.page.moveLater')}
               disabled={index === pages.length - 1}
               onPress={() => onMove(index, index + 1)}
               style={styles.fill}

@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { View } from 'react-native';
 
-import { Banner, Button, EmptyState, Screen } from '@/components/design-system';
+import { Banner, Button, Column, EmptyState, Screen } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { MAX_ATTACHMENTS_PER_ITEM, MAX_PDF_PAGE_COUNT } from '@/domain/limits';
 import { listProposals, toItemChanges, type Proposal } from '@/domain/scanning/proposals';
@@ -12,12 +11,11 @@ import { useScanDraft } from '@/hooks/scanner/useScanDraft';
 import { describePdfProblem } from '@/i18n/describePdf';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
 
 import { PageReview } from './PageReview';
 import { ProposalCard } from './ProposalCard';
 import { SavingProgress } from './SavingProgress';
-import { ScanIllustration } from './ScanIllustration';
+import { ScannerIntro } from './ScannerIntro';
 import { useScanSaving } from './useScanSaving';
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): ReactElement {
@@ -56,6 +54,11 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
     void scan.capturePages();
   }
 
+  function saveScan(): void {
+    scan.clearCaptureOutcome();
+    void savePages(toItemChanges(confirmedProposals));
+  }
+
   function renderBanner(): ReactElement | null {
     if (state.phase === 'failed') {
       return <Banner icon="alert-circle-outline" tint="red" message={state.message} onDismiss={clearError} />;
@@ -89,13 +92,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
     if (state.phase === 'building')
       return <SavingProgress preparedPageCount={state.preparedPageCount} pageCount={pages.length} />;
     if (hasPages) {
-      return (
-        <Button
-          label={t('scanner.savePdf')}
-          disabled={!isIdle}
-          onPress={() => savePages(toItemChanges(confirmedProposals))}
-        />
-      );
+      return <Button label={t('scanner.savePdf')} disabled={!isIdle} onPress={saveScan} />;
     }
     if (isDenied) return <Button label={t('common.openSettings')} onPress={scan.openSystemSettings} />;
     return (
@@ -141,10 +138,10 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       footer={
         <>
           {/* Messages stand in the footer, where they are seen however far the pages are scrolled. */}
-          <View style={{ gap: spacing.md }}>
+          <Column gap="md">
             {renderBanner()}
             {renderMainAction()}
-          </View>
+          </Column>
           {!hasPages && pickButton}
         </>
       }
@@ -157,21 +154,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
           {pickButton}
         </PageReview>
       )}
-      {!hasPages && isDenied && (
-        <EmptyState
-          icon="camera-off-outline"
-          tint="amber"
-          title={t('scanner.denied.title')}
-          message={t('scanner.denied.message')}
-        />
-      )}
-      {!hasPages && !isDenied && (
-        <EmptyState
-          illustration={<ScanIllustration />}
-          title={t('scanner.intro.title')}
-          message={t('scanner.intro.message', { max: MAX_PDF_PAGE_COUNT })}
-        />
-      )}
+      {!hasPages && <ScannerIntro isDenied={isDenied} />}
     </Screen>
   );
 }

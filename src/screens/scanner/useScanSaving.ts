@@ -11,7 +11,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useToday } from '@/hooks/useToday';
 import { describePdfProblem } from '@/i18n/describePdf';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import type { StackNavigation } from '@/navigation/routes';
+import type { StackNavigation, StackParamList } from '@/navigation/routes';
 import type { ScanDraft } from '@/services/scans/scanDraft';
 
 export type SavingState =
@@ -44,12 +44,21 @@ export function useScanSaving(draft: ScanDraft, itemId: string | undefined, allo
     setState({ phase: 'failed', message });
   }
 
+  function openEditor(scan: ScanResult): void {
+    // The quick action opens the Scanner above any screen, so an editor below may belong to another item.
+    const previousRoute = navigation.getState().routes.at(-2);
+    const isAboveNewItem =
+      previousRoute?.name === 'ItemEditor' && !(previousRoute.params as StackParamList['ItemEditor'])?.itemId;
+    if (isAboveNewItem) navigation.popTo('ItemEditor', { kind: 'document', scan }, { merge: true });
+    else navigation.replace('ItemEditor', { kind: 'document', scan });
+  }
+
   async function deliverScan(scan: ScanResult): Promise<void> {
     const outcome = await delivery.deliverScan(scan);
     if (outcome === 'abandoned') return;
     allowExit();
     haptics.confirmAction();
-    if (outcome === 'staged') return navigation.popTo('ItemEditor', { kind: 'document', scan }, { merge: true });
+    if (outcome === 'staged') return openEditor(scan);
     navigation.goBack();
     showSnackbar({ message: t('scanner.attachments.attached') });
   }

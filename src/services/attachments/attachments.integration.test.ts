@@ -3,6 +3,7 @@ import { buildDocument } from '@/domain/testing/buildItem';
 
 import { createSeeder, type Account, type ItemSeed } from '../../../dev/server/seeder';
 import { startServer, type TestServer } from '../../../dev/server/startServer';
+import { restoreServerAfter } from '../../../dev/testing/serverBackup';
 import { createAttachmentDevice, type AttachmentDevice } from './testing/attachmentDevice';
 
 let server: TestServer;
@@ -308,6 +309,21 @@ describe('an item that becomes private', () => {
 
     expect(memberPhone.listFiles()).toEqual([]);
   });
+});
+
+test('a restored server gets back the PDFs that it lost, on old and on new items', async () => {
+  const { itemId: oldItemId } = await createSharedPdf();
+  const newItemId = await restoreServerAfter(server, async () => {
+    await ownerPhone.attachPdf(oldItemId, 'Visa');
+    return (await createSharedPdf()).itemId;
+  });
+
+  await synchronizeBoth();
+
+  const newPhone = await createAttachmentDevice(server, owner);
+  expect(await newPhone.listStatuses(oldItemId)).toEqual(['Scan: stored', 'Visa: stored']);
+  expect(await newPhone.listStatuses(newItemId)).toEqual(['Scan: stored']);
+  expect(newPhone.listFiles()).toHaveLength(3);
 });
 
 test.each([
