@@ -10,7 +10,7 @@ import { LOOPBACK_HOST } from './ports';
 import { waitUntil } from './waitUntil';
 
 /** The console script that `poetry -C server install` creates. */
-const SERVER_EXECUTABLE = path.join(__dirname, '..', '..', 'server', '.venv', 'bin', 'foredue');
+export const SERVER_EXECUTABLE = path.join(__dirname, '..', '..', 'server', '.venv', 'bin', 'foredue');
 
 const UNREACHABLE_RATE_LIMIT = '1000000';
 
