@@ -33,7 +33,7 @@ export interface PreviewStep {
 export interface ResultStep {
   type: 'result';
   itemIds: string[];
-  pdfCount: number;
+  entries: ImportEntry[];
   skippedRowCount: number;
 }
 
@@ -131,9 +131,7 @@ export function useImportFlow(): ImportFlow {
         const itemIds = await importer.importEntries(previewStep.source, entries, setProgress);
         const { preview } = previewStep;
         const skippedRowCount = preview.entries.length + preview.problems.length - entries.length;
-        return [
-          { type: 'result', itemIds, pdfCount: entries.flatMap((entry) => entry.attachments).length, skippedRowCount },
-        ];
+        return [{ type: 'result', itemIds, entries, skippedRowCount }];
       }),
     undoImport: ({ itemIds }, onUndone) =>
       action.mutate(() => importer.undoImport(itemIds).then(() => []), { onSuccess: onUndone }),

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Logo } from '@/components/account/Logo';
 import { Badge, Column, Screen, Text } from '@/components/design-system';
 import { useAppVersion } from '@/hooks/settings/useAppVersion';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
-import logo from '../../../assets/logo.png';
 import { TopicCard } from './TopicCard';
 
 const TOPICS = [
@@ -21,7 +21,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen title={t('settings.about.title')}>
       <Column gap="sm" align="center" style={styles.hero}>
-        <Image aria-hidden source={logo} style={styles.logo} />
+        <Logo size={88} />
         <Text role="heading" variant="title">
           {t('common.appName')}
         </Text>
@@ -45,5 +45,4 @@ export function AboutScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { paddingVertical: spacing.sm },
-  logo: { width: 88, height: 88 },
 });

@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Badge, Banner, Button, EmptyState, Row, Screen, useSnackbar } from '@/components/design-system';
+import { Banner, Button, EmptyState, ListCard, ListRow, Screen, useSnackbar } from '@/components/design-system';
+import { ITEM_KINDS } from '@/domain/item';
 import type { ImportFlow, ResultStep } from '@/hooks/transfer/useImportFlow';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation } from '@/navigation/routes';
+
+const KIND_STYLES = {
+  payment: { icon: 'credit-card-outline', tint: 'coral' },
+  vehicle: { icon: 'car-outline', tint: 'amber' },
+  document: { icon: 'card-account-details-outline', tint: 'blue' },
+} as const;
 
 export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultStep }): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation<StackNavigation>();
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
-  const { itemIds, pdfCount, skippedRowCount } = step;
+  const { entries, skippedRowCount } = step;
+  const pdfCount = entries.flatMap((entry) => entry.attachments).length;
 
   return (
     <Screen
@@ -38,16 +46,31 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
       <EmptyState
         icon="check"
         tint="green"
-        title={t('transfer.import.result.title', { count: itemIds.length })}
+        title={t('transfer.import.result.title', { count: entries.length })}
         message={t('transfer.import.result.message')}
-      >
-        <Row wrap gap="sm" justify="center">
-          {pdfCount > 0 && <Badge icon="paperclip" tint="blue" label={t('transfer.pdfCount', { count: pdfCount })} />}
-          {skippedRowCount > 0 && (
-            <Badge tint="amber" label={t('transfer.import.result.skipped', { count: skippedRowCount })} />
-          )}
-        </Row>
-      </EmptyState>
+      />
+      <ListCard>
+        {ITEM_KINDS.map((kind) => {
+          const count = entries.filter(({ fields }) => fields.kind === kind).length;
+          return (
+            count > 0 && (
+              <ListRow
+                key={kind}
+                {...KIND_STYLES[kind]}
+                title={t(`common.kinds.${kind}`)}
+                value={t('common.itemCount', { count })}
+              />
+            )
+          );
+        })}
+        {pdfCount > 0 && <ListRow icon="paperclip" tint="violet" title={t('transfer.pdfCount', { count: pdfCount })} />}
+        {skippedRowCount > 0 && (
+          <ListRow
+            icon="minus-circle-outline"
+            title={t('transfer.import.result.skipped', { count: skippedRowCount })}
+          />
+        )}
+      </ListCard>
     </Screen>
   );
 }

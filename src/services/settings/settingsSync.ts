@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/api/client';
+import { isLocalChangeOnly } from '@/services/sync/triggers';
 import type { SyncEngine, SyncTaskContext } from '@/services/sync/types';
 import type { SessionService } from '@/services/types';
 
@@ -43,8 +44,7 @@ export function createSettingsSync({ userId, api, settings, sync }: Dependencies
   }
 
   async function synchronizeSettings({ triggers, signal }: SyncTaskContext): Promise<void> {
-    const isOnlyLocalChange = triggers.size === 1 && triggers.has('localChange');
-    if (isOnlyLocalChange && !hasUnsentChanges()) return;
+    if (isLocalChangeOnly(triggers) && !hasUnsentChanges()) return;
     await pullSettings(signal);
     if (hasUnsentChanges()) await pushSettings(signal);
   }
