@@ -96,6 +96,16 @@ test('"Mark renewed" on a notification moves the date one cycle, and an older no
   expect(await listPendingTimes(page)).toEqual(['2031-04-13 09:00', '2031-04-20 09:00']);
 });
 
+test('a tap on a notification opens its item', async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp();
+  await seeder.createItems(account, [GYM]);
+  const phone = await openPhone({ account });
+
+  await respondToFirstPending(phone);
+
+  await expect(phone.page.getByRole('heading', { name: 'City Gym' })).toBeVisible();
+});
+
 test('"Remind me tomorrow" opens the item and adds a reminder', async ({ openPhone, seeder }) => {
   const account = await seeder.signUp();
   await seeder.createItems(account, [GYM]);
