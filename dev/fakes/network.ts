@@ -22,6 +22,8 @@ export interface FakeNetwork extends Network {
   setConnected(isConnected: boolean): void;
   setWifi(isOnWifi: boolean): void;
   interceptNextRequest(path: string, interceptor: RequestInterceptor): void;
+  /** Drops the interceptors and faults that no request has used yet. */
+  clearInterceptors(): void;
   /** The server handles the request, and the phone sees a network error. */
   loseNextResponse(path: string): void;
   /** Answers with an error without reaching the server. */
@@ -112,6 +114,7 @@ export function createFakeNetwork(initialTransport: Transport = UNREACHABLE_TRAN
       notifyListeners();
     },
     interceptNextRequest,
+    clearInterceptors: () => void interceptors.splice(0),
     loseNextResponse: (path) =>
       interceptNextRequest(path, async (send, request) => {
         await send();

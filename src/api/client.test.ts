@@ -74,3 +74,17 @@ test.each([
 
   expect(api.getClockOffset()).toBe(expectedOffsetMs);
 });
+
+test('a response that waited while the app was suspended does not change the clock offset', async () => {
+  const { api, clock, network } = createSignedInClient();
+  await api.sdk.getFamily();
+  network.interceptNextRequest('/family', async (send) => {
+    const response = await send();
+    clock.advanceTime(3_600_000);
+    return response;
+  });
+
+  await api.sdk.getFamily();
+
+  expect(api.getClockOffset()).toBe(0);
+});

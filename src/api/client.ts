@@ -13,6 +13,13 @@ const REQUEST_TIMEOUT_MS = 30_000;
 // The Date header has a resolution of one second and spends time in transit, so a smaller offset is noise.
 const MIN_CLOCK_OFFSET_MS = 5_000;
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The phone's time when the request was sent. */
+    sentAt?: number;
+  }
+}
+
 export type ApiEvents = {
   /** The server refused the current token. `code` is `session_revoked` when synced data must be erased. */
   unauthorized: { code: string };
@@ -52,8 +59,11 @@ export function createApiClient({ platform }: Dependencies): ApiClient {
 
   function recordClockOffset(response: AxiosResponse): void {
     const serverTime = Date.parse(response.headers.date);
-    if (Number.isNaN(serverTime)) return;
-    const offsetMs = serverTime - platform.clock.getTime();
+    const receivedAt = platform.clock.getTime();
+    // A slow download, or an app suspended during the request, would look like a clock that runs ahead.
+    const isDelayed = receivedAt - (response.config.sentAt ?? receivedAt) >= MIN_CLOCK_OFFSET_MS;
+    if (Number.isNaN(serverTime) || isDelayed) return;
+    const offsetMs = serverTime - receivedAt;
     clockOffsetMs = Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : offsetMs;
   }
 
@@ -70,6 +80,7 @@ export function createApiClient({ platform }: Dependencies): ApiClient {
     return new ApiError(code, status, Number(retryAfter) || null);
   }
 
+  http.interceptors.request.use((config) => ({ ...config, sentAt: platform.clock.getTime() }));
   http.interceptors.response.use(
     (response) => {
       recordClockOffset(response);

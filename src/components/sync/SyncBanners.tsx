@@ -9,18 +9,29 @@ import { SyncNoticeBanner } from './SyncNoticeBanner';
 /** Renders nothing while sync needs no attention. */
 export function SyncBanners(): ReactElement {
   const { t, formatNumber } = useLocalizer();
-  const { phase, isOffline, errorCode, progress, notices, synchronize } = useSyncStatus();
+  const { phase, isOffline, errorCode, lastSyncedAt, progress, notices, synchronize } = useSyncStatus();
   const hasFailed = errorCode !== null && errorCode !== 'offline' && !isOffline;
+  // Without this, the empty Dashboard of a new phone would look like an empty account.
+  const incompleteMessage = lastSyncedAt === null ? t('sync.incomplete') : null;
+  const failureMessage =
+    errorCode === 'storage_full' ? t('sync.failure.storageFull') : (incompleteMessage ?? t('sync.failure.server'));
 
   return (
     <>
-      {isOffline && <Banner icon="cloud-off-outline" tint="amber" message={t('sync.offline')} />}
+      {isOffline && (
+        <Banner
+          icon="cloud-off-outline"
+          tint="amber"
+          title={incompleteMessage ? t('sync.status.offline') : undefined}
+          message={incompleteMessage ?? t('sync.offline')}
+        />
+      )}
       {hasFailed && (
         <Banner
           icon="cloud-alert-outline"
           tint="amber"
           title={t('sync.failure.title')}
-          message={t(errorCode === 'storage_full' ? 'sync.failure.storageFull' : 'sync.failure.server')}
+          message={failureMessage}
           actions={[{ label: t('common.retry'), onPress: synchronize, disabled: phase === 'syncing' }]}
         />
       )}

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { Banner, useSnackbar } from '@/components/design-system';
 import type { SyncNotice } from '@/domain/sync/types';
 import { useSyncNoticeActions } from '@/hooks/sync/useSyncNoticeActions';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { describeNotice } from './describeNotice';
@@ -14,22 +13,19 @@ export function SyncNoticeBanner({ notices }: { notices: SyncNotice[] }): ReactE
   const localizer = useLocalizer();
   const { t, formatNumber } = localizer;
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
-  const { dismissNotices, resendItem } = useSyncNoticeActions((error) =>
-    showSnackbar({ message: getErrorMessage(error) }),
-  );
+  const { dismissNotices, resendItem } = useSyncNoticeActions(useSnackbar());
   const [notice] = notices;
   if (!notice) return null;
 
   const isRestoreNotice = notice.kind === 'serverRestored';
   const isItemOnPhone = notice.itemName !== null && notice.kind !== 'changeDropped';
+  // An item that was refused only because of the limit needs no edit.
+  const itemAction =
+    notice.kind === 'itemRejected' && notice.code === 'item_limit_reached'
+      ? { label: t('common.retry'), onPress: () => resendItem(notice.id) }
+      : { label: t('sync.notices.openItem'), onPress: () => navigation.navigate('ItemDetail', { itemId: notice.id }) };
   const actions = [
-    isItemOnPhone && {
-      label: t('sync.notices.openItem'),
-      onPress: () => navigation.navigate('ItemDetail', { itemId: notice.id }),
-    },
-    notice.kind === 'itemRejected' && { label: t('common.retry'), onPress: () => resendItem(notice.id) },
+    isItemOnPhone && itemAction,
     notices.length > 1 && {
       label: t('sync.notices.dismissAll', { total: formatNumber(notices.length) }),
       onPress: () => dismissNotices(notices.map(({ id }) => id)),

@@ -110,6 +110,19 @@ describe('without a connection', () => {
   });
 });
 
+test('a connection that is lost just after the last response shows as offline', async () => {
+  network.interceptNextRequest('/sync/pull', async (send) => {
+    const response = await send();
+    network.setConnected(false);
+    return response;
+  });
+
+  await phone.sync.synchronize();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(phone.sync.store.getState().isOffline).toBe(true);
+});
+
 test('a server that cannot be reached shows as offline until a retry succeeds', async () => {
   network.interceptNextRequest('/sync/pull', (_send, request) => Promise.reject(createNetworkError(request)));
   await phone.sync.synchronize();

@@ -11,7 +11,7 @@ import type { SyncDependencies } from './dependencies';
 import { purgeRejectedItems } from './removeItems';
 import { runTasks, synchronizeItems } from './syncRun';
 import { INITIAL_SYNC_STATUS, readStoredStatus, toSyncFailure, type SyncFailure } from './syncStatus';
-import { subscribeToTriggers, type SyncTriggers } from './syncTriggers';
+import { subscribeToTriggers, type TriggerSubscription } from './triggerSources';
 import type { SyncEngine, SyncEvents, SyncOutcome, SyncTask, SyncTrigger } from './types';
 
 export type { SyncEngine } from './types';
@@ -26,7 +26,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   const runMutex = new Mutex();
   const pendingTriggers = new Set<SyncTrigger>();
   let abortController = new AbortController();
-  let subscription: SyncTriggers | null = null;
+  let subscription: TriggerSubscription | null = null;
   let queuedRun: Promise<SyncOutcome> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | null = null;
   let failureCount = 0;
@@ -81,7 +81,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     store.setState({
       phase: outcome === 'failed' ? 'failed' : 'idle',
       errorCode: failure?.errorCode ?? null,
-      isOffline: outcome === 'offline' || (store.getState().isOffline && outcome === 'synced'),
+      isOffline: outcome === 'offline',
       progress: null,
     });
     events.emit('completed', { outcome, triggers });
@@ -105,6 +105,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   function handleDisconnect(): void {
     cancelRetry();
     store.setState({ isOffline: true });
+    // A run that already has its responses would end by reporting the phone as online.
+    if (store.getState().phase === 'syncing') void synchronize('retry');
   }
 
   return {

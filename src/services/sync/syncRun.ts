@@ -35,7 +35,7 @@ export async function synchronizeItems(
   } while (hasPushed);
 
   const lastSyncedAt = new Date(platform.clock.getTime()).toISOString();
-  const clockOffsetMs = api.getClockOffset() ?? 0;
+  const clockOffsetMs = api.getClockOffset() ?? undefined;
   await database.write((connection) => updateSyncState(connection, { lastSyncedAt, clockOffsetMs }));
   await refreshStatus();
 }

@@ -8,7 +8,7 @@ interface TriggerHandlers {
   onDisconnect(): void;
 }
 
-export interface SyncTriggers {
+export interface TriggerSubscription {
   /** False without a connection or in the background, where a retry would only cost battery. */
   canRetry(): boolean;
   unsubscribe(): void;
@@ -18,7 +18,7 @@ export interface SyncTriggers {
 export async function subscribeToTriggers(
   dependencies: SyncDependencies,
   { onTrigger, onDisconnect }: TriggerHandlers,
-): Promise<SyncTriggers> {
+): Promise<TriggerSubscription> {
   const { platform, items } = dependencies;
   const socket = createEventSocket(dependencies, () => onTrigger('serverEvent'));
   let isConnected = await platform.network.isConnected();

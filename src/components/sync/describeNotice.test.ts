@@ -1,0 +1,31 @@
+import type { SyncNotice } from '@/domain/sync/types';
+import { createLocalizer } from '@/i18n/localizer';
+
+import { describeNotice } from './describeNotice';
+
+const localizer = createLocalizer({ language: 'en', locale: 'en-GB', firstWeekday: 1 });
+
+test.each<[Omit<SyncNotice, 'id'>, string, string]>([
+  [
+    { kind: 'itemRejected', itemName: 'Gym', code: 'item_limit_reached' },
+    '“Gym” is only on this phone',
+    "You've reached the limit of 10,000 items. Delete one, then try again.",
+  ],
+  [
+    { kind: 'changeRejected', itemName: 'Gym', code: 'share_outdated' },
+    '“Gym” stayed private',
+    'Its sharing or your family changed in the meantime. Share it again if you still want to.',
+  ],
+  [
+    { kind: 'changeRejected', itemName: 'Gym', code: 'code_of_a_newer_server' },
+    "Your change to “Gym” wasn't saved",
+    "The server didn't accept one of its details. Check them and save again.",
+  ],
+  [
+    { kind: 'changeDropped', itemName: null, code: 'item_not_found' },
+    "One of your changes wasn't saved",
+    'The item was removed or is no longer shared with you.',
+  ],
+])('describes %j', (notice, title, message) => {
+  expect(describeNotice({ id: 'item-1', ...notice }, localizer)).toEqual({ title, message });
+});
