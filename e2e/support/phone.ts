@@ -20,7 +20,7 @@ export interface PhoneOptions {
   locale?: string;
   colorScheme?: ColorScheme;
   width?: ScreenWidth;
-  /** Runs in the page before the app starts, on every launch. It is serialized, so it cannot use outer variables. */
+  /** Runs in the page before the app starts, on every launch. It is serialized: pass an arrow function without outer variables. */
   configurePlatform?: (platform: PreviewPlatform) => void;
 }
 
@@ -48,6 +48,8 @@ export async function launchPhone(
   { account, locale = 'en-GB', colorScheme = 'light', width = 390, configurePlatform }: PhoneOptions = {},
 ): Promise<Phone> {
   const context = await browser.newContext({ locale, colorScheme, reducedMotion: 'reduce' });
+  // After an offline restart the page counts as public, and needs this permission to reach the API on loopback.
+  await context.grantPermissions(['local-network-access'], { origin: previewUrl });
   await context.addInitScript(`
     window.foredueApiUrl = ${JSON.stringify(apiUrl)};
     window.configureForeduePlatform = ${configurePlatform};
@@ -56,6 +58,13 @@ export async function launchPhone(
   const devTools = await context.newCDPSession(page);
   const uncaughtErrors: string[] = [];
   page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+
+  let isOffline = false;
+
+  // A page that was loaded offline reports `navigator.onLine` as true and gets no `online` event later.
+  function reportConnection(): Promise<void> {
+    return page.evaluate((isConnected) => window.foreduePlatform.network.setConnected(isConnected), !isOffline);
+  }
 
   const phone: Phone = {
     page,
@@ -82,14 +91,19 @@ export async function launchPhone(
       if (!(await page.evaluate(() => 'foredueServices' in window))) {
         throw new Error(`The preview at ${previewUrl} did not start: ${uncaughtErrors.join('\n')}`);
       }
+      if (isOffline) {
+        await reportConnection();
+      }
       await page.evaluate(async () => (await window.foredueServices).session.restore());
     },
-    async setOffline(isOffline) {
+    async setOffline(nextIsOffline) {
+      isOffline = nextIsOffline;
       if (isOffline) {
         // A phone has the app's code and assets installed, so they must load without a network.
         await context.route(`${previewUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
       }
       await context.setOffline(isOffline);
+      await reportConnection();
     },
     setLocale: (languageTag) =>
       page.evaluate((tag) => {
