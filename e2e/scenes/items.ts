@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, getDateFromToday, scene, seedHousehold } from '../support';
-import { openItem, openTab, pressButton } from '../support/actions';
+import { openItem, openTab, pressButton, swipeLeft } from '../support/actions';
+import { breakDatabase } from '../support/breakDatabase';
 
 const LONG_NAME = 'Comprehensive household contents and personal liability insurance, Lake Road 128';
 
@@ -18,6 +19,8 @@ scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
 
   await openTab(page, 'Items');
   await capture(phone, 'items-list', { isMainScreen: true });
+  await swipeLeft(page.getByRole('button', { name: /^Film streaming, / }));
+  await capture(phone, 'items-swiped');
   await pressButton(page, 'Filters');
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Document' }).click();
   await capture(phone, 'items-filter-sheet');
@@ -95,7 +98,13 @@ scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
 scene('extreme values and missing items', async ({ openPhone, seeder, capture }) => {
   const account = await seeder.signUp({ displayName: 'Maximiliane-Alexandra' });
   const [itemId = ''] = await seeder.createItems(account, [
-    { name: LONG_NAME, category: 'insurance', amountMinor: 123456789, currency: 'CZK', nextDate: getDateFromToday(-128) },
+    {
+      name: LONG_NAME,
+      category: 'insurance',
+      amountMinor: 123456789,
+      currency: 'CZK',
+      nextDate: getDateFromToday(-128),
+    },
     { name: 'Manga pass', category: 'streaming', amountMinor: 980, currency: 'JPY', nextDate: getDateFromToday(1) },
   ]);
   const phone = await openPhone({ account });
@@ -105,4 +114,11 @@ scene('extreme values and missing items', async ({ openPhone, seeder, capture })
   await seeder.updateItem(account, itemId, { deleted: true });
   await expect(phone.page.getByText('This item was deleted')).toBeVisible();
   await capture(phone, 'item-detail-deleted');
+});
+
+scene('storage failure', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: await seeder.signUp() });
+  await breakDatabase(phone);
+  await expect(phone.page.getByText("Couldn't open your items")).toBeVisible();
+  await capture(phone, 'launch-storage-failure');
 });

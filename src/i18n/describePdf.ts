@@ -4,6 +4,9 @@ import type { StagedPdf } from '@/domain/scanning/types';
 
 import type { Localizer } from './localizer';
 
+/** Keeps a size just over the limit from being rounded to the limit itself. */
+const SMALLEST_DISPLAYED_OVERSIZE_BYTES = MAX_PDF_SIZE_BYTES + 100 * 1024;
+
 /** Returns "6 pages · 1.8 MB". */
 export function describePdf({ t, formatFileSize }: Localizer, pdf: Pick<StagedPdf, 'pageCount' | 'sizeBytes'>): string {
   const pageText =
@@ -19,7 +22,7 @@ export function describePdfProblem({ t, formatFileSize }: Localizer, problem: Pd
       return t('scanner.errors.tooManyPages', { pageCount: problem.pageCount, max: MAX_PDF_PAGE_COUNT });
     case 'tooLarge':
       return t('scanner.errors.tooLarge', {
-        size: formatFileSize(problem.sizeBytes),
+        size: formatFileSize(Math.max(problem.sizeBytes, SMALLEST_DISPLAYED_OVERSIZE_BYTES)),
         limit: formatFileSize(MAX_PDF_SIZE_BYTES),
       });
     case 'tooManyAttachments':

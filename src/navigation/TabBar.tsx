@@ -107,7 +107,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     gap: 2,
   },
-  narrowLabel: { fontSize: 11 },
+  narrowLabel: { fontSize: 11, letterSpacing: -0.3 },
   plusButton: {
     position: 'absolute',
     top: 0,

@@ -11,6 +11,7 @@ export { DialogProvider, useDialogs } from './Dialogs';
 export { EmptyState, LoadErrorState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { FieldRow } from './FieldRow';
+export { FittedFigure } from './FittedFigure';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

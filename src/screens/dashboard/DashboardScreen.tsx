@@ -5,6 +5,7 @@ import { OrphanedScanBanner } from '@/components/attachments/OrphanedScanBanner'
 import { Avatar, LoadErrorState, LoadingState, TabScreen, Touchable } from '@/components/design-system';
 import { FamilyBanners } from '@/components/family/FamilyBanners';
 import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
+import { ReminderFailureBanner } from '@/components/reminders/ReminderFailureBanner';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useItems } from '@/hooks/items/useItems';
@@ -52,6 +53,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
       <FamilyBanners />
       <OrphanedScanBanner />
       <NotificationPermissionBanner />
+      <ReminderFailureBanner />
       {renderContent()}
     </TabScreen>
   );

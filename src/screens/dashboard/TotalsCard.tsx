@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Column, Icon, Row, Text, Touchable } from '@/components/design-system';
+import { Column, FittedFigure, Icon, Row, Text, Touchable } from '@/components/design-system';
 import type { CurrencyTotal } from '@/domain/totals';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { createStyles, radii, sizes, spacing, typography, useTheme } from '@/theme';
+import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
 interface TotalsCardProps {
   total: CurrencyTotal;
@@ -14,17 +14,10 @@ interface TotalsCardProps {
   onSelectCurrency: (currency: string) => void;
 }
 
-/** The average width of a bold figure, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
-
 export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
   const styles = useStyles();
   const { gradient } = useTheme();
   const { t, formatMoney } = useLocalizer();
-  const monthlyText = formatMoney(total.monthlyMinor, total.currency);
-  // A long total shrinks to the card's width, because a wrapped number is easily misread.
-  const textWidth = useWindowDimensions().width - 4 * spacing.xl;
-  const fontSize = Math.min(typography.display.fontSize, textWidth / (monthlyText.length * CHARACTER_WIDTH_RATIO));
 
   return (
     <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
@@ -34,9 +27,9 @@ export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrenc
         <Text variant="overline" color="onGradientMuted">
           {t('items.dashboard.monthlyTotal')}
         </Text>
-        <Text variant="display" color="onGradient" allowFontScaling={false} style={{ fontSize }}>
-          {monthlyText}
-        </Text>
+        <FittedFigure variant="display" color="onGradient">
+          {formatMoney(total.monthlyMinor, total.currency)}
+        </FittedFigure>
       </Column>
       <Column gap="sm">
         <Row wrap gap="sm" align="stretch">

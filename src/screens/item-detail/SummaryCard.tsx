@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, type BadgeProps, Card, Column, ProgressBar, Row, Text } from '@/components/design-system';
+import { Badge, type BadgeProps, Card, Column, FittedFigure, ProgressBar, Row, Text } from '@/components/design-system';
 import { CategoryTile } from '@/components/items/CategoryTile';
 import { describeExceptionalStatus, describeTrial } from '@/components/items/describeItem';
 import { getDaysBetween } from '@/domain/dates';
@@ -51,9 +51,7 @@ export function SummaryCard({ item, today }: SummaryCardProps): ReactElement {
         )}
         {price && (
           <Row wrap align="baseline" justify="center" style={styles.price}>
-            <Text variant="title" align="center">
-              {formatMoney(price.amountMinor, price.currency)}
-            </Text>
+            <FittedFigure variant="title">{formatMoney(price.amountMinor, price.currency)}</FittedFigure>
             {item.cycle && <Text color="muted">{describeCycle(t, item.cycle, item.cycleInterval)}</Text>}
           </Row>
         )}
