@@ -96,8 +96,8 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await page.unroute('**/attachments/*');
   await phone.setOffline(true);
   await attachPdf(page, 'Receipt', await buildPdf());
-  await page.getByText('Waiting to upload').scrollIntoViewIfNeeded();
   await expect(page.getByText('PDF attached')).toBeHidden();
+  await page.getByRole('heading', { name: 'Attachments' }).evaluate((heading) => heading.scrollIntoView());
   await capture(phone, 'attachments-list');
 
   await pressButton(page, 'Actions for Claim form');

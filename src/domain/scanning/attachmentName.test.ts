@@ -8,6 +8,10 @@ test('shortens a long name without splitting a character', () => {
   expect(toAttachmentName('🚗'.repeat(100))).toBe('🚗'.repeat(80));
 });
 
+test('replaces characters that cannot be sent in a header', () => {
+  expect(toAttachmentName('a\u0000b\ud83dc')).toBe('a b c');
+});
+
 test('names a file that has only an extension', () => {
   expect(toAttachmentName('.pdf')).toBe('PDF');
 });

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 
 const FALLBACK_NAME = 'PDF';
+const CONTROL_OR_LONE_SURROGATE_PATTERN = /[\u0000-\u001f\ud800-\udfff]/gu;
 
 export const attachmentNameSchema = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH));
 
@@ -10,7 +11,7 @@ export const attachmentNameSchema = z.string().check(z.trim(), z.minLength(1), z
 export function toAttachmentName(text: string): string {
   const name = text
     .replace(/\.pdf$/i, '')
-    .replace(/[\u0000-\u001f]/g, ' ')
+    .replace(CONTROL_OR_LONE_SURROGATE_PATTERN, ' ')
     .trim();
   return Array.from(name).slice(0, MAX_NAME_LENGTH).join('').trim() || FALLBACK_NAME;
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { Banner, Button, Column, EmptyState, Screen } from '@/components/design-system';
+import { Button, EmptyState, Screen } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
-import { MAX_ATTACHMENTS_PER_ITEM, MAX_PDF_PAGE_COUNT } from '@/domain/limits';
+import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
 import { listProposals, toItemChanges, type Proposal } from '@/domain/scanning/proposals';
 import type { RecognizedFields } from '@/domain/scanning/types';
 import { useAttachments } from '@/hooks/attachments/useAttachments';
@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { PageReview } from './PageReview';
 import { ProposalCard } from './ProposalCard';
 import { SavingProgress } from './SavingProgress';
+import { ScannerBanner } from './ScannerBanner';
 import { ScannerIntro } from './ScannerIntro';
 import { useScanSaving } from './useScanSaving';
 
@@ -57,35 +58,6 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   function saveScan(): void {
     scan.clearCaptureOutcome();
     void savePages(toItemChanges(confirmedProposals));
-  }
-
-  function renderBanner(): ReactElement | null {
-    if (state.phase === 'failed') {
-      return <Banner icon="alert-circle-outline" tint="red" message={state.message} onDismiss={clearError} />;
-    }
-    const onDismiss = scan.clearCaptureOutcome;
-    if (captureOutcome === 'failed') {
-      return (
-        <Banner icon="camera-off-outline" tint="red" message={t('scanner.errors.cameraFailed')} onDismiss={onDismiss} />
-      );
-    }
-    if (captureOutcome === 'limitExceeded') {
-      const message = t('scanner.errors.pageLimit', { max: MAX_PDF_PAGE_COUNT });
-      return <Banner icon="file-multiple-outline" tint="amber" message={message} onDismiss={onDismiss} />;
-    }
-    if (isDenied && hasPages) {
-      const actions = [{ label: t('common.openSettings'), onPress: scan.openSystemSettings }];
-      return (
-        <Banner
-          icon="camera-off-outline"
-          tint="amber"
-          message={t('scanner.denied.title')}
-          actions={actions}
-          onDismiss={onDismiss}
-        />
-      );
-    }
-    return null;
   }
 
   function renderMainAction(): ReactElement {
@@ -137,11 +109,12 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       backButton="close"
       footer={
         <>
-          {/* Messages stand in the footer, where they are seen however far the pages are scrolled. */}
-          <Column gap="md">
-            {renderBanner()}
-            {renderMainAction()}
-          </Column>
+          <ScannerBanner
+            scan={scan}
+            savingError={state.phase === 'failed' ? state.message : null}
+            onDismissSavingError={clearError}
+          />
+          {renderMainAction()}
           {!hasPages && pickButton}
         </>
       }

@@ -33,7 +33,7 @@ interface Dependencies {
   transferClient: TransferClient;
   files: Pick<Files, 'exists'>;
   api: Pick<ApiClient, 'sdk'>;
-  items: Pick<ItemService, 'getItem'>;
+  items: Pick<ItemService, 'getItem' | 'listItems'>;
 }
 
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
@@ -124,6 +124,8 @@ export function createAttachmentSync({ repository, transferClient, files, api, i
       if ((await items.getItem(upload.itemId))?.syncState !== 'synced') continue;
       await sendUpload(upload, signal);
       hasSent = true;
+      // An edit made meanwhile does not wait behind a long queue: the next run pushes it and then continues here.
+      if ((await items.listItems()).some((item) => item.syncState === 'pending')) break;
     }
     return hasSent;
   }

@@ -136,6 +136,25 @@ describe('uploads', () => {
     expect(await getDownloadStatus(member, key)).toBe(404);
   });
 
+  test('an edit made during an upload is pushed before the next upload', async () => {
+    const [itemId, editedItemId] = [await createSharedItem(), await createSharedItem()];
+    const first = await ownerPhone.attachPdf(itemId);
+    const second = await ownerPhone.attachPdf(itemId);
+    const { network } = ownerPhone.platform;
+    network.interceptNextRequest(`/attachments/${first.key}`, async (send) => {
+      await ownerPhone.items.updateItem(editedItemId, { notes: 'In the safe' });
+      return send();
+    });
+
+    await ownerPhone.synchronize();
+
+    expect(network.requests.filter((request) => !request.startsWith('GET'))).toEqual([
+      `PUT /attachments/${first.key}`,
+      'POST /sync/push',
+      `PUT /attachments/${second.key}`,
+    ]);
+  });
+
   test('the 21st PDF of an item is refused', async () => {
     const { id } = await createPrivateItem(ownerPhone);
     for (let index = 0; index < 20; index += 1) await ownerPhone.attachPdf(id);

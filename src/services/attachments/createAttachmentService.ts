@@ -167,7 +167,8 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
     listAllAttachments: async () => repository.listAttachments(await repository.listAllItems()),
     addAttachment,
     getLocalPath: downloads.getLocalPath,
-    async renameAttachment({ key }, name) {
+    async renameAttachment({ key }, text) {
+      const name = toAttachmentName(text);
       await repository.writeQueue(async (connection) => {
         await updateUpload(connection, key, { name });
         await queueChange(connection, key, name);
