@@ -1,3 +1,6 @@
+import type { JSHandle, Page } from '@playwright/test';
+
+import { buildPdf } from '../../dev/testing/buildPdf';
 import { expect, scene } from '../support';
 import { pressButton } from '../support/actions';
 import { chooseImportFile, openSettingsRow } from '../support/transfer';
@@ -12,15 +15,37 @@ const SPREADSHEET = [
   'City Gym;Gym;€39;now and then;05/02/2099;;Eva',
 ].join('\n');
 
+/** Stops the next import at 60% until the returned gate is opened, since a real one is over too soon to capture. */
+function holdImport(page: Page): Promise<JSHandle<{ open(): void }>> {
+  return page.evaluateHandle(async () => {
+    const { importer } = (await window.foredueServices).session.store.getState().userServices!;
+    const { importEntries } = importer;
+    const gate = { open() {} };
+    importer.importEntries = async (source, entries, onProgress) => {
+      onProgress?.(0.6);
+      await new Promise<void>((resolve) => (gate.open = resolve));
+      return importEntries(source, entries, onProgress);
+    };
+    return gate;
+  });
+}
+
 scene('import and export', async ({ openPhone, seeder, capture }) => {
   const account = await seeder.signUp();
-  const phone = await openPhone({ account });
+  const phone = await openPhone({ account, configurePlatform: (platform) => platform.network.setWifi(false) });
   const { page } = phone;
   await openSettingsRow(page, 'Export');
   await capture(phone, 'export-empty');
   await pressButton(page, 'Back');
 
-  await seeder.createItems(account, [{ name: 'Film streaming', category: 'streaming', amountMinor: 1400 }]);
+  const [itemId] = await seeder.createItems(account, [
+    { name: 'Film streaming', category: 'streaming', amountMinor: 1400 },
+  ]);
+  const form = new FormData();
+  form.append('file', new Blob([Buffer.from(await buildPdf())]));
+  await account.http.put(`/attachments/${crypto.randomUUID()}?itemId=${itemId}&pageCount=1`, form, {
+    headers: { 'X-Attachment-Name': 'Receipt' },
+  });
   await phone.synchronize();
   await openSettingsRow(page, 'Import');
   await capture(phone, 'import-start');
@@ -45,15 +70,19 @@ scene('import and export', async ({ openPhone, seeder, capture }) => {
   await expect(page.getByText('Duplicates · 1')).toBeVisible();
   await capture(phone, 'import-preview');
 
+  const importGate = await holdImport(page);
   await pressButton(page, 'Import 4 items');
+  await capture(phone, 'import-progress');
+  await importGate.evaluate((gate) => gate.open());
   await expect(page.getByText('4 items imported')).toBeVisible();
   await capture(phone, 'import-result');
   await pressButton(page, 'Close');
 
   await openSettingsRow(page, 'Export');
   await capture(phone, 'export-options');
+  await phone.setOffline(true);
   await page.evaluate(() => (window.foreduePlatform.files.isStorageFull = true));
   await pressButton(page, 'Export CSV');
   await expect(page.getByRole('alert')).toBeVisible();
-  await capture(phone, 'export-error');
+  await capture(phone, 'export-offline-error');
 });

@@ -30,7 +30,7 @@ export function splitAmount(text: string): AmountText | null {
 }
 
 function findDecimalSeparator(number: string): DecimalSeparator | null {
-  const separators = number.match(/[.,]/g) ?? [];
+  const separators: string[] = number.match(/[.,]/g) ?? [];
   const lastSeparator = separators.at(-1);
   if (lastSeparator === undefined || AMBIGUOUS_NUMBER_PATTERN.test(number)) return null;
   const isGroupSeparator = separators.indexOf(lastSeparator) < separators.length - 1;

@@ -50,7 +50,7 @@ const NOTICE_UNITS_BY_CYCLE: Partial<Record<Cycle, NoticePeriodUnit>> = {
 
 /** "Every" in each language, as `normalizeSearchText` spells it. */
 const EVERY_PATTERN =
-  /^(?:(?:every|each|per|kazd[eyo]u?|kazdych|alle|jede[nrs]?|pro|tou(?:te)?s les|chaque|par|cada|al|co)\s+|每|हर\s+)/;
+  /^(?:(?:every|each|per|kazd[eyo]u?|kazdych|alle|jede[nrs]?|pro|tou(?:te)?s les|chaque|par|cada|al|co)\s+|每\s*|हर\s+)/;
 
 /** Reads "3 months", or a bare unit as one of it. */
 function parseDuration(text: string): ParsedCycle | null {

@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 
+import { getDayOfMonth } from '@/domain/dates';
+
+import { parseDate } from './dateText';
 import { ImportError } from './errors';
 import type { ImportTable } from './types';
 
@@ -60,6 +63,7 @@ function toWallosRecords({ currencies = [], categories = [], subscriptions }: Wa
     const [category, ...otherCategories] = (subscription.category_ids ?? []).map((id) =>
       categoryNamesById.get(toText(id)),
     );
+    const anchorDate = parseDate(toText(subscription.anchor_date));
     return {
       Name: subscription.name,
       'Payment Cycle': formatWallosCycle(toText(subscription.cycle), subscription.frequency),
@@ -73,7 +77,7 @@ function toWallosRecords({ currencies = [], categories = [], subscriptions }: Wa
       'Other Categories': otherCategories.join(', '),
       State: ['1', 'true'].includes(toText(subscription.inactive)) ? 'Disabled' : 'Enabled',
       'Start Date': subscription.start_date,
-      'Billing Day': toText(subscription.anchor_date).slice(8, 10),
+      'Billing Day': anchorDate && getDayOfMonth(anchorDate),
       'Reminder Days': Number(subscription.notify_days_before) < 0 ? null : subscription.notify_days_before,
     };
   });

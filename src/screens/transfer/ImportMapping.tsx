@@ -1,18 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  Badge,
-  Banner,
-  Button,
-  Column,
-  Icon,
-  ListCard,
-  Row,
-  RowFrame,
-  Screen,
-  Text,
-  useDialogs,
-} from '@/components/design-system';
+import { Badge, Banner, Column, Icon, ListCard, Row, RowFrame, Text, useDialogs } from '@/components/design-system';
 import { assignColumn, listMissingFields } from '@/domain/import/columnMapping';
 import { type ColumnTarget, IMPORT_FIELDS } from '@/domain/import/types';
 import type { ImportFlow, MappingStep } from '@/hooks/transfer/useImportFlow';
@@ -20,8 +8,7 @@ import type { Translate } from '@/i18n/translator';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { IconName, TintName } from '@/theme';
 
-import { ImportErrorBanner } from './ImportErrorBanner';
-import { StepHeading } from './StepHeading';
+import { StepScreen } from './StepScreen';
 
 const TARGETS: ColumnTarget[] = ['appendToNotes', 'skip', ...IMPORT_FIELDS];
 
@@ -58,19 +45,15 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
   }
 
   return (
-    <Screen
-      title={t('transfer.import.title')}
-      footer={
-        <Button
-          label={t('common.continue')}
-          disabled={missingField !== undefined}
-          loading={flow.isBusy}
-          onPress={() => flow.confirmMapping({ ...step, mapping })}
-        />
-      }
+    <StepScreen
+      flow={flow}
+      step="mapping"
+      action={{
+        label: t('common.continue'),
+        disabled: missingField !== undefined,
+        onPress: () => flow.confirmMapping({ ...step, mapping }),
+      }}
     >
-      <ImportErrorBanner error={flow.error} />
-      <StepHeading title={t('transfer.import.mapping.title')} message={t('transfer.import.mapping.message')} />
       {missingField && (
         <Banner
           icon="table-question"
@@ -101,6 +84,6 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
           );
         })}
       </ListCard>
-    </Screen>
+    </StepScreen>
   );
 }

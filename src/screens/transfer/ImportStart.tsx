@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button, ListCard, ListRow, Screen, Section } from '@/components/design-system';
+import { ListCard, ListRow, Section } from '@/components/design-system';
 import type { ImportFlow } from '@/hooks/transfer/useImportFlow';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { ImportErrorBanner } from './ImportErrorBanner';
-import { StepHeading } from './StepHeading';
+import { StepScreen } from './StepScreen';
 
 const SOURCES = [
   { key: 'spreadsheet', icon: 'file-table-outline', tint: 'green' },
@@ -16,19 +15,11 @@ const SOURCES = [
 export function ImportStart({ flow }: { flow: ImportFlow }): ReactElement {
   const { t } = useLocalizer();
   return (
-    <Screen
-      title={t('transfer.import.title')}
-      footer={
-        <Button
-          icon="folder-open-outline"
-          label={t('transfer.import.start.action')}
-          loading={flow.isBusy}
-          onPress={flow.pickFile}
-        />
-      }
+    <StepScreen
+      flow={flow}
+      step="start"
+      action={{ icon: 'folder-open-outline', label: t('transfer.import.start.action'), onPress: flow.pickFile }}
     >
-      <ImportErrorBanner error={flow.error} />
-      <StepHeading title={t('transfer.import.start.title')} message={t('transfer.import.start.message')} />
       <Section title={t('transfer.import.start.sources')} footer={t('transfer.import.start.privacy')}>
         <ListCard>
           {SOURCES.map(({ key, icon, tint }) => (
@@ -42,6 +33,6 @@ export function ImportStart({ flow }: { flow: ImportFlow }): ReactElement {
           ))}
         </ListCard>
       </Section>
-    </Screen>
+    </StepScreen>
   );
 }
