@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ApiClient } from '@/api/client';
 import type { Network, Socket } from '@/platform/network/types';
