@@ -17,9 +17,13 @@ const LAYERS = [
 const COMMON_IMPORT_RESTRICTIONS = [
   { regex: '^(\\.{1,2}/)+(dev|e2e|scripts|benchmarks)/', message: 'Phone code must not import development tooling.' },
   {
-    regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/[^/]+|zod)$',
+    regex: '^(date-fns|date-fns/locale|@expo/vector-icons|@expo-google-fonts/[^/]+)$',
     allowTypeImports: true,
-    message: 'Metro bundles the whole package index. Import a subpath, such as date-fns/addDays or zod/mini.',
+    message: 'Metro bundles the whole package index. Import a subpath, such as date-fns/addDays.',
+  },
+  {
+    regex: '^zod(?!/v3$)',
+    message: 'Import zod/v3. The other entry points add 0.5 MB of locales and JSON Schema code to the bundle.',
   },
 ];
 

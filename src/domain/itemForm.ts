@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { addDays, getDayOfMonth } from './dates';
 import {
@@ -159,41 +159,38 @@ export function getEditedFields(initialFields: ItemFields, fields: ItemFields): 
 }
 
 /** Each issue's message is an `ItemFormErrorCode`. */
-export function createItemFormSchema(locale: string): z.ZodMiniType<ItemFormValues, ItemFormValues> {
-  const createRule = (
-    fieldName: keyof ItemFormValues,
-    code: ItemFormErrorCode,
-    isValid: (values: ItemFormValues) => boolean,
-  ): z.core.$ZodCheck<ItemFormValues> => z.refine(isValid, { path: [fieldName], error: code });
+export function createItemFormSchema(locale: string): z.ZodType<ItemFormValues> {
+  const buildIssue = (fieldName: keyof ItemFormValues, code: ItemFormErrorCode): z.CustomErrorParams => ({
+    path: [fieldName],
+    message: code,
+  });
   const fitsLength = (text: string, maxLength: number): boolean => [...text].length <= maxLength;
 
-  return z.custom<ItemFormValues>().check(
-    createRule('name', 'nameRequired', ({ name }) => name.trim() !== ''),
-    createRule('name', 'textTooLong', ({ name }) => fitsLength(name.trim(), MAX_NAME_LENGTH)),
-    createRule(
-      'amountText',
-      'amountInvalid',
+  return z
+    .custom<ItemFormValues>()
+    .refine(({ name }) => name.trim() !== '', buildIssue('name', 'nameRequired'))
+    .refine(({ name }) => fitsLength(name.trim(), MAX_NAME_LENGTH), buildIssue('name', 'textTooLong'))
+    .refine(
       ({ kind, amountText, currency }) =>
         kind === 'document' || amountText.trim() === '' || parseAmount(amountText, currency, locale) !== null,
-    ),
-    createRule('nextDate', 'dateRequired', ({ nextDate }) => nextDate !== null),
-    createRule(
-      'startDate',
-      'startAfterNextDate',
+      buildIssue('amountText', 'amountInvalid'),
+    )
+    .refine(({ nextDate }) => nextDate !== null, buildIssue('nextDate', 'dateRequired'))
+    .refine(
       ({ startDate, nextDate }) => startDate === null || nextDate === null || startDate <= nextDate,
-    ),
-    createRule(
-      'vehiclePlate',
-      'textTooLong',
+      buildIssue('startDate', 'startAfterNextDate'),
+    )
+    .refine(
       (values) => !hasVehiclePlate(values) || fitsLength(values.vehiclePlate, MAX_TEXT_FIELD_LENGTH),
-    ),
-    ...(['documentNumber', 'holderName'] as const).map((fieldName) =>
-      createRule(
-        fieldName,
-        'textTooLong',
-        (values) => values.kind !== 'document' || fitsLength(values[fieldName], MAX_TEXT_FIELD_LENGTH),
-      ),
-    ),
-    createRule('notes', 'notesTooLong', ({ notes }) => fitsLength(notes, MAX_NOTES_LENGTH)),
-  );
+      buildIssue('vehiclePlate', 'textTooLong'),
+    )
+    .refine(
+      ({ kind, documentNumber }) => kind !== 'document' || fitsLength(documentNumber, MAX_TEXT_FIELD_LENGTH),
+      buildIssue('documentNumber', 'textTooLong'),
+    )
+    .refine(
+      ({ kind, holderName }) => kind !== 'document' || fitsLength(holderName, MAX_TEXT_FIELD_LENGTH),
+      buildIssue('holderName', 'textTooLong'),
+    )
+    .refine(({ notes }) => fitsLength(notes, MAX_NOTES_LENGTH), buildIssue('notes', 'notesTooLong'));
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { Button, Sheet, TextField } from '@/components/design-system';
 import { MAX_NAME_LENGTH } from '@/domain/limits';

@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 
 const FALLBACK_NAME = 'PDF';
 const CONTROL_OR_LONE_SURROGATE_PATTERN = /[\u0000-\u001f\ud800-\udfff]/gu;
 
-export const attachmentNameSchema = z.string().check(z.trim(), z.minLength(1), z.maxLength(MAX_NAME_LENGTH));
+export const attachmentNameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 /** Turns a file name, or any other text, into a name that the server accepts. */
 export function toAttachmentName(text: string): string {

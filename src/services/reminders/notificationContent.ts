@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isIsoDate } from '@/domain/dates';
 import { isRenewable } from '@/domain/reminders/itemReminders';
@@ -14,7 +14,7 @@ import { describeReminder, formatLines, getItemTitle } from './reminderText';
 export const reminderEventSchema = z.object({
   itemId: z.string(),
   subject: z.enum(REMINDER_SUBJECTS),
-  eventDate: z.string().check(z.refine(isIsoDate)),
+  eventDate: z.string().refine(isIsoDate),
 });
 
 export const NOTIFICATION_ACTION_IDS = ['markRenewed', 'snooze'] as const;
