@@ -74,7 +74,6 @@ export const scene = test.extend<SceneOptions & SceneFixtures>({
       for (const variant of variants.filter((candidate) => VARIANT_PATTERN.test(getVariantName(candidate)))) {
         const captureName = `${stateName}.${getVariantName(variant)}`;
         await applyVariant(phone, variant);
-        await waitForStableLayout(page);
         for (const finding of await listClippedTexts(page)) {
           console.log(`${captureName} ${finding}`);
         }
@@ -85,6 +84,5 @@ export const scene = test.extend<SceneOptions & SceneFixtures>({
         }
       }
       await applyVariant(phone, DEFAULT_VARIANT);
-      await waitForStableLayout(page);
     }),
 });

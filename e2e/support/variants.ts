@@ -1,4 +1,8 @@
+import { waitForStableLayout } from './layout';
 import type { ColorScheme, Phone, ScreenWidth } from './phone';
+import { applyTextScale, resetTextScale } from './textScale';
+
+const LARGE_TEXT_SCALE = 2;
 
 const LANGUAGE_TAGS = {
   en: 'en-GB',
@@ -11,10 +15,11 @@ const LANGUAGE_TAGS = {
   zh: 'zh-CN',
 };
 
-export interface Variant {
+interface Variant {
   language: keyof typeof LANGUAGE_TAGS;
   colorScheme: ColorScheme;
   width: ScreenWidth;
+  hasLargeText?: boolean;
 }
 
 /** Scenes drive the app in this variant. */
@@ -33,17 +38,30 @@ export function listScreenshotVariants(isMainScreen: boolean): Variant[] {
     ...DEFAULT_VARIANT,
     language,
   }));
-  return isMainScreen ? [...commonVariants, ...otherLanguageVariants] : commonVariants;
+  const largeTextVariants = (['en', 'de'] as const).map((language) => ({
+    ...DEFAULT_VARIANT,
+    language,
+    hasLargeText: true,
+  }));
+  return [...commonVariants, ...largeTextVariants, ...(isMainScreen ? otherLanguageVariants : [])];
 }
 
-export function getVariantName({ language, colorScheme, width }: Variant): string {
-  return `${language}-${colorScheme}-${width}`;
+export function getVariantName({ language, colorScheme, width, hasLargeText }: Variant): string {
+  return `${language}-${hasLargeText ? 'large' : colorScheme}-${width}`;
 }
 
-export async function applyVariant(phone: Phone, { language, colorScheme, width }: Variant): Promise<void> {
+/** Switches the running app to `variant` and waits until it has been laid out. */
+export async function applyVariant(phone: Phone, variant: Variant): Promise<void> {
+  const { page } = phone;
   await Promise.all([
-    phone.setLocale(LANGUAGE_TAGS[language]),
-    phone.setColorScheme(colorScheme),
-    phone.setWidth(width),
+    resetTextScale(page),
+    phone.setLocale(LANGUAGE_TAGS[variant.language]),
+    phone.setColorScheme(variant.colorScheme),
+    phone.setWidth(variant.width),
   ]);
+  await waitForStableLayout(page);
+  if (variant.hasLargeText) {
+    await applyTextScale(page, LARGE_TEXT_SCALE);
+    await waitForStableLayout(page);
+  }
 }
