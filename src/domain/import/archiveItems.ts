@@ -1,60 +1,61 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { isIsoDate } from '@/domain/dates';
 import { ARCHIVE_FORMAT, ARCHIVE_VERSION } from '@/domain/export/archiveManifest';
-import { CATEGORIES, CYCLES, DEFAULT_ITEM_FIELDS, ITEM_KINDS, NOTICE_PERIOD_UNITS } from '@/domain/item';
+import { CATEGORIES_BY_KIND, CYCLES, DEFAULT_ITEM_FIELDS, ITEM_KINDS, NOTICE_PERIOD_UNITS } from '@/domain/item';
 import * as limits from '@/domain/limits';
 
 import { ImportError } from './errors';
 import type { ImportEntry } from './types';
 
 function createIntegerSchema(minimum: number, maximum: number) {
-  return z.int().check(z.gte(minimum), z.lte(maximum));
+  return z.number().int().min(minimum).max(maximum);
 }
 
 /** Lengths count code points, as the server does, and it cannot store NUL. */
 function createTextSchema(minLength: number, maxLength: number) {
-  return z.string().check(
-    z.refine((text) => {
-      const { length } = Array.from(text);
-      return length >= minLength && length <= maxLength && !text.includes('\0');
-    }),
-  );
+  return z.string().refine((text) => {
+    const { length } = Array.from(text);
+    return length >= minLength && length <= maxLength && !text.includes('\0');
+  });
 }
 
-const dateSchema = z.string().check(z.refine(isIsoDate));
-const shortTextSchema = z.nullable(createTextSchema(0, limits.MAX_TEXT_FIELD_LENGTH));
+const dateSchema = z.string().refine(isIsoDate);
+const shortTextSchema = createTextSchema(0, limits.MAX_TEXT_FIELD_LENGTH).nullable();
 const nameSchema = createTextSchema(1, limits.MAX_NAME_LENGTH);
 
 const envelopeSchema = z.object({
   format: z.literal(ARCHIVE_FORMAT),
-  version: z.int(),
-  items: z.optional(z.unknown()),
+  version: z.number().int(),
+  items: z.unknown(),
 });
 
 /** Leaves out ownership, visibility and history, which belong to the account that made the archive. */
 const itemSchema = z
   .object({
     kind: z.enum(ITEM_KINDS),
-    category: z.enum(CATEGORIES),
+    category: z.enum([...CATEGORIES_BY_KIND.payment, ...CATEGORIES_BY_KIND.vehicle, ...CATEGORIES_BY_KIND.document]),
     name: nameSchema,
-    amountMinor: z.nullable(createIntegerSchema(0, limits.MAX_AMOUNT_MINOR)),
-    currency: z.nullable(z.string().check(z.regex(/^[A-Z]{3}$/))),
-    cycle: z.nullable(z.enum(CYCLES)),
+    amountMinor: createIntegerSchema(0, limits.MAX_AMOUNT_MINOR).nullable(),
+    currency: z
+      .string()
+      .regex(/^[A-Z]{3}$/)
+      .nullable(),
+    cycle: z.enum(CYCLES).nullable(),
     cycleInterval: createIntegerSchema(1, limits.MAX_CYCLE_INTERVAL),
-    billingDay: z.nullable(createIntegerSchema(1, 31)),
-    startDate: z.nullable(dateSchema),
+    billingDay: createIntegerSchema(1, 31).nullable(),
+    startDate: dateSchema.nullable(),
     nextDate: dateSchema,
     autoRenew: z.boolean(),
     reminderDays: createIntegerSchema(0, limits.MAX_REMINDER_DAYS),
     extraReminderDays: z
       .array(createIntegerSchema(0, limits.MAX_EXTRA_REMINDER_DAYS))
-      .check(z.maxLength(limits.MAX_EXTRA_REMINDER_COUNT)),
-    noticePeriodCount: z.nullable(createIntegerSchema(0, limits.MAX_NOTICE_PERIOD_COUNT)),
-    noticePeriodUnit: z.nullable(z.enum(NOTICE_PERIOD_UNITS)),
-    termEndDate: z.nullable(dateSchema),
-    trialEndDate: z.nullable(dateSchema),
-    lastPaymentDate: z.nullable(dateSchema),
+      .max(limits.MAX_EXTRA_REMINDER_COUNT),
+    noticePeriodCount: createIntegerSchema(0, limits.MAX_NOTICE_PERIOD_COUNT).nullable(),
+    noticePeriodUnit: z.enum(NOTICE_PERIOD_UNITS).nullable(),
+    termEndDate: dateSchema.nullable(),
+    trialEndDate: dateSchema.nullable(),
+    lastPaymentDate: dateSchema.nullable(),
     cancelled: z.boolean(),
     vehiclePlate: shortTextSchema,
     documentNumber: shortTextSchema,
@@ -65,22 +66,20 @@ const itemSchema = z
         z.object({
           path: z.string(),
           name: nameSchema,
-          sizeBytes: z.int(),
+          sizeBytes: z.number().int(),
         }),
       )
-      .check(z.maxLength(limits.MAX_ATTACHMENTS_PER_ITEM)),
+      .max(limits.MAX_ATTACHMENTS_PER_ITEM),
   })
-  .check(
-    z.refine((item) => item.amountMinor === null || item.currency !== null),
-    z.refine((item) => item.noticePeriodCount === null || item.noticePeriodUnit !== null),
-  );
+  .refine((item) => item.amountMinor === null || item.currency !== null)
+  .refine((item) => item.noticePeriodCount === null || item.noticePeriodUnit !== null);
 
 /** Validates a parsed `items.json`, and returns its items as private ones. */
 export function parseArchiveManifest(json: unknown): ImportEntry[] {
   const envelope = envelopeSchema.safeParse(json).data;
   if (!envelope) throw new ImportError('unknownArchive');
   if (envelope.version > ARCHIVE_VERSION) throw new ImportError('newerArchive');
-  const records = z.array(z.looseObject({})).safeParse(envelope.items).data;
+  const records = z.array(z.record(z.unknown())).safeParse(envelope.items).data;
   if (!records) throw new ImportError('damagedArchive');
   if (records.length === 0) throw new ImportError('noRows');
 

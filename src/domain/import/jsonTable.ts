@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { getDayOfMonth } from '@/domain/dates';
 
@@ -6,15 +6,15 @@ import { parseDate } from './dateText';
 import { ImportError } from './errors';
 import type { ImportTable } from './types';
 
-const cellSchema = z.nullish(z.union([z.string(), z.number(), z.boolean()]));
+const cellSchema = z.union([z.string(), z.number(), z.boolean()]).nullish();
 type Cell = z.infer<typeof cellSchema>;
 
 const recordsSchema = z.array(z.record(z.string(), cellSchema));
 
 const wallosDataSchema = z.object({
   format: z.literal('wallos-user-data'),
-  currencies: z.optional(z.array(z.object({ id: cellSchema, code: cellSchema }))),
-  categories: z.optional(z.array(z.object({ id: cellSchema, name: cellSchema }))),
+  currencies: z.array(z.object({ id: cellSchema, code: cellSchema })).optional(),
+  categories: z.array(z.object({ id: cellSchema, name: cellSchema })).optional(),
   subscriptions: z.array(
     z.object({
       name: cellSchema,
@@ -28,7 +28,7 @@ const wallosDataSchema = z.object({
       auto_renew: cellSchema,
       inactive: cellSchema,
       notify_days_before: cellSchema,
-      category_ids: z.nullish(z.array(cellSchema)),
+      category_ids: z.array(cellSchema).nullish(),
       notes: cellSchema,
       url: cellSchema,
     }),

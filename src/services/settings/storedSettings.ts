@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { LANGUAGES } from '@/i18n/languages';
 
@@ -8,21 +8,21 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 /** The settings that belong to the account, and so reach each of its phones. */
 export const userSettingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
-  languageOverride: z.nullable(z.enum(LANGUAGES)),
+  languageOverride: z.enum(LANGUAGES).nullable(),
   /** Null until the account's first phone reports its region's currency. */
-  defaultCurrency: z.nullable(z.string()),
+  defaultCurrency: z.string().nullable(),
   notifyHour: z.number(),
   mutedItemIds: z.array(z.string()),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
 export const storedSettingsSchema = z.object({
-  userId: z.nullable(z.string()),
+  userId: z.string().nullable(),
   /** The values that the server last confirmed. */
   syncedValues: userSettingsSchema,
-  pendingChanges: z.partial(userSettingsSchema),
+  pendingChanges: userSettingsSchema.partial(),
   /** The interface language that this phone last gave the server, which writes mail in it. */
-  reportedLanguage: z.nullable(z.enum(LANGUAGES)),
+  reportedLanguage: z.enum(LANGUAGES).nullable(),
 });
 export type StoredSettings = z.infer<typeof storedSettingsSchema>;
 
