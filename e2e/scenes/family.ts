@@ -37,13 +37,19 @@ scene('family owner', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'family-full');
 });
 
-scene('family member', async ({ openPhone, seeder, capture }) => {
+scene('family member', async ({ openPhone, seeder, apiUrl, capture }) => {
   const { owner } = await seedHousehold(seeder);
   await seeder.createItems(owner, [{ name: 'Cottage insurance', category: 'insurance', visibility: 'family' }]);
   const invitee = await seeder.signUp({ displayName: 'Anna' });
-  const phone = await openPhone({ account: invitee });
+  const phone = await openPhone();
   const { page } = phone;
+  await page.route(`${apiUrl}/family`, (route) => route.abort());
+  await phone.signIn(invitee);
   await openFamily(page);
+  await expect(page.getByText("Couldn't load your family")).toBeVisible();
+  await capture(phone, 'family-offline');
+  await page.unroute(`${apiUrl}/family`);
+  await phone.synchronize();
   await capture(phone, 'family-none');
   await pressButton(page, 'Back');
 
@@ -56,6 +62,10 @@ scene('family member', async ({ openPhone, seeder, capture }) => {
   await openItem(page, 'Cottage insurance');
   await page.getByRole('button', { name: /^Keep a private copy/ }).scrollIntoViewIfNeeded();
   await capture(phone, 'family-item-ownership');
+  await pressButton(page, /^Keep a private copy/);
+  await capture(phone, 'family-private-copy');
+  await pressButton(page, 'Keep a copy');
+  await expect(page.getByText('Private copy saved')).toBeVisible();
   await pressButton(page, 'Back');
 
   await openFamily(page);

@@ -66,7 +66,7 @@ function LockScreen({ onUnlock }: { onUnlock: () => Promise<void> }): ReactEleme
 
 const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
-  // `display: 'none'` would unmount the native views, and with them each scroll position and the stack's screens.
+  // `display: 'none'` would unmount the native views and lose their scroll positions.
   hidden: { opacity: 0, pointerEvents: 'none' },
   screen: { paddingHorizontal: spacing.xl, backgroundColor: colors.page },
 }));

@@ -77,6 +77,6 @@ const useStyles = createStyles(({ colors }) => ({
   invalidBox: { borderColor: colors.danger },
   disabledBox: { borderColor: colors.divider, backgroundColor: colors.inset },
   caret: { width: 2, height: 24, borderRadius: 1, backgroundColor: colors.primary },
-  // iOS sends no touches to a view with an opacity below 0.01, and Android draws `transparent` text in black.
+  // iOS sends no touches to a view with an opacity below 0.01.
   input: { opacity: 0.02, color: colors.card, fontSize: 1, outlineWidth: 0, outlineStyle: 'solid' },
 }));

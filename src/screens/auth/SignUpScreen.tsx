@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormField } from '@/components/account/FormField';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/design-system';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { signUpSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useServerForm } from '@/hooks/account/useServerForm';
@@ -20,6 +21,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
     errorFields: { email_taken: 'email', invalid_request: 'email' },
     onSubmit: auth.signUp,
   });
+  const { allowExit } = useDiscardConfirmation(form.isDirty);
+
+  function switchToSignIn(): void {
+    allowExit();
+    navigation.replace('SignIn', { email: form.getValues('email') });
+  }
 
   return (
     <AuthScreen
@@ -50,12 +57,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         isLast
         onSubmitEditing={form.submit}
       />
-      <Button
-        compact
-        variant="text"
-        label={t('account.signUp.signInInstead')}
-        onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
-      />
+      <Button compact variant="text" label={t('account.signUp.signInInstead')} onPress={switchToSignIn} />
     </AuthScreen>
   );
 }

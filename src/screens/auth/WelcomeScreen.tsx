@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/account/Logo';
@@ -11,9 +11,12 @@ import { createStyles, spacing } from '@/theme';
 
 import { WelcomeIllustration } from './WelcomeIllustration';
 
+const MIN_HEIGHT_FOR_LARGE_TITLE = 700;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const { t } = useLocalizer();
   const signOutReason = useSignOutReason();
 
@@ -29,7 +32,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         )}
         <WelcomeIllustration />
         <Column gap="sm" style={styles.pitch}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant={height < MIN_HEIGHT_FOR_LARGE_TITLE ? 'heading' : 'title'}>
             {t('account.welcome.title')}
           </Text>
           <Text color="body">{t('account.welcome.message')}</Text>
