@@ -16,3 +16,11 @@ export function splitIntoBatches<T>(rows: readonly T[]): T[][] {
 export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
+
+/**
+ * A FROM clause with one row per element, as the JSON column `value`. For thousands of rows, one parameter is much
+ * faster than Drizzle's `values`. The ORDER BY also keeps SQLite from reading a following ON CONFLICT as a join.
+ */
+export function fromJsonRows(rows: readonly object[]): SQL {
+  return sql`from json_each(${JSON.stringify(rows)}) order by key`;
+}

@@ -3,7 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm/sql';
 import type { Item } from '@/domain/item';
 import { applyChanges } from '@/domain/sync/applyChanges';
 
-import { isInList, splitIntoBatches } from '../batching';
+import { fromJsonRows, isInList } from '../batching';
 import type { Connection } from '../database';
 import { items } from '../schema/items';
 import { groupChangesByItemId, listChanges } from './outbox';
@@ -35,12 +35,10 @@ export async function listItems(connection: Connection, userId: string, itemIds?
 }
 
 export async function saveItemRows(connection: Connection, rows: readonly ItemRow[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    await connection
-      .insert(items)
-      .values(batch)
-      .onConflictDoUpdate({ target: items.id, set: { state: sql`excluded.state`, snapshot: sql`excluded.snapshot` } });
-  }
+  await connection
+    .insert(items)
+    .select(sql`select value ->> 'id', value ->> 'state', value -> 'snapshot' ${fromJsonRows(rows)}`)
+    .onConflictDoUpdate({ target: items.id, set: { state: sql`excluded.state`, snapshot: sql`excluded.snapshot` } });
 }
 
 export async function markStoredItemsUnverified(connection: Connection): Promise<void> {

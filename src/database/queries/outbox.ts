@@ -1,8 +1,8 @@
-import { asc } from 'drizzle-orm/sql';
+import { asc, sql } from 'drizzle-orm/sql';
 
 import type { ItemChange } from '@/domain/sync/types';
 
-import { isInList, splitIntoBatches } from '../batching';
+import { fromJsonRows, isInList } from '../batching';
 import type { Connection } from '../database';
 import { outbox } from '../schema/items';
 
@@ -14,7 +14,9 @@ const CHANGE_COLUMNS = {
 };
 
 export async function appendChanges(connection: Connection, changes: readonly ItemChange[]): Promise<void> {
-  for (const batch of splitIntoBatches(changes)) await connection.insert(outbox).values(batch);
+  // A null `sequence` takes the next number.
+  const columns = sql`null, value ->> 'id', value ->> 'itemId', value ->> 'updatedAt', value -> 'changedFields'`;
+  await connection.insert(outbox).select(sql`select ${columns} ${fromJsonRows(changes)}`);
 }
 
 export async function listOldestChanges(connection: Connection, maxCount: number): Promise<ItemChange[]> {

@@ -31,6 +31,17 @@ test('text is stored as typed, however often it is saved', async () => {
   expect(await listItemNames(await phone.restart())).toEqual([`AT&T <b> 'Ř' "100%"`]);
 });
 
+test.each(['💳 保险 बीमा', 'line\nbreak\ttab \\n \\u0041', 'NUL \u0000 and half an emoji \ud83d'])(
+  'the notes %j are stored unchanged',
+  async (notes) => {
+    const { phone } = await createSyncFixture();
+
+    const item = await phone.items.createItem(buildItem({ notes }));
+
+    expect(item.notes).toBe(notes);
+  },
+);
+
 test('createItems returns the items in the order given and reports progress', async () => {
   const { phone } = await createSyncFixture();
   const names = Array.from({ length: 600 }, (_, index) => `Item ${index}`);
