@@ -13,7 +13,7 @@ import { createMailbox } from './server/mailbox';
 import { startMailSink } from './server/mailSink';
 import { findFreePort, LOOPBACK_HOST } from './server/ports';
 import { createSeeder } from './server/seeder';
-import { buildServerEnvironment, migrateDatabase, startApiProcess, stopProcess } from './server/serverProcess';
+import { buildServerEnvironment, runServerCommand, startApiProcess, stopProcess } from './server/serverProcess';
 import { waitUntil } from './server/waitUntil';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -73,7 +73,7 @@ async function startBackend(): Promise<void> {
     jwtSecret: JWT_SECRET,
     smtpPort: mailSink.smtpPort,
   });
-  await migrateDatabase(environment);
+  await runServerCommand('migrate', environment);
   // All interfaces, so that a phone can connect.
   const onOutput = (text: string): boolean => isSeeded && process.stdout.write(text);
   superviseProcess('The API', await startApiProcess(environment, { host: '0.0.0.0', port: API_PORT, onOutput }));

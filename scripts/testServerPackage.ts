@@ -6,6 +6,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { createSeeder } from '../dev/server/seeder';
+import { POETRY_VIRTUAL_ENVIRONMENT } from '../dev/server/serverProcess';
 import { startServer } from '../dev/server/startServer';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -24,10 +25,10 @@ function buildWheel(): string {
 
 async function testInstallation(name: string, requirement: string): Promise<void> {
   const environmentDirectory = path.join(temporaryDirectory, `${name}-environment`);
-  runCommand(path.join(PROJECT_DIRECTORY, 'server', '.venv', 'bin', 'python'), '-m', 'venv', environmentDirectory);
+  runCommand(path.join(POETRY_VIRTUAL_ENVIRONMENT, 'bin', 'python'), '-m', 'venv', environmentDirectory);
   runCommand(path.join(environmentDirectory, 'bin', 'pip'), 'install', '--quiet', '--no-compile', requirement);
 
-  const server = await startServer({ executable: path.join(environmentDirectory, 'bin', 'foredue') });
+  const server = await startServer({ virtualEnvironment: environmentDirectory });
   try {
     // Verifying the address also proves that the mail catalogues are packaged.
     const seeder = createSeeder(server);

@@ -9,8 +9,7 @@ import axios from 'axios';
 import { LOOPBACK_HOST } from './ports';
 import { waitUntil } from './waitUntil';
 
-/** The console script that `poetry -C server install` creates. */
-export const SERVER_EXECUTABLE = path.join(__dirname, '..', '..', 'server', '.venv', 'bin', 'foredue');
+export const POETRY_VIRTUAL_ENVIRONMENT = path.join(__dirname, '..', '..', 'server', '.venv');
 
 const UNREACHABLE_RATE_LIMIT = '1000000';
 
@@ -26,8 +25,8 @@ interface ServerResources {
 export interface ApiProcessOptions {
   host: string;
   port: number;
-  /** Defaults to the checkout's own console script. */
-  executable?: string;
+  /** The directory in which the server is installed. Defaults to the checkout's. */
+  virtualEnvironment?: string;
   /** Receives the API's log. */
   onOutput?: (text: string) => void;
 }
@@ -51,19 +50,32 @@ export function buildServerEnvironment(resources: ServerResources): ServerEnviro
   };
 }
 
-export async function migrateDatabase(environment: ServerEnvironment, executable = SERVER_EXECUTABLE): Promise<void> {
-  if (!existsSync(executable)) {
+/** Names the interpreter too, because `poetry -C server install` writes a relative path in the script's shebang. */
+function getCommand(virtualEnvironment: string): { interpreter: string; script: string } {
+  const script = path.join(virtualEnvironment, 'bin', 'foredue');
+  if (!existsSync(script)) {
     throw new Error("The server's packages are not installed. Run `poetry -C server install`.");
   }
-  await promisify(execFile)(executable, ['migrate'], { env: { ...process.env, ...environment } });
+  return { interpreter: path.join(virtualEnvironment, 'bin', 'python'), script };
+}
+
+/** Runs a maintenance command, such as `foredue migrate`, to its end. */
+export async function runServerCommand(
+  commandName: string,
+  environment: ServerEnvironment,
+  virtualEnvironment = POETRY_VIRTUAL_ENVIRONMENT,
+): Promise<void> {
+  const { interpreter, script } = getCommand(virtualEnvironment);
+  await promisify(execFile)(interpreter, [script, commandName], { env: { ...process.env, ...environment } });
 }
 
 /** Starts the API and resolves when it reports healthy. */
 export async function startApiProcess(
   environment: ServerEnvironment,
-  { host, port, executable = SERVER_EXECUTABLE, onOutput }: ApiProcessOptions,
+  { host, port, virtualEnvironment = POETRY_VIRTUAL_ENVIRONMENT, onOutput }: ApiProcessOptions,
 ): Promise<ChildProcess> {
-  const child = spawn(executable, ['serve', '--host', host, '--port', String(port)], {
+  const { interpreter, script } = getCommand(virtualEnvironment);
+  const child = spawn(interpreter, [script, 'serve', '--host', host, '--port', String(port)], {
     env: { ...process.env, ...environment },
   });
   let outputTail = '';

@@ -9,7 +9,7 @@ import { startMailSink } from './mailSink';
 import { findFreePort, LOOPBACK_HOST } from './ports';
 import {
   buildServerEnvironment,
-  migrateDatabase,
+  runServerCommand,
   startApiProcess,
   stopProcess,
   type ApiProcessOptions,
@@ -31,13 +31,13 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-interface TestServerOptions extends Pick<ApiProcessOptions, 'executable' | 'onOutput'> {
+interface TestServerOptions extends Pick<ApiProcessOptions, 'virtualEnvironment' | 'onOutput'> {
   /** Settings that replace the defaults. */
   environment?: ServerEnvironment;
 }
 
 /** Starts the real API on a free port, with a migrated database, an attachment directory and an SMTP sink of its own. */
-export async function startServer({ environment: overrides, executable, onOutput }: TestServerOptions = {}): Promise<TestServer> {
+export async function startServer({ environment: overrides, virtualEnvironment, onOutput }: TestServerOptions = {}): Promise<TestServer> {
   const databaseName = `foredue_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDevelopmentDatabaseUrl(), databaseName);
   await createDatabaseIfMissing(databaseUrl);
@@ -48,7 +48,7 @@ export async function startServer({ environment: overrides, executable, onOutput
     ...buildServerEnvironment({ databaseUrl, attachmentDirectory, jwtSecret, smtpPort: mailSink.smtpPort }),
     ...overrides,
   };
-  const processOptions = { host: LOOPBACK_HOST, port: await findFreePort(), executable, onOutput };
+  const processOptions = { host: LOOPBACK_HOST, port: await findFreePort(), virtualEnvironment, onOutput };
 
   async function releaseResources(): Promise<void> {
     mailSink.stop();
@@ -57,7 +57,7 @@ export async function startServer({ environment: overrides, executable, onOutput
   }
 
   try {
-    await migrateDatabase(environment, executable);
+    await runServerCommand('migrate', environment, virtualEnvironment);
     let apiProcess = await startApiProcess(environment, processOptions);
     const kill = (): Promise<void> => stopProcess(apiProcess, 'SIGKILL');
     return {

@@ -1,8 +1,5 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { dropDatabase, queryDatabase, replaceDatabaseName } from '../server/database';
-import { SERVER_EXECUTABLE } from '../server/serverProcess';
+import { runServerCommand } from '../server/serverProcess';
 import type { TestServer } from '../server/startServer';
 
 /**
@@ -24,7 +21,7 @@ export async function restoreServerAfter<T>(server: TestServer, changeData: () =
     await server.kill();
     await dropDatabase(server.databaseUrl);
     await queryDatabase(maintenanceUrl, `ALTER DATABASE ${backupName} RENAME TO ${name}`);
-    await promisify(execFile)(SERVER_EXECUTABLE, ['rotate-epoch'], { env: { ...process.env, ...server.environment } });
+    await runServerCommand('rotate-epoch', server.environment);
     await server.restart();
   }
 }
