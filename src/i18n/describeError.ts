@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ErrorCode } from '@/api/generated';
 
@@ -10,7 +10,7 @@ type MessageCode = Exclude<keyof typeof englishErrors, 'retryInMinutes'>;
 // The annotation makes the compiler require a message for every code of the server.
 const MESSAGES: Record<ErrorCode, string> = englishErrors;
 
-const codedErrorSchema = z.object({ code: z.string(), retryAfterSeconds: z.nullish(z.number()) });
+const codedErrorSchema = z.object({ code: z.string(), retryAfterSeconds: z.number().nullish() });
 
 function hasMessage(code: string): code is MessageCode {
   return Object.hasOwn(MESSAGES, code);

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits';
 
@@ -7,24 +7,35 @@ export type AccountFieldError =
   'nameRequired' | 'nameTooLong' | 'emailInvalid' | 'passwordRequired' | 'passwordTooShort' | 'passwordTooLong';
 
 /** Counts code points, as the server does; `String.length` counts an emoji twice. */
-function requireLength(min: number, max: number, error: AccountFieldError): z.core.$ZodCheck<string> {
-  return z.refine<string>((text) => [...text].length >= min && [...text].length <= max, error);
+function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+function buildIssue(message: AccountFieldError): { message: string } {
+  return { message };
 }
 
 const displayName = z
   .string()
-  .check(z.trim(), requireLength(1, Infinity, 'nameRequired'), requireLength(0, MAX_NAME_LENGTH, 'nameTooLong'));
+  .trim()
+  .min(1, buildIssue('nameRequired'))
+  .refine((text) => countCharacters(text) <= MAX_NAME_LENGTH, buildIssue('nameTooLong'));
 
-// The server decides what an address is; this only catches slips before a request is sent.
+// The server decides what an address is; this only catches typing errors before a request is sent.
 const email = z
   .string()
-  .check(z.trim(), z.toLowerCase(), z.regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, 'emailInvalid' satisfies AccountFieldError));
+  .trim()
+  .toLowerCase()
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, buildIssue('emailInvalid'));
 
-const maxPasswordLength = requireLength(0, MAX_PASSWORD_LENGTH, 'passwordTooLong');
-const password = z.string().check(requireLength(1, Infinity, 'passwordRequired'), maxPasswordLength);
-const newPassword = z
+const boundedPassword = z
   .string()
-  .check(requireLength(MIN_PASSWORD_LENGTH, Infinity, 'passwordTooShort'), maxPasswordLength);
+  .refine((text) => countCharacters(text) <= MAX_PASSWORD_LENGTH, buildIssue('passwordTooLong'));
+const password = boundedPassword.refine((text) => text !== '', buildIssue('passwordRequired'));
+const newPassword = boundedPassword.refine(
+  (text) => countCharacters(text) >= MIN_PASSWORD_LENGTH,
+  buildIssue('passwordTooShort'),
+);
 
 export const signUpSchema = z.object({ displayName, email, password: newPassword });
 export const signInSchema = z.object({ email, password });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { ApiError } from '@/api/ApiError';
 import type { ErrorCode } from '@/api/generated';
@@ -8,7 +8,7 @@ import type { ErrorCode } from '@/api/generated';
 import { useErrorMessage } from '../useErrorMessage';
 
 interface ServerFormOptions<Values extends FieldValues> {
-  schema: z.ZodMiniType<Values, Values>;
+  schema: z.ZodType<Values, z.ZodTypeDef, Values>;
   defaultValues: DefaultValues<Values>;
   onSubmit(values: Values): Promise<unknown>;
   /** The field that shows each server error. Any other failure becomes `errorMessage`. */
