@@ -53,7 +53,6 @@ export type StackNavigation = NativeStackNavigationProp<StackParamList>;
 
 declare global {
   // React Navigation types `useNavigation` through this global interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParamList {}

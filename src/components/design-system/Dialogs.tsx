@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { ListCard } from './Card';
 import { ChoiceRow } from './ChoiceRow';
 import { ListRow, type RowContentProps } from './ListRow';
+import { waitForSheetsToClose } from './presentedSheets';
 import { Sheet } from './Sheet';
 
 export interface ConfirmOptions {
@@ -26,7 +27,7 @@ export interface ChooseOptions<Value> {
   selectedValue?: Value;
 }
 
-/** Each promise settles once its sheet is gone, so the caller can open another. Call neither from an open sheet. */
+/** A dialog opens once no other sheet is on screen, and its promise settles once its own sheet is gone. */
 interface Dialogs {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   /** Resolves to undefined when the user closes the sheet. */
@@ -53,8 +54,10 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   const [answer, setAnswer] = useState<{ result: unknown } | null>(null);
 
   const dialogs = useMemo((): Dialogs => {
-    const openDialog = (request: Omit<DialogRequest, 'resolve'>): Promise<unknown> =>
-      new Promise((resolve) => setQueue((requests) => [...requests, { ...request, resolve }]));
+    const openDialog = async (request: Omit<DialogRequest, 'resolve'>): Promise<unknown> => {
+      await waitForSheetsToClose();
+      return new Promise((resolve) => setQueue((requests) => [...requests, { ...request, resolve }]));
+    };
     return {
       confirm: async (options) =>
         (await openDialog({

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { IconName, TintName } from '@/theme';
+import { type IconName, spacing, type TintName } from '@/theme';
 
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { RowFrame } from './RowFrame';
 import { Text } from './Text';
 
@@ -18,14 +18,22 @@ export interface RowContentProps {
   destructive?: boolean;
 }
 
-export function RowContent({ title, subtitle, icon, tint, leading, destructive }: RowContentProps): ReactElement {
+export function RowContent(props: RowContentProps & { value?: string }): ReactElement {
+  const { title, subtitle, value, icon, tint, leading, destructive } = props;
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tint={destructive ? 'red' : tint} size={38} />)}
       <Column fill>
-        <Text variant="bodyMedium" color={destructive ? 'danger' : 'heading'}>
-          {title}
-        </Text>
+        <Row wrap justify="space-between" style={{ columnGap: spacing.md }}>
+          <Text variant="bodyMedium" color={destructive ? 'danger' : 'heading'}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="small" color="muted">
+              {value}
+            </Text>
+          )}
+        </Row>
         {!!subtitle && (
           <Text variant="small" color="muted">
             {subtitle}
@@ -57,12 +65,7 @@ export function ListRow({ value, trailing, accessory, onPress, disabled, ...cont
       disabled={disabled}
       accessory={accessory}
     >
-      <RowContent {...content} />
-      {!!value && (
-        <Text variant="small" color="muted" align="right" style={{ maxWidth: '40%' }}>
-          {value}
-        </Text>
-      )}
+      <RowContent {...content} value={value} />
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
     </RowFrame>

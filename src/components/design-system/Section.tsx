@@ -16,7 +16,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action, note }: SectionHeaderProps): ReactElement {
   return (
-    <Row gap="md" justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="overline" color="muted">
         {title}
       </Text>
@@ -61,7 +61,7 @@ export function Section({ footer, children, ...header }: SectionProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: spacing.xxl, paddingHorizontal: spacing.xs },
+  header: { columnGap: spacing.md, alignContent: 'center', minHeight: spacing.xxl, paddingHorizontal: spacing.xs },
   // The negative margin keeps a full-size touch target from making the header taller.
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, marginVertical: -10, justifyContent: 'center' },
   footer: { paddingHorizontal: spacing.xs },

@@ -10,6 +10,7 @@ import { createStyles, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { usePresentedSheet } from './presentedSheets';
 import { Text } from './Text';
 
 /** True while the app is locked. A sheet is a window of its own, which the lock screen would not cover. */
@@ -67,6 +68,7 @@ function SheetPanel(props: Omit<SheetProps, 'visible' | 'onClosed'>): ReactEleme
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useLocalizer();
+  usePresentedSheet();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);

@@ -12,7 +12,8 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-const LARGE_FONT_SIZE = 32;
+/** Body text doubles with the system's text size. Headings stop at this size, so that a long word still fits. */
+const MAX_SCALED_FONT_SIZE = 36;
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.55;
 
 export function Text({ variant = 'body', color = 'heading', tint, align, style, ...props }: TextProps): ReactElement {
@@ -21,7 +22,7 @@ export function Text({ variant = 'body', color = 'heading', tint, align, style, 
   const font = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={font.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={Math.min(2, Math.max(1, MAX_SCALED_FONT_SIZE / font.fontSize))}
       {...props}
       style={[
         font,

@@ -46,14 +46,12 @@ export function CategoryChart({ totals, currency, onSelectCategory }: CategoryCh
               onPress={() => onSelectCategory(category)}
               style={styles.row}
             >
-              <Row gap="sm">
-                <Icon name={icon} tint={tint} size={16} />
-                <Text variant="smallMedium" style={styles.name}>
-                  {name}
-                </Text>
-                <Text variant="smallBold" align="right">
-                  {amount}
-                </Text>
+              <Row wrap justify="space-between" style={styles.labels}>
+                <Row gap="sm" style={styles.name}>
+                  <Icon name={icon} tint={tint} size={16} />
+                  <Text variant="smallMedium">{name}</Text>
+                </Row>
+                <Text variant="smallBold">{amount}</Text>
               </Row>
               <Bar percentage={(100 * yearlyMinor) / highestMinor} color={tints[tint].accent} />
             </Touchable>
@@ -85,7 +83,8 @@ function Bar({ percentage, color }: { percentage: number; color: string }): Reac
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.sm },
   row: { minHeight: sizes.touchTarget, gap: 6, paddingVertical: spacing.sm },
-  name: { flex: 1 },
+  labels: { columnGap: spacing.sm },
+  name: { maxWidth: '100%' },
   track: { borderRadius: BAR_HEIGHT / 2 },
   growth: { transformOrigin: 'left' },
 });
