@@ -1,11 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Column, FittedFigure, Icon, Row, Text, Touchable } from '@/components/design-system';
+import { Column, FittedFigure, GradientCard, Icon, Row, Text, Touchable } from '@/components/design-system';
 import type { CurrencyTotal } from '@/domain/totals';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { createStyles, radii, sizes, spacing, useTheme } from '@/theme';
+import { createStyles, radii, sizes, spacing } from '@/theme';
 
 interface TotalsCardProps {
   total: CurrencyTotal;
@@ -16,13 +14,10 @@ interface TotalsCardProps {
 
 export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
   const styles = useStyles();
-  const { gradient } = useTheme();
   const { t, formatMoney } = useLocalizer();
 
   return (
-    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
-      <View style={[styles.circle, styles.smallCircle]} />
-      <View style={[styles.circle, styles.largeCircle]} />
+    <GradientCard>
       <Column accessible testID="monthly-total">
         <Text variant="overline" color="onGradientMuted">
           {t('items.dashboard.monthlyTotal')}
@@ -62,7 +57,7 @@ export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrenc
           );
         })}
       </Column>
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
@@ -81,10 +76,6 @@ function Figure({ label, value, testID }: { label: string; value: string; testID
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radii.sheet, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radii.pill },
-  smallCircle: { width: 120, height: 120, top: -80, right: 70, backgroundColor: colors.gradientPanel },
-  largeCircle: { width: 160, height: 160, top: -64, right: -40, backgroundColor: colors.gradientGlow },
   panel: { paddingHorizontal: spacing.md, borderRadius: radii.card, backgroundColor: colors.gradientPanel },
   figure: { flexGrow: 1, maxWidth: '100%', paddingVertical: 10, gap: 2 },
   currencyRow: {
