@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import './preview/frame.css';
+import './preview/frame';
 
 import { registerRootComponent } from 'expo';
 

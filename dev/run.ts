@@ -22,6 +22,7 @@ const ATTACHMENT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'attachments
 const JWT_SECRET = 'development-only-secret-0123456789abcdef';
 
 const childProcesses: ChildProcess[] = [];
+let isReady = false;
 let isStopping = false;
 
 async function stopAll(exitCode: number, message?: string): Promise<void> {
@@ -61,9 +62,9 @@ async function startBackend(): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
   await mkdir(ATTACHMENT_DIRECTORY, { recursive: true });
 
-  let isSeeded = false;
   const mailSink = await startMailSink(({ to, subject, text }) => {
-    if (isSeeded) {
+    // The demo household's own mail arrives earlier.
+    if (isReady) {
       console.log(`\nMail to ${to}: ${subject}\n${text}`);
     }
   });
@@ -74,8 +75,9 @@ async function startBackend(): Promise<void> {
     smtpPort: mailSink.smtpPort,
   });
   await runServerCommand('migrate', environment);
+  // A line for each request would scroll the mailed codes out of sight.
+  const onOutput = (text: string): boolean => process.stdout.write(text.replace(/^INFO:.*\n/gm, ''));
   // All interfaces, so that a phone can connect.
-  const onOutput = (text: string): boolean => isSeeded && process.stdout.write(text);
   superviseProcess('The API', await startApiProcess(environment, { host: '0.0.0.0', port: API_PORT, onOutput }));
 
   const users = await queryDatabase(databaseUrl, 'SELECT 1 FROM app_user LIMIT 1');
@@ -83,7 +85,6 @@ async function startBackend(): Promise<void> {
     const apiUrl = `http://${LOOPBACK_HOST}:${API_PORT}`;
     await seedHousehold(createSeeder({ apiUrl, mailbox: createMailbox(mailSink.url) }), DEMO_LOGINS);
   }
-  isSeeded = true;
 }
 
 async function startMetro(name: string, port: number, expoArguments: string[], environment: object): Promise<void> {
@@ -93,9 +94,11 @@ async function startMetro(name: string, port: number, expoArguments: string[], e
     {
       cwd: PROJECT_DIRECTORY,
       env: { EXPO_OFFLINE: '1', BROWSER: 'none', ...process.env, ...environment },
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
+  // Through a pipe, Expo does not offer keyboard commands and Expo Go, neither of which works here.
+  child.stdout.pipe(process.stdout);
   superviseProcess(name, child);
   const statusUrl = `http://localhost:${port}/status`;
   await waitUntil(name, () => axios.get(statusUrl, { proxy: false }).catch(() => undefined), 120_000);
@@ -111,6 +114,7 @@ async function startAll(): Promise<void> {
     startMetro('The preview', PREVIEW_PORT, ['dev', '--web'], {}),
   ]);
 
+  isReady = true;
   const { owner, member } = DEMO_LOGINS;
   console.log(`
 Foredue is running. Ctrl-C stops it.
