@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'src/api/generated',
+  // A running Metro loses track of a directory that is deleted and created again.
+  output: { path: 'src/api/generated', clean: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
