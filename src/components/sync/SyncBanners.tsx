@@ -35,7 +35,7 @@ export function SyncBanners(): ReactElement {
           actions={[{ label: t('common.retry'), onPress: synchronize, disabled: phase === 'syncing' }]}
         />
       )}
-      {progress && (
+      {progress && !isOffline && (
         <Banner
           icon="cloud-download-outline"
           tint="blue"
