@@ -23,6 +23,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version=version("foredue"),
         lifespan=lifespan,
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         redirect_slashes=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={

@@ -31,7 +31,7 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_from: str
+    smtp_from: Annotated[str, Field(pattern=r"\S@\S")]
 
     code_resend_interval_seconds: NonNegativeInt = 60
     rate_limit_sign_in_per_ip: PositiveInt = 60

@@ -1,24 +1,13 @@
 """The engine, and column helpers for the table models."""
 
-from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any
 
-from pydantic_core import to_json
 from sqlalchemy import (
-    JSON,
     URL,
     Enum,
-    Select,
-    Table,
-    Text,
-    bindparam,
-    cast,
-    func,
-    literal_column,
     make_url,
-    select,
 )
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import SQLModel
@@ -27,8 +16,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from foredue.config import DatabaseSettings
 
 SessionFactory = async_sessionmaker[AsyncSession]
-# Column values by name. Bulk paths use these because ORM objects are several times slower.
-Row = dict[str, Any]
 
 SQLModel.metadata.naming_convention = {
     "pk": "pk_%(table_name)s",
@@ -48,6 +35,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         build_driver_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_pre_ping=True,
         hide_parameters=True,
         # JIT compilation of a pull takes longer than the pull itself.
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
@@ -72,23 +60,3 @@ def build_enum_type(enum_class: type[StrEnum], constraint_name: str) -> Any:
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
-
-
-def get_table(model: type[SQLModel]) -> Table:
-    """Return the table of `model`, for bulk statements that bypass the ORM."""
-    return SQLModel.metadata.tables[str(model.__tablename__)]
-
-
-def select_json_rows(table: Table, column_names: Iterable[str]) -> Select[Any]:
-    """Select rows of `table`'s type from the `rows` parameter, which `dump_rows` builds.
-
-    One JSON parameter writes a batch several times faster than a parameter list.
-    """
-    rows = func.json_populate_recordset(
-        literal_column(f"NULL::{table.name}"), cast(bindparam("rows", type_=Text), JSON)
-    )
-    return select(rows.table_valued(*column_names))
-
-
-def dump_rows(rows: Sequence[Row]) -> str:
-    return to_json(rows).decode()

@@ -40,7 +40,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings or Settings()
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=3, exclude_content_types=("application/pdf",))
+    app.add_middleware(GZipMiddleware, compresslevel=5, exclude_content_types=("application/pdf",))
     app.add_middleware(
         CORSMiddleware,
         allow_origins=app.state.settings.cors_origins,

@@ -30,10 +30,8 @@ def run_sql(database_url):
 
 @pytest.fixture(scope="session")
 def mailbox():
-    mailbox = Mailbox()
-    mailbox.start()
-    yield mailbox
-    mailbox.stop()
+    with Mailbox().run() as mailbox:
+        yield mailbox
 
 
 @pytest.fixture(scope="session")

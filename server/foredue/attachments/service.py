@@ -18,7 +18,7 @@ from foredue.errors import ApiError, ErrorCode
 from foredue.family.household import Household, lock_household
 from foredue.items.access import IS_READABLE
 from foredue.items.models import Item
-from foredue.sync.revisions import renew_revisions
+from foredue.sync.revisions import renew_items
 
 MAX_ATTACHMENTS_PER_ITEM = 20
 
@@ -146,8 +146,7 @@ async def get_readable_attachment(
 
 
 async def renew_item(db: AsyncSession, household: Household, item: Item) -> None:
-    reader_ids = household.get_reader_ids(item.owner_id, item.group_id)
-    await renew_revisions(db, {reader_id: [item.id] for reader_id in reader_ids})
+    await renew_items(db, household, item.owner_id, {item.id: item.group_id})
 
 
 def build_not_found_error(key: UUID) -> ApiError:

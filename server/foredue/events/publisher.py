@@ -13,9 +13,13 @@ REVOCATION_CHANNEL = "foredue_revocation"
 NOTIFY = select(func.pg_notify(bindparam("channel"), bindparam("payload")))
 
 
+def build_change_event(user_ids: Collection[UUID]) -> dict[str, str]:
+    """Return the parameters of `NOTIFY`."""
+    return {"channel": CHANGE_CHANNEL, "payload": " ".join(str(user_id) for user_id in user_ids)}
+
+
 async def publish_change(db: AsyncSession, user_ids: Collection[UUID]) -> None:
-    payload = " ".join(str(user_id) for user_id in user_ids)
-    await db.exec(NOTIFY, params={"channel": CHANGE_CHANNEL, "payload": payload})
+    await db.exec(NOTIFY, params=build_change_event(user_ids))
 
 
 async def publish_revocation(db: AsyncSession, user_id: UUID) -> None:

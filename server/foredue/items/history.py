@@ -1,12 +1,13 @@
 """Records changes of an item's price and date."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, insert, select
+from sqlalchemy import any_, delete, func, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.database import Row, dump_rows, get_table, select_json_rows
+from foredue.bulk_sql import Row, dump_rows, get_table, read_json_rows
 from foredue.items.models import HistoryEntry, HistoryField
 
 MAX_ENTRIES_PER_ITEM = 100
@@ -15,26 +16,19 @@ COLUMNS_BY_FIELD = {
     HistoryField.DATE: ("next_date",),
 }
 
-history = get_table(HistoryEntry)
-inserted_names = [column.name for column in history.c if column.name != "id"]
-INSERT_ENTRIES = insert(history).from_select(
-    inserted_names, select_json_rows(history, inserted_names)
+entry = get_table(HistoryEntry)
+edited_item = read_json_rows("items", [entry.c.item_id])
+oldest_entries = (
+    select(entry.c.id)
+    .where(entry.c.item_id == edited_item.c.item_id)
+    .order_by(entry.c.id.desc())
+    .offset(MAX_ENTRIES_PER_ITEM)
+    .correlate(edited_item)
+    .lateral()
 )
-
-ranked_entries = (
-    select(
-        history.c.id,
-        func.row_number()
-        .over(partition_by=history.c.item_id, order_by=history.c.id.desc())
-        .label("rank"),
-    )
-    .where(history.c.item_id == any_(bindparam("item_ids", type_=ARRAY(Uuid))))
-    .subquery()
-)
-DELETE_OLDEST_ENTRIES = delete(history).where(
-    history.c.id.in_(
-        select(ranked_entries.c.id).where(ranked_entries.c.rank > MAX_ENTRIES_PER_ITEM)
-    )
+oldest_ids = select(oldest_entries).select_from(edited_item.join(oldest_entries, true()))
+DELETE_OLDEST_ENTRIES = delete(entry).where(
+    entry.c.id == any_(func.array(oldest_ids.scalar_subquery()))
 )
 
 
@@ -54,9 +48,7 @@ def build_entries(before: Row, after: Row, change_columns: Mapping[str, Any]) ->
     ]
 
 
-async def save_entries(db: AsyncSession, entries: Sequence[Row]) -> None:
-    if not entries:
-        return
-    await db.exec(INSERT_ENTRIES, params={"rows": dump_rows(entries)})
-    item_ids = list({entry["item_id"] for entry in entries})
-    await db.exec(DELETE_OLDEST_ENTRIES, params={"item_ids": item_ids})
+async def delete_oldest_entries(db: AsyncSession, item_ids: Collection[UUID]) -> None:
+    if item_ids:
+        items = dump_rows([{"item_id": item_id} for item_id in item_ids])
+        await db.exec(DELETE_OLDEST_ENTRIES, params={"items": items})

@@ -1,8 +1,6 @@
 """Removes items 30 days after the server received their deletion."""
 
-from collections import defaultdict
 from datetime import timedelta
-from uuid import UUID
 
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,7 +10,7 @@ from foredue.config import Settings
 from foredue.database import get_current_time
 from foredue.family.household import lock_household
 from foredue.items.models import Item
-from foredue.sync.revisions import renew_revisions
+from foredue.sync.revisions import renew_items
 
 PURGE_DELAY = timedelta(days=30)
 
@@ -27,10 +25,8 @@ async def purge_deleted_items(db: AsyncSession, settings: Settings) -> None:
             .where(col(Item.owner_id) == owner_id, is_due)
             .returning(col(Item.id), col(Item.group_id))
         )
-        item_ids_by_reader: dict[UUID, list[UUID]] = defaultdict(list)
-        for item_id, group_id in purged_items:
+        group_id_by_item = dict(purged_items.all())
+        for item_id in group_id_by_item:
             await storage.delete_item_files(settings, owner_id, item_id)
-            for reader_id in household.get_reader_ids(owner_id, group_id):
-                item_ids_by_reader[reader_id].append(item_id)
-        await renew_revisions(db, item_ids_by_reader)
+        await renew_items(db, household, owner_id, group_id_by_item)
         await db.commit()

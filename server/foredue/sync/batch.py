@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from foredue.database import Row
+from foredue.bulk_sql import Row
 from foredue.errors import ErrorCode
 from foredue.family.household import Household
 from foredue.items import history
@@ -21,21 +21,28 @@ class PushBatch:
     household: Household
     now: datetime
     # The stored state, limited to the ids that the push names.
-    readable_items: dict[UUID, Row]
-    unreadable_item_ids: set[UUID]
-    item_ids_with_revision: set[UUID]
-    applied_change_ids: set[UUID]
-    # Items that are not deleted, by owner. Loaded only if the push can add one.
-    item_counts: Counter[UUID]
+    readable_items: dict[UUID, Row] = field(default_factory=dict)
+    unreadable_item_ids: set[UUID] = field(default_factory=set)
+    item_ids_with_revision: set[UUID] = field(default_factory=set)
+    applied_change_ids: set[UUID] = field(default_factory=set)
+    # Items that are not deleted, by owner. Needed only if a change can add one.
+    item_counts: Counter[UUID] = field(default_factory=Counter)
 
+    # What must be written.
     changed_items: dict[UUID, Row] = field(default_factory=dict)
-    new_change_ids: list[UUID] = field(default_factory=list)
+    applied_changes: list[Row] = field(default_factory=list)
     history_entries: list[Row] = field(default_factory=list)
     item_ids_by_reader: dict[UUID, set[UUID]] = field(default_factory=lambda: defaultdict(set))
 
+    def can_add_item(self, change: Change | MalformedChange) -> bool:
+        return isinstance(change, Change) and (
+            change.item_id not in self.readable_items
+            or change.changed_fields.get("deleted") is False
+        )
+
     def apply_change(self, change: Change | MalformedChange) -> ChangeResult:
         # Whatever the result, the sender's next pull must bring the winning values.
-        if isinstance(change.item_id, UUID) and change.item_id in self.item_ids_with_revision:
+        if change.item_id and change.item_id in self.item_ids_with_revision:
             self.item_ids_by_reader[self.household.user_id].add(change.item_id)
         try:
             if isinstance(change, MalformedChange):
@@ -57,7 +64,7 @@ class PushBatch:
         self.update_item_count(before, after)
 
         self.applied_change_ids.add(change.id)
-        self.new_change_ids.append(change.id)
+        self.applied_changes.append({"user_id": self.household.user_id, "change_id": change.id})
         if after == before:
             return
         self.readable_items[change.item_id] = self.changed_items[change.item_id] = after

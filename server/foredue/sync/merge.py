@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from foredue.database import Row
+from foredue.bulk_sql import Row
 from foredue.errors import ErrorCode
 from foredue.family.household import Household
 from foredue.items.models import Item

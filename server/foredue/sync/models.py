@@ -28,3 +28,16 @@ class SyncEpoch(SQLModel, table=True):
     __tablename__ = "sync_epoch"
 
     value: str = Field(primary_key=True)
+
+
+class RenderedItem(SQLModel, table=True):
+    """A cache of each item's JSON in a pull. Without it, a pull renders the item itself.
+
+    A migration that changes `ItemResponse` must empty this table.
+    """
+
+    __tablename__ = "rendered_item"
+
+    item_id: UUID = Field(foreign_key="item.id", ondelete="CASCADE", primary_key=True)
+    # Null while the owner and the members see different histories.
+    json_text: str | None

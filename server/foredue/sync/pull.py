@@ -4,39 +4,42 @@ import json
 import re
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Text, bindparam, cast, func, select, true
+from sqlalchemy import BigInteger, Text, bindparam, cast, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.database import get_table
+from foredue.bulk_sql import get_table
 from foredue.errors import ApiError, ErrorCode
 from foredue.family.household import USER_ID
 from foredue.items.access import IS_READABLE
-from foredue.sync.item_json import ITEM_RESPONSE_COLUMNS, item
-from foredue.sync.models import ItemRevision
+from foredue.sync.item_json import ITEM_JSON_FOR_USER, item
+from foredue.sync.models import ItemRevision, RenderedItem
 
 PAGE_SIZE = 2000
 CURSOR_PATTERN = re.compile(r"([0-9a-f]+)\.([0-9]{1,18})")
 
 revision = get_table(ItemRevision)
+rendered = get_table(RenderedItem)
+cached_json = select(rendered.c.json_text).where(rendered.c.item_id == item.c.id).scalar_subquery()
+readable_item_json = (
+    select(func.coalesce(cached_json, ITEM_JSON_FOR_USER))
+    .select_from(item)
+    .where(item.c.id == revision.c.item_id, IS_READABLE)
+)
 page = (
-    select(revision.c.item_id, revision.c.revision)
+    select(revision.c.item_id, revision.c.revision, readable_item_json.label("item_json"))
     .where(revision.c.user_id == USER_ID)
     .where(revision.c.revision > bindparam("since_revision", type_=BigInteger))
     .order_by(revision.c.revision)
     .limit(bindparam("page_size"))
     .subquery()
 )
-readable_item = (
-    select(*ITEM_RESPONSE_COLUMNS).where(item.c.id == page.c.item_id, IS_READABLE).lateral()
-)
-is_removed = readable_item.c.id.is_(None)
 # One statement, so that the items and the cursor come from one snapshot.
 SELECT_PAGE = select(
-    cast(func.json_agg(readable_item.table_valued()).filter(~is_removed), Text),
-    cast(func.json_agg(page.c.item_id).filter(is_removed), Text),
+    func.string_agg(page.c.item_json, ","),
+    cast(func.json_agg(page.c.item_id).filter(page.c.item_json.is_(None)), Text),
     func.max(page.c.revision),
     select(func.max(revision.c.revision)).where(revision.c.user_id == USER_ID).scalar_subquery(),
-).select_from(page.outerjoin(readable_item, true()))
+)
 COUNT_REVISIONS = select(func.count()).where(revision.c.user_id == USER_ID)
 
 
@@ -61,7 +64,7 @@ async def build_page_json(db: AsyncSession, user_id: UUID, epoch: str, since: st
     cursor_revision = last_revision or since_revision
     has_more = cursor_revision < (latest_revision or 0)
     return (
-        f'{{"items":{items or "[]"},"removedIds":{removed_ids or "[]"},'
+        f'{{"items":[{items or ""}],"removedIds":{removed_ids or "[]"},'
         f'"cursor":"{epoch}.{cursor_revision}","hasMore":{json.dumps(has_more)}}}'
     )
 

@@ -11,6 +11,8 @@ from pydantic import (
     StrictInt,
     StringConstraints,
     ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
     with_config,
 )
 from typing_extensions import TypedDict
@@ -91,11 +93,18 @@ class Change(Schema):
     changed_fields: ChangedFields
 
 
+def discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> Any:
+    try:
+        return validate(value)
+    except ValidationError:
+        return None
+
+
 class MalformedChange(Schema):
     """A change that fails validation. It is rejected by itself, so it cannot block the queue."""
 
     id: Annotated[str, StringConstraints(max_length=80)]
-    item_id: Annotated[UUID | object, Field(union_mode="left_to_right")] = None
+    item_id: Annotated[UUID | None, WrapValidator(discard_invalid_value)] = None
 
 
 def parse_change(value: object) -> Change | MalformedChange:

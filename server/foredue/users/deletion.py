@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.attachments import storage
@@ -15,8 +15,10 @@ from foredue.events.publisher import publish_change, publish_revocation
 from foredue.family.household import lock_household
 from foredue.family.members import leave_household
 from foredue.family.models import Membership
+from foredue.items.models import HistoryEntry, Item
 from foredue.mail.models import QueuedMail
 from foredue.mail.queue import queue_notice
+from foredue.sync.revisions import renew_items
 from foredue.users.models import User
 from foredue.users.security import confirm_password
 from foredue.users.service import get_user, lock_user
@@ -50,7 +52,31 @@ def is_due_for_erasure() -> ColumnElement[bool]:
 async def erase_due_accounts(db: AsyncSession, settings: Settings) -> None:
     """Commit after each account, so that an interrupted run resumes where it stopped."""
     for user_id in (await db.exec(select(User.id).where(is_due_for_erasure()))).all():
+        await anonymize_history(db, user_id)
         await erase_account(db, settings, user_id)
+        await db.commit()
+
+
+async def anonymize_history(db: AsyncSession, user_id: UUID) -> None:
+    """Remove the user from the history of others' items, each under its own household's lock."""
+    is_authored = col(HistoryEntry.user_id) == user_id
+    owner_ids = await db.exec(
+        select(Item.owner_id)
+        .join(HistoryEntry)
+        .where(is_authored, Item.owner_id != user_id)
+        .distinct()
+    )
+    for owner_id in owner_ids.all():
+        household = await lock_household(db, owner_id)
+        items = await db.exec(
+            update(HistoryEntry)
+            .where(
+                is_authored, col(HistoryEntry.item_id) == Item.id, col(Item.owner_id) == owner_id
+            )
+            .values(user_id=None)
+            .returning(col(Item.id), col(Item.group_id))
+        )
+        await renew_items(db, household, owner_id, dict(items.all()))
         await db.commit()
 
 

@@ -3,6 +3,7 @@
 import email
 import email.policy
 import re
+from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
 
@@ -22,6 +23,22 @@ class Mailbox:
 
     def stop(self):
         self.controller.stop()
+
+    @contextmanager
+    def run(self):
+        self.start()
+        try:
+            yield self
+        finally:
+            self.stop()
+
+    @contextmanager
+    def pause(self):
+        self.stop()
+        try:
+            yield
+        finally:
+            self.start()
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802  aiosmtpd's hook name
         self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))

@@ -20,6 +20,7 @@ FOREDUE_COMMAND = Path(sys.executable).with_name("foredue")
 def build_environment(database_url, attachment_directory, smtp_port):
     return {
         "DATABASE_URL": database_url,
+        "DATABASE_POOL_SIZE": "6",
         "JWT_SECRET": secrets.token_hex(32),
         "ATTACHMENT_DIRECTORY": str(attachment_directory),
         "SMTP_HOST": "127.0.0.1",
