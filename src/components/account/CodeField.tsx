@@ -48,3 +48,16 @@ export function CodeField({ entry }: { entry: CodeEntry }): ReactElement {
     </Column>
   );
 }
+
+/** The last digit submits by itself; this button repeats a request that failed. */
+export function CodeConfirmButton({ entry }: { entry: CodeEntry }): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Button
+      label={t('account.code.confirm')}
+      disabled={entry.isInvalidated}
+      loading={entry.isSubmitting}
+      onPress={entry.submit}
+    />
+  );
+}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { CodeConfirmation } from '@/api/generated';
-import { Button, Sheet } from '@/components/design-system';
+import { Sheet } from '@/components/design-system';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { CodeField } from './CodeField';
+import { CodeConfirmButton, CodeField } from './CodeField';
 import { useSheetControls } from './useSheetControls';
 
 interface CodeSheetProps {
@@ -28,14 +28,7 @@ export function CodeSheet({ title, challengeId, onSubmit, onClosed }: CodeSheetP
       {...sheetProps}
       title={title}
       message={t('account.code.message', { email })}
-      footer={
-        <Button
-          label={t('account.code.confirm')}
-          disabled={entry.isInvalidated}
-          loading={entry.isSubmitting}
-          onPress={entry.submit}
-        />
-      }
+      footer={<CodeConfirmButton entry={entry} />}
     >
       <CodeField entry={entry} />
     </Sheet>

@@ -33,15 +33,7 @@ export function DisableTwoFactorSheet({ onClosed }: { onClosed: () => void }): R
       message={t('account.twoFactor.disableMessage')}
       footer={<SubmitButton form={form} label={t('account.twoFactor.disable')} />}
     >
-      <FormField
-        control={form.control}
-        name="password"
-        kind="password"
-        label={t('account.fields.password')}
-        autoFocus
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="password" autoFocus />
     </Sheet>
   );
 }

@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
-import { type Control, type FieldError, type FieldValues, type Path, useController } from 'react-hook-form';
+import { type FieldError, type FieldValues, type Path, useController } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/components/design-system';
 import type { AccountFieldError } from '@/domain/account/forms';
+import type { ServerForm } from '@/hooks/account/useServerForm';
 import type { Translate } from '@/i18n/translator';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
+const PASSWORD_INPUT = { ...VERBATIM_INPUT, secureTextEntry: true, autoComplete: 'current-password' } as const;
 
 /** The keyboard and autofill hints of each kind of field. */
 const INPUT_PROPS = {
-  name: { autoCapitalize: 'words', autoComplete: 'given-name' },
+  displayName: { autoCapitalize: 'words', autoComplete: 'given-name' },
   // iOS offers a saved password only beside a field whose content type is `username`.
-  ownEmail: { ...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'email', textContentType: 'username' },
+  email: { ...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'email', textContentType: 'username' },
   otherEmail: { ...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'off' },
-  password: { ...VERBATIM_INPUT, secureTextEntry: true, autoComplete: 'current-password' },
+  password: PASSWORD_INPUT,
+  currentPassword: PASSWORD_INPUT,
   newPassword: { ...VERBATIM_INPUT, secureTextEntry: true, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;
 
-interface FormFieldProps<Values extends FieldValues> extends Pick<TextFieldProps, 'label' | 'hint' | 'autoFocus'> {
-  control: Control<Values>;
-  name: Path<Values>;
-  kind: keyof typeof INPUT_PROPS;
-  /** The last field's return key submits the form; the others keep the keyboard open. */
-  isLast?: boolean;
-  onSubmitEditing: () => void;
+type FieldKind = keyof typeof INPUT_PROPS;
+type FieldName = Exclude<FieldKind, 'otherEmail'>;
+
+interface FormFieldProps<Values extends FieldValues> extends Pick<TextFieldProps, 'hint' | 'autoFocus'> {
+  form: ServerForm<Values>;
+  /** Also selects the label and the default `kind`. */
+  name: Path<Values> & FieldName;
+  kind?: FieldKind;
+  /** The field that the return key moves to. Without it the key submits the form. */
+  nextName?: Path<Values>;
 }
 
 function describeFieldError(error: FieldError, t: Translate): string | undefined {
@@ -34,25 +40,29 @@ function describeFieldError(error: FieldError, t: Translate): string | undefined
 
 /** A text field of a form made by `useServerForm`. */
 export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
-  const { control, name, kind, isLast, onSubmitEditing, ...fieldProps } = props;
+  const { form, name, nextName, hint, autoFocus } = props;
+  const fieldName: FieldName = name;
+  const kind = props.kind ?? fieldName;
   const { t } = useLocalizer();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control: form.control, name });
 
   return (
     <TextField
       {...INPUT_PROPS[kind]}
-      {...fieldProps}
+      label={t(`account.fields.${fieldName}`)}
+      hint={kind === 'newPassword' ? t('account.fields.newPasswordHint') : hint}
+      autoFocus={autoFocus}
       ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error && describeFieldError(error, t)}
-      returnKeyType={isLast ? 'go' : 'next'}
-      submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-      onSubmitEditing={() => onSubmitEditing()}
+      returnKeyType={nextName ? 'next' : 'go'}
+      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={() => (nextName ? form.setFocus(nextName) : form.submit())}
     />
   );
 }

@@ -33,23 +33,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       footer={<SubmitButton form={form} label={t('account.password.title')} />}
     >
       <Text color="body">{t('account.password.message')}</Text>
-      <FormField
-        control={form.control}
-        name="currentPassword"
-        kind="password"
-        label={t('account.fields.currentPassword')}
-        hint={t('account.password.forgotten')}
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <FormField
-        control={form.control}
-        name="newPassword"
-        kind="newPassword"
-        label={t('account.fields.newPassword')}
-        hint={t('account.fields.newPasswordHint')}
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="currentPassword" nextName="newPassword" hint={t('account.password.forgotten')} />
+      <FormField form={form} name="newPassword" />
     </Screen>
   );
 }

@@ -65,15 +65,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         label={t('account.deletion.exportFirst')}
         onPress={() => navigation.navigate('Export')}
       />
-      <FormField
-        control={form.control}
-        name="password"
-        kind="password"
-        label={t('account.fields.password')}
-        hint={t('account.deletion.passwordHint')}
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="password" hint={t('account.deletion.passwordHint')} />
     </Screen>
   );
 }

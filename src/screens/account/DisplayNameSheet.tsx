@@ -27,16 +27,7 @@ export function DisplayNameSheet({ onClosed }: { onClosed: () => void }): ReactE
       title={t('account.profile.editName')}
       footer={<SubmitButton form={form} label={t('common.save')} />}
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        label={t('account.fields.displayName')}
-        hint={t('account.fields.displayNameHint')}
-        autoFocus
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="displayName" hint={t('account.fields.displayNameHint')} autoFocus />
     </Sheet>
   );
 }

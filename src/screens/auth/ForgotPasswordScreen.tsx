@@ -37,14 +37,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
       message={t('account.reset.message')}
       footer={<SubmitButton form={form} label={t('account.reset.sendCode')} />}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        kind="ownEmail"
-        label={t('account.fields.email')}
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="email" />
     </AuthScreen>
   );
 }
@@ -78,15 +71,7 @@ function NewPasswordStep({ challengeId, email, onBack }: ResetChallenge & { onBa
       }
     >
       <CodeField entry={entry} />
-      <FormField
-        control={form.control}
-        name="newPassword"
-        kind="newPassword"
-        label={t('account.fields.newPassword')}
-        hint={t('account.fields.newPasswordHint')}
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="newPassword" />
     </AuthScreen>
   );
 }

@@ -30,21 +30,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
       message={t('account.signIn.message')}
       footer={<SubmitButton form={form} label={t('account.signIn.action')} />}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        kind="ownEmail"
-        label={t('account.fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        kind="password"
-        label={t('account.fields.password')}
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="email" nextName="password" />
+      <FormField form={form} name="password" />
       <Column>
         <Button
           compact

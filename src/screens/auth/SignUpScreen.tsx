@@ -34,29 +34,9 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
       message={t('account.signUp.message')}
       footer={<SubmitButton form={form} label={t('account.signUp.action')} />}
     >
-      <FormField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        label={t('account.fields.displayName')}
-        onSubmitEditing={() => form.setFocus('email')}
-      />
-      <FormField
-        control={form.control}
-        name="email"
-        kind="ownEmail"
-        label={t('account.fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
-        control={form.control}
-        name="password"
-        kind="newPassword"
-        label={t('account.fields.password')}
-        hint={t('account.fields.newPasswordHint')}
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="displayName" nextName="email" />
+      <FormField form={form} name="email" nextName="password" />
+      <FormField form={form} name="password" kind="newPassword" />
       <Button compact variant="text" label={t('account.signUp.signInInstead')} onPress={switchToSignIn} />
     </AuthScreen>
   );

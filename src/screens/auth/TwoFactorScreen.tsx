@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CodeField } from '@/components/account/CodeField';
-import { Button } from '@/components/design-system';
+import { CodeConfirmButton, CodeField } from '@/components/account/CodeField';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -19,14 +18,7 @@ export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactEleme
     <AuthScreen
       title={t('account.code.title')}
       message={t('account.code.message', { email })}
-      footer={
-        <Button
-          label={t('account.code.confirm')}
-          disabled={entry.isInvalidated}
-          loading={entry.isSubmitting}
-          onPress={entry.submit}
-        />
-      }
+      footer={<CodeConfirmButton entry={entry} />}
     >
       <CodeField entry={entry} />
     </AuthScreen>

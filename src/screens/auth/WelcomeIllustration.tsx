@@ -1,9 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { Column, Icon, Row, Text } from '@/components/design-system';
+import { Column, GradientCard, Icon, Row, Text } from '@/components/design-system';
 import { CategoryTile } from '@/components/items/CategoryTile';
 import { getCurrencyDigits } from '@/domain/money';
 import { useSettings } from '@/hooks/useSettings';
@@ -33,22 +32,16 @@ const SAMPLE_ROWS: SampleRowProps[] = [
 /** A picture of the app: a monthly total, and a subscription, a car and a passport that are coming due. */
 export function WelcomeIllustration(): ReactElement {
   const styles = useStyles();
-  const { gradient } = useTheme();
   const [scale, setScale] = useState<number | null>(null);
 
   return (
-    <LinearGradient
+    <GradientCard
       aria-hidden
-      colors={gradient}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
       style={styles.card}
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(Math.min(MAX_SCALE, layout.width / CANVAS.width, layout.height / CANVAS.height))
       }
     >
-      <View style={styles.upperGlow} />
-      <View style={styles.lowerGlow} />
       {scale !== null && (
         <Column gap="md" justify="center" style={[styles.canvas, { transform: [{ scale }] }]}>
           <SampleTotal />
@@ -59,7 +52,7 @@ export function WelcomeIllustration(): ReactElement {
           ))}
         </Column>
       )}
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
@@ -125,26 +118,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     minHeight: 180,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-  },
-  upperGlow: {
-    position: 'absolute',
-    top: -90,
-    right: -70,
-    width: 240,
-    height: 240,
-    borderRadius: radii.pill,
-    backgroundColor: colors.gradientGlow,
-  },
-  lowerGlow: {
-    position: 'absolute',
-    bottom: -110,
-    left: -80,
-    width: 260,
-    height: 260,
-    borderRadius: radii.pill,
-    backgroundColor: colors.gradientPanel,
   },
   canvas: { ...CANVAS, position: 'absolute', paddingHorizontal: spacing.xxl + spacing.xs },
   total: { marginBottom: spacing.sm },

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, EmptyState, IconTile, ListCard, ListRow, Row } from '@/components/design-system';
+import { Card, EmptyState, ListCard, ListRow, TileFan } from '@/components/design-system';
 import { useLocalizer } from '@/i18n/useLocalizer';
+
+const TILES = [
+  { icon: 'face-woman-outline', tint: 'violet' },
+  { icon: 'home-heart', tint: 'coral' },
+  { icon: 'face-man-outline', tint: 'blue' },
+] as const;
 
 /** What a user without a group sees. */
 export function FamilyIntroduction(): ReactElement {
@@ -14,17 +19,7 @@ export function FamilyIntroduction(): ReactElement {
         <EmptyState
           title={t('family.intro.title')}
           message={t('family.intro.message')}
-          illustration={
-            <Row gap="xs">
-              <View style={styles.leftTile}>
-                <IconTile icon="face-woman-outline" tint="violet" size={52} />
-              </View>
-              <IconTile icon="home-heart" tint="coral" size={68} />
-              <View style={styles.rightTile}>
-                <IconTile icon="face-man-outline" tint="blue" size={52} />
-              </View>
-            </Row>
-          }
+          illustration={<TileFan tiles={TILES} />}
         />
       </Card>
       <ListCard>
@@ -50,8 +45,3 @@ export function FamilyIntroduction(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  leftTile: { transform: [{ translateY: 4 }, { rotate: '-10deg' }] },
-  rightTile: { transform: [{ translateY: 4 }, { rotate: '10deg' }] },
-});

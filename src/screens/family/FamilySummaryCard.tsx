@@ -1,14 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FamilyGroupResponse } from '@/api/generated';
-import { Avatar, Column, Icon, Row, Text } from '@/components/design-system';
+import { Avatar, Column, GradientCard, Icon, Row, Text } from '@/components/design-system';
 import { countUsedSeats } from '@/domain/family/group';
 import { MAX_FAMILY_MEMBER_COUNT } from '@/domain/limits';
 import { useItems } from '@/hooks/items/useItems';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { createStyles } from '@/theme';
 
 import { getMemberTint } from './memberTints';
 
@@ -18,15 +17,13 @@ const SEAT_SIZE = 36;
 /** The number of shared items, and one circle for each member, invite and free seat. */
 export function FamilySummaryCard({ group }: { group: FamilyGroupResponse }): ReactElement {
   const styles = useStyles();
-  const { gradient } = useTheme();
   const { t, formatNumber } = useLocalizer();
   const { data: items } = useItems();
   const sharedItemCount = items?.filter((item) => item.visibility === 'family').length;
   const usedSeatCount = countUsedSeats(group);
 
   return (
-    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
-      <View style={styles.glow} />
+    <GradientCard>
       <Column gap="xs">
         <Text variant="overline" color="onGradientMuted">
           {t('family.summary.title')}
@@ -58,21 +55,11 @@ export function FamilySummaryCard({ group }: { group: FamilyGroupResponse }): Re
           })}
         </Text>
       </Column>
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.lg, padding: spacing.xl, borderRadius: radii.sheet, overflow: 'hidden' },
-  glow: {
-    position: 'absolute',
-    top: -70,
-    right: -50,
-    width: 170,
-    height: 170,
-    borderRadius: radii.pill,
-    backgroundColor: colors.gradientGlow,
-  },
   seat: {
     width: SEAT_SIZE,
     height: SEAT_SIZE,

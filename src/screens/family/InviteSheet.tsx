@@ -32,15 +32,7 @@ export function InviteSheet({ onClosed }: { onClosed: () => void }): ReactElemen
       message={t('family.invite.message')}
       footer={<SubmitButton form={form} label={t('family.invite.send')} />}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        kind="otherEmail"
-        label={t('account.fields.email')}
-        autoFocus
-        isLast
-        onSubmitEditing={form.submit}
-      />
+      <FormField form={form} name="email" kind="otherEmail" autoFocus />
     </Sheet>
   );
 }
