@@ -2,6 +2,7 @@ import { encodeToBase64 } from '@cantoo/pdf-lib';
 import { isAxiosError, type AxiosResponse } from 'axios';
 import { strFromU8, strToU8 } from 'fflate';
 
+import { StorageFullError } from '@/platform/files/StorageFullError';
 import type { FilePath, Files } from '@/platform/files/types';
 import type { Network } from '@/platform/network/types';
 
@@ -78,7 +79,7 @@ export function createFakeFiles({ network }: FakeFilesOptions, storage = createM
 
   async function write(path: FilePath, content: string | Uint8Array): Promise<void> {
     await storage.ready;
-    if (files.isStorageFull) throw new Error(`No space left on device for path ${path}`);
+    if (files.isStorageFull) throw new StorageFullError(path);
     contents.set(path, typeof content === 'string' ? strToU8(content) : concatenateBytes(content));
     await storage.persist(path);
   }

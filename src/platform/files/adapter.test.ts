@@ -1,5 +1,5 @@
 import { createFilesAdapter } from './adapter';
-import { File, listFileUris, resetEntries, uploadFile } from './testing/expoFileSystem';
+import { File, listFileUris, Paths, resetEntries, uploadFile } from './testing/expoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/expoFileSystem'));
 
@@ -67,4 +67,17 @@ test('rejects a download that got no response', async () => {
   File.downloadFileAsync.mockRejectedValueOnce(new Error('The network connection was lost'));
 
   await expect(files.download(REQUEST)).rejects.toThrow('connection was lost');
+});
+
+test('reports full storage when Android names ENOSPC', async () => {
+  File.downloadFileAsync.mockRejectedValueOnce(new Error('write failed: ENOSPC (No space left on device)'));
+
+  await expect(files.download(REQUEST)).rejects.toMatchObject({ code: 'storage_full' });
+});
+
+test('reports full storage when a download fails with less free space than a PDF may need', async () => {
+  Paths.availableDiskSpace = 1_000_000;
+  File.downloadFileAsync.mockRejectedValueOnce(new Error('Unable to download a file: Schreiben nicht möglich'));
+
+  await expect(files.download(REQUEST)).rejects.toMatchObject({ code: 'storage_full' });
 });

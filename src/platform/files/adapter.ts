@@ -1,6 +1,9 @@
-import { Directory, File, FileMode, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+
+import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
 
 import { deleteNativePath, getNativeFile, getNativeUri, moveNativeFile, prepareNativeFile } from './nativePaths';
+import { StorageFullError } from './StorageFullError';
 import type { FilePath, Files, TransferRequest, TransferResponse, UploadRequest } from './types';
 
 /** `downloadFileAsync` reports an HTTP error only in its message: "status 404" on iOS, "status: 404" on Android. */
@@ -37,14 +40,19 @@ function upload({ url, headers, path, signal, mimeType }: UploadRequest): Promis
   });
 }
 
+/** Android names the error and counts reserved blocks as free. iOS translates the message, so its free space decides. */
+function isStorageFull(error: unknown): boolean {
+  return String(error).includes('ENOSPC') || Paths.availableDiskSpace < MAX_PDF_SIZE_BYTES;
+}
+
 async function download({ url, headers, path, signal }: TransferRequest): Promise<TransferResponse> {
   try {
     await File.downloadFileAsync(url, prepareNativeFile(path), { headers, signal, idempotent: true });
     return { status: 200, body: '' };
   } catch (error) {
     const status = DOWNLOAD_STATUS_PATTERN.exec(String(error))?.[1];
-    if (status === undefined) throw error;
-    return { status: Number(status), body: '' };
+    if (status !== undefined) return { status: Number(status), body: '' };
+    throw isStorageFull(error) ? new StorageFullError(path, { cause: error }) : error;
   }
 }
 

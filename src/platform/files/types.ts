@@ -44,6 +44,9 @@ export interface Files {
   list(directory: FilePath): Promise<string[]>;
   /** Sends a multipart PUT with one part, `file`. Resolves for every HTTP status, and rejects when no response arrives. */
   upload(request: UploadRequest): Promise<TransferResponse>;
-  /** Resolves for every HTTP status, and rejects when no response arrives. A failure can leave a partial file. */
+  /**
+   * Resolves for every HTTP status. Rejects when no response arrives, and with `StorageFullError` when the file does
+   * not fit. A failure can leave a partial file.
+   */
   download(request: TransferRequest): Promise<TransferResponse>;
 }

@@ -3,7 +3,7 @@ import mitt, { type Emitter } from 'mitt';
 
 import type { Connection, Database } from '@/database/database';
 import { readAttachmentQueue, type AttachmentQueue, type UploadRow } from '@/database/queries/attachments';
-import type { Item } from '@/domain/item';
+import type { Item, ItemFields } from '@/domain/item';
 import type { FilePath } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
 import type { ItemService } from '@/services/items/types';
@@ -23,7 +23,7 @@ export interface AttachmentRepository {
   listAttachments(items: Item[]): Promise<Attachment[]>;
   setUploadingKey(key: string | null): void;
   /** Keeps `deleteUnusedFiles` out while `operation` adds a file together with the reference to it. */
-  runExclusively(operation: () => Promise<void>): Promise<void>;
+  runExclusively<Result>(operation: () => Promise<Result>): Promise<Result>;
   deleteUnusedFiles(): Promise<void>;
   deleteFilesExcept(keptPdfs: { key: string }[]): Promise<void>;
 }
@@ -116,6 +116,6 @@ export function createAttachmentRepository(dependencies: RepositoryDependencies)
   };
 }
 
-export function getItemFieldsForUpload({ kind, category, name, nextDate }: Item): UploadRow['itemFields'] {
+export function getItemFieldsForUpload({ kind, category, name, nextDate }: ItemFields): UploadRow['itemFields'] {
   return { kind, category, name, nextDate };
 }

@@ -62,7 +62,8 @@ export function createAttachmentSync({ repository, transferClient, files, api, i
   }
 
   async function reconcileQueue(): Promise<void> {
-    const { uploads, changes } = await readQueue();
+    // Without the lock, an upload that was saved with its item could be read before that item is published.
+    const { uploads, changes } = await repository.runExclusively(readQueue);
     if (changes.some((change) => change.isSent)) await writeQueue(deleteSentChanges);
     if (uploads.some(({ state }) => state === 'sent')) {
       await writeQueue((connection) => deleteUploadsInStates(connection, ['sent']));

@@ -268,6 +268,14 @@ describe('downloads', () => {
     expect(network.requests.filter((request) => request.includes(attachment.key))).toHaveLength(1);
   });
 
+  test('a download that does not fit reports full storage', async () => {
+    memberPhone.platform.network.setWifi(false);
+    const { attachment } = await createSharedPdf({ category: 'insurance' });
+    memberPhone.platform.files.isStorageFull = true;
+
+    await expect(memberPhone.attachments.getLocalPath(attachment)).rejects.toMatchObject({ code: 'storage_full' });
+  });
+
   test('an interrupted download leaves no file', async () => {
     memberPhone.platform.network.setWifi(false);
     const { attachment } = await createSharedPdf({ category: 'insurance' });

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/api/client';
+import type { Connection } from '@/database/database';
 import {
   deleteUpload,
   deleteUploadsInStates,
@@ -8,7 +9,7 @@ import {
   updateUpload,
   type UploadRow,
 } from '@/database/queries/attachments';
-import { DEFAULT_ITEM_FIELDS } from '@/domain/item';
+import { DEFAULT_ITEM_FIELDS, type Item, type ItemFields } from '@/domain/item';
 import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
 import { toAttachmentName } from '@/domain/scanning/attachmentName';
 import { PdfError } from '@/domain/scanning/PdfError';
@@ -28,7 +29,7 @@ import {
 } from './attachmentRepository';
 import { createAttachmentSync } from './attachmentSync';
 import { createTransferClient } from './transferClient';
-import type { Attachment, AttachmentService, OrphanedScan } from './types';
+import type { Attachment, AttachmentService, NewItemWithPdfs, OrphanedScan } from './types';
 
 interface Dependencies extends RepositoryDependencies {
   platform: Pick<
@@ -70,32 +71,63 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
     return item ? repository.listAttachments([item]) : [];
   }
 
-  async function addAttachment(itemId: string, { path, name, pageCount, sizeBytes }: StagedPdf): Promise<void> {
+  function buildUpload(item: ItemFields, { name, pageCount, sizeBytes }: StagedPdf): Omit<UploadRow, 'itemId'> {
+    return {
+      key: platform.ids.createId(),
+      name: toAttachmentName(name),
+      pageCount,
+      sizeBytes,
+      createdAt: new Date(platform.clock.getTime()).toISOString(),
+      state: 'waiting',
+      failureCode: null,
+      itemFields: getItemFieldsForUpload(item),
+    };
+  }
+
+  async function addAttachment(itemId: string, pdf: StagedPdf): Promise<void> {
     await repository.runExclusively(async () => {
       const item = await items.getItem(itemId);
       if (!item) throw new ItemError('item_not_found', `itemId ${itemId} is not on this phone`);
       const attachments = await repository.listAttachments([item]);
       if (attachments.length >= MAX_ATTACHMENTS_PER_ITEM) throw new PdfError({ code: 'tooManyAttachments' });
-      const upload: UploadRow = {
-        key: platform.ids.createId(),
-        itemId,
-        name: toAttachmentName(name),
-        pageCount,
-        sizeBytes,
-        createdAt: new Date(platform.clock.getTime()).toISOString(),
-        state: 'waiting',
-        failureCode: null,
-        itemFields: getItemFieldsForUpload(item),
-      };
-      await files.move(path, repository.getPath(upload.key));
+      const upload = { ...buildUpload(item, pdf), itemId };
+      await files.move(pdf.path, repository.getPath(upload.key));
       await repository
         .writeQueue((connection) => saveUpload(connection, upload))
         .catch(async (error: unknown) => {
-          await files.move(repository.getPath(upload.key), path);
+          await files.move(repository.getPath(upload.key), pdf.path);
           throw error;
         });
     });
     sync.requestSync();
+  }
+
+  /** The files move first: a kill before the commit leaves only unused files, which the next sync deletes. */
+  async function createItemsWithPdfs(
+    newItems: NewItemWithPdfs[],
+    onProgress?: (completedCount: number) => void,
+  ): Promise<Item[]> {
+    const uploadsByItem = newItems.map(({ fields, pdfs }) =>
+      pdfs.map((pdf) => ({ path: pdf.path, upload: buildUpload(fields, pdf) })),
+    );
+    async function saveUploads(connection: Connection, itemIds: string[]): Promise<void> {
+      for (const [index, itemId] of itemIds.entries()) {
+        for (const { upload } of uploadsByItem[index] ?? []) await saveUpload(connection, { ...upload, itemId });
+      }
+    }
+    try {
+      return await repository.runExclusively(async () => {
+        for (const { path, upload } of uploadsByItem.flat()) await files.move(path, repository.getPath(upload.key));
+        return items.createItems(
+          newItems.map(({ fields }) => fields),
+          onProgress,
+          saveUploads,
+        );
+      });
+    } catch (error) {
+      await repository.deleteUnusedFiles();
+      throw error;
+    }
   }
 
   async function addCopy(itemId: string, source: Omit<StagedPdf, 'path'> & { key: string }): Promise<void> {
@@ -166,6 +198,7 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
     listAttachments,
     listAllAttachments: async () => repository.listAttachments(await repository.listAllItems()),
     addAttachment,
+    createItemsWithPdfs,
     getLocalPath: downloads.getLocalPath,
     async renameAttachment({ key }, text) {
       const name = toAttachmentName(text);

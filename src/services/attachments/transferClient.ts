@@ -2,11 +2,12 @@ import { ApiError } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import type { UploadAttachmentData } from '@/api/generated';
 import type { UploadRow } from '@/database/queries/attachments';
+import { StorageFullError } from '@/platform/files/StorageFullError';
 import type { FilePath, TransferResponse } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
 import { FILE_TYPES } from '@/services/files/fileExchange';
 
-/** Streams PDFs natively, which the generated client cannot do. Both methods throw `ApiError`. */
+/** Streams PDFs natively, which the generated client cannot do. Throws `ApiError` or `StorageFullError`. */
 export interface TransferClient {
   uploadPdf(upload: UploadRow, path: FilePath, signal: AbortSignal): Promise<void>;
   downloadPdf(key: string, path: FilePath, signal: AbortSignal): Promise<void>;
@@ -30,8 +31,8 @@ export function createTransferClient({ platform, api }: Dependencies): TransferC
 
   async function sendRequest(send: (headers: Record<string, string>) => Promise<TransferResponse>): Promise<void> {
     const requestHeaders = api.getRequestHeaders();
-    const { status, body } = await send(requestHeaders).catch(() => {
-      throw new ApiError('offline', null);
+    const { status, body } = await send(requestHeaders).catch((error: unknown) => {
+      throw error instanceof StorageFullError ? error : new ApiError('offline', null);
     });
     if (status === 200) return;
     if (body !== '') throw api.toApiError({ status, body: parseBody(body), requestHeaders });

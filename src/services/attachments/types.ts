@@ -1,6 +1,6 @@
 import type { Emitter } from 'mitt';
 
-import type { IsoTimestamp } from '@/domain/item';
+import type { IsoTimestamp, Item, ItemFields } from '@/domain/item';
 import type { StagedPdf } from '@/domain/scanning/types';
 import type { FilePath } from '@/platform/files/types';
 import type { SessionService } from '@/services/types';
@@ -29,6 +29,11 @@ export interface OrphanedScan {
   itemName: string;
 }
 
+export interface NewItemWithPdfs {
+  fields: ItemFields;
+  pdfs: StagedPdf[];
+}
+
 export type AttachmentEvents = { changed: undefined };
 
 export interface AttachmentService extends SessionService {
@@ -39,6 +44,8 @@ export interface AttachmentService extends SessionService {
   listAllAttachments(): Promise<Attachment[]>;
   /** Takes over the file at `pdf.path` and queues its upload. Rejects with `PdfError` when the item is full. */
   addAttachment(itemId: string, pdf: StagedPdf): Promise<void>;
+  /** Creates the items and queues their PDFs in one transaction. Takes over the files, also when it fails. */
+  createItemsWithPdfs(newItems: NewItemWithPdfs[], onProgress?: (completedCount: number) => void): Promise<Item[]>;
   /** Downloads the PDF first if it is not on this phone. Callers only read the file. */
   getLocalPath(attachment: Pick<Attachment, 'key' | 'itemId'>): Promise<FilePath>;
   renameAttachment(attachment: Attachment, name: string): Promise<void>;

@@ -1,3 +1,4 @@
+import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
 import { unzipRaw, type ZipEntry } from 'unzipit';
 
@@ -18,7 +19,7 @@ type ArchiveFiles = Pick<Files, 'getSize' | 'readChunk'>;
 
 export interface ArchiveReader {
   entries: ImportEntry[];
-  /** Reads one of the PDFs that `entries` name. */
+  /** Reads one of the PDFs that `entries` name. Throws `ImportError` when its checksum is wrong. */
   readPdf(path: string): Promise<Uint8Array>;
 }
 
@@ -39,32 +40,45 @@ async function listZipEntries(files: ArchiveFiles, path: FilePath): Promise<Map<
     getLength: () => files.getSize(path),
     read: (offset, length) => files.readChunk(path, offset, length),
   }).catch(throwDamagedArchive);
-  return new Map(entries.map((entry) => [entry.name, entry]));
+  // An archive that was unpacked and compressed again has a top directory, and on macOS decomposed letters.
+  const manifestName = entries.find(({ name }) => name.split('/').at(-1) === MANIFEST_PATH)?.name ?? MANIFEST_PATH;
+  const topDirectory = manifestName.slice(0, -MANIFEST_PATH.length);
+  return new Map(entries.map((entry) => [entry.name.replace(topDirectory, '').normalize(), entry]));
+}
+
+async function readEntry(entry: ZipEntry): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await entry.arrayBuffer().catch(throwDamagedArchive));
+  // crc-32 returns a signed integer.
+  const crc32 = calculateCrc32(bytes) >>> 0;
+  if (crc32 !== entry.crc32) {
+    throwDamagedArchive(new Error(`crc32 of ${entry.name} must be ${entry.crc32}, got ${crc32}`));
+  }
+  return bytes;
+}
+
+async function readManifest(entry: ZipEntry): Promise<unknown> {
+  if (entry.size > MAX_MANIFEST_SIZE_BYTES)
+    throw new Error(`manifest size must be at most ${MAX_MANIFEST_SIZE_BYTES}, got ${entry.size}`);
+  return JSON.parse(strFromU8(await readEntry(entry)));
 }
 
 /** Validates the manifest and checks that each PDF is present. Throws `ImportError`. */
 export async function openArchive(files: ArchiveFiles, path: FilePath): Promise<ArchiveReader> {
   const zipEntries = await listZipEntries(files, path);
-  const manifestEntry = zipEntries.get(MANIFEST_PATH);
+  const getZipEntry = (name: string): ZipEntry | undefined => zipEntries.get(name.normalize());
+  const manifestEntry = getZipEntry(MANIFEST_PATH);
   if (!manifestEntry) {
     const isWorkbook = [...zipEntries.keys()].some((name) => WORKBOOK_ENTRY_PATTERN.test(name));
     throw new ImportError(isWorkbook ? 'workbook' : 'unknownArchive');
   }
-  if (manifestEntry.size > MAX_MANIFEST_SIZE_BYTES) throwDamagedArchive();
 
-  const entries = parseArchiveManifest(await manifestEntry.json().catch(throwDamagedArchive));
+  const entries = parseArchiveManifest(await readManifest(manifestEntry).catch(throwDamagedArchive));
   for (const { rowNumber, fields, attachments } of entries) {
     const isComplete = attachments.every(
-      (pdf) => zipEntries.get(pdf.path)?.size === pdf.sizeBytes && pdf.sizeBytes <= MAX_PDF_SIZE_BYTES,
+      (pdf) => getZipEntry(pdf.path)?.size === pdf.sizeBytes && pdf.sizeBytes <= MAX_PDF_SIZE_BYTES,
     );
     if (!isComplete) throw new ImportError('damagedPdf', { rowNumber, name: fields.name });
   }
 
-  return {
-    entries,
-    async readPdf(pdfPath) {
-      const entry = zipEntries.get(pdfPath) ?? throwDamagedArchive();
-      return new Uint8Array(await entry.arrayBuffer().catch(throwDamagedArchive));
-    },
-  };
+  return { entries, readPdf: async (pdfPath) => readEntry(getZipEntry(pdfPath) ?? throwDamagedArchive()) };
 }

@@ -1,11 +1,12 @@
 import { ImportError } from '@/domain/import/errors';
 import { readImportTable } from '@/domain/import/importTable';
 import type { ImportEntry, ImportTable } from '@/domain/import/types';
+import type { Item } from '@/domain/item';
 import { MAX_IMPORT_SIZE_BYTES } from '@/domain/limits';
 import { PdfError } from '@/domain/scanning/PdfError';
 import type { StagedPdf } from '@/domain/scanning/types';
 import type { PickedFile } from '@/platform/filePicker/types';
-import type { AttachmentService } from '@/services/attachments/types';
+import type { AttachmentService, NewItemWithPdfs } from '@/services/attachments/types';
 import { createFileExchange, type FileExchangeDependencies } from '@/services/files/fileExchange';
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
 import { ItemError } from '@/services/items/ItemError';
@@ -37,7 +38,7 @@ export interface ImportService {
 
 interface Dependencies extends FileExchangeDependencies {
   items: Pick<ItemService, 'createItems' | 'updateItems'>;
-  attachments: Pick<AttachmentService, 'addAttachment'>;
+  attachments: Pick<AttachmentService, 'createItemsWithPdfs'>;
 }
 
 export function createImportService(dependencies: Dependencies): ImportService {
@@ -60,33 +61,15 @@ export function createImportService(dependencies: Dependencies): ImportService {
     const pdfs: StagedPdf[] = [];
     for (const { path: entryPath, name } of entry.attachments) {
       const path = `${directory}/${platform.ids.createId()}.pdf` as const;
-      await files.write(path, await archive.readPdf(entryPath));
       try {
+        await files.write(path, await archive.readPdf(entryPath));
         pdfs.push({ path, name, ...(await inspectPdf(files, path)) });
       } catch (cause) {
-        if (!(cause instanceof PdfError)) throw cause;
+        if (!(cause instanceof PdfError || cause instanceof ImportError)) throw cause;
         throw new ImportError('damagedPdf', { rowNumber: entry.rowNumber, name: entry.fields.name }, { cause });
       }
     }
     return pdfs;
-  }
-
-  async function createItems(entries: ImportEntry[], onProgress?: (progress: number) => void): Promise<string[]> {
-    try {
-      const createdItems = await items.createItems(
-        entries.map((entry) => entry.fields),
-        (completedCount) => onProgress?.(completedCount / entries.length),
-      );
-      return createdItems.map((item) => item.id);
-    } catch (cause) {
-      if (cause instanceof ItemError && cause.code === 'item_limit_reached')
-        throw new ImportError('itemLimit', {}, { cause });
-      throw cause;
-    }
-  }
-
-  function undoImport(itemIds: string[]): Promise<void> {
-    return items.updateItems(itemIds, { deleted: true });
   }
 
   /** Every PDF is extracted and checked before the first write, so a damaged one or a full disk changes nothing. */
@@ -94,25 +77,37 @@ export function createImportService(dependencies: Dependencies): ImportService {
     archive: ArchiveReader,
     entries: ImportEntry[],
     onProgress?: (progress: number) => void,
-  ): Promise<string[]> {
+  ): Promise<Item[]> {
     const directory = createTemporaryPath(platform);
-    let itemIds: string[] = [];
     try {
-      const pdfsByEntry: StagedPdf[][] = [];
+      const newItems: NewItemWithPdfs[] = [];
       for (const entry of entries) {
-        pdfsByEntry.push(await extractPdfs(archive, entry, directory));
-        if (entry.attachments.length > 0) onProgress?.(pdfsByEntry.length / entries.length / 2);
+        newItems.push({ fields: entry.fields, pdfs: await extractPdfs(archive, entry, directory) });
+        if (entry.attachments.length > 0) onProgress?.(newItems.length / entries.length / 2);
       }
-      itemIds = await createItems(entries, (progress) => onProgress?.((1 + progress) / 2));
-      for (const [index, itemId] of itemIds.entries()) {
-        for (const pdf of pdfsByEntry[index] ?? []) await attachments.addAttachment(itemId, pdf);
-      }
-      return itemIds;
-    } catch (error) {
-      if (itemIds.length > 0) await undoImport(itemIds);
-      throw error;
+      return await attachments.createItemsWithPdfs(newItems, (count) => onProgress?.((1 + count / entries.length) / 2));
     } finally {
       await files.delete(directory);
+    }
+  }
+
+  async function importEntries(
+    source: ImportSource,
+    entries: ImportEntry[],
+    onProgress?: (progress: number) => void,
+  ): Promise<string[]> {
+    try {
+      const createdItems =
+        source.type === 'archive'
+          ? await restoreArchive(source.archive, entries, onProgress)
+          : await items.createItems(
+              entries.map((entry) => entry.fields),
+              (count) => onProgress?.(count / entries.length),
+            );
+      return createdItems.map((item) => item.id);
+    } catch (cause) {
+      const isOverLimit = cause instanceof ItemError && cause.code === 'item_limit_reached';
+      throw isOverLimit ? new ImportError('itemLimit', {}, { cause }) : cause;
     }
   }
 
@@ -128,10 +123,7 @@ export function createImportService(dependencies: Dependencies): ImportService {
       }
     },
     releaseSource: (source) => files.delete(source.file.path),
-    importEntries: (source, entries, onProgress) =>
-      source.type === 'archive'
-        ? restoreArchive(source.archive, entries, onProgress)
-        : createItems(entries, onProgress),
-    undoImport,
+    importEntries,
+    undoImport: (itemIds) => items.updateItems(itemIds, { deleted: true }),
   };
 }

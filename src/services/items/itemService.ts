@@ -59,7 +59,11 @@ export function createItemService({ userId, platform, api, database }: Dependenc
     return items;
   }
 
-  async function createItems(fieldsList: ItemFields[], onProgress?: (completedCount: number) => void): Promise<Item[]> {
+  async function createItems(
+    fieldsList: ItemFields[],
+    onProgress?: (completedCount: number) => void,
+    saveRelatedRows?: (connection: Connection, itemIds: string[]) => Promise<void>,
+  ): Promise<Item[]> {
     const ownedItems = await filterItems((item) => item.ownerId === userId && !item.deleted);
     const itemCount = ownedItems.length + fieldsList.length;
     if (itemCount > MAX_OWNED_ITEM_COUNT) {
@@ -73,6 +77,10 @@ export function createItemService({ userId, platform, api, database }: Dependenc
         writes.push(...batchWrites);
         onProgress?.(writes.length);
       }
+      await saveRelatedRows?.(
+        connection,
+        writes.map(({ itemId }) => itemId),
+      );
       return writes;
     });
   }

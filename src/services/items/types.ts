@@ -1,5 +1,6 @@
 import type { Emitter } from 'mitt';
 
+import type { Connection } from '@/database/database';
 import type { Item, ItemFields } from '@/domain/item';
 
 /** `local` is this user's action on this phone; `sync` is anything that the server caused. */
@@ -22,8 +23,12 @@ export interface ItemService {
   /** Returns deleted items too. */
   getItem(itemId: string): Promise<Item | null>;
   createItem(fields: ItemFields): Promise<Item>;
-  /** Creates all of the items, in the order given, or none. */
-  createItems(fieldsList: ItemFields[], onProgress?: (completedCount: number) => void): Promise<Item[]>;
+  /** Creates all of the items, in the order given, or none. `saveRelatedRows` runs in the same transaction. */
+  createItems(
+    fieldsList: ItemFields[],
+    onProgress?: (completedCount: number) => void,
+    saveRelatedRows?: (connection: Connection, itemIds: string[]) => Promise<void>,
+  ): Promise<Item[]>;
   /** Queues the fields that differ. Sharing needs `groupId`. An item that the server rejected is sent whole. */
   updateItem(itemId: string, changes: Partial<ItemFields>): Promise<Item>;
   /** Applies the same changes in one transaction, skipping items that are no longer on the phone. */

@@ -8,6 +8,7 @@ export const entries = new Map<string, Uint8Array | null>();
 
 export function resetEntries(fileUris: string[] = []): void {
   entries.clear();
+  Paths.availableDiskSpace = 10 ** 9;
   Object.values(ROOTS).forEach((uri) => entries.set(uri, null));
   for (const uri of fileUris) {
     new File(uri).parentDirectory.create();
@@ -95,6 +96,7 @@ export class File extends Entry {
 }
 
 export const Paths = {
+  availableDiskSpace: 0,
   document: new Directory(ROOTS.document),
   cache: new Directory(ROOTS.cache),
   join: (root: Directory, ...segments: string[]): string => [root.uri, ...segments].join('/'),
