@@ -7,6 +7,7 @@ describe('splitAmount', () => {
     ['1\u00a0200,- Kč', '1 200', 'Kč'],
     ["CHF 1'250.00", "1'250.00", 'CHF'],
     ['Rs.500', '500', 'Rs.'],
+    ['Rs. 499/-', '499', 'Rs.'],
     ['$.50', '.50', '$'],
     ['￥３０', '30', '¥'],
     ['12', '12', ''],
@@ -24,12 +25,16 @@ describe('splitAmount', () => {
 
 describe('inferDecimalSeparator', () => {
   test.each([
-    ['412,80', ','],
-    ['12.5', '.'],
-    ['1,234.56', '.'],
-    ['1.234.567', ','],
-  ])('learns from %s that the decimal separator is %s', (number, separator) => {
-    expect(inferDecimalSeparator(['1.150', number])).toEqual({ separator });
+    ['412,80', ',', '1.150'],
+    ['12.5', '.', '1,150'],
+    ['1,234.56', '.', '1,150'],
+    ['1.234.567', ',', '1.150'],
+  ])('learns from %s that the decimal separator is %s', (number, separator, ambiguousNumber) => {
+    expect(inferDecimalSeparator([ambiguousNumber, number])).toEqual({ separator });
+  });
+
+  test('leaves the choice open when the other numbers would give an amount three decimals', () => {
+    expect(inferDecimalSeparator(['1.150', '9.99'])).toEqual({ example: '1.150' });
   });
 
   test('leaves the choice open when no other number shows the separator', () => {

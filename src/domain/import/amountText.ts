@@ -11,8 +11,8 @@ export interface AmountText {
 
 const SYMBOL = String.raw`[^\d\s.,/()%=+\-−–]{1,4}\.?`;
 const SYMBOL_PATTERN = new RegExp(`^${SYMBOL}$`);
-/** `,-` closes a whole amount in Czech and German: `1 200,- Kč`. */
-const AMOUNT_PATTERN = new RegExp(String.raw`^(${SYMBOL})?\s*\+?([.,]?\d[\d\s.,'’]*?)(?:[.,][-–]+)?\s*(${SYMBOL})?$`);
+/** `,-` closes a whole amount in Czech and German, and `/-` in India: `1 200,- Kč`, `Rs. 499/-`. */
+const AMOUNT_PATTERN = new RegExp(String.raw`^(${SYMBOL})?\s*\+?([.,]?\d[\d\s.,'’]*?)(?:[.,/][-–]+)?\s*(${SYMBOL})?$`);
 /** One separator before three digits, which may be thousands or decimals. */
 const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
@@ -41,10 +41,14 @@ export type DecimalSeparatorEvidence = { separator: DecimalSeparator } | { examp
 
 /** Finds the separator that the unambiguous `numbers` agree on, or a number that cannot be read without one. */
 export function inferDecimalSeparator(numbers: string[]): DecimalSeparatorEvidence {
-  const example = numbers.find((number) => AMBIGUOUS_NUMBER_PATTERN.test(number));
+  const ambiguousNumbers = numbers.filter((number) => AMBIGUOUS_NUMBER_PATTERN.test(number));
+  const [example] = ambiguousNumbers;
   if (example === undefined) return { separator: '.' };
   const [separator, ...others] = new Set(numbers.map(findDecimalSeparator).filter((entry) => entry !== null));
-  return separator && others.length === 0 ? { separator } : { example };
+  if (!separator || others.length > 0) return { example };
+  // Three decimals are rarer than a table typed in two styles, so `12.5` does not prove that `1.150` is about one.
+  const threeDecimalNumber = ambiguousNumbers.find((number) => number.includes(separator));
+  return threeDecimalNumber === undefined ? { separator } : { example: threeDecimalNumber };
 }
 
 /** Rewrites a number of the form `1.150` so that it reads the same in every locale. */

@@ -22,6 +22,14 @@ test('sends the second column for one field to the notes', () => {
   expect(matchColumns(buildTable(['Due date', 'Expiry date']))).toEqual(['nextDate', 'appendToNotes']);
 });
 
+test('prefers a renewal date to an earlier column that is only called Date', () => {
+  expect(matchColumns(buildTable(['Date', 'Renewal date']))).toEqual(['appendToNotes', 'nextDate']);
+});
+
+test('takes a column called Date for the due date when there is no other', () => {
+  expect(matchColumns(buildTable(['Name', 'Date']))).toEqual(['name', 'nextDate']);
+});
+
 test('does not take a yearly total for the amount of one charge', () => {
   expect(matchColumns(buildTable(['Cost per year']))).toEqual(['appendToNotes']);
 });

@@ -7,7 +7,7 @@ import {
   type TableFormat,
 } from './types';
 import { listSymbolCurrencies } from './vocabulary/currencySymbols';
-import { findFieldByHeader } from './vocabulary/headers';
+import { findFieldByGenericHeader, findFieldByHeader } from './vocabulary/headers';
 import { toTermKey } from './vocabulary/termLookup';
 
 /** Columns that say nothing new: imported items are private, and SubTrackr's schedule names its own interval. */
@@ -25,14 +25,18 @@ export function splitHeader(header: string): { title: string; symbol: string } {
 }
 
 export function matchHeader(header: string): ImportField | undefined {
-  const field = findFieldByHeader(header);
+  const field = findFieldByHeader(header) ?? findFieldByGenericHeader(header);
   if (field) return field;
   return findFieldByHeader(splitHeader(header).title) === 'amount' ? 'amount' : undefined;
 }
 
 /** Maps each column by its header. Of two columns for one field, the second goes to the notes. */
 export function matchColumns({ format, headers }: ImportTable): ColumnMapping {
-  const fields = headers.map(matchHeader);
+  const specificFields = headers.map(findFieldByHeader);
+  const fields = headers.map((header) => {
+    const genericField = findFieldByGenericHeader(header);
+    return genericField && specificFields.includes(genericField) ? undefined : matchHeader(header);
+  });
   return headers.map((header, index) => {
     if (toTermKey(header) === SKIPPED_HEADER_KEYS[format]) return 'skip';
     const field = fields[index];

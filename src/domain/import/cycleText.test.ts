@@ -18,6 +18,7 @@ describe('parseCycle', () => {
 
   test.each([
     ['Annual', 'yearly', 1],
+    ['/yr', 'yearly', 1],
     ['per month', 'monthly', 1],
     ['Every 2 Years', 'yearly', 2],
     ['fortnightly', 'weekly', 2],

@@ -18,11 +18,11 @@ const findCycleByUnit = createTermLookup<Cycle>({
   daily: `day, days, den, dny, dní, tag, tage, tagen, jour, jours, día, días, dzień, 天, 日, दिन`,
   weekly: `week, weeks, týden, týdny, týdnů, woche, wochen, semaine, semaines, semana, semanas,
     tydzień, tygodnie, tygodni, 周, 星期, 个星期, सप्ताह, हफ़्ता, हफ़्ते`,
-  monthly: `month, months, měsíc, měsíce, měsíců, monat, monate, monaten, mois, mes, meses,
+  monthly: `month, months, mo, měsíc, měsíce, měsíců, monat, monate, monaten, mois, mes, meses,
     miesiąc, miesiące, miesięcy, 月, 个月, महीना, महीने, माह`,
   quarterly: `quarter, quarters, čtvrtletí, quartal, quartale, trimestre, trimestres, kwartał, kwartały, kwartałów,
     季度, 个季度, 季, तिमाही`,
-  yearly: `year, years, rok, roky, let, jahr, jahre, jahren, an, ans, année, año, años, lata, lat, 年, साल, वर्ष`,
+  yearly: `year, years, yr, rok, roky, let, jahr, jahre, jahren, an, ans, année, año, años, lata, lat, 年, साल, वर्ष`,
 });
 
 // "Bimonthly" and "biannual" are left out, because each has two meanings.

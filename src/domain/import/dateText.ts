@@ -11,6 +11,7 @@ const TWO_DIGIT_YEAR_PIVOT = 70;
 const YEAR_PATTERN = /^(?:19|2\d)\d\d$/;
 
 const TIME_PATTERN = /(?:T|,?\s+)\d{1,2}:\d{2}.*$/;
+const POLISH_YEAR_SUFFIX_PATTERN = /(?<=\d)\s*r\.?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:\s*[-/.年]\s*(\d{1,2})\s*[-/.月]\s*(\d{1,2})\s*[日.]?|(\d{2})(\d{2}))$/;
 const NUMERIC_PATTERN = /^(\d{1,2})\s*[-/.]\s*(\d{1,2})\s*[-/.]\s*(\d{4}|\d{2})$/;
 
@@ -20,8 +21,8 @@ function buildIsoDate(year = '', month = '', day = ''): IsoDate | null {
   return YEAR_PATTERN.test(fullYear) && isIsoDate(date) ? date : null;
 }
 
-function removeTime(text: string): string {
-  return text.normalize('NFKC').replace(TIME_PATTERN, '').trim();
+function removeSuffixes(text: string): string {
+  return text.normalize('NFKC').replace(TIME_PATTERN, '').replace(POLISH_YEAR_SUFFIX_PATTERN, '').trim();
 }
 
 /** Reads "1 Feb 2027", "February 1st, 2027", "01-Feb-27" and "lundi 1 février 2027". */
@@ -36,7 +37,7 @@ function parseDateWithMonthName(text: string): IsoDate | null {
 
 /** `order` applies only to dates of three numbers that do not begin with a four-digit year. */
 export function parseDate(text: string, order: DateOrder = 'dayFirst'): IsoDate | null {
-  const dateText = removeTime(text);
+  const dateText = removeSuffixes(text);
   const yearFirst = YEAR_FIRST_PATTERN.exec(dateText);
   if (yearFirst) return buildIsoDate(yearFirst[1], yearFirst[2] ?? yearFirst[4], yearFirst[3] ?? yearFirst[5]);
 
@@ -51,13 +52,13 @@ export type DateOrderEvidence = { order: DateOrder } | { example: string; option
 /** Finds the one order that fits every date in `texts`, or the choice that remains. */
 export function inferDateOrder(texts: string[]): DateOrderEvidence {
   const readings = [...new Set(texts)]
-    .filter((text) => NUMERIC_PATTERN.test(removeTime(text)))
+    .filter((text) => NUMERIC_PATTERN.test(removeSuffixes(text)))
     .map((text) => ({ text, orders: DATE_ORDERS.filter((order) => parseDate(text, order) !== null) }))
     .filter(({ orders }) => orders.length > 0);
   const commonOrders = DATE_ORDERS.filter((order) => readings.every(({ orders }) => orders.includes(order)));
 
   // No region writes the month first with points.
-  if (commonOrders.includes('dayFirst') && readings.every(({ text }) => removeTime(text).includes('.'))) {
+  if (commonOrders.includes('dayFirst') && readings.every(({ text }) => removeSuffixes(text).includes('.'))) {
     return { order: 'dayFirst' };
   }
   const options =

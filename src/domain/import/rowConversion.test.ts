@@ -14,6 +14,9 @@ test.each<[string, Record<string, string>, string]>([
   ['invalidAmount', { Amount: '-39 €' }, '-39 €'],
   ['invalidAmount', { Amount: '39.9999 €' }, '39.9999 €'],
   ['invalidAmount', { Amount: '#N/A' }, '#N/A'],
+  ['invalidAmount', { Amount: '5k', Currency: 'EUR' }, '5k'],
+  ['invalidAmount', { Amount: '2万', Currency: 'CNY' }, '2万'],
+  ['invalidAmount', { Amount: '50p', Currency: 'GBP' }, '50p'],
   ['invalidCurrency', { Currency: 'Monopoly money' }, 'Monopoly money'],
   ['conflictingCurrency', { Amount: '$39', Currency: 'EUR' }, '$39 (EUR)'],
   ['invalidCycle', { Cycle: 'now and then' }, 'now and then'],
@@ -22,6 +25,16 @@ test.each<[string, Record<string, string>, string]>([
   ['extraCells', { Due: '2027-02-28;surplus' }, 'surplus'],
 ])('lists a row as %s with its number and cell (case %#)', (cause, cells, value) => {
   expect(importRow(cells)).toMatchObject({ items: [], problems: [{ rowNumber: 2, cause, value }] });
+});
+
+test('lists a row whose unquoted decimal comma has split its amount', () => {
+  expect(importText('Name,Due,Price,Notes\nTV,2027-02-01,€9,99,').problems).toMatchObject([
+    { cause: 'extraCells', value: '€9,99' },
+  ]);
+});
+
+test('accepts a row that only ends with a delimiter', () => {
+  expect(importText('Name,Price,Due\nTV,€9,2027-02-01,').items).toMatchObject([{ amountMinor: 900 }]);
 });
 
 test('makes an imported item private', () => {

@@ -30,6 +30,7 @@ import { findAnswer, findCategory, findKind, findStatus } from './vocabulary/val
 type OptionalCellParser = (text: string, fields: ItemFields) => Partial<ItemFields> | null;
 
 const DOCUMENT_IGNORED_FIELDS: ImportField[] = ['amount', 'currency', 'cycle'];
+const SPLIT_AMOUNT_PATTERN = /^\D*\d+,\d{2,3}(?:\.\d+)?\D*$/;
 
 function parseReminderDays(text: string): Partial<ItemFields> | null {
   const dayCount = parseInteger(text, 0, MAX_EXTRA_REMINDER_DAYS);
@@ -75,7 +76,10 @@ function readCurrency(values: RowValues, amountSymbol: string, conventions: Impo
     symbol === null ? undefined : (conventions.currenciesBySymbol?.[symbol] ?? listSymbolCurrencies(symbol)[0]);
   if (currency === undefined) throw new RowError('invalidCurrency', values.currency);
   const symbolCurrencies = listSymbolCurrencies(amountSymbol);
-  if (values.currency !== '' && symbolCurrencies.length > 0 && !symbolCurrencies.includes(currency)) {
+  if (values.currency === '' || amountSymbol === '' || amountSymbol === values.currency) return currency;
+  // Beside a stated currency, an unknown symbol is a multiplier or a minor unit: `5k`, `2万`, `50p`.
+  if (symbolCurrencies.length === 0) throw new RowError('invalidAmount', values.amount);
+  if (!symbolCurrencies.includes(currency)) {
     throw new RowError('conflictingCurrency', `${values.amount} (${values.currency})`);
   }
   return currency;
@@ -130,6 +134,16 @@ function listUnusedFields(values: RowValues, { kind, category }: ItemFields): Im
   return fields;
 }
 
+function checkCellCount(cells: string[], mapping: ColumnMapping): void {
+  if (cells.length <= mapping.length) return;
+  const extraCell = cells.slice(mapping.length).find((cell) => cell !== '');
+  if (extraCell !== undefined) throw new RowError('extraCells', extraCell);
+  // The surplus cell is empty too when an unquoted `9,99` has pushed an empty last cell out of the table.
+  const amountIndex = mapping.indexOf('amount');
+  const joinedCells = amountIndex === -1 ? '' : cells.slice(amountIndex, amountIndex + 2).join(',');
+  if (SPLIT_AMOUNT_PATTERN.test(joinedCells)) throw new RowError('extraCells', joinedCells);
+}
+
 function buildNotes(notes: string, labelledCells: { header: string; cell: string }[]): string {
   const lines = labelledCells.map(({ header, cell }) => (header === '' ? cell : `${header}: ${cell}`));
   const text = [notes, lines.join('\n')].filter((part) => part !== '').join('\n\n');
@@ -151,9 +165,7 @@ export function convertRows(
   const readRow = createRowReader(table, mapping);
 
   function convertRow({ rowNumber, cells }: TableRow, values: RowValues): ImportEntry {
-    const extraCell = cells.slice(table.headers.length).find((cell) => cell !== '');
-    if (extraCell !== undefined) throw new RowError('extraCells', extraCell);
-
+    checkCellCount(cells, mapping);
     const fields = readCoreFields(values, conventions);
     const unreadFields: ImportField[] = [];
     for (const [field, parseCell] of OPTIONAL_CELL_PARSERS) {

@@ -10,6 +10,7 @@ const CURRENCIES_BY_SYMBOL = new Map<string, string[]>([
   ['rs', ['INR', 'PKR', 'LKR', 'NPR']],
   ['€', ['EUR']],
   ['euro', ['EUR']],
+  ['fr', ['CHF']],
   ['£', ['GBP']],
   ['kč', ['CZK']],
   ['kc', ['CZK']],

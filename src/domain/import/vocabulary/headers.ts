@@ -16,14 +16,14 @@ export const findFieldByHeader = createTermLookup<ImportField>({
     frekvence, frekvence plateb, perioda, periodicita, období, intervall, zyklus, turnus, rhythmus,
     zahlungsintervall, zahlweise, abrechnungszeitraum, fréquence, périodicité, ciclo, frecuencia, periodicidad,
     cykl, częstotliwość, okres, okres rozliczeniowy, 周期, 付款周期, 计费周期, 频率, चक्र, बिलिंग चक्र, बिलिंग अवधि, आवृत्ति`,
-  nextDate: `next date, next due date, due date, due, date, next payment, next payment date, next billing date,
-    renewal date, expiry date, expiry, expires, expiration date, valid until, datum, další platba, příští platba,
+  nextDate: `next date, next due date, due date, due, next payment, next payment date, next billing date,
+    renewal date, expiry date, expiry, expires, expiration date, valid until, další platba, příští platba,
     splatnost, datum splatnosti, platnost do, termín, příští termín, fällig am, fällig, fälligkeit,
     fälligkeitsdatum, nächste fälligkeit, nächste zahlung, ablaufdatum, gültig bis, échéance, prochaine échéance,
-    date d'échéance, prochain paiement, date d'expiration, expiration, fecha, vencimiento, fecha de vencimiento,
-    próximo vencimiento, próximo pago, caducidad, fecha de caducidad, data, termin płatności, następny termin,
-    następna płatność, data płatności, data ważności, ważny do, 日期, 到期日, 下次到期日, 到期日期, 下次付款, 下次付款日期, 下次扣款日期, 有效期至,
-    तारीख, अगली तारीख, देय तिथि, देय तारीख, अगली देय तारीख, नियत तारीख, अगला भुगतान, समाप्ति तिथि, वैधता की तारीख`,
+    date d'échéance, prochain paiement, date d'expiration, expiration, vencimiento, fecha de vencimiento,
+    próximo vencimiento, próximo pago, caducidad, fecha de caducidad, termin płatności, następny termin,
+    następna płatność, data płatności, data ważności, ważny do, 到期日, 下次到期日, 到期日期, 下次付款, 下次付款日期, 下次扣款日期, 有效期至,
+    अगली तारीख, देय तिथि, देय तारीख, अगली देय तारीख, नियत तारीख, अगला भुगतान, समाप्ति तिथि, वैधता की तारीख`,
   startDate: `start date, start, started, since, začátek, datum zahájení, datum začátku, beginn, startdatum,
     vertragsbeginn, début, date de début, inicio, fecha de inicio, początek, data rozpoczęcia, 开始日期, 起始日期,
     शुरुआत की तारीख, प्रारंभ तिथि, शुरू होने की तारीख`,
@@ -51,4 +51,9 @@ export const findFieldByHeader = createTermLookup<ImportField>({
   holderName: `holder, holder name, držitel, inhaber, titulaire, titular, posiadacz, 持有人, धारक`,
   notes: `notes, note, comment, comments, poznámky, poznámka, notizen, notiz, bemerkung, bemerkungen, kommentar,
     remarques, remarque, commentaire, notas, nota, comentarios, observaciones, notatki, uwagi, 备注, नोट, नोट्स, टिप्पणी`,
+});
+
+/** A bare "Date" is the due date only in a table that has no better column for it. */
+export const findFieldByGenericHeader = createTermLookup<ImportField>({
+  nextDate: 'date, datum, fecha, data, 日期, तारीख',
 });
