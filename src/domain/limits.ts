@@ -14,6 +14,8 @@ export const MAX_PDF_PAGE_COUNT = 25;
 export const MAX_PDF_SIZE_BYTES = 20 * 1024 * 1024;
 export const MAX_ATTACHMENTS_PER_ITEM = 20;
 
+/** A ZIP without the ZIP64 extension ends at 4 GB, and the manifest needs room too. */
+export const MAX_ARCHIVE_PDF_SIZE_BYTES = 3800 * 1024 * 1024;
 export const MAX_IMPORT_SIZE_BYTES = 20 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 10_000;
 

@@ -8,11 +8,12 @@ import {
   IconTile,
   LoadErrorState,
   LoadingState,
-  ProgressBar,
   Row,
   Screen,
   Text,
 } from '@/components/design-system';
+import { LabelledProgress } from '@/components/LabelledProgress';
+import { MAX_ARCHIVE_PDF_SIZE_BYTES } from '@/domain/limits';
 import { useItems } from '@/hooks/items/useItems';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useExport } from '@/hooks/transfer/useExport';
@@ -57,6 +58,7 @@ function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
   const { pdfCount = 0, pdfSizeBytes = 0, remotePdfCount = 0 } = archiveContents ?? {};
   const isDisabled = itemCount === 0 || runningFormat !== null;
   const needsConnection = isOffline && remotePdfCount > 0;
+  const isTooLarge = pdfSizeBytes > MAX_ARCHIVE_PDF_SIZE_BYTES;
   const itemSummary = t('common.itemCount', { count: itemCount });
   const pdfSummary = pdfCount > 0 ? [t('transfer.pdfCount', { count: pdfCount }), formatFileSize(pdfSizeBytes)] : [];
 
@@ -94,6 +96,13 @@ function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
         summary={[itemSummary, ...pdfSummary].join(' · ')}
         description={t('transfer.export.archive.description')}
       >
+        {isTooLarge && (
+          <Banner
+            icon="alert-circle-outline"
+            tint="amber"
+            message={t('transfer.export.archive.tooLarge', { limit: formatFileSize(MAX_ARCHIVE_PDF_SIZE_BYTES) })}
+          />
+        )}
         {needsConnection && (
           <Banner
             icon="cloud-off-outline"
@@ -110,14 +119,14 @@ function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
         )}
         {runningFormat === 'archive' ? (
           <>
-            <ProgressBar label={t('transfer.export.archive.progress')} progress={progress} tint="violet" />
+            <LabelledProgress label={t('transfer.export.archive.progress')} progress={progress} tint="violet" />
             <Button variant="neutral" label={t('common.cancel')} onPress={cancelExport} />
           </>
         ) : (
           <Button
             variant="secondary"
             label={t('transfer.export.archive.action')}
-            disabled={isDisabled || needsConnection}
+            disabled={isDisabled || needsConnection || isTooLarge}
             onPress={() => startExport('archive')}
           />
         )}

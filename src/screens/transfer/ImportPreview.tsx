@@ -2,17 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  Column,
-  ListCard,
-  ListCardSegment,
-  ListRow,
-  ProgressBar,
-  Screen,
-  SectionHeader,
-  Text,
-} from '@/components/design-system';
+import { Button, Column, ListCard, ListCardSegment, ListRow, Screen, SectionHeader } from '@/components/design-system';
+import { LabelledProgress } from '@/components/LabelledProgress';
 import type { ImportEntry, ImportPreview as Preview, RowProblem } from '@/domain/import/types';
 import type { ImportFlow, PreviewStep } from '@/hooks/transfer/useImportFlow';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -97,14 +88,7 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
   function renderFooter(): ReactElement {
     if (flow.progress !== null) {
       const label = t('transfer.import.preview.progress', { percentage: formatPercent(flow.progress) });
-      return (
-        <Column gap="sm" style={styles.progress}>
-          <Text variant="smallMedium" align="center">
-            {label}
-          </Text>
-          <ProgressBar label={label} progress={flow.progress} />
-        </Column>
-      );
+      return <LabelledProgress label={label} progress={flow.progress} />;
     }
     const count = selectedEntries.length;
     return (
@@ -155,5 +139,4 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  progress: { paddingVertical: spacing.sm },
 });

@@ -46,6 +46,27 @@ test('writes a versioned manifest that points to each PDF', async () => {
   });
 });
 
+test("writes an item's price history", async () => {
+  const { items } = device.userServices;
+  const item = await items.createItem(buildItem({ amountMinor: 1000 }));
+  await items.updateItem(item.id, { amountMinor: 1200 });
+
+  const entries = unzipSync(await exportArchive(device));
+
+  expect(JSON.parse(strFromU8(entries['items.json'] ?? new Uint8Array())).items).toMatchObject([
+    { changeHistory: [{ field: 'price', previousAmountMinor: 1000, amountMinor: 1200 }] },
+  ]);
+});
+
+test('refuses PDFs that would overflow the 4 GB offsets of a ZIP', async () => {
+  const { items, attachments, exporter } = device.userServices;
+  const item = await items.createItem(buildItem());
+  await device.platform.files.write('cache/huge.pdf', '%PDF-');
+  await attachments.addAttachment(item.id, { path: 'cache/huge.pdf', name: 'Huge', pageCount: 1, sizeBytes: 2 ** 32 });
+
+  await expect(exporter.shareArchive()).rejects.toThrow('got 4294967296');
+});
+
 test('moves a large PDF in chunks of at most 256 kB', async () => {
   await attachPdf(device, await device.userServices.items.createItem(buildItem()), 'Scan', new Uint8Array(1_000_000));
   const append = jest.spyOn(device.platform.files, 'append');
@@ -72,6 +93,19 @@ test('shares nothing and leaves no file when the export is cancelled', async () 
 
   expect(device.platform.share.records).toEqual([]);
   expect(device.platform.files.listAllPaths().filter((path) => path.endsWith('.zip'))).toEqual([]);
+});
+
+test('ends at once when the export is cancelled during a download', async () => {
+  await attachPdf(device, await device.userServices.items.createItem(buildItem()), 'Lease', await buildPdf());
+  const controller = new AbortController();
+  jest.spyOn(device.userServices.attachments, 'getLocalPath').mockImplementation(() => {
+    controller.abort();
+    return new Promise(() => undefined);
+  });
+
+  await device.userServices.exporter.shareArchive({ signal: controller.signal });
+
+  expect(device.platform.share.records).toEqual([]);
 });
 
 test('rejects when the storage is full', async () => {

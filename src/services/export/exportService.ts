@@ -12,6 +12,7 @@ import {
 } from '@/domain/export/archiveManifest';
 import { buildCsv } from '@/domain/export/csv';
 import type { IsoDate, Item } from '@/domain/item';
+import { MAX_ARCHIVE_PDF_SIZE_BYTES } from '@/domain/limits';
 import { getNextDueDate } from '@/domain/schedule';
 import type { FilePath } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
@@ -48,9 +49,16 @@ interface Dependencies extends FileExchangeDependencies {
   attachments: Pick<AttachmentService, 'listAllAttachments' | 'getLocalPath'>;
 }
 
-/** React Native's AbortSignal has no method for this. */
-function throwIfAborted(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new Error('archive export was aborted');
+function throwAbortError(): never {
+  throw new Error('archive export was aborted');
+}
+
+function waitForAbort(signal: AbortSignal | undefined): Promise<null> {
+  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
+}
+
+function sumSizes(pdfs: Attachment[]): number {
+  return pdfs.reduce((sum, pdf) => sum + pdf.sizeBytes, 0);
 }
 
 export function createExportService(dependencies: Dependencies): ExportService {
@@ -73,19 +81,24 @@ export function createExportService(dependencies: Dependencies): ExportService {
   }
 
   async function writeArchive(destination: FilePath, { onProgress, signal }: ArchiveOptions): Promise<void> {
+    const abortPromise = waitForAbort(signal);
     const itemList = await listSortedItems();
     const pdfs = await listAttachmentsOf(itemList);
+    if (sumSizes(pdfs) > MAX_ARCHIVE_PDF_SIZE_BYTES) {
+      throw new RangeError(`pdfSizeBytes must be at most ${MAX_ARCHIVE_PDF_SIZE_BYTES}, got ${sumSizes(pdfs)}`);
+    }
     const zip = createZipWriter(platform.files, destination);
     const archivedItemsById = new Map<string, ArchivedItem>(
       itemList.map((item) => [item.id, toArchivedItem(item, [])]),
     );
 
     for (const [index, pdf] of pdfs.entries()) {
-      throwIfAborted(signal);
+      // Cancelling does not wait for a slow download.
+      const localPath = (await Promise.race([abortPromise, attachments.getLocalPath(pdf)])) ?? throwAbortError();
       const { name, pageCount, createdAt } = pdf;
       const archivedItem = archivedItemsById.get(pdf.itemId);
       const path = buildAttachmentPath(index + 1, archivedItem?.name ?? '', name);
-      const sizeBytes = await zip.addFile(path, await attachments.getLocalPath(pdf));
+      const sizeBytes = await zip.addFile(path, localPath);
       archivedItem?.attachments.push({ path, name, pageCount, sizeBytes, createdAt });
       onProgress?.((index + 1) / pdfs.length);
     }
@@ -98,7 +111,7 @@ export function createExportService(dependencies: Dependencies): ExportService {
     };
     await zip.addBytes(MANIFEST_PATH, new TextEncoder().encode(JSON.stringify(manifest, null, 2)));
     await zip.close();
-    throwIfAborted(signal);
+    if (signal?.aborted) throwAbortError();
   }
 
   return {
@@ -114,7 +127,7 @@ export function createExportService(dependencies: Dependencies): ExportService {
       const pdfs = await listAttachmentsOf(await items.listItems());
       return {
         pdfCount: pdfs.length,
-        pdfSizeBytes: pdfs.reduce((sum, pdf) => sum + pdf.sizeBytes, 0),
+        pdfSizeBytes: sumSizes(pdfs),
         remotePdfCount: pdfs.filter((pdf) => !pdf.isOnDevice).length,
       };
     },
