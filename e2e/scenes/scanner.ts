@@ -1,10 +1,19 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
 
 import { buildTextPage, PASSPORT_PAGE } from '../../dev/fakes/pageImages';
 import { buildPdf } from '../../dev/testing/buildPdf';
 import { scene } from '../support';
 import { openItem, openTab, pressButton } from '../support/actions';
-import { attachPdf, capturePages, pickPdf } from '../support/scanning';
+import { attachPdf, capturePages, holdDownloads, pickPdf, uploadPdf } from '../support/scanning';
+
+function returnToApp(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.foreduePlatform.appState.setStatus('inactive');
+    window.foreduePlatform.appState.setStatus('active');
+  });
+}
 
 scene('scanner', async ({ openPhone, seeder, capture }) => {
   const phone = await openPhone({ account: await seeder.signUp() });
@@ -17,16 +26,22 @@ scene('scanner', async ({ openPhone, seeder, capture }) => {
   await expect(page.getByText("That file isn't a PDF")).toBeVisible();
   await capture(phone, 'scanner-refused-file');
 
+  // A camera that closes without an answer leaves the button usable.
+  await capturePages(page, 'hang');
+  await returnToApp(page);
+  await capturePages(page, 'failure');
+  await expect(page.getByText("The camera couldn't start")).toBeVisible();
+  await capture(phone, 'scanner-camera-failed');
+
   await page.evaluate(() => void (window.foreduePlatform.camera.isPermissionGranted = false));
   await pressButton(page, 'Open camera');
   await expect(page.getByText('Camera access is off')).toBeVisible();
   await capture(phone, 'scanner-denied');
+  await pressButton(page, 'Open settings');
+  expect(await page.evaluate(() => window.foreduePlatform.systemSettings.getOpenCount())).toBe(1);
 
-  await page.evaluate(() => {
-    window.foreduePlatform.camera.isPermissionGranted = true;
-    window.foreduePlatform.appState.setStatus('inactive');
-    window.foreduePlatform.appState.setStatus('active');
-  });
+  await page.evaluate(() => void (window.foreduePlatform.camera.isPermissionGranted = true));
+  await returnToApp(page);
   await capturePages(page, [PASSPORT_PAGE, ...[1, 2, 3, 4].map(buildTextPage)]);
   await page.getByRole('checkbox', { name: /Expiry date/ }).click();
   await page.getByText('5 of 25 pages').scrollIntoViewIfNeeded();
@@ -40,20 +55,19 @@ scene('scanner', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Save PDF');
   await expect(page.getByText('This PDF is too large')).toBeVisible();
   await capture(phone, 'scanner-too-large');
-  await pressButton(page, 'Cancel');
-
-  await capturePages(page, 21);
-  await expect(page.getByText('25 of 25 pages')).toBeVisible();
-  await capture(phone, 'scanner-page-limit');
 
   await page.evaluate(() => {
     window.foreduePlatform.images.paddingFactor = 0;
     window.foreduePlatform.printer.queueFault('failure');
     window.foreduePlatform.printer.queueFault('hang');
   });
-  await pressButton(page, 'Save PDF');
+  await pressButton(page, 'Lower the quality');
   await expect(page.getByText('Your pages are still here')).toBeVisible();
   await capture(phone, 'scanner-save-failed');
+
+  await capturePages(page, 21);
+  await expect(page.getByText('25 of 25 pages')).toBeVisible();
+  await capture(phone, 'scanner-page-limit');
 
   await pressButton(page, 'Save PDF');
   await expect(page.getByText('Building the PDF')).toBeVisible();
@@ -68,11 +82,8 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   ]);
   const phone = await openPhone({ account: member, configurePlatform: (platform) => platform.network.setWifi(false) });
   const { page } = phone;
-  const form = new FormData();
-  form.append('file', new Blob([Buffer.from(await buildPdf({ pageCount: 6 }))]));
-  await owner.http.put(`/attachments/${crypto.randomUUID()}?itemId=${itemId}&pageCount=6`, form, {
-    headers: { 'X-Attachment-Name': 'Policy%202026' },
-  });
+  await uploadPdf(owner, itemId!, 'Policy 2026', 6);
+  await uploadPdf(owner, itemId!, 'Statement');
   await openItem(page, 'Home insurance');
 
   await pressButton(page, 'Scan');
@@ -82,6 +93,16 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await expect(page.getByTitle('PDF')).toBeVisible();
   await expect(page.getByText('PDF attached')).toBeHidden();
   await capture(phone, 'attachments-viewer');
+  await pressButton(page, 'Back');
+
+  const releaseDownloads = await holdDownloads(page);
+  await pressButton(page, /^Statement,/);
+  await expect(page.getByText('Downloading the PDF')).toBeVisible();
+  await capture(phone, 'attachments-viewer-downloading');
+  await page.evaluate(() => void (window.foreduePlatform.pdfView.isFailing = true));
+  await releaseDownloads();
+  await expect(page.getByRole('button', { name: 'Open in another app' })).toBeVisible();
+  await capture(phone, 'attachments-viewer-unreadable');
   await pressButton(page, 'Back');
 
   await page.route('**/attachments/*', (route) =>
@@ -126,4 +147,13 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await openTab(page, 'Dashboard');
   await expect(page.getByText("A scan wasn't uploaded")).toBeVisible();
   await capture(phone, 'attachments-orphaned');
+
+  const [fullItemId] = await seeder.createItems(member, [{ name: 'Electricity', category: 'utilities' }]);
+  for (let number = 1; number <= MAX_ATTACHMENTS_PER_ITEM; number += 1)
+    await uploadPdf(member, fullItemId!, `Bill ${number}`);
+  await phone.synchronize();
+  await openItem(page, 'Electricity');
+  await pressButton(page, 'Scan');
+  await expect(page.getByText('No room for another PDF')).toBeVisible();
+  await capture(phone, 'scanner-item-full');
 });

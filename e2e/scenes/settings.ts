@@ -37,4 +37,8 @@ scene('settings', async ({ openPhone, seeder, capture }) => {
   await openSettingsRow(page, 'Recently deleted');
   await expect(page.getByText('Old phone plan')).toBeVisible();
   await capture(phone, 'settings-deleted');
+
+  await pressButton(page, 'Restore Old phone plan');
+  await pressButton(page, 'View');
+  await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
 });

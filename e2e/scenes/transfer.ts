@@ -1,8 +1,8 @@
 import type { JSHandle, Page } from '@playwright/test';
 
-import { buildPdf } from '../../dev/testing/buildPdf';
 import { expect, scene } from '../support';
 import { pressButton } from '../support/actions';
+import { holdDownloads, uploadPdf } from '../support/scanning';
 import { chooseImportFile, openSettingsRow } from '../support/transfer';
 
 const SPREADSHEET = [
@@ -35,17 +35,16 @@ scene('import and export', async ({ openPhone, seeder, capture }) => {
   const phone = await openPhone({ account, configurePlatform: (platform) => platform.network.setWifi(false) });
   const { page } = phone;
   await openSettingsRow(page, 'Export');
+  await expect(page.getByText('Nothing to export')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Export CSV' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Export archive' })).toBeDisabled();
   await capture(phone, 'export-empty');
   await pressButton(page, 'Back');
 
   const [itemId] = await seeder.createItems(account, [
     { name: 'Film streaming', category: 'streaming', amountMinor: 1400 },
   ]);
-  const form = new FormData();
-  form.append('file', new Blob([Buffer.from(await buildPdf())]));
-  await account.http.put(`/attachments/${crypto.randomUUID()}?itemId=${itemId}&pageCount=1`, form, {
-    headers: { 'X-Attachment-Name': 'Receipt' },
-  });
+  await uploadPdf(account, itemId!, 'Receipt');
   await phone.synchronize();
   await openSettingsRow(page, 'Import');
   await capture(phone, 'import-start');
@@ -80,6 +79,13 @@ scene('import and export', async ({ openPhone, seeder, capture }) => {
 
   await openSettingsRow(page, 'Export');
   await capture(phone, 'export-options');
+
+  await holdDownloads(page);
+  await pressButton(page, 'Export archive');
+  await page.getByRole('button', { name: 'Cancel' }).scrollIntoViewIfNeeded();
+  await capture(phone, 'export-progress');
+  await pressButton(page, 'Cancel');
+
   await phone.setOffline(true);
   await page.evaluate(() => (window.foreduePlatform.files.isStorageFull = true));
   await pressButton(page, 'Export CSV');

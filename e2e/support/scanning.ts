@@ -1,6 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Route } from '@playwright/test';
 
 import type { FakeCapture } from '../../dev/fakes/camera';
+import type { Account } from '../../dev/server/seeder';
+import { buildPdf } from '../../dev/testing/buildPdf';
 import { pressButton } from './actions';
 
 /** Runs one pass of the fake camera from the Scanner. */
@@ -20,6 +22,26 @@ export async function attachPdf(page: Page, name: string, bytes: Uint8Array): Pr
   await pressButton(page, 'Scan');
   await pickPdf(page, `${name}.pdf`, bytes);
   await expect(page.getByRole('button', { name: `Actions for ${name}` })).toBeVisible();
+}
+
+/** Stores a PDF on the server, as another phone would. */
+export async function uploadPdf(account: Account, itemId: string, name: string, pageCount = 1): Promise<void> {
+  const form = new FormData();
+  form.append('file', new Blob([Buffer.from(await buildPdf({ pageCount }))]));
+  await account.http.put(`/attachments/${crypto.randomUUID()}?itemId=${itemId}&pageCount=${pageCount}`, form, {
+    headers: { 'X-Attachment-Name': encodeURIComponent(name) },
+  });
+}
+
+/** Leaves every PDF download unanswered until the returned function is called. */
+export async function holdDownloads(page: Page): Promise<() => Promise<void>> {
+  const heldRoutes: Route[] = [];
+  let isHolding = true;
+  await page.route('**/attachments/*', (route) => (isHolding ? heldRoutes.push(route) : route.fallback()));
+  return async () => {
+    isHolding = false;
+    await Promise.all(heldRoutes.map((route) => route.fallback()));
+  };
 }
 
 export function listFiles(page: Page): Promise<string[]> {

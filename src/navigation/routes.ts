@@ -24,8 +24,8 @@ export type StackParamList = {
   ItemDetail: { itemId: string };
   /** Without `itemId` it creates an item. */
   ItemEditor: { itemId?: string; kind?: ItemKind; scan?: ScanResult } | undefined;
-  /** Without `itemId` it hands its PDF to the editor of a new document. */
-  Scanner: { itemId?: string } | undefined;
+  /** Without `itemId` it hands its PDF to a new editor, or with `returnsToEditor` to the one that opened it. */
+  Scanner: { itemId?: string; returnsToEditor?: boolean } | undefined;
   PdfViewer: { itemId: string; attachmentKey: string };
   TripCheck: undefined;
 

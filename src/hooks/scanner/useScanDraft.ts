@@ -34,6 +34,9 @@ export function useScanDraft(): ScanDraftState {
     });
   }, [appState, camera, captureOutcome]);
 
+  // The camera has closed when the app is active again, even if Android never says so.
+  useEffect(() => appState.addListener((status) => status === 'active' && setIsCapturing(false)), [appState]);
+
   return {
     draft,
     pages,

@@ -44,7 +44,7 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
     if (uriQuery.isError) {
       return (
         <EmptyState
-          icon="cloud-off-outline"
+          icon="cloud-alert-outline"
           tint="amber"
           title={t('scanner.viewer.errorTitle')}
           message={getErrorMessage(uriQuery.error)}

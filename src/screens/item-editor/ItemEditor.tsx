@@ -117,7 +117,7 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
             tint="coral"
             title={t('items.editor.scanTitle')}
             subtitle={t('items.editor.scanMessage')}
-            onPress={() => navigation.navigate('Scanner')}
+            onPress={() => navigation.navigate('Scanner', { returnsToEditor: true })}
           />
         </ListCard>
       )}

@@ -72,7 +72,7 @@ export function PageTile(props: PageTileProps): ReactElement {
         >
           <Image aria-hidden source={{ uri }} resizeMode="contain" resizeMethod="resize" style={styles.image} />
           <View style={[styles.badge, styles.numberBadge]}>
-            <Text variant="labelBold" color="onInverse" maxFontSizeMultiplier={1.3}>
+            <Text variant="labelBold" color="onGradient" maxFontSizeMultiplier={1.3}>
               {formatNumber(index + 1)}
             </Text>
           </View>
@@ -91,7 +91,7 @@ export function PageTile(props: PageTileProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors, gradient, shadows }) => ({
   tile: { position: 'absolute', borderRadius: radii.control, boxShadow: shadows.card },
   draggedTile: { zIndex: 1, boxShadow: shadows.floating },
   page: {
@@ -114,8 +114,9 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     position: 'absolute',
     left: spacing.sm,
     bottom: spacing.sm,
-    backgroundColor: colors.inverse,
-    boxShadow: `0 0 0 1px ${colors.onInverse}`,
+    // Dark in both themes, because paper is white in both.
+    backgroundColor: gradient[0],
+    boxShadow: `0 0 0 1px ${colors.onGradient}`,
   },
   deleteButton: {
     position: 'absolute',

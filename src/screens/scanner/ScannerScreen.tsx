@@ -29,7 +29,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   const { pages, captureOutcome } = scan;
   const hasPages = pages.length > 0;
   const { allowExit } = useDiscardConfirmation(hasPages);
-  const { state, savePages, pickPdf, clearError } = useScanSaving(scan.draft, itemId, allowExit);
+  const { state, errorMessage, savePages, pickPdf, clearError } = useScanSaving(scan.draft, route.params, allowExit);
   const [confirmedValues, setConfirmedValues] = useState<RecognizedFields>({});
 
   const isDenied = captureOutcome === 'permissionDenied';
@@ -109,11 +109,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       backButton="close"
       footer={
         <>
-          <ScannerBanner
-            scan={scan}
-            savingError={state.phase === 'failed' ? state.message : null}
-            onDismissSavingError={clearError}
-          />
+          <ScannerBanner scan={scan} savingError={errorMessage} onDismissSavingError={clearError} />
           {renderMainAction()}
           {!hasPages && pickButton}
         </>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useDialogs, useSnackbar } from '@/components/design-system';
 import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
-import { PdfError } from '@/domain/scanning/PdfError';
+import { PdfError, type PdfProblem } from '@/domain/scanning/PdfError';
 import { BEST_SCAN_QUALITY, getLowerQuality, type ScanQuality } from '@/domain/scanning/quality';
 import type { ScanResult, StagedPdf } from '@/domain/scanning/types';
 import { useScanDelivery } from '@/hooks/scanner/useScanDelivery';
@@ -14,20 +14,23 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation, StackParamList } from '@/navigation/routes';
 import type { ScanDraft } from '@/services/scans/scanDraft';
 
+type FailureCause = PdfProblem | 'saveFailed' | 'pickFailed' | 'scanTooLarge';
+
 export type SavingState =
   | { phase: 'idle' | 'picking' }
   | { phase: 'building'; preparedPageCount: number }
-  | { phase: 'failed'; message: string };
+  | { phase: 'failed'; cause: FailureCause };
 
 interface ScanSaving {
   state: SavingState;
+  errorMessage: string | null;
   savePages(fields: ScanResult['fields']): Promise<void>;
   pickPdf(): Promise<void>;
   clearError(): void;
 }
 
 /** Turns the pages, or a picked file, into an attachment or a new document, and then leaves the Scanner. */
-export function useScanSaving(draft: ScanDraft, itemId: string | undefined, allowExit: () => void): ScanSaving {
+export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'], allowExit: () => void): ScanSaving {
   const localizer = useLocalizer();
   const { t, formatDate, formatFileSize } = localizer;
   const navigation = useNavigation<StackNavigation>();
@@ -35,21 +38,20 @@ export function useScanSaving(draft: ScanDraft, itemId: string | undefined, allo
   const dialogs = useDialogs();
   const showSnackbar = useSnackbar();
   const haptics = useHaptics();
-  const delivery = useScanDelivery(itemId);
+  const delivery = useScanDelivery(params?.itemId);
   const [state, setState] = useState<SavingState>({ phase: 'idle' });
   const limit = formatFileSize(MAX_PDF_SIZE_BYTES);
 
-  function showError(error: unknown, fallbackMessage: string): void {
-    const message = error instanceof PdfError ? describePdfProblem(localizer, error.problem) : fallbackMessage;
-    setState({ phase: 'failed', message });
+  function showError(error: unknown, fallbackCause: 'saveFailed' | 'pickFailed'): void {
+    setState({ phase: 'failed', cause: error instanceof PdfError ? error.problem : fallbackCause });
+  }
+
+  function describeFailure(cause: FailureCause): string {
+    return typeof cause === 'string' ? t(`scanner.errors.${cause}`, { limit }) : describePdfProblem(localizer, cause);
   }
 
   function openEditor(scan: ScanResult): void {
-    // The quick action opens the Scanner above any screen, so an editor below may belong to another item.
-    const previousRoute = navigation.getState().routes.at(-2);
-    const isAboveNewItem =
-      previousRoute?.name === 'ItemEditor' && !(previousRoute.params as StackParamList['ItemEditor'])?.itemId;
-    if (isAboveNewItem) navigation.popTo('ItemEditor', { kind: 'document', scan }, { merge: true });
+    if (params?.returnsToEditor) navigation.popTo('ItemEditor', { kind: 'document', scan }, { merge: true });
     else navigation.replace('ItemEditor', { kind: 'document', scan });
   }
 
@@ -74,7 +76,7 @@ export function useScanSaving(draft: ScanDraft, itemId: string | undefined, allo
     }
     const lowerQuality = getLowerQuality(quality);
     if (!lowerQuality) {
-      setState({ phase: 'failed', message: t('scanner.errors.scanTooLarge', { limit }) });
+      setState({ phase: 'failed', cause: 'scanTooLarge' });
       return null;
     }
     setState({ phase: 'idle' });
@@ -109,8 +111,9 @@ export function useScanSaving(draft: ScanDraft, itemId: string | undefined, allo
 
   return {
     state,
-    savePages: (fields) => savePages(fields).catch((error) => showError(error, t('scanner.errors.saveFailed'))),
-    pickPdf: () => pickPdf().catch((error) => showError(error, t('scanner.errors.pickFailed'))),
+    errorMessage: state.phase === 'failed' ? describeFailure(state.cause) : null,
+    savePages: (fields) => savePages(fields).catch((error) => showError(error, 'saveFailed')),
+    pickPdf: () => pickPdf().catch((error) => showError(error, 'pickFailed')),
     clearError: () => setState({ phase: 'idle' }),
   };
 }

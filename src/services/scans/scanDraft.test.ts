@@ -63,6 +63,16 @@ describe('capturing', () => {
     expect((await setUp('failure')).outcome).toBe('failed');
   });
 
+  test('stops waiting for a camera that never answers once the draft is discarded', async () => {
+    const { platform, draft } = await setUp(0);
+    platform.camera.queueCapture('hang');
+    const outcome = draft.capturePages();
+
+    await draft.discard();
+
+    expect(await outcome).toBe('finished');
+  });
+
   test('keeps a page whose text cannot be recognized', async () => {
     const { platform, draft } = await setUp(0);
     platform.textRecognizer.isAvailable = false;

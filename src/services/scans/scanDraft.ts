@@ -41,6 +41,7 @@ export function createScanDraft({ platform, appLock }: ScanDraftDependencies): S
   const { files, camera, textRecognizer, ids } = platform;
   const directory = createTemporaryPath(platform);
   const store = createStore<{ pages: ScanPage[] }>(() => ({ pages: [] }));
+  let abandonCapture: (() => void) | undefined;
 
   const getPages = (): ScanPage[] => store.getState().pages;
   const countFreePages = (): number => MAX_PDF_PAGE_COUNT - getPages().length;
@@ -73,11 +74,20 @@ export function createScanDraft({ platform, appLock }: ScanDraftDependencies): S
     return acceptedPaths.length < paths.length ? 'limitExceeded' : 'finished';
   }
 
+  /** Android may never answer, which would keep the app lock suspended, so a new pass or `discard` ends the wait. */
+  function waitForCamera(): Promise<CaptureOutcome> {
+    abandonCapture?.();
+    return new Promise((resolve, reject) => {
+      abandonCapture = () => resolve('finished');
+      runCamera().then(resolve, reject);
+    });
+  }
+
   return {
     store,
     async capturePages() {
       if (countFreePages() === 0) return 'limitExceeded';
-      return appLock.runWithoutLocking(runCamera).catch(() => 'failed');
+      return appLock.runWithoutLocking(waitForCamera).catch(() => 'failed');
     },
     movePage(fromIndex, toIndex) {
       const pages = [...getPages()];
@@ -95,6 +105,9 @@ export function createScanDraft({ platform, appLock }: ScanDraftDependencies): S
         getPages().map((page) => page.path),
         options,
       ),
-    discard: () => files.delete(directory),
+    discard() {
+      abandonCapture?.();
+      return files.delete(directory);
+    },
   };
 }
