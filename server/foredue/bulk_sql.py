@@ -47,7 +47,11 @@ def read_json_rows(parameter_name: str, columns: Iterable[ColumnClause[Any]]) ->
 
 def insert_json_rows(table: Table, parameter_name: str) -> Insert:
     columns = [column for column in table.c if column is not table.autoincrement_column]
-    return insert(table).from_select(columns, select(read_json_rows(parameter_name, columns)))
+    # `*` keeps the statement under 4 kB, above which psycopg parses it again on every execution.
+    rows: AnySelect = select(literal_column("*")).select_from(
+        read_json_rows(parameter_name, columns)
+    )
+    return insert(table).from_select(columns, rows)
 
 
 def look_up_per_row(statement: AnySelect) -> FromClause:

@@ -1,6 +1,7 @@
 """Assembles the application: routes, middleware, database, event listener and jobs."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -29,6 +30,8 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     listener = asyncio.create_task(app.state.event_hub.listen_forever(settings.database_url))
     scheduler = create_scheduler(app.state.session_factory, settings)
     scheduler.start()
+    # Otherwise each full garbage collection traverses the imported modules, a pause of 70 ms.
+    gc.freeze()
     yield
     scheduler.shutdown()
     listener.cancel()

@@ -75,7 +75,8 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
 async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -> Caller:
     """Return the caller and extend the session's life, or raise 401."""
     user_id, session_id, token_epoch = decode_token(settings, token)
-    result = await db.exec(SELECT_SESSION, params={"session_id": session_id})
+    connection = await db.connection()
+    result = await connection.execute(SELECT_SESSION, {"session_id": session_id})
     epoch, last_used_at, revoked_at = result.one()
     if last_used_at is None:
         # `session_revoked` makes a phone erase its items. An account that is missing after a

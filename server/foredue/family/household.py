@@ -67,11 +67,12 @@ async def lock_household(
     """
     parameters = {"user_id": user_id, "target_group_id": target_group_id}
     while True:
-        locked_ids = set(await db.exec(LOCK_USERS, params=parameters))
+        connection = await db.connection()
+        locked_ids = set(await connection.scalars(LOCK_USERS, parameters))
         if user_id not in locked_ids:
             raise build_session_error(ErrorCode.SESSION_REVOKED)
         # The statement above read the membership before it waited for the locks.
-        members = await db.exec(SELECT_MEMBERS, params=parameters)
+        members = await connection.execute(SELECT_MEMBERS, parameters)
         group_id_by_member = {member_id: group_id for member_id, group_id in members if member_id}
         if group_id_by_member.keys() <= locked_ids:
             break

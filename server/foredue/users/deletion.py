@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from foredue.attachments import storage
 from foredue.auth import challenges, sessions
@@ -57,16 +58,19 @@ async def erase_due_accounts(db: AsyncSession, settings: Settings) -> None:
         await db.commit()
 
 
+def select_owners_of_edited_items(user_id: UUID) -> SelectOfScalar[UUID]:
+    return (
+        select(Item.owner_id)
+        .join(HistoryEntry)
+        .where(HistoryEntry.user_id == user_id, Item.owner_id != user_id)
+        .distinct()
+    )
+
+
 async def anonymize_history(db: AsyncSession, user_id: UUID) -> None:
     """Remove the user from the history of others' items, each under its own household's lock."""
     is_authored = col(HistoryEntry.user_id) == user_id
-    owner_ids = await db.exec(
-        select(Item.owner_id)
-        .join(HistoryEntry)
-        .where(is_authored, Item.owner_id != user_id)
-        .distinct()
-    )
-    for owner_id in owner_ids.all():
+    for owner_id in (await db.exec(select_owners_of_edited_items(user_id))).all():
         household = await lock_household(db, owner_id)
         items = await db.exec(
             update(HistoryEntry)
@@ -82,10 +86,13 @@ async def anonymize_history(db: AsyncSession, user_id: UUID) -> None:
 
 async def erase_account(db: AsyncSession, settings: Settings, user_id: UUID) -> None:
     household = await lock_household(db, user_id)
-    result = await db.exec(select(User.email).where(User.id == user_id, is_due_for_erasure()))
+    has_new_history = select_owners_of_edited_items(user_id).exists()
+    result = await db.exec(
+        select(User.email).where(User.id == user_id, is_due_for_erasure(), ~has_new_history)
+    )
     email = result.first()
     if email is None:
-        return  # The request was withdrawn before the lock was taken.
+        return  # Before the lock was taken, the user withdrew the request or edited an item.
 
     # The user may have signed in and joined a group since the request.
     await leave_household(db, household)

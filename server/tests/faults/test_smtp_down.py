@@ -1,4 +1,3 @@
-
 from tests.support.api import generate_email, read_error
 from tests.support.waiting import wait_until
 

@@ -6,15 +6,12 @@ import signal
 import subprocess
 import sys
 from contextlib import asynccontextmanager
-from pathlib import Path
 
 import httpx
 
 from tests.support.api import Api
 from tests.support.ports import find_free_port
 from tests.support.waiting import wait_until
-
-FOREDUE_COMMAND = Path(sys.executable).with_name("foredue")
 
 
 def build_environment(database_url, attachment_directory, smtp_port):
@@ -47,7 +44,7 @@ class ServerProcess:
         arguments = ["serve", "--port", str(self.port), "--workers", str(self.worker_count)]
         with self.log_path.open("ab") as log:
             self.process = subprocess.Popen(  # noqa: ASYNC220
-                [FOREDUE_COMMAND, *arguments],
+                [sys.executable, "-m", "foredue", *arguments],
                 env={**os.environ, **self.environment},
                 stdout=log,
                 stderr=log,
