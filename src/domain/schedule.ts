@@ -35,7 +35,7 @@ export type ScheduleAnchor = Pick<ItemFields, 'nextDate' | 'billingDay'>;
 type CycleFields = Pick<ItemFields, 'kind' | 'cycle' | 'cycleInterval'>;
 
 /** Dates `step` units apart. Index 0 is `anchorDate`. */
-interface Recurrence {
+export interface Recurrence {
   anchorDate: IsoDate;
   unit: 'day' | 'month';
   step: number;
@@ -79,7 +79,7 @@ export function getLastPaymentDate(item: Pick<ItemFields, 'kind' | 'lastPaymentD
   return item.kind === 'document' ? null : item.lastPaymentDate;
 }
 
-function getRecurrence(item: ScheduleFields): Recurrence | null {
+export function getRecurrence(item: ScheduleFields): Recurrence | null {
   const cycle = getRecurringCycle(item);
   if (cycle === null) return null;
   const { unit, step } = CYCLE_LENGTHS[cycle];

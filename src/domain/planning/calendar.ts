@@ -1,7 +1,6 @@
-import { listBindingDeadlines, listCancellationDeadlines } from '../cancellation';
+import { listCancellationDeadlines } from '../cancellation';
 import {
   addDays,
-  addMonths,
   type DateRange,
   DAYS_PER_WEEK,
   getDayOfMonth,
@@ -10,13 +9,12 @@ import {
   getMonthRange,
   isInRange,
   type IsoMonth,
-  MONTHS_PER_YEAR,
 } from '../dates';
 import type { DateReason } from '../expiringSoon';
 import { listOutstandingOccurrences } from '../forecast';
 import type { IsoDate, Item } from '../item';
 import { compareCurrencies, getPrice, type Money } from '../money';
-import { getNextDueDate, isAutoRenewing, listOccurrences } from '../schedule';
+import { isAutoRenewing, listOccurrences } from '../schedule';
 import { getPendingTrialEndDate } from '../trial';
 import { getPriceOnDate, listRenewedDates } from './history';
 
@@ -43,7 +41,7 @@ export interface CalendarMonth {
 }
 
 /** Lists the item's outstanding due dates, cancellation deadlines and trial end in `range`. */
-function listOutstandingEntries(
+export function listOutstandingEntries(
   item: Item,
   today: IsoDate,
   range: DateRange,
@@ -137,13 +135,4 @@ export function listMonthWeeks(month: IsoMonth, firstWeekday: number): IsoDate[]
       addDays(from, weekIndex * DAYS_PER_WEEK + dayIndex - leadingDayCount),
     ),
   );
-}
-
-/** Lists the entries for another calendar app: the coming year, and each later next date. Monthly deadlines stay out. */
-export function listExportEntries(items: readonly Item[], today: IsoDate): CalendarEntry[] {
-  const yearEnd = addDays(addMonths(today, MONTHS_PER_YEAR), -1);
-  return items.flatMap((item) => {
-    const to = getLaterDate(yearEnd, getNextDueDate(item, today));
-    return listOutstandingEntries(item, today, { from: today, to }, listBindingDeadlines);
-  });
 }

@@ -1,6 +1,6 @@
 import { useAppServices } from '@/context/ServicesContext';
 import type { Item } from '@/domain/item';
-import type { CalendarEntry } from '@/domain/planning/calendar';
+import type { ExportEvent } from '@/domain/planning/exportEvents';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createFileExchange } from '@/services/files/fileExchange';
 import { writeCalendarFile } from '@/services/planning/calendarFile';
@@ -12,16 +12,16 @@ import { useToday } from '../useToday';
 
 type ErrorHandler = (error: { message: string }) => void;
 
-export function useShareCalendarFile(onError: ErrorHandler): Action<CalendarEntry[]> {
+export function useShareCalendarFile(onError: ErrorHandler): Action<ExportEvent[]> {
   const services = useAppServices();
   const localizer = useLocalizer();
   const { files, clock } = services.platform;
   return useAction(
-    (entries) =>
+    (events) =>
       createFileExchange(services).shareFile({
         name: localizer.t('common.appName'),
         extension: 'ics',
-        writeFile: (path) => files.write(path, writeCalendarFile(entries, localizer, new Date(clock.getTime()))),
+        writeFile: (path) => files.write(path, writeCalendarFile(events, localizer, new Date(clock.getTime()))),
       }),
     onError,
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, useSnackbar } from '@/components/design-system';
 import type { IsoDate, Item } from '@/domain/item';
-import { listExportEntries } from '@/domain/planning/calendar';
+import { listExportEvents } from '@/domain/planning/exportEvents';
 import { useShareCalendarFile } from '@/hooks/planning/usePlanningShares';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -12,9 +12,9 @@ export function CalendarFileCard({ items, today }: { items: readonly Item[]; tod
   const shareCalendarFile = useShareCalendarFile(showSnackbar);
 
   function shareDates(): void {
-    const entries = listExportEntries(items, today);
-    if (entries.length === 0) showSnackbar({ message: t('planning.calendarFile.empty') });
-    else shareCalendarFile.run(entries);
+    const events = listExportEvents(items, today);
+    if (events.length === 0) showSnackbar({ message: t('planning.calendarFile.empty') });
+    else shareCalendarFile.run(events);
   }
 
   return (

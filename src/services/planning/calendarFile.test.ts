@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import type { Item } from '@/domain/item';
-import { listExportEntries } from '@/domain/planning/calendar';
+import { addDays } from '@/domain/dates';
+import { CYCLES, type Item } from '@/domain/item';
+import { listExportEvents } from '@/domain/planning/exportEvents';
+import { listOccurrences } from '@/domain/schedule';
 import { buildDocument, buildItem } from '@/domain/testing/buildItem';
 import { createLocalizer } from '@/i18n/localizer';
 
@@ -11,7 +13,7 @@ import { writeCalendarFile } from './calendarFile';
 const localizer = createLocalizer({ language: 'en', locale: 'en-GB', firstWeekday: 1 });
 
 function writeItem(item: Item): string {
-  return writeCalendarFile(listExportEntries([item], '2027-01-10'), localizer, new Date('2027-01-10T08:00:00Z'));
+  return writeCalendarFile(listExportEvents([item], '2027-01-10'), localizer, new Date('2027-01-10T08:00:00Z'));
 }
 
 /** Parses with ical.js, which shares no code with the writer. */
@@ -20,7 +22,42 @@ function parseEvents(item: Item): ICAL.Event[] {
   return calendar.getAllSubcomponents('vevent').map((component) => new ICAL.Event(component));
 }
 
-test('writes each occurrence as an all-day event', () => {
+function expandDates(event: ICAL.Event): string[] {
+  const iterator = event.iterator();
+  const dates: string[] = [];
+  for (let time = iterator.next(); time; time = iterator.next()) dates.push(time.toString());
+  return dates;
+}
+
+test('writes a regular payment as one repeating event', () => {
+  const events = parseEvents(buildItem({ cycle: 'quarterly', nextDate: '2027-02-15' }));
+
+  expect(events.map(expandDates)).toEqual([['2027-02-15', '2027-05-15', '2027-08-15', '2027-11-15']]);
+});
+
+test("expands to exactly the item's due dates of the coming year", () => {
+  const dateAround = fc.integer({ min: -400, max: 200 }).map((dayCount) => addDays('2027-01-10', dayCount));
+  const items = fc.record({
+    cycle: fc.constantFrom(...CYCLES),
+    cycleInterval: fc.integer({ min: 1, max: 3 }),
+    billingDay: fc.option(fc.integer({ min: 1, max: 31 }), { freq: 2 }),
+    nextDate: dateAround,
+    lastPaymentDate: fc.option(dateAround, { freq: 2 }),
+    autoRenew: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(items.map(buildItem), (item) => {
+      const dates = parseEvents(item).flatMap(expandDates);
+
+      expect(dates.filter((date) => date <= '2028-01-09')).toEqual(
+        listOccurrences(item, { from: '2027-01-10', to: '2028-01-09' }),
+      );
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test('writes all-day events', () => {
   const events = parseEvents(buildItem({ nextDate: '2027-01-31', lastPaymentDate: '2027-02-28' }));
 
   expect(events.map(({ startDate, endDate }) => [startDate.isDate, startDate.toString(), endDate.toString()])).toEqual([
@@ -44,7 +81,7 @@ test('names a cancellation deadline', () => {
 });
 
 test('gives every event its own id', () => {
-  expect(new Set(parseEvents(buildItem({ nextDate: '2027-01-10' })).map(({ uid }) => uid)).size).toBe(12);
+  expect(new Set(parseEvents(buildItem({ nextDate: '2027-01-31' })).map(({ uid }) => uid)).size).toBe(12);
 });
 
 test('leaves out document numbers and notes', () => {
