@@ -13,3 +13,7 @@ test('lists a pinned currency once', () => {
 test('leaves out gold and the test code but keeps the CFA franc', () => {
   expect(listCodes([]).filter((code) => ['XAU', 'XTS', 'XOF'].includes(code))).toEqual(['XOF']);
 });
+
+test.each(['XCG', 'ZWG'])('lists the recent currency %s', (code) => {
+  expect(listCodes([])).toContain(code);
+});

@@ -1,4 +1,10 @@
-import { data as currencyRecords } from 'currency-codes';
+import { data as publishedRecords } from 'currency-codes';
+
+/** The ISO 4217 table. The package's edition, of June 2024, predates the Caribbean guilder. */
+export const CURRENCY_RECORDS: readonly { code: string; currency: string; digits: number }[] = [
+  ...publishedRecords,
+  { code: 'XCG', currency: 'Caribbean Guilder', digits: 2 },
+];
 
 /** The currencies of the countries whose languages the app speaks, and other widely used ones. */
 const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP', 'CZK', 'PLN', 'CHF', 'CNY', 'INR'];
@@ -12,7 +18,7 @@ export interface CurrencyOption {
 
 /** Lists `pinnedCodes` first, then the common currencies, then the rest alphabetically. */
 export function listCurrencies(pinnedCodes: readonly string[]): CurrencyOption[] {
-  const namesByCode = new Map(currencyRecords.map(({ code, currency }) => [code, currency]));
+  const namesByCode = new Map(CURRENCY_RECORDS.map(({ code, currency }) => [code, currency]));
   const otherCodes = [...namesByCode.keys()].filter((code) => !NON_MONETARY_CODE_PATTERN.test(code)).sort();
   return [...new Set([...pinnedCodes, ...COMMON_CURRENCIES, ...otherCodes])].map((code) => ({
     code,

@@ -1,5 +1,4 @@
-import { data as currencyRecords } from 'currency-codes';
-
+import { CURRENCY_RECORDS } from './currencies';
 import type { ItemFields } from './item';
 import { MAX_AMOUNT_MINOR } from './limits';
 
@@ -8,7 +7,7 @@ export interface Money {
   currency: string;
 }
 
-const DIGITS_BY_CURRENCY = new Map(currencyRecords.map(({ code, digits }) => [code, digits]));
+const DIGITS_BY_CURRENCY = new Map(CURRENCY_RECORDS.map(({ code, digits }) => [code, digits]));
 const DEFAULT_CURRENCY_DIGITS = 2;
 const DEVANAGARI_ZERO_CODE_POINT = 0x966;
 
