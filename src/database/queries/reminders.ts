@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm/sql';
 
 import type { ReminderRecord, Snooze } from '@/domain/reminders/types';
 
-import { isInList, splitIntoBatches } from '../batching';
+import { fromJsonRows, isInList, splitIntoBatches } from '../batching';
 import type { Connection } from '../database';
 import { knownFamilyIds, reminders, snoozes } from '../schema/reminders';
 
@@ -11,12 +11,11 @@ export function selectReminderRecords(connection: Connection): Promise<ReminderR
 }
 
 export async function upsertReminderRecords(connection: Connection, records: readonly ReminderRecord[]): Promise<void> {
-  for (const batch of splitIntoBatches(records)) {
-    await connection
-      .insert(reminders)
-      .values(batch)
-      .onConflictDoUpdate({ target: reminders.key, set: { fireAt: sql`excluded.fire_at`, sent: sql`excluded.sent` } });
-  }
+  const columns = sql`value ->> 'key', value ->> 'itemId', value ->> 'eventDate', value ->> 'fireAt', value ->> 'sent'`;
+  await connection
+    .insert(reminders)
+    .select(sql`select ${columns} ${fromJsonRows(records)}`)
+    .onConflictDoUpdate({ target: reminders.key, set: { fireAt: sql`excluded.fire_at`, sent: sql`excluded.sent` } });
 }
 
 export async function deleteReminderRecords(connection: Connection, keys: readonly string[]): Promise<void> {

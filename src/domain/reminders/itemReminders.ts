@@ -1,7 +1,7 @@
 import { listBindingDeadlines } from '../cancellation';
 import { addDays, type DateRange, getEarlierDate, getLaterDate } from '../dates';
 import type { IsoDate, Item } from '../item';
-import { getOutstandingDate, isAutoRenewing, isRecurring, listOccurrences } from '../schedule';
+import { getNextDueDate, getOutstandingDate, isAutoRenewing, isRecurring, listOccurrences } from '../schedule';
 import { getPendingTrialEndDate } from '../trial';
 import type { Reminder, ReminderEvent, ReminderSubject, Snooze } from './types';
 
@@ -29,18 +29,18 @@ function listDueDateOffsets(item: Item): number[] {
 function listDueDates(item: Item, range: DateRange): IsoDate[] {
   const outstandingDate = getOutstandingDate(item, range.from);
   if (outstandingDate === null) return [];
-  if (!isAutoRenewing(item)) return [outstandingDate];
-  return listOccurrences(item, { from: range.from, to: getLaterDate(range.to, outstandingDate) });
+  return isAutoRenewing(item) ? listOccurrences(item, range) : [outstandingDate];
 }
 
 /**
  * Lists the reminders of the events that are open on `range.from`, including reminders whose day has passed.
- * The list is complete up to `range.to`, and always covers the next due date.
+ * The list is complete up to `range.to`, and always reaches the next due date.
  */
 export function listItemReminders(item: Item, range: DateRange): Reminder[] {
   if (item.deleted) return [];
   const offsets = listDueDateOffsets(item);
-  const eventRange = { from: range.from, to: addDays(range.to, Math.max(...offsets)) };
+  const lastEventDate = getLaterDate(addDays(range.to, Math.max(...offsets)), getNextDueDate(item, range.from));
+  const eventRange = { from: range.from, to: lastEventDate };
   const reminders: Reminder[] = [];
 
   for (const dueDate of listDueDates(item, eventRange)) {

@@ -59,6 +59,10 @@ describe('the reminder before the due date', () => {
     expect(listDates([buildItem({ autoRenew: true, nextDate: '2027-01-10' })])[0]).toBe('2027-02-03');
   });
 
+  test('does not fire late once the last payment has passed', () => {
+    expect(listDates([buildItem({ nextDate: '2027-01-10', lastPaymentDate: '2027-01-10' })])).toEqual([]);
+  });
+
   test('is not repeated after an edit of the notes', () => {
     const item = buildItem({ nextDate: '2027-01-15' });
     const records = recordFirstNotification(item, true);
@@ -176,6 +180,12 @@ describe('a cancellation deadline', () => {
     const item = buildItem({ ...contract, cycle: 'yearly', nextDate: '2027-09-15' });
 
     expect(listDatesOfSubject(item, 'cancellationDeadline')).toEqual(['2027-06-08', '2028-06-08']);
+  });
+
+  test('of a renewal that is years away is reminded', () => {
+    const item = buildItem({ ...contract, cycle: 'yearly', cycleInterval: 5, nextDate: '2031-09-15' });
+
+    expect(listDatesOfSubject(item, 'cancellationDeadline')).toEqual(['2031-06-08']);
   });
 
   test('of a monthly cycle without a term is not reminded', () => {

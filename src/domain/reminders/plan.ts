@@ -2,6 +2,7 @@ import { TZDateMini } from '@date-fns/tz/date/mini';
 
 import { addDays, compareDates, type DateRange, toIsoDate } from '../dates';
 import type { IsoDate, Item } from '../item';
+import { isCancelled } from '../status';
 import { buildSnoozeReminder, hasEvent, listItemReminders } from './itemReminders';
 import { isAwaitingDelivery } from './records';
 import type { PlannedNotification, Reminder, ReminderRecords, Snooze } from './types';
@@ -67,7 +68,7 @@ function groupReminders(input: PlanInput, range: DateRange, firstDate: IsoDate):
 
   function addReminder(reminder: Reminder): void {
     const date = getFireDate(reminder, firstDate, input);
-    if (date === null) return;
+    if (date === null || isCancelled(reminder.item, date)) return;
     const reminders = remindersByDate.get(date);
     if (reminders === undefined) remindersByDate.set(date, [reminder]);
     else reminders.push(reminder);

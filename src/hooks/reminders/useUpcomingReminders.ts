@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 
 import type { IsoDate } from '@/domain/item';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { listDistinctReminders } from '@/domain/reminders/plan';
 import type { PlannedNotification, Reminder } from '@/domain/reminders/types';
 import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { describeReminder, getItemTitle } from '@/services/reminders/reminderText';
+import { describeReminder } from '@/services/reminders/reminderText';
 
 import { useReminderState } from './useReminderState';
 
@@ -29,13 +30,11 @@ function listSoonestDays(plan: PlannedNotification[], localizer: Localizer): Upc
   for (const notification of plan) {
     if (remainingCount <= 0) return { days, hasMore: true };
     const distinctReminders = listDistinctReminders(notification);
-    const reminders = distinctReminders
-      .slice(0, remainingCount)
-      .map((reminder) => ({
-        ...reminder,
-        title: getItemTitle(reminder.item),
-        description: describeReminder(reminder, notification.date, localizer),
-      }));
+    const reminders = distinctReminders.slice(0, remainingCount).map((reminder) => ({
+      ...reminder,
+      title: getQualifiedName(reminder.item),
+      description: describeReminder(reminder, notification.date, localizer),
+    }));
     days.push({ date: notification.date, reminders });
     remainingCount -= distinctReminders.length;
   }

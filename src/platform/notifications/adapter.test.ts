@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   setNotificationCategoryAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -72,6 +73,17 @@ test.each([
   library.getPermissionsAsync.mockResolvedValue(response);
 
   expect(await createNotificationsAdapter().getPermission()).toBe(expected);
+});
+
+test('reports a blocked Android channel as a denied permission', async () => {
+  const response = { status: 'granted', granted: true } as ExpoNotifications.NotificationPermissionsStatus;
+  const channel = { importance: ExpoNotifications.AndroidImportance.NONE } as ExpoNotifications.NotificationChannel;
+  library.getPermissionsAsync.mockResolvedValue(response);
+  library.getNotificationChannelAsync.mockResolvedValueOnce(channel);
+
+  const permission = await createNotificationsAdapter().getPermission();
+
+  expect(permission).toBe(Platform.select({ android: 'denied', ios: 'granted' }));
 });
 
 test('schedules with a date trigger that keeps the channel when the library parses it', async () => {

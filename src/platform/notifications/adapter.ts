@@ -1,11 +1,22 @@
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { NotificationContent, NotificationPermission, NotificationResponse, Notifications } from './types';
 
 const CHANNEL_ID = 'reminders';
 
-function toPermission(response: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (response.status === ExpoNotifications.PermissionStatus.GRANTED) return 'granted';
+/** Android lets the user switch off a channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await ExpoNotifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === ExpoNotifications.AndroidImportance.NONE;
+}
+
+async function resolvePermission(
+  response: ExpoNotifications.NotificationPermissionsStatus,
+): Promise<NotificationPermission> {
+  if (response.status === ExpoNotifications.PermissionStatus.GRANTED)
+    return (await isChannelBlocked()) ? 'denied' : 'granted';
   // Android reports "never asked" as denied, and sets `granted` while notifications are switched off in its settings.
   return response.canAskAgain && !response.granted ? 'requestable' : 'denied';
 }
@@ -51,8 +62,8 @@ export function createNotificationsAdapter(): Notifications {
         );
       }
     },
-    getPermission: async () => toPermission(await ExpoNotifications.getPermissionsAsync()),
-    requestPermission: async () => toPermission(await ExpoNotifications.requestPermissionsAsync()),
+    getPermission: async () => resolvePermission(await ExpoNotifications.getPermissionsAsync()),
+    requestPermission: async () => resolvePermission(await ExpoNotifications.requestPermissionsAsync()),
     async schedule(request) {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: request.id,

@@ -34,6 +34,12 @@ test("names a document's holder", () => {
   expect(buildFirstRequest([buildDocument({ holderName: 'Tomas' })]).title).toBe('Passport (Tomas)');
 });
 
+test("names a vehicle's plate", () => {
+  const inspection = buildItem({ kind: 'vehicle', name: 'Inspection', vehiclePlate: '4AB 2291' });
+
+  expect(buildFirstRequest([inspection]).title).toBe('Inspection (4AB 2291)');
+});
+
 test("is written in the user's language", () => {
   expect(buildFirstRequest([buildItem()], 'de-DE').body).toBe('Fällig am 15. Feb. 2027 · 10,00\u00a0€');
 });

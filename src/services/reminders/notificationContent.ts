@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { isIsoDate } from '@/domain/dates';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { isRenewable } from '@/domain/reminders/itemReminders';
 import { listDistinctReminders } from '@/domain/reminders/plan';
 import { getNotificationId } from '@/domain/reminders/records';
@@ -8,7 +9,7 @@ import { type PlannedNotification, REMINDER_SUBJECTS, type Reminder } from '@/do
 import type { Localizer } from '@/i18n/localizer';
 import type { NotificationConfiguration, NotificationRequest } from '@/platform/notifications/types';
 
-import { describeReminder, formatLines, getItemTitle } from './reminderText';
+import { describeReminder, formatLines } from './reminderText';
 
 /** The data of a notification about one item. Its actions apply only while the item still has `eventDate`. */
 export const reminderEventSchema = z.object({
@@ -46,12 +47,12 @@ export function buildNotificationRequest(notification: PlannedNotification, loca
     const { item, itemId, subject, eventDate } = first;
     const categoryId: keyof typeof ACTION_IDS_BY_CATEGORY = isRenewable(item, first, date) ? 'renewableItem' : 'item';
     const body = formatLines(reminders, describe, localizer);
-    return { id, fireAt, title: getItemTitle(item), body, categoryId, data: { itemId, subject, eventDate } };
+    return { id, fireAt, title: getQualifiedName(item), body, categoryId, data: { itemId, subject, eventDate } };
   }
 
   const formatLine = (reminder: Reminder): string =>
     localizer.t('reminders.notification.groupLine', {
-      name: getItemTitle(reminder.item),
+      name: getQualifiedName(reminder.item),
       description: describe(reminder),
     });
   const title = localizer.t('reminders.notification.groupTitle', { count: reminders.length });

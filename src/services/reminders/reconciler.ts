@@ -75,7 +75,7 @@ export function createReconciler({ platform, database, items, settings, today }:
       // In this order, a request that fires between the two reads counts as awaiting delivery, not as missing.
       const pendingIds = new Set(await notifications.listPendingIds());
       const now = clock.getTime();
-      // Without permission, a request whose time has passed was not shown.
+      // The system does not say when permission was revoked, so a passed request counts as not shown.
       if (isGranted) await recordDeliveries(pendingIds, now);
       // The scheduler would cancel a request that the system is about to deliver, since it has left the plan.
       deliveryRecord.records.forEach((record) => {

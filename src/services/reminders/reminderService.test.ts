@@ -1,4 +1,5 @@
 import { addDays } from '@/domain/dates';
+import type { ReminderEvent } from '@/domain/reminders/types';
 
 import { waitUntil } from '../../../dev/server/waitUntil';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
@@ -157,10 +158,21 @@ describe('an unchanged plan', () => {
 });
 
 describe('a snooze', () => {
+  let event: ReminderEvent;
+
   beforeEach(async () => {
-    const item = await phone.addItem();
+    event = { itemId: (await phone.addItem()).id, subject: 'dueDate', eventDate: '2027-01-20' };
     await phone.openAt('2027-01-13T10:00Z');
-    await phone.device.userServices.reminders.snooze({ itemId: item.id, subject: 'dueDate', eventDate: '2027-01-20' });
+    await phone.device.userServices.reminders.snooze(event);
+  });
+
+  test('can be snoozed again before the app reports that it is in the foreground', async () => {
+    phone.device.platform.clock.setTime('2027-01-14T10:00Z');
+    await phone.device.userServices.reminders.reconcile();
+
+    await phone.device.userServices.reminders.snooze(event);
+
+    expect(phone.listPendingTimes()).toEqual(['2027-01-15T09:00', '2027-01-20T09:00']);
   });
 
   test('survives a restart', async () => {
@@ -199,6 +211,19 @@ describe('without permission', () => {
     await phone.openAt('2027-01-15T12:00Z');
 
     expect(phone.listPendingTimes()[0]).toBe('2027-01-16T09:00');
+  });
+
+  test('a delivery that a background sync recorded is not repeated once permission returns', async () => {
+    await phone.addItem();
+    phone.device.platform.clock.setTime('2027-01-13T11:00Z');
+    await runBackgroundSync(phone.device.services);
+    phone.notifications.setPermission('denied');
+    await phone.openAt('2027-01-14T12:00Z');
+
+    phone.notifications.setPermission('granted');
+    await phone.openAt('2027-01-15T12:00Z');
+
+    expect(phone.listPendingTimes()).toEqual(['2027-01-20T09:00']);
   });
 
   test("enabling schedules the reminders after the system's prompt", async () => {

@@ -7,8 +7,8 @@ import type { Platform } from '@/platform/types';
 
 import type { AppLockService } from '../appLock/appLockService';
 import type { ItemService } from '../items/types';
-import type { SettingsService } from '../settings/settingsService';
 import type { SyncEngine, SyncEvents } from '../sync/types';
+import type { TodayService } from '../today/todayService';
 import type { SessionService } from '../types';
 import { createFamilyAnnouncer, type FamilyAnnouncerDependencies } from './familyAnnouncer';
 import { createPushRegistration, type PushRegistrationDependencies } from './pushRegistration';
@@ -43,7 +43,7 @@ type Dependencies = ReconcilerDependencies &
     platform: Pick<Platform, 'backgroundTask' | 'keyValueStore' | 'systemSettings'>;
     appLock: Pick<AppLockService, 'runWithoutLocking'>;
     items: Pick<ItemService, 'events'>;
-    settings: Pick<SettingsService, 'store'>;
+    today: Pick<TodayService, 'refresh'>;
     sync: Pick<SyncEngine, 'events' | 'addTask'>;
   };
 
@@ -126,9 +126,10 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
       await reconcile();
     },
     async snooze(event) {
-      await mutex.runExclusive(() =>
-        reconciler.saveSnooze({ ...event, date: addDays(today.store.getState().today, 1) }),
-      );
+      // A response can arrive before the foreground event that refreshes the date.
+      today.refresh();
+      const date = addDays(today.store.getState().today, 1);
+      await mutex.runExclusive(() => reconciler.saveSnooze({ ...event, date }));
       await reconcile();
     },
     sendTestNotification() {

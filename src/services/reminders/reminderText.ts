@@ -1,4 +1,4 @@
-import type { IsoDate, Item } from '@/domain/item';
+import type { IsoDate } from '@/domain/item';
 import { getPrice } from '@/domain/money';
 import type { Reminder } from '@/domain/reminders/types';
 import { isAutoRenewing } from '@/domain/schedule';
@@ -13,11 +13,6 @@ function getEventMessageKey({ item, subject, eventDate }: Reminder, fireDate: Is
   if (item.kind === 'document') return isPast ? 'reminders.event.expired' : 'reminders.event.expires';
   if (isPast) return 'reminders.event.overdue';
   return isAutoRenewing(item) ? 'reminders.event.renews' : 'reminders.event.due';
-}
-
-/** A household often has several documents of one name, so a document also names its holder. */
-export function getItemTitle({ kind, name, holderName }: Item): string {
-  return kind === 'document' && holderName ? `${name} (${holderName})` : name;
 }
 
 /** Names the date and the amount. It appears on lock screens, so it never includes a document number or notes. */
