@@ -24,22 +24,33 @@ function findReminderDay(page: Page, text: string): Promise<string | undefined> 
   }, text);
 }
 
+/** Opens the editor, enters an automatic payment of 10.00 a month and unfolds the optional fields. */
+async function fillNewSubscription(page: Page, name: string, nextDate: string): Promise<void> {
+  await page.getByRole('button', { name: 'Add item' }).last().click();
+  await page.getByLabel('Amount').fill('10');
+  await page.getByLabel('Name').fill(name);
+  await pickDate(page, 'Next due date', nextDate);
+  await page.getByRole('switch', { name: 'Renews automatically' }).click();
+  await pressButton(page, /^Start date, /);
+}
+
+/** Saves the editor's item and leaves the detail screen that follows. */
+async function saveItem(page: Page): Promise<void> {
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+}
+
 test("a gym contract with 3 months' notice shows its deadline everywhere", async ({ openPhone, seeder }) => {
-  const account = await seeder.signUp({ displayName: 'Eva' });
-  await seeder.createItems(account, [
-    {
-      name: 'City Gym',
-      category: 'gym',
-      nextDate: '2027-02-20',
-      autoRenew: true,
-      noticePeriodCount: 3,
-      noticePeriodUnit: 'month',
-      termEndDate: '2027-06-01',
-    },
-  ]);
-  const { page } = await openPhone({ account, configurePlatform: setDateTo10February });
+  const { page } = await openPhone({ account: await seeder.signUp(), configurePlatform: setDateTo10February });
+  await fillNewSubscription(page, 'City Gym', '2027-02-20');
+  await pressButton(page, /^Notice period/);
+  await page.getByLabel('Length').fill('3');
+  await pressButton(page, 'Done');
+  await pickDate(page, 'Minimum term ends', '2027-06-01');
+  await saveItem(page);
 
   await test.step('in Expiring soon', async () => {
+    await openTab(page, 'Dashboard');
     await expect(page.getByRole('button', { name: /City Gym.*Cancel by 1 Mar, 19 days left/ })).toBeVisible();
   });
   await test.step('in a reminder 7 days ahead', async () => {
@@ -61,11 +72,10 @@ test("a gym contract with 3 months' notice shows its deadline everywhere", async
 });
 
 test('a trial is announced and costs nothing until it ends', async ({ openPhone, seeder }) => {
-  const account = await seeder.signUp();
-  await seeder.createItems(account, [
-    { name: 'Audiobooks', category: 'streaming', nextDate: '2027-02-15', autoRenew: true, trialEndDate: '2027-03-05' },
-  ]);
-  const { page } = await openPhone({ account, configurePlatform: setDateTo10February });
+  const { page } = await openPhone({ account: await seeder.signUp(), configurePlatform: setDateTo10February });
+  await fillNewSubscription(page, 'Audiobooks', '2027-02-15');
+  await pickDate(page, 'Free trial ends', '2027-03-05');
+  await saveItem(page);
 
   await test.step('a reminder fires the day before it ends', async () => {
     await expect.poll(() => findReminderDay(page, 'Free trial ends')).toBe('04/03/2027');

@@ -1,4 +1,4 @@
-import { getDateFromToday, scene, seedHousehold } from '../support';
+import { expect, getDateFromToday, scene, seedHousehold } from '../support';
 import { openItem, openTab, pressButton } from '../support/actions';
 import { pickDate } from '../support/pickDate';
 
@@ -29,6 +29,7 @@ scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
   await page.getByRole('radio', { name: '6 months' }).click();
   await pickDate(page, 'Departure', getDateFromToday(30));
   await pickDate(page, 'Return', getDateFromToday(44));
+  await expect(page.getByText('Documents are missing')).toBeVisible();
   await capture(phone, 'trip-result', { isMainScreen: true });
 
   await pressButton(page, 'Back');
@@ -68,4 +69,47 @@ scene('empty and full calendar', async ({ openPhone, seeder, capture }) => {
   ]);
   await phone.synchronize();
   await capture(phone, 'calendar-full');
+});
+
+scene('calendar, trip check and reminders without their items', async ({ openPhone, seeder, capture }) => {
+  const { email, password } = await seeder.signUp();
+  const phone = await openPhone();
+  const { page } = phone;
+
+  async function captureScreens(
+    stateName: string,
+    expectedRole: 'progressbar' | 'button',
+    name: string,
+  ): Promise<void> {
+    async function captureScreen(screenName: string): Promise<void> {
+      await expect(page.getByRole(expectedRole, { name }).last()).toBeVisible();
+      await capture(phone, `${screenName}-${stateName}`);
+    }
+    await openTab(page, 'Calendar');
+    await captureScreen('calendar');
+    await pressButton(page, 'Trip check');
+    await captureScreen('trip');
+    await pressButton(page, 'Back');
+    await openTab(page, 'Settings');
+    await pressButton(page, /^Reminders/);
+    await captureScreen('reminders');
+    await pressButton(page, 'Back');
+  }
+
+  await page.evaluate(
+    async (credentials) => {
+      // The first sync never gets an answer.
+      window.foreduePlatform.network.interceptNextRequest('/sync/pull', () => new Promise(() => undefined));
+      await (await window.foredueServices).auth.signIn(credentials);
+    },
+    { email, password },
+  );
+  await captureScreens('loading', 'progressbar', 'Loading');
+
+  await page.evaluate(async () => {
+    const { items } = (await window.foredueServices).session.store.getState().userServices!;
+    items.listItems = () => Promise.reject(new Error('disk I/O error'));
+    items.events.emit('changed', { itemIds: [], source: 'local' });
+  });
+  await captureScreens('error', 'button', 'Try again');
 });

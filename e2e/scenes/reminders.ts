@@ -27,6 +27,7 @@ scene('reminders of a household', async ({ openPhone, seeder, capture }) => {
     window.foreduePlatform.notifications.schedule = () => Promise.reject(new Error('alarm limit reached'));
   });
   await page.getByRole('radio', { name: '18:00' }).click();
+  await expect(page.getByRole('button', { name: /^Notification time.*18:00/ })).toBeVisible();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await capture(phone, 'reminders-failed');
 });

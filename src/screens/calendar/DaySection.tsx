@@ -26,7 +26,7 @@ function describeEntryBadge(t: Translate, { item, reason, state }: CalendarEntry
   if (reason === 'cancellationDeadline') {
     return { label: t('planning.entry.cancellationDeadline'), tint: 'amber', icon: 'clock-outline' };
   }
-  if (reason === 'trialEnd') return { label: t('common.fields.trialEndDate'), tint: 'violet', icon: 'gift-outline' };
+  if (reason === 'trialEnd') return { label: t('planning.entry.trialEnd'), tint: 'violet', icon: 'gift-outline' };
   if (state === 'overdue') return { label: t('common.statuses.overdue'), tint: 'red', icon: 'alert-circle-outline' };
   if (state === 'settled') return { label: t('planning.entry.renewed'), tint: 'green', icon: 'check' };
   if (isAutoRenewing(item)) return { label: t('planning.entry.automatic'), icon: 'autorenew' };

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Column, Row, Text } from '@/components/design-system';
 import type { MonthTotal } from '@/domain/planning/calendar';
@@ -24,10 +25,13 @@ export function MonthTotals({ totals }: { totals: readonly MonthTotal[] }): Reac
         />
       )}
       {isPartlySettled && outstandingTotals.length > 0 && (
-        <TotalRow
-          label={t('planning.calendar.leftToPay')}
-          amounts={outstandingTotals.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))}
-        />
+        <>
+          <View style={styles.divider} />
+          <TotalRow
+            label={t('planning.calendar.leftToPay')}
+            amounts={outstandingTotals.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))}
+          />
+        </>
       )}
     </Column>
   );
@@ -55,6 +59,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
+  divider: { height: 1, marginVertical: spacing.xs, backgroundColor: colors.divider },
   row: { columnGap: spacing.md },
   amounts: { flexGrow: 1 },
 }));

@@ -7,38 +7,43 @@ import { CategoryTile } from '@/components/items/CategoryTile';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import { describeDay } from '@/components/reminders/describeDay';
 import { useUpcomingReminders } from '@/hooks/reminders/useUpcomingReminders';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
-export function UpcomingReminders(): ReactElement {
+export function UpcomingReminders(): ReactElement | null {
   const localizer = useLocalizer();
   const { t } = localizer;
   const navigation = useNavigation();
   const openItem = useOpenItem();
   const today = useToday();
   const { days, hasMore, hasFailed } = useUpcomingReminders();
+  const { isFirstSyncRunning } = useSyncStatus();
+
+  if (days === null || days.length === 0) {
+    // An empty list would be misleading beside the screen's failure banner.
+    if (hasFailed) return null;
+    if (days === null || isFirstSyncRunning) return <LoadingState />;
+    return (
+      <Card>
+        <EmptyState
+          icon="bell-sleep-outline"
+          title={t('reminders.screen.emptyTitle')}
+          message={t('reminders.screen.emptyMessage')}
+        >
+          <Button label={t('common.addItem')} onPress={() => navigation.navigate('ItemEditor')} />
+        </EmptyState>
+      </Card>
+    );
+  }
 
   return (
     <>
-      {days === null && !hasFailed && <LoadingState />}
-      {days?.length === 0 && (
-        <Card>
-          <EmptyState
-            icon="bell-sleep-outline"
-            title={t('reminders.screen.emptyTitle')}
-            message={t('reminders.screen.emptyMessage')}
-          >
-            <Button label={t('common.addItem')} onPress={() => navigation.navigate('ItemEditor')} />
-          </EmptyState>
-        </Card>
-      )}
-      {!!days?.length && (
-        <Text role="heading" variant="subheading" style={styles.heading}>
-          {t('reminders.screen.upcoming')}
-        </Text>
-      )}
-      {days?.map(({ date, reminders }, index) => (
+      <Text role="heading" variant="subheading" style={styles.heading}>
+        {t('reminders.screen.upcoming')}
+      </Text>
+      {days.map(({ date, reminders }, index) => (
         <Section
           key={date}
           title={describeDay(date, today, 'weekdayDayMonth', localizer)}

@@ -27,6 +27,7 @@ import {
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useItems } from '@/hooks/items/useItems';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -58,6 +59,7 @@ function useTripSubjects(items: Item[], today: IsoDate, addedNames: string[]): T
 function TripCheckForm({ items }: { items: Item[] }): ReactElement {
   const { t } = useLocalizer();
   const today = useToday();
+  const { isFirstSyncRunning } = useSyncStatus();
   const [departureDate, setDepartureDate] = useState<IsoDate | null>(null);
   const [returnDate, setReturnDate] = useState<IsoDate | null>(null);
   const [requiredValidityMonths, setRequiredValidityMonths] = useState<RequiredValidityMonths>(0);
@@ -95,12 +97,36 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
     );
   }
 
+  function renderResults(): ReactElement {
+    // A verdict on a partial download could be a false all-clear.
+    if (isFirstSyncRunning) return <LoadingState rowCount={2} />;
+    if (departureDate && returnDate && !returnDateError && selectedSubjects.length > 0) {
+      const trip = { departureDate, returnDate, requiredValidityMonths };
+      return <TripResults subjects={selectedSubjects} today={today} trip={trip} />;
+    }
+    return (
+      <Card>
+        <EmptyState
+          icon="bag-suitcase-outline"
+          title={t('planning.trip.promptTitle')}
+          message={t('planning.trip.promptMessage')}
+        />
+      </Card>
+    );
+  }
+
   return (
     <>
       <ListCard>
-        <DateField label={t('planning.trip.departure')} value={departureDate} onChange={setDepartureDate} />
+        <DateField
+          label={t('planning.trip.departure')}
+          placeholder={t('items.editor.chooseDate')}
+          value={departureDate}
+          onChange={setDepartureDate}
+        />
         <DateField
           label={t('planning.trip.return')}
+          placeholder={t('items.editor.chooseDate')}
           value={returnDate}
           initialDate={departureDate ?? undefined}
           error={returnDateError ? t(`planning.trip.${returnDateError}`) : undefined}
@@ -129,21 +155,7 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
           <ChipGroup>{vehicles.map(renderChip)}</ChipGroup>
         </Section>
       )}
-      {departureDate && returnDate && !returnDateError && selectedSubjects.length > 0 ? (
-        <TripResults
-          subjects={selectedSubjects}
-          today={today}
-          trip={{ departureDate, returnDate, requiredValidityMonths }}
-        />
-      ) : (
-        <Card>
-          <EmptyState
-            icon="bag-suitcase-outline"
-            title={t('planning.trip.promptTitle')}
-            message={t('planning.trip.promptMessage')}
-          />
-        </Card>
-      )}
+      {renderResults()}
       <Text variant="small" color="muted" align="center">
         {t('planning.trip.disclaimer')}
       </Text>

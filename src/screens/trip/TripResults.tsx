@@ -49,15 +49,18 @@ function TripSummary({ result, trip }: { result: TripResult; trip: Trip }): Reac
   const hasTraveller = result.subjectChecks.some(({ subject }) => subject.type === 'traveller');
   const requiredDate = hasTraveller ? getRequiredValidityDate(trip) : trip.returnDate;
   const message = t('planning.trip.requiredUntil', { date: formatDate(requiredDate, 'long') });
+  const isIncomplete = result.incompleteTravellerCount > 0;
+  const missingText = t('planning.trip.documentsMissing');
   if (result.renewalCount > 0) {
     const title = t('planning.trip.renewalCount', { count: result.renewalCount });
-    return <Banner icon="alert-circle-outline" tint="red" title={title} message={message} />;
-  }
-  if (result.incompleteTravellerCount > 0) {
     return (
-      <Banner icon="help-circle-outline" tint="amber" title={t('planning.trip.documentsMissing')} message={message} />
+      <>
+        <Banner icon="alert-circle-outline" tint="red" title={title} message={message} />
+        {isIncomplete && <Banner icon="help-circle-outline" tint="amber" message={missingText} />}
+      </>
     );
   }
+  if (isIncomplete) return <Banner icon="help-circle-outline" tint="amber" title={missingText} message={message} />;
   return <Banner icon="check-circle-outline" tint="green" title={t('planning.trip.allValid')} message={message} />;
 }
 
