@@ -120,6 +120,7 @@ export function createFakeFiles({ network }: FakeFilesOptions, storage = createM
       await deletePath(source);
     },
     delete: deletePath,
+    deleteTemporaryFiles: () => Promise.resolve(),
     async list(directory) {
       const paths = await listDescendants(directory);
       return [...new Set(paths.map((path) => path.slice(directory.length + 1).replace(/\/.*/, '')))];

@@ -81,3 +81,11 @@ test('reports full storage when a download fails with less free space than a PDF
 
   await expect(files.download(REQUEST)).rejects.toMatchObject({ code: 'storage_full' });
 });
+
+test('deletes the copy of a PDF that an interrupted iOS upload left', async () => {
+  resetEntries(['file:///app/Caches/uploads/1_a.pdf']);
+
+  await files.deleteTemporaryFiles();
+
+  expect(listFileUris()).toEqual([]);
+});

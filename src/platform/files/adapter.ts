@@ -74,5 +74,6 @@ export function createFilesAdapter(): Files {
     list,
     upload,
     download,
+    deleteTemporaryFiles: () => deleteNativePath('cache/uploads'),
   };
 }

@@ -49,4 +49,6 @@ export interface Files {
    * not fit. A failure can leave a partial file.
    */
   download(request: TransferRequest): Promise<TransferResponse>;
+  /** Deletes the request bodies, each a copy of a file, that an interrupted `upload` left on iOS. */
+  deleteTemporaryFiles(): Promise<void>;
 }

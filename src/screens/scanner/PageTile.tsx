@@ -100,7 +100,7 @@ const useStyles = createStyles(({ colors, gradient, shadows }) => ({
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.divider,
-    backgroundColor: colors.card,
+    backgroundColor: colors.paper,
   },
   image: { flex: 1 },
   badge: {

@@ -16,6 +16,7 @@ export async function deleteTemporaryFiles(
 ): Promise<void> {
   await Promise.all([
     platform.files.delete(TEMPORARY_DIRECTORY),
+    platform.files.deleteTemporaryFiles(),
     platform.camera.deleteTemporaryFiles(),
     platform.images.deleteTemporaryFiles(),
     platform.printer.deleteTemporaryFiles(),
