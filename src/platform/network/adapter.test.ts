@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { createNetworkAdapter } from './adapter';
 
@@ -7,6 +8,8 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
+
+beforeEach(() => jest.clearAllMocks());
 
 test('a local network without internet counts as connected', async () => {
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true, isInternetReachable: false });
@@ -25,4 +28,16 @@ test('reports a change of connection and skips a repeated state', () => {
   emit({ isConnected: false, type: NetworkStateType.NONE });
 
   expect(listener.mock.calls).toEqual([[true], [true], [false]]);
+});
+
+test('reports a connection that returned without an event when the app becomes active', async () => {
+  const listener = jest.fn();
+  createNetworkAdapter().addListener(listener);
+  jest.mocked(addNetworkStateListener).mock.calls[0]![0]({ isConnected: false, type: NetworkStateType.NONE });
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true, type: NetworkStateType.WIFI });
+
+  jest.mocked(AppState.addEventListener).mock.calls[0]![1]('active');
+  await Promise.resolve();
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });
