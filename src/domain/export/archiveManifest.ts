@@ -5,6 +5,8 @@ export const ARCHIVE_FORMAT = 'foredue-archive';
 /** Raise it when a field changes its meaning. A new field with a default needs no new version. */
 export const ARCHIVE_VERSION = 1;
 export const MANIFEST_PATH = 'items.json';
+/** Maps every other entry to its unsigned CRC-32. The ZIP has the same values, but its reader does not expose them. */
+export const CHECKSUMS_PATH = 'checksums.json';
 
 export interface ArchivedAttachment {
   /** The PDF's entry in the ZIP. */

@@ -7,6 +7,7 @@ import {
   type ArchivedItem,
   type ArchiveManifest,
   buildAttachmentPath,
+  CHECKSUMS_PATH,
   MANIFEST_PATH,
   toArchivedItem,
 } from '@/domain/export/archiveManifest';
@@ -55,6 +56,10 @@ function throwAbortError(): never {
 
 function waitForAbort(signal: AbortSignal | undefined): Promise<null> {
   return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
+}
+
+function encodeJson(value: unknown): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(value, null, 2));
 }
 
 function sumSizes(pdfs: Attachment[]): number {
@@ -109,7 +114,8 @@ export function createExportService(dependencies: Dependencies): ExportService {
       exportedAt: new Date(platform.clock.getTime()).toISOString(),
       items: [...archivedItemsById.values()],
     };
-    await zip.addBytes(MANIFEST_PATH, new TextEncoder().encode(JSON.stringify(manifest, null, 2)));
+    await zip.addBytes(MANIFEST_PATH, encodeJson(manifest));
+    await zip.addBytes(CHECKSUMS_PATH, encodeJson(zip.getChecksums()));
     await zip.close();
     if (signal?.aborted) throwAbortError();
   }

@@ -9,12 +9,15 @@ export interface ZipWriter {
   addBytes(name: string, bytes: Uint8Array): Promise<void>;
   /** Copies the file one chunk at a time, and returns its size. */
   addFile(name: string, source: FilePath): Promise<number>;
+  /** The unsigned CRC-32 of each entry so far, by name. */
+  getChecksums(): Record<string, number>;
   close(): Promise<void>;
 }
 
 /** Streams a ZIP to `destination`. Entries are not compressed, because PDFs already are. */
 export function createZipWriter(files: Pick<Files, 'append' | 'readChunk'>, destination: FilePath): ZipWriter {
   const outputChunks: Uint8Array[] = [];
+  const checksums: Record<string, number> = {};
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     outputChunks.push(chunk);
@@ -35,6 +38,7 @@ export function createZipWriter(files: Pick<Files, 'append' | 'readChunk'>, dest
       entry.push(chunk, chunk.length === 0);
       await flushOutput();
     } while (chunk.length > 0);
+    checksums[name] = entry.crc >>> 0;
     return sizeBytes;
   }
 
@@ -43,6 +47,7 @@ export function createZipWriter(files: Pick<Files, 'append' | 'readChunk'>, dest
       await addEntry(name, async (offset) => bytes.slice(offset, offset + CHUNK_SIZE_BYTES));
     },
     addFile: (name, source) => addEntry(name, (offset) => files.readChunk(source, offset, CHUNK_SIZE_BYTES)),
+    getChecksums: () => ({ ...checksums }),
     async close() {
       zip.end();
       await flushOutput();

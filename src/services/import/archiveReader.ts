@@ -1,8 +1,9 @@
 import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
 import { unzipRaw, type ZipEntry } from 'unzipit';
+import { z } from 'zod/v3';
 
-import { MANIFEST_PATH } from '@/domain/export/archiveManifest';
+import { CHECKSUMS_PATH, MANIFEST_PATH } from '@/domain/export/archiveManifest';
 import { parseArchiveManifest } from '@/domain/import/archiveItems';
 import { ImportError } from '@/domain/import/errors';
 import type { ImportEntry } from '@/domain/import/types';
@@ -11,10 +12,12 @@ import type { FilePath, Files } from '@/platform/files/types';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** Above what 10,000 items with long notes need, and below what a phone can parse. */
-const MAX_MANIFEST_SIZE_BYTES = 128 * 1024 * 1024;
+const MAX_ENTRY_SIZE_BYTES = 128 * 1024 * 1024;
 /** Entries that mark Excel, OpenDocument and Numbers files, which are ZIPs too. */
 const WORKBOOK_ENTRY_PATTERN = /^(xl\/|mimetype$|Index\/)/;
 
+const checksumsSchema = z.record(z.number());
+type Checksums = z.infer<typeof checksumsSchema>;
 type ArchiveFiles = Pick<Files, 'getSize' | 'readChunk'>;
 
 export interface ArchiveReader {
@@ -46,20 +49,26 @@ async function listZipEntries(files: ArchiveFiles, path: FilePath): Promise<Map<
   return new Map(entries.map((entry) => [entry.name.replace(topDirectory, '').normalize(), entry]));
 }
 
-async function readEntry(entry: ZipEntry): Promise<Uint8Array> {
-  const bytes = new Uint8Array(await entry.arrayBuffer().catch(throwDamagedArchive));
+/** An archive without the checksum entry is read unverified. */
+async function readChecksums(entry: ZipEntry | undefined): Promise<Checksums> {
+  return entry ? checksumsSchema.parse(JSON.parse(strFromU8(await readEntry(entry)))) : {};
+}
+
+async function readEntry(entry: ZipEntry, expectedCrc32?: number): Promise<Uint8Array> {
+  if (entry.size > MAX_ENTRY_SIZE_BYTES) {
+    throw new Error(`size of ${entry.name} must be at most ${MAX_ENTRY_SIZE_BYTES}, got ${entry.size}`);
+  }
+  const bytes = new Uint8Array(await entry.arrayBuffer());
   // crc-32 returns a signed integer.
   const crc32 = calculateCrc32(bytes) >>> 0;
-  if (crc32 !== entry.crc32) {
-    throwDamagedArchive(new Error(`crc32 of ${entry.name} must be ${entry.crc32}, got ${crc32}`));
+  if (expectedCrc32 !== undefined && crc32 !== expectedCrc32) {
+    throw new Error(`crc32 of ${entry.name} must be ${expectedCrc32}, got ${crc32}`);
   }
   return bytes;
 }
 
-async function readManifest(entry: ZipEntry): Promise<unknown> {
-  if (entry.size > MAX_MANIFEST_SIZE_BYTES)
-    throw new Error(`manifest size must be at most ${MAX_MANIFEST_SIZE_BYTES}, got ${entry.size}`);
-  return JSON.parse(strFromU8(await readEntry(entry)));
+async function readManifest(entry: ZipEntry, checksums: Checksums): Promise<unknown> {
+  return JSON.parse(strFromU8(await readEntry(entry, checksums[MANIFEST_PATH])));
 }
 
 /** Validates the manifest and checks that each PDF is present. Throws `ImportError`. */
@@ -72,7 +81,8 @@ export async function openArchive(files: ArchiveFiles, path: FilePath): Promise<
     throw new ImportError(isWorkbook ? 'workbook' : 'unknownArchive');
   }
 
-  const entries = parseArchiveManifest(await readManifest(manifestEntry).catch(throwDamagedArchive));
+  const checksums = await readChecksums(getZipEntry(CHECKSUMS_PATH)).catch(throwDamagedArchive);
+  const entries = parseArchiveManifest(await readManifest(manifestEntry, checksums).catch(throwDamagedArchive));
   for (const { rowNumber, fields, attachments } of entries) {
     const isComplete = attachments.every(
       (pdf) => getZipEntry(pdf.path)?.size === pdf.sizeBytes && pdf.sizeBytes <= MAX_PDF_SIZE_BYTES,
@@ -80,5 +90,9 @@ export async function openArchive(files: ArchiveFiles, path: FilePath): Promise<
     if (!isComplete) throw new ImportError('damagedPdf', { rowNumber, name: fields.name });
   }
 
-  return { entries, readPdf: async (pdfPath) => readEntry(getZipEntry(pdfPath) ?? throwDamagedArchive()) };
+  return {
+    entries,
+    readPdf: async (pdfPath) =>
+      readEntry(getZipEntry(pdfPath) ?? throwDamagedArchive(), checksums[pdfPath]).catch(throwDamagedArchive),
+  };
 }

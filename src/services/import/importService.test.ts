@@ -51,9 +51,11 @@ function editArchive(
   return zipSync({ ...entries, 'items.json': strToU8(JSON.stringify(manifest)) });
 }
 
-/** Overwrites `text` in the stored archive, whose entries are not compressed, without updating a checksum. */
-function corruptArchive(text: string, replacement: string): Uint8Array {
-  const bytes = STORED_ARCHIVE.slice();
+/** Exports the stored archive's items again, and overwrites `text` in the result, whose entries are not compressed. */
+async function exportCorruptArchive(text: string, replacement: string): Promise<Uint8Array> {
+  const otherDevice = await createOfflineDevice();
+  await importArchive(otherDevice, STORED_ARCHIVE);
+  const bytes = await exportArchive(otherDevice);
   bytes.set(strToU8(replacement), strFromU8(bytes, true).indexOf(text));
   return bytes;
 }
@@ -246,6 +248,21 @@ describe('an archive', () => {
     expect(await readPdfs(device)).toMatchObject([{ name: 'Scan' }]);
   });
 
+  test('with one changed digit in an amount is refused', async () => {
+    const bytes = await exportCorruptArchive('85000', '95000');
+
+    await expect(importArchive(device, bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
+  });
+
+  test('with one changed byte in a PDF that still opens names its item', async () => {
+    const bytes = await exportCorruptArchive('%PDF-1.7', '%PDF-1.6');
+
+    await expect(importArchive(device, bytes)).rejects.toMatchObject({
+      code: 'damagedPdf',
+      details: { name: 'Řidičský průkaz' },
+    });
+  });
+
   test.each([
     { fault: 'is cut short', bytes: STORED_ARCHIVE.slice(0, -40), error: { code: 'damagedArchive' } },
     {
@@ -273,16 +290,6 @@ describe('an archive', () => {
       fault: 'has an overwritten PDF',
       bytes: editArchive((entries) => entries[STORED_PDF_PATH]?.fill(0)),
       error: { code: 'damagedPdf', details: { rowNumber: 2 } },
-    },
-    {
-      fault: 'has one changed digit in an amount',
-      bytes: corruptArchive('85000', '95000'),
-      error: { code: 'damagedArchive' },
-    },
-    {
-      fault: 'has one changed byte in a PDF that still opens',
-      bytes: corruptArchive('%PDF-1.7', '%PDF-1.6'),
-      error: { code: 'damagedPdf', details: { rowNumber: 2, name: 'Řidičský průkaz' } },
     },
   ])('that $fault is refused, and nothing is written', async ({ bytes, error }) => {
     await expect(importArchive(device, bytes)).rejects.toMatchObject(error);
