@@ -1,5 +1,4 @@
 import * as LocalAuthentication from 'expo-local-authentication';
-import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { createDeviceLockAdapter } from './adapter';
@@ -9,11 +8,14 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
 }));
-jest.mock('expo-screen-capture', () => ({
-  enableAppSwitcherProtectionAsync: jest.fn(),
-  disableAppSwitcherProtectionAsync: jest.fn(),
-  preventScreenCaptureAsync: jest.fn(),
-  allowScreenCaptureAsync: jest.fn(),
+
+// Only the native module is replaced, because the library's JavaScript keeps state of its own.
+let mockProtection: 'blur' | 'secureFlag' | null = null;
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
+  enableAppSwitcherProtection: async () => (mockProtection = 'blur'),
+  disableAppSwitcherProtection: async () => (mockProtection = null),
+  preventScreenCapture: async () => (mockProtection = 'secureFlag'),
+  allowScreenCapture: async () => (mockProtection = null),
 }));
 
 test.each([
@@ -31,13 +33,27 @@ test('reports a cancelled prompt as not passed', async () => {
   expect(await createDeviceLockAdapter().authenticate({ promptMessage: 'Unlock', cancelLabel: 'Cancel' })).toBe(false);
 });
 
-test('hides the app-switcher preview with the function that this platform has', async () => {
-  await createDeviceLockAdapter().setAppSwitcherPrivacy(true);
+describe('app-switcher privacy', () => {
+  const expectedProtection = Platform.select({ ios: 'blur', android: 'secureFlag' });
+  const { setAppSwitcherPrivacy } = createDeviceLockAdapter();
 
-  expect({
-    blurCount: jest.mocked(ScreenCapture.enableAppSwitcherProtectionAsync).mock.calls.length,
-    secureFlagCount: jest.mocked(ScreenCapture.preventScreenCaptureAsync).mock.calls.length,
-  }).toEqual(
-    Platform.select({ ios: { blurCount: 1, secureFlagCount: 0 }, android: { blurCount: 0, secureFlagCount: 1 } }),
-  );
+  beforeEach(() => setAppSwitcherPrivacy(true));
+
+  test('uses the protection that this platform has', () => {
+    expect(mockProtection).toBe(expectedProtection);
+  });
+
+  test('protects a window that the system has recreated', async () => {
+    mockProtection = null;
+
+    await setAppSwitcherPrivacy(true);
+
+    expect(mockProtection).toBe(expectedProtection);
+  });
+
+  test('can be turned off', async () => {
+    await setAppSwitcherPrivacy(false);
+
+    expect(mockProtection).toBeNull();
+  });
 });

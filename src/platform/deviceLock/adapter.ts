@@ -14,14 +14,16 @@ export function createDeviceLockAdapter(): DeviceLock {
 
     authenticate: async (prompt) => (await LocalAuthentication.authenticateAsync(prompt)).success,
 
-    setAppSwitcherPrivacy(isEnabled) {
+    async setAppSwitcherPrivacy(isEnabled) {
       if (Platform.OS === 'ios') {
         return isEnabled
           ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
           : ScreenCapture.disableAppSwitcherProtectionAsync();
       }
       // The app-switcher functions throw on Android, where FLAG_SECURE blanks the preview and blocks screenshots.
-      return isEnabled ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+      // The library ignores a repeated `prevent`, although a recreated activity has lost the flag; `allow` resets that.
+      await ScreenCapture.allowScreenCaptureAsync();
+      if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
     },
   };
 }

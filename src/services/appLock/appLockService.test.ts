@@ -119,6 +119,21 @@ describe('while on', () => {
     expect(isLocked()).toBe(true);
   });
 
+  test('locks when the clock was set back while the scanner was open', async () => {
+    await appLock.runWithoutLocking(async () => leaveApp(-3_600_000));
+
+    expect(isLocked()).toBe(true);
+  });
+
+  test('locks when the clock was set back after a share', async () => {
+    await appLock.runWithoutLocking(async () => undefined);
+    platform.clock.advanceTime(-3_600_000);
+
+    leaveApp();
+
+    expect(isLocked()).toBe(true);
+  });
+
   test('locks again after an exempt action has failed', async () => {
     await appLock.runWithoutLocking(() => Promise.reject(new Error('no camera'))).catch(() => undefined);
     platform.clock.advanceTime(2_000);

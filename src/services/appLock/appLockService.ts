@@ -47,7 +47,7 @@ export async function createAppLockService({ platform, settings }: Dependencies)
   }));
   let isPromptOpen = false;
   let exemptActionCount = 0;
-  let exemptionEndTime = 0;
+  let exemptActionEndTime = -Infinity;
   let exemptBackgroundStartTime: number | null = null;
 
   function lock(): void {
@@ -58,13 +58,22 @@ export async function createAppLockService({ platform, settings }: Dependencies)
     store.setState({ isLocked: false, isPromptDue: false });
   }
 
+  /** False if the clock was set back past `startTime`, which must not extend an exemption. */
+  function isWithinDuration(startTime: number, durationMs: number): boolean {
+    const elapsedMs = clock.getTime() - startTime;
+    return elapsedMs >= 0 && elapsedMs <= durationMs;
+  }
+
+  function isExempt(): boolean {
+    return isPromptOpen || exemptActionCount > 0 || isWithinDuration(exemptActionEndTime, EXEMPTION_EXTENSION_MS);
+  }
+
   function handleStatusChange(status: AppStatus): void {
-    const time = clock.getTime();
     if (status === 'background') {
-      if (isPromptOpen || exemptActionCount > 0 || time < exemptionEndTime) exemptBackgroundStartTime ??= time;
+      if (isExempt()) exemptBackgroundStartTime ??= clock.getTime();
       else lock();
     } else if (status === 'active' && exemptBackgroundStartTime !== null) {
-      if (time - exemptBackgroundStartTime > MAX_EXEMPT_BACKGROUND_MS) lock();
+      if (!isWithinDuration(exemptBackgroundStartTime, MAX_EXEMPT_BACKGROUND_MS)) lock();
       exemptBackgroundStartTime = null;
     }
   }
@@ -116,7 +125,7 @@ export async function createAppLockService({ platform, settings }: Dependencies)
         return await action();
       } finally {
         exemptActionCount -= 1;
-        exemptionEndTime = clock.getTime() + EXEMPTION_EXTENSION_MS;
+        exemptActionEndTime = clock.getTime();
       }
     },
   };
