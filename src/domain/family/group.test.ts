@@ -1,5 +1,5 @@
 import { buildDocument, buildItem } from '../testing/buildItem';
-import { getDepartureLosses, type Group, isGroupFull, listFamilyNotices } from './group';
+import { getDepartureLosses, type Group, isGroupFull, listFamilyNotices, updateFormerMemberIds } from './group';
 
 /** The first name is the owner's. Each name is also that member's id. */
 function buildGroup(names: [string, ...string[]], inviteCount = 0): Group {
@@ -51,6 +51,16 @@ describe('listFamilyNotices', () => {
 
   test('is empty when the group is first loaded', () => {
     expect(listFamilyNotices(null, buildGroup(['Eva', 'Tomas']), 'Tomas')).toEqual([]);
+  });
+});
+
+describe('updateFormerMemberIds', () => {
+  test('adds a member who left', () => {
+    expect(updateFormerMemberIds(['Jan'], buildGroup(['Eva', 'Tomas']), buildGroup(['Eva']))).toEqual(['Jan', 'Tomas']);
+  });
+
+  test('drops a member who rejoined', () => {
+    expect(updateFormerMemberIds(['Tomas'], buildGroup(['Eva']), buildGroup(['Eva', 'Tomas']))).toEqual([]);
   });
 });
 

@@ -57,6 +57,16 @@ export function listFamilyNotices(previous: Group | null, current: Group | null,
   ];
 }
 
+/** Returns `formerMemberIds` with those who are in `previous`, and without those who are in `current`. */
+export function updateFormerMemberIds(
+  formerMemberIds: string[],
+  previous: Group | null,
+  current: Group | null,
+): string[] {
+  const knownIds = new Set([...formerMemberIds, ...(previous?.members ?? []).map((member) => member.userId)]);
+  return [...knownIds].filter((memberId) => findMemberName(current, memberId) === null);
+}
+
 export interface DepartureLosses {
   /** The departing user's shared items, which become private again. */
   lostByGroup: Item[];

@@ -4,6 +4,7 @@ import { type Account, createSeeder, type Seeder } from '../../../dev/server/see
 import { startServer } from '../../../dev/server/startServer';
 import { buildPdf } from '../../../dev/testing/buildPdf';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
+import { restoreServerAfter } from '../../../dev/testing/serverBackup';
 import type { FamilyState } from './familyService';
 import { createPrivateCopy } from './privateCopy';
 
@@ -134,6 +135,17 @@ describe('a group', () => {
     await ownerDevice.userServices.family.deleteGroup();
 
     expect(await ownerDevice.userServices.items.listItems()).toMatchObject([{ visibility: 'private' }]);
+  });
+
+  test('does not give a removed member the newer edits after a restore from an older backup', async () => {
+    await restoreServerAfter(server, async () => {
+      await ownerDevice.userServices.family.removeMember(member.userId);
+      await ownerDevice.userServices.items.updateItem(itemId, { documentNumber: 'NEW123456' });
+      await ownerDevice.userServices.sync.synchronize();
+    });
+
+    expect(await refreshItems(ownerDevice)).toMatchObject([{ documentNumber: 'NEW123456', syncState: 'synced' }]);
+    expect(await refreshItems(memberDevice)).toEqual([]);
   });
 
   describe('a private copy', () => {

@@ -3,11 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/client';
 import type { FamilyResponse } from '@/api/generated';
-import { type FamilyNotice, listFamilyNotices } from '@/domain/family/group';
+import { type FamilyNotice, listFamilyNotices, updateFormerMemberIds } from '@/domain/family/group';
 import type { Platform } from '@/platform/types';
 
 import { isLocalChangeOnly } from '../sync/triggers';
-import type { SyncEngine } from '../sync/types';
+import type { SyncEngine, SyncTaskContext } from '../sync/types';
 import type { SessionService } from '../types';
 
 export interface FamilyState extends FamilyResponse {
@@ -15,6 +15,8 @@ export interface FamilyState extends FamilyResponse {
   isLoaded: boolean;
   /** Kept until the user dismisses them. */
   notices: FamilyNotice[];
+  /** Those whom this phone has seen in the user's group and who are no longer in it. */
+  formerMemberIds: string[];
 }
 
 /** The state is cached for offline use and refreshed by each sync. Every action needs a connection. */
@@ -35,12 +37,18 @@ interface Dependencies {
   userId: string;
   platform: Pick<Platform, 'keyValueStore'>;
   api: Pick<ApiClient, 'sdk'>;
-  sync: Pick<SyncEngine, 'addTask' | 'synchronize'>;
+  sync: Pick<SyncEngine, 'addTask' | 'addRecoveryTask' | 'synchronize'>;
 }
 
 type FamilyRequest = () => Promise<{ data: FamilyResponse }>;
 
-const INITIAL_STATE: FamilyState = { group: null, receivedInvites: [], isLoaded: false, notices: [] };
+const INITIAL_STATE: FamilyState = {
+  group: null,
+  receivedInvites: [],
+  isLoaded: false,
+  notices: [],
+  formerMemberIds: [],
+};
 
 export function createFamilyService({ userId, platform, api: { sdk }, sync }: Dependencies): FamilyService {
   const { keyValueStore } = platform;
@@ -48,31 +56,48 @@ export function createFamilyService({ userId, platform, api: { sdk }, sync }: De
   const store = createStore<FamilyState>(() => INITIAL_STATE);
   // Keeps a slow refresh from overwriting the result of a later action.
   const mutex = new Mutex();
-  let removeSyncTask: (() => void) | null = null;
+  let removeSyncTasks: (() => void)[] = [];
 
   async function saveState(changes: Partial<FamilyState>): Promise<void> {
     const state = { ...store.getState(), ...changes };
     const json = JSON.stringify(state);
-    const isStopped = removeSyncTask === null;
+    const isStopped = removeSyncTasks.length === 0;
     if (isStopped || json === JSON.stringify(store.getState())) return;
     store.setState(state);
     await keyValueStore.setItem(storageKey, json);
   }
 
+  function saveFamily(family: FamilyResponse, newNotices: FamilyNotice[] = []): Promise<void> {
+    const { group, notices, formerMemberIds } = store.getState();
+    return saveState({
+      ...family,
+      isLoaded: true,
+      notices: [...notices, ...newNotices],
+      formerMemberIds: updateFormerMemberIds(formerMemberIds, group, family.group),
+    });
+  }
+
   function refreshFamily(signal: AbortSignal): Promise<void> {
     return mutex.runExclusive(async () => {
       const { data } = await sdk.getFamily({ signal });
-      const { group, notices } = store.getState();
-      await saveState({
-        ...data,
-        isLoaded: true,
-        notices: [...notices, ...listFamilyNotices(group, data.group, userId)],
-      });
+      await saveFamily(data, listFamilyNotices(store.getState().group, data.group, userId));
     });
   }
 
   function applyRequest(sendRequest: FamilyRequest): Promise<void> {
-    return mutex.runExclusive(async () => saveState({ ...(await sendRequest()).data, isLoaded: true }));
+    return mutex.runExclusive(async () => saveFamily((await sendRequest()).data));
+  }
+
+  /** A restored backup brings back former members, who would receive the newer edits and PDFs that phones resend. */
+  async function removeRestoredMembers({ signal }: SyncTaskContext): Promise<void> {
+    const { formerMemberIds } = store.getState();
+    const { group } = (await sdk.getFamily({ signal })).data;
+    if (group?.ownerId !== userId) return;
+    for (const member of group.members) {
+      if (member.role === 'member' && formerMemberIds.includes(member.userId)) {
+        await sdk.removeMember({ path: { userId: member.userId }, signal });
+      }
+    }
   }
 
   async function changeMembership(sendRequest: FamilyRequest): Promise<void> {
@@ -87,13 +112,16 @@ export function createFamilyService({ userId, platform, api: { sdk }, sync }: De
     async start() {
       const json = await keyValueStore.getItem(storageKey);
       if (json !== null) store.setState(JSON.parse(json));
-      removeSyncTask = sync.addTask(async ({ triggers, signal }) => {
-        if (!isLocalChangeOnly(triggers)) await refreshFamily(signal);
-      });
+      removeSyncTasks = [
+        sync.addTask(async ({ triggers, signal }) => {
+          if (!isLocalChangeOnly(triggers)) await refreshFamily(signal);
+        }),
+        sync.addRecoveryTask(removeRestoredMembers),
+      ];
     },
     async stop() {
-      removeSyncTask?.();
-      removeSyncTask = null;
+      removeSyncTasks.forEach((removeTask) => removeTask());
+      removeSyncTasks = [];
     },
     async clearData(scope) {
       if (scope !== 'none') await keyValueStore.removeItem(storageKey);
