@@ -74,6 +74,8 @@ test('signs in by resetting a forgotten password', async ({ openPhone, seeder, m
   await pressButton(page, 'Send code');
   await fillField(page, '6-digit code', await mailbox.readNextCode(email));
   await fillField(page, 'New password', 'a brand new password');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
   await pressButton(page, 'Set password and sign in');
 
   await expectDashboard(page);

@@ -95,12 +95,14 @@ scene('leaving', async ({ openPhone, seeder, capture }) => {
   await expect(page.getByText('3 unsent changes')).toBeVisible();
   await capture(phone, 'account-sign-out-unsent');
   await pressButton(page, 'Stay signed in');
-  await phone.setOffline(false);
 
   await pressButton(page, 'Delete account');
   await capture(phone, 'account-deletion');
   await fillField(page, 'Password', owner.password);
   await pressButton(page, 'Delete my account');
+  await expect(page.getByRole('dialog').getByText('3 unsent changes')).toBeVisible();
+  await capture(phone, 'account-deletion-unsent');
+  await phone.setOffline(false);
   await pressButton(page, 'Delete account');
   await expect(page.getByText(/erased in 14 days. To keep it/)).toBeVisible();
   await capture(phone, 'auth-welcome-after-deletion');

@@ -3,6 +3,7 @@ import type { Platform } from '@/platform/types';
 
 import { type AppLockService, createAppLockService } from './appLock/appLockService';
 import { type AuthService, createAuthService } from './auth/authService';
+import { createTokenRevoker, type TokenRevoker } from './auth/tokenRevoker';
 import { createLaunchIntentService, type LaunchIntentService } from './launchIntents/launchIntentService';
 import { createUserServices } from './session/createUserServices';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
@@ -17,6 +18,7 @@ export interface AppServices {
   settings: SettingsService;
   session: SessionManager;
   auth: AuthService;
+  tokenRevoker: TokenRevoker;
   appLock: AppLockService;
   launchIntents: LaunchIntentService;
 }
@@ -34,10 +36,12 @@ export async function createAppServices(platform: Platform): Promise<AppServices
     openUserSession: (userId) => createUserServices(services, userId),
   });
   const auth = createAuthService({ platform, api, settings, session, appLock });
-  const services: AppServices = { platform, api, today, settings, session, auth, appLock, launchIntents };
+  const tokenRevoker = createTokenRevoker({ platform, api });
+  const services: AppServices = { platform, api, today, settings, session, auth, tokenRevoker, appLock, launchIntents };
 
   await launchIntents.start();
   today.start();
+  void tokenRevoker.revokeQueuedTokens();
   return services;
 }
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button, ListCard, ListRow, useDialogs, useSnackbar } from '@/components/design-system';
+import { Button, useDialogs, useSnackbar } from '@/components/design-system';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { UnsentWork } from '@/services/account/accountService';
+
+import { UnsentWorkList } from './UnsentWorkList';
 
 export function SignOutButton(): ReactElement {
   const { t } = useLocalizer();
@@ -12,8 +14,8 @@ export function SignOutButton(): ReactElement {
   const { confirm } = useDialogs();
   const showSnackbar = useSnackbar();
 
-  function confirmSignOut(unsentWork: UnsentWork): Promise<boolean> {
-    if (unsentWork.changeCount + unsentWork.pdfCount === 0) {
+  function confirmSignOut(unsentWork: UnsentWork | null): Promise<boolean> {
+    if (!unsentWork) {
       return confirm({
         title: t('account.signOut.title'),
         message: t('account.signOut.message'),
@@ -42,23 +44,5 @@ export function SignOutButton(): ReactElement {
       loading={signOut.isPending}
       onPress={signOut.run}
     />
-  );
-}
-
-function UnsentWorkList({ changeCount, pdfCount }: UnsentWork): ReactElement {
-  const { t } = useLocalizer();
-  return (
-    <ListCard>
-      {changeCount > 0 && (
-        <ListRow
-          icon="pencil-outline"
-          tint="amber"
-          title={t('account.signOut.unsentChanges', { count: changeCount })}
-        />
-      )}
-      {pdfCount > 0 && (
-        <ListRow icon="file-document-outline" tint="red" title={t('account.signOut.unsentPdfs', { count: pdfCount })} />
-      )}
-    </ListCard>
   );
 }

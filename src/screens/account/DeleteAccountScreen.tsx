@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { FormField } from '@/components/account/FormField';
 import { SubmitButton } from '@/components/account/SubmitButton';
-import { Button, ListCard, ListRow, Screen, Section, useDialogs } from '@/components/design-system';
+import { UnsentWorkList } from '@/components/account/UnsentWorkList';
+import { Button, ListCard, ListRow, Screen, Section, Text, useDialogs } from '@/components/design-system';
 import { passwordSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useServerForm } from '@/hooks/account/useServerForm';
@@ -20,9 +21,16 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     defaultValues: { password: '' },
     errorFields: { wrong_password: 'password' },
     async onSubmit({ password }) {
+      const unsentWork = await account.sendUnsentWork();
       const isConfirmed = await confirm({
         title: t('account.deletion.confirmTitle'),
         message: t('account.deletion.confirmMessage'),
+        content: unsentWork && (
+          <>
+            <Text color="body">{t('account.deletion.unsentMessage')}</Text>
+            <UnsentWorkList {...unsentWork} />
+          </>
+        ),
         confirmLabel: t('account.deletion.title'),
         destructive: true,
       });

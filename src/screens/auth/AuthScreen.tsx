@@ -8,14 +8,13 @@ interface AuthScreenProps {
   title: string;
   message: string;
   footer: ReactNode;
-  onBack?: () => void;
   children: ReactNode;
 }
 
 /** The frame of a signed-out form. */
-export function AuthScreen({ title, message, footer, onBack, children }: AuthScreenProps): ReactElement {
+export function AuthScreen({ title, message, footer, children }: AuthScreenProps): ReactElement {
   return (
-    <Screen footer={footer} onBack={onBack} trailing={<Logo size={sizes.touchTarget} />}>
+    <Screen footer={footer} trailing={<Logo size={sizes.touchTarget} />}>
       <Column gap="sm" style={{ paddingVertical: spacing.sm }}>
         <Text role="heading" variant="title">
           {title}

@@ -4,6 +4,7 @@ import { CodeField } from '@/components/account/CodeField';
 import { FormField } from '@/components/account/FormField';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/design-system';
+import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { emailSchema, newPasswordSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
@@ -29,7 +30,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
     onSubmit: async ({ email }) => setChallenge({ email, challengeId: await auth.requestPasswordReset(email) }),
   });
 
-  if (challenge) return <NewPasswordStep {...challenge} onBack={() => setChallenge(null)} />;
+  if (challenge) return <NewPasswordStep {...challenge} />;
 
   return (
     <AuthScreen
@@ -42,7 +43,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
   );
 }
 
-function NewPasswordStep({ challengeId, email, onBack }: ResetChallenge & { onBack: () => void }): ReactElement {
+function NewPasswordStep({ challengeId, email }: ResetChallenge): ReactElement {
   const { t } = useLocalizer();
   const auth = useAuth();
   const form = useServerForm({
@@ -55,12 +56,12 @@ function NewPasswordStep({ challengeId, email, onBack }: ResetChallenge & { onBa
     onSubmit: (confirmation) => auth.resetPassword({ ...confirmation, ...form.getValues() }),
     onComplete: () => form.setFocus('newPassword'),
   });
+  useDiscardConfirmation(form.isDirty || entry.code !== '');
 
   return (
     <AuthScreen
       title={t('account.code.title')}
       message={t('account.reset.codeMessage', { email })}
-      onBack={onBack}
       footer={
         <Button
           label={t('account.reset.action')}

@@ -93,6 +93,18 @@ describe('signed in', () => {
     expect(getSessionState().user?.displayName).toBe('Evička');
   });
 
+  test('reads the profile and the settings with one request', async () => {
+    const { appState, network } = device.platform;
+    // The background has no event socket, which could start further runs.
+    appState.setStatus('background');
+    await device.userServices.sync.synchronize();
+    network.requests.length = 0;
+
+    await device.userServices.sync.synchronize();
+
+    expect(network.requests.filter((request) => request.endsWith('/users/me'))).toEqual(['GET /users/me']);
+  });
+
   test('verifies the address with a code', async () => {
     const challengeId = await device.userServices.account.requestEmailVerification();
     const code = await server.mailbox.readNextCode(account.email);
@@ -153,6 +165,16 @@ describe('signed in', () => {
     });
   });
 
+  test('leaves the device list when a phone that signed out offline reconnects', async () => {
+    device.platform.network.setConnected(false);
+    await device.userServices.account.signOut();
+
+    device.platform.network.setConnected(true);
+    await device.services.tokenRevoker.revokeQueuedTokens();
+
+    expect((await account.http.get('/users/me/sessions')).data).toMatchObject([{ isCurrent: true }]);
+  });
+
   test("does not report the user's own sign-out as a revocation", async () => {
     device.platform.network.interceptNextRequest('/auth/sign-out', async (send) => {
       const response = await send();
@@ -184,6 +206,7 @@ describe('signed in', () => {
 
   test('gets its items back when the deletion request is withdrawn', async () => {
     await device.userServices.items.createItem(buildItem({ name: 'Rent' }));
+    await device.userServices.account.sendUnsentWork();
     await device.userServices.account.requestDeletion(account.password);
     await device.services.auth.signIn(account);
 

@@ -4,13 +4,10 @@ import type { ApiClient } from '@/api/client';
 import type { CodeConfirmation, DeviceSession, PasswordChangeRequest } from '@/api/generated';
 
 import type { AttachmentService } from '../attachments/types';
+import type { TokenRevoker } from '../auth/tokenRevoker';
 import type { SessionManager } from '../session/sessionManager';
 import type { User } from '../session/sessionStorage';
-import { isLocalChangeOnly } from '../sync/triggers';
 import type { SyncEngine } from '../sync/types';
-import type { SessionService } from '../types';
-
-const SIGN_OUT_TIMEOUT_MS = 5_000;
 
 /** What exists only on this phone. */
 export interface UnsentWork {
@@ -18,55 +15,54 @@ export interface UnsentWork {
   pdfCount: number;
 }
 
-export interface AccountService extends SessionService {
-  updateDisplayName(displayName: string): Promise<void>;
+/** A method that resolves to the user has also stored it as the session's profile. */
+export interface AccountService {
+  refreshUser(signal: AbortSignal): Promise<User>;
+  updateDisplayName(displayName: string): Promise<User>;
   /** The server ends the user's other sessions. */
   changePassword(request: PasswordChangeRequest): Promise<void>;
   /** Resolves to the challenge id. */
   requestEmailVerification(): Promise<string>;
-  confirmEmailVerification(confirmation: CodeConfirmation): Promise<void>;
+  confirmEmailVerification(confirmation: CodeConfirmation): Promise<User>;
   /** Resolves to the challenge id. */
   requestTwoFactor(): Promise<string>;
-  confirmTwoFactor(confirmation: CodeConfirmation): Promise<void>;
-  disableTwoFactor(password: string): Promise<void>;
+  confirmTwoFactor(confirmation: CodeConfirmation): Promise<User>;
+  disableTwoFactor(password: string): Promise<User>;
   listDevices(): Promise<DeviceSession[]>;
   signOutDevice(sessionId: string): Promise<void>;
-  /** Tries to sync, and resolves to what could not be sent. */
-  sendUnsentWork(): Promise<UnsentWork>;
+  /** Tries to sync, and resolves to what could not be sent, or to null when everything was. */
+  sendUnsentWork(): Promise<UnsentWork | null>;
   /** Erases the user's data from this phone, unsent work included. Works offline. */
   signOut(): Promise<void>;
-  /** Signs out once the server has accepted the request. */
+  /** Signs out once the server has accepted the request. Unsent work is erased, and no withdrawal brings it back. */
   requestDeletion(password: string): Promise<void>;
-  withdrawDeletion(): Promise<void>;
+  withdrawDeletion(): Promise<User>;
 }
 
 interface Dependencies {
   api: Pick<ApiClient, 'sdk'>;
   session: Pick<SessionManager, 'end' | 'updateUser'>;
-  sync: Pick<SyncEngine, 'addTask' | 'store' | 'synchronize'>;
+  tokenRevoker: Pick<TokenRevoker, 'revokeCurrentToken'>;
+  sync: Pick<SyncEngine, 'store' | 'synchronize'>;
   attachments: Pick<AttachmentService, 'countUnsentPdfs'>;
 }
 
-export function createAccountService({ api: { sdk }, session, sync, attachments }: Dependencies): AccountService {
+export function createAccountService(dependencies: Dependencies): AccountService {
+  const { api, session, tokenRevoker, sync, attachments } = dependencies;
+  const { sdk } = api;
   // Keeps a slow refresh from overwriting the result of a later action.
   const mutex = new Mutex();
-  let removeSyncTask: (() => void) | undefined;
 
-  function applyUserRequest(sendRequest: () => Promise<{ data: User }>): Promise<void> {
-    return mutex.runExclusive(async () => session.updateUser((await sendRequest()).data));
+  function applyUserRequest(sendRequest: () => Promise<{ data: User }>): Promise<User> {
+    return mutex.runExclusive(async () => {
+      const { data: user } = await sendRequest();
+      await session.updateUser(user);
+      return user;
+    });
   }
 
   return {
-    async start() {
-      removeSyncTask = sync.addTask(async ({ triggers, signal }) => {
-        if (isLocalChangeOnly(triggers)) return;
-        await applyUserRequest(() => sdk.getCurrentUser({ signal }));
-      });
-    },
-    stop: async () => removeSyncTask?.(),
-    // The session manager stores and removes the profile together with the token.
-    clearData: async () => undefined,
-
+    refreshUser: (signal) => applyUserRequest(() => sdk.getCurrentUser({ signal })),
     updateDisplayName: (displayName) => applyUserRequest(() => sdk.updateCurrentUser({ body: { displayName } })),
     async changePassword(body) {
       await sdk.changePassword({ body });
@@ -82,15 +78,12 @@ export function createAccountService({ api: { sdk }, session, sync, attachments 
     },
     async sendUnsentWork() {
       await sync.synchronize();
-      return { changeCount: sync.store.getState().pendingChangeCount, pdfCount: await attachments.countUnsentPdfs() };
+      const changeCount = sync.store.getState().pendingChangeCount;
+      const pdfCount = await attachments.countUnsentPdfs();
+      return changeCount + pdfCount === 0 ? null : { changeCount, pdfCount };
     },
-    // Without a connection the token is only deleted from the phone, and the session stays listed until it expires.
-    signOut: () => session.end('signedOut', () => sdk.signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined)),
-    async requestDeletion(password) {
-      // A withdrawal can only bring back what the server has.
-      await sync.synchronize();
-      await session.end('deletionRequested', () => sdk.requestDeletion({ body: { password } }));
-    },
+    signOut: () => session.end('signedOut', tokenRevoker.revokeCurrentToken),
+    requestDeletion: (password) => session.end('deletionRequested', () => sdk.requestDeletion({ body: { password } })),
     withdrawDeletion: () => applyUserRequest(() => sdk.withdrawDeletion()),
   };
 }

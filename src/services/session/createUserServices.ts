@@ -38,11 +38,11 @@ export async function createUserServices(appServices: AppServices, userId: strin
 
   const items = createItemService(common);
   const sync = createSyncEngine({ ...common, items });
-  const settingsSync = createSettingsSync({ ...common, sync });
   const family = createFamilyService({ ...common, sync });
   const reminders = createReminderService({ ...common, items, sync, family });
   const attachments = createAttachmentService({ ...common, items, sync });
   const account = createAccountService({ ...common, sync, attachments });
+  const settingsSync = createSettingsSync({ ...common, sync, account });
   const scans = createScanService(common);
   const importer = createImportService({ ...common, items, attachments });
   const exporter = createExportService({ ...common, items, attachments });
@@ -50,7 +50,7 @@ export async function createUserServices(appServices: AppServices, userId: strin
   return createUserSession({
     services: { userId, database, items, sync, family, reminders, attachments, account, scans, importer, exporter },
     // The sync engine starts last and stops first, so that each of its runs includes every other service's task.
-    sessionServices: [settingsSync, family, account, reminders, attachments, sync],
+    sessionServices: [settingsSync, family, reminders, attachments, sync],
     database,
   });
 }

@@ -35,8 +35,8 @@ export function createSessionStorage({
   const saveUser = (user: User): Promise<void> => keyValueStore.setItem(USER_KEY, JSON.stringify(user));
 
   async function removeCredentials(): Promise<void> {
-    await keyValueStore.removeItem(USER_KEY);
-    await secureStore.removeItem(TOKEN_KEY);
+    // Either removal alone signs the user out, so one that fails must not prevent the other.
+    await Promise.all([keyValueStore.removeItem(USER_KEY), secureStore.removeItem(TOKEN_KEY)]);
   }
 
   async function loadPendingErasures(): Promise<PendingErasures> {
@@ -53,6 +53,8 @@ export function createSessionStorage({
       return null;
     },
     async saveCredentials({ token, user }) {
+      // A leftover profile beside this token would sync the previous user's database with this user's account.
+      await removeCredentials();
       await secureStore.setItem(TOKEN_KEY, token);
       await saveUser(user);
     },

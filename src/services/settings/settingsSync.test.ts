@@ -18,14 +18,17 @@ async function createPhone(preferences: Partial<LocalePreferences> = {}) {
   const settings = await createSettingsService({
     platform: { keyValueStore: createFakeKeyValueStore(), locale: createFakeLocale(preferences) },
   });
-  const settingsSync = createSettingsSync({ ...device, settings });
+  const getUser = async () => (await device.api.sdk.getCurrentUser()).data;
+  const account = { refreshUser: getUser };
+  const settingsSync = createSettingsSync({ ...device, account, settings });
   await settingsSync.start();
   return {
     ...device,
+    account,
     settings,
     settingsSync,
     getState: settings.store.getState,
-    getUser: async () => (await device.api.sdk.getCurrentUser()).data,
+    getUser,
   };
 }
 
@@ -154,4 +157,13 @@ test("does not hand one user's unsent settings to the next user", async () => {
   await createSettingsSync({ ...phone, userId: 'another-user' }).start();
 
   expect(phone.getState().notifyHour).toBe(9);
+});
+
+test("keeps the settings when another user's erasure finishes", async () => {
+  const phone = await createPhone();
+  await phone.settings.update({ notifyHour: 20 });
+
+  await createSettingsSync({ ...phone, userId: 'another-user' }).clearData('all');
+
+  expect(phone.getState().notifyHour).toBe(20);
 });

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@/api/client';
+import type { AccountService } from '@/services/account/accountService';
 import { isLocalChangeOnly } from '@/services/sync/triggers';
 import type { SyncEngine, SyncTaskContext } from '@/services/sync/types';
 import type { SessionService } from '@/services/types';
@@ -8,13 +9,15 @@ import { acknowledgeChanges, DEFAULT_STORED_SETTINGS, mergeServerValues, userSet
 
 interface Dependencies {
   userId: string;
-  api: { sdk: Pick<ApiClient['sdk'], 'getCurrentUser' | 'updateCurrentUser'> };
+  api: { sdk: Pick<ApiClient['sdk'], 'updateCurrentUser'> };
+  /** The settings are part of the profile, so the request that pulls them refreshes both. */
+  account: Pick<AccountService, 'refreshUser'>;
   settings: SettingsService;
   sync: Pick<SyncEngine, 'addTask' | 'addRecoveryTask' | 'requestSync'>;
 }
 
 /** Carries the settings between this phone and the account. Each setting's last arrival wins. */
-export function createSettingsSync({ userId, api, settings, sync }: Dependencies): SessionService {
+export function createSettingsSync({ userId, api, account, settings, sync }: Dependencies): SessionService {
   let unsubscribers: (() => void)[] = [];
 
   /** The language is sent only when it changes here, or two phones in different languages would overwrite each other. */
@@ -28,7 +31,7 @@ export function createSettingsSync({ userId, api, settings, sync }: Dependencies
   }
 
   async function pullSettings(signal: AbortSignal): Promise<void> {
-    const { data: user } = await api.sdk.getCurrentUser({ signal });
+    const user = await account.refreshUser(signal);
     const stored = mergeServerValues(settings.getStored(), userSettingsSchema.parse(user));
     if (user.defaultCurrency === null)
       stored.pendingChanges.defaultCurrency = settings.store.getState().defaultCurrency;
@@ -76,8 +79,9 @@ export function createSettingsSync({ userId, api, settings, sync }: Dependencies
       unsubscribers = [];
     },
     async clearData(scope) {
-      if (scope === 'none') return;
-      const { pendingChanges } = settings.getStored();
+      const { userId: storedUserId, pendingChanges } = settings.getStored();
+      // An interrupted erasure can finish after another user has signed in.
+      if (scope === 'none' || storedUserId !== userId) return;
       await settings.setStored(
         scope === 'all' ? DEFAULT_STORED_SETTINGS : { ...DEFAULT_STORED_SETTINGS, userId, pendingChanges },
       );
