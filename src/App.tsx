@@ -66,6 +66,7 @@ export function App({ platform }: { platform: Platform }): ReactElement | null {
 function LaunchedApp({ services }: { services: AppServices }): ReactElement {
   const theme = useStore(services.settings.store, (settings) => settings.theme);
   const localizer = useStore(services.settings.store, (settings) => settings.localizer);
+  useEffect(() => services.platform.appearance.setColorScheme(theme), [services, theme]);
   return (
     <AppServicesContext value={services}>
       <AppearanceProvider themePreference={theme} localizer={localizer}>

@@ -1,5 +1,6 @@
 import type { Platform } from '@/platform/types';
 
+import { createFakeAppearance } from './appearance';
 import { createFakeAppState } from './appState';
 import { createFakeBackgroundTask } from './backgroundTask';
 import { createFakeCamera } from './camera';
@@ -36,6 +37,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
   const clock = createFakeClock();
   return {
     apiUrl,
+    appearance: createFakeAppearance(),
     appState: createFakeAppState(),
     backgroundTask: createFakeBackgroundTask(),
     camera: createFakeCamera({ files }),

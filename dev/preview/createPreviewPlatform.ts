@@ -3,6 +3,7 @@ import { createKeyValueStoreAdapter } from '@/platform/keyValueStore/adapter';
 import { createSqliteAdapter } from '@/platform/sqlite/adapter';
 import type { Platform } from '@/platform/types';
 
+import { createFakeAppearance } from '../fakes/appearance';
 import { createFakeAppState } from '../fakes/appState';
 import { createFakeBackgroundTask } from '../fakes/backgroundTask';
 import { createFakeClock } from '../fakes/clock';
@@ -35,6 +36,7 @@ export function createPreviewPlatform(apiUrl: string) {
   const clock = createFakeClock(Intl.DateTimeFormat().resolvedOptions().timeZone);
   return {
     apiUrl,
+    appearance: createFakeAppearance(),
     appState: createFakeAppState(),
     backgroundTask: createFakeBackgroundTask(),
     camera: createPreviewCamera({ files }),

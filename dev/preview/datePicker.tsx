@@ -5,8 +5,8 @@ import type { DatePicker, InlineDatePickerProps } from '@/platform/datePicker/ty
 import { fontFamilies, radii, spacing, useTheme } from '@/theme';
 
 /** The browser's date input stands in for the phone's calendar. */
-function DateInput({ value, onChange, locale, isDark }: InlineDatePickerProps): ReactElement {
-  const { colors } = useTheme();
+function DateInput({ value, onChange, locale }: InlineDatePickerProps): ReactElement {
+  const { colors, isDark } = useTheme();
   return (
     <input
       type="date"

@@ -77,7 +77,7 @@ interface DateChooserProps extends Pick<DateFieldProps, 'presets' | 'onClear'> {
 
 function DateChooser({ initialDate, presets, onSelect, onClear }: DateChooserProps): ReactElement {
   const { t, locale } = useLocalizer();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const datePicker = useDatePicker();
   const today = useToday();
   const [date, setDate] = useState(initialDate);
@@ -106,13 +106,7 @@ function DateChooser({ initialDate, presets, onSelect, onClear }: DateChooserPro
         </ChipGroup>
       )}
       {datePicker.presentation === 'inline' && (
-        <datePicker.Calendar
-          value={date}
-          onChange={setDate}
-          locale={locale}
-          accentColor={colors.primary}
-          isDark={isDark}
-        />
+        <datePicker.Calendar value={date} onChange={setDate} locale={locale} accentColor={colors.primary} />
       )}
       <Column gap="xs">
         {datePicker.presentation === 'inline' ? (

@@ -30,25 +30,16 @@ const Stack = createNativeStackNavigator<StackParamList>();
 /** These slide up as a modal does. A real iOS modal would cover the lock screen, the snackbar and the dialogs. */
 const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', animationDuration: 280 };
 
+/** No screen has `getId`: with it `navigate` reorders the stack, which the native stack does not support. */
 export function SignedInStack(): ReactElement {
   useItemQuerySync();
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={({ params }) => params.itemId} />
-        <Stack.Screen
-          name="ItemEditor"
-          component={ItemEditorScreen}
-          getId={({ params }) => params?.itemId}
-          options={FORM_OPTIONS}
-        />
-        <Stack.Screen
-          name="Scanner"
-          component={ScannerScreen}
-          getId={({ params }) => params?.itemId}
-          options={FORM_OPTIONS}
-        />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
         <Stack.Screen name="TripCheck" component={TripCheckScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />

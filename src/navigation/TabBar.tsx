@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/design-system';
 import type { TranslationKey } from '@/i18n/catalogues';
@@ -17,6 +17,8 @@ const TABS: Record<keyof TabParamList, { labelKey: TranslationKey; icon: IconNam
   Settings: { labelKey: 'common.tabs.settings', icon: 'cog-outline', selectedIcon: 'cog' },
 };
 
+/** iOS has no trait for a tab, so VoiceOver would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const PLUS_BUTTON_OVERHANG = 14;
 const NARROW_SCREEN_WIDTH = 360;
 
@@ -33,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         label={t(labelKey)}
         style={styles.tab}

@@ -1,3 +1,4 @@
+import { createAppearanceAdapter } from './appearance/adapter';
 import { createAppStateAdapter } from './appState/adapter';
 import { createBackgroundTaskAdapter } from './backgroundTask/adapter';
 import { createCameraAdapter } from './camera/adapter';
@@ -29,6 +30,7 @@ export function createNativePlatform(apiUrl: string): Platform {
   const notifications = createNotificationsAdapter();
   return {
     apiUrl,
+    appearance: createAppearanceAdapter(),
     appState: createAppStateAdapter(),
     backgroundTask: createBackgroundTaskAdapter(),
     camera: createCameraAdapter(),

@@ -1,3 +1,4 @@
+import type { Appearance } from './appearance/types';
 import type { AppState } from './appState/types';
 import type { BackgroundTask } from './backgroundTask/types';
 import type { Camera } from './camera/types';
@@ -28,6 +29,7 @@ import type { TextRecognizer } from './textRecognizer/types';
 export interface Platform {
   /** The API's base address, without a trailing slash. */
   apiUrl: string;
+  appearance: Appearance;
   appState: AppState;
   backgroundTask: BackgroundTask;
   camera: Camera;

@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconName;
@@ -24,10 +25,11 @@ interface BannerProps {
 export function Banner({ icon, tint, title, message, actions = [], onDismiss, children }: BannerProps): ReactElement {
   const { tints } = useTheme();
   const { t } = useLocalizer();
+  const isAlert = tint === 'red';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <Row
-      role={tint === 'red' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
       align="flex-start"
       style={[styles.banner, { backgroundColor: tints[tint].background }]}
     >

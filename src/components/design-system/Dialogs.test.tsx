@@ -45,6 +45,17 @@ test('a confirmation resolves on Android, whose Modal reports no dismissal', asy
   expect(onAnswer).toHaveBeenCalledWith(true);
 });
 
+test('a double tap asks once', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await render(<Fixture />);
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  await pressButton('Yes');
+
+  expect(screen.queryByText('Sure?')).toBeNull();
+});
+
 test('a dialog waits until another sheet has closed', async () => {
   await render(<Fixture isOtherSheetOpen />);
   await pressButton('Delete');

@@ -54,9 +54,15 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   const [answer, setAnswer] = useState<{ result: unknown } | null>(null);
 
   const dialogs = useMemo((): Dialogs => {
+    const pendingTitles = new Set<string>();
     const openDialog = async (request: Omit<DialogRequest, 'resolve'>): Promise<unknown> => {
+      // The second tap of a double tap can arrive before the sheet covers its button.
+      if (pendingTitles.has(request.title)) return undefined;
+      pendingTitles.add(request.title);
       await waitForSheetsToClose();
-      return new Promise((resolve) => setQueue((requests) => [...requests, { ...request, resolve }]));
+      const result = await new Promise((resolve) => setQueue((requests) => [...requests, { ...request, resolve }]));
+      pendingTitles.delete(request.title);
+      return result;
     };
     return {
       confirm: async (options) =>

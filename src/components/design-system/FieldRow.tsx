@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
 
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
@@ -21,10 +23,17 @@ interface FieldRowProps {
 export function FieldRow({ label, value, placeholder, error, onPress }: FieldRowProps): ReactElement {
   const { t } = useLocalizer();
   const valueText = value ?? placeholder ?? t('common.notSet');
+
+  function handlePress(): void {
+    // An input that kept the focus would reopen the keyboard, and scroll back to itself, after the sheet.
+    Keyboard.dismiss();
+    onPress?.();
+  }
+
   return (
-    <RowFrame label={[label, valueText, error].filter(Boolean).join(', ')} onPress={onPress && (() => onPress())}>
+    <RowFrame label={[label, valueText, error].filter(Boolean).join(', ')} onPress={onPress && handlePress}>
       <Column fill gap="xs">
-        <Row wrap style={{ columnGap: 12 }}>
+        <Row wrap style={{ columnGap: spacing.md }}>
           <Text variant="bodyMedium" style={{ flexGrow: 1 }}>
             {label}
           </Text>

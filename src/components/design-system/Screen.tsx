@@ -41,7 +41,7 @@ export function Screen(props: ScreenProps): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <Row gap="md" style={styles.header}>
+      <Row gap="sm" style={styles.header}>
         <IconButton
           icon={backButton === 'back' ? 'arrow-left' : 'close'}
           label={t(`common.${backButton}`)}

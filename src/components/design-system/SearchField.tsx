@@ -15,7 +15,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { t } = useLocalizer();
   return (
     <View style={styles.box}>
@@ -26,7 +26,6 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         placeholder={label}
         placeholderTextColor={colors.muted}
         selectionColor={colors.plusButton}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={1.5}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,4 +1,13 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -15,6 +24,9 @@ import { Text } from './Text';
 
 /** True while the app is locked. A sheet is a window of its own, which the lock screen would not cover. */
 export const SheetsHiddenContext = createContext(false);
+
+/** Tells the enclosing sheet, if there is one, whether a sheet is presented on top of it. */
+const NestedSheetContext = createContext<((isPresented: boolean) => void) | null>(null);
 
 export interface SheetProps {
   visible: boolean;
@@ -38,6 +50,8 @@ const SPRING = { damping: 28, stiffness: 300, mass: 1, overshootClamping: true }
 export function Sheet({ visible, onClosed, ...props }: SheetProps): ReactElement {
   const isHidden = useContext(SheetsHiddenContext);
   const isMotionReduced = useReducedMotion();
+  const [hasNestedSheet, setHasNestedSheet] = useState(false);
+  const isShown = visible && !isHidden;
   const wasVisible = useRef(false);
   const notifyClosed = useEffectEvent(() => onClosed?.());
 
@@ -54,17 +68,25 @@ export function Sheet({ visible, onClosed, ...props }: SheetProps): ReactElement
       navigationBarTranslucent
       aria-label={props.title}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      visible={visible && !isHidden}
+      // iOS leaves a sheet on screen, blocking the app, when it is dismissed together with one on top of it.
+      visible={isShown || hasNestedSheet}
       onRequestClose={props.onClose}
       onDismiss={visible ? undefined : onClosed}
     >
-      <SheetPanel {...props} />
+      <SheetsHiddenContext value={!isShown}>
+        <SheetPanel {...props} isHidden={isHidden} onNestedSheetChange={setHasNestedSheet} />
+      </SheetsHiddenContext>
     </Modal>
   );
 }
 
-function SheetPanel(props: Omit<SheetProps, 'visible' | 'onClosed'>): ReactElement {
-  const { title, message, onClose, footer, scroll = true, children } = props;
+interface SheetPanelProps extends Omit<SheetProps, 'visible' | 'onClosed'> {
+  isHidden: boolean;
+  onNestedSheetChange: (isPresented: boolean) => void;
+}
+
+function SheetPanel(props: SheetPanelProps): ReactElement {
+  const { title, message, onClose, footer, scroll = true, children, isHidden, onNestedSheetChange } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useLocalizer();
@@ -72,6 +94,12 @@ function SheetPanel(props: Omit<SheetProps, 'visible' | 'onClosed'>): ReactEleme
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
+
+  const notifyEnclosingSheet = useContext(NestedSheetContext);
+  useEffect(() => {
+    notifyEnclosingSheet?.(true);
+    return () => notifyEnclosingSheet?.(false);
+  }, [notifyEnclosingSheet]);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -83,52 +111,58 @@ function SheetPanel(props: Omit<SheetProps, 'visible' | 'onClosed'>): ReactEleme
     });
 
   return (
-    <GestureHandlerRootView style={styles.scrim}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        style={StyleSheet.absoluteFill}
-        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.positioner, { paddingTop: insets.top + spacing.xxl }]}
-      >
-        <Animated.View style={[styles.panel, !scroll && styles.fill, { paddingBottom: insets.bottom }, offsetStyle]}>
-          <GestureDetector gesture={dragGesture}>
-            <View>
-              <View style={styles.handle} />
-              <Row gap="sm" justify="space-between" style={styles.header}>
-                <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
-                  {title}
-                </Text>
-                <IconButton variant="plain" icon="close" color="muted" label={t('common.close')} onPress={onClose} />
-              </Row>
-            </View>
-          </GestureDetector>
-          {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {!!message && <Text color="body">{message}</Text>}
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+    <NestedSheetContext value={onNestedSheetChange}>
+      <GestureHandlerRootView style={[styles.scrim, isHidden && styles.hidden]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.positioner, { paddingTop: insets.top + spacing.xxl }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, !scroll && styles.fill, { paddingBottom: insets.bottom }, offsetStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View>
+                <View style={styles.handle} />
+                <Row gap="sm" justify="space-between" style={styles.header}>
+                  <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+                    {title}
+                  </Text>
+                  <IconButton variant="plain" icon="close" color="muted" label={t('common.close')} onPress={onClose} />
+                </Row>
+              </View>
+            </GestureDetector>
+            {scroll ? (
+              <ScrollView
+                tabIndex={0}
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {!!message && <Text color="body">{message}</Text>}
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </NestedSheetContext>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  hidden: { opacity: 0 },
   fill: { flex: 1 },
   positioner: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {

@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,8 @@ export function useSnackbar(): (snackbar: SnackbarMessage) => void {
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A screen's footer button, which the snackbar stays above, grows with the text size.
+  const footerHeight = sizes.tabBar * Math.max(1, useWindowDimensions().fontScale);
   const [snackbar, setSnackbar] = useState<SnackbarMessage | null>(null);
 
   useEffect(() => {
@@ -44,7 +46,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
         <Animated.View
           role="status"
           entering={FadeInDown.duration(180)}
-          style={[styles.snackbar, { bottom: insets.bottom + sizes.tabBar + spacing.xxxl }]}
+          style={[styles.snackbar, { bottom: insets.bottom + footerHeight + spacing.xxxl }]}
         >
           <Text variant="smallMedium" color="onInverse" style={styles.message}>
             {snackbar.message}

@@ -21,7 +21,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, error, hint, trailing, secureTextEntry, onFocus, onBlur, ...inputProps } = props;
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { t } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -36,8 +36,9 @@ export function TextField(props: TextFieldProps): ReactElement {
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
           selectionColor={colors.plusButton}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={2}
+          // iOS shows this button above a number pad, which has no return key.
+          inputAccessoryViewButtonLabel={t('common.done')}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

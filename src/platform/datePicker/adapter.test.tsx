@@ -34,7 +34,7 @@ test('a dismissed Android dialog gives null', async () => {
 test('the iOS calendar reports the local date that was picked', async () => {
   const { Calendar } = createAdapter('ios');
   const onChange = jest.fn();
-  await render(<Calendar value="2027-01-10" onChange={onChange} locale="en" accentColor="red" isDark={false} />);
+  await render(<Calendar value="2027-01-10" onChange={onChange} locale="en" accentColor="red" />);
 
   DateTimePicker.mock.lastCall[0].onValueChange({}, LATE_EVENING);
 

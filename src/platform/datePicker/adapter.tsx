@@ -7,7 +7,7 @@ import type { IsoDate } from '@/domain/item';
 
 import type { DatePicker, InlineDatePickerProps } from './types';
 
-function InlineCalendar({ value, onChange, locale, accentColor, isDark }: InlineDatePickerProps): ReactElement {
+function InlineCalendar({ value, onChange, locale, accentColor }: InlineDatePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="date"
@@ -15,7 +15,6 @@ function InlineCalendar({ value, onChange, locale, accentColor, isDark }: Inline
       value={toLocalDate(value)}
       locale={locale}
       accentColor={accentColor}
-      themeVariant={isDark ? 'dark' : 'light'}
       style={{ alignSelf: 'center' }}
       onValueChange={(_event, date) => onChange(toIsoDate(date))}
     />

@@ -7,7 +7,6 @@ export interface InlineDatePickerProps {
   onChange: (date: IsoDate) => void;
   locale: string;
   accentColor: string;
-  isDark: boolean;
 }
 
 /** iOS draws its calendar inside our sheet; Android opens a dialog of its own. */

@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon, ListCardSegment, Text, Touchable } from '@/components/design-system';
+import { describeRenewal } from '@/components/items/describeItem';
 import { ItemRow } from '@/components/items/ItemRow';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import type { IsoDate, Item } from '@/domain/item';
 import { getRenewalChanges } from '@/domain/itemChanges';
-import { getOutstandingDate, getRenewedDate, isAutoRenewing } from '@/domain/schedule';
+import { getOutstandingDate, isAutoRenewing, isRecurring } from '@/domain/schedule';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, type IconName, spacing, type TintName, useTheme } from '@/theme';
 
@@ -24,7 +25,8 @@ interface SwipeableItemRowProps {
 export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableItemRowProps): ReactElement {
   const { item, today, isFirst, isLast, onOpenRenewSheet } = props;
   const styles = useStyles();
-  const { t, formatDate } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
   const openItem = useOpenItem();
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -34,9 +36,9 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableI
 
   function handleRenew(): void {
     swipeableRef.current?.close();
-    const renewedDate = getRenewedDate(item, today);
-    if (renewedDate === null || isAutoRenewing(item)) return onOpenRenewSheet(item);
-    void applyChanges(item, getRenewalChanges(item, today), t('items.renew.done', { date: formatDate(renewedDate) }));
+    if (!isRecurring(item) || isAutoRenewing(item)) return onOpenRenewSheet(item);
+    const changes = getRenewalChanges(item, today);
+    void applyChanges(item, changes, describeRenewal(localizer, item, changes, today));
   }
 
   async function handleDelete(): Promise<void> {
@@ -48,15 +50,15 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableI
     <ListCardSegment isFirst={isFirst} isLast={isLast}>
       <Swipeable
         ref={swipeableRef}
-        overshootLeft={false}
         overshootRight={false}
-        renderLeftActions={
-          getOutstandingDate(item, today) === null
-            ? undefined
-            : () => <SwipeAction icon="check" tint="green" label={t('items.list.renew')} onPress={handleRenew} />
-        }
+        // Both are on one side: Swipeable's invisible right panel takes the taps meant for a left action on Android.
         renderRightActions={() => (
-          <SwipeAction icon="trash-can-outline" tint="red" label={t('common.delete')} onPress={handleDelete} />
+          <>
+            <SwipeAction icon="trash-can-outline" tint="red" label={t('common.delete')} onPress={handleDelete} />
+            {getOutstandingDate(item, today) !== null && (
+              <SwipeAction icon="check" tint="green" label={t('items.list.renew')} onPress={handleRenew} />
+            )}
+          </>
         )}
       >
         <View style={styles.row}>
