@@ -153,6 +153,20 @@ test('an item deleted by a swipe returns with Undo', async ({ openPhone, seeder 
   await expect(row).toBeVisible();
 });
 
+test('a swipe renews an item by one cycle', async ({ openPhone, seeder }) => {
+  const account = await seeder.signUp();
+  await seeder.createItems(account, [
+    { name: 'Swim', category: 'gym', cycle: 'weekly', nextDate: getDateFromToday(3) },
+  ]);
+  const { page } = await openPhone({ account });
+  await openTab(page, 'Items');
+
+  await swipeLeft(page.getByRole('button', { name: /^Swim, / }));
+  await page.getByText('Renew', { exact: true }).click();
+
+  await expect(page.getByRole('button', { name: /^Swim, .*In 10 days/ })).toBeVisible();
+});
+
 test('a bar of the chart opens the items of its category', async ({ openPhone, seeder }) => {
   const account = await seeder.signUp();
   await seeder.createItems(account, [

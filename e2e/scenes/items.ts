@@ -73,7 +73,7 @@ scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'In 1 week');
   await capture(phone, 'editor', { isMainScreen: true });
 
-  await pressButton(page, /^Start date, notice period/);
+  await pressButton(page, /^Start date, trial/);
   const sheets = [
     [/^Currency/, 'editor-currency-sheet'],
     ['More', 'editor-cycle-sheet'],

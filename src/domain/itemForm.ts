@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { addDays, getDayOfMonth } from './dates';
 import {
   type Category,
+  type Cycle,
   DEFAULT_ITEM_FIELDS,
   getCategoryKind,
   type IsoDate,
@@ -12,27 +13,37 @@ import {
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_FIELD_LENGTH } from './limits';
 import { getDecimalSeparator, parseAmount, toDecimalString } from './money';
 import { getDefaultExtraReminderDays } from './reminders/defaults';
-import { getCurrentAnchor, isRecurring } from './schedule';
+import { getCurrentAnchor, isRecurring, type ScheduleAnchor } from './schedule';
 import type { ItemSuggestion } from './suggestions';
 
 type TextFieldName = 'vehiclePlate' | 'documentNumber' | 'holderName';
 
 /** The editor's state. It keeps the values of fields that the current kind hides, so switching back loses nothing. */
 export type ItemFormValues = Omit<ItemFields, 'amountMinor' | 'currency' | 'nextDate' | TextFieldName> &
-  Record<TextFieldName, string> & { amountText: string; currency: string; nextDate: IsoDate | null };
+  Record<TextFieldName, string> & {
+    amountText: string;
+    currency: string;
+    nextDate: IsoDate | null;
+    /** False while the cycle is only the default of a kind or of a suggestion, which the next one replaces. */
+    isCycleChosen: boolean;
+  };
 
 export type ItemFormChanges = Partial<ItemFormValues>;
 
 export type ItemFormErrorCode =
-  'nameRequired' | 'textTooLong' | 'notesTooLong' | 'amountInvalid' | 'dateRequired' | 'startAfterNextDate';
+  | 'nameRequired'
+  | 'textTooLong'
+  | 'notesTooLong'
+  | 'amountInvalid'
+  | 'dateRequired'
+  | 'startAfterNextDate'
+  | 'lastPaymentPassed';
 
 /** A change to any of these stores the derived date, from which the new schedule starts. */
 const SCHEDULE_FIELD_NAMES = [
   'kind',
   'cycle',
   'cycleInterval',
-  'billingDay',
-  'nextDate',
   'autoRenew',
   'trialEndDate',
   'lastPaymentDate',
@@ -55,6 +66,7 @@ export function createBlankForm(kind: ItemKind, currency: string): ItemFormValue
     amountText: '',
     currency,
     cycle: DEFAULT_CYCLES[kind],
+    isCycleChosen: false,
     nextDate: null,
     vehiclePlate: '',
     documentNumber: '',
@@ -73,6 +85,7 @@ export function createItemForm(
     ...getCurrentAnchor(item, today),
     amountText: amountMinor === null ? '' : formatAmountText(amountMinor, currency, locale),
     currency,
+    isCycleChosen: item.kind !== 'document',
     vehiclePlate: item.vehiclePlate ?? '',
     documentNumber: item.documentNumber ?? '',
     holderName: item.holderName ?? '',
@@ -85,14 +98,30 @@ export function selectCategory(values: ItemFormValues, category: Category): Item
   return hasDefaultReminders ? { category, extraReminderDays: getDefaultExtraReminderDays(category) } : { category };
 }
 
-export function selectKind(values: ItemFormValues, kind: ItemKind): ItemFormChanges {
+export function selectCycle(cycle: Cycle, cycleInterval: number): ItemFormChanges {
+  return { cycle, cycleInterval, isCycleChosen: true };
+}
+
+/** An amount that was typed beside a default cycle keeps that cycle too. */
+export function selectKind(values: ItemFormValues, kind: ItemKind, category: Category = 'other'): ItemFormChanges {
   if (kind === values.kind) return {};
-  const hasDefaultCycle = values.cycle === DEFAULT_CYCLES[values.kind] && values.amountText === '';
-  return { kind, ...selectCategory(values, 'other'), cycle: hasDefaultCycle ? DEFAULT_CYCLES[kind] : values.cycle };
+  const keepsCycle = values.isCycleChosen || (values.amountText !== '' && values.cycle !== null);
+  return {
+    kind,
+    ...selectCategory(values, category),
+    ...(!keepsCycle && { cycle: DEFAULT_CYCLES[kind], cycleInterval: 1 }),
+  };
 }
 
 export function selectSuggestion(values: ItemFormValues, suggestion: ItemSuggestion): ItemFormChanges {
-  return { ...suggestion, kind: getCategoryKind(suggestion.category), ...selectCategory(values, suggestion.category) };
+  const { name, category, autoRenew, cycle, cycleInterval } = suggestion;
+  return {
+    name,
+    autoRenew,
+    kind: getCategoryKind(category),
+    ...selectCategory(values, category),
+    ...(!values.isCycleChosen && { cycle, cycleInterval }),
+  };
 }
 
 /** Confirming the date that is already set keeps a billing day that its month is too short for. */
@@ -122,7 +151,7 @@ export function hasVehiclePlate({ kind, category }: Pick<ItemFields, 'kind' | 'c
 
 /** Converts valid form values, and clears the fields that do not fit the kind or the cycle. */
 export function toItemFields(values: ItemFormValues, locale: string): ItemFields {
-  const { amountText, nextDate, ...fields } = values;
+  const { amountText, isCycleChosen, nextDate, ...fields } = values;
   if (nextDate === null) throw new Error('nextDate must be set before the form is converted, got null');
   const isDocument = values.kind === 'document';
   const amountMinor = isDocument ? null : parseAmount(amountText, values.currency, locale);
@@ -140,15 +169,24 @@ export function toItemFields(values: ItemFormValues, locale: string): ItemFields
   };
 }
 
-/** Returns only what the user edited, so that saving keeps what another phone changed while the editor was open. */
-export function getEditedFields(initialFields: ItemFields, fields: ItemFields): Partial<ItemFields> {
+/**
+ * Returns only what the user edited, so that saving keeps what another phone changed while the editor was open.
+ * `currentAnchor` is the item's date at the time of saving, which a renewal or midnight may have moved.
+ */
+export function getEditedFields(
+  initialFields: ItemFields,
+  fields: ItemFields,
+  currentAnchor: ScheduleAnchor,
+): Partial<ItemFields> {
   const editedFields: Partial<ItemFields> = Object.fromEntries(
     Object.entries(fields).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name as keyof ItemFields]),
     ),
   );
-  if (SCHEDULE_FIELD_NAMES.some((name) => name in editedFields)) {
+  if ('nextDate' in editedFields || 'billingDay' in editedFields) {
     Object.assign(editedFields, { nextDate: fields.nextDate, billingDay: fields.billingDay });
+  } else if (SCHEDULE_FIELD_NAMES.some((name) => name in editedFields)) {
+    Object.assign(editedFields, currentAnchor);
   }
   // An amount means nothing without the currency and the cycle that the user saw beside it.
   if ('amountMinor' in editedFields || 'currency' in editedFields) {
@@ -158,13 +196,22 @@ export function getEditedFields(initialFields: ItemFields, fields: ItemFields): 
   return editedFields;
 }
 
+interface ValidationContext {
+  locale: string;
+  today: IsoDate;
+  initialValues: ItemFormValues;
+}
+
 /** Each issue's message is an `ItemFormErrorCode`. */
-export function createItemFormSchema(locale: string): z.ZodType<ItemFormValues> {
+export function createItemFormSchema({ locale, today, initialValues }: ValidationContext): z.ZodType<ItemFormValues> {
   const buildIssue = (fieldName: keyof ItemFormValues, code: ItemFormErrorCode): z.CustomErrorParams => ({
     path: [fieldName],
     message: code,
   });
   const fitsLength = (text: string, maxLength: number): boolean => [...text].length <= maxLength;
+  // A past date cancels the item at once, and a user who enters one usually means the most recent payment.
+  const isLastPaymentValid = (date: IsoDate | null): boolean =>
+    date === null || date >= today || date === initialValues.lastPaymentDate;
 
   return z
     .custom<ItemFormValues>()
@@ -179,6 +226,10 @@ export function createItemFormSchema(locale: string): z.ZodType<ItemFormValues> 
     .refine(
       ({ startDate, nextDate }) => startDate === null || nextDate === null || startDate <= nextDate,
       buildIssue('startDate', 'startAfterNextDate'),
+    )
+    .refine(
+      (values) => !isRecurring(values) || isLastPaymentValid(values.lastPaymentDate),
+      buildIssue('lastPaymentDate', 'lastPaymentPassed'),
     )
     .refine(
       (values) => !hasVehiclePlate(values) || fitsLength(values.vehiclePlate, MAX_TEXT_FIELD_LENGTH),

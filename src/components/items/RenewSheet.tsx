@@ -1,17 +1,19 @@
 import { type ReactElement, useState } from 'react';
 
-import type { IsoDate, Item } from '@/domain/item';
+import type { IsoDate, Item, ItemFields } from '@/domain/item';
 import { getRenewalChanges } from '@/domain/itemChanges';
 import { formatAmountText } from '@/domain/itemForm';
 import { getPrice, parseAmount } from '@/domain/money';
 import { getNextDueDate, getRenewedDate, isAutoRenewing, isRecurring } from '@/domain/schedule';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
 import { DateField } from '../DateField';
-import { Button, ListCard, Sheet, Text, TextField } from '../design-system';
+import { Button, FieldError, ListCard, Sheet, Text, TextField } from '../design-system';
 import { describeAmountError } from './describeAmountError';
+import { describeRenewal } from './describeItem';
 import { useItemCommands } from './useItemCommands';
 
 interface RenewSheetProps {
@@ -33,7 +35,7 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate, locale } = localizer;
   const today = useToday();
-  const { applyChanges } = useItemCommands();
+  const { commitChanges } = useItemCommands();
   // The form describes the item as it was on opening, also while the sheet fades out after the save.
   const [item] = useState(props.item);
   const price = getPrice(item);
@@ -44,6 +46,10 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const amountMinor = price ? parseAmount(amountText, price.currency, locale) : undefined;
+  const saving = useAction(async (changes: Partial<ItemFields>) => {
+    await commitChanges(item, changes, describeRenewal(localizer, item, changes, today));
+    props.onClose();
+  });
 
   function getDateError(): string | undefined {
     if (nextDate === null) return t('items.errors.dateRequired');
@@ -59,9 +65,7 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
     setHasSubmitted(true);
     if (nextDate === null || getDateError() || amountMinor === null) return;
     const newAmountMinor = amountMinor === price?.amountMinor ? undefined : amountMinor;
-    const changes = getRenewalChanges(item, today, { nextDate, amountMinor: newAmountMinor });
-    props.onClose();
-    void applyChanges(item, changes, t('items.renew.done', { date: formatDate(nextDate) }));
+    saving.run(getRenewalChanges(item, today, { nextDate, amountMinor: newAmountMinor }));
   }
 
   return (
@@ -92,7 +96,8 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
           }
         />
       )}
-      <Button icon="check" label={t('items.detail.markRenewed')} onPress={submitRenewal} />
+      <FieldError message={saving.errorMessage} />
+      <Button icon="check" label={t('items.detail.markRenewed')} loading={saving.isPending} onPress={submitRenewal} />
     </>
   );
 }

@@ -7,7 +7,9 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { useDialogs, useSnackbar } from '../design-system';
 
 interface ItemCommands {
-  /** Saves `changes` and shows `message` with Undo. Resolves to false after showing why the save failed. */
+  /** Saves `changes` and shows `message` with Undo. Rejects when the save fails, for a sheet to show why. */
+  commitChanges: (item: Item, changes: Partial<ItemFields>, message: string) => Promise<void>;
+  /** Like `commitChanges`, but shows a failure in the snackbar and then resolves to false. */
   applyChanges: (item: Item, changes: Partial<ItemFields>, message: string) => Promise<boolean>;
   confirmDeletion: (item: Item) => Promise<boolean>;
   deleteItem: (item: Item) => Promise<boolean>;
@@ -25,9 +27,9 @@ export function useItemCommands(): ItemCommands {
   const getErrorMessage = useErrorMessage();
   const haptics = useHaptics();
 
-  async function saveChanges(item: Item, changes: Partial<ItemFields>): Promise<boolean> {
+  async function reportFailure(write: Promise<unknown>): Promise<boolean> {
     try {
-      await updateItem(item.id, changes);
+      await write;
       return true;
     } catch (error) {
       showSnackbar({ message: getErrorMessage(error) });
@@ -35,15 +37,17 @@ export function useItemCommands(): ItemCommands {
     }
   }
 
-  const applyChanges: ItemCommands['applyChanges'] = async (item, changes, message) => {
-    if (!(await saveChanges(item, changes))) return false;
+  const commitChanges: ItemCommands['commitChanges'] = async (item, changes, message) => {
+    await updateItem(item.id, changes);
     haptics.confirmAction();
-    const undoChanges = (): void => void saveChanges(item, getPreviousValues(item, changes));
+    const undoChanges = (): void => void reportFailure(updateItem(item.id, getPreviousValues(item, changes)));
     showSnackbar({ message, action: { label: t('common.undo'), onPress: undoChanges } });
-    return true;
   };
+  const applyChanges: ItemCommands['applyChanges'] = (item, changes, message) =>
+    reportFailure(commitChanges(item, changes, message));
 
   return {
+    commitChanges,
     applyChanges,
     confirmDeletion: ({ name, visibility }) =>
       confirm({

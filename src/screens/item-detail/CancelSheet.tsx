@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { DateField } from '@/components/DateField';
-import { Banner, Button, ChoiceRow, ListCard, Sheet } from '@/components/design-system';
+import { Banner, Button, ChoiceRow, FieldError, ListCard, Sheet } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import type { Item } from '@/domain/item';
 import { getCancellationChanges } from '@/domain/itemChanges';
@@ -9,6 +9,7 @@ import { suggestLastPaymentDate } from '@/domain/lastPayment';
 import { getPrice } from '@/domain/money';
 import { isRecurring } from '@/domain/schedule';
 import { getYearlyCost } from '@/domain/totals';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -21,12 +22,7 @@ interface CancelSheetProps {
 export function CancelSheet({ item, visible, onClose }: CancelSheetProps): ReactElement {
   const { t } = useLocalizer();
   return (
-    <Sheet
-      visible={visible}
-      title={t('items.detail.markCancelled')}
-      message={t('items.cancel.message')}
-      onClose={onClose}
-    >
+    <Sheet visible={visible} title={t('items.cancel.title')} message={t('items.cancel.message')} onClose={onClose}>
       <CancelForm item={item} onClose={onClose} />
     </Sheet>
   );
@@ -35,21 +31,21 @@ export function CancelSheet({ item, visible, onClose }: CancelSheetProps): React
 function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): ReactElement {
   const { t, formatDate, formatMoney } = useLocalizer();
   const today = useToday();
-  const { applyChanges } = useItemCommands();
+  const { commitChanges } = useItemCommands();
   const [hasLastPayment, setHasLastPayment] = useState(false);
   const [lastPaymentDate, setLastPaymentDate] = useState(() => suggestLastPaymentDate(item, today));
   const price = getPrice(item);
   const yearlyMinor = getYearlyCost(item);
   const isDatePast = hasLastPayment && lastPaymentDate < today;
 
-  function submitCancellation(): void {
+  const saving = useAction(async () => {
     const changes = getCancellationChanges(item, today, hasLastPayment ? lastPaymentDate : null);
     const message = hasLastPayment
       ? t('items.cancel.scheduled', { date: formatDate(lastPaymentDate) })
       : t('items.cancel.done');
+    await commitChanges(item, changes, message);
     onClose();
-    void applyChanges(item, changes, message);
-  }
+  });
 
   return (
     <>
@@ -72,7 +68,7 @@ function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): React
               label={t('common.fields.lastPaymentDate')}
               value={lastPaymentDate}
               onChange={setLastPaymentDate}
-              error={isDatePast ? t('items.cancel.lastPaymentPassed') : undefined}
+              error={isDatePast ? t('items.errors.lastPaymentPassed') : undefined}
             />
           )}
         </ListCard>
@@ -84,7 +80,8 @@ function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): React
           message={t('items.cancel.saving', { amount: formatMoney(yearlyMinor, price.currency) })}
         />
       )}
-      <Button label={t('items.detail.markCancelled')} disabled={isDatePast} onPress={submitCancellation} />
+      <FieldError message={saving.errorMessage} />
+      <Button label={t('items.cancel.title')} disabled={isDatePast} loading={saving.isPending} onPress={saving.run} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card, DetailRow, ListCard, Section, Text } from '@/components/design-system';
 import type { Item } from '@/domain/item';
 import { getPrice } from '@/domain/money';
-import { getNextDueDate, getRecurringCycle } from '@/domain/schedule';
+import { getNextDueDate, getOutstandingDate, getRecurringCycle } from '@/domain/schedule';
 import { getYearlyCost } from '@/domain/totals';
 import { useToday } from '@/hooks/useToday';
 import { describeCycle } from '@/i18n/describeCycle';
@@ -17,6 +17,9 @@ export function FieldsSection({ item }: { item: Item }): ReactElement {
   const price = getPrice(item);
   const cycle = getRecurringCycle(item);
   const yearlyMinor = getYearlyCost(item);
+  const isDocument = item.kind === 'document';
+  const outstandingDate = getOutstandingDate(item, today);
+  const date = isDocument ? getNextDueDate(item, today) : outstandingDate;
 
   const fields: { icon: IconName; label: string; value: string | null }[] = [
     { icon: 'car-outline', label: t('common.fields.vehiclePlate'), value: item.vehiclePlate },
@@ -24,13 +27,13 @@ export function FieldsSection({ item }: { item: Item }): ReactElement {
     { icon: 'pound', label: t('common.fields.documentNumber'), value: item.documentNumber },
     {
       icon: 'calendar-outline',
-      label: t(item.kind === 'document' ? 'common.fields.expiryDate' : 'common.fields.nextDate'),
-      value: formatDate(getNextDueDate(item, today), 'long'),
+      label: t(isDocument ? 'common.fields.expiryDate' : 'common.fields.nextDate'),
+      value: date && formatDate(date, 'long'),
     },
     {
       icon: 'autorenew',
       label: t(item.autoRenew ? 'common.fields.autoRenew' : 'items.detail.manualRenewal'),
-      value: cycle && describeCycle(t, cycle, item.cycleInterval),
+      value: outstandingDate && cycle && describeCycle(t, cycle, item.cycleInterval),
     },
     {
       icon: 'wallet-outline',

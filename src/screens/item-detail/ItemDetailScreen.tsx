@@ -13,7 +13,7 @@ export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'
   const { applyChanges } = useItemCommands();
   const { data: item, isError, refetch } = useItem(route.params.itemId);
 
-  if (item && !item.deleted) return <ItemDetail item={item} />;
+  if (item && !item.deleted) return <ItemDetail key={item.id} item={item} />;
   return (
     <Screen>
       {isError && <LoadErrorState onRetry={refetch} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Chip, ChipGroup, Sheet } from '@/components/design-system';
 import type { Cycle } from '@/domain/item';
+import { selectCycle } from '@/domain/itemForm';
 import { MAX_CYCLE_INTERVAL } from '@/domain/limits';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -30,8 +31,8 @@ export function CycleSheet({ visible, values, onChange, onClose }: CycleSheetPro
   const unit = UNITS.find((entry) => CYCLES_BY_UNIT[entry] === values.cycle) ?? 'month';
   const count = values.cycleInterval * (values.cycle === 'quarterly' ? 3 : 1);
 
-  function selectCycle(cycle: Cycle, cycleInterval: number): void {
-    onChange({ cycle, cycleInterval });
+  function submitCycle(cycle: Cycle, cycleInterval: number): void {
+    onChange(selectCycle(cycle, cycleInterval));
     onClose();
   }
 
@@ -43,7 +44,7 @@ export function CycleSheet({ visible, values, onChange, onClose }: CycleSheetPro
             key={cycle}
             label={describeCycle(t, cycle, cycleInterval)}
             selected={cycle === values.cycle && cycleInterval === values.cycleInterval}
-            onPress={() => selectCycle(cycle, cycleInterval)}
+            onPress={() => submitCycle(cycle, cycleInterval)}
           />
         ))}
       </ChipGroup>
@@ -52,7 +53,7 @@ export function CycleSheet({ visible, values, onChange, onClose }: CycleSheetPro
         units={UNITS}
         initialPeriod={{ count, unit }}
         maxCount={MAX_CYCLE_INTERVAL}
-        onSubmit={(period) => selectCycle(CYCLES_BY_UNIT[period.unit], period.count)}
+        onSubmit={(period) => submitCycle(CYCLES_BY_UNIT[period.unit], period.count)}
       />
     </Sheet>
   );

@@ -4,11 +4,11 @@ import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
-import { Button, FieldError, ListCard, ListRow, Screen, SegmentedControl } from '@/components/design-system';
+import { Button, FieldError, ListCard, ListRow, Screen } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
-import { type Item, ITEM_KINDS, type ItemKind } from '@/domain/item';
-import { selectKind, selectScannedFields } from '@/domain/itemForm';
+import type { Item, ItemKind } from '@/domain/item';
+import { selectScannedFields } from '@/domain/itemForm';
 import type { ScanResult } from '@/domain/scanning/types';
 import { useStagedPdf } from '@/hooks/attachments/useStagedPdf';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
@@ -18,6 +18,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation } from '@/navigation/routes';
 
 import { IdentityFields } from './IdentityFields';
+import { KindField } from './KindField';
 import { MainFields } from './MainFields';
 import { OptionalFields } from './OptionalFields';
 import { PriceFields } from './PriceFields';
@@ -31,7 +32,7 @@ interface ItemEditorProps {
 }
 
 /** The fields that can be invalid and that a small screen shows only after scrolling. */
-const LOWER_FIELD_NAMES = ['nextDate', 'startDate', 'notes'];
+const LOWER_FIELD_NAMES = ['nextDate', 'startDate', 'lastPaymentDate', 'notes'];
 
 export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
@@ -47,6 +48,8 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
   const mainFieldsOffset = useRef(0);
   // Set once the item exists, so that saving again after its scan failed to attach creates no second item.
   const createdItemId = useRef<string | null>(null);
+  // Both taps of a double tap can arrive before the button renders as busy.
+  const isSaving = useRef(false);
   const [saveError, setSaveError] = useState<unknown>(null);
   const isDocument = form.values.kind === 'document';
 
@@ -79,10 +82,13 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
     else scrollRef.current?.scrollToEnd();
   }
 
-  function handleSave(): void {
+  async function handleSave(): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
     Keyboard.dismiss();
     setSaveError(null);
-    void submit(saveItem, revealErrors);
+    await submit(saveItem, revealErrors);
+    isSaving.current = false;
   }
 
   async function handleDelete(existingItem: Item): Promise<void> {
@@ -103,12 +109,7 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
         </>
       }
     >
-      <SegmentedControl
-        label={t('common.fields.kind')}
-        options={ITEM_KINDS.map((kind) => ({ value: kind, label: t(`common.kinds.${kind}`) }))}
-        value={form.values.kind}
-        onChange={(kind) => form.onChange(selectKind(form.values, kind))}
-      />
+      <KindField {...form} />
       {scan && <StagedPdfCard pdf={scan.pdf} />}
       {isDocument && !item && !scan && (
         <ListCard>

@@ -16,9 +16,9 @@ export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactEle
 function ExistingItemEditor({ itemId }: { itemId: string }): ReactElement {
   const { t } = useLocalizer();
   const { data, isError, refetch } = useItem(itemId);
-  // The form stays open on the item as first read, whatever another phone does to it meanwhile.
+  // The last known item, so that the form and its input stay when another phone takes the item away.
   const [item, setItem] = useState<Item | null>(null);
-  if (!item && data) setItem(data);
+  if (data && data !== item) setItem(data);
 
   if (item) return <ItemEditor item={item} />;
   return (

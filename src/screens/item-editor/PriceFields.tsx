@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
 import { Button, Chip, ChipGroup, Column, FieldError, Row, Text } from '@/components/design-system';
-import { formatAmountText } from '@/domain/itemForm';
+import { formatAmountText, selectCycle } from '@/domain/itemForm';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, fontFamilies, spacing, useTheme } from '@/theme';
@@ -17,7 +17,7 @@ const MAX_LARGE_AMOUNT_LENGTH = 6;
 
 export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { t, locale } = useLocalizer();
   const [openSheet, setOpenSheet] = useState<'currency' | 'cycle' | null>(null);
   const { amountText, currency, cycle, cycleInterval } = values;
@@ -46,8 +46,8 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
             aria-label={t('common.fields.amount')}
             accessibilityHint={errors.amountText}
             inputMode="decimal"
+            inputAccessoryViewButtonLabel={t('common.done')}
             allowFontScaling={false}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholder={placeholder}
             placeholderTextColor={colors.inputBorder}
             selectionColor={colors.plusButton}
@@ -64,7 +64,7 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
             key={entry}
             label={t(`common.cycles.${entry}`)}
             selected={entry === commonCycle}
-            onPress={() => onChange({ cycle: entry, cycleInterval: 1 })}
+            onPress={() => onChange(selectCycle(entry, 1))}
           />
         ))}
         <Chip

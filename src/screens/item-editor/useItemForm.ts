@@ -13,6 +13,7 @@ import {
   type ItemFormValues,
   toItemFields,
 } from '@/domain/itemForm';
+import { getCurrentAnchor } from '@/domain/schedule';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -45,9 +46,9 @@ export function useItemForm(item: Item | null, initialKind: ItemKind): ItemForm 
       ? createItemForm(item, { today, defaultCurrency, locale: localizer.locale })
       : createBlankForm(initialKind, defaultCurrency),
   }));
-  const { control, formState, handleSubmit, setValue } = useForm<ItemFormValues>({
+  const { control, formState, handleSubmit, setValue, trigger } = useForm<ItemFormValues>({
     defaultValues: initialValues,
-    resolver: zodResolver(createItemFormSchema(locale)),
+    resolver: zodResolver(createItemFormSchema({ locale, today, initialValues })),
   });
   const values = useWatch({ control }) as ItemFormValues;
   const { errors, isDirty, isSubmitted, isSubmitting } = formState;
@@ -64,14 +65,18 @@ export function useItemForm(item: Item | null, initialKind: ItemKind): ItemForm 
     ),
     onChange: (changes) => {
       for (const [name, value] of Object.entries(changes)) {
-        setValue(name as keyof ItemFormValues, value, { shouldDirty: true, shouldValidate: isSubmitted });
+        setValue(name as keyof ItemFormValues, value, { shouldDirty: true });
       }
+      // One field can fix another's error, as the currency can the amount's, so all of them are validated again.
+      if (isSubmitted) void trigger();
     },
     submit: (onValid, onInvalid) =>
       handleSubmit(
         (validValues) => {
           const fields = toItemFields(validValues, locale);
-          const editedFields = item ? getEditedFields(toItemFields(initialValues, locale), fields) : fields;
+          const editedFields = item
+            ? getEditedFields(toItemFields(initialValues, locale), fields, getCurrentAnchor(item, today))
+            : fields;
           return onValid({ fields, editedFields });
         },
         (fieldErrors) => onInvalid(Object.keys(fieldErrors)),
