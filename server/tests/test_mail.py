@@ -7,7 +7,7 @@ import pytest
 from foredue.mail import queue
 from foredue.mail.templates import load_catalogue
 from foredue.schemas import Language
-from tests.support.api import generate_email
+from tests.support.api import generate_email, read_error
 from tests.support.ports import find_free_port
 from tests.support.waiting import wait_until
 
@@ -70,6 +70,14 @@ async def test_display_name_stays_text_on_one_line(api, mailbox):
     message = await mailbox.wait_for_message(email)
     assert (message.get_content_type(), message["Bcc"]) == ("text/plain", None)
     assert message.get_content().startswith("<b>{code}</b> Bcc: x@example.com (")
+
+
+async def test_code_is_not_sent_in_clear_when_starttls_is_required(user, settings, monkeypatch):
+    monkeypatch.setattr(settings, "smtp_security", "starttls")
+
+    response = await user.post("/users/me/email-verification")
+
+    assert read_error(response) == (503, "mail_unavailable")
 
 
 async def test_four_senders_without_the_job_lock_send_each_mail_once(run_job, owner, mailbox):

@@ -85,6 +85,7 @@ async def list_received_invites(db: AsyncSession, user: User) -> list[ReceivedIn
             id=invite.id,
             inviter_name=inviter.display_name if user.email_verified else None,
             inviter_email=inviter.email if user.email_verified else None,
+            inviter_email_verified=inviter.email_verified,
             expires_at=invite.invited_at + INVITE_LIFETIME,
         )
         for invite, inviter in rows

@@ -1,6 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import Field
+
 from foredue.schemas import Email, Schema, Timestamp
 
 
@@ -39,6 +41,9 @@ class ReceivedInvite(Schema):
     id: UUID
     inviter_name: str | None
     inviter_email: str | None
+    inviter_email_verified: bool = Field(
+        description="False means that anyone could have registered the inviter's address."
+    )
     expires_at: Timestamp
 
 

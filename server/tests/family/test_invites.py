@@ -46,6 +46,15 @@ async def test_unverified_invitee_sees_no_details(owner, user):
     assert (invite["inviterName"], invite["inviterEmail"]) == (None, None)
 
 
+async def test_invite_says_whether_the_inviters_address_is_verified(api, owner, user):
+    await owner.create_invite(user.email)
+    await (await api.sign_up_verified()).create_invite(user.email)
+
+    invites = (await user.get_family())["receivedInvites"]
+
+    assert [invite["inviterEmailVerified"] for invite in invites] == [False, True]
+
+
 async def test_accepting_turns_the_invite_into_a_member(owner, member):
     group = (await member.get_family())["group"]
 

@@ -3,6 +3,7 @@
 import email
 import email.policy
 import re
+from collections import defaultdict
 from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
@@ -14,7 +15,7 @@ from tests.support.waiting import wait_until
 class Mailbox:
     def __init__(self):
         self.port = find_free_port()
-        self.messages = []
+        self.messages_by_address = defaultdict(list)
         self.controller = None
 
     def start(self):
@@ -41,14 +42,16 @@ class Mailbox:
             self.start()
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802  aiosmtpd's hook name
-        self.messages.append(email.message_from_bytes(envelope.content, policy=email.policy.SMTP))
+        message = email.message_from_bytes(envelope.content, policy=email.policy.SMTP)
+        for address in envelope.rcpt_tos:
+            self.messages_by_address[address].append(message)
         return "250 OK"
 
     def list_messages(self, address, subject=""):
         return [
             message
-            for message in self.messages
-            if message["To"] == address and subject in message["Subject"]
+            for message in self.messages_by_address[address]
+            if subject in message["Subject"]
         ]
 
     async def wait_for_message(self, address, subject=""):
@@ -60,7 +63,7 @@ class Mailbox:
         def find_code():
             for message in self.list_messages(address):
                 if match := re.search(r"^(\d{6})\s*$", message.get_content(), re.MULTILINE):
-                    self.messages.remove(message)
+                    self.messages_by_address[address].remove(message)
                     return match[1]
             return None
 
