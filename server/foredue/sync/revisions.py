@@ -74,7 +74,7 @@ async def renew_revisions(
     if not rows:
         return
     user_ids = [user_id for user_id, item_ids in item_ids_by_user.items() if item_ids]
-    # The session flushes pending objects first, so the cache includes them.
+    await db.flush()  # The rendered JSON must include pending objects.
     await db.exec(RENEW_REVISIONS, params={"rows": dump_rows(rows), **build_change_event(user_ids)})
 
 

@@ -133,7 +133,7 @@ async def test_strangers_who_create_the_same_id_at_once_cannot_overwrite_each_ot
     rival_creation = build_creation(name="Rival") | {"itemId": creation["itemId"]}
 
     # The first push has inserted its item, uncommitted, when the second looks for it.
-    async with hold_lock(database_url, "LOCK TABLE applied_change IN SHARE MODE") as lock:
+    async with hold_lock(database_url, "LOCK TABLE item_revision IN SHARE MODE") as lock:
         push = await lock.start_blocked(owner.push_changes(creation))
         rival_push = await lock.start_blocked(user.post("/sync/push", changes=[rival_creation]))
     await push
