@@ -7,6 +7,7 @@ import type { AttachmentService } from '../attachments/types';
 import type { TokenRevoker } from '../auth/tokenRevoker';
 import type { SessionManager } from '../session/sessionManager';
 import type { User } from '../session/sessionStorage';
+import type { SettingsService } from '../settings/settingsService';
 import type { SyncEngine } from '../sync/types';
 
 /** What exists only on this phone. */
@@ -42,13 +43,14 @@ export interface AccountService {
 interface Dependencies {
   api: Pick<ApiClient, 'sdk'>;
   session: Pick<SessionManager, 'end' | 'updateUser'>;
+  settings: Pick<SettingsService, 'getStored'>;
   tokenRevoker: Pick<TokenRevoker, 'revokeCurrentToken'>;
   sync: Pick<SyncEngine, 'store' | 'synchronize'>;
-  attachments: Pick<AttachmentService, 'countUnsentPdfs'>;
+  attachments: Pick<AttachmentService, 'countUnsentPdfs' | 'countUnsentChanges'>;
 }
 
 export function createAccountService(dependencies: Dependencies): AccountService {
-  const { api, session, tokenRevoker, sync, attachments } = dependencies;
+  const { api, session, settings, tokenRevoker, sync, attachments } = dependencies;
   const { sdk } = api;
   // Keeps a slow refresh from overwriting the result of a later action.
   const mutex = new Mutex();
@@ -78,7 +80,10 @@ export function createAccountService(dependencies: Dependencies): AccountService
     },
     async sendUnsentWork() {
       await sync.synchronize();
-      const changeCount = sync.store.getState().pendingChangeCount;
+      const changeCount =
+        sync.store.getState().pendingChangeCount +
+        (await attachments.countUnsentChanges()) +
+        Object.keys(settings.getStored().pendingChanges).length;
       const pdfCount = await attachments.countUnsentPdfs();
       return changeCount + pdfCount === 0 ? null : { changeCount, pdfCount };
     },

@@ -232,6 +232,7 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
     async countUnsentPdfs() {
       return (await repository.readQueue()).uploads.filter(({ state }) => UNSENT_STATES.includes(state)).length;
     },
+    countUnsentChanges: async () => (await repository.readQueue()).changes.filter(({ isSent }) => !isSent).length,
     waitForDownloads: downloads.waitForDownloads,
     listOrphanedScans,
     keepOrphanedScan,

@@ -57,6 +57,8 @@ export interface AttachmentService extends SessionService {
   copyAttachments(fromItemId: string, toItemId: string): Promise<void>;
   /** Counts the PDFs that exist only on this phone. */
   countUnsentPdfs(): Promise<number>;
+  /** Counts the renames and deletions that the server has not received. */
+  countUnsentChanges(): Promise<number>;
   /** Resolves when the downloads that the last sync started have ended. */
   waitForDownloads(): Promise<void>;
   listOrphanedScans(): Promise<OrphanedScan[]>;

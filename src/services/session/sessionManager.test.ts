@@ -180,6 +180,12 @@ describe('sign-out', () => {
     expect(await device.userServices.account.sendUnsentWork()).toEqual({ changeCount: 1, pdfCount: 0 });
   });
 
+  test('counts a setting that it cannot send', async () => {
+    await device.services.settings.update({ notifyHour: 20 });
+
+    expect(await device.userServices.account.sendUnsentWork()).toEqual({ changeCount: 2, pdfCount: 0 });
+  });
+
   test('first sends the queued changes', async () => {
     device.platform.network.setConnected(true);
 
