@@ -1,8 +1,10 @@
 import asyncio
 from collections import Counter
+from uuid import UUID
 
 import pytest
 
+from foredue.family.household import lock_household
 from tests.support.api import generate_email, read_error
 from tests.support.changes import build_change, build_creation, build_share
 from tests.support.locks import hold_lock, hold_user_lock
@@ -67,6 +69,20 @@ async def test_member_who_leaves_during_a_push_leaves_nothing_shared(
 
     assert await owner.list_item_ids() == []
     assert (await member.get_item(item_id))["visibility"] == "private"
+
+
+async def test_household_lock_covers_a_member_who_joined_while_it_waited(
+    api, app, owner, database_url, run_sql
+):
+    invitee = await api.sign_up_verified()
+    invite_id = await owner.create_invite(invitee.email)
+
+    async with app.state.session_factory() as db:
+        accept = invitee.post(f"/family/invites/{invite_id}/accept")
+        await run_in_order(database_url, [owner.id], [accept, lock_household(db, UUID(owner.id))])
+
+        statement = "SELECT id FROM app_user WHERE id = %s FOR NO KEY UPDATE SKIP LOCKED"
+        assert run_sql(statement, [invitee.id]) == []
 
 
 async def test_edit_that_waits_for_a_removal_is_rejected(owner, member, database_url):
