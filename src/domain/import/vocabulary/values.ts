@@ -49,7 +49,7 @@ export const findKind = createTermLookup<ItemKind>({
 export const findStatus = createTermLookup<'active' | 'cancelled'>({
   active: `active, enabled, trial, expiring, overdue, aktivní, brzy končí, po termínu, aktiv, bald fällig,
     überfällig, actif, expire bientôt, en retard, activo, activa, por vencer, vencido, aktywny, aktywna, aktywne,
-    wkrótce, po terminie, 有效, 正常, 即将到期, 已逾期, सक्रिय, चालू, जल्द देय, तारीख निकल गई`,
+    wkrótce, bliski termin, po terminie, 有效, 正常, 即将到期, 已逾期, सक्रिय, चालू, जल्द देय, तारीख निकल गई`,
   cancelled: `cancelled, canceled, disabled, paused, inactive, ended, ukončeno, zrušeno, neaktivní, gekündigt,
     beendet, inaktiv, pausiert, résilié, annulé, inactif, cancelado, cancelada, inactivo, zakończone, anulowane,
     nieaktywny, 已取消, 已停用, रद्द`,
