@@ -49,7 +49,7 @@ test("shows another member's change without any action on this phone", async ({ 
 });
 
 test('lets an unverified invitee join with an e-mailed code', async ({ openPhone, seeder, mailbox }) => {
-  const owner = await seeder.signUp();
+  const owner = await seeder.signUp({ isEmailVerified: false });
   const invitee = await seeder.signUp({ displayName: 'Tomas', isEmailVerified: false });
   const [{ page: ownerPage }, { page }] = await Promise.all([
     openPhone({ account: owner }),
@@ -59,6 +59,7 @@ test('lets an unverified invitee join with an e-mailed code', async ({ openPhone
   await pressButton(ownerPage, 'Invite by e-mail');
   await fillField(ownerPage, 'E-mail', invitee.email);
   await pressButton(ownerPage, 'Send invite');
+  await expect(page.getByText(/The sender hasn't verified/)).toBeVisible();
 
   await expect(page.getByText("You're invited to a family")).toBeVisible();
   await pressButton(page, 'Accept');

@@ -54,6 +54,12 @@ scene('family member', async ({ openPhone, seeder, apiUrl, capture }) => {
   await pressButton(page, 'Back');
 
   await openTab(page, 'Dashboard');
+  const stranger = await seeder.signUp({ displayName: 'Petr', isEmailVerified: false });
+  await stranger.http.post('/family/invites', { email: invitee.email });
+  await expect(page.getByText(/The sender hasn't verified/)).toBeVisible();
+  await capture(phone, 'family-invite-banner-unverified');
+  await stranger.http.delete('/family');
+  await expect(page.getByRole('button', { name: 'Accept' })).toBeHidden();
   await owner.http.post('/family/invites', { email: invitee.email });
   await expect(page.getByRole('button', { name: 'Accept' })).toBeVisible();
   await capture(phone, 'family-invite-banner');

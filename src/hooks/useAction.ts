@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useErrorMessage } from './useErrorMessage';
 
@@ -16,14 +17,21 @@ export function useAction<Input = void>(
   onError?: (error: { message: string }) => void,
 ): Action<Input> {
   const getErrorMessage = useErrorMessage();
+  // `isPending` changes only with the next render, which two taps in one event batch both precede.
+  const isRunning = useRef(false);
   const { mutate, isPending, error } = useMutation({
     mutationFn: (input: Input) => perform(input),
     onError: (cause) => onError?.({ message: getErrorMessage(cause) }),
+    onSettled() {
+      isRunning.current = false;
+    },
   });
 
   return {
     run(input) {
-      if (!isPending) mutate(input);
+      if (isRunning.current) return;
+      isRunning.current = true;
+      mutate(input);
     },
     isPending,
     errorMessage: error ? getErrorMessage(error) : undefined,

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Row, Text } from '@/components/design-system';
 import { CODE_LENGTH } from '@/domain/account/code';
-import { createStyles, radii, useTheme } from '@/theme';
+import { createStyles, radii } from '@/theme';
 
 interface CodeInputProps {
   label: string;
@@ -16,7 +16,6 @@ interface CodeInputProps {
 /** One transparent input lies over the boxes, so that paste, autofill and screen readers meet a single field. */
 export function CodeInput({ label, value, onChangeText, isInvalid, isDisabled }: CodeInputProps): ReactElement {
   const styles = useStyles();
-  const { isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused && !isDisabled ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
@@ -54,7 +53,6 @@ export function CodeInput({ label, value, onChangeText, isInvalid, isDisabled }:
         caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         selectionColor="transparent"
         style={[StyleSheet.absoluteFill, styles.input]}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { CodeConfirmation } from '@/api/generated';
 import { Sheet } from '@/components/design-system';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -27,7 +28,7 @@ export function CodeSheet({ title, challengeId, onSubmit, onClosed }: CodeSheetP
     <Sheet
       {...sheetProps}
       title={title}
-      message={t('account.code.message', { email })}
+      message={t('account.code.message', { email: allowEmailWrap(email) })}
       footer={<CodeConfirmButton entry={entry} />}
     >
       <CodeField entry={entry} />

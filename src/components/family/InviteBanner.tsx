@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { ReceivedInvite } from '@/api/generated';
 import { useCodeSheet } from '@/components/account/useCodeSheet';
-import { Banner, useDialogs, useSnackbar } from '@/components/design-system';
+import { Banner, Text, useDialogs, useSnackbar } from '@/components/design-system';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useFamilyActions } from '@/hooks/family/useFamily';
@@ -10,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 export function InviteBanner({ invite }: { invite: ReceivedInvite }): ReactElement {
-  const { id, inviterName, inviterEmail } = invite;
+  const { id, inviterName, inviterEmail, inviterEmailVerified } = invite;
   const { t } = useLocalizer();
   const { emailVerified } = useCurrentUser();
   const account = useAccount();
@@ -52,13 +53,21 @@ export function InviteBanner({ invite }: { invite: ReceivedInvite }): ReactEleme
         tint="blue"
         title={inviterName ? t('family.received.title', { name: inviterName }) : t('family.received.anonymousTitle')}
         message={
-          inviterEmail ? t('family.received.message', { email: inviterEmail }) : t('family.received.anonymousMessage')
+          inviterEmail
+            ? t('family.received.message', { email: allowEmailWrap(inviterEmail) })
+            : t('family.received.anonymousMessage')
         }
         actions={[
           { label: t('family.received.accept'), onPress: emailVerified ? acceptance.run : verification.open, disabled },
           { label: t('family.received.decline'), onPress: refusal.run, disabled },
         ]}
-      />
+      >
+        {!inviterEmailVerified && (
+          <Text variant="smallMedium" tint="blue">
+            {t('family.received.unverifiedInviter')}
+          </Text>
+        )}
+      </Banner>
       {verification.sheet}
     </>
   );

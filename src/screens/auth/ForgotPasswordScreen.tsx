@@ -5,6 +5,7 @@ import { FormField } from '@/components/account/FormField';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { Button } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { emailSchema, newPasswordSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
@@ -61,7 +62,7 @@ function NewPasswordStep({ challengeId, email }: ResetChallenge): ReactElement {
   return (
     <AuthScreen
       title={t('account.code.title')}
-      message={t('account.reset.codeMessage', { email })}
+      message={t('account.reset.codeMessage', { email: allowEmailWrap(email) })}
       footer={
         <Button
           label={t('account.reset.action')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CodeConfirmButton, CodeField } from '@/components/account/CodeField';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -17,7 +18,7 @@ export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactEleme
   return (
     <AuthScreen
       title={t('account.code.title')}
-      message={t('account.code.message', { email })}
+      message={t('account.code.message', { email: allowEmailWrap(email) })}
       footer={<CodeConfirmButton entry={entry} />}
     >
       <CodeField entry={entry} />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { FamilyMember } from '@/api/generated';
 import { Avatar, Badge, Column, IconButton, ListCard, Row, RowFrame, Section, Text } from '@/components/design-system';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
-import { allowEmailWrap } from './allowEmailWrap';
 import { getMemberTint } from './memberTints';
 
 interface MemberSectionProps {

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { PendingInvite } from '@/api/generated';
 import { IconButton, IconTile, ListCard, ListRow, Section, useDialogs, useSnackbar } from '@/components/design-system';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { toIsoDate } from '@/domain/dates';
 import { useFamilyActions } from '@/hooks/family/useFamily';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
-
-import { allowEmailWrap } from './allowEmailWrap';
 
 interface PendingInviteSectionProps {
   invites: PendingInvite[];
