@@ -27,6 +27,12 @@ describe('getRenewalChanges', () => {
     expect(getRenewalChanges(item, '2027-01-30', { amountMinor: 1299 }).amountMinor).toBe(1299);
   });
 
+  test('a new price carries the currency and cycle that it was entered in', () => {
+    const changes = getRenewalChanges(buildItem({ currency: 'CZK' }), '2027-01-30', { amountMinor: 29900 });
+
+    expect(changes).toMatchObject({ currency: 'CZK', cycle: 'monthly', cycleInterval: 1 });
+  });
+
   test('requires a date for a document', () => {
     expect(() => getRenewalChanges(buildDocument(), '2027-01-30')).toThrow('nextDate is required');
   });

@@ -23,7 +23,10 @@ function resolveRenewedAnchor(item: ItemFields, today: IsoDate, nextDate: IsoDat
 /** Returns the changes of "Mark renewed". */
 export function getRenewalChanges(item: ItemFields, today: IsoDate, input: RenewalInput = {}): Partial<ItemFields> {
   const anchor = resolveRenewedAnchor(item, today, input.nextDate);
-  return input.amountMinor === undefined ? anchor : { ...anchor, amountMinor: input.amountMinor };
+  if (input.amountMinor === undefined) return anchor;
+  // The amount is meant in the currency and cycle that the user saw, even if another phone has changed them since.
+  const { currency, cycle, cycleInterval } = item;
+  return { ...anchor, amountMinor: input.amountMinor, currency, cycle, cycleInterval };
 }
 
 /** Returns the changes of "Mark cancelled": at once when `lastPaymentDate` is null, otherwise after that date. */

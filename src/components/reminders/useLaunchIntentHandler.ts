@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { getRenewalChanges } from '@/domain/itemChanges';
 import { hasEvent, isRenewable } from '@/domain/reminders/itemReminders';
-import { getNextDueDate } from '@/domain/schedule';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -10,6 +9,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { LaunchIntent, ReminderIntent } from '@/services/launchIntents/launchIntent';
 
 import { useSnackbar } from '../design-system';
+import { describeRenewal } from '../items/describeItem';
 import { useItemCommands } from '../items/useItemCommands';
 
 /** Returns the function that carries out a quick action or the response to a notification. */
@@ -17,7 +17,8 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const today = useToday();
-  const { t, formatDate, formatTime } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatTime } = localizer;
   const { notifyHour } = useSettings();
   const { getItem, snooze } = useReminderActions();
   const { applyChanges } = useItemCommands();
@@ -29,8 +30,7 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
 
     if (type === 'markRenewed' && isRenewable(item, event, today)) {
       const changes = getRenewalChanges(item, today);
-      const date = formatDate(getNextDueDate({ ...item, ...changes }, today));
-      await applyChanges(item, changes, t('items.renew.done', { date }));
+      await applyChanges(item, changes, describeRenewal(localizer, item, changes, today));
     } else if (type === 'snooze' && hasEvent(item, event, today)) {
       await snooze(event);
       showSnackbar({ message: t('reminders.result.snoozed', { time: formatTime(notifyHour) }) });

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, useState } from 'react';
 
 import { FirstItemState } from '@/components/items/FirstItemState';
+import { calculateDashboardTotals } from '@/domain/dashboardTotals';
 import { listExpiringSoon } from '@/domain/expiringSoon';
-import { calculateLeftToPay } from '@/domain/forecast';
 import type { IsoDate, Item } from '@/domain/item';
 import type { ItemFilter } from '@/domain/itemFilter';
-import { calculateCategoryTotals, calculateTotals } from '@/domain/totals';
+import { calculateCategoryTotals } from '@/domain/totals';
 import { useSettings } from '@/hooks/useSettings';
 
 import { CategoryChart } from './CategoryChart';
@@ -24,9 +24,8 @@ export const DashboardContent = memo(function DashboardContent({ items, today }:
   const { defaultCurrency } = useSettings();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
 
-  const totals = calculateTotals(items, today, defaultCurrency);
-  const zeroTotal = { currency: defaultCurrency, monthlyMinor: 0, yearlyMinor: 0 };
-  const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0] ?? zeroTotal;
+  const totals = calculateDashboardTotals(items, today, defaultCurrency);
+  const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0];
   const categoryTotals = calculateCategoryTotals(items, today, total.currency);
   const openItems = (filter: Partial<ItemFilter>): void =>
     navigation.navigate('Tabs', { screen: 'Items', params: { filter } });
@@ -35,7 +34,7 @@ export const DashboardContent = memo(function DashboardContent({ items, today }:
     <>
       <TotalsCard
         total={total}
-        leftToPayMinor={items.length === 0 ? null : calculateLeftToPay(items, today, total.currency)}
+        leftToPayMinor={items.length === 0 ? null : total.leftToPayMinor}
         otherTotals={totals.filter((entry) => entry !== total)}
         onSelectCurrency={setSelectedCurrency}
       />

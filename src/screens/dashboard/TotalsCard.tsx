@@ -1,20 +1,31 @@
 import type { ReactElement } from 'react';
 
 import { Column, FittedFigure, GradientCard, Icon, Row, Text, Touchable } from '@/components/design-system';
-import type { CurrencyTotal } from '@/domain/totals';
+import type { DashboardTotal } from '@/domain/dashboardTotals';
+import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, radii, sizes, spacing } from '@/theme';
 
 interface TotalsCardProps {
-  total: CurrencyTotal;
+  total: DashboardTotal;
   leftToPayMinor: number | null;
-  otherTotals: CurrencyTotal[];
+  otherTotals: DashboardTotal[];
   onSelectCurrency: (currency: string) => void;
+}
+
+function describeTotal({ t, formatMoney }: Localizer, total: DashboardTotal): string {
+  const { currency, monthlyMinor, yearlyMinor, leftToPayMinor } = total;
+  if (yearlyMinor === 0) return `${t('items.dashboard.leftToPay')} · ${formatMoney(leftToPayMinor, currency)}`;
+  return t('items.dashboard.otherCurrency', {
+    monthly: formatMoney(monthlyMinor, currency),
+    yearly: formatMoney(yearlyMinor, currency),
+  });
 }
 
 export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
   const styles = useStyles();
-  const { t, formatMoney } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatMoney } = localizer;
 
   return (
     <GradientCard>
@@ -37,11 +48,9 @@ export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrenc
             <Figure label={t('items.dashboard.leftToPay')} value={formatMoney(leftToPayMinor, total.currency)} />
           )}
         </Row>
-        {otherTotals.map(({ currency, monthlyMinor, yearlyMinor }) => {
-          const totals = t('items.dashboard.otherCurrency', {
-            monthly: formatMoney(monthlyMinor, currency),
-            yearly: formatMoney(yearlyMinor, currency),
-          });
+        {otherTotals.map((otherTotal) => {
+          const { currency } = otherTotal;
+          const totals = describeTotal(localizer, otherTotal);
           return (
             <Touchable
               key={currency}
