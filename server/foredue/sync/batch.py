@@ -54,13 +54,14 @@ class PushBatch:
         return ChangeResult(id=str(change.id), status="applied", code=None)
 
     def merge_change(self, change: Change) -> None:
+        changed_at = merge.clamp_change_time(change, self.now)
         before = self.readable_items.get(change.item_id)
         if before is not None:
-            after = merge.update_item(before, change, self.household, self.now)
+            after = merge.update_item(before, change, changed_at, self.household, self.now)
         elif self.is_unavailable(change.item_id):
             raise ChangeRejectedError(ErrorCode.ITEM_NOT_FOUND)
         else:
-            after = merge.create_item(change, self.household, self.now)
+            after = merge.create_item(change, changed_at, self.household, self.now)
         self.update_item_count(before, after)
 
         self.applied_change_ids.add(change.id)
@@ -71,7 +72,7 @@ class PushBatch:
         self.notify_readers(after)
         if before is not None:
             self.notify_readers(before)
-            self.record_history(change, before, after)
+            self.record_history(change, changed_at, before, after)
 
     def is_unavailable(self, item_id: UUID) -> bool:
         """Whether the id is another user's, or was purged; a late change must not recreate it."""
@@ -87,10 +88,10 @@ class PushBatch:
         for reader_id in self.household.get_reader_ids(item["owner_id"], item["group_id"]):
             self.item_ids_by_reader[reader_id].add(item["id"])
 
-    def record_history(self, change: Change, before: Row, after: Row) -> None:
+    def record_history(self, change: Change, changed_at: datetime, before: Row, after: Row) -> None:
         change_columns = {
             "change_id": change.id,
-            "changed_at": merge.clamp_change_time(change, self.now),
+            "changed_at": changed_at,
             "user_id": self.household.user_id,
         }
         self.history_entries += history.build_entries(before, after, change_columns)

@@ -65,10 +65,9 @@ def convert_to_milliseconds(time: datetime) -> int:
     return max(0, (time - UNIX_EPOCH) // MILLISECOND)
 
 
-def create_item(change: Change, household: Household, now: datetime) -> Row:
+def create_item(change: Change, changed_at: datetime, household: Household, now: datetime) -> Row:
     if not change.changed_fields.keys() >= REQUIRED_FIELDS:
         raise ChangeRejectedError(ErrorCode.ITEM_NOT_FOUND)
-    changed_at = clamp_change_time(change, now)
     item = {
         **ITEM_DEFAULTS,
         **get_content_fields(change),
@@ -83,13 +82,14 @@ def create_item(change: Change, household: Household, now: datetime) -> Row:
     return finalize_item(item, now)
 
 
-def update_item(item: Row, change: Change, household: Household, now: datetime) -> Row:
+def update_item(
+    item: Row, change: Change, changed_at: datetime, household: Household, now: datetime
+) -> Row:
     if "visibility" in change.changed_fields and item["owner_id"] != household.user_id:
         raise ChangeRejectedError(ErrorCode.NOT_ITEM_OWNER)
     if is_outdated_share(item, change, household):
         raise ChangeRejectedError(ErrorCode.SHARE_OUTDATED)
 
-    changed_at = clamp_change_time(change, now)
     timestamp = convert_to_milliseconds(changed_at)
     # On a tie, the later arrival wins.
     winning_fields = {

@@ -2,6 +2,7 @@
 
 import json
 import re
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Text, bindparam, cast, func, select
@@ -37,10 +38,18 @@ page = (
 SELECT_PAGE = select(
     func.string_agg(page.c.item_json, ","),
     cast(func.json_agg(page.c.item_id).filter(page.c.item_json.is_(None)), Text),
+    func.count(),
     func.max(page.c.revision),
     select(func.max(revision.c.revision)).where(revision.c.user_id == USER_ID).scalar_subquery(),
 )
 COUNT_REVISIONS = select(func.count()).where(revision.c.user_id == USER_ID)
+
+
+class Page(NamedTuple):
+    # A `PullResponse`.
+    json_text: str
+    entry_count: int
+    has_more: bool
 
 
 def parse_cursor(cursor: str, epoch: str) -> int:
@@ -53,22 +62,24 @@ def parse_cursor(cursor: str, epoch: str) -> int:
     return int(match[2])
 
 
-async def build_page_json(db: AsyncSession, user_id: UUID, epoch: str, since: str | None) -> str:
-    """Return a `PullResponse` as JSON text."""
+async def read_page(db: AsyncSession, user_id: UUID, epoch: str, since: str | None) -> Page:
     since_revision = 0 if since is None else parse_cursor(since, epoch)
     connection = await db.connection()
     result = await connection.execute(
         SELECT_PAGE, {"user_id": user_id, "since_revision": since_revision, "page_size": PAGE_SIZE}
     )
-    items, removed_ids, last_revision, latest_revision = result.one()
+    items, removed_ids, entry_count, last_revision, latest_revision = result.one()
     cursor_revision = last_revision or since_revision
     has_more = cursor_revision < (latest_revision or 0)
-    return (
+    json_text = (
         f'{{"items":[{items or ""}],"removedIds":{removed_ids or "[]"},'
         f'"cursor":"{epoch}.{cursor_revision}","hasMore":{json.dumps(has_more)}}}'
     )
+    return Page(json_text, entry_count, has_more)
 
 
-async def count_revisions(db: AsyncSession, user_id: UUID) -> int:
+async def count_all_entries(db: AsyncSession, user_id: UUID, first_page: Page) -> int:
+    if not first_page.has_more:
+        return first_page.entry_count
     connection = await db.connection()
     return (await connection.execute(COUNT_REVISIONS, {"user_id": user_id})).scalar_one()

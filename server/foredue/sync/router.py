@@ -37,8 +37,8 @@ async def pull_changes(
     since: Annotated[str | None, Query(description="The cursor of the previous page.")] = None,
 ) -> Response:
     """Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`."""
+    page = await pull.read_page(db, caller.user_id, caller.epoch, since)
     headers = {}
     if since is None:
-        headers[TOTAL_COUNT_HEADER] = str(await pull.count_revisions(db, caller.user_id))
-    page = await pull.build_page_json(db, caller.user_id, caller.epoch, since)
-    return Response(page, media_type="application/json", headers=headers)
+        headers[TOTAL_COUNT_HEADER] = str(await pull.count_all_entries(db, caller.user_id, page))
+    return Response(page.json_text, media_type="application/json", headers=headers)

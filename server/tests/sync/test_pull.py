@@ -100,10 +100,11 @@ async def test_write_between_pages_is_not_missed(user, small_pages):
     assert set(await user.list_item_ids(first_page["cursor"])) == {item_ids[2], item_ids[0]}
 
 
-async def test_first_page_carries_the_total_count(user, small_pages):
-    await user.push_changes(*(build_creation() for _ in range(3)))
+@pytest.mark.parametrize("item_count", [0, 2, 3])
+async def test_first_page_carries_the_total_count(user, small_pages, item_count):
+    await user.push_changes(*(build_creation() for _ in range(item_count)))
 
-    assert (await user.get("/sync/pull")).headers["X-Total-Count"] == "3"
+    assert (await user.get("/sync/pull")).headers["X-Total-Count"] == str(item_count)
 
 
 async def test_large_page_is_compressed(user):
