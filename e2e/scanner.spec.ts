@@ -6,7 +6,7 @@ import { A4_PAGE_SIZE, buildPrintHtml } from '@/domain/scanning/printHtml';
 import { PASSPORT_PAGE } from '../dev/fakes/pageImages';
 import { buildPdf } from '../dev/testing/buildPdf';
 import { expect, test } from './support';
-import { openItem, pressButton } from './support/actions';
+import { closeSheet, openItem, pressButton } from './support/actions';
 import { attachPdf, capturePages, listFiles } from './support/scanning';
 
 const PASSPORT = { name: 'Passport', category: 'passport' } as const;
@@ -116,7 +116,7 @@ test('pages are reordered by dragging and by buttons', async ({ openPhone, seede
 
   await pressButton(page, 'Page 2');
   await pressButton(page, 'Move earlier');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
   await expect.poll(() => listThumbnailUris(page)).toEqual([third, second, first]);
 });
 

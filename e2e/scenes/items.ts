@@ -1,15 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { expect, getDateFromToday, scene, seedHousehold } from '../support';
-import { openItem, openTab, pressButton, swipeLeft } from '../support/actions';
+import { closeSheet, openItem, openTab, pressButton, swipeLeft } from '../support/actions';
 import { breakDatabase } from '../support/breakDatabase';
 
 const LONG_NAME = 'Comprehensive household contents and personal liability insurance, Lake Road 128';
-
-async function closeSheet(page: Page): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
   const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });

@@ -5,7 +5,7 @@ import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
 import { buildTextPage, PASSPORT_PAGE } from '../../dev/fakes/pageImages';
 import { buildPdf } from '../../dev/testing/buildPdf';
 import { scene } from '../support';
-import { openItem, openTab, pressButton } from '../support/actions';
+import { closeSheet, openItem, openTab, pressButton } from '../support/actions';
 import { attachPdf, capturePages, holdDownloads, pickPdf, uploadPdf } from '../support/scanning';
 
 function returnToApp(page: Page): Promise<void> {
@@ -49,7 +49,7 @@ scene('scanner', async ({ openPhone, seeder, capture }) => {
 
   await pressButton(page, 'Page 2');
   await capture(phone, 'scanner-page-preview');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
 
   await page.evaluate(() => void (window.foreduePlatform.images.paddingFactor = 6.5));
   await pressButton(page, 'Save PDF');
@@ -127,12 +127,12 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('');
   await pressButton(page, 'Save');
   await capture(phone, 'attachments-rename');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
 
   await pressButton(page, 'Share');
   await expect(page.getByText('Text summary', { exact: true })).toBeVisible();
   await capture(phone, 'attachments-share');
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await closeSheet(page);
 
   await pressButton(page, /^Policy 2026,/);
   await expect(page.getByText("This PDF isn't on your phone yet")).toBeVisible();
