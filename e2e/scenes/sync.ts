@@ -70,5 +70,6 @@ scene('first sync', async ({ openPhone, seeder, capture }) => {
 
   await phone.setOffline(true);
   await expect(phone.page.getByText("Your items haven't all reached this phone yet")).toBeVisible();
+  await expect(phone.page.getByText('All clear')).toBeHidden();
   await capture(phone, 'sync-incomplete');
 });

@@ -16,10 +16,13 @@ import { TotalsCard } from './TotalsCard';
 interface DashboardContentProps {
   items: Item[];
   today: IsoDate;
+  /** False until the first sync has ended; until then, an empty "Expiring soon" is no all-clear. */
+  hasAllItems: boolean;
 }
 
 /** Memoized, so that a change of the sync status does not recalculate the totals. */
-export const DashboardContent = memo(function DashboardContent({ items, today }: DashboardContentProps): ReactElement {
+export const DashboardContent = memo(function DashboardContent(props: DashboardContentProps): ReactElement {
+  const { items, today, hasAllItems } = props;
   const navigation = useNavigation();
   const { defaultCurrency } = useSettings();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
@@ -27,6 +30,7 @@ export const DashboardContent = memo(function DashboardContent({ items, today }:
   const totals = calculateDashboardTotals(items, today, defaultCurrency);
   const total = totals.find(({ currency }) => currency === selectedCurrency) ?? totals[0];
   const categoryTotals = calculateCategoryTotals(items, today, total.currency);
+  const expiringEntries = listExpiringSoon(items, today);
   const openItems = (filter: Partial<ItemFilter>): void =>
     navigation.navigate('Tabs', { screen: 'Items', params: { filter } });
 
@@ -38,14 +42,9 @@ export const DashboardContent = memo(function DashboardContent({ items, today }:
         otherTotals={totals.filter((entry) => entry !== total)}
         onSelectCurrency={setSelectedCurrency}
       />
-      {items.length === 0 ? (
-        <FirstItemState />
-      ) : (
-        <ExpiringSoonSection
-          entries={listExpiringSoon(items, today)}
-          today={today}
-          onSeeAll={() => openItems({ isDueSoon: true })}
-        />
+      {items.length === 0 && <FirstItemState />}
+      {items.length > 0 && (hasAllItems || expiringEntries.length > 0) && (
+        <ExpiringSoonSection entries={expiringEntries} today={today} onSeeAll={() => openItems({ isDueSoon: true })} />
       )}
       {categoryTotals.length > 0 && (
         <CategoryChart

@@ -25,7 +25,7 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
   const { t, formatDate } = useLocalizer();
   const { displayName } = useCurrentUser();
-  const { synchronize, isFirstSyncRunning } = useSyncStatus();
+  const { synchronize, isFirstSyncRunning, lastSyncedAt } = useSyncStatus();
   const { data: items, isError, refetch } = useItems();
   const today = useToday();
   const hour = useLocalHour();
@@ -34,7 +34,7 @@ export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): Re
   function renderContent(): ReactElement {
     if (isError) return <LoadErrorState onRetry={refetch} />;
     if (!items || (items.length === 0 && isFirstSyncRunning)) return <LoadingState heroHeight={176} />;
-    return <DashboardContent items={items} today={today} />;
+    return <DashboardContent items={items} today={today} hasAllItems={lastSyncedAt !== null} />;
   }
 
   return (
