@@ -11,7 +11,7 @@ export interface DateRange {
 }
 
 /** The limits of a four-digit year. Arithmetic saturates at them, so that dates always compare as strings. */
-export const MIN_DATE: IsoDate = '0001-01-01';
+const MIN_DATE: IsoDate = '0001-01-01';
 export const MAX_DATE: IsoDate = '9999-12-31';
 
 export const DAYS_PER_WEEK = 7;

@@ -117,7 +117,7 @@ export function getRequiredValidityDate(trip: Trip): IsoDate {
   return addMonths(trip.returnDate, trip.requiredValidityMonths);
 }
 
-export function needsRenewal(verdict: TripVerdict): boolean {
+function needsRenewal(verdict: TripVerdict): boolean {
   return verdict !== 'valid' && verdict !== 'renewsAutomatically';
 }
 

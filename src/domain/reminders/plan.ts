@@ -8,7 +8,7 @@ import { isAwaitingDelivery } from './records';
 import type { PlannedNotification, Reminder, ReminderRecords, Snooze } from './types';
 
 /** iOS keeps 64 pending requests. */
-export const MAX_NOTIFICATION_COUNT = 60;
+const MAX_NOTIFICATION_COUNT = 60;
 
 // A household with many items fills the plan from the near range, which is far cheaper to list.
 const NEAR_RANGE_DAYS = 90;

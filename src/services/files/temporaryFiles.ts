@@ -1,6 +1,6 @@
 import type { Platform } from '@/platform/types';
 
-export const TEMPORARY_DIRECTORY = 'cache/temporary';
+const TEMPORARY_DIRECTORY = 'cache/temporary';
 
 /** Returns an unused path, for a file or a directory, that the next launch deletes if its user does not. */
 export function createTemporaryPath(platform: Pick<Platform, 'ids'>, extension = ''): `cache/${string}` {
