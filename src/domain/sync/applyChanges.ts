@@ -4,7 +4,7 @@ import type { ItemChange, ItemSnapshot } from './types';
 
 const PRICE_FIELD_NAMES = ['amountMinor', 'currency', 'cycle', 'cycleInterval'] as const;
 
-const EMPTY_HISTORY_VALUES = {
+export const EMPTY_HISTORY_VALUES = {
   previousAmountMinor: null,
   amountMinor: null,
   previousCurrency: null,

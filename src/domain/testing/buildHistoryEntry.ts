@@ -1,19 +1,11 @@
 import type { HistoryEntry, IsoDate } from '../item';
+import { EMPTY_HISTORY_VALUES } from '../sync/applyChanges';
 
 const EMPTY_ENTRY: Omit<HistoryEntry, 'field'> = {
   changeId: 'change',
   changedAt: '2027-01-05T10:00:00.000Z',
   userId: 'user',
-  previousAmountMinor: null,
-  amountMinor: null,
-  previousCurrency: null,
-  currency: null,
-  previousCycle: null,
-  cycle: null,
-  previousCycleInterval: null,
-  cycleInterval: null,
-  previousNextDate: null,
-  nextDate: null,
+  ...EMPTY_HISTORY_VALUES,
 };
 
 /** Builds a change of a monthly price in EUR, made on 2027-01-05. */
