@@ -36,6 +36,7 @@ scene('item detail', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'item-cancel-sheet');
   await page.getByRole('radio', { name: /^Now/ }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Mark cancelled' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await capture(phone, 'item-detail-cancelled');
   await pressButton(page, 'Delete');
   await capture(phone, 'item-delete-confirmation');
