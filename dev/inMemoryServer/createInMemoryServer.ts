@@ -65,13 +65,13 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
   let epoch = 1;
   let refusalCode: ErrorCode | null = null;
 
-  function push(changes: ItemChange[]): Reply {
+  function handlePush(changes: ItemChange[]): Reply {
     const results = changes.map((change) => pushChange(store, user.id, change, clock.getTime()));
     subscribers.forEach((handlers) => handlers.onMessage('{"type":"changed"}'));
     return [200, { results }];
   }
 
-  function pull(cursor: string | null): Reply {
+  function handlePull(cursor: string | null): Reply {
     const [cursorEpoch, sinceRevision = 0] = cursor?.split('.').map(Number) ?? [epoch];
     if (cursorEpoch !== epoch) return [409, { code: 'cursor_epoch_mismatch' }];
     const { revision, totalCount, ...page } = readPage(store, sinceRevision, pageSize);
@@ -88,9 +88,9 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
     const url = new URL(request.url ?? '');
     switch (`${request.method?.toUpperCase()} ${url.pathname}`) {
       case 'POST /sync/push':
-        return push(JSON.parse(request.data).changes);
+        return handlePush(JSON.parse(request.data).changes);
       case 'GET /sync/pull':
-        return pull(url.searchParams.get('since'));
+        return handlePull(url.searchParams.get('since'));
       case 'GET /users/me':
         return [200, user];
       case 'PATCH /users/me':

@@ -9,17 +9,17 @@ function useAttachmentQuery<Data>(key: string, queryFn: () => Promise<Data>): Us
   const { userId, items, attachments } = useUserServices();
   const queryClient = useQueryClient();
   useEffect(() => {
-    async function refresh(): Promise<void> {
+    async function refreshAttachments(): Promise<void> {
       const queryKey = ['attachments', userId, key];
       // Invalidation alone would join a first read that began before the change.
       await queryClient.cancelQueries({ queryKey });
       await queryClient.invalidateQueries({ queryKey });
     }
-    items.events.on('*', refresh);
-    attachments.events.on('changed', refresh);
+    items.events.on('*', refreshAttachments);
+    attachments.events.on('changed', refreshAttachments);
     return () => {
-      items.events.off('*', refresh);
-      attachments.events.off('changed', refresh);
+      items.events.off('*', refreshAttachments);
+      attachments.events.off('changed', refreshAttachments);
     };
   }, [attachments, items, key, queryClient, userId]);
   return useQuery({ queryKey: ['attachments', userId, key], queryFn, gcTime: 0 });

@@ -100,7 +100,10 @@ export function useImportFlow(): ImportFlow {
     return needsMappingReview(step.table, step.mapping) ? step : getStepAfterMapping(pickedSource, step);
   }
 
-  function advance(completedStep: ImportStep, getNextStep: (currentSource: ImportSource) => Promise<ImportStep>): void {
+  function advanceStep(
+    completedStep: ImportStep,
+    getNextStep: (currentSource: ImportSource) => Promise<ImportStep>,
+  ): void {
     if (source) action.mutate(async () => [...steps.slice(0, -1), completedStep, await getNextStep(source)]);
   }
 
@@ -123,8 +126,9 @@ export function useImportFlow(): ImportFlow {
         return pickedSource ? [await getFirstStep(pickedSource)] : [];
       }),
     editMapping: (mappingStep) => showSteps([mappingStep]),
-    confirmMapping: (mappingStep) => advance(mappingStep, (current) => getStepAfterMapping(current, mappingStep)),
-    confirmAnswers: (questionsStep) => advance(questionsStep, (current) => buildPreviewStep(current, questionsStep)),
+    confirmMapping: (mappingStep) => advanceStep(mappingStep, (current) => getStepAfterMapping(current, mappingStep)),
+    confirmAnswers: (questionsStep) =>
+      advanceStep(questionsStep, (current) => buildPreviewStep(current, questionsStep)),
     importEntries: (previewStep, entries) =>
       action.mutate(async () => {
         setProgress(0);

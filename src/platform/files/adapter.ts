@@ -22,12 +22,12 @@ async function readChunk(path: FilePath, offset: number, length: number): Promis
   }
 }
 
-async function list(path: FilePath): Promise<string[]> {
+async function listDirectory(path: FilePath): Promise<string[]> {
   const directory = new Directory(getNativeUri(path));
   return directory.exists ? directory.list().map((entry) => entry.name) : [];
 }
 
-function upload({ url, headers, path, signal, mimeType }: UploadRequest): Promise<TransferResponse> {
+function uploadFile({ url, headers, path, signal, mimeType }: UploadRequest): Promise<TransferResponse> {
   return getNativeFile(path).upload(url, {
     httpMethod: 'PUT',
     uploadType: UploadType.MULTIPART,
@@ -45,7 +45,7 @@ function isStorageFull(error: unknown): boolean {
   return String(error).includes('ENOSPC') || Paths.availableDiskSpace < MAX_PDF_SIZE_BYTES;
 }
 
-async function download({ url, headers, path, signal }: TransferRequest): Promise<TransferResponse> {
+async function downloadFile({ url, headers, path, signal }: TransferRequest): Promise<TransferResponse> {
   try {
     await File.downloadFileAsync(url, prepareNativeFile(path), { headers, signal, idempotent: true });
     return { status: 200, body: '' };
@@ -71,9 +71,9 @@ export function createFilesAdapter(): Files {
       getNativeFile(source).copy(prepareNativeFile(destination), { overwrite: true }),
     move: (source, destination) => moveNativeFile(getNativeUri(source), destination),
     delete: deleteNativePath,
-    list,
-    upload,
-    download,
+    list: listDirectory,
+    upload: uploadFile,
+    download: downloadFile,
     deleteTemporaryFiles: () => deleteNativePath('cache/uploads'),
   };
 }

@@ -37,7 +37,7 @@ export function createAttachmentDownloads(dependencies: Dependencies): Attachmen
   const batchMutex = new Mutex();
   let abortController = new AbortController();
 
-  async function download({ key, itemId }: AttachmentReference, signal: AbortSignal): Promise<void> {
+  async function downloadAttachment({ key, itemId }: AttachmentReference, signal: AbortSignal): Promise<void> {
     const partialPath = createTemporaryPath(platform, '.pdf');
     try {
       await transferClient.downloadPdf(key, partialPath, signal);
@@ -57,7 +57,7 @@ export function createAttachmentDownloads(dependencies: Dependencies): Attachmen
     const path = repository.getPath(key);
     if (await files.exists(path)) return path;
     const activeDownload =
-      activeDownloads.get(key) ?? download(attachment, signal).finally(() => activeDownloads.delete(key));
+      activeDownloads.get(key) ?? downloadAttachment(attachment, signal).finally(() => activeDownloads.delete(key));
     activeDownloads.set(key, activeDownload);
     await activeDownload;
     return path;

@@ -59,7 +59,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     }
   }
 
-  async function run(): Promise<SyncOutcome> {
+  async function executeRun(): Promise<SyncOutcome> {
     queuedRun = null;
     const { signal } = abortController;
     if (signal.aborted) return 'stopped';
@@ -91,7 +91,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   /** Every call made during a run shares the one run that follows it. */
   function synchronize(trigger: SyncTrigger = 'manual'): Promise<SyncOutcome> {
     pendingTriggers.add(trigger);
-    queuedRun ??= runMutex.runExclusive(run);
+    queuedRun ??= runMutex.runExclusive(executeRun);
     return queuedRun;
   }
 
