@@ -10,7 +10,7 @@ import { API_PORT } from '../dev/developmentPorts';
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dist');
 const RELEASE_API_URL = 'https://api.example.com';
-/** Guards against growth. The 6 MB target is not met; docs/phone-builds.md lists what takes the space. */
+/** Guards against growth. The 6 MB target is not met; docs/developer/phone-builds.md lists what takes the space. */
 const MAX_BUNDLE_BYTES = 7_200_000;
 /** DM Sans in three weights, and one icon set. */
 const MAX_FONT_COUNT = 4;

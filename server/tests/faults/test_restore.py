@@ -1,4 +1,4 @@
-"""Follows the restore procedure in docs/deployment.md, then does what the phones do."""
+"""Follows the restore procedure in docs/developer/deployment.md, then does what the phones do."""
 
 import asyncio
 from dataclasses import dataclass
