@@ -1,3 +1,4 @@
+import { createLoggerAdapter } from '@/platform/logger/adapter';
 import type { Platform } from '@/platform/types';
 
 import { createFakeAppearance } from './appearance';
@@ -35,6 +36,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
   const network = createFakeNetwork();
   const files = createFakeFiles({ network });
   const clock = createFakeClock();
+  const keyValueStore = createFakeKeyValueStore();
   return {
     apiUrl,
     appearance: createFakeAppearance(),
@@ -50,8 +52,9 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
     haptics: createFakeHaptics(),
     ids: createFakeIds(),
     images: createFakeImages({ files }),
-    keyValueStore: createFakeKeyValueStore(),
+    keyValueStore,
     locale: createFakeLocale(),
+    logger: createLoggerAdapter({ clock, keyValueStore }),
     network,
     notifications: createFakeNotifications(clock),
     pdfView: createFakePdfView(),

@@ -1,5 +1,6 @@
 import { createIdsAdapter } from '@/platform/ids/adapter';
 import { createKeyValueStoreAdapter } from '@/platform/keyValueStore/adapter';
+import { createLoggerAdapter } from '@/platform/logger/adapter';
 import { createSqliteAdapter } from '@/platform/sqlite/adapter';
 import type { Platform } from '@/platform/types';
 
@@ -34,6 +35,7 @@ export function createPreviewPlatform(apiUrl: string) {
   const network = createPreviewNetwork();
   const files = createPreviewFiles({ network });
   const clock = createFakeClock(Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const keyValueStore = createKeyValueStoreAdapter();
   return {
     apiUrl,
     appearance: createFakeAppearance(),
@@ -49,8 +51,9 @@ export function createPreviewPlatform(apiUrl: string) {
     haptics: createFakeHaptics(),
     ids: createIdsAdapter(),
     images: createFakeImages({ files }),
-    keyValueStore: createKeyValueStoreAdapter(),
+    keyValueStore,
     locale: createPreviewLocale(),
+    logger: createLoggerAdapter({ clock, keyValueStore }),
     network,
     notifications: createFakeNotifications(clock),
     pdfView: createPreviewPdfView(),

@@ -13,6 +13,7 @@ import { createIdsAdapter } from './ids/adapter';
 import { createImagesAdapter } from './images/adapter';
 import { createKeyValueStoreAdapter } from './keyValueStore/adapter';
 import { createLocaleAdapter } from './locale/adapter';
+import { createLoggerAdapter } from './logger/adapter';
 import { createNetworkAdapter } from './network/adapter';
 import { createNotificationsAdapter } from './notifications/adapter';
 import { createPdfViewAdapter } from './pdfView/adapter';
@@ -28,13 +29,15 @@ import type { Platform } from './types';
 
 export function createNativePlatform(apiUrl: string): Platform {
   const notifications = createNotificationsAdapter();
+  const clock = createClockAdapter();
+  const keyValueStore = createKeyValueStoreAdapter();
   return {
     apiUrl,
     appearance: createAppearanceAdapter(),
     appState: createAppStateAdapter(),
     backgroundTask: createBackgroundTaskAdapter(),
     camera: createCameraAdapter(),
-    clock: createClockAdapter(),
+    clock,
     datePicker: createDatePickerAdapter(),
     device: createDeviceAdapter(),
     deviceLock: createDeviceLockAdapter(),
@@ -43,8 +46,9 @@ export function createNativePlatform(apiUrl: string): Platform {
     haptics: createHapticsAdapter(),
     ids: createIdsAdapter(),
     images: createImagesAdapter(),
-    keyValueStore: createKeyValueStoreAdapter(),
+    keyValueStore,
     locale: createLocaleAdapter(),
+    logger: createLoggerAdapter({ clock, keyValueStore }),
     network: createNetworkAdapter(),
     notifications,
     pdfView: createPdfViewAdapter(),

@@ -13,6 +13,7 @@ import type { Ids } from './ids/types';
 import type { Images } from './images/types';
 import type { KeyValueStore } from './keyValueStore/types';
 import type { Locale } from './locale/types';
+import type { Logger } from './logger/types';
 import type { Network } from './network/types';
 import type { Notifications } from './notifications/types';
 import type { PdfView } from './pdfView/types';
@@ -44,6 +45,7 @@ export interface Platform {
   images: Images;
   keyValueStore: KeyValueStore;
   locale: Locale;
+  logger: Logger;
   network: Network;
   notifications: Notifications;
   pdfView: PdfView;
