@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { CSV_COLUMNS } from '@/domain/export/csv';
 
 import { matchHeader } from './columnMapping';
-import { parseDate } from './dateText';
+import { parseDate } from '@/domain/dateText/dateText';
 import { ImportError } from './errors';
 import type { ImportTable, TableRow } from './types';
 

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { getDayOfMonth } from '@/domain/dates';
 
-import { parseDate } from './dateText';
+import { parseDate } from '@/domain/dateText/dateText';
 import { ImportError } from './errors';
 import type { ImportTable } from './types';
 

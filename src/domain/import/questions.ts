@@ -1,5 +1,5 @@
 import { inferDecimalSeparator, splitAmount } from './amountText';
-import { inferDateOrder } from './dateText';
+import { inferDateOrder } from '@/domain/dateText/dateText';
 import { classifyRow, createRowReader, getCurrencySymbol, type RowValues } from './rowReader';
 import type { ColumnMapping, ImportConventions, ImportQuestion, ImportTable } from './types';
 import { listSymbolCurrencies } from './vocabulary/currencySymbols';

@@ -11,7 +11,7 @@ import { parseInteger } from '@/domain/text';
 
 import { parseImportedAmount, splitAmount } from './amountText';
 import { parseCycle, parseNoticePeriod } from './cycleText';
-import { parseDate } from './dateText';
+import { parseDate } from '@/domain/dateText/dateText';
 import { RowError } from './errors';
 import { classifyRow, createRowReader, getCurrencySymbol, type RowValues } from './rowReader';
 import type {

@@ -1,3 +1,4 @@
+import type { DateOrder } from '@/domain/dateText/dateText';
 import type { ArchivedAttachment } from '@/domain/export/archiveManifest';
 import type { Cycle, ItemFields } from '@/domain/item';
 
@@ -48,7 +49,6 @@ export interface ImportTable {
   rows: TableRow[];
 }
 
-export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 export type DecimalSeparator = '.' | ',';
 
 /** How to read what a file leaves open. The file settles what it can, and the user answers the rest. */

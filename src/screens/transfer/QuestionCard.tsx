@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
 import { Card, Chip, ChipGroup, Column, Text } from '@/components/design-system';
-import { parseDate } from '@/domain/import/dateText';
+import { parseDate } from '@/domain/dateText/dateText';
 import type { DecimalSeparator, ImportConventions, ImportQuestion } from '@/domain/import/types';
 import type { Cycle } from '@/domain/item';
 import { useSettings } from '@/hooks/useSettings';

@@ -1,4 +1,4 @@
-import { inferDateOrder, parseDate } from './dateText';
+import { createDateParser, findDates, inferDateOrder, normalizeDateText, parseDate } from './dateText';
 
 describe('parseDate', () => {
   test.each([
@@ -22,6 +22,13 @@ describe('parseDate', () => {
     '1 de febrero de 2027',
     '1 lutego 2027',
     '1 फ़रवरी 2027',
+    '०१/०२/२०२७',
+    '01022027',
+    '01FEB2027',
+    '2027 Feb 01',
+    '01 FEB/FÉV 27',
+    'mar 1 feb 2027',
+    'Feb 1, 2027 at 9:30 AM',
   ])('reads %s as 1 February 2027', (text) => {
     expect(parseDate(text)).toBe('2027-02-01');
   });
@@ -72,5 +79,37 @@ describe('inferDateOrder', () => {
 
   test('needs no choice when both orders give the same dates', () => {
     expect(inferDateOrder(['03/03/2027'])).toEqual({ order: 'dayFirst' });
+  });
+});
+
+describe('createDateParser', () => {
+  test('gives the same result for a repeated text', () => {
+    expect(['01/02/2027', 'x', '01/02/2027'].map(createDateParser('monthFirst'))).toEqual([
+      '2027-01-02',
+      null,
+      '2027-01-02',
+    ]);
+  });
+});
+
+describe('findDates', () => {
+  test.each([
+    ['Gültig vom 01.04.2027 bis 31.03.2028', ['2027-04-01', '2028-03-31']],
+    ['12.02.2027-11.02.2028', ['2027-02-12', '2028-02-11']],
+    ['2020.03.09-2030.03.08', ['2020-03-09', '2030-03-08']],
+    ['2020年3月9日至2030年3月8日', ['2020-03-09', '2030-03-08']],
+    ['from March 1, 2027 to February 29, 2028', ['2027-03-01', '2028-02-29']],
+    ['12-02-2027 - 11-02-2028', ['2027-02-12', '2028-02-11']],
+    ['1 January 2027 - December 31, 2027', ['2027-01-01', '2027-12-31']],
+    ['3. 02-02-1981', ['1981-02-02']],
+    ['03 2月/FEB 2027', ['2027-02-03']],
+    ['antes de 09/2028', ['2028-09-30']],
+    ['Februar 2028', ['2028-02-29']],
+    ['VALID THRU 04/29', ['2029-04-30']],
+    ['le 31 mars 2027, tel 01 02 34 56 78', ['2027-03-31']],
+    ['31.02.2027', []],
+    ['version 10.1.2.2027, account 20270201', []],
+  ])('reads "%s" as %j', (text, expectedDates) => {
+    expect(findDates(normalizeDateText(text)).map((match) => match.toDate('dayFirst'))).toEqual(expectedDates);
   });
 });
