@@ -90,7 +90,7 @@ export function readPage(
     .sort(([, first], [, second]) => first.revision - second.revision);
   const page = entries.slice(0, pageSize);
   return {
-    items: page.flatMap(([, record]) => record.item ?? []),
+    items: page.flatMap(([, record]) => record.item ?? []) as never,
     removedIds: page.filter(([, record]) => !record.item).map(([itemId]) => itemId),
     hasMore: entries.length > pageSize,
     revision: page.at(-1)?.[1].revision ?? sinceRevision,

@@ -58,7 +58,7 @@ function buildItemFields(account: Account, seed: ItemSeed): Change['changedField
     ...(kind !== 'document' && seed.amountMinor !== null && { amountMinor: 1000, currency: 'EUR', cycle: 'monthly' }),
     ...(seed.visibility === 'family' && { groupId: account.groupId }),
     ...seed,
-  };
+  } as never;
 }
 
 function buildChange(itemId: string, changedFields: Change['changedFields'], updatedAt: Date): Change {

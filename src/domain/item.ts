@@ -7,8 +7,36 @@ export const ITEM_KINDS = ['payment', 'vehicle', 'document'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
 
 export const CATEGORIES_BY_KIND = {
-  payment: ['streaming', 'software', 'phone', 'internet', 'utilities', 'rent', 'insurance', 'loan', 'gym', 'other'],
-  vehicle: ['vehicle_inspection', 'vehicle_insurance', 'vignette', 'leasing', 'other'],
+  payment: [
+    'streaming',
+    'music',
+    'news',
+    'gaming',
+    'software',
+    'phone',
+    'internet',
+    'utilities',
+    'rent',
+    'insurance',
+    'loan',
+    'gym',
+    'health',
+    'education',
+    'transport',
+    'taxes',
+    'membership',
+    'donation',
+    'other',
+  ],
+  vehicle: [
+    'vehicle_inspection',
+    'vehicle_insurance',
+    'vignette',
+    'leasing',
+    'vehicle_service',
+    'vehicle_tax',
+    'other',
+  ],
   document: [
     'id_card',
     'driving_licence',
@@ -16,6 +44,10 @@ export const CATEGORIES_BY_KIND = {
     'vehicle_registration',
     'health_card',
     'vaccination_card',
+    'visa',
+    'certificate',
+    'payment_card',
+    'warranty',
     'other',
   ],
 } as const;
@@ -37,6 +69,34 @@ export type Visibility = 'private' | 'family';
 
 export const ITEM_STATUSES = ['active', 'expiring', 'overdue', 'cancelled'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
+
+/** A recorded payment. Its key in `charges` is the due date, or an id for an extra charge or a refund. */
+export interface Charge {
+  state: 'paid' | 'skipped' | 'refunded';
+  amountMinor: number | null;
+  currency: string | null;
+  paidDate: IsoDate | null;
+  recordedBy: string | null;
+  source: 'user' | 'statement' | 'assumed';
+  /** The number that a document had before the renewal that this entry records. */
+  documentNumber: string | null;
+}
+
+/** A price from the date of its key. It applies only while its currency and cycle are the item's. */
+export interface PriceChange {
+  amountMinor: number;
+  currency: string;
+  cycle: Cycle | null;
+  cycleInterval: number;
+}
+
+export interface ItemTask {
+  title: string;
+  kind: 'custom' | 'new_card' | 'moving' | 'cancellation_confirmation';
+  createdDate: IsoDate;
+  completedBy: string | null;
+  completedAt: IsoTimestamp | null;
+}
 
 /** The fields that a phone writes. */
 export interface ItemFields {
@@ -72,6 +132,27 @@ export interface ItemFields {
   documentNumber: string | null;
   holderName: string | null;
   notes: string;
+  billingMonths: number[];
+  dateEstimated: boolean;
+  amountVaries: boolean;
+  cancellationDate: IsoDate | null;
+  reimbursementMinor: number | null;
+  serviceId: string | null;
+  mark: string | null;
+  providerName: string | null;
+  contractNumber: string | null;
+  providerPhone: string | null;
+  providerEmail: string | null;
+  providerWebsite: string | null;
+  providerAddress: string | null;
+  paymentMethod: string | null;
+  responsibleUserId: string | null;
+  statementDescriptors: string[];
+  warrantyMonths: number | null;
+  charges: Record<string, Charge>;
+  priceChanges: Record<IsoDate, PriceChange>;
+  pauses: Record<IsoDate, IsoDate>;
+  tasks: Record<string, ItemTask>;
 }
 
 /** A PDF that the server has stored. */
@@ -141,6 +222,27 @@ export const DEFAULT_ITEM_FIELDS: Omit<ItemFields, 'kind' | 'category' | 'name' 
   documentNumber: null,
   holderName: null,
   notes: '',
+  billingMonths: [],
+  dateEstimated: false,
+  amountVaries: false,
+  cancellationDate: null,
+  reimbursementMinor: null,
+  serviceId: null,
+  mark: null,
+  providerName: null,
+  contractNumber: null,
+  providerPhone: null,
+  providerEmail: null,
+  providerWebsite: null,
+  providerAddress: null,
+  paymentMethod: null,
+  responsibleUserId: null,
+  statementDescriptors: [],
+  warrantyMonths: null,
+  charges: {},
+  priceChanges: {},
+  pauses: {},
+  tasks: {},
 };
 
 /** Returns the first kind that lists `category`; `other` gives `payment`. */

@@ -12,7 +12,7 @@ import {
 } from './item';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_FIELD_LENGTH } from './limits';
 import { getDecimalSeparator, parseAmount, toDecimalString } from './money';
-import { getDefaultExtraReminderDays } from './reminders/defaults';
+import { getDefaultExtraReminderDays } from './itemDefaults';
 import { getCurrentAnchor, isRecurring, type ScheduleAnchor } from './schedule';
 import type { ItemSuggestion } from './suggestions';
 

@@ -2,6 +2,7 @@ import { hasApiErrorCode } from '@/api/ApiError';
 import type { PullResponse } from '@/api/generated';
 import { saveItemRows } from '@/database/queries/items';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
+import { DEFAULT_ITEM_FIELDS } from '@/domain/item';
 
 import type { SyncDependencies } from './dependencies';
 import { beginRecovery, queueLostChanges, queueMissingItems } from './recovery';
@@ -19,10 +20,11 @@ export interface PullOptions {
 async function applyPage(dependencies: SyncDependencies, page: PullResponse): Promise<void> {
   const { userId, database, items } = dependencies;
   const { changedIds, removedItems } = await database.write(async (connection) => {
-    await queueLostChanges(dependencies, connection, page.items);
+    const snapshots = page.items.map((item) => ({ ...DEFAULT_ITEM_FIELDS, ...item }));
+    await queueLostChanges(dependencies, connection, snapshots);
     await saveItemRows(
       connection,
-      page.items.map((snapshot) => ({ id: snapshot.id, state: 'stored', snapshot })),
+      snapshots.map((snapshot) => ({ id: snapshot.id, state: 'stored', snapshot })),
     );
     await updateSyncState(connection, { cursor: page.cursor });
     const pulledIds = page.items.map((item) => item.id);

@@ -90,7 +90,7 @@ export async function pushBatch(
   const changes = takeBatch(await database.read((connection) => listOldestChanges(connection, MAX_PUSH_CHANGE_COUNT)));
   if (changes.length === 0) return false;
 
-  const { data } = await api.sdk.pushChanges({ body: { changes }, signal });
+  const { data } = await api.sdk.pushChanges({ body: { changes: changes as never }, signal });
   // A captive portal can answer 200 too. Without this check the same batch would be sent in an endless loop.
   if (changes.some((change, index) => data.results[index]?.id !== change.id)) {
     throw new Error(`results must answer the ${changes.length} pushed changes in order`);
