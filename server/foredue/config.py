@@ -1,18 +1,25 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
+import re
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, NamedTuple
 
 from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_DISTINCT_SECRET_CHARACTERS = 8
+SENDER_PATTERN = re.compile(r"(?:(?P<name>.*)<)?(?P<address>[\w.+'-]+@[\w.-]+)>?", re.ASCII)
+
+
+class MailSender(NamedTuple):
+    name: str
+    address: str
 
 
 class DatabaseSettings(BaseSettings):
     """The settings that the maintenance commands need."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
     # Each of the three jobs holds one connection for its lock while it waits for another.
@@ -27,11 +34,11 @@ class Settings(DatabaseSettings):
     attachment_quota_bytes: PositiveInt = 2 * 1024**3
 
     smtp_host: str
-    smtp_port: PositiveInt = 587
+    smtp_port: PositiveInt | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_from: Annotated[str, Field(pattern=r"\S@\S")]
+    smtp_from: Annotated[MailSender, NoDecode]
 
     code_resend_interval_seconds: NonNegativeInt = 60
     rate_limit_sign_in_per_ip: PositiveInt = 60
@@ -52,3 +59,16 @@ class Settings(DatabaseSettings):
     @classmethod
     def split_origins(cls, origins: str | list[str]) -> list[str]:
         return origins.replace(",", " ").split() if isinstance(origins, str) else origins
+
+    @field_validator("smtp_from", mode="before")
+    @classmethod
+    def parse_sender(cls, sender: str) -> MailSender:
+        """Unlike a header's parser, this accepts a name with a bare comma or quote."""
+        match = SENDER_PATTERN.fullmatch(sender.strip())
+        if match is None:
+            raise ValueError("must be `address@example.com` or `Name <address@example.com>`")
+        name = re.sub(r'^"([^"]*)"$', r"\1", (match["name"] or "").strip())
+        return MailSender(name, match["address"])
+
+    def get_smtp_port(self) -> int:
+        return self.smtp_port or (465 if self.smtp_security == "tls" else 587)

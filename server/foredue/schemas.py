@@ -45,7 +45,17 @@ class DevicePlatform(StrEnum):
 
 def normalize_email(value: str) -> str:
     address = validate_email(value.strip(), check_deliverability=False, allow_smtputf8=False)
+    # Some mail servers decode an RFC 2047 encoded word, and would deliver to another address.
+    if "=?" in address.local_part:
+        raise ValueError("the part before the @-sign must not contain '=?'")
     return f"{address.ascii_local_part}@{address.ascii_domain}".lower()
+
+
+def format_email(address: str) -> str:
+    """Convert the domain of a normalized address from Punycode to Unicode."""
+    if "xn--" not in address:
+        return address
+    return validate_email(address, check_deliverability=False).normalized
 
 
 def format_timestamp(value: datetime) -> str:
@@ -58,6 +68,7 @@ Email = Annotated[
     AfterValidator(normalize_email),
     WithJsonSchema({"type": "string", "format": "email", "maxLength": 320}),
 ]
+DisplayedEmail = Annotated[str, PlainSerializer(format_email, when_used="json")]
 Timestamp = Annotated[
     datetime,
     PlainSerializer(format_timestamp, when_used="json"),

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from foredue.schemas import Email, Schema, Timestamp
+from foredue.schemas import DisplayedEmail, Email, Schema, Timestamp
 
 
 class MemberRole(StrEnum):
@@ -14,13 +14,13 @@ class MemberRole(StrEnum):
 class FamilyMember(Schema):
     user_id: UUID
     display_name: str
-    email: str
+    email: DisplayedEmail
     role: MemberRole
 
 
 class PendingInvite(Schema):
     id: UUID
-    email: str
+    email: DisplayedEmail
     invited_at: Timestamp
     expires_at: Timestamp
 
@@ -40,7 +40,7 @@ class ReceivedInvite(Schema):
 
     id: UUID
     inviter_name: str | None
-    inviter_email: str | None
+    inviter_email: DisplayedEmail | None
     inviter_email_verified: bool = Field(
         description="False means that anyone could have registered the inviter's address."
     )

@@ -1,10 +1,12 @@
 """Mail that is stored with the transaction that causes it, and retried until it is sent."""
 
+import asyncio
 import logging
+from collections.abc import Sequence
 from dataclasses import asdict
 from datetime import timedelta
 
-from sqlmodel import col, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.config import Settings
@@ -12,7 +14,7 @@ from foredue.database import get_current_time
 from foredue.mail.models import QueuedMail
 from foredue.mail.smtp import try_send_mail
 from foredue.mail.templates import Mail, render_mail
-from foredue.schemas import Language
+from foredue.schemas import Language, format_email
 from foredue.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -21,6 +23,10 @@ FIRST_RETRY_DELAY = timedelta(seconds=2)
 MAX_RETRY_DELAY = timedelta(hours=1)
 # With the delays above, about three days.
 MAX_ATTEMPTS = 84
+MAX_PARALLEL_DELIVERIES = 8
+POLL_INTERVAL_SECONDS = 2
+# Longer than the sum of one delivery's timeouts. A killed worker's messages are due again after it.
+LEASE_DURATION = timedelta(minutes=10)
 
 
 def queue_mail(
@@ -28,7 +34,7 @@ def queue_mail(
 ) -> None:
     # Collapsing whitespace stops a display name from forging paragraphs.
     name = " ".join(actor.display_name.split())
-    mail = render_mail(template_name, address, language, name=name, email=actor.email)
+    mail = render_mail(template_name, address, language, name=name, email=format_email(actor.email))
     db.add(QueuedMail(actor_id=actor.id, **asdict(mail)))
 
 
@@ -37,24 +43,51 @@ def queue_notice(db: AsyncSession, template_name: str, *, actor: User, recipient
 
 
 async def send_queued_mail(db: AsyncSession, settings: Settings) -> None:
-    """Send what is due, one transaction per mail. SKIP LOCKED gives each mail to one worker."""
-    select_next = (
-        select(QueuedMail)
-        .where(QueuedMail.next_attempt_at <= get_current_time())
-        .order_by(col(QueuedMail.next_attempt_at))
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    while queued := (await db.exec(select_next)).first():
-        queued.attempts += 1
-        if await try_send_mail(settings, Mail(queued.recipient, queued.subject, queued.body)):
-            await db.delete(queued)
-        elif queued.attempts >= MAX_ATTEMPTS:
-            logger.error("Mail %s was dropped after %d attempts", queued.id, queued.attempts)
-            await db.delete(queued)
-        else:
-            queued.next_attempt_at = get_current_time() + get_retry_delay(queued.attempts)
+    """Send what is due, several messages at a time, so that a slow one delays no other."""
+    queued_by_delivery: dict[asyncio.Task[bool], QueuedMail] = {}
+    while True:
+        for queued in await lease_due_mail(db, MAX_PARALLEL_DELIVERIES - len(queued_by_delivery)):
+            mail = Mail(queued.recipient, queued.subject, queued.body)
+            queued_by_delivery[asyncio.create_task(try_send_mail(settings, mail))] = queued
         await db.commit()
+        if not queued_by_delivery:
+            return
+        finished_deliveries, _ = await asyncio.wait(
+            queued_by_delivery, timeout=POLL_INTERVAL_SECONDS, return_when=asyncio.FIRST_COMPLETED
+        )
+        for delivery in finished_deliveries:
+            await record_attempt(db, queued_by_delivery.pop(delivery), is_sent=delivery.result())
+
+
+async def lease_due_mail(db: AsyncSession, max_count: int) -> Sequence[QueuedMail]:
+    """Postpone and return due messages. SKIP LOCKED gives each message to one worker."""
+    now = get_current_time()
+    result = await db.exec(
+        select(QueuedMail)
+        .where(QueuedMail.next_attempt_at <= now)
+        .order_by(col(QueuedMail.next_attempt_at))
+        .limit(max_count)
+        .with_for_update(skip_locked=True)
+        .execution_options(populate_existing=True)
+    )
+    due_mail = result.all()
+    for queued in due_mail:
+        queued.attempts += 1
+        queued.next_attempt_at = now + LEASE_DURATION
+    return due_mail
+
+
+async def record_attempt(db: AsyncSession, queued: QueuedMail, *, is_sent: bool) -> None:
+    is_this_mail = col(QueuedMail.id) == queued.id
+    if not is_sent and queued.attempts < MAX_ATTEMPTS:
+        next_attempt_at = get_current_time() + get_retry_delay(queued.attempts)
+        await db.exec(
+            update(QueuedMail).where(is_this_mail).values(next_attempt_at=next_attempt_at)
+        )
+        return
+    if not is_sent:
+        logger.error("Mail %s was dropped after %d attempts", queued.id, queued.attempts)
+    await db.exec(delete(QueuedMail).where(is_this_mail))
 
 
 def get_retry_delay(attempts: int) -> timedelta:

@@ -1,40 +1,71 @@
+"""Builds one message and delivers it to the SMTP server."""
+
 import logging
-from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.charset import QP, Charset
+from email.header import Header
+from email.message import Message
+from email.utils import formataddr, formatdate, make_msgid
 
 import aiosmtplib
 
-from foredue.config import Settings
+from foredue.config import MailSender, Settings
 from foredue.mail.templates import Mail
 
 logger = logging.getLogger(__name__)
 
-SMTP_TIMEOUT_SECONDS = 10
+COMMAND_TIMEOUT_SECONDS = 20
+# A server may scan a message before it acknowledges it, and a retry would deliver a second copy.
+DELIVERY_TIMEOUT_SECONDS = 120
+
+BODY_CHARSET = Charset("utf-8")
+BODY_CHARSET.body_encoding = QP
+
+
+def build_message(sender: MailSender, mail: Mail) -> bytes:
+    # `EmailMessage` decodes encoded words in an address, and drops a space when it folds a subject.
+    message = Message()
+    message["From"] = formataddr(sender)
+    message["To"] = mail.recipient
+    message["Subject"] = Header(mail.subject, header_name="Subject").encode()
+    message["Date"] = formatdate()
+    message["Message-ID"] = make_msgid(domain=sender.address.rpartition("@")[2])
+    message.set_payload(mail.body, BODY_CHARSET)
+    return message.as_bytes()
+
+
+async def send_mail(settings: Settings, mail: Mail) -> None:
+    message = build_message(settings.smtp_from, mail)
+    async with aiosmtplib.SMTP(
+        hostname=settings.smtp_host,
+        port=settings.get_smtp_port(),
+        username=settings.smtp_username,
+        password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
+        use_tls=settings.smtp_security == "tls",
+        start_tls=settings.smtp_security == "starttls",
+        timeout=COMMAND_TIMEOUT_SECONDS,
+    ) as client:
+        await client.sendmail(
+            settings.smtp_from.address, [mail.recipient], message, timeout=DELIVERY_TIMEOUT_SECONDS
+        )
 
 
 async def try_send_mail(settings: Settings, mail: Mail) -> bool:
-    """Return whether the SMTP server accepted `mail`."""
-    message = EmailMessage()
-    message["From"] = settings.smtp_from
-    message["To"] = mail.recipient
-    message["Subject"] = mail.subject
-    message["Date"] = formatdate()
-    message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
-    message.set_content(mail.body, cte="quoted-printable")
+    """Return whether the SMTP server accepted `mail`. No message can make it raise."""
     try:
-        await aiosmtplib.send(
-            message,
-            recipients=[mail.recipient],
-            hostname=settings.smtp_host,
-            port=settings.smtp_port,
-            username=settings.smtp_username,
-            password=settings.smtp_password.get_secret_value() if settings.smtp_password else None,
-            use_tls=settings.smtp_security == "tls",
-            start_tls=settings.smtp_security == "starttls",
-            timeout=SMTP_TIMEOUT_SECONDS,
-        )
-    except (aiosmtplib.SMTPException, OSError) as error:
-        # The server's reply may quote the address, so only the type is logged.
-        logger.warning("Mail was not sent: %s", type(error).__name__)
+        await send_mail(settings, mail)
+    except Exception as error:
+        logger.warning("Mail was not sent: %s", describe_smtp_error(error))
         return False
     return True
+
+
+def describe_smtp_error(error: Exception) -> str:
+    """Describe `error` for the log, without any text that may quote the recipient."""
+    name = type(error).__name__
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return f"{name}: status {error.recipients[0].code}"
+    if isinstance(error, aiosmtplib.SMTPResponseException):
+        return f"{name}: status {error.code}"
+    if isinstance(error, OSError | aiosmtplib.SMTPException):
+        return f"{name}: {error}"
+    return name

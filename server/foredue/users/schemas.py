@@ -10,6 +10,7 @@ from foredue.schemas import (
     WITHOUT_NUL,
     CurrencyCode,
     DevicePlatform,
+    DisplayedEmail,
     Language,
     Name,
     Schema,
@@ -28,7 +29,7 @@ class Theme(StrEnum):
 
 class UserResponse(Schema):
     id: UUID
-    email: str
+    email: DisplayedEmail
     email_verified: bool
     display_name: str
     locale: Language = Field(description="The language of mail to this user.")

@@ -1,0 +1,94 @@
+import asyncio
+import threading
+from datetime import timedelta
+
+import pytest
+
+from foredue.mail import queue, smtp
+from tests.support.api import generate_email, read_error
+from tests.support.ports import find_free_port
+from tests.support.waiting import wait_until
+
+INSERT_MAIL = """
+    INSERT INTO queued_mail (id, actor_id, recipient, subject, body, attempts, next_attempt_at)
+    VALUES (gen_random_uuid(), %s, %s, 'Subject', 'Body', 0, now() - interval '1 hour')
+"""
+
+
+@pytest.fixture
+def slow_address(mailbox):
+    address = generate_email()
+    mailbox.acknowledgement_events[address] = threading.Event()
+    yield address
+    mailbox.acknowledgement_events[address].set()
+
+
+async def test_address_with_an_encoded_word_cannot_be_invited(owner):
+    response = await owner.post("/family/invites", email="=?utf-8?q?=0d=0a?=@example.com")
+
+    assert read_error(response) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize("recipient", ["=?utf-8?q?=0d=0a?=@example.com", "a\r\nb@example.com", "ü"])
+async def test_malformed_message_does_not_block_the_queue(owner, mailbox, run_sql, recipient):
+    run_sql(INSERT_MAIL, [owner.id, recipient])
+    email = generate_email()
+
+    await owner.create_invite(email)
+
+    assert (await mailbox.wait_for_message(email))["To"] == email
+    run_sql("DELETE FROM queued_mail WHERE recipient = %s", [recipient])
+
+
+async def test_unacknowledged_message_does_not_delay_later_ones(owner, mailbox, slow_address):
+    await owner.create_invite(slow_address)
+    await mailbox.wait_for_message(slow_address)
+    email = generate_email()
+
+    await owner.create_invite(email)
+
+    async with asyncio.timeout(20):
+        assert (await mailbox.wait_for_message(email))["To"] == email
+
+
+async def test_message_acknowledged_after_the_command_timeout_is_sent_once(
+    owner, mailbox, slow_address, run_sql, monkeypatch
+):
+    monkeypatch.setattr(smtp, "COMMAND_TIMEOUT_SECONDS", 1)
+    await owner.create_invite(slow_address)
+    await mailbox.wait_for_message(slow_address)
+
+    await asyncio.sleep(1.5)
+    mailbox.acknowledgement_events[slow_address].set()
+
+    await wait_until(lambda: not run_sql("SELECT id FROM queued_mail"))
+    assert len(mailbox.list_messages(slow_address)) == 1
+
+
+async def test_four_senders_without_the_job_lock_send_each_mail_once(run_job, owner, mailbox):
+    emails = [generate_email() for _ in range(5)]
+    for email in emails:
+        await owner.create_invite(email)
+
+    await asyncio.gather(*(run_job(queue.send_queued_mail) for _ in range(4)))
+
+    await wait_until(lambda: all(mailbox.list_messages(email) for email in emails))
+    assert [len(mailbox.list_messages(email)) for email in emails] == [1] * 5
+
+
+async def test_undeliverable_mail_is_dropped_after_its_last_attempt(
+    owner, settings, run_sql, monkeypatch, caplog
+):
+    monkeypatch.setattr(settings, "smtp_port", find_free_port())
+    monkeypatch.setattr(queue, "MAX_ATTEMPTS", 1)
+
+    await owner.create_invite(generate_email())
+
+    await wait_until(lambda: not run_sql("SELECT id FROM queued_mail"))
+    assert "dropped after 1 attempts" in caplog.text
+
+
+def test_retries_span_about_three_days():
+    delays = [queue.get_retry_delay(attempts) for attempts in range(1, queue.MAX_ATTEMPTS)]
+
+    assert sum(delays, timedelta()).days == 3
