@@ -10,6 +10,7 @@ export function createFakeLocale(initialPreferences: Partial<LocalePreferences> 
   let preferences: LocalePreferences = {
     languageTags: ['en-GB'],
     currency: 'EUR',
+    regionCode: 'GB',
     firstWeekday: 1,
     ...initialPreferences,
   };

@@ -7,7 +7,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
 import { Badge, type BadgeProps, Column, Icon, Row, RowFrame, Text } from '../design-system';
-import { CategoryTile } from './CategoryTile';
+import { ItemMark } from './ItemMark';
 
 interface ItemRowLayoutProps {
   item: Item;
@@ -35,7 +35,7 @@ export function ItemRowLayout({ item, subtitle, badge, hidesAmount, onPress }: I
 
   return (
     <RowFrame label={label.filter(Boolean).join(', ')} onPress={onPress}>
-      <CategoryTile category={item.category} />
+      <ItemMark item={item} />
       <Column fill style={styles.lines}>
         <Row wrap align="flex-start" style={styles.details}>
           <Text variant="bodyBold" numberOfLines={2} style={styles.name}>

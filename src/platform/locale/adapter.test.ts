@@ -11,18 +11,19 @@ jest.mock('expo-localization', () => ({
 
 function setDevice(firstWeekday: number | null): void {
   (getLocales as jest.Mock).mockReturnValue([
-    { languageTag: 'sk-CZ', currencyCode: 'CZK' },
+    { languageTag: 'sk-CZ', currencyCode: 'CZK', regionCode: 'CZ' },
     { languageTag: 'en-US', currencyCode: 'USD' },
   ]);
   (getCalendars as jest.Mock).mockReturnValue([{ firstWeekday }]);
 }
 
-test("reports every language, the first one's currency, and Sunday as 0", () => {
+test("reports every language, the first one's currency and region, and Sunday as 0", () => {
   setDevice(1);
 
   expect(createLocaleAdapter().getPreferences()).toEqual({
     languageTags: ['sk-CZ', 'en-US'],
     currency: 'CZK',
+    regionCode: 'CZ',
     firstWeekday: 0,
   });
 });

@@ -11,6 +11,7 @@ export function createLocaleAdapter(): Locale {
       return {
         languageTags: locales.map((locale) => locale.languageTag),
         currency: locales[0].currencyCode,
+        regionCode: locales[0].regionCode,
         firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
       };
     },

@@ -3,6 +3,8 @@ export interface LocalePreferences {
   languageTags: string[];
   /** ISO 4217 code of the region's currency; null when the device names no region. */
   currency: string | null;
+  /** ISO 3166 code; null when the device names no region. */
+  regionCode: string | null;
   /** 0 is Sunday. */
   firstWeekday: number;
 }

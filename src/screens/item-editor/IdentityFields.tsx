@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { Chip, ChipGroup, Column, TextField, type TextFieldProps } from '@/components/design-system';
 import { hasVehiclePlate, selectSuggestion } from '@/domain/itemForm';
-import { listSuggestions, listUsedValues } from '@/domain/suggestions';
-import { useItems } from '@/hooks/items/useItems';
+import { listSuggestions } from '@/domain/suggestions';
+import { useSubjectNames } from '@/hooks/items/useSubjects';
+import { useRegionCode } from '@/hooks/useRegionCode';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES } from '@/theme';
 
@@ -16,10 +17,16 @@ export function IdentityFields({
 }: ItemFormProps & { showsSuggestions: boolean }): ReactElement {
   const { values, errors, onChange } = form;
   const { t } = useLocalizer();
+  const regionCode = useRegionCode();
   const [hasUsedSuggestion, setHasUsedSuggestion] = useState(false);
   const suggestions =
     showsSuggestions && (!hasUsedSuggestion || values.name === '')
-      ? listSuggestions(values.name, values.kind, (category) => t(`common.categories.${category}`))
+      ? listSuggestions({
+          text: values.name,
+          kind: values.kind,
+          regionCode,
+          getCategoryName: (category) => t(`common.categories.${category}`),
+        })
       : [];
 
   return (
@@ -78,8 +85,8 @@ interface ReusableFieldProps extends ItemFormProps, Pick<TextFieldProps, 'autoCa
 /** Offers the values of the user's other items, so that one person or vehicle keeps one spelling. */
 function ReusableField({ name, values, errors, onChange, ...inputProps }: ReusableFieldProps): ReactElement {
   const { t } = useLocalizer();
-  const { data: items = [] } = useItems();
-  const usedValues = values[name] === '' ? listUsedValues(items, name) : [];
+  const subjectNames = useSubjectNames(name === 'holderName' ? 'person' : 'vehicle');
+  const usedValues = values[name] === '' ? subjectNames : [];
   return (
     <Column gap="xs">
       <TextField
