@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const INTEGRATION_TEST_PATTERN = '\\.integration\\.test\\.tsx?$';
-const ES_MODULE_PACKAGES = ['mrz', 'make-plural', '@shopify/flash-list'];
+const ES_MODULE_PACKAGES = ['mrz', 'make-plural', '@shopify/flash-list', '@exodus/bytes', 'saxen'];
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],

@@ -14,3 +14,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 72 }),
 }));
+
+// @exodus/bytes takes Node's Buffer as proof of a complete TextDecoder, but the preset installs Expo's, which knows only
+// UTF-8. A phone has no Buffer, so the library uses its own decoders there.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const expoTextDecoder = globalThis.TextDecoder;
+  globalThis.TextDecoder = require('node:util').TextDecoder;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.TextDecoder = expoTextDecoder;
+  return library;
+});

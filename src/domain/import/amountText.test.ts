@@ -11,11 +11,31 @@ describe('splitAmount', () => {
     ['$.50', '.50', '$'],
     ['￥３０', '30', '¥'],
     ['12', '12', ''],
+    ['+£1', '1', '£'],
+    ['12.00 CR', '12.00', ''],
+    ['$5 CAD', '5', 'CAD'],
+    ['$ -', '0', '$'],
   ])('splits %s into %s and %s', (text, number, symbol) => {
-    expect(splitAmount(text)).toEqual({ number, symbol });
+    expect(splitAmount(text)).toEqual({ number, symbol, isNegative: false });
   });
 
-  test.each(['-5', '€-5', '(5.00)', '5%', '9.8E+02', '10-12', '12/month', 'about 12', '€5 USD', 'free'])(
+  test.each([
+    '-5,00',
+    '−5,00 €',
+    '€-5,00',
+    '-€5,00',
+    '- 5,00',
+    '5,00-',
+    '5,00- €',
+    '(5,00)',
+    '$(5,00)',
+    '5,00 DR',
+    '5,00(Dr)',
+  ])('reads %s as negative', (text) => {
+    expect(splitAmount(text)).toMatchObject({ number: '5,00', isNegative: true });
+  });
+
+  test.each(['--5', '-5-', '(-5)', '5%', '9.8E+02', '10-12', '12/month', 'about 12', '€5 USD', 'free'])(
     'refuses %s',
     (text) => {
       expect(splitAmount(text)).toBeNull();

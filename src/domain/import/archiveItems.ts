@@ -80,7 +80,7 @@ export function parseArchiveManifest(json: unknown): ImportEntry[] {
   if (!envelope) throw new ImportError('unknownArchive');
   if (envelope.version > ARCHIVE_VERSION) throw new ImportError('newerArchive');
   const records = z.array(z.record(z.unknown())).safeParse(envelope.items).data;
-  if (!records) throw new ImportError('damagedArchive');
+  if (!records) throw new ImportError('damagedFile');
   if (records.length === 0) throw new ImportError('noRows');
 
   return records.map((record, index) => {

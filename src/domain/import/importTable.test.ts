@@ -40,13 +40,13 @@ test('leaves HTML entities in a spreadsheet as typed', () => {
 test('refuses text in a Windows code page', () => {
   const bytes = Uint8Array.from(Buffer.from('Name;Fällig\nMiete;01.02.2027', 'latin1'));
 
-  expect(() => readImportTable(bytes)).toThrow(expect.objectContaining({ code: 'notUtf8' }));
+  expect(() => readImportTable(bytes)).toThrow(expect.objectContaining({ code: 'wrongEncoding' }));
 });
 
 test('refuses UTF-16 without a byte order mark', () => {
   const bytes = Uint8Array.from(Buffer.from('Name,Due\nRent,2027-02-01', 'utf16le'));
 
-  expect(() => readImportTable(bytes)).toThrow(expect.objectContaining({ code: 'notUtf8' }));
+  expect(() => readImportTable(bytes)).toThrow(expect.objectContaining({ code: 'wrongEncoding' }));
 });
 
 test('names the row of an unclosed quotation mark', () => {

@@ -22,7 +22,7 @@ function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
-    throw new ImportError('notUtf8', {}, { cause });
+    throw new ImportError('wrongEncoding', {}, { cause });
   }
 }
 
@@ -46,7 +46,7 @@ function cleanCell(cell: string, headerKey: string | undefined, format: TableFor
 export function readImportTable(bytes: Uint8Array): ImportTable {
   const text = decodeText(bytes);
   // The server cannot store NUL, and no UTF-8 table contains it.
-  if (text.includes('\0')) throw new ImportError('notUtf8');
+  if (text.includes('\0')) throw new ImportError('wrongEncoding');
 
   const { headers, rows } = JSON_START_PATTERN.test(text) ? readJsonTable(text) : readCsvTable(text);
   if (rows.length === 0) throw new ImportError('noRows');

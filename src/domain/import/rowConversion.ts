@@ -88,7 +88,7 @@ function readCurrency(values: RowValues, amountSymbol: string, conventions: Impo
 function readPrice(values: RowValues, conventions: ImportConventions): Partial<ItemFields> {
   if (values.amount === '') return {};
   const amount = splitAmount(values.amount);
-  if (!amount) throw new RowError('invalidAmount', values.amount);
+  if (!amount || amount.isNegative) throw new RowError('invalidAmount', values.amount);
   const currency = readCurrency(values, amount.symbol, conventions);
   const amountMinor = parseImportedAmount(amount.number, currency, conventions.decimalSeparator);
   if (amountMinor === null) throw new RowError('invalidAmount', values.amount);

@@ -1,11 +1,11 @@
 import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8 } from 'fflate';
-import { unzipRaw, type ZipEntry } from 'unzipit';
 import { z } from 'zod/v3';
 
 import { CHECKSUMS_PATH, MANIFEST_PATH } from '@/domain/export/archiveManifest';
 import { parseArchiveManifest } from '@/domain/import/archiveItems';
 import { ImportError } from '@/domain/import/errors';
+import { type ByteSource, listZipEntries, readZipEntry, type ZipEntry } from '@/domain/import/files/zipReader';
 import type { ImportEntry } from '@/domain/import/types';
 import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
 import type { FilePath, Files } from '@/platform/files/types';
@@ -31,18 +31,11 @@ export async function isZipFile(files: ArchiveFiles, path: FilePath): Promise<bo
 }
 
 function throwDamagedArchive(cause?: unknown): never {
-  throw new ImportError('damagedArchive', {}, { cause });
+  throw new ImportError('damagedFile', {}, { cause });
 }
 
-/**
- * Finds entries through the ZIP's central directory and reads them on demand. fflate's streaming reader searches
- * the data for the next header instead, which cuts short a PDF that contains those four bytes.
- */
-async function listZipEntries(files: ArchiveFiles, path: FilePath): Promise<Map<string, ZipEntry>> {
-  const { entries } = await unzipRaw({
-    getLength: () => files.getSize(path),
-    read: (offset, length) => files.readChunk(path, offset, length),
-  }).catch(throwDamagedArchive);
+async function mapZipEntries(source: ByteSource): Promise<Map<string, ZipEntry>> {
+  const entries = await listZipEntries(source);
   // An archive that was unpacked and compressed again has a top directory, and on macOS decomposed letters.
   const manifestName = entries.find(({ name }) => name.split('/').at(-1) === MANIFEST_PATH)?.name ?? MANIFEST_PATH;
   const topDirectory = manifestName.slice(0, -MANIFEST_PATH.length);
@@ -50,15 +43,12 @@ async function listZipEntries(files: ArchiveFiles, path: FilePath): Promise<Map<
 }
 
 /** An archive without the checksum entry is read unverified. */
-async function readChecksums(entry: ZipEntry | undefined): Promise<Checksums> {
-  return entry ? checksumsSchema.parse(JSON.parse(strFromU8(await readEntry(entry)))) : {};
+async function readChecksums(source: ByteSource, entry: ZipEntry | undefined): Promise<Checksums> {
+  return entry ? checksumsSchema.parse(JSON.parse(strFromU8(await readEntry(source, entry)))) : {};
 }
 
-async function readEntry(entry: ZipEntry, expectedCrc32?: number): Promise<Uint8Array> {
-  if (entry.size > MAX_ENTRY_SIZE_BYTES) {
-    throw new Error(`size of ${entry.name} must be at most ${MAX_ENTRY_SIZE_BYTES}, got ${entry.size}`);
-  }
-  const bytes = new Uint8Array(await entry.arrayBuffer());
+async function readEntry(source: ByteSource, entry: ZipEntry, expectedCrc32?: number): Promise<Uint8Array> {
+  const bytes = await readZipEntry(source, entry, MAX_ENTRY_SIZE_BYTES);
   // crc-32 returns a signed integer.
   const crc32 = calculateCrc32(bytes) >>> 0;
   if (expectedCrc32 !== undefined && crc32 !== expectedCrc32) {
@@ -67,25 +57,29 @@ async function readEntry(entry: ZipEntry, expectedCrc32?: number): Promise<Uint8
   return bytes;
 }
 
-async function readManifest(entry: ZipEntry, checksums: Checksums): Promise<unknown> {
-  return JSON.parse(strFromU8(await readEntry(entry, checksums[MANIFEST_PATH])));
+async function readManifest(source: ByteSource, entry: ZipEntry, checksums: Checksums): Promise<unknown> {
+  return JSON.parse(strFromU8(await readEntry(source, entry, checksums[MANIFEST_PATH])));
 }
 
 /** Validates the manifest and checks that each PDF is present. Throws `ImportError`. */
 export async function openArchive(files: ArchiveFiles, path: FilePath): Promise<ArchiveReader> {
-  const zipEntries = await listZipEntries(files, path);
+  const source: ByteSource = {
+    sizeBytes: await files.getSize(path),
+    read: (offset, length) => files.readChunk(path, offset, length),
+  };
+  const zipEntries = await mapZipEntries(source);
   const getZipEntry = (name: string): ZipEntry | undefined => zipEntries.get(name.normalize());
   const manifestEntry = getZipEntry(MANIFEST_PATH);
   if (!manifestEntry) {
     const isWorkbook = [...zipEntries.keys()].some((name) => WORKBOOK_ENTRY_PATTERN.test(name));
-    throw new ImportError(isWorkbook ? 'workbook' : 'unknownArchive');
+    throw new ImportError(isWorkbook ? 'unsupportedWorkbook' : 'unknownArchive');
   }
 
-  const checksums = await readChecksums(getZipEntry(CHECKSUMS_PATH)).catch(throwDamagedArchive);
-  const entries = parseArchiveManifest(await readManifest(manifestEntry, checksums).catch(throwDamagedArchive));
+  const checksums = await readChecksums(source, getZipEntry(CHECKSUMS_PATH)).catch(throwDamagedArchive);
+  const entries = parseArchiveManifest(await readManifest(source, manifestEntry, checksums).catch(throwDamagedArchive));
   for (const { rowNumber, fields, attachments } of entries) {
     const isComplete = attachments.every(
-      (pdf) => getZipEntry(pdf.path)?.size === pdf.sizeBytes && pdf.sizeBytes <= MAX_PDF_SIZE_BYTES,
+      (pdf) => getZipEntry(pdf.path)?.sizeBytes === pdf.sizeBytes && pdf.sizeBytes <= MAX_PDF_SIZE_BYTES,
     );
     if (!isComplete) throw new ImportError('damagedPdf', { rowNumber, name: fields.name });
   }
@@ -93,6 +87,6 @@ export async function openArchive(files: ArchiveFiles, path: FilePath): Promise<
   return {
     entries,
     readPdf: async (pdfPath) =>
-      readEntry(getZipEntry(pdfPath) ?? throwDamagedArchive(), checksums[pdfPath]).catch(throwDamagedArchive),
+      readEntry(source, getZipEntry(pdfPath) ?? throwDamagedArchive(), checksums[pdfPath]).catch(throwDamagedArchive),
   };
 }

@@ -251,7 +251,7 @@ describe('an archive', () => {
   test('with one changed digit in an amount is refused', async () => {
     const bytes = await exportCorruptArchive('85000', '95000');
 
-    await expect(importArchive(device, bytes)).rejects.toMatchObject({ code: 'damagedArchive' });
+    await expect(importArchive(device, bytes)).rejects.toMatchObject({ code: 'damagedFile' });
   });
 
   test('with one changed byte in a PDF that still opens names its item', async () => {
@@ -264,11 +264,11 @@ describe('an archive', () => {
   });
 
   test.each([
-    { fault: 'is cut short', bytes: STORED_ARCHIVE.slice(0, -40), error: { code: 'damagedArchive' } },
+    { fault: 'is cut short', bytes: STORED_ARCHIVE.slice(0, -40), error: { code: 'damagedFile' } },
     {
       fault: 'is an Excel workbook',
       bytes: zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }),
-      error: { code: 'workbook' },
+      error: { code: 'unsupportedWorkbook' },
     },
     { fault: 'has no manifest', bytes: zipSync({ 'photo.jpg': strToU8('JFIF') }), error: { code: 'unknownArchive' } },
     {

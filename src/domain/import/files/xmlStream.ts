@@ -1,0 +1,66 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { Parser } from 'saxen';
+
+import { ImportError } from '../errors';
+import type { ProgressCallback } from './progress';
+import { type ByteSource, streamZipEntry, type ZipEntry } from './zipReader';
+
+const MAX_XML_SIZE_BYTES = 64 * 1024 * 1024;
+/** saxen scans an incomplete tag or text again with each chunk, so its length is bounded. */
+const MAX_TOKEN_SIZE_BYTES = 1024 * 1024;
+/** Deeper than any workbook. saxen keeps the open elements on a stack. */
+const MAX_DEPTH = 64;
+
+/** Names come without their namespace prefix. */
+export interface XmlListener {
+  onOpen(name: string, getAttribute: (name: string) => string | undefined): void;
+  onClose?(name: string): void;
+  onText?(text: string): void;
+  /** Asked after each chunk. */
+  isDone?(): boolean;
+}
+
+function removePrefix(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
+}
+
+/** Parses an XML entry of a ZIP as a stream. Rejects with `ImportError`. */
+export async function streamXmlEntry(
+  source: ByteSource,
+  entry: ZipEntry,
+  listener: XmlListener,
+  onProgress?: ProgressCallback,
+): Promise<void> {
+  if (entry.sizeBytes > MAX_XML_SIZE_BYTES) throw new ImportError('contentTooLarge');
+  const decoder = new TextDecoder();
+  let tokenSizeBytes = 0;
+  let depth = 0;
+  const parser = new Parser()
+    .on('openTag', (name, getAttributes, decode) => {
+      tokenSizeBytes = 0;
+      depth += 1;
+      if (depth > MAX_DEPTH) throw new ImportError('damagedFile');
+      listener.onOpen(removePrefix(name), (attributeName) => {
+        const value = getAttributes()[attributeName];
+        return value && decode(value);
+      });
+    })
+    .on('closeTag', (name) => {
+      depth -= 1;
+      listener.onClose?.(removePrefix(name));
+    })
+    .on('text', (text, decode) => listener.onText?.(decode(text)))
+    .on('cdata', (text) => listener.onText?.(text))
+    .on('error', (cause) => {
+      throw new ImportError('damagedFile', {}, { cause });
+    });
+
+  await streamZipEntry(source, entry, async (chunk, fraction) => {
+    if (tokenSizeBytes > MAX_TOKEN_SIZE_BYTES) throw new ImportError('contentTooLarge');
+    tokenSizeBytes += chunk.length;
+    parser.write(decoder.decode(chunk, { stream: true }));
+    await onProgress?.(fraction);
+    return listener.isDone?.() ? 'stop' : undefined;
+  });
+  if (!listener.isDone?.()) parser.end();
+}
