@@ -5,6 +5,7 @@ import { createFakeAppearance } from './appearance';
 import { createFakeAppState } from './appState';
 import { createFakeBackgroundTask } from './backgroundTask';
 import { createFakeCamera } from './camera';
+import { createFakeClipboard } from './clipboard';
 import { createFakeClock } from './clock';
 import { createFakeDatePicker } from './datePicker';
 import { createFakeDevice } from './device';
@@ -15,6 +16,7 @@ import { createFakeHaptics } from './haptics';
 import { createFakeIds } from './ids';
 import { createFakeImages } from './images';
 import { createFakeKeyValueStore } from './keyValueStore';
+import { createFakeLinks } from './links';
 import { createFakeLocale } from './locale';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
@@ -43,6 +45,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
     appState: createFakeAppState(),
     backgroundTask: createFakeBackgroundTask(),
     camera: createFakeCamera({ files }),
+    clipboard: createFakeClipboard(),
     clock,
     datePicker: createFakeDatePicker(),
     device: createFakeDevice(),
@@ -53,6 +56,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
     ids: createFakeIds(),
     images: createFakeImages({ files }),
     keyValueStore,
+    links: createFakeLinks(),
     locale: createFakeLocale(),
     logger: createLoggerAdapter({ clock, keyValueStore }),
     network,

@@ -9,15 +9,20 @@ export type PrintFault = 'failure' | 'hang' | 'trailingBlankPage' | 'missingPage
 export interface FakePrinter extends Printer {
   /** Sets what goes wrong in the next print. */
   queueFault(fault: PrintFault): void;
+  /** The HTML of the last print, whose text the fake's PDF does not contain. */
+  getLastHtml(): string | undefined;
 }
 
 /** Builds a real PDF with one page for each base64 image, the only kind that iOS loads. */
 export function createFakePrinter({ files }: { files: Files }): FakePrinter {
   const faults: PrintFault[] = [];
+  let lastHtml: string | undefined;
 
   return {
     queueFault: (fault) => void faults.push(fault),
+    getLastHtml: () => lastHtml,
     async printPdf({ html, pageSize: { width, height }, destination }) {
+      lastHtml = html;
       const fault = faults.shift();
       if (fault === 'hang') return new Promise(() => undefined);
       if (fault === 'failure') throw new Error('An error occurred while writing the PDF data');

@@ -7,11 +7,13 @@ import type { Platform } from '@/platform/types';
 import { createFakeAppearance } from '../fakes/appearance';
 import { createFakeAppState } from '../fakes/appState';
 import { createFakeBackgroundTask } from '../fakes/backgroundTask';
+import { createFakeClipboard } from '../fakes/clipboard';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDeviceLock } from '../fakes/deviceLock';
 import { createFakeHaptics } from '../fakes/haptics';
 import { createFakeImages } from '../fakes/images';
+import { createFakeLinks } from '../fakes/links';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createFakePrinter } from '../fakes/printer';
 import { createFakePush } from '../fakes/push';
@@ -42,6 +44,7 @@ export function createPreviewPlatform(apiUrl: string) {
     appState: createFakeAppState(),
     backgroundTask: createFakeBackgroundTask(),
     camera: createPreviewCamera({ files }),
+    clipboard: createFakeClipboard(),
     clock,
     datePicker: createPreviewDatePicker(),
     device: createFakeDevice(),
@@ -52,6 +55,7 @@ export function createPreviewPlatform(apiUrl: string) {
     ids: createIdsAdapter(),
     images: createFakeImages({ files }),
     keyValueStore,
+    links: createFakeLinks(),
     locale: createPreviewLocale(),
     logger: createLoggerAdapter({ clock, keyValueStore }),
     network,

@@ -2,6 +2,7 @@ import { createAppearanceAdapter } from './appearance/adapter';
 import { createAppStateAdapter } from './appState/adapter';
 import { createBackgroundTaskAdapter } from './backgroundTask/adapter';
 import { createCameraAdapter } from './camera/adapter';
+import { createClipboardAdapter } from './clipboard/adapter';
 import { createClockAdapter } from './clock/adapter';
 import { createDatePickerAdapter } from './datePicker/adapter';
 import { createDeviceAdapter } from './device/adapter';
@@ -12,6 +13,7 @@ import { createHapticsAdapter } from './haptics/adapter';
 import { createIdsAdapter } from './ids/adapter';
 import { createImagesAdapter } from './images/adapter';
 import { createKeyValueStoreAdapter } from './keyValueStore/adapter';
+import { createLinksAdapter } from './links/adapter';
 import { createLocaleAdapter } from './locale/adapter';
 import { createLoggerAdapter } from './logger/adapter';
 import { createNetworkAdapter } from './network/adapter';
@@ -37,6 +39,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     appState: createAppStateAdapter(),
     backgroundTask: createBackgroundTaskAdapter(),
     camera: createCameraAdapter(),
+    clipboard: createClipboardAdapter(),
     clock,
     datePicker: createDatePickerAdapter(),
     device: createDeviceAdapter(),
@@ -47,6 +50,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     ids: createIdsAdapter(),
     images: createImagesAdapter(),
     keyValueStore,
+    links: createLinksAdapter(),
     locale: createLocaleAdapter(),
     logger: createLoggerAdapter({ clock, keyValueStore }),
     network: createNetworkAdapter(),

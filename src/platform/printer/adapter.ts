@@ -4,12 +4,11 @@ import { deleteNativePath, moveNativeFile } from '@/platform/files/nativePaths';
 
 import type { Printer } from './types';
 
-const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
-
 export function createPrinterAdapter(): Printer {
   return {
-    async printPdf({ html, pageSize, destination }) {
-      const { uri } = await printToFileAsync({ html, ...pageSize, margins: NO_MARGINS });
+    async printPdf({ html, pageSize, margin = 0, destination }) {
+      const margins = { top: margin, right: margin, bottom: margin, left: margin };
+      const { uri } = await printToFileAsync({ html, ...pageSize, margins });
       await moveNativeFile(uri, destination);
     },
     deleteTemporaryFiles: () => deleteNativePath('cache/Print'),

@@ -2,8 +2,10 @@ import type { FilePath } from '@/platform/files/types';
 
 export interface PrintRequest {
   html: string;
-  /** In points. The page has no margins. */
+  /** In points. */
   pageSize: { width: number; height: number };
+  /** In points, 0 by default. Only iOS applies it; Android takes the `@page` margin of `html`. */
+  margin?: number;
   destination: FilePath;
 }
 

@@ -1,0 +1,11 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import type { Clipboard } from './types';
+
+export function createClipboardAdapter(): Clipboard {
+  return {
+    async copyText(text) {
+      await setStringAsync(text);
+    },
+  };
+}
