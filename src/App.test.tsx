@@ -26,7 +26,7 @@ const TIMEOUT = { timeout: 20_000 };
 let services;
 
 afterEach(async () => {
-  await services.session.close();
+  await services.session.suspendSession();
   services.today.stop();
 });
 
@@ -49,7 +49,7 @@ async function renderApp(itemOverrides = {}) {
   platform.network.setTransport(getTransport(server));
   services = await getAppServices(platform);
   const { token } = server.account;
-  await services.session.begin({ token, user: (await services.api.sdk.getCurrentUser({ auth: token })).data });
+  await services.session.startSession({ token, user: (await services.api.sdk.getCurrentUser({ auth: token })).data });
   const { items, sync } = services.session.store.getState().userServices;
   const item = await items.createItem({ ...GYM, ...itemOverrides });
   await sync.synchronize();

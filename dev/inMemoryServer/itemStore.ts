@@ -1,5 +1,6 @@
 import type { ChangeResult, ErrorCode, PullResponse } from '@/api/generated';
 import { DEFAULT_ITEM_FIELDS } from '@/domain/item';
+import { applyItemPatch } from '@/domain/itemPatch';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_REMINDER_DAYS } from '@/domain/limits';
 import { applyChanges, buildNewSnapshot } from '@/domain/sync/applyChanges';
 import type { ChangedFields, ItemChange, ItemSnapshot } from '@/domain/sync/types';
@@ -35,7 +36,7 @@ function isValid({ name = 'valid', notes = '', reminderDays = 0 }: ChangedFields
 function createRecord(userId: string, change: ItemChange): ItemRecord | undefined {
   const { kind, category, name, nextDate } = change.changedFields;
   if (!kind || !category || !name || !nextDate) return undefined;
-  const fields = { ...DEFAULT_ITEM_FIELDS, ...change.changedFields, kind, category, name, nextDate };
+  const fields = applyItemPatch({ ...DEFAULT_ITEM_FIELDS, kind, category, name, nextDate }, change.changedFields);
   const item = buildNewSnapshot({ id: change.itemId, ownerId: userId, updatedAt: change.updatedAt }, fields);
   return { item, fieldTimes: {}, revision: 0 };
 }

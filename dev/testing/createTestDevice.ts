@@ -49,7 +49,7 @@ export async function createTestDevice({ server, account, configurePlatform }: T
     },
     async signIn({ token }) {
       const { data: user } = await services.api.sdk.getCurrentUser({ auth: token });
-      await services.session.begin({ token, user });
+      await services.session.startSession({ token, user });
       await device.userServices.sync.synchronize();
     },
     async restart() {
@@ -57,7 +57,7 @@ export async function createTestDevice({ server, account, configurePlatform }: T
       services = await launchApp(platform);
     },
     async close() {
-      await services.session.close();
+      await services.session.suspendSession();
       services.today.stop();
     },
   };

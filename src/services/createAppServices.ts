@@ -1,43 +1,55 @@
-import { type ApiClient, createApiClient } from '@/api/client';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createApiClient } from '@/api/client';
 import type { Platform } from '@/platform/types';
 
-import { type AppLockService, createAppLockService } from './appLock/appLockService';
-import { type AuthService, createAuthService } from './auth/authService';
-import { createTokenRevoker, type TokenRevoker } from './auth/tokenRevoker';
-import { createLaunchIntentService, type LaunchIntentService } from './launchIntents/launchIntentService';
-import { createUserServices } from './session/createUserServices';
-import { createSessionManager, type SessionManager } from './session/sessionManager';
-import { createSettingsService, type SettingsService } from './settings/settingsService';
-import { createTodayService, type TodayService } from './today/todayService';
+import { createAppLockService } from './appLock/appLockService';
+import { createAuthService } from './auth/authService';
+import { createTokenRevoker } from './auth/tokenRevoker';
+import { createLaunchIntentService } from './launchIntents/launchIntentService';
+import { createUserServices, type UserServices } from './session/createUserServices';
+import { createSessionManager, type SessionManager, type SessionState } from './session/sessionManager';
+import { createSettingsService } from './settings/settingsService';
+import type { SharedServices } from './sharedServices';
+import { createJsonStore } from './storage/jsonStore';
+import { migrateStoredValues } from './storage/migrateStoredValues';
+import { createTodayService } from './today/todayService';
 
-/** The services that live as long as the process. `session` holds those of the signed-in user. */
-export interface AppServices {
-  platform: Platform;
-  api: ApiClient;
-  today: TodayService;
-  settings: SettingsService;
-  session: SessionManager;
-  auth: AuthService;
-  tokenRevoker: TokenRevoker;
-  appLock: AppLockService;
-  launchIntents: LaunchIntentService;
+export interface AppServices extends SharedServices {
+  /** Its store holds the services of the signed-in user. */
+  session: SessionManager & { store: StoreApi<SessionState<UserServices>> };
 }
 
 /** The composition root. It needs neither React nor a window. Call `session.restore()` next. */
 export async function createAppServices(platform: Platform): Promise<AppServices> {
   const api = createApiClient({ platform });
   const today = createTodayService({ platform });
-  const settings = await createSettingsService({ platform });
-  const appLock = await createAppLockService({ platform, settings });
+  const jsonStore = createJsonStore(platform);
+  await migrateStoredValues(jsonStore);
+  const settings = createSettingsService({ platform, jsonStore });
+  const appLock = createAppLockService({ platform, jsonStore, settings });
   const launchIntents = createLaunchIntentService({ platform, settings });
   const session = createSessionManager({
     platform,
+    jsonStore,
     api,
+    appLock,
     openUserSession: (userId) => createUserServices(services, userId),
   });
-  const auth = createAuthService({ platform, api, settings, session, appLock });
+  const auth = createAuthService({ platform, api, settings, session });
   const tokenRevoker = createTokenRevoker({ platform, api });
-  const services: AppServices = { platform, api, today, settings, session, auth, tokenRevoker, appLock, launchIntents };
+  const services: AppServices = {
+    platform,
+    api,
+    jsonStore,
+    today,
+    settings,
+    session,
+    auth,
+    tokenRevoker,
+    appLock,
+    launchIntents,
+  };
 
   await launchIntents.start();
   today.start();

@@ -12,7 +12,7 @@ export function SyncBanners(): ReactElement {
   const { phase, isOffline, errorCode, lastSyncedAt, progress, notices, synchronize } = useSyncStatus();
   const hasFailed = errorCode !== null && errorCode !== 'offline' && !isOffline;
   // Without this, the empty Dashboard of a new phone would look like an empty account.
-  const incompleteMessage = lastSyncedAt === null ? t('sync.incomplete') : null;
+  const incompleteMessage = lastSyncedAt === null ? t('sync.incomplete.partial') : null;
   const failureMessage =
     errorCode === 'storage_full' ? t('sync.failure.storageFull') : (incompleteMessage ?? t('sync.failure.server'));
 

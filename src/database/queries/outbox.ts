@@ -35,7 +35,9 @@ export async function listChanges(connection: Connection, itemIds?: readonly str
 export function groupChangesByItemId(changes: readonly ItemChange[]): Map<string, ItemChange[]> {
   const changesByItemId = new Map<string, ItemChange[]>();
   for (const change of changes) {
-    changesByItemId.set(change.itemId, [...(changesByItemId.get(change.itemId) ?? []), change]);
+    const itemChanges = changesByItemId.get(change.itemId) ?? [];
+    itemChanges.push(change);
+    changesByItemId.set(change.itemId, itemChanges);
   }
   return changesByItemId;
 }

@@ -1,4 +1,5 @@
 import type { HistoryEntry, IsoTimestamp, ItemFields } from '../item';
+import { applyItemPatch } from '../itemPatch';
 import { pickContentFields } from './changedFields';
 import type { ItemChange, ItemSnapshot } from './types';
 
@@ -44,7 +45,7 @@ function applyChange(item: ItemSnapshot, change: ItemChange, userId: string): It
   const { visibility, groupId, previousVisibilityChangeId, ...content } = change.changedFields;
   if (visibility) return { ...item, visibility, groupId: groupId ?? null, visibilityChangeId: change.id };
 
-  const edited = { ...item, ...content };
+  const edited = applyItemPatch(item, content);
   // After a lost response, a pull can bring a change's history while the change is still in the outbox.
   const isRecorded = item.changeHistory.some((entry) => entry.changeId === change.id);
   return {

@@ -5,10 +5,17 @@ import { listCreationChanges, listEditChanges } from './changedFields';
 test.each<[Partial<ItemFields>, object]>([
   [{ amountMinor: 1200 }, { amountMinor: 1200, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 }],
   [{ category: 'gym' }, { kind: 'payment', category: 'gym' }],
-  [{ nextDate: '2027-03-15' }, { nextDate: '2027-03-15', billingDay: null }],
+  [{ nextDate: '2027-03-15' }, { nextDate: '2027-03-15', billingDay: null, dateEstimated: false }],
   [{ noticePeriodCount: 3 }, { noticePeriodCount: 3, noticePeriodUnit: null }],
 ])('the edit %j carries its whole field group', (changes, expected) => {
   expect(listEditChanges(buildItem(), buildItem(changes))).toEqual([expected]);
+});
+
+test('an edit of a map carries only the keys that changed', () => {
+  const before = buildItem({ pauses: { '2027-01-01': '2027-01-31', '2027-03-01': '2027-03-31' } });
+  const after = buildItem({ pauses: { '2027-01-01': '2027-01-31', '2027-05-01': '2027-05-31' } });
+
+  expect(listEditChanges(before, after)).toEqual([{ pauses: { '2027-03-01': null, '2027-05-01': '2027-05-31' } }]);
 });
 
 test('an equal list of reminder days is no change', () => {

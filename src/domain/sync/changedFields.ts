@@ -1,73 +1,47 @@
-import type { ItemFields } from '../item';
-import type { ChangedFields, ContentFields, ItemSnapshot } from './types';
+import isEqual from 'fast-deep-equal';
 
-type FieldName = keyof ContentFields;
+import { DEFAULT_ITEM_FIELDS, type ItemFields } from '../item';
+import { isMapFieldName } from '../itemPatch';
+import type { ChangedFields, ContentFields, ContentPatch, ItemSnapshot } from './types';
 
-/** The fields of a group only make sense together, so a change carries all of them or none. */
-const FIELD_GROUPS = [
+export type FieldName = keyof ContentFields;
+
+/** The fields of a group are only valid together, so a change carries all of them or none. */
+const LINKED_FIELD_GROUPS: FieldName[][] = [
   ['kind', 'category'],
-  ['name'],
   ['amountMinor', 'currency', 'cycle', 'cycleInterval'],
-  ['nextDate', 'billingDay'],
-  ['startDate'],
-  ['autoRenew'],
-  ['reminderDays'],
-  ['extraReminderDays'],
+  ['nextDate', 'billingDay', 'dateEstimated'],
   ['noticePeriodCount', 'noticePeriodUnit'],
-  ['termEndDate'],
-  ['trialEndDate'],
-  ['lastPaymentDate'],
-  ['cancelled'],
-  ['deleted'],
-  ['vehiclePlate'],
-  ['documentNumber'],
-  ['holderName'],
-  ['notes'],
-  ['billingMonths'],
-  ['dateEstimated'],
-  ['amountVaries'],
-  ['cancellationDate'],
-  ['reimbursementMinor'],
-  ['serviceId'],
-  ['mark'],
-  ['providerName'],
-  ['contractNumber'],
-  ['providerPhone'],
-  ['providerEmail'],
-  ['providerWebsite'],
-  ['providerAddress'],
-  ['paymentMethod'],
-  ['responsibleUserId'],
-  ['statementDescriptors'],
-  ['warrantyMonths'],
-  ['charges'],
-  ['priceChanges'],
-  ['pauses'],
-  ['tasks'],
-] as const satisfies FieldName[][];
+  ['cancelled', 'cancellationDate'],
+];
 
-const FIELD_NAMES = FIELD_GROUPS.flat();
+const { visibility: _visibility, groupId: _groupId, ...DEFAULT_CONTENT } = DEFAULT_ITEM_FIELDS;
+const FIELD_NAMES = ['kind', 'category', 'name', 'nextDate', ...Object.keys(DEFAULT_CONTENT)] as FieldName[];
 
 export const MAKE_PRIVATE: ChangedFields = { visibility: 'private' };
 
-/** The return type stops compiling if `FIELD_GROUPS` misses a field. */
+/** Returns the names of the fields that a change of `name` carries, `name` included. */
+export function getFieldGroup(name: FieldName): FieldName[] {
+  return LINKED_FIELD_GROUPS.find((group) => group.includes(name)) ?? [name];
+}
+
 export function pickContentFields(fields: ContentFields): ContentFields {
-  return Object.fromEntries(FIELD_NAMES.map((name) => [name, fields[name]])) as Pick<
-    ContentFields,
-    (typeof FIELD_NAMES)[number]
-  >;
+  return Object.fromEntries(FIELD_NAMES.map((name) => [name, fields[name]])) as unknown as ContentFields;
 }
 
-/** Returns the groups in which `after` differs from `before`, or null if there is none. */
-export function diffContentFields(before: ContentFields, after: ContentFields): Partial<ContentFields> | null {
-  const isChanged = (name: FieldName): boolean => JSON.stringify(before[name]) !== JSON.stringify(after[name]);
-  const changedNames = FIELD_GROUPS.filter((group) => group.some(isChanged)).flat();
-  return changedNames.length === 0 ? null : Object.fromEntries(changedNames.map((name) => [name, after[name]]));
+/** Returns the keys whose value differs, with null for a key that `after` lacks. */
+function diffMaps(before: Record<string, unknown>, after: Record<string, unknown>): Record<string, unknown> {
+  const changedKeys = Object.keys({ ...before, ...after }).filter((key) => !isEqual(before[key], after[key]));
+  return Object.fromEntries(changedKeys.map((key) => [key, after[key] ?? null]));
 }
 
-/** Returns `fields` with `changes`; a change of `undefined` keeps the value. */
-export function mergeFields<T extends ItemFields>(fields: T, changes: Partial<ItemFields>): T {
-  return { ...fields, ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)) };
+/** Returns the field groups and map keys in which `after` differs from `before`, or null if there is none. */
+export function diffContentFields(before: ContentFields, after: ContentFields): ContentPatch | null {
+  const changedNames = FIELD_NAMES.filter((name) => !isEqual(before[name], after[name])).flatMap(getFieldGroup);
+  if (changedNames.length === 0) return null;
+  return Object.fromEntries(
+    changedNames.map((name) => [name, isMapFieldName(name) ? diffMaps(before[name], after[name]) : after[name]]),
+  );
 }
 
 function buildShare(groupId: string | null, previousVisibilityChangeId: string | null): ChangedFields {

@@ -1,4 +1,5 @@
 import type { IsoTimestamp, Item, ItemFields } from '../item';
+import type { ItemPatch } from '../itemPatch';
 
 /** An item as the server sends it. */
 export type ItemSnapshot = Omit<Item, 'syncState'>;
@@ -6,7 +7,9 @@ export type ItemSnapshot = Omit<Item, 'syncState'>;
 /** The fields that are merged by timestamp: all but visibility. */
 export type ContentFields = Omit<ItemFields, 'visibility' | 'groupId'>;
 
-export interface ChangedFields extends Partial<ItemFields> {
+export type ContentPatch = Omit<ItemPatch, 'visibility' | 'groupId'>;
+
+export interface ChangedFields extends ItemPatch {
   /** Part of a share: the last visibility change that this phone saw. */
   previousVisibilityChangeId?: string | null;
 }

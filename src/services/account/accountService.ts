@@ -42,7 +42,7 @@ export interface AccountService {
 
 interface Dependencies {
   api: Pick<ApiClient, 'sdk'>;
-  session: Pick<SessionManager, 'end' | 'updateUser'>;
+  session: Pick<SessionManager, 'endSession' | 'updateUser'>;
   settings: Pick<SettingsService, 'getStored'>;
   tokenRevoker: Pick<TokenRevoker, 'revokeCurrentToken'>;
   sync: Pick<SyncEngine, 'store' | 'synchronize'>;
@@ -87,8 +87,9 @@ export function createAccountService(dependencies: Dependencies): AccountService
       const pdfCount = await attachments.countUnsentPdfs();
       return changeCount + pdfCount === 0 ? null : { changeCount, pdfCount };
     },
-    signOut: () => session.end('signedOut', tokenRevoker.revokeCurrentToken),
-    requestDeletion: (password) => session.end('deletionRequested', () => sdk.requestDeletion({ body: { password } })),
+    signOut: () => session.endSession('signedOut', tokenRevoker.revokeCurrentToken),
+    requestDeletion: (password) =>
+      session.endSession('deletionRequested', () => sdk.requestDeletion({ body: { password } })),
     withdrawDeletion: () => applyUserRequest(() => sdk.withdrawDeletion()),
   };
 }

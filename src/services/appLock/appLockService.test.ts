@@ -1,12 +1,20 @@
 import { createFakePlatform, type FakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { createSettingsService } from '../settings/settingsService';
+import { createJsonStore } from '../storage/jsonStore';
 import { type AppLockService, createAppLockService } from './appLockService';
 
 let platform: FakePlatform;
 let appLock: AppLockService;
 
 async function launchApp(): Promise<AppLockService> {
-  return createAppLockService({ platform, settings: await createSettingsService({ platform }) });
+  const jsonStore = createJsonStore(platform);
+  const service = createAppLockService({
+    platform,
+    jsonStore,
+    settings: createSettingsService({ platform, jsonStore }),
+  });
+  await service.selectUser('user-1');
+  return service;
 }
 
 function leaveApp(durationMs = 0): void {

@@ -4,8 +4,8 @@ import type { AppStatus } from '@/platform/appState/types';
 import type { Platform } from '@/platform/types';
 
 import type { SettingsService } from '../settings/settingsService';
+import type { JsonStore } from '../storage/jsonStore';
 
-const STORAGE_KEY = 'isAppLockEnabled';
 // Android's text share resolves before the app enters the background.
 const EXEMPTION_EXTENSION_MS = 1_000;
 // The user can leave for the home screen from inside the scanner or the share sheet.
@@ -22,6 +22,9 @@ export type AppLockChangeOutcome = 'changed' | 'cancelled' | 'unavailable';
 
 export interface AppLockService {
   store: StoreApi<AppLockState>;
+  /** Loads the user's own lock, and locks the app if it is enabled. Null turns the lock off while nobody is signed in. */
+  selectUser(userId: string | null): Promise<void>;
+  isEnabledForUser(userId: string): Promise<boolean>;
   /** Turning the lock on or off asks for biometrics or the passcode. */
   setEnabled(isEnabled: boolean): Promise<AppLockChangeOutcome>;
   /** Shows the system prompt and unlocks if the user passes it. */
@@ -33,18 +36,17 @@ export interface AppLockService {
 }
 
 interface Dependencies {
-  platform: Pick<Platform, 'deviceLock' | 'keyValueStore' | 'appState' | 'clock'>;
+  platform: Pick<Platform, 'deviceLock' | 'appState' | 'clock'>;
+  jsonStore: JsonStore;
   settings: Pick<SettingsService, 'getLocalizer'>;
 }
 
-export async function createAppLockService({ platform, settings }: Dependencies): Promise<AppLockService> {
-  const { deviceLock, keyValueStore, appState, clock } = platform;
-  const isEnabledAtLaunch = (await keyValueStore.getItem(STORAGE_KEY)) === 'true';
-  const store = createStore<AppLockState>(() => ({
-    isEnabled: isEnabledAtLaunch,
-    isLocked: isEnabledAtLaunch,
-    isPromptDue: isEnabledAtLaunch,
-  }));
+const getStorageKey = (userId: string): string => `appLock:${userId}`;
+
+export function createAppLockService({ platform, jsonStore, settings }: Dependencies): AppLockService {
+  const { deviceLock, appState, clock } = platform;
+  const store = createStore<AppLockState>(() => ({ isEnabled: false, isLocked: false, isPromptDue: false }));
+  let selectedUserId: string | null = null;
   let isPromptOpen = false;
   let exemptActionCount = 0;
   let exemptActionEndTime = -Infinity;
@@ -92,8 +94,15 @@ export async function createAppLockService({ platform, settings }: Dependencies)
     }
   }
 
+  async function isEnabledForUser(userId: string): Promise<boolean> {
+    const key = getStorageKey(userId);
+    // An unreadable value must not open the app.
+    return (await jsonStore.read<boolean>(key)) ?? jsonStore.store.getState().corruptKeys.includes(key);
+  }
+
   async function saveEnabled(isEnabled: boolean): Promise<void> {
-    await keyValueStore.setItem(STORAGE_KEY, String(isEnabled));
+    if (selectedUserId === null) throw new Error('selectUser must be called before the lock is changed');
+    await jsonStore.write(getStorageKey(selectedUserId), isEnabled);
     store.setState({ isEnabled });
   }
 
@@ -102,6 +111,12 @@ export async function createAppLockService({ platform, settings }: Dependencies)
   return {
     store,
     unlock,
+    isEnabledForUser,
+    async selectUser(userId) {
+      const isEnabled = userId !== null && (await isEnabledForUser(userId));
+      selectedUserId = userId;
+      store.setState({ isEnabled, isLocked: isEnabled, isPromptDue: isEnabled });
+    },
     async setEnabled(isEnabled) {
       const isAvailable = await deviceLock.isAvailable();
       if (isEnabled && !isAvailable) return 'unavailable';

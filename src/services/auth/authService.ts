@@ -1,8 +1,7 @@
 import type { ApiClient } from '@/api/client';
-import type { CodeConfirmation, SessionResponse } from '@/api/generated';
+import type { CodeConfirmation } from '@/api/generated';
 import type { Platform } from '@/platform/types';
 
-import type { AppLockService } from '../appLock/appLockService';
 import type { SessionManager } from '../session/sessionManager';
 import type { SettingsService } from '../settings/settingsService';
 
@@ -23,34 +22,28 @@ interface Dependencies {
   platform: Pick<Platform, 'device'>;
   api: Pick<ApiClient, 'sdk'>;
   settings: Pick<SettingsService, 'getLocalizer'>;
-  session: Pick<SessionManager, 'begin'>;
-  appLock: Pick<AppLockService, 'unlock'>;
+  session: Pick<SessionManager, 'startSession'>;
 }
 
-export function createAuthService({ platform, api: { sdk }, settings, session, appLock }: Dependencies): AuthService {
+export function createAuthService({ platform, api: { sdk }, settings, session }: Dependencies): AuthService {
   const deviceFields = { deviceName: platform.device.name, platform: platform.device.os };
-
-  function openSession(credentials: SessionResponse): Promise<void> {
-    appLock.unlock();
-    return session.begin(credentials);
-  }
 
   return {
     async signUp(fields) {
       const locale = settings.getLocalizer().language;
       const { data } = await sdk.signUp({ body: { ...fields, ...deviceFields, locale } });
-      await openSession(data);
+      await session.startSession(data);
     },
     async signIn(fields) {
       const locale = settings.getLocalizer().language;
       const { data } = await sdk.signIn({ body: { ...fields, ...deviceFields, locale } });
       if ('challengeId' in data) return data.challengeId;
-      await openSession(data);
+      await session.startSession(data);
       return null;
     },
     async verifySignInCode(confirmation) {
       const { data } = await sdk.verifySignInCode({ body: confirmation });
-      await openSession(data);
+      await session.startSession(data);
     },
     async resendCode(challengeId) {
       await sdk.resendCode({ body: { challengeId } });
@@ -61,7 +54,7 @@ export function createAuthService({ platform, api: { sdk }, settings, session, a
     },
     async resetPassword(confirmation) {
       const { data } = await sdk.confirmPasswordReset({ body: { ...confirmation, ...deviceFields } });
-      await openSession(data);
+      await session.startSession(data);
     },
   };
 }

@@ -14,7 +14,7 @@ import type { Platform } from '@/platform/types';
 import { createItemCache } from './itemCache';
 import { ItemError } from './ItemError';
 import { planCreation, planUpdate, type ItemWrite, type WriteContext } from './itemWrites';
-import type { ItemEvents, ItemService } from './types';
+import type { ItemEvents, ItemService, ItemUpdate } from './types';
 
 export type { ItemService } from './types';
 
@@ -30,6 +30,38 @@ async function saveWrites(connection: Connection, writes: ItemWrite[]): Promise<
   const changes = writes.flatMap((write) => write.changes);
   await saveItemRows(connection, rows);
   await appendChanges(connection, changes);
+}
+
+async function saveCreations(
+  connection: Connection,
+  context: WriteContext,
+  fieldsList: ItemFields[],
+  onProgress?: (completedCount: number) => void,
+): Promise<ItemWrite[]> {
+  const writes: ItemWrite[] = [];
+  for (const batch of splitIntoBatches(fieldsList)) {
+    const batchWrites = batch.map((fields) => planCreation(context, fields));
+    await saveWrites(connection, batchWrites);
+    writes.push(...batchWrites);
+    onProgress?.(writes.length);
+  }
+  return writes;
+}
+
+async function saveUpdates(
+  connection: Connection,
+  context: WriteContext,
+  updatesById: ReadonlyMap<string, ItemUpdate>,
+): Promise<ItemWrite[]> {
+  const itemIds = [...updatesById.keys()];
+  const writes = (await listItems(connection, context.userId, itemIds)).map((item) => {
+    const update = updatesById.get(item.id)!;
+    return planUpdate(context, item, typeof update === 'function' ? update(item) : update);
+  });
+  await saveWrites(connection, writes);
+  // A new save is the user's answer to a notice about the item.
+  await deleteNotices(connection, itemIds);
+  return writes;
 }
 
 function getOnlyItem([item]: Item[], itemId: string): Item {
@@ -59,41 +91,31 @@ export function createItemService({ userId, platform, api, database }: Dependenc
     return items;
   }
 
-  async function createItems(
-    fieldsList: ItemFields[],
-    onProgress?: (completedCount: number) => void,
-    saveRelatedRows?: (connection: Connection, itemIds: string[]) => Promise<void>,
-  ): Promise<Item[]> {
-    const ownedItems = await filterItems((item) => item.ownerId === userId && !item.deleted);
-    const itemCount = ownedItems.length + fieldsList.length;
-    if (itemCount > MAX_OWNED_ITEM_COUNT) {
+  async function checkItemLimit(newItemCount: number): Promise<void> {
+    const itemCount = newItemCount + (await filterItems((item) => item.ownerId === userId && !item.deleted)).length;
+    if (newItemCount > 0 && itemCount > MAX_OWNED_ITEM_COUNT) {
       throw new ItemError('item_limit_reached', `itemCount must be at most ${MAX_OWNED_ITEM_COUNT}, got ${itemCount}`);
     }
+  }
+
+  const createItems: ItemService['createItems'] = async (fieldsList, onProgress, saveRelatedRows) => {
+    await checkItemLimit(fieldsList.length);
     return writeItems(async (connection, context) => {
-      const writes: ItemWrite[] = [];
-      for (const batch of splitIntoBatches(fieldsList)) {
-        const batchWrites = batch.map((fields) => planCreation(context, fields));
-        await saveWrites(connection, batchWrites);
-        writes.push(...batchWrites);
-        onProgress?.(writes.length);
-      }
+      const writes = await saveCreations(connection, context, fieldsList, onProgress);
       await saveRelatedRows?.(
         connection,
         writes.map(({ itemId }) => itemId),
       );
       return writes;
     });
-  }
+  };
 
-  function updateItems(itemIds: string[], changes: Partial<ItemFields>): Promise<Item[]> {
-    return writeItems(async (connection, context) => {
-      const items = await listItems(connection, userId, itemIds);
-      const writes = items.map((item) => planUpdate(context, item, changes));
-      await saveWrites(connection, writes);
-      // A new save is the user's answer to a notice about the item.
-      await deleteNotices(connection, itemIds);
-      return writes;
-    });
+  /** Returns the created items, then the updated ones. */
+  function saveItems(updatesById: ReadonlyMap<string, ItemUpdate>, newItems: ItemFields[] = []): Promise<Item[]> {
+    return writeItems(async (connection, context) => [
+      ...(await saveCreations(connection, context, newItems)),
+      ...(await saveUpdates(connection, context, updatesById)),
+    ]);
   }
 
   return {
@@ -107,9 +129,13 @@ export function createItemService({ userId, platform, api, database }: Dependenc
     getItem: async (itemId) => (await cache.getItemsById()).get(itemId) ?? null,
     createItem: async (fields) => getOnlyItem(await createItems([fields]), 'new'),
     createItems,
-    updateItem: async (itemId, changes) => getOnlyItem(await updateItems([itemId], changes), itemId),
-    async updateItems(itemIds, changes) {
-      await updateItems(itemIds, changes);
+    updateItem: async (itemId, update) => getOnlyItem(await saveItems(new Map([[itemId, update]])), itemId),
+    async updateItems(itemIds, update) {
+      await saveItems(new Map(itemIds.map((itemId) => [itemId, update])));
+    },
+    async updateItemsById(updatesById, newItems = []) {
+      await checkItemLimit(newItems.length);
+      return (await saveItems(updatesById, newItems)).slice(0, newItems.length);
     },
     async publishSyncedItems(itemIds, removedItems) {
       if (itemIds.length === 0 && removedItems.length === 0) return;

@@ -1,7 +1,8 @@
 import type { ItemRow } from '@/database/queries/items';
 import type { IsoTimestamp, Item, ItemFields } from '@/domain/item';
+import { applyItemPatch, type ItemPatch } from '@/domain/itemPatch';
 import { buildNewSnapshot, getEditTimestamp } from '@/domain/sync/applyChanges';
-import { listCreationChanges, listEditChanges, mergeFields } from '@/domain/sync/changedFields';
+import { listCreationChanges, listEditChanges } from '@/domain/sync/changedFields';
 import type { ChangedFields, ItemChange } from '@/domain/sync/types';
 import type { Ids } from '@/platform/ids/types';
 
@@ -39,8 +40,8 @@ export function planCreation(context: WriteContext, fields: ItemFields, itemId =
   };
 }
 
-export function planUpdate(context: WriteContext, item: Item, changes: Partial<ItemFields>): ItemWrite {
-  const edited = mergeFields(item, changes);
+export function planUpdate(context: WriteContext, item: Item, patch: ItemPatch): ItemWrite {
+  const edited = applyItemPatch(item, patch);
   if (item.syncState === 'rejected') {
     const write = planCreation(context, edited, item.id);
     // Sending a deleted item would only be rejected again.

@@ -2,6 +2,7 @@ import type { Emitter } from 'mitt';
 
 import type { Connection } from '@/database/database';
 import type { Item, ItemFields } from '@/domain/item';
+import type { ItemPatch } from '@/domain/itemPatch';
 
 /** `local` is this user's action on this phone; `sync` is anything that the server caused. */
 export type ItemChangeSource = 'local' | 'sync';
@@ -13,6 +14,9 @@ export type ItemEvents = {
   /** Items left this phone: purged, made private by their owner, or no longer shared with this user. */
   removed: { items: Item[] };
 };
+
+/** A patch, or a function that computes it inside the transaction from the item as it is then. */
+export type ItemUpdate = ItemPatch | ((item: Item) => ItemPatch);
 
 export interface ItemService {
   events: Emitter<ItemEvents>;
@@ -30,9 +34,11 @@ export interface ItemService {
     saveRelatedRows?: (connection: Connection, itemIds: string[]) => Promise<void>,
   ): Promise<Item[]>;
   /** Queues the fields that differ. Sharing needs `groupId`. An item that the server rejected is sent whole. */
-  updateItem(itemId: string, changes: Partial<ItemFields>): Promise<Item>;
-  /** Applies the same changes in one transaction, skipping items that are no longer on the phone. */
-  updateItems(itemIds: string[], changes: Partial<ItemFields>): Promise<void>;
+  updateItem(itemId: string, update: ItemUpdate): Promise<Item>;
+  /** Applies the same update in one transaction, skipping items that are no longer on the phone. */
+  updateItems(itemIds: string[], update: ItemUpdate): Promise<void>;
+  /** Like `updateItems`, with each item's own update. `newItems` are created in the same transaction and returned. */
+  updateItemsById(updatesById: ReadonlyMap<string, ItemUpdate>, newItems?: ItemFields[]): Promise<Item[]>;
   /** For the sync engine: rereads the items that it wrote, and emits the events. */
   publishSyncedItems(itemIds: string[], removedItems: Item[]): Promise<void>;
 }

@@ -32,7 +32,7 @@ async function reconnectWithRefusal(code: 'session_expired' | 'session_revoked')
 /** Opens the user's database again without pulling anything into it. */
 async function signInOffline(user: SessionState['user']): Promise<void> {
   device.platform.network.setConnected(false);
-  await device.services.session.begin({ token: server.account.token, user: user! });
+  await device.services.session.startSession({ token: server.account.token, user: user! });
 }
 
 beforeEach(async () => {
@@ -56,7 +56,7 @@ describe('launch', () => {
 
   test('opens one database when the UI and the background task restore together', async () => {
     const { session } = device.services;
-    await session.close();
+    await session.suspendSession();
     const openDatabase = jest.spyOn(device.platform.sqlite, 'openDatabase');
 
     await Promise.all([session.restore(), session.restore()]);
@@ -82,7 +82,6 @@ describe('launch', () => {
   });
 
   test('keeps the session when the keychain is locked', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
     device.platform.secureStore.setLocked(true);
     await device.restart();
     expect(getSessionState().status).toBe('failed');
@@ -106,7 +105,7 @@ test("a half-stored sign-in does not open the previous user's database with the 
   const { user } = getSessionState();
   device.platform.keyValueStore.setFull(true);
   const credentials = { token: 'token-of-another-user', user: { ...user!, id: 'another-user' } };
-  await expect(device.services.session.begin(credentials)).rejects.toThrow('disk is full');
+  await expect(device.services.session.startSession(credentials)).rejects.toThrow('disk is full');
   device.platform.keyValueStore.setFull(false);
 
   await device.restart();
@@ -210,7 +209,6 @@ describe('sign-out', () => {
   });
 
   test('lasts through a restart when the profile cannot be removed', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
     const removeItem = jest.spyOn(device.platform.keyValueStore, 'removeItem');
     removeItem.mockRejectedValue(new Error('disk I/O error'));
     await device.userServices.account.signOut();
@@ -222,7 +220,6 @@ describe('sign-out', () => {
   });
 
   test('finishes an interrupted erasure at the next launch', async () => {
-    jest.spyOn(console, 'error').mockImplementation();
     const deleteDatabase = jest.spyOn(device.platform.sqlite, 'deleteDatabase');
     deleteDatabase.mockRejectedValueOnce(new Error('disk I/O error'));
     await device.userServices.account.signOut();
@@ -234,7 +231,6 @@ describe('sign-out', () => {
 
   test("does not let an erasure that keeps failing take a later session's work", async () => {
     const { user } = getSessionState();
-    jest.spyOn(console, 'error').mockImplementation();
     const deleteDatabase = jest.spyOn(device.platform.sqlite, 'deleteDatabase');
     deleteDatabase.mockRejectedValue(new Error('disk I/O error'));
     await device.userServices.account.signOut();

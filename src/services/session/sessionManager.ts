@@ -4,25 +4,40 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
 import type { Platform } from '@/platform/types';
 
+import type { AppLockService } from '../appLock/appLockService';
+import type { JsonStore } from '../storage/jsonStore';
 import type { ErasureScope } from '../types';
-import type { UserServices } from './createUserServices';
+import { LOCAL_USER_ID } from './localProfile';
 import { createSessionStorage, type Credentials, type User } from './sessionStorage';
 import type { UserSession } from './userSession';
 
-export type SignOutReason = 'signedOut' | 'expired' | 'revoked' | 'deletionRequested';
-
-const ERASURE_SCOPES: Record<SignOutReason, ErasureScope> = {
+const ERASURE_SCOPES = {
   signedOut: 'all',
-  expired: 'none',
-  revoked: 'synced',
   deletionRequested: 'all',
+  accountErased: 'all',
+  revoked: 'synced',
+  expired: 'none',
+  serverRestored: 'none',
+  movingAccount: 'none',
+  sessionCorrupt: 'none',
+} as const satisfies Record<string, ErasureScope>;
+
+export type SignOutReason = keyof typeof ERASURE_SCOPES;
+
+/** Any other code of a 401 means `expired`. */
+const REASONS_BY_ERROR_CODE: Record<string, SignOutReason> = {
+  session_revoked: 'revoked',
+  deletion_requested: 'deletionRequested',
+  account_erased: 'accountErased',
+  server_restored: 'serverRestored',
 };
 
-export interface SessionState {
+export interface SessionState<Services = unknown> {
   /** `failed` means that the keychain or the database could not be opened; `restore` tries again. */
   status: 'loading' | 'signedOut' | 'signedIn' | 'failed';
+  /** Null in the local profile, whose `status` is `signedIn` too. */
   user: User | null;
-  userServices: UserServices | null;
+  userServices: Services | null;
   /** Why the previous session of this process ended, while `status` is `signedOut`. */
   signOutReason: SignOutReason | null;
   /** The cause of `failed`. */
@@ -30,29 +45,32 @@ export interface SessionState {
 }
 
 export interface SessionManager {
-  store: StoreApi<SessionState>;
   /** Opens the stored session without using the network. Does nothing while one is open, and never rejects. */
   restore(): Promise<void>;
-  /** Stores the credentials that the server issued and opens their session. */
-  begin(credentials: Credentials): Promise<void>;
+  /** Stores the credentials that the server issued and opens their session. An open local profile becomes movable. */
+  startSession(credentials: Credentials): Promise<void>;
+  /** Opens the profile that has no account. */
+  startLocalSession(): Promise<void>;
   /**
    * Ends the session once `revokeToken` resolves, and keeps it if that rejects. The 401 that the revocation causes
    * does not replace `reason`.
    */
-  end(reason: SignOutReason, revokeToken: () => Promise<unknown>): Promise<void>;
+  endSession(reason: SignOutReason, revokeToken?: () => Promise<unknown>): Promise<void>;
   /** Ignores a user other than the signed-in one. */
   updateUser(user: User): Promise<void>;
   /** Stops the services and closes the database, keeping the credentials and the data for the next `restore`. */
-  close(): Promise<void>;
+  suspendSession(): Promise<void>;
 }
 
-interface Dependencies {
-  platform: Pick<Platform, 'secureStore' | 'keyValueStore'>;
+interface Dependencies<Services> {
+  platform: Pick<Platform, 'secureStore' | 'logger'>;
+  jsonStore: JsonStore;
   api: Pick<ApiClient, 'events' | 'getToken' | 'setToken'>;
-  openUserSession(userId: string): Promise<UserSession<UserServices>>;
+  appLock: Pick<AppLockService, 'selectUser' | 'unlock'>;
+  openUserSession(userId: string): Promise<UserSession<Services>>;
 }
 
-const INITIAL_STATE: SessionState = {
+const INITIAL_STATE: SessionState<never> = {
   status: 'loading',
   user: null,
   userServices: null,
@@ -60,18 +78,19 @@ const INITIAL_STATE: SessionState = {
   error: null,
 };
 
-function logCleanupFailure(error: unknown): void {
-  console.error('Session cleanup failed', error);
-}
-
-export function createSessionManager({ platform, api, openUserSession }: Dependencies): SessionManager {
-  const storage = createSessionStorage(platform);
-  const store = createStore<SessionState>(() => INITIAL_STATE);
+export function createSessionManager<Services>(
+  dependencies: Dependencies<Services>,
+): SessionManager & { store: StoreApi<SessionState<Services>> } {
+  const { platform, api, appLock, openUserSession } = dependencies;
+  const storage = createSessionStorage(dependencies);
+  const store = createStore<SessionState<Services>>(() => INITIAL_STATE);
   // The UI and the background task share this manager, and a 401 can arrive at any time.
   const mutex = new Mutex();
-  let userSession: UserSession<UserServices> | null = null;
+  let userSession: UserSession<Services> | null = null;
 
-  function replaceState(state: Partial<SessionState>): void {
+  const logCleanupFailure = (error: unknown): void => platform.logger.logError('session.cleanup_failed', error);
+
+  function replaceState(state: Partial<SessionState<Services>>): void {
     store.setState({ ...INITIAL_STATE, ...state });
   }
 
@@ -81,7 +100,7 @@ export function createSessionManager({ platform, api, openUserSession }: Depende
     await closingSession?.close(scope);
   }
 
-  /** Completes the erasures that a killed process or a storage error interrupted. */
+  /** Completes the erasures that a move requested, or that a killed process or a storage error interrupted. */
   async function finishPendingErasures(): Promise<void> {
     for (const [userId, scope] of Object.entries(await storage.loadPendingErasures())) {
       await (await openUserSession(userId)).close(scope);
@@ -89,59 +108,87 @@ export function createSessionManager({ platform, api, openUserSession }: Depende
     }
   }
 
-  async function openStoredSession(): Promise<void> {
+  async function openProfile(credentials: Credentials | null, isAuthenticated: boolean): Promise<void> {
+    const userId = credentials?.user.id ?? LOCAL_USER_ID;
+    // An erasure that failed again must not run later and take this session's unsent work.
+    await storage.setPendingErasure(userId, undefined);
+    await storage.setMovableProfile(userId, undefined);
+    await appLock.selectUser(userId);
+    if (isAuthenticated) appLock.unlock();
+    api.setToken(credentials?.token ?? null);
+    userSession = await openUserSession(userId);
+    await userSession.start();
+    replaceState({ status: 'signedIn', user: credentials?.user ?? null, userServices: userSession.services });
+  }
+
+  /** `isAuthenticated` means that the user has just entered the account's password. */
+  async function openStoredSession({ isAuthenticated = false } = {}): Promise<void> {
     if (userSession) return;
     try {
       await finishPendingErasures().catch(logCleanupFailure);
       const credentials = await storage.loadCredentials();
-      if (!credentials) return store.setState({ status: 'signedOut', error: null });
-
-      const { token, user } = credentials;
-      // An erasure that failed again must not run later and take this session's unsent work.
-      if (user.id in (await storage.loadPendingErasures())) await storage.setPendingErasure(user.id, undefined);
-      api.setToken(token);
-      userSession = await openUserSession(user.id);
-      await userSession.start();
-      replaceState({ status: 'signedIn', user, userServices: userSession.services });
+      if (credentials || (await storage.isLocalProfileActive())) return await openProfile(credentials, isAuthenticated);
+      const signOutReason = storage.isUserCorrupt() ? 'sessionCorrupt' : store.getState().signOutReason;
+      replaceState({ status: 'signedOut', signOutReason });
     } catch (error) {
+      platform.logger.logError('session.open_failed', error);
       api.setToken(null);
       await closeUserSession().catch(logCleanupFailure);
       replaceState({ status: 'failed', error });
     }
   }
 
+  async function startSession(credentials: Credentials): Promise<void> {
+    if (await storage.isLocalProfileActive()) await storage.setMovableProfile(LOCAL_USER_ID, { requiredEmail: null });
+    await storage.saveCredentials(credentials);
+    await storage.setLocalProfileActive(false).catch(logCleanupFailure);
+    if (userSession) replaceState({ status: 'loading' });
+    await closeUserSession('none').catch(logCleanupFailure);
+    await openStoredSession({ isAuthenticated: true });
+  }
+
+  /** After these two reasons the user can return with another user id. A verified address identifies them. */
+  async function markProfileMovable(user: User, reason: SignOutReason): Promise<void> {
+    if (reason !== 'serverRestored' && reason !== 'movingAccount') return;
+    await storage.setMovableProfile(user.id, { requiredEmail: user.emailVerified ? user.email : null });
+  }
+
   async function endSession(reason: SignOutReason): Promise<void> {
+    if (!userSession) return;
     const { user } = store.getState();
-    if (!user) return;
+    const userId = user?.id ?? LOCAL_USER_ID;
     const scope = ERASURE_SCOPES[reason];
     api.setToken(null);
-    await storage.setPendingErasure(user.id, scope).catch(logCleanupFailure);
+    if (user) await markProfileMovable(user, reason).catch(logCleanupFailure);
+    await storage.setPendingErasure(userId, scope).catch(logCleanupFailure);
     replaceState({ status: 'signedOut', signOutReason: reason });
-    await storage.removeCredentials().catch(logCleanupFailure);
+    await appLock.selectUser(null);
+    await Promise.all([storage.removeCredentials(), storage.setLocalProfileActive(false)]).catch(logCleanupFailure);
     await closeUserSession(scope)
-      .then(() => storage.setPendingErasure(user.id, undefined))
+      .then(() => storage.setPendingErasure(userId, undefined))
       .catch(logCleanupFailure);
   }
 
   api.events.on('unauthorized', ({ code }) => {
     const refusedToken = api.getToken();
     void mutex.runExclusive(async () => {
-      if (api.getToken() === refusedToken) await endSession(code === 'session_revoked' ? 'revoked' : 'expired');
+      if (api.getToken() === refusedToken) await endSession(REASONS_BY_ERROR_CODE[code] ?? 'expired');
     });
   });
 
   return {
     store,
-    restore: () => mutex.runExclusive(openStoredSession),
-    begin: (credentials) =>
+    restore: () => mutex.runExclusive(() => openStoredSession()),
+    startSession: (credentials) => mutex.runExclusive(() => startSession(credentials)),
+    startLocalSession: () =>
       mutex.runExclusive(async () => {
-        await closeUserSession();
-        await storage.saveCredentials(credentials);
+        if (userSession) return;
+        await storage.setLocalProfileActive(true);
         await openStoredSession();
       }),
-    end: (reason, revokeToken) =>
+    endSession: (reason, revokeToken) =>
       mutex.runExclusive(async () => {
-        await revokeToken();
+        await revokeToken?.();
         await endSession(reason);
       }),
     async updateUser(user) {
@@ -150,7 +197,7 @@ export function createSessionManager({ platform, api, openUserSession }: Depende
       store.setState({ user });
       await storage.saveUser(user);
     },
-    close: () =>
+    suspendSession: () =>
       mutex.runExclusive(async () => {
         replaceState({ status: 'loading' });
         await closeUserSession();

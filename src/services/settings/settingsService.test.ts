@@ -1,12 +1,20 @@
 import type { LocalePreferences } from '@/platform/locale/types';
+import type { Platform } from '@/platform/types';
 
-import { createFakeKeyValueStore } from '../../../dev/fakes/keyValueStore';
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { createFakeLocale } from '../../../dev/fakes/locale';
-import { createSettingsService } from './settingsService';
+import { createJsonStore } from '../storage/jsonStore';
+import { createSettingsService, type SettingsService } from './settingsService';
+
+async function launchService(platform: Platform): Promise<SettingsService> {
+  const settings = createSettingsService({ platform, jsonStore: createJsonStore(platform) });
+  await settings.selectUser('user-1');
+  return settings;
+}
 
 async function createFixture(preferences: Partial<LocalePreferences> = {}) {
-  const platform = { keyValueStore: createFakeKeyValueStore(), locale: createFakeLocale(preferences) };
-  return { platform, settings: await createSettingsService({ platform }) };
+  const platform = { ...createFakePlatform(), locale: createFakeLocale(preferences) };
+  return { platform, settings: await launchService(platform) };
 }
 
 test('starts with the system theme and reminders at 9', async () => {
@@ -47,7 +55,7 @@ test('keeps settings across a restart', async () => {
   const { platform, settings } = await createFixture();
   await settings.update({ theme: 'dark', notifyHour: 20 });
 
-  const restartedSettings = await createSettingsService({ platform });
+  const restartedSettings = await launchService(platform);
 
   expect(restartedSettings.store.getState()).toMatchObject({ theme: 'dark', notifyHour: 20 });
 });

@@ -5,17 +5,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CURRENCY_CODES } from '@/domain/money';
 import { type Language, resolveLocale } from '@/i18n/languages';
 import { createLocalizer, type Localizer } from '@/i18n/localizer';
-import type { KeyValueStore } from '@/platform/keyValueStore/types';
 import type { Locale, LocalePreferences } from '@/platform/locale/types';
 
-import {
-  DEFAULT_STORED_SETTINGS,
-  type StoredSettings,
-  storedSettingsSchema,
-  type UserSettings,
-} from './storedSettings';
+import type { JsonStore } from '../storage/jsonStore';
+import { DEFAULT_STORED_SETTINGS, type StoredSettings, parseStoredSettings, type UserSettings } from './storedSettings';
 
-const STORAGE_KEY = 'settings';
 const FALLBACK_CURRENCY = 'EUR';
 
 export interface SettingsState extends UserSettings {
@@ -30,6 +24,11 @@ export interface SettingsService {
   store: StoreApi<SettingsState>;
   /** `updated` follows each call of `update`. */
   events: Emitter<{ updated: undefined }>;
+  /** Loads the user's settings. They stay in effect after the session ends, unless they are erased. */
+  selectUser(userId: string): Promise<void>;
+  readUserSettings(userId: string): Promise<StoredSettings>;
+  /** Erases the user's settings, except `keptChanges`. */
+  eraseUserSettings(userId: string, keptChanges?: Partial<UserSettings>): Promise<void>;
   /** Applies `changes` at once, and resolves when they are stored on the phone. */
   update(changes: Partial<UserSettings>): Promise<void>;
   getLocalizer(): Localizer;
@@ -39,21 +38,19 @@ export interface SettingsService {
 }
 
 interface Dependencies {
-  platform: { keyValueStore: KeyValueStore; locale: Locale };
+  platform: { locale: Locale };
+  jsonStore: JsonStore;
 }
 
 function getRegionCurrency({ currency }: LocalePreferences): string {
   return currency !== null && CURRENCY_CODES.includes(currency) ? currency : FALLBACK_CURRENCY;
 }
 
-async function readStoredSettings(keyValueStore: KeyValueStore): Promise<StoredSettings> {
-  const json = await keyValueStore.getItem(STORAGE_KEY);
-  return storedSettingsSchema.safeParse(JSON.parse(json ?? 'null')).data ?? DEFAULT_STORED_SETTINGS;
-}
+const getStorageKey = (userId: string): string => `settings:${userId}`;
 
-/** Resolves once the stored settings are loaded, so that the first frame has the right theme and language. */
-export async function createSettingsService({ platform }: Dependencies): Promise<SettingsService> {
-  let stored = await readStoredSettings(platform.keyValueStore);
+export function createSettingsService({ platform, jsonStore }: Dependencies): SettingsService {
+  let selectedUserId: string | null = null;
+  let stored = DEFAULT_STORED_SETTINGS;
   let cachedLocalizer: { key: string; localizer: Localizer } | undefined;
 
   function resolveLocalizer({ languageTags, firstWeekday }: LocalePreferences, override: Language | null): Localizer {
@@ -88,7 +85,11 @@ export async function createSettingsService({ platform }: Dependencies): Promise
   async function setStored(value: StoredSettings): Promise<void> {
     stored = value;
     publishState();
-    await platform.keyValueStore.setItem(STORAGE_KEY, JSON.stringify(stored));
+    if (selectedUserId !== null) await jsonStore.write(getStorageKey(selectedUserId), stored);
+  }
+
+  async function readUserSettings(userId: string): Promise<StoredSettings> {
+    return parseStoredSettings(await jsonStore.read(getStorageKey(userId)));
   }
 
   platform.locale.subscribe(publishState);
@@ -96,6 +97,20 @@ export async function createSettingsService({ platform }: Dependencies): Promise
   return {
     store,
     events,
+    readUserSettings,
+    async selectUser(userId) {
+      stored = await readUserSettings(userId);
+      selectedUserId = userId;
+      publishState();
+    },
+    async eraseUserSettings(userId, keptChanges) {
+      const key = getStorageKey(userId);
+      const remainder = { ...DEFAULT_STORED_SETTINGS, pendingChanges: keptChanges ?? {} };
+      await (keptChanges ? jsonStore.write(key, remainder) : jsonStore.remove(key));
+      if (userId !== selectedUserId) return;
+      stored = remainder;
+      publishState();
+    },
     async update(changes) {
       await setStored({ ...stored, pendingChanges: { ...stored.pendingChanges, ...changes } });
       events.emit('updated');

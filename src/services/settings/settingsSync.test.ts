@@ -1,9 +1,10 @@
 import type { LocalePreferences } from '@/platform/locale/types';
 
-import { createFakeKeyValueStore } from '../../../dev/fakes/keyValueStore';
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { createFakeLocale } from '../../../dev/fakes/locale';
 import { createInMemoryServer, type InMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
 import { createSyncDevice, synchronizeInOrder } from '../../../dev/testing/createSyncDevice';
+import { createJsonStore } from '../storage/jsonStore';
 import { createSettingsService } from './settingsService';
 import { createSettingsSync } from './settingsSync';
 
@@ -15,8 +16,9 @@ beforeEach(() => {
 
 async function createPhone(preferences: Partial<LocalePreferences> = {}) {
   const device = await createSyncDevice(server, server.account);
-  const settings = await createSettingsService({
-    platform: { keyValueStore: createFakeKeyValueStore(), locale: createFakeLocale(preferences) },
+  const settings = createSettingsService({
+    platform: { locale: createFakeLocale(preferences) },
+    jsonStore: createJsonStore(createFakePlatform()),
   });
   const getUser = async () => (await device.api.sdk.getCurrentUser()).data;
   const account = { refreshUser: getUser };
@@ -157,6 +159,21 @@ test("does not hand one user's unsent settings to the next user", async () => {
   await createSettingsSync({ ...phone, userId: 'another-user' }).start();
 
   expect(phone.getState().notifyHour).toBe(9);
+});
+
+test("keeps one user's unsent settings while another user is signed in", async () => {
+  const phone = await createPhone();
+  await phone.settings.update({ theme: 'dark', mutedItemIds: ['gym'] });
+  await phone.settingsSync.stop();
+  const otherSettingsSync = createSettingsSync({ ...phone, userId: 'another-user' });
+  await otherSettingsSync.start();
+  await phone.settings.update({ theme: 'light' });
+  await otherSettingsSync.stop();
+
+  await phone.settingsSync.start();
+  await synchronizeInOrder(phone);
+
+  expect(await phone.getUser()).toMatchObject({ theme: 'dark', mutedItemIds: ['gym'] });
 });
 
 test("keeps the settings when another user's erasure finishes", async () => {

@@ -66,7 +66,7 @@ export function createSettingsSync({ userId, api, account, settings, sync }: Dep
 
   return {
     async start() {
-      if (settings.getStored().userId !== userId) await settings.setStored({ ...DEFAULT_STORED_SETTINGS, userId });
+      await settings.selectUser(userId);
       settings.events.on('updated', requestSync);
       unsubscribers = [
         () => settings.events.off('updated', requestSync),
@@ -79,12 +79,9 @@ export function createSettingsSync({ userId, api, account, settings, sync }: Dep
       unsubscribers = [];
     },
     async clearData(scope) {
-      const { userId: storedUserId, pendingChanges } = settings.getStored();
-      // An interrupted erasure can finish after another user has signed in.
-      if (scope === 'none' || storedUserId !== userId) return;
-      await settings.setStored(
-        scope === 'all' ? DEFAULT_STORED_SETTINGS : { ...DEFAULT_STORED_SETTINGS, userId, pendingChanges },
-      );
+      if (scope === 'none') return;
+      const { pendingChanges } = await settings.readUserSettings(userId);
+      await settings.eraseUserSettings(userId, scope === 'synced' ? pendingChanges : undefined);
     },
   };
 }

@@ -16,8 +16,7 @@ export const userSettingsSchema = z.object({
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
-export const storedSettingsSchema = z.object({
-  userId: z.string().nullable(),
+const storedSettingsSchema = z.object({
   /** The values that the server last confirmed. */
   syncedValues: userSettingsSchema,
   pendingChanges: userSettingsSchema.partial(),
@@ -27,11 +26,18 @@ export const storedSettingsSchema = z.object({
 export type StoredSettings = z.infer<typeof storedSettingsSchema>;
 
 export const DEFAULT_STORED_SETTINGS: StoredSettings = {
-  userId: null,
   syncedValues: { theme: 'system', languageOverride: null, defaultCurrency: null, notifyHour: 9, mutedItemIds: [] },
   pendingChanges: {},
   reportedLanguage: null,
 };
+
+const partialSettingsSchema = storedSettingsSchema.extend({ syncedValues: userSettingsSchema.partial() });
+
+/** A setting that was added after the record was stored gets its default. */
+export function parseStoredSettings(value: unknown): StoredSettings {
+  const stored = partialSettingsSchema.safeParse(value).data ?? DEFAULT_STORED_SETTINGS;
+  return { ...stored, syncedValues: { ...DEFAULT_STORED_SETTINGS.syncedValues, ...stored.syncedValues } };
+}
 
 /** Takes the server's values and keeps pending changes on top. Mutes merge item by item. */
 export function mergeServerValues(stored: StoredSettings, serverValues: UserSettings): StoredSettings {

@@ -13,6 +13,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   errorCode: null,
   isOffline: false,
   pendingChangeCount: 0,
+  hasAllItems: false,
   lastSyncedAt: null,
   progress: null,
   notices: [],
@@ -21,11 +22,13 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
 /** Returns the part of the status that outlives the process. */
 export async function readStoredStatus(
   connection: Connection,
-): Promise<Pick<SyncStatus, 'pendingChangeCount' | 'lastSyncedAt' | 'notices'>> {
+): Promise<Pick<SyncStatus, 'pendingChangeCount' | 'hasAllItems' | 'lastSyncedAt' | 'notices'>> {
   const rejectedRows = await listItemRows(connection, { state: 'rejected' });
+  const { lastSyncedAt } = await getSyncState(connection);
   return {
     pendingChangeCount: (await countChanges(connection)) + rejectedRows.filter((row) => !row.snapshot.deleted).length,
-    lastSyncedAt: (await getSyncState(connection)).lastSyncedAt,
+    hasAllItems: lastSyncedAt !== null,
+    lastSyncedAt,
     notices: await listNotices(connection),
   };
 }

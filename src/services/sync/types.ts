@@ -32,6 +32,8 @@ export interface SyncStatus {
   isOffline: boolean;
   /** Queued changes plus new items that the server rejected: what signing out would lose. */
   pendingChangeCount: number;
+  /** False until a pull has reached its last page. Until then, an empty list does not mean an empty account. */
+  hasAllItems: boolean;
   /** Null until the first sync on this phone has completed. */
   lastSyncedAt: IsoTimestamp | null;
   /** Set while every item is being downloaded. */
