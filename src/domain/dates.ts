@@ -11,9 +11,13 @@ export interface DateRange {
 }
 
 /** The limits of a four-digit year. Arithmetic saturates at them, so that dates always compare as strings. */
-const MIN_DATE: IsoDate = '0001-01-01';
+export const MIN_DATE: IsoDate = '0001-01-01';
 export const MAX_DATE: IsoDate = '9999-12-31';
 
+export const ALL_DATES: DateRange = { from: MIN_DATE, to: MAX_DATE };
+
+/** As a day of the month, this means the last day of every month. */
+export const MAX_DAY_OF_MONTH = 31;
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
@@ -21,10 +25,19 @@ const MILLISECONDS_PER_DAY = 86_400_000;
 const MIN_YEAR = 1;
 const MAX_YEAR = 9999;
 
+/** `-MM-DD` by month and day. Schedules build thousands of dates, and a lookup is fastest without a JIT. */
+const DATE_SUFFIXES = Array.from({ length: MONTHS_PER_YEAR + 1 }, (_, month) =>
+  Array.from({ length: MAX_DAY_OF_MONTH + 1 }, (_, day) => `-${padNumber(month)}-${padNumber(day)}`),
+);
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 function buildDate(year: number, month: number, day: number): IsoDate {
   if (year < MIN_YEAR) return MIN_DATE;
   if (year > MAX_YEAR) return MAX_DATE;
-  return `${String(year).padStart(4, '0')}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
+  return `${year < 1000 ? String(year).padStart(4, '0') : year}${DATE_SUFFIXES[month]?.[day]}`;
 }
 
 function countDaysInMonth(year: number, month: number): number {
@@ -33,7 +46,7 @@ function countDaysInMonth(year: number, month: number): number {
 }
 
 /** Returns the number of months since January of year 0. */
-function getMonthIndex(date: IsoDate | IsoMonth): number {
+export function getMonthIndex(date: IsoDate | IsoMonth): number {
   return Number(date.slice(0, 4)) * MONTHS_PER_YEAR + Number(date.slice(5, 7)) - 1;
 }
 
@@ -54,6 +67,11 @@ export function toLocalDate(date: IsoDate): Date {
   return new Date(`${date}T12:00:00`);
 }
 
+/** Returns 1 for January to 12 for December. */
+export function getMonthOfYear(date: IsoDate | IsoMonth): number {
+  return Number(date.slice(5, 7));
+}
+
 export function getDayOfMonth(date: IsoDate): number {
   return Number(date.slice(8));
 }
@@ -70,7 +88,11 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 /** Moves by calendar months to `dayOfMonth`, or to the last day of a month that is too short for it. */
 export function addMonths(date: IsoDate, monthCount: number, dayOfMonth: number = getDayOfMonth(date)): IsoDate {
-  const monthIndex = getMonthIndex(date) + monthCount;
+  return getDateInMonth(getMonthIndex(date) + monthCount, dayOfMonth);
+}
+
+/** Returns `dayOfMonth` in the month of `monthIndex`, or the last day of a month that is too short for it. */
+export function getDateInMonth(monthIndex: number, dayOfMonth: number): IsoDate {
   const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
   const month = (monthIndex % MONTHS_PER_YEAR) + 1;
   return buildDate(year, month, Math.min(dayOfMonth, countDaysInMonth(year, month)));
@@ -96,7 +118,7 @@ export function shiftMonth(month: IsoMonth, monthCount: number): IsoMonth {
 
 export function getMonthRange(month: IsoMonth): DateRange {
   const from = `${month}-01`;
-  return { from, to: addMonths(from, 0, 31) };
+  return { from, to: addMonths(from, 0, MAX_DAY_OF_MONTH) };
 }
 
 export function isInRange(date: IsoDate, range: DateRange): boolean {

@@ -1,7 +1,8 @@
-import { getCancellationDeadline, listBindingDeadlines } from './cancellation';
+import { getCancellationOption } from './cancellation';
 import { addDays, compareDates, type DateRange, getDaysBetween } from './dates';
 import type { IsoDate, Item } from './item';
-import { getOutstandingDate, isAutoRenewing } from './schedule';
+import { isAutoRenewing } from './recurrence';
+import { getOutstandingDate } from './schedule';
 import { getPendingTrialEndDate } from './trial';
 
 export const EXPIRING_SOON_DAYS = 30;
@@ -30,11 +31,10 @@ function findMostUrgentEntry(item: Item, range: DateRange): ExpiringEntry | unde
   if (dueDate !== null && dueDate <= range.to) {
     entries.push({ item, date: dueDate, reason: 'due', needsAction: !isAutoRenewing(item) });
   }
-  const deadline = getCancellationDeadline(item, range.from);
-  if (deadline !== null && deadline <= range.to) {
-    const needsAction =
-      getDaysBetween(range.from, deadline) <= item.reminderDays || listBindingDeadlines(item, range).length > 0;
-    entries.push({ item, date: deadline, reason: 'cancellationDeadline', needsAction });
+  const option = getCancellationOption(item, range.from);
+  if (option !== null && option.deadline <= range.to) {
+    const needsAction = option.isBinding || getDaysBetween(range.from, option.deadline) <= item.reminderDays;
+    entries.push({ item, date: option.deadline, reason: 'cancellationDeadline', needsAction });
   }
   return entries.sort(compareByUrgency)[0];
 }

@@ -1,3 +1,4 @@
+import { listOutstandingCharges } from './charges';
 import {
   type DateRange,
   getLaterDate,
@@ -8,9 +9,7 @@ import {
   shiftMonth,
 } from './dates';
 import type { IsoDate, ItemFields } from './item';
-import { compareCurrencies, getPrice } from './money';
-import { isAutoRenewing, listOccurrences, type ScheduleFields } from './schedule';
-import { isCancelled } from './status';
+import { compareCurrencies } from './money';
 
 export interface MonthForecast {
   month: IsoMonth;
@@ -24,12 +23,6 @@ export interface CurrencyForecast {
   totalMinor: number;
   /** The first of the most expensive months. */
   highestMonth: MonthForecast;
-}
-
-/** Lists the occurrences that are not settled: an automatic charge settles by itself, a manual one stays overdue. */
-export function listOutstandingOccurrences(item: ScheduleFields, today: IsoDate, range: DateRange): IsoDate[] {
-  if (isCancelled(item, today)) return [];
-  return listOccurrences(item, isAutoRenewing(item) ? { from: getLaterDate(range.from, today), to: range.to } : range);
 }
 
 export function listForecastMonths(today: IsoDate): IsoMonth[] {
@@ -47,9 +40,9 @@ export function calculateLeftToPay(items: readonly ItemFields[], today: IsoDate,
   const range = getMonthRange(getMonth(today));
   let totalMinor = 0;
   for (const item of items) {
-    const price = getPrice(item);
-    if (price?.currency !== currency) continue;
-    totalMinor += price.amountMinor * listOutstandingOccurrences(item, today, range).length;
+    for (const { amount } of listOutstandingCharges(item, today, range.to)) {
+      if (amount?.currency === currency) totalMinor += amount.amountMinor;
+    }
   }
   return totalMinor;
 }
@@ -73,13 +66,12 @@ export function calculateForecasts(
   const range = getForecastRange(today);
   const amountsByCurrency = new Map<string, Map<IsoMonth, number>>();
   for (const item of items) {
-    const price = getPrice(item);
-    if (price === null) continue;
-    const amountsByMonth = amountsByCurrency.get(price.currency) ?? new Map<IsoMonth, number>();
-    amountsByCurrency.set(price.currency, amountsByMonth);
-    for (const date of listOutstandingOccurrences(item, today, range)) {
-      const month = getMonth(date);
-      amountsByMonth.set(month, (amountsByMonth.get(month) ?? 0) + price.amountMinor);
+    for (const { date, amount } of listOutstandingCharges(item, today, range.to)) {
+      if (amount === null) continue;
+      const amountsByMonth = amountsByCurrency.get(amount.currency) ?? new Map<IsoMonth, number>();
+      amountsByCurrency.set(amount.currency, amountsByMonth);
+      const month = getMonth(getLaterDate(date, today));
+      amountsByMonth.set(month, (amountsByMonth.get(month) ?? 0) + amount.amountMinor);
     }
   }
   return [...amountsByCurrency]

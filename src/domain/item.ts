@@ -111,8 +111,8 @@ export interface ItemFields {
   /** The day of month that the user chose; null means the day of `nextDate`. */
   billingDay: number | null;
   startDate: IsoDate | null;
-  /** The stored date. `getNextDueDate` derives the date to show. */
-  nextDate: IsoDate;
+  /** The schedule's anchor, or null for a document that never expires. `getNextDueDate` derives the date to show. */
+  nextDate: IsoDate | null;
   autoRenew: boolean;
   reminderDays: number;
   extraReminderDays: number[];

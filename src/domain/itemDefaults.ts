@@ -1,5 +1,5 @@
 import { type Category, DEFAULT_ITEM_FIELDS, getCategoryKind, type ItemFields } from './item';
-import { isRecurring } from './schedule';
+import { isRecurring } from './recurrence';
 
 /** These renewals need an appointment or take weeks. */
 const EXTRA_REMINDER_DAYS_BY_CATEGORY: Partial<Record<Category, number>> = {

@@ -11,9 +11,10 @@ import {
   type ItemKind,
 } from './item';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_FIELD_LENGTH } from './limits';
-import { getDecimalSeparator, parseAmount, toDecimalString } from './money';
+import { formatAmountText, parseAmount } from './money';
 import { getDefaultExtraReminderDays } from './itemDefaults';
-import { getCurrentAnchor, isRecurring, type ScheduleAnchor } from './schedule';
+import { isRecurring } from './recurrence';
+import { getAnchorAt, getContinuationDate, type ScheduleAnchor } from './schedule';
 import type { ItemSuggestion } from './suggestions';
 
 type TextFieldName = 'vehiclePlate' | 'documentNumber' | 'holderName';
@@ -51,11 +52,6 @@ const SCHEDULE_FIELD_NAMES = [
 
 const DEFAULT_CYCLES = { payment: 'monthly', vehicle: 'yearly', document: null } as const;
 
-/** Writes an amount as its user would type it, so that `parseAmount` reads it back in the same locale. */
-export function formatAmountText(amountMinor: number, currency: string, locale: string): string {
-  return toDecimalString(amountMinor, currency).replace('.', getDecimalSeparator(locale));
-}
-
 export function createBlankForm(kind: ItemKind, currency: string): ItemFormValues {
   const { amountMinor, ...defaults } = DEFAULT_ITEM_FIELDS;
   return {
@@ -82,7 +78,7 @@ export function createItemForm(
   const currency = item.currency ?? defaultCurrency;
   return {
     ...fields,
-    ...getCurrentAnchor(item, today),
+    ...getAnchorAt(item, getContinuationDate(item, today)),
     amountText: amountMinor === null ? '' : formatAmountText(amountMinor, currency, locale),
     currency,
     isCycleChosen: item.kind !== 'document',

@@ -1,5 +1,4 @@
 import { CURRENCY_RECORDS } from './currencies';
-import type { ItemFields } from './item';
 import { MAX_AMOUNT_MINOR } from './limits';
 
 export interface Money {
@@ -26,12 +25,6 @@ export function getCurrencyDigits(currency: string): number {
   return DIGITS_BY_CURRENCY.get(currency) ?? DEFAULT_CURRENCY_DIGITS;
 }
 
-/** Returns the amount of one charge, or null for a document or an item without an amount. */
-export function getPrice(item: Pick<ItemFields, 'kind' | 'amountMinor' | 'currency'>): Money | null {
-  const { kind, amountMinor, currency } = item;
-  return kind === 'document' || amountMinor === null || currency === null ? null : { amountMinor, currency };
-}
-
 /** Orders currency codes alphabetically, with `defaultCurrency` first. */
 export function compareCurrencies(first: string, second: string, defaultCurrency?: string): number {
   if (first === second) return 0;
@@ -49,6 +42,11 @@ export function toDecimalString(amountMinor: number, currency: string): string {
 
 export function getDecimalSeparator(locale: string): ',' | '.' {
   return (0.5).toLocaleString(locale).includes(',') ? ',' : '.';
+}
+
+/** Writes an amount as its user would type it, so that `parseAmount` reads it back in the same locale. */
+export function formatAmountText(amountMinor: number, currency: string, locale: string): string {
+  return toDecimalString(amountMinor, currency).replace('.', getDecimalSeparator(locale));
 }
 
 /** Maps full-width and Devanagari digits, no-break spaces and typographic apostrophes to ASCII. */

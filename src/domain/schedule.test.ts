@@ -1,5 +1,6 @@
+import { buildCharge } from './chargePatches';
 import { MAX_DATE } from './dates';
-import { getCycleStartDate, getNextDueDate, getOutstandingDate, getRenewedDate, listOccurrences } from './schedule';
+import { getContinuationDate, getNextDueDate, getOutstandingDate, getRenewedDate, listOccurrences } from './schedule';
 import { buildDocument, buildItem } from './testing/buildItem';
 
 const FROM_2027 = { from: '2027-01-01', to: MAX_DATE };
@@ -58,8 +59,48 @@ describe('listOccurrences', () => {
     expect(listOccurrences(item, FROM_2027)).toEqual(['2027-01-31', '2027-02-28']);
   });
 
-  test('skips the dates inside a free trial, its last day included', () => {
-    expect(listOccurrences(buildItem({ trialEndDate: '2027-03-15' }), FROM_2027, 1)).toEqual(['2027-04-15']);
+  test('skips the dates before the last day of a trial', () => {
+    expect(listOccurrences(buildItem({ trialEndDate: '2027-03-16' }), FROM_2027, 1)).toEqual(['2027-04-15']);
+  });
+
+  test('counts a charge on the last day of a trial', () => {
+    const item = buildItem({ cycle: 'yearly', nextDate: '2027-02-09', trialEndDate: '2027-02-09' });
+
+    expect(listOccurrences(item, FROM_2027, 1)).toEqual(['2027-02-09']);
+  });
+
+  test('follows the last day of the month from a short month', () => {
+    const item = buildItem({ nextDate: '2027-04-30', billingDay: 31 });
+
+    expect(listOccurrences(item, FROM_2027, 2)).toEqual(['2027-04-30', '2027-05-31']);
+  });
+
+  test('lists only the billing months', () => {
+    const item = buildItem({ billingMonths: [11, 12] });
+
+    expect(listOccurrences(item, FROM_2027, 3)).toEqual(['2027-11-15', '2027-12-15', '2028-11-15']);
+  });
+
+  test('leaves out a pause, both of its ends included', () => {
+    const item = buildItem({ pauses: { '2027-03-15': '2027-05-15' } });
+
+    expect(listOccurrences(item, FROM_2027, 2)).toEqual(['2027-02-15', '2027-06-15']);
+  });
+
+  test('ends at a pause without an end', () => {
+    const item = buildItem({ cycle: 'daily', pauses: { '2027-02-16': MAX_DATE } });
+
+    expect(listOccurrences(item, FROM_2027)).toEqual(['2027-02-15']);
+  });
+
+  test('keeps the automatic charges up to a cancellation', () => {
+    const item = buildItem({ autoRenew: true, cancelled: true, cancellationDate: '2027-03-20' });
+
+    expect(listOccurrences(item, FROM_2027)).toEqual(['2027-02-15', '2027-03-15']);
+  });
+
+  test('lists nothing for a document that never expires', () => {
+    expect(listOccurrences(buildDocument({ nextDate: null }), FROM_2027)).toEqual([]);
   });
 
   test.each(['cancelled', 'deleted'])('lists nothing for a %s item', (field) => {
@@ -106,14 +147,32 @@ describe('getNextDueDate', () => {
 });
 
 describe('getOutstandingDate', () => {
-  test('is null once the last payment has been marked renewed', () => {
-    const item = buildItem({ nextDate: '2027-07-15', lastPaymentDate: '2027-06-15' });
+  test('is the first occurrence without a recorded charge', () => {
+    const item = buildItem({ charges: { '2027-02-15': buildCharge({}), '2027-04-15': buildCharge({}) } });
 
-    expect(getOutstandingDate(item, '2027-06-10')).toBeNull();
+    expect(getOutstandingDate(item, '2027-05-01')).toBe('2027-03-15');
   });
 
-  test('is null for an unpaid date once the last payment has passed', () => {
-    expect(getOutstandingDate(buildItem({ lastPaymentDate: '2027-06-15' }), '2027-06-16')).toBeNull();
+  test('passes an automatic charge that was skipped in advance', () => {
+    const item = buildItem({ autoRenew: true, charges: { '2027-02-15': buildCharge({ state: 'skipped' }) } });
+
+    expect(getOutstandingDate(item, '2027-02-01')).toBe('2027-03-15');
+  });
+
+  test('is null once the last payment has been recorded', () => {
+    const item = buildItem({ lastPaymentDate: '2027-02-15', charges: { '2027-02-15': buildCharge({}) } });
+
+    expect(getOutstandingDate(item, '2027-02-10')).toBeNull();
+  });
+
+  test('stays on an unpaid date after the last payment date', () => {
+    expect(getOutstandingDate(buildItem({ lastPaymentDate: '2027-06-15' }), '2027-06-16')).toBe('2027-02-15');
+  });
+
+  test('is an expiry date that was set again after its renewal', () => {
+    const item = buildDocument({ charges: { '2027-02-15': buildCharge({}) } });
+
+    expect(getOutstandingDate(item, '2027-01-01')).toBe('2027-02-15');
   });
 });
 
@@ -139,20 +198,8 @@ describe('getRenewedDate', () => {
   });
 });
 
-describe('getCycleStartDate', () => {
-  test('is one cycle before the derived date', () => {
-    expect(getCycleStartDate(buildItem({ nextDate: '2027-01-31', autoRenew: true }), '2027-04-05')).toBe('2027-03-31');
-  });
+test('a cancelled item would continue on its billing day', () => {
+  const item = buildItem({ nextDate: '2027-01-20', cancelled: true, cancellationDate: '2027-01-11' });
 
-  test('is the start date during the first cycle', () => {
-    expect(getCycleStartDate(buildItem({ startDate: '2027-02-01' }), '2027-02-05')).toBe('2027-02-01');
-  });
-
-  test('is the start date of a document', () => {
-    expect(getCycleStartDate(buildDocument({ startDate: '2017-02-15' }), '2027-02-05')).toBe('2017-02-15');
-  });
-
-  test('is null for a document without a start date', () => {
-    expect(getCycleStartDate(buildDocument(), '2027-02-05')).toBeNull();
-  });
+  expect(getContinuationDate(item, '2027-05-10')).toBe('2027-05-20');
 });

@@ -1,18 +1,25 @@
 import {
   addDays,
-  addMonths,
+  ALL_DATES,
   type DateRange,
-  DAYS_PER_WEEK,
-  getDayOfMonth,
-  getDaysBetween,
   getEarlierDate,
   getLaterDate,
-  getMonthsBetween,
+  getMonthOfYear,
   isInRange,
   MAX_DATE,
-  MONTHS_PER_YEAR,
+  MIN_DATE,
 } from './dates';
-import type { Cycle, IsoDate, ItemFields } from './item';
+import type { IsoDate, ItemFields } from './item';
+import { getPauseEndDate } from './pauses';
+import {
+  findIndexFrom,
+  getBillingMonths,
+  getDateAtIndex,
+  getRecurrence,
+  isAutoRenewing,
+  isOneTimePayment,
+  isRecurring,
+} from './recurrence';
 import { getTrialEndDate } from './trial';
 
 export type ScheduleFields = Pick<
@@ -21,57 +28,29 @@ export type ScheduleFields = Pick<
   | 'cycle'
   | 'cycleInterval'
   | 'billingDay'
+  | 'billingMonths'
   | 'nextDate'
   | 'autoRenew'
   | 'trialEndDate'
   | 'lastPaymentDate'
+  | 'cancellationDate'
   | 'cancelled'
   | 'deleted'
+  | 'charges'
+  | 'pauses'
 >;
 
 /** The two fields that are always stored together. */
 export type ScheduleAnchor = Pick<ItemFields, 'nextDate' | 'billingDay'>;
 
-type CycleFields = Pick<ItemFields, 'kind' | 'cycle' | 'cycleInterval'>;
+/** The values that make a schedule run without an end. */
+export const NO_END = { cancelled: false, cancellationDate: null, lastPaymentDate: null } as const;
 
-/** Dates `step` units apart. Index 0 is `anchorDate`. */
-export interface Recurrence {
-  anchorDate: IsoDate;
-  unit: 'day' | 'month';
-  step: number;
-  dayOfMonth: number;
-}
+/** Items are immutable. Finding a manual item's first unpaid date walks all of its charges, so it is done once. */
+const firstUnpaidDates = new WeakMap<ScheduleFields, IsoDate | null>();
 
-export type RecurringCycle = Exclude<Cycle, 'one_time'>;
-
-const CYCLE_LENGTHS: Record<RecurringCycle, Pick<Recurrence, 'unit' | 'step'>> = {
-  daily: { unit: 'day', step: 1 },
-  weekly: { unit: 'day', step: DAYS_PER_WEEK },
-  monthly: { unit: 'month', step: 1 },
-  quarterly: { unit: 'month', step: 3 },
-  yearly: { unit: 'month', step: MONTHS_PER_YEAR },
-};
-const MAX_DAYS_PER_MONTH = 31;
-
-/** Returns null for documents, one-time items and items without a cycle. */
-export function getRecurringCycle(item: Pick<ItemFields, 'kind' | 'cycle'>): RecurringCycle | null {
-  return item.kind === 'document' || item.cycle === 'one_time' ? null : item.cycle;
-}
-
-export function isRecurring(item: Pick<ItemFields, 'kind' | 'cycle'>): boolean {
-  return getRecurringCycle(item) !== null;
-}
-
-/** Returns whether the next date advances by itself. The `autoRenew` flag has no effect without a cycle. */
-export function isAutoRenewing(item: Pick<ItemFields, 'kind' | 'cycle' | 'autoRenew'>): boolean {
-  return item.autoRenew && isRecurring(item);
-}
-
-export function repeatsAtLeastMonthly(item: CycleFields): boolean {
-  const cycle = getRecurringCycle(item);
-  if (cycle === null) return false;
-  const { unit, step } = CYCLE_LENGTHS[cycle];
-  return step * item.cycleInterval <= (unit === 'day' ? MAX_DAYS_PER_MONTH : 1);
+export function neverExpires(item: Pick<ItemFields, 'nextDate'>): boolean {
+  return item.nextDate === null;
 }
 
 /** A document has no last payment, even if an edit on another phone left one behind. */
@@ -79,117 +58,114 @@ export function getLastPaymentDate(item: Pick<ItemFields, 'kind' | 'lastPaymentD
   return item.kind === 'document' ? null : item.lastPaymentDate;
 }
 
-export function getRecurrence(item: ScheduleFields): Recurrence | null {
-  const cycle = getRecurringCycle(item);
-  if (cycle === null) return null;
-  const { unit, step } = CYCLE_LENGTHS[cycle];
-  return {
-    anchorDate: item.nextDate,
-    unit,
-    step: step * item.cycleInterval,
-    dayOfMonth: item.billingDay ?? getDayOfMonth(item.nextDate),
-  };
+/** Returns the date after which nothing falls due, or null for an item without an end. */
+export function getEndDate(item: Pick<ItemFields, 'kind' | 'lastPaymentDate' | 'cancellationDate'>): IsoDate | null {
+  const lastPaymentDate = getLastPaymentDate(item);
+  const { cancellationDate } = item;
+  return lastPaymentDate && cancellationDate
+    ? getEarlierDate(lastPaymentDate, cancellationDate)
+    : (lastPaymentDate ?? cancellationDate);
 }
 
-/** Every date is computed from the anchor, never from its predecessor, so a short month does not shift later ones. */
-function getDateAtIndex({ anchorDate, unit, step, dayOfMonth }: Recurrence, index: number): IsoDate {
-  if (index === 0) return anchorDate;
-  return unit === 'day' ? addDays(anchorDate, index * step) : addMonths(anchorDate, index * step, dayOfMonth);
-}
-
-/** Returns the lowest non-negative index whose date is on or after `date`. */
-function findIndexFrom(recurrence: Recurrence, date: IsoDate): number {
-  const { anchorDate, unit, step } = recurrence;
-  if (date <= anchorDate) return 0;
-  if (unit === 'day') return Math.ceil(getDaysBetween(anchorDate, date) / step);
-  const index = Math.floor(getMonthsBetween(anchorDate, date) / step);
-  return getDateAtIndex(recurrence, index) < date ? index + 1 : index;
-}
-
-/** Like `findIndexFrom`, but also skips the dates inside a free trial. */
-function findChargedIndexFrom(item: ScheduleFields, recurrence: Recurrence, date: IsoDate): number {
-  const trialEndDate = getTrialEndDate(item);
-  return findIndexFrom(recurrence, trialEndDate !== null && trialEndDate >= date ? addDays(trialEndDate, 1) : date);
-}
-
-function findDueIndex(item: ScheduleFields, recurrence: Recurrence, today: IsoDate): number {
-  if (item.cancelled) return 0;
-  return findChargedIndexFrom(item, recurrence, item.autoRenew ? today : item.nextDate);
-}
-
-/**
- * Lists the item's due dates in `range`, in order: the stored `nextDate` and its repeats, without those inside a free
- * trial or after the last payment. The calendar, the forecast, cancellation deadlines and reminders all read this.
- */
-export function listOccurrences(item: ScheduleFields, range: DateRange, maxCount: number = Infinity): IsoDate[] {
-  const to = getEarlierDate(range.to, getLastPaymentDate(item) ?? MAX_DATE);
-  if (item.cancelled || item.deleted || item.nextDate > to) return [];
+function collectOccurrences(
+  item: ScheduleFields,
+  range: DateRange,
+  maxCount: number,
+  excludedDates: Record<IsoDate, unknown>,
+): IsoDate[] {
+  // Cancelling settles a manual item's open charges. Only an automatic item's earlier charges remain to be derived.
+  const isClosed = item.cancelled && (item.cancellationDate === null || !isAutoRenewing(item));
+  const to = getEarlierDate(range.to, getEndDate(item) ?? MAX_DATE);
+  if (isClosed || item.deleted || item.nextDate === null || item.nextDate > to) return [];
   const recurrence = getRecurrence(item);
-  if (recurrence === null) return isInRange(item.nextDate, range) ? [item.nextDate] : [];
+  if (recurrence === null) {
+    return isInRange(item.nextDate, range) && !(item.nextDate in excludedDates) ? [item.nextDate] : [];
+  }
 
+  const months = getBillingMonths(item);
   const dates: IsoDate[] = [];
-  for (let index = findChargedIndexFrom(item, recurrence, range.from); dates.length < maxCount; index++) {
-    const date = getDateAtIndex(recurrence, index);
+  let index = findIndexFrom(recurrence, getLaterDate(range.from, getTrialEndDate(item) ?? MIN_DATE));
+  while (dates.length < maxCount) {
+    const date = getDateAtIndex(recurrence, index++);
     if (date > to || date === MAX_DATE) break;
-    dates.push(date);
+    if (date in excludedDates || (months.length > 0 && !months.includes(getMonthOfYear(date)))) continue;
+    const pauseEndDate = getPauseEndDate(item, date);
+    if (pauseEndDate === null) dates.push(date);
+    else index = findIndexFrom(recurrence, addDays(pauseEndDate, 1));
   }
   return dates;
 }
 
-/** Returns the anchor `cycleCount` cycles after the due date, with the billing day made explicit so that it is kept. */
-function getAnchorAfter(
+/**
+ * Lists the schedule's dates in `range`, in order: the anchor and its repeats, without those before a trial's last
+ * day, in a pause, outside the billing months or after the item's end.
+ */
+export function listOccurrences(item: ScheduleFields, range: DateRange, maxCount: number = Infinity): IsoDate[] {
+  return collectOccurrences(item, range, maxCount, {});
+}
+
+/** Lists the occurrences that have no entry in `charges`. An expiry date stays open until it is replaced. */
+export function listUnrecordedOccurrences(
   item: ScheduleFields,
-  recurrence: Recurrence,
-  today: IsoDate,
-  cycleCount: number,
-): ScheduleAnchor {
-  return {
-    nextDate: getDateAtIndex(recurrence, findDueIndex(item, recurrence, today) + cycleCount),
-    billingDay: recurrence.unit === 'month' ? recurrence.dayOfMonth : null,
-  };
+  range: DateRange,
+  maxCount: number = Infinity,
+): IsoDate[] {
+  return collectOccurrences(item, range, maxCount, isRecurring(item) || isOneTimePayment(item) ? item.charges : {});
 }
 
-/** Returns the derived date in storable form. Editing the schedule and cancelling start from it. */
-export function getCurrentAnchor(item: ScheduleFields, today: IsoDate): ScheduleAnchor {
-  const recurrence = getRecurrence(item);
-  return recurrence === null
-    ? { nextDate: item.nextDate, billingDay: item.billingDay }
-    : getAnchorAfter(item, recurrence, today, 0);
-}
-
-/** Returns the anchor one cycle after the due date, or null when the item has no cycle. */
-export function getRenewedAnchor(item: ScheduleFields, today: IsoDate): ScheduleAnchor | null {
-  const recurrence = getRecurrence(item);
-  return recurrence === null ? null : getAnchorAfter(item, recurrence, today, 1);
+function getFirstUnpaidDate(item: ScheduleFields): IsoDate | null {
+  let date = firstUnpaidDates.get(item);
+  if (date === undefined) {
+    date = listUnrecordedOccurrences(item, ALL_DATES, 1)[0] ?? null;
+    firstUnpaidDates.set(item, date);
+  }
+  return date;
 }
 
 /** Returns the first unsettled date, which is in the past for an overdue item, or null when nothing more falls due. */
 export function getOutstandingDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
   if (item.cancelled) return null;
-  const { nextDate } = getCurrentAnchor(item, today);
-  const lastPaymentDate = getLastPaymentDate(item);
-  return lastPaymentDate !== null && (nextDate > lastPaymentDate || today > lastPaymentDate) ? null : nextDate;
+  if (!isAutoRenewing(item)) return getFirstUnpaidDate(item);
+  return listUnrecordedOccurrences(item, { from: today, to: MAX_DATE }, 1)[0] ?? null;
 }
 
-/** Returns the date to show and to sort by. It stops at the last payment, and is fixed once the item is cancelled. */
+/** Lists the unsettled dates up to `to`: a manual item's from its first unpaid one, an automatic item's from today. */
+export function listOutstandingDates(item: ScheduleFields, today: IsoDate, to: IsoDate): IsoDate[] {
+  const from = getOutstandingDate(item, today);
+  return from === null || from > to ? [] : listUnrecordedOccurrences(item, { from, to });
+}
+
+/**
+ * Returns the date to sort by: the outstanding date, or else the item's end. It is `MAX_DATE` for a document that never
+ * expires and during a pause without an end, so text for the user starts from `getOutstandingDate`.
+ */
 export function getNextDueDate(item: ScheduleFields, today: IsoDate): IsoDate {
-  return getEarlierDate(getCurrentAnchor(item, today).nextDate, getLastPaymentDate(item) ?? MAX_DATE);
+  const outstandingDate = getOutstandingDate(item, today);
+  if (outstandingDate !== null) return outstandingDate;
+  if (!isRecurring(item)) return item.nextDate ?? MAX_DATE;
+  return getEndDate(item) ?? (item.cancelled ? item.nextDate : null) ?? MAX_DATE;
 }
 
-/** Returns the date that "Mark renewed" stores, or null when the user has to be asked for it. */
+/** Returns the date that follows the outstanding one, or null when the user has to be asked for it. */
 export function getRenewedDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
-  return getRenewedAnchor(item, today)?.nextDate ?? null;
+  const dueDate = getOutstandingDate(item, today);
+  if (dueDate === null || !isRecurring(item)) return null;
+  return listUnrecordedOccurrences({ ...item, ...NO_END }, { from: addDays(dueDate, 1), to: MAX_DATE }, 1)[0] ?? null;
 }
 
-/** Returns the start of the period that ends on the due date, or null when it is unknown. */
-export function getCycleStartDate(
-  item: ScheduleFields & Pick<ItemFields, 'startDate'>,
-  today: IsoDate,
-): IsoDate | null {
-  const dueDate = getNextDueDate(item, today);
-  const startDate = item.startDate !== null && item.startDate < dueDate ? item.startDate : null;
+/** Returns the anchor that continues the item's schedule from `date`, with the billing day made explicit. */
+export function getAnchorAt(item: ScheduleFields, date: IsoDate | null): ScheduleAnchor {
   const recurrence = getRecurrence(item);
-  if (recurrence === null) return startDate;
-  const previousDate = getDateAtIndex({ ...recurrence, anchorDate: dueDate }, -1);
-  return getLaterDate(previousDate, startDate ?? previousDate);
+  return { nextDate: date, billingDay: recurrence?.unit === 'month' ? recurrence.dayOfMonth : null };
+}
+
+/** Returns the outstanding date, or the one on which a cancelled, ended or paused item would continue. */
+export function getContinuationDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
+  if (!isRecurring(item)) return item.nextDate;
+  const runningItem = { ...item, ...NO_END, deleted: false, pauses: {} };
+  return (
+    getOutstandingDate(item, today) ??
+    listUnrecordedOccurrences(runningItem, { from: today, to: MAX_DATE }, 1)[0] ??
+    null
+  );
 }

@@ -1,4 +1,5 @@
-import { getItemStatus } from './status';
+import { buildCharge } from './chargePatches';
+import { getEndReason, getItemStatus } from './status';
 import { buildDocument, buildItem } from './testing/buildItem';
 
 test.each([
@@ -35,4 +36,27 @@ test('an item with no charge left before its last payment date is active', () =>
 
 test('a last payment date does not cancel a document', () => {
   expect(getItemStatus(buildDocument({ lastPaymentDate: '2026-01-01' }), '2027-01-01')).toBe('active');
+});
+
+test('an unpaid last instalment is overdue on the next day', () => {
+  const item = buildItem({ nextDate: '2027-01-11', lastPaymentDate: '2027-01-11' });
+
+  expect(getItemStatus(item, '2027-01-12')).toBe('overdue');
+});
+
+test('a paid one-time payment is finished', () => {
+  const item = buildItem({ cycle: 'one_time', charges: { '2027-02-15': buildCharge({}) } });
+
+  expect(getEndReason(item, '2027-02-10')).toBe('finished');
+});
+
+test.each([
+  ['2027-03-15', null],
+  ['2027-03-16', 'cancelled'],
+])('on %s the end reason of a cancellation scheduled for 15 March is %s', (today, expected) => {
+  expect(getEndReason(buildItem({ autoRenew: true, cancellationDate: '2027-03-15' }), today)).toBe(expected);
+});
+
+test('a document that never expires is active', () => {
+  expect(getItemStatus(buildDocument({ nextDate: null }), '2099-01-01')).toBe('active');
 });

@@ -1,11 +1,25 @@
 import { getDaysBetween } from './dates';
 import type { IsoDate, ItemFields, ItemStatus } from './item';
+import { isOneTimePayment } from './recurrence';
 import { getLastPaymentDate, getOutstandingDate, type ScheduleFields } from './schedule';
 
-/** Returns whether the user cancelled the item, or its last payment has passed. */
-export function isCancelled(item: Pick<ItemFields, 'kind' | 'cancelled' | 'lastPaymentDate'>, today: IsoDate): boolean {
+/** `cancelled` is the user's decision; `finished` is a paid one-time payment, or a last instalment that has passed. */
+export type EndReason = 'cancelled' | 'finished';
+
+/** Returns why the item is over, or null while it runs. An unpaid charge keeps it running past its end. */
+export function getEndReason(item: ScheduleFields, today: IsoDate): EndReason | null {
+  if (item.cancelled) return 'cancelled';
   const lastPaymentDate = getLastPaymentDate(item);
-  return item.cancelled || (lastPaymentDate !== null && lastPaymentDate < today);
+  const isPastCancellation = item.cancellationDate !== null && item.cancellationDate <= today;
+  const isPastLastPayment = lastPaymentDate !== null && lastPaymentDate < today;
+  const isPaidOnce = isOneTimePayment(item) && item.nextDate !== null && item.nextDate in item.charges;
+  if (!(isPastCancellation || isPastLastPayment || isPaidOnce) || getOutstandingDate(item, today) !== null) return null;
+  return isPastCancellation ? 'cancelled' : 'finished';
+}
+
+/** Returns whether the item has the status `cancelled`, for either `EndReason`. */
+export function isCancelled(item: ScheduleFields, today: IsoDate): boolean {
+  return getEndReason(item, today) !== null;
 }
 
 export function getItemStatus(item: ScheduleFields & Pick<ItemFields, 'reminderDays'>, today: IsoDate): ItemStatus {

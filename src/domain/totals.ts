@@ -1,7 +1,9 @@
 import { MONTHS_PER_YEAR } from './dates';
 import type { Category, IsoDate, ItemFields } from './item';
-import { compareCurrencies, getPrice } from './money';
-import { getRecurringCycle, type RecurringCycle } from './schedule';
+import { compareCurrencies } from './money';
+import { isPaused } from './pauses';
+import { getPrice } from './prices';
+import { getBillingMonths, getRecurringCycle, type RecurringCycle } from './recurrence';
 import { isCancelled } from './status';
 
 export interface Cost {
@@ -17,7 +19,7 @@ export interface CategoryTotal extends Cost {
   category: Category;
 }
 
-type PriceFields = Pick<ItemFields, 'kind' | 'amountMinor' | 'currency' | 'cycle' | 'cycleInterval'>;
+type CycleFields = Pick<ItemFields, 'kind' | 'cycle' | 'cycleInterval' | 'billingMonths'>;
 
 /** An exact yearly cost as a sum of fractions: each key is a `cycleInterval`, the denominator of its value. */
 type YearlySum = Map<number, bigint>;
@@ -30,11 +32,16 @@ const CHARGES_PER_YEAR: Record<RecurringCycle, bigint> = {
   yearly: 1n,
 };
 
-/** Returns the yearly cost multiplied by `cycleInterval`, or null for an item without a recurring price. */
-function getYearlyNumerator(item: PriceFields): bigint | null {
+/** Returns the yearly cost of `amountMinor` multiplied by `cycleInterval`, or null for an item without a cycle. */
+function getYearlyNumerator(item: CycleFields, amountMinor: number): bigint | null {
   const cycle = getRecurringCycle(item);
-  const price = getPrice(item);
-  return cycle === null || price === null ? null : BigInt(price.amountMinor) * CHARGES_PER_YEAR[cycle];
+  if (cycle === null) return null;
+  const monthCount = getBillingMonths(item).length;
+  return BigInt(amountMinor) * (monthCount > 0 ? BigInt(monthCount) : CHARGES_PER_YEAR[cycle]);
+}
+
+export function countsInTotals(item: ItemFields, today: IsoDate): boolean {
+  return !item.deleted && !isCancelled(item, today) && !isPaused(item, today);
 }
 
 function divideRoundingHalfUp(numerator: bigint, denominator: bigint): number {
@@ -63,8 +70,9 @@ function sumCostsByKey<Key>(
   const sums = new Map<Key, YearlySum>();
   for (const item of items) {
     const key = getKey(item);
-    if (key === null || item.deleted || isCancelled(item, today)) continue;
-    const numerator = getYearlyNumerator(item);
+    if (key === null || !countsInTotals(item, today)) continue;
+    const price = getPrice(item, today);
+    const numerator = price && getYearlyNumerator(item, price.amountMinor);
     if (numerator === null) continue;
     const sum: YearlySum = sums.get(key) ?? new Map();
     sums.set(key, sum.set(item.cycleInterval, (sum.get(item.cycleInterval) ?? 0n) + numerator));
@@ -94,8 +102,14 @@ export function calculateCategoryTotals(
     .sort((first, second) => second.yearlyMinor - first.yearlyMinor);
 }
 
-/** Returns the cost of a year in minor units, whatever the status, or null for an item without a recurring price. */
-export function getYearlyCost(item: PriceFields): number | null {
-  const numerator = getYearlyNumerator(item);
+/** Returns what `amountMinor` per charge adds up to in a year, or null for an item without a cycle. */
+export function getYearlyAmount(item: CycleFields, amountMinor: number): number | null {
+  const numerator = getYearlyNumerator(item, amountMinor);
   return numerator === null ? null : divideRoundingHalfUp(numerator, BigInt(item.cycleInterval));
+}
+
+/** Returns the cost of a year at the price of `date`, whatever the status, or null without a recurring price. */
+export function getYearlyCost(item: ItemFields, date: IsoDate): number | null {
+  const price = getPrice(item, date);
+  return price && getYearlyAmount(item, price.amountMinor);
 }

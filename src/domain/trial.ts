@@ -14,10 +14,13 @@ export function isInTrial(item: TrialFields, today: IsoDate): boolean {
 
 /** Returns the trial's last day while it is ahead and a charge follows it, so that the user has a decision to make. */
 export function getPendingTrialEndDate(
-  item: TrialFields & Pick<ItemFields, 'cancelled' | 'deleted' | 'lastPaymentDate'>,
+  item: TrialFields & Pick<ItemFields, 'cancelled' | 'deleted' | 'lastPaymentDate' | 'cancellationDate'>,
   today: IsoDate,
 ): IsoDate | null {
   const trialEndDate = getTrialEndDate(item);
   if (trialEndDate === null || trialEndDate < today || item.cancelled || item.deleted) return null;
-  return item.lastPaymentDate !== null && item.lastPaymentDate <= trialEndDate ? null : trialEndDate;
+  const endsWithTrial = [item.lastPaymentDate, item.cancellationDate].some(
+    (date) => date !== null && date <= trialEndDate,
+  );
+  return endsWithTrial ? null : trialEndDate;
 }

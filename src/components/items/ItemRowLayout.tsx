@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Item } from '@/domain/item';
-import { getPrice } from '@/domain/money';
+import { getPrice } from '@/domain/prices';
+import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
@@ -20,7 +21,8 @@ interface ItemRowLayoutProps {
 /** The look of an item in any list: its name and amount, above a subtitle and a badge. */
 export function ItemRowLayout({ item, subtitle, badge, hidesAmount, onPress }: ItemRowLayoutProps): ReactElement {
   const { t, formatMoney } = useLocalizer();
-  const price = hidesAmount ? null : getPrice(item);
+  const today = useToday();
+  const price = hidesAmount ? null : getPrice(item, today);
   const amount = price && formatMoney(price.amountMinor, price.currency);
   const isShared = item.visibility === 'family';
   const isRejected = item.syncState === 'rejected';

@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import type { IsoDate, Item, ItemFields } from '@/domain/item';
-import { getRenewalChanges } from '@/domain/itemChanges';
-import { formatAmountText } from '@/domain/itemForm';
-import { getPrice, parseAmount } from '@/domain/money';
-import { getNextDueDate, getRenewedDate, isAutoRenewing, isRecurring } from '@/domain/schedule';
+import type { IsoDate, Item } from '@/domain/item';
+import { buildPaymentPatch, buildRenewalPatch } from '@/domain/chargePatches';
+import type { ItemPatch } from '@/domain/itemPatch';
+import { formatAmountText } from '@/domain/money';
+import { getPrice } from '@/domain/prices';
+import { parseAmount } from '@/domain/money';
+import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
+import { getNextDueDate, getRenewedDate } from '@/domain/schedule';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -38,7 +41,7 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   const { commitChanges } = useItemCommands();
   // The form describes the item as it was on opening, also while the sheet fades out after the save.
   const [item] = useState(props.item);
-  const price = getPrice(item);
+  const price = getPrice(item, today);
   const dueDate = getNextDueDate(item, today);
   const [nextDate, setNextDate] = useState<IsoDate | null>(getRenewedDate(item, today));
   const [amountText, setAmountText] = useState(
@@ -46,7 +49,7 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   );
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const amountMinor = price ? parseAmount(amountText, price.currency, locale) : undefined;
-  const saving = useAction(async (changes: Partial<ItemFields>) => {
+  const saving = useAction(async (changes: ItemPatch) => {
     await commitChanges(item, changes, describeRenewal(localizer, item, changes, today));
     props.onClose();
   });
@@ -64,8 +67,13 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   function submitRenewal(): void {
     setHasSubmitted(true);
     if (nextDate === null || getDateError() || amountMinor === null) return;
-    const newAmountMinor = amountMinor === price?.amountMinor ? undefined : amountMinor;
-    saving.run(getRenewalChanges(item, today, { nextDate, amountMinor: newAmountMinor }));
+    const context = { today, userId: null };
+    const values = { amountMinor: amountMinor ?? null };
+    saving.run(
+      isRecurring(item)
+        ? buildPaymentPatch(item, [dueDate], context, values)
+        : buildRenewalPatch(item, { nextDate }, context, values),
+    );
   }
 
   return (

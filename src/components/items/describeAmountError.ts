@@ -1,4 +1,4 @@
-import { formatAmountText } from '@/domain/itemForm';
+import { formatAmountText } from '@/domain/money';
 import type { Localizer } from '@/i18n/localizer';
 
 const EXAMPLE_AMOUNT_MINOR = 1299;

@@ -1,7 +1,9 @@
 import { getDaysBetween } from '@/domain/dates';
 import type { DateReason } from '@/domain/expiringSoon';
-import type { IsoDate, Item, ItemFields } from '@/domain/item';
-import { getNextDueDate, getOutstandingDate, getRecurringCycle } from '@/domain/schedule';
+import type { IsoDate, Item } from '@/domain/item';
+import { applyItemPatch, type ItemPatch } from '@/domain/itemPatch';
+import { getRecurringCycle } from '@/domain/recurrence';
+import { getNextDueDate, getOutstandingDate } from '@/domain/schedule';
 import { getItemStatus } from '@/domain/status';
 import { isInTrial } from '@/domain/trial';
 import { describeCycle } from '@/i18n/describeCycle';
@@ -72,12 +74,7 @@ export function describeBadge(t: Translate, item: Item, today: IsoDate, mileston
 }
 
 /** Returns the confirmation of "Mark renewed" with `changes`. */
-export function describeRenewal(
-  { t, formatDate }: Localizer,
-  item: Item,
-  changes: Partial<ItemFields>,
-  today: IsoDate,
-): string {
-  const nextDate = getOutstandingDate({ ...item, ...changes }, today);
+export function describeRenewal({ t, formatDate }: Localizer, item: Item, changes: ItemPatch, today: IsoDate): string {
+  const nextDate = getOutstandingDate(applyItemPatch(item, changes), today);
   return nextDate === null ? t('items.badge.noMorePayments') : t('items.renew.done', { date: formatDate(nextDate) });
 }

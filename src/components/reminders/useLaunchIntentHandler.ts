@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { getRenewalChanges } from '@/domain/itemChanges';
 import { hasEvent, isRenewable } from '@/domain/reminders/itemReminders';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useSettings } from '@/hooks/useSettings';
@@ -9,7 +8,6 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { LaunchIntent, ReminderIntent } from '@/services/launchIntents/launchIntent';
 
 import { useSnackbar } from '../design-system';
-import { describeRenewal } from '../items/describeItem';
 import { useItemCommands } from '../items/useItemCommands';
 
 /** Returns the function that carries out a quick action or the response to a notification. */
@@ -17,11 +15,10 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const today = useToday();
-  const localizer = useLocalizer();
-  const { t, formatTime } = localizer;
+  const { t, formatTime } = useLocalizer();
   const { notifyHour } = useSettings();
   const { getItem, snooze } = useReminderActions();
-  const { applyChanges } = useItemCommands();
+  const { markPaid } = useItemCommands();
 
   async function handleReminderIntent({ type, event }: ReminderIntent): Promise<void> {
     const item = await getItem(event.itemId);
@@ -29,8 +26,7 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
     navigation.navigate('ItemDetail', { itemId: item.id });
 
     if (type === 'markRenewed' && isRenewable(item, event, today)) {
-      const changes = getRenewalChanges(item, today);
-      await applyChanges(item, changes, describeRenewal(localizer, item, changes, today));
+      await markPaid(item);
     } else if (type === 'snooze' && hasEvent(item, event, today)) {
       await snooze(event);
       showSnackbar({ message: t('reminders.result.snoozed', { time: formatTime(notifyHour) }) });

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
 import type { Cycle, IsoDate, ItemFields } from '@/domain/item';
-import { getPrice, toDecimalString } from '@/domain/money';
+import { getPrice } from '@/domain/prices';
+import { toDecimalString } from '@/domain/money';
 import { getNextDueDate } from '@/domain/schedule';
 import { getItemStatus } from '@/domain/status';
 
@@ -36,7 +37,7 @@ function formatCycle({ cycle, cycleInterval }: ItemFields): string {
 }
 
 function toCsvRow(item: ItemFields, today: IsoDate): string[] {
-  const price = getPrice(item);
+  const price = getPrice(item, today);
   return [
     item.name,
     item.category,

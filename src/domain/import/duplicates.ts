@@ -1,5 +1,5 @@
 import type { ItemFields } from '@/domain/item';
-import { isRecurring } from '@/domain/schedule';
+import { isRecurring } from '@/domain/recurrence';
 import { normalizeSearchText } from '@/domain/text';
 
 import type { ImportEntry } from './types';

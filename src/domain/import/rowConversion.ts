@@ -41,7 +41,7 @@ function parseReminderDays(text: string): Partial<ItemFields> | null {
 /** A billing day matters only where a short month has moved the next date before it. */
 function parseBillingDay(text: string, { nextDate }: ItemFields): Partial<ItemFields> | null {
   const day = parseInteger(text, 1, 31);
-  if (day === null) return null;
+  if (day === null || nextDate === null) return null;
   return day > getDayOfMonth(nextDate) && addMonths(nextDate, 0, day) === nextDate ? { billingDay: day } : {};
 }
 

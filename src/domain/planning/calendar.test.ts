@@ -1,5 +1,5 @@
 import type { Item } from '../item';
-import { buildDateChange, buildPriceChange } from '../testing/buildHistoryEntry';
+import { buildCharge } from '../chargePatches';
 import { buildDocument, buildItem } from '../testing/buildItem';
 import { buildCalendarMonth, type CalendarEntry, listMonthWeeks } from './calendar';
 

@@ -1,22 +1,18 @@
-import { listCancellationDeadlines } from '../cancellation';
+import { getChargeState, isSettled } from '../charges';
 import {
   addDays,
   type DateRange,
   DAYS_PER_WEEK,
   getDayOfMonth,
   getDayOfWeek,
-  getLaterDate,
   getMonthRange,
-  isInRange,
   type IsoMonth,
 } from '../dates';
+import { listItemEvents } from '../events';
 import type { DateReason } from '../expiringSoon';
-import { listOutstandingOccurrences } from '../forecast';
 import type { IsoDate, Item } from '../item';
-import { compareCurrencies, getPrice, type Money } from '../money';
-import { isAutoRenewing, listOccurrences } from '../schedule';
-import { getPendingTrialEndDate } from '../trial';
-import { getPriceOnDate, listRenewedDates } from './history';
+import { compareCurrencies, type Money } from '../money';
+import { isAutoRenewing } from '../recurrence';
 
 export interface CalendarEntry {
   item: Item;
@@ -40,43 +36,20 @@ export interface CalendarMonth {
   totals: MonthTotal[];
 }
 
-/** Lists the item's outstanding due dates, cancellation deadlines and trial end in `range`. */
-export function listOutstandingEntries(
-  item: Item,
-  today: IsoDate,
-  range: DateRange,
-  listDeadlines: typeof listCancellationDeadlines,
-): CalendarEntry[] {
-  const price = getPrice(item);
-  const entries = listOutstandingOccurrences(item, today, range).map((date): CalendarEntry => ({
-    item,
-    date,
-    reason: 'due',
-    state: date < today ? 'overdue' : 'upcoming',
-    price,
-  }));
-  for (const date of listDeadlines(item, { from: getLaterDate(range.from, today), to: range.to })) {
-    entries.push({ item, date, reason: 'cancellationDeadline', state: 'upcoming', price: null });
-  }
-  const trialEndDate = getPendingTrialEndDate(item, today);
-  if (trialEndDate !== null && isInRange(trialEndDate, range)) {
-    entries.push({ item, date: trialEndDate, reason: 'trialEnd', state: 'upcoming', price: null });
-  }
-  return entries;
-}
-
-function listSettledEntries(item: Item, today: IsoDate, range: DateRange): CalendarEntry[] {
-  const chargedDates =
-    isAutoRenewing(item) && item.nextDate < today && range.from < today
-      ? listOccurrences(item, range).filter((date) => date < today)
-      : [];
-  return [...listRenewedDates(item, range), ...chargedDates].map((date) => ({
-    item,
-    date,
-    reason: 'due',
-    state: 'settled',
-    price: getPriceOnDate(item, date),
-  }));
+export function listCalendarEntries(item: Item, today: IsoDate, range: DateRange): CalendarEntry[] {
+  return listItemEvents(item, range).flatMap((event): CalendarEntry[] => {
+    const { type, date } = event;
+    const openState = date < today ? 'overdue' : 'upcoming';
+    if (event.type === 'charge') {
+      const state = isSettled(getChargeState(item, event, today)) ? 'settled' : openState;
+      return [{ item, date, reason: 'due', state, price: event.amount }];
+    }
+    if (type === 'expiry') return [{ item, date, reason: 'due', state: openState, price: null }];
+    if (date < today || (type !== 'deadline' && type !== 'trialEnd')) return [];
+    return [
+      { item, date, reason: type === 'deadline' ? 'cancellationDeadline' : type, state: 'upcoming', price: null },
+    ];
+  });
 }
 
 function getUrgencyRank({ item, reason, state }: CalendarEntry): number {
@@ -106,12 +79,7 @@ export function buildCalendarMonth(
   defaultCurrency: string,
 ): CalendarMonth {
   const range = getMonthRange(month);
-  const entries = items
-    .filter((item) => !item.deleted)
-    .flatMap((item) => [
-      ...listOutstandingEntries(item, today, range, listCancellationDeadlines),
-      ...listSettledEntries(item, today, range),
-    ]);
+  const entries = items.flatMap((item) => listCalendarEntries(item, today, range));
 
   const entriesByDate = new Map<IsoDate, CalendarEntry[]>();
   for (const entry of entries) {

@@ -1,8 +1,9 @@
-import { listBindingDeadlines } from '../cancellation';
+import { getCancellationOption } from '../cancellation';
 import { addDays, addMonths, getDayOfMonth, getLaterDate, MONTHS_PER_YEAR } from '../dates';
 import type { IsoDate, Item } from '../item';
-import { getNextDueDate, getRecurrence, type Recurrence } from '../schedule';
-import { type CalendarEntry, listOutstandingEntries } from './calendar';
+import { getRecurrence, type Recurrence } from '../recurrence';
+import { getOutstandingDate } from '../schedule';
+import { type CalendarEntry, listCalendarEntries } from './calendar';
 
 /** An iCalendar rule skips a month that lacks the day, where a payment moves to the month's last day. */
 const MAX_SERIES_DAY_OF_MONTH = 28;
@@ -41,8 +42,11 @@ function toDueEvents(item: Item, dueEntries: CalendarEntry[]): ExportEvent[] {
 export function listExportEvents(items: readonly Item[], today: IsoDate): ExportEvent[] {
   const yearEnd = addDays(addMonths(today, MONTHS_PER_YEAR), -1);
   return items.flatMap((item) => {
-    const range = { from: today, to: getLaterDate(yearEnd, getNextDueDate(item, today)) };
-    const entries = listOutstandingEntries(item, today, range, listBindingDeadlines);
+    const range = { from: today, to: getLaterDate(yearEnd, getOutstandingDate(item, today) ?? yearEnd) };
+    const entries = listCalendarEntries(item, today, range).filter(
+      ({ reason, date, state }) =>
+        state !== 'settled' && (reason !== 'cancellationDeadline' || getCancellationOption(item, date)?.isBinding),
+    );
     const dueEntries = entries.filter(({ reason }) => reason === 'due');
     const otherEntries = entries.filter(({ reason }) => reason !== 'due');
     return [...toDueEvents(item, dueEntries), ...otherEntries.map(toSingleEvent)];

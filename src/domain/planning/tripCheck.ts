@@ -1,7 +1,8 @@
 import { addMonths, compareDates } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { hasVehiclePlate } from '../itemForm';
-import { getLastPaymentDate, getNextDueDate, isAutoRenewing } from '../schedule';
+import { isAutoRenewing } from '../recurrence';
+import { getLastPaymentDate, getNextDueDate } from '../schedule';
 import { isCancelled } from '../status';
 import { normalizeSearchText } from '../text';
 

@@ -1,7 +1,8 @@
-import { listBindingDeadlines } from '../cancellation';
+import { listCancellationOptions } from '../cancellation';
 import { addDays, type DateRange, getEarlierDate, getLaterDate } from '../dates';
 import type { IsoDate, Item } from '../item';
-import { getNextDueDate, getOutstandingDate, isAutoRenewing, isRecurring, listOccurrences } from '../schedule';
+import { isAutoRenewing, isRecurring } from '../recurrence';
+import { getOutstandingDate, listUnrecordedOccurrences } from '../schedule';
 import { getPendingTrialEndDate } from '../trial';
 import type { Reminder, ReminderEvent, ReminderSubject, Snooze } from './types';
 
@@ -29,7 +30,7 @@ function listDueDateOffsets(item: Item): number[] {
 function listDueDates(item: Item, range: DateRange): IsoDate[] {
   const outstandingDate = getOutstandingDate(item, range.from);
   if (outstandingDate === null) return [];
-  return isAutoRenewing(item) ? listOccurrences(item, range) : [outstandingDate];
+  return isAutoRenewing(item) ? listUnrecordedOccurrences(item, range) : [outstandingDate];
 }
 
 /**
@@ -39,15 +40,18 @@ function listDueDates(item: Item, range: DateRange): IsoDate[] {
 export function listItemReminders(item: Item, range: DateRange): Reminder[] {
   if (item.deleted) return [];
   const offsets = listDueDateOffsets(item);
-  const lastEventDate = getLaterDate(addDays(range.to, Math.max(...offsets)), getNextDueDate(item, range.from));
+  const lastEventDate = getLaterDate(
+    addDays(range.to, Math.max(...offsets)),
+    getOutstandingDate(item, range.from) ?? range.to,
+  );
   const eventRange = { from: range.from, to: lastEventDate };
   const reminders: Reminder[] = [];
 
   for (const dueDate of listDueDates(item, eventRange)) {
     for (const daysBefore of offsets) reminders.push(buildReminder(item, 'dueDate', dueDate, daysBefore));
   }
-  for (const deadline of listBindingDeadlines(item, eventRange)) {
-    reminders.push(buildReminder(item, 'cancellationDeadline', deadline, item.reminderDays));
+  for (const { deadline, isBinding } of listCancellationOptions(item, eventRange)) {
+    if (isBinding) reminders.push(buildReminder(item, 'cancellationDeadline', deadline, item.reminderDays));
   }
   const trialEndDate = getPendingTrialEndDate(item, range.from);
   if (trialEndDate !== null) reminders.push(buildReminder(item, 'trialEnd', trialEndDate, TRIAL_REMINDER_DAYS));

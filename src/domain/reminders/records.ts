@@ -1,7 +1,8 @@
 import { addDays } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { DELETED_ITEM_RETENTION_DAYS } from '../limits';
-import { isAutoRenewing } from '../schedule';
+import { isAutoRenewing } from '../recurrence';
+import { getNextDueDate } from '../schedule';
 import type { PlannedNotification, ReminderRecord, ReminderRecords } from './types';
 
 /** Android delivers an inexact alarm within an hour of its time. */
@@ -60,7 +61,7 @@ export function getRecordChanges(
 export function listObsoleteKeys(records: ReminderRecords, items: readonly Item[], today: IsoDate): string[] {
   const cutoffDate = addDays(today, -DELETED_ITEM_RETENTION_DAYS);
   const manualItems = items.filter((item) => !isAutoRenewing(item));
-  const nextDatesByItemId = new Map(manualItems.map((item) => [item.id, item.nextDate]));
+  const nextDatesByItemId = new Map(manualItems.map((item) => [item.id, getNextDueDate(item, today)]));
   return [...records.values()]
     .filter(({ sent, itemId, eventDate }) => {
       const nextDate = nextDatesByItemId.get(itemId);

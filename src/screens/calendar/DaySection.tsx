@@ -7,7 +7,7 @@ import { useOpenItem } from '@/components/items/useOpenItem';
 import { getCancellationOption } from '@/domain/cancellation';
 import type { IsoDate } from '@/domain/item';
 import type { CalendarEntry, CalendarMonth } from '@/domain/planning/calendar';
-import { isAutoRenewing } from '@/domain/schedule';
+import { isAutoRenewing } from '@/domain/recurrence';
 import type { Localizer } from '@/i18n/localizer';
 import type { Translate } from '@/i18n/translator';
 import { useLocalizer } from '@/i18n/useLocalizer';

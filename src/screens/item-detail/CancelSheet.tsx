@@ -4,10 +4,10 @@ import { DateField } from '@/components/DateField';
 import { Banner, Button, ChoiceRow, FieldError, ListCard, Sheet } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import type { Item } from '@/domain/item';
-import { getCancellationChanges } from '@/domain/itemChanges';
+import { buildCancellationPatch, buildScheduledCancellationPatch } from '@/domain/itemChanges';
 import { suggestLastPaymentDate } from '@/domain/lastPayment';
-import { getPrice } from '@/domain/money';
-import { isRecurring } from '@/domain/schedule';
+import { getPrice } from '@/domain/prices';
+import { isRecurring } from '@/domain/recurrence';
 import { getYearlyCost } from '@/domain/totals';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
@@ -34,12 +34,14 @@ function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): React
   const { commitChanges } = useItemCommands();
   const [hasLastPayment, setHasLastPayment] = useState(false);
   const [lastPaymentDate, setLastPaymentDate] = useState(() => suggestLastPaymentDate(item, today));
-  const price = getPrice(item);
-  const yearlyMinor = getYearlyCost(item);
+  const price = getPrice(item, today);
+  const yearlyMinor = getYearlyCost(item, today);
   const isDatePast = hasLastPayment && lastPaymentDate < today;
 
   const saving = useAction(async () => {
-    const changes = getCancellationChanges(item, today, hasLastPayment ? lastPaymentDate : null);
+    const changes = hasLastPayment
+      ? buildScheduledCancellationPatch(lastPaymentDate)
+      : buildCancellationPatch(item, { today, userId: null }, false);
     const message = hasLastPayment
       ? t('items.cancel.scheduled', { date: formatDate(lastPaymentDate) })
       : t('items.cancel.done');

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card, DetailRow, ListCard, Section, Text } from '@/components/design-system';
 import type { Item } from '@/domain/item';
-import { getPrice } from '@/domain/money';
-import { getNextDueDate, getOutstandingDate, getRecurringCycle } from '@/domain/schedule';
+import { getPrice } from '@/domain/prices';
+import { getRecurringCycle } from '@/domain/recurrence';
+import { getNextDueDate, getOutstandingDate } from '@/domain/schedule';
 import { getYearlyCost } from '@/domain/totals';
 import { useToday } from '@/hooks/useToday';
 import { describeCycle } from '@/i18n/describeCycle';
@@ -14,9 +15,9 @@ import { CATEGORY_STYLES, type IconName } from '@/theme';
 export function FieldsSection({ item }: { item: Item }): ReactElement {
   const { t, formatDate, formatMoney } = useLocalizer();
   const today = useToday();
-  const price = getPrice(item);
+  const price = getPrice(item, today);
   const cycle = getRecurringCycle(item);
-  const yearlyMinor = getYearlyCost(item);
+  const yearlyMinor = getYearlyCost(item, today);
   const isDocument = item.kind === 'document';
   const outstandingDate = getOutstandingDate(item, today);
   const date = isDocument ? getNextDueDate(item, today) : outstandingDate;

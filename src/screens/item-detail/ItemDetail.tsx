@@ -8,11 +8,10 @@ import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
 import { RenewSheet } from '@/components/items/RenewSheet';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { ContractCard } from '@/components/planning/ContractCard';
-import { HistoryCard } from '@/components/planning/HistoryCard';
 import { ItemReminderCard } from '@/components/reminders/ItemReminderCard';
 import type { Item } from '@/domain/item';
-import { getReactivationChanges } from '@/domain/itemChanges';
-import { getOutstandingDate } from '@/domain/schedule';
+import { buildReactivationPatch } from '@/domain/itemChanges';
+import { getContinuationDate, getOutstandingDate } from '@/domain/schedule';
 import { isCancelled } from '@/domain/status';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -41,7 +40,11 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
   function renderMainAction(): ReactElement | undefined {
     if (isItemCancelled) {
       const reactivateItem = (): void =>
-        void applyChanges(item, getReactivationChanges(item, today), t('items.cancel.reactivated'));
+        void applyChanges(
+          item,
+          buildReactivationPatch(item, getContinuationDate(item, today), today),
+          t('items.cancel.reactivated'),
+        );
       return <Button icon="restore" label={t('items.detail.reactivate')} onPress={reactivateItem} />;
     }
     if (getOutstandingDate(item, today) === null) return undefined;
@@ -83,7 +86,6 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
         <ContractCard item={item} />
         <AttachmentsSection item={item} />
         <FieldsSection item={item} />
-        <HistoryCard item={item} />
         <ItemOwnershipCard item={item} />
       </Screen>
       <RenewSheet item={item} visible={openSheet === 'renew'} onClose={closeSheet} />

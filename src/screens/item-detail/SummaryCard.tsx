@@ -6,8 +6,9 @@ import { CategoryTile } from '@/components/items/CategoryTile';
 import { describeExceptionalStatus, describeTrial } from '@/components/items/describeItem';
 import { getDaysBetween } from '@/domain/dates';
 import type { IsoDate, Item } from '@/domain/item';
-import { getPrice } from '@/domain/money';
-import { getCycleStartDate, getNextDueDate, isAutoRenewing } from '@/domain/schedule';
+import { getPrice } from '@/domain/prices';
+import { isAutoRenewing } from '@/domain/recurrence';
+import { getNextDueDate } from '@/domain/schedule';
 import { getItemStatus } from '@/domain/status';
 import { describeCycle } from '@/i18n/describeCycle';
 import type { Translate } from '@/i18n/translator';
@@ -32,7 +33,7 @@ function describeDaysLeft(t: Translate, item: Item, today: IsoDate): BadgeProps 
 
 export function SummaryCard({ item, today }: SummaryCardProps): ReactElement {
   const { t, formatMoney } = useLocalizer();
-  const price = getPrice(item);
+  const price = getPrice(item, today);
   const qualifier = item.vehiclePlate ?? item.holderName;
   const isActive = getItemStatus(item, today) !== 'cancelled';
   const trialBadge = isActive && describeTrial(t, item, today);
@@ -74,7 +75,7 @@ export function SummaryCard({ item, today }: SummaryCardProps): ReactElement {
 function Timeline({ item, today }: SummaryCardProps): ReactElement {
   const { t, formatDate } = useLocalizer();
   const dueDate = getNextDueDate(item, today);
-  const startDate = getCycleStartDate(item, today);
+  const startDate = item.startDate;
   if (startDate === null) {
     return (
       <Text variant="bodyMedium" color="body" align="center">

@@ -4,7 +4,7 @@ import { DateField } from '@/components/DateField';
 import { FieldRow, ListCard, SwitchRow, useDialogs } from '@/components/design-system';
 import { CATEGORIES_BY_KIND } from '@/domain/item';
 import { selectCategory, selectNextDate } from '@/domain/itemForm';
-import { isRecurring } from '@/domain/schedule';
+import { isRecurring } from '@/domain/recurrence';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES } from '@/theme';
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { DateField } from '@/components/DateField';
 import { Button, ListCard, TextField } from '@/components/design-system';
 import { selectTrialEndDate } from '@/domain/itemForm';
-import { isRecurring } from '@/domain/schedule';
+import { isRecurring } from '@/domain/recurrence';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { NoticePeriodField } from './NoticePeriodField';

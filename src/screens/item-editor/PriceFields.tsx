@@ -3,7 +3,8 @@ import { TextInput, View } from 'react-native';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
 import { Button, Chip, ChipGroup, Column, FieldError, Row, Text } from '@/components/design-system';
-import { formatAmountText, selectCycle } from '@/domain/itemForm';
+import { formatAmountText } from '@/domain/money';
+import { selectCycle } from '@/domain/itemForm';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, fontFamilies, spacing, useTheme } from '@/theme';

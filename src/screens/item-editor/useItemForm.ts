@@ -13,7 +13,7 @@ import {
   type ItemFormValues,
   toItemFields,
 } from '@/domain/itemForm';
-import { getCurrentAnchor } from '@/domain/schedule';
+import { getAnchorAt, getContinuationDate } from '@/domain/schedule';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -75,7 +75,11 @@ export function useItemForm(item: Item | null, initialKind: ItemKind): ItemForm 
         (validValues) => {
           const fields = toItemFields(validValues, locale);
           const editedFields = item
-            ? getEditedFields(toItemFields(initialValues, locale), fields, getCurrentAnchor(item, today))
+            ? getEditedFields(
+                toItemFields(initialValues, locale),
+                fields,
+                getAnchorAt(item, getContinuationDate(item, today)),
+              )
             : fields;
           return onValid({ fields, editedFields });
         },

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon, ListCardSegment, Text, Touchable } from '@/components/design-system';
-import { describeRenewal } from '@/components/items/describeItem';
 import { ItemRow } from '@/components/items/ItemRow';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import type { IsoDate, Item } from '@/domain/item';
-import { getRenewalChanges } from '@/domain/itemChanges';
-import { getOutstandingDate, isAutoRenewing, isRecurring } from '@/domain/schedule';
+import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
+import { getOutstandingDate } from '@/domain/schedule';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, type IconName, spacing, type TintName, useTheme } from '@/theme';
 
@@ -25,9 +24,8 @@ interface SwipeableItemRowProps {
 export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableItemRowProps): ReactElement {
   const { item, today, isFirst, isLast, onOpenRenewSheet } = props;
   const styles = useStyles();
-  const localizer = useLocalizer();
-  const { t } = localizer;
-  const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
+  const { t } = useLocalizer();
+  const { markPaid, confirmDeletion, deleteItem } = useItemCommands();
   const openItem = useOpenItem();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -37,8 +35,7 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableI
   function handleRenew(): void {
     swipeableRef.current?.close();
     if (!isRecurring(item) || isAutoRenewing(item)) return onOpenRenewSheet(item);
-    const changes = getRenewalChanges(item, today);
-    void applyChanges(item, changes, describeRenewal(localizer, item, changes, today));
+    void markPaid(item);
   }
 
   async function handleDelete(): Promise<void> {

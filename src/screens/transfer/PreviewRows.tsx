@@ -4,7 +4,8 @@ import { ChoiceRow, IconTile, ListRow } from '@/components/design-system';
 import { CategoryTile } from '@/components/items/CategoryTile';
 import type { ImportEntry, RowProblem } from '@/domain/import/types';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/limits';
-import { getPrice } from '@/domain/money';
+import { getPrice } from '@/domain/prices';
+import { useToday } from '@/hooks/useToday';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -27,13 +28,13 @@ export function EntryRow({
   onToggle,
 }: EntryRowProps): ReactElement {
   const { t, formatMoney, formatDate } = useLocalizer();
-  const price = getPrice(fields);
+  const price = getPrice(fields, useToday());
   const cost = [
     price && formatMoney(price.amountMinor, price.currency),
     fields.cycle && describeCycle(t, fields.cycle, fields.cycleInterval),
   ];
   const details = [
-    formatDate(fields.nextDate),
+    fields.nextDate && formatDate(fields.nextDate),
     fields.cancelled && t('common.statuses.cancelled'),
     attachments.length > 0 && t('transfer.pdfCount', { count: attachments.length }),
   ];

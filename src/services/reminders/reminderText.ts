@@ -1,7 +1,7 @@
 import type { IsoDate } from '@/domain/item';
-import { getPrice } from '@/domain/money';
+import { getPrice } from '@/domain/prices';
 import type { Reminder } from '@/domain/reminders/types';
-import { isAutoRenewing } from '@/domain/schedule';
+import { isAutoRenewing } from '@/domain/recurrence';
 import type { TranslationKey } from '@/i18n/catalogues';
 import type { Localizer } from '@/i18n/localizer';
 
@@ -19,7 +19,7 @@ function getEventMessageKey({ item, subject, eventDate }: Reminder, fireDate: Is
 export function describeReminder(reminder: Reminder, fireDate: IsoDate, localizer: Localizer): string {
   const date = localizer.formatDate(reminder.eventDate);
   const event = localizer.t(getEventMessageKey(reminder, fireDate), { date });
-  const price = getPrice(reminder.item);
+  const price = getPrice(reminder.item, reminder.eventDate);
   return price === null ? event : `${event} · ${localizer.formatMoney(price.amountMinor, price.currency)}`;
 }
 

@@ -6,7 +6,8 @@ import { addDays, toIsoDate } from '@/domain/dates';
 import type { IsoDate, Item, ItemFields } from '@/domain/item';
 import { getRenewalChanges } from '@/domain/itemChanges';
 import { getNotificationId } from '@/domain/reminders/records';
-import { getOutstandingDate, isAutoRenewing, listOccurrences } from '@/domain/schedule';
+import { isAutoRenewing } from '@/domain/recurrence';
+import { getOutstandingDate, listOccurrences } from '@/domain/schedule';
 
 import { buildGymFields, createReminderDevice, type ReminderDevice } from './testing/reminderDevice';
 
