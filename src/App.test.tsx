@@ -1,70 +1,22 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { createFakePlatform } from '../dev/fakes/createFakePlatform';
-import { createInMemoryServer } from '../dev/inMemoryServer/createInMemoryServer';
-import { getTransport } from '../dev/testing/transport';
-import { App } from './App';
-import { DEFAULT_ITEM_FIELDS } from './domain/item';
-import { getAppServices } from './services/createAppServices';
-
-// Metro bundles the TypeScript source, whose gesture callbacks Babel turns into worklets; Jest would load the build.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
-// The query cache's five-minute timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
-
-const TIMEOUT = { timeout: 20_000 };
-let services;
-
-afterEach(async () => {
-  await services.session.suspendSession();
-  services.today.stop();
-});
+import { enterText, pressControl, renderApp as renderAppWithItems, TIMEOUT } from '../dev/testing/renderApp';
 
 const GYM = {
-  ...DEFAULT_ITEM_FIELDS,
   kind: 'payment',
   category: 'gym',
   name: 'Gym',
   amountMinor: 3900,
   currency: 'EUR',
   cycle: 'monthly',
+  autoRenew: false,
   nextDate: '2027-02-20',
 };
 
-/** Renders the whole app with React Native's own components, on 10 February 2027, for an account with one item. */
 async function renderApp(itemOverrides = {}) {
-  const server = createInMemoryServer();
-  const platform = createFakePlatform(server.apiUrl);
-  platform.clock.setTime('2027-02-10T12:00:00Z');
-  platform.network.setTransport(getTransport(server));
-  services = await getAppServices(platform);
-  const { token } = server.account;
-  await services.session.startSession({ token, user: (await services.api.sdk.getCurrentUser({ auth: token })).data });
-  const { items, sync } = services.session.store.getState().userServices;
-  const item = await items.createItem({ ...GYM, ...itemOverrides });
-  await sync.synchronize();
-  await render(<App platform={platform} />);
-  await screen.findByText('Monthly total', {}, TIMEOUT);
-  return { platform, items, item };
-}
-
-/** A sheet comes last in the tree, so its control wins over the screen's control with the same label. */
-async function pressControl(label) {
-  await fireEvent.press((await screen.findAllByLabelText(label, {}, TIMEOUT)).at(-1));
-}
-
-async function enterText(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  const app = await renderAppWithItems([{ ...GYM, ...itemOverrides }]);
+  return { ...app, items: app.userServices.items, item: app.createdItems[0] };
 }
 
 async function openEditor() {
@@ -98,7 +50,7 @@ test.each([
 });
 
 test('the chosen theme reaches the system dialogs', async () => {
-  const { platform } = await renderApp();
+  const { platform, services } = await renderApp();
 
   await act(() => services.settings.update({ theme: 'dark' }));
 

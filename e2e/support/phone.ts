@@ -2,6 +2,7 @@ import type { Browser, BrowserContext, Page } from '@playwright/test';
 
 import type { PreviewPlatform } from '../../dev/preview/createPreviewPlatform';
 import type { Account } from '../../dev/server/seeder';
+import { delayRepeatedClicks } from './delayRepeatedClicks';
 
 /** A current iPhone and the smallest supported one, with their status bar and home indicator. */
 const SCREENS = {
@@ -54,6 +55,7 @@ export async function launchPhone(
     window.foredueApiUrl = ${JSON.stringify(apiUrl)};
     window.configureForeduePlatform = ${configurePlatform};
   `);
+  await context.addInitScript(delayRepeatedClicks);
   const page = await context.newPage();
   const devTools = await context.newCDPSession(page);
   const uncaughtErrors: string[] = [];

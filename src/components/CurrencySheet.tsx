@@ -8,32 +8,13 @@ import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
-import { ChoiceRow, EmptyState, ListCardSegment, SearchField, Sheet } from './design-system';
+import { ChoiceRow, EmptyState, ListCardSegment, SearchField, Sheet, type SheetProps } from './design-system';
 
-interface CurrencySheetProps {
-  visible: boolean;
+interface CurrencySheetProps extends SheetProps<string> {
   value: string | null;
-  /** Called before `onClose`. */
-  onSelect: (currency: string) => void;
-  onClose: () => void;
 }
 
-export function CurrencySheet({ visible, value, onSelect, onClose }: CurrencySheetProps): ReactElement {
-  const { t } = useLocalizer();
-  return (
-    <Sheet visible={visible} title={t('common.currency.title')} scroll={false} onClose={onClose}>
-      <CurrencyList
-        value={value}
-        onSelect={(currency) => {
-          onSelect(currency);
-          onClose();
-        }}
-      />
-    </Sheet>
-  );
-}
-
-function CurrencyList({ value, onSelect }: Pick<CurrencySheetProps, 'value' | 'onSelect'>): ReactElement {
+export function CurrencySheet({ value, close }: CurrencySheetProps): ReactElement {
   const { t, getCurrencyName } = useLocalizer();
   const { defaultCurrency } = useSettings();
   const [query, setQuery] = useState('');
@@ -50,7 +31,7 @@ function CurrencyList({ value, onSelect }: Pick<CurrencySheetProps, 'value' | 'o
   const results = currencies.filter(({ searchText }) => matchesQuery(searchText));
 
   return (
-    <>
+    <Sheet title={t('common.currency.title')} scroll={false}>
       <View style={styles.padded}>
         <SearchField label={t('common.currency.search')} value={query} onChangeText={setQuery} />
       </View>
@@ -70,11 +51,11 @@ function CurrencyList({ value, onSelect }: Pick<CurrencySheetProps, 'value' | 'o
         }
         renderItem={({ item: { code, name }, index }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === results.length - 1}>
-            <ChoiceRow title={code} subtitle={name} selected={code === value} onPress={() => onSelect(code)} />
+            <ChoiceRow title={code} subtitle={name} selected={code === value} onPress={() => close(code)} />
           </ListCardSegment>
         )}
       />
-    </>
+    </Sheet>
   );
 }
 

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useTheme } from '@/theme';
 
-import { Button, Chip, ChipGroup, Column, FieldRow, Sheet } from './design-system';
+import { Button, Chip, ChipGroup, Column, FieldRow, Sheet, type SheetProps, useSheets } from './design-system';
 
 interface DateFieldProps {
   label: string;
@@ -29,53 +29,45 @@ export function DateField(props: DateFieldProps): ReactElement {
   const { formatDate } = useLocalizer();
   const datePicker = useDatePicker();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet } = useSheets();
   const initialDate = value ?? props.initialDate ?? today;
   const clearDate = value === null ? undefined : onClear;
 
   async function openPicker(): Promise<void> {
     const needsSheet = datePicker.presentation === 'inline' || presets !== 'none' || clearDate;
-    if (needsSheet) return setIsOpen(true);
-    const date = await datePicker.pickDate(initialDate);
-    if (date !== null) onChange(date);
+    const date = needsSheet
+      ? await openSheet<IsoDate | 'clear'>((close) => (
+          <DateSheet
+            title={label}
+            initialDate={initialDate}
+            presets={presets}
+            isClearable={!!clearDate}
+            close={close}
+          />
+        ))
+      : await datePicker.pickDate(initialDate);
+    if (date === 'clear') clearDate?.();
+    else if (date) onChange(date);
   }
 
   return (
-    <>
-      <FieldRow
-        label={label}
-        value={value && formatDate(value)}
-        placeholder={placeholder}
-        error={error}
-        onPress={openPicker}
-      />
-      <Sheet visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <DateChooser
-          initialDate={initialDate}
-          presets={presets}
-          onSelect={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
-          onClear={
-            clearDate &&
-            (() => {
-              setIsOpen(false);
-              clearDate();
-            })
-          }
-        />
-      </Sheet>
-    </>
+    <FieldRow
+      label={label}
+      value={value && formatDate(value)}
+      placeholder={placeholder}
+      error={error}
+      onPress={openPicker}
+    />
   );
 }
 
-interface DateChooserProps extends Pick<DateFieldProps, 'presets' | 'onClear'> {
+interface DateSheetProps extends Pick<DateFieldProps, 'presets'>, SheetProps<IsoDate | 'clear'> {
+  title: string;
   initialDate: IsoDate;
-  onSelect: (date: IsoDate) => void;
+  isClearable: boolean;
 }
 
-function DateChooser({ initialDate, presets, onSelect, onClear }: DateChooserProps): ReactElement {
+function DateSheet({ title, initialDate, presets, isClearable, close }: DateSheetProps): ReactElement {
   const { t, locale } = useLocalizer();
   const { colors } = useTheme();
   const datePicker = useDatePicker();
@@ -97,11 +89,11 @@ function DateChooser({ initialDate, presets, onSelect, onClear }: DateChooserPro
         ];
 
   return (
-    <>
+    <Sheet title={title}>
       {presets !== 'none' && (
         <ChipGroup>
           {presetDates.map((preset) => (
-            <Chip key={preset.date} label={preset.label} onPress={() => onSelect(preset.date)} />
+            <Chip key={preset.date} label={preset.label} onPress={() => close(preset.date)} />
           ))}
         </ChipGroup>
       )}
@@ -110,19 +102,19 @@ function DateChooser({ initialDate, presets, onSelect, onClear }: DateChooserPro
       )}
       <Column gap="xs">
         {datePicker.presentation === 'inline' ? (
-          <Button label={t('common.done')} onPress={() => onSelect(date)} />
+          <Button label={t('common.done')} onPress={() => close(date)} />
         ) : (
           <Button
             label={t('common.date.choose')}
             icon="calendar-month-outline"
             onPress={async () => {
               const pickedDate = await datePicker.pickDate(date);
-              if (pickedDate !== null) onSelect(pickedDate);
+              if (pickedDate !== null) close(pickedDate);
             }}
           />
         )}
-        {onClear && <Button variant="dangerText" label={t('common.date.clear')} onPress={onClear} />}
+        {isClearable && <Button variant="dangerText" label={t('common.date.clear')} onPress={() => close('clear')} />}
       </Column>
-    </>
+    </Sheet>
   );
 }

@@ -1,9 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useLocalizer } from '@/i18n/useLocalizer';
-
-import { useDialogs } from './design-system';
+import { useDiscardPrompt } from './design-system';
 
 /**
  * Asks before the back button, the swipe or any other navigation removes a screen with unsaved input.
@@ -11,21 +9,11 @@ import { useDialogs } from './design-system';
  */
 export function useDiscardConfirmation(isDirty: boolean): { allowExit: () => void } {
   const navigation = useNavigation();
-  const { confirm } = useDialogs();
-  const { t } = useLocalizer();
+  const confirmDiscard = useDiscardPrompt();
   const isExitAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const isConfirmed =
-      isExitAllowed.current ||
-      (await confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.keep'),
-        destructive: true,
-      }));
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (isExitAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return {

@@ -1,11 +1,12 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { AppLockGate } from '@/components/account/AppLockGate';
-import { DialogProvider, SnackbarProvider } from '@/components/design-system';
+import { SheetProvider, SnackbarProvider } from '@/components/design-system';
 import { useAppServices, UserServicesContext } from '@/context/ServicesContext';
+import type { Logger } from '@/platform/logger/types';
 import { FailureScreen } from '@/screens/failure/FailureScreen';
 import { useTheme } from '@/theme';
 
@@ -29,7 +30,8 @@ export function RootNavigator(): ReactElement | null {
 /** Keyed by user, so that no cached query, screen, dialog or snackbar outlives the session that it belongs to. */
 function SessionScope({ children }: { children: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
-  const [queryClient] = useState(createQueryClient);
+  const { logger } = useAppServices().platform;
+  const [queryClient] = useState(() => createQueryClient(logger));
   const navigationTheme: NavigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -39,9 +41,9 @@ function SessionScope({ children }: { children: ReactNode }): ReactElement {
     <QueryClientProvider client={queryClient}>
       <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
         <AppLockGate>
-          <DialogProvider>
-            <SnackbarProvider>{children}</SnackbarProvider>
-          </DialogProvider>
+          <SnackbarProvider>
+            <SheetProvider>{children}</SheetProvider>
+          </SnackbarProvider>
         </AppLockGate>
       </NavigationContainer>
     </QueryClientProvider>
@@ -49,8 +51,10 @@ function SessionScope({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** Queries read the phone's database or report being offline themselves, so none waits for a connection. */
-function createQueryClient(): QueryClient {
+function createQueryClient(logger: Logger): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logger.logError('ui.query_failed', error) }),
+    mutationCache: new MutationCache({ onError: (error) => logger.logError('ui.action_failed', error) }),
     defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
   });
 }

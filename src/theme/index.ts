@@ -1,5 +1,5 @@
 export { CATEGORY_STYLES, type IconName } from './categories';
 export { radii, sizes, spacing } from './metrics';
-export { type Colors, DARK_THEME, LIGHT_THEME, type Theme, type TintName } from './palettes';
+export { type Colors, DARK_THEME, type GradientName, LIGHT_THEME, type Theme, type TintName } from './palettes';
 export { FONT_ASSETS, fontFamilies, type TextVariant, typography } from './typography';
 export { createStyles, ThemeContext, useTheme } from './useTheme';

@@ -16,7 +16,7 @@ function blendColors(overlay, base) {
 describe.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
-])('%s theme', (_name, { colors, tints, gradient }) => {
+])('%s theme', (_name, { colors, tints, gradients }) => {
   const surfacePairs = ['heading', 'body', 'muted', 'primary', 'danger'].flatMap((text) =>
     ['page', 'card', 'inset'].map((surface) => [text, surface]),
   );
@@ -40,7 +40,11 @@ describe.each([
     expect(getContrastRatio(colors.primary, tints.coral.background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  test.each(gradient)('a label on a panel of the totals card is readable over %s', (stop) => {
+  test.each(Object.values(gradients).flat())('a label on a gradient card is readable over %s', (stop) => {
+    expect(getContrastRatio(colors.onGradientMuted, stop)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each(gradients.hero)('a label on a panel of the totals card is readable over %s', (stop) => {
     const panel = blendColors(colors.gradientPanel, stop);
 
     expect(getContrastRatio(colors.onGradientMuted, panel)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);

@@ -33,17 +33,31 @@ export interface Colors {
   onGradient: string;
   onGradientMuted: string;
   gradientPanel: string;
-  gradientGlow: string;
   scrim: string;
   /** A scanned page, which is white in both themes. */
   paper: string;
 }
 
+type Gradient = readonly [string, string, ...string[]];
+
+/** The colours of document, vehicle and payment cards, which are the same in both themes. */
+const WALLET_GRADIENTS = {
+  navy: ['#27344B', '#0F172A'],
+  burgundy: ['#7F1D33', '#541322'],
+  slate: ['#526073', '#353E4D'],
+  blue: ['#0B5E8F', '#093F62'],
+  plum: ['#8A3D78', '#5F2753'],
+  green: ['#266B49', '#17492F'],
+  bronze: ['#855712', '#5E3B0A'],
+} as const satisfies Record<string, Gradient>;
+
+export type GradientName = 'hero' | keyof typeof WALLET_GRADIENTS;
+
 export interface Theme {
   isDark: boolean;
   colors: Colors;
   tints: Record<TintName, Tint>;
-  gradient: readonly [string, string, ...string[]];
+  gradients: Record<GradientName, Gradient>;
   shadows: { card: string; floating: string; plusButton: string };
 }
 
@@ -71,7 +85,6 @@ export const LIGHT_THEME: Theme = {
     onGradient: '#FFFFFF',
     onGradientMuted: '#E2E8F0',
     gradientPanel: '#FFFFFF17',
-    gradientGlow: '#F38A6B38',
     scrim: '#1A1A2E7A',
     paper: '#FFFFFF',
   },
@@ -84,7 +97,7 @@ export const LIGHT_THEME: Theme = {
     violet: { foreground: '#5B3FA8', background: '#EDE7F6', accent: '#8467D7' },
     neutral: { foreground: '#52524F', background: '#F4F4F2', accent: '#8A8A86' },
   },
-  gradient: ['#0F172A', '#27344B', '#131A2A'],
+  gradients: { ...WALLET_GRADIENTS, hero: ['#0F172A', '#27344B', '#131A2A'] },
   shadows: {
     card: '0 1px 3px #1A1A2E0D',
     floating: '0 6px 24px #1A1A2E24',
@@ -116,7 +129,6 @@ export const DARK_THEME: Theme = {
     onGradient: '#FFFFFF',
     onGradientMuted: '#FFF1EC',
     gradientPanel: '#FFFFFF17',
-    gradientGlow: '#F38A6B38',
     scrim: '#000000A6',
     paper: '#FFFFFF',
   },
@@ -129,7 +141,7 @@ export const DARK_THEME: Theme = {
     violet: { foreground: '#C4B5FD', background: '#2A2347', accent: '#A18CF0' },
     neutral: { foreground: '#CBD5E1', background: '#24283B', accent: '#94A3B8' },
   },
-  gradient: ['#9A432D', '#692C1D'],
+  gradients: { ...WALLET_GRADIENTS, hero: ['#9A432D', '#692C1D'] },
   shadows: {
     card: '0 1px 3px #00000033',
     floating: '0 6px 24px #00000080',

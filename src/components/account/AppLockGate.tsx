@@ -2,13 +2,12 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Column, EmptyState, SheetsHiddenContext } from '@/components/design-system';
+import { Button, Column, EmptyState, ErrorBanner } from '@/components/design-system';
 import { useAppLockGate } from '@/hooks/account/useAppLock';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, spacing } from '@/theme';
 
-import { ErrorBanner } from './ErrorBanner';
 import { Logo } from './Logo';
 
 /** Covers its children while the app is locked. They stay mounted, so that a half-filled form survives. */
@@ -19,7 +18,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   return (
     <View style={styles.fill}>
       <View aria-hidden={isLocked} collapsable={false} style={[styles.fill, isLocked && styles.hidden]}>
-        <SheetsHiddenContext value={isLocked}>{children}</SheetsHiddenContext>
+        {children}
       </View>
       {isLocked && <LockScreen onUnlock={requestUnlock} />}
     </View>

@@ -1,21 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { Sheet, useSnackbar } from '@/components/design-system';
+import { FormSheet, type SheetProps, useSnackbar } from '@/components/design-system';
 import { passwordSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { FormField } from './FormField';
-import { SubmitButton } from './SubmitButton';
-import { useSheetControls } from './useSheetControls';
 
-export function DisableTwoFactorSheet({ onClosed }: { onClosed: () => void }): ReactElement {
+export function DisableTwoFactorSheet({ close }: SheetProps): ReactElement {
   const { t } = useLocalizer();
   const account = useAccount();
   const showSnackbar = useSnackbar();
-  const { sheetProps, close } = useSheetControls(onClosed);
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: passwordSchema,
     defaultValues: { password: '' },
     errorFields: { wrong_password: 'password' },
@@ -27,13 +24,13 @@ export function DisableTwoFactorSheet({ onClosed }: { onClosed: () => void }): R
   });
 
   return (
-    <Sheet
-      {...sheetProps}
+    <FormSheet
+      form={form}
       title={t('account.twoFactor.disableTitle')}
       message={t('account.twoFactor.disableMessage')}
-      footer={<SubmitButton form={form} label={t('account.twoFactor.disable')} />}
+      submitLabel={t('account.twoFactor.disable')}
     >
       <FormField form={form} name="password" autoFocus />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { type FieldError, type FieldValues, type Path, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import { TextField, type TextFieldProps } from '@/components/design-system';
-import type { AccountFieldError } from '@/domain/account/forms';
-import type { ServerForm } from '@/hooks/account/useServerForm';
-import type { Translate } from '@/i18n/translator';
+import { FormTextField, type FormTextFieldProps } from '@/components/design-system';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -25,44 +22,26 @@ const INPUT_PROPS = {
 type FieldKind = keyof typeof INPUT_PROPS;
 type FieldName = Exclude<FieldKind, 'otherEmail'>;
 
-interface FormFieldProps<Values extends FieldValues> extends Pick<TextFieldProps, 'hint' | 'autoFocus'> {
-  form: ServerForm<Values>;
+interface FormFieldProps<Values extends FieldValues> extends Pick<
+  FormTextFieldProps<Values>,
+  'form' | 'nextName' | 'hint' | 'autoFocus'
+> {
   /** Also selects the label and the default `kind`. */
-  name: Path<Values> & FieldName;
+  name: FormTextFieldProps<Values>['name'] & FieldName;
   kind?: FieldKind;
-  /** The field that the return key moves to. Without it the key submits the form. */
-  nextName?: Path<Values>;
 }
 
-function describeFieldError(error: FieldError, t: Translate): string | undefined {
-  return error.type === 'server' ? error.message : t(`account.validation.${error.message as AccountFieldError}`);
-}
-
-/** A text field of a form made by `useServerForm`. */
-export function FormField<Values extends FieldValues>(props: FormFieldProps<Values>): ReactElement {
-  const { form, name, nextName, hint, autoFocus } = props;
-  const fieldName: FieldName = name;
-  const kind = props.kind ?? fieldName;
+/** A name, address or password field, with its label, keyboard and autofill hints. */
+export function FormField<Values extends FieldValues>({ kind, hint, ...props }: FormFieldProps<Values>): ReactElement {
   const { t } = useLocalizer();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control: form.control, name });
-
+  const fieldName: FieldName = props.name;
+  const fieldKind = kind ?? fieldName;
   return (
-    <TextField
-      {...INPUT_PROPS[kind]}
+    <FormTextField
+      {...INPUT_PROPS[fieldKind]}
+      {...props}
       label={t(`account.fields.${fieldName}`)}
-      hint={kind === 'newPassword' ? t('account.fields.newPasswordHint') : hint}
-      autoFocus={autoFocus}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error && describeFieldError(error, t)}
-      returnKeyType={nextName ? 'next' : 'go'}
-      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={() => (nextName ? form.setFocus(nextName) : form.submit())}
+      hint={fieldKind === 'newPassword' ? t('account.fields.newPasswordHint') : hint}
     />
   );
 }

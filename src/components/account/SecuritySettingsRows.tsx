@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { ListRow, SwitchRow, useSnackbar } from '@/components/design-system';
+import { ListRow, SwitchRow, useSheets, useSnackbar } from '@/components/design-system';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAppLockSetting } from '@/hooks/account/useAppLock';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
@@ -41,7 +41,7 @@ function TwoFactorRow(): ReactElement {
   const { twoFactorEnabled } = useCurrentUser();
   const account = useAccount();
   const showSnackbar = useSnackbar();
-  const [isDisabling, setIsDisabling] = useState(false);
+  const { openSheet } = useSheets();
   const enabling = useCodeSheet({
     title: t('account.twoFactor.enableTitle'),
     requestCode: account.requestTwoFactor,
@@ -52,18 +52,16 @@ function TwoFactorRow(): ReactElement {
   });
 
   return (
-    <>
-      <SwitchRow
-        icon="shield-check-outline"
-        tint="green"
-        title={t('account.twoFactor.title')}
-        subtitle={t(enabling.isSending ? 'account.code.sending' : 'account.twoFactor.subtitle')}
-        value={twoFactorEnabled}
-        onValueChange={(isEnabled) => (isEnabled ? enabling.open() : setIsDisabling(true))}
-      />
-      {enabling.sheet}
-      {isDisabling && <DisableTwoFactorSheet onClosed={() => setIsDisabling(false)} />}
-    </>
+    <SwitchRow
+      icon="shield-check-outline"
+      tint="green"
+      title={t('account.twoFactor.title')}
+      subtitle={t(enabling.isSending ? 'account.code.sending' : 'account.twoFactor.subtitle')}
+      value={twoFactorEnabled}
+      onValueChange={(isEnabled) =>
+        isEnabled ? enabling.open() : openSheet((close) => <DisableTwoFactorSheet close={close} />)
+      }
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, useDialogs, useSnackbar } from '@/components/design-system';
+import { Button, useSheets, useSnackbar } from '@/components/design-system';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -11,7 +11,7 @@ import { UnsentWorkList } from './UnsentWorkList';
 export function SignOutButton(): ReactElement {
   const { t } = useLocalizer();
   const account = useAccount();
-  const { confirm } = useDialogs();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
   function confirmSignOut(unsentWork: UnsentWork | null): Promise<boolean> {

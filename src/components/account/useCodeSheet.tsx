@@ -1,7 +1,5 @@
-import { type ReactNode, useState } from 'react';
-
 import type { CodeConfirmation } from '@/api/generated';
-import { useSnackbar } from '@/components/design-system';
+import { useSheets, useSnackbar } from '@/components/design-system';
 import { useAction } from '@/hooks/useAction';
 
 import { CodeSheet } from './CodeSheet';
@@ -17,19 +15,15 @@ interface CodeSheetFlow {
   /** Sends a code, then opens the sheet. */
   open(): void;
   isSending: boolean;
-  sheet: ReactNode;
 }
 
 export function useCodeSheet({ title, requestCode, onSubmit }: CodeSheetOptions): CodeSheetFlow {
   const showSnackbar = useSnackbar();
-  const [challengeId, setChallengeId] = useState<string | null>(null);
-  const sending = useAction(async () => setChallengeId(await requestCode()), showSnackbar);
+  const { openSheet } = useSheets();
+  const sending = useAction(async () => {
+    const challengeId = await requestCode();
+    void openSheet((close) => <CodeSheet title={title} challengeId={challengeId} onSubmit={onSubmit} close={close} />);
+  }, showSnackbar);
 
-  return {
-    open: sending.run,
-    isSending: sending.isPending,
-    sheet: challengeId && (
-      <CodeSheet title={title} challengeId={challengeId} onSubmit={onSubmit} onClosed={() => setChallengeId(null)} />
-    ),
-  };
+  return { open: sending.run, isSending: sending.isPending };
 }

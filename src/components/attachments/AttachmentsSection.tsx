@@ -13,7 +13,7 @@ export function AttachmentsSection({ item }: { item: Item }): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { data: attachments, isPending, refetch } = useAttachments(item.id);
-  const { openMenu, renameSheet } = useAttachmentMenu();
+  const { openMenu } = useAttachmentMenu();
   const openScanner = (): void => navigation.navigate('Scanner', { itemId: item.id });
   const addAction = { label: t('common.add'), accessibilityLabel: t('scanner.attachments.add'), onPress: openScanner };
 
@@ -42,7 +42,6 @@ export function AttachmentsSection({ item }: { item: Item }): ReactElement {
           )}
         </ListCard>
       )}
-      {renameSheet}
     </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner, useDialogs, useSnackbar } from '@/components/design-system';
+import { Banner, useSheets, useSnackbar } from '@/components/design-system';
 import { useAttachmentActions } from '@/hooks/attachments/useAttachmentActions';
 import { useOrphanedScans } from '@/hooks/attachments/useAttachments';
 import { useAction } from '@/hooks/useAction';
@@ -11,7 +11,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 export function OrphanedScanBanner(): ReactElement | null {
   const { t } = useLocalizer();
   const navigation = useNavigation();
-  const dialogs = useDialogs();
+  const sheets = useSheets();
   const showSnackbar = useSnackbar();
   const { keepOrphanedScan, discardOrphanedScan } = useAttachmentActions();
   const scan = useOrphanedScans().data?.[0];
@@ -22,7 +22,7 @@ export function OrphanedScanBanner(): ReactElement | null {
   const discarding = useAction(discardOrphanedScan, showSnackbar);
 
   async function confirmDeletion(itemId: string): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await sheets.confirm({
       title: t('scanner.orphaned.deleteTitle'),
       message: t('scanner.orphaned.deleteMessage'),
       confirmLabel: t('common.delete'),

@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react';
-
-import { useDialogs, useSnackbar } from '@/components/design-system';
+import { useSheets, useSnackbar } from '@/components/design-system';
 import { useAttachmentActions } from '@/hooks/attachments/useAttachmentActions';
 import { useAttachmentErrorMessage } from '@/hooks/attachments/useAttachmentErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { describePdf, describeUploadFailure } from '@/i18n/describePdf';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { Attachment } from '@/services/attachments/types';
@@ -10,26 +9,23 @@ import type { Attachment } from '@/services/attachments/types';
 import { RenameAttachmentSheet } from './RenameAttachmentSheet';
 
 interface AttachmentMenu {
-  openMenu(attachment: Attachment): Promise<void>;
-  shareAttachment(attachment: Attachment): Promise<void>;
-  /** Render it once, anywhere. */
-  renameSheet: ReactElement | null;
+  openMenu(attachment: Attachment): void;
+  shareAttachment(attachment: Attachment): void;
 }
 
 /** The actions of one PDF, which Item detail and the viewer both offer. Failures are shown in a snackbar. */
 export function useAttachmentMenu(onDeleting?: () => void): AttachmentMenu {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const dialogs = useDialogs();
+  const sheets = useSheets();
   const showSnackbar = useSnackbar();
   const actions = useAttachmentActions();
   const getErrorMessage = useAttachmentErrorMessage();
-  const [renamedAttachment, setRenamedAttachment] = useState<Attachment | null>(null);
 
-  const showError = (error: unknown): void => showSnackbar({ message: getErrorMessage(error) });
+  const showError = ({ error }: { error: Error }): void => showSnackbar({ message: getErrorMessage(error) });
 
   async function confirmDeletion(attachment: Attachment): Promise<void> {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await sheets.confirm({
       title: t('scanner.attachments.deleteTitle'),
       message: t('scanner.attachments.deleteMessage', { name: attachment.name }),
       confirmLabel: t('common.delete'),
@@ -43,7 +39,7 @@ export function useAttachmentMenu(onDeleting?: () => void): AttachmentMenu {
 
   async function openMenu(attachment: Attachment): Promise<void> {
     const hasFailed = attachment.status === 'failed';
-    const action = await dialogs.choose({
+    const action = await sheets.choose({
       title: attachment.name,
       message: hasFailed
         ? describeUploadFailure(localizer, attachment.failureCode)
@@ -57,15 +53,13 @@ export function useAttachmentMenu(onDeleting?: () => void): AttachmentMenu {
     });
     if (action === 'retry') await actions.retryUpload(attachment);
     if (action === 'share') await actions.shareAttachment(attachment);
-    if (action === 'rename') setRenamedAttachment(attachment);
+    if (action === 'rename')
+      await sheets.openSheet((close) => <RenameAttachmentSheet attachment={attachment} close={close} />);
     if (action === 'delete') await confirmDeletion(attachment);
   }
 
   return {
-    openMenu: (attachment) => openMenu(attachment).catch(showError),
-    shareAttachment: (attachment) => actions.shareAttachment(attachment).catch(showError),
-    renameSheet: renamedAttachment && (
-      <RenameAttachmentSheet attachment={renamedAttachment} onClosed={() => setRenamedAttachment(null)} />
-    ),
+    openMenu: useAction(openMenu, showError).run,
+    shareAttachment: useAction((attachment: Attachment) => actions.shareAttachment(attachment), showError).run,
   };
 }

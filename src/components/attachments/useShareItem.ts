@@ -1,7 +1,8 @@
-import { useDialogs, useSnackbar } from '@/components/design-system';
+import { useSheets, useSnackbar } from '@/components/design-system';
 import type { Item } from '@/domain/item';
 import { useAttachmentActions } from '@/hooks/attachments/useAttachmentActions';
 import { useAttachmentErrorMessage } from '@/hooks/attachments/useAttachmentErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { describeItemSummary } from '@/i18n/describeItemSummary';
 import { describePdf } from '@/i18n/describePdf';
@@ -11,11 +12,11 @@ import type { Attachment } from '@/services/attachments/types';
 import { PDF_TILE } from './pdfTile';
 
 /** Returns the Share action of an item. It asks what to share only when one sheet cannot carry everything. */
-export function useShareItem(): (item: Item) => Promise<void> {
+export function useShareItem(): (item: Item) => void {
   const localizer = useLocalizer();
   const { t } = localizer;
   const today = useToday();
-  const dialogs = useDialogs();
+  const sheets = useSheets();
   const showSnackbar = useSnackbar();
   const actions = useAttachmentActions();
   const getErrorMessage = useAttachmentErrorMessage();
@@ -24,7 +25,7 @@ export function useShareItem(): (item: Item) => Promise<void> {
     const [firstAttachment] = attachments;
     if (!firstAttachment) return 'summary';
     if (actions.canCombineTextAndFile && attachments.length === 1 && firstAttachment.isOnDevice) return firstAttachment;
-    return dialogs.choose<Attachment | 'summary'>({
+    return sheets.choose<Attachment | 'summary'>({
       title: t('common.share'),
       options: [
         {
@@ -44,14 +45,12 @@ export function useShareItem(): (item: Item) => Promise<void> {
     });
   }
 
-  return async (item) => {
-    try {
-      const summary = describeItemSummary(localizer, item, today);
-      const content = await chooseContent(await actions.listAttachments(item.id));
-      if (content === 'summary') await actions.shareText(summary, item.name);
-      else if (content) await actions.shareAttachment(content, summary);
-    } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
-    }
-  };
+  async function shareItem(item: Item): Promise<void> {
+    const summary = describeItemSummary(localizer, item, today);
+    const content = await chooseContent(await actions.listAttachments(item.id));
+    if (content === 'summary') await actions.shareText(summary, item.name);
+    else if (content) await actions.shareAttachment(content, summary);
+  }
+
+  return useAction(shareItem, ({ error }) => showSnackbar({ message: getErrorMessage(error) })).run;
 }

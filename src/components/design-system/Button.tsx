@@ -18,6 +18,7 @@ export interface ButtonProps {
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
   /** Replaces `label` for screen readers where the label alone is ambiguous. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -52,6 +53,7 @@ export function Button(props: ButtonProps): ReactElement {
       label={accessibilityLabel ?? label}
       aria-busy={loading}
       disabled={disabled}
+      repeatable={props.repeatable}
       onPress={loading ? undefined : () => onPress()}
       style={[styles.button, compact && styles.compact, { backgroundColor: getBackgroundColor(theme, variant) }, style]}
     >

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './ListRow';
 import { RowFrame } from './RowFrame';
+import { TickCircle } from './TickCircle';
 
 interface ChoiceRowProps extends RowContentProps {
   selected: boolean;
@@ -10,11 +10,6 @@ interface ChoiceRowProps extends RowContentProps {
   role?: 'radio' | 'checkbox';
   disabled?: boolean;
 }
-
-const MARKS = {
-  radio: { selected: 'check-circle', unselected: 'circle-outline' },
-  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
-} as const;
 
 export function ChoiceRow({ selected, onPress, role = 'radio', disabled, ...content }: ChoiceRowProps): ReactElement {
   return (
@@ -26,7 +21,7 @@ export function ChoiceRow({ selected, onPress, role = 'radio', disabled, ...cont
       onPress={() => onPress()}
     >
       <RowContent {...content} />
-      <Icon name={MARKS[role][selected ? 'selected' : 'unselected']} color={selected ? 'primary' : 'inputBorder'} />
+      <TickCircle selected={selected} />
     </RowFrame>
   );
 }

@@ -1,31 +1,41 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { type GradientName, radii, spacing, useTheme } from '@/theme';
 
-/** A screen's one prominent card. Its text uses the `onGradient` colours. */
-export function GradientCard({ style, children, ...props }: ViewProps): ReactElement {
-  const styles = useStyles();
-  const { gradient } = useTheme();
-  return (
+import { Touchable } from './Touchable';
+
+type GradientCardProps = ViewProps & {
+  /** `hero` follows the theme; the wallet colours are the same in both. */
+  gradient?: GradientName;
+  /** A smaller radius and padding, for a grid of cards. */
+  compact?: boolean;
+} & ({ onPress: () => void; label: string } | { onPress?: undefined; label?: undefined });
+
+/** A prominent card. Its text uses the `onGradient` colours. */
+export function GradientCard(props: GradientCardProps): ReactElement {
+  const { gradient = 'hero', compact, style, onPress, label, ...viewProps } = props;
+  const { gradients } = useTheme();
+  const card = (
     <LinearGradient
-      {...props}
-      colors={gradient}
+      {...viewProps}
+      colors={gradients[gradient]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.card, style]}
-    >
-      <View style={[styles.circle, styles.smallCircle]} />
-      <View style={[styles.circle, styles.largeCircle]} />
-      {children}
-    </LinearGradient>
+      style={[styles.card, compact && styles.compact, onPress && styles.fill, style]}
+    />
+  );
+  if (!onPress) return card;
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.fill}>
+      {card}
+    </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radii.sheet, overflow: 'hidden' },
-  circle: { position: 'absolute', borderRadius: radii.pill },
-  smallCircle: { width: 120, height: 120, top: -80, right: 70, backgroundColor: colors.gradientPanel },
-  largeCircle: { width: 160, height: 160, top: -64, right: -40, backgroundColor: colors.gradientGlow },
-}));
+  compact: { padding: spacing.md, gap: spacing.sm, borderRadius: radii.card },
+  fill: { flexGrow: 1 },
+});

@@ -14,16 +14,18 @@ interface IconButtonProps {
   color?: keyof Colors;
   tint?: TintName;
   disabled?: boolean;
+  repeatable?: boolean;
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
-  const { icon, label, onPress, variant = 'outlined', color, tint, disabled } = props;
+  const { icon, label, onPress, variant = 'outlined', color, tint, disabled, repeatable } = props;
   const styles = useStyles();
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       disabled={disabled}
+      repeatable={repeatable}
       style={[styles.button, variant === 'outlined' && styles.outlined]}
     >
       <Icon name={icon} color={color} tint={tint} />

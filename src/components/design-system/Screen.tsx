@@ -17,11 +17,15 @@ import { Text } from './Text';
 
 interface ScreenProps {
   title?: string;
+  /** For content that starts with its own title: appears in the header once that has scrolled away. */
+  scrollTitle?: string;
   /** The header's first button. Both call `navigation.goBack` unless `onBack` is given. */
   backButton?: 'back' | 'close';
   onBack?: () => void;
   /** An icon button at the header's end. */
   trailing?: ReactNode;
+  /** Adds the button that opens the screen's menu. */
+  onMore?: () => void;
   /** The main action, which stays above the home bar and the keyboard. */
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a FlashList does; it then has no padding. */
@@ -30,14 +34,28 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+const SCROLL_TITLE_OFFSET = 40;
+
 /** The frame of a stack screen: header, scrolling content with gaps between its children, and footer. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { title, backButton = 'back', onBack, trailing, footer, scroll = true, scrollRef, children } = props;
+  const {
+    scrollTitle,
+    backButton = 'back',
+    onBack,
+    trailing,
+    onMore,
+    footer,
+    scroll = true,
+    scrollRef,
+    children,
+  } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const { t } = useLocalizer();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const title = props.title ?? (isScrolled ? scrollTitle : undefined);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -49,12 +67,21 @@ export function Screen(props: ScreenProps): ReactElement {
         />
         <View style={styles.fill}>
           {!!title && (
-            <Text role="heading" variant="subheading" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              role="heading"
+              variant="subheading"
+              align="center"
+              numberOfLines={scrollTitle ? 1 : 2}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
           )}
         </View>
-        <View style={styles.trailing}>{trailing}</View>
+        <Row gap="sm" style={styles.trailing}>
+          {trailing}
+          {onMore && <IconButton icon="dots-horizontal" label={t('common.more')} onPress={onMore} />}
+        </Row>
       </Row>
       {scroll ? (
         <KeyboardAwareScrollView
@@ -63,6 +90,10 @@ export function Screen(props: ScreenProps): ReactElement {
           bottomOffset={footerHeight + spacing.xxxl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
+          scrollEventThrottle={32}
+          onScroll={
+            scrollTitle ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > SCROLL_TITLE_OFFSET) : undefined
+          }
           contentContainerStyle={[styles.content, { paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) }]}
         >
           {children}

@@ -10,16 +10,23 @@ import { Touchable } from './Touchable';
 interface SectionHeaderProps {
   title: string;
   action?: { label: string; onPress: () => void; accessibilityLabel?: string };
-  /** Static text at the header's end. */
+  /** A figure that sums up the section, in the accent colour. */
+  figure?: string;
+  /** Muted text at the header's end. */
   note?: string;
 }
 
-export function SectionHeader({ title, action, note }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, action, figure, note }: SectionHeaderProps): ReactElement {
   return (
     <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="overline" color="muted">
         {title}
       </Text>
+      {!!figure && (
+        <Text variant="smallBold" color="primary" align="right">
+          {figure}
+        </Text>
+      )}
       {!!note && (
         <Text variant="smallMedium" color="muted" align="right">
           {note}

@@ -49,9 +49,18 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.control + 3, backgroundColor: colors.inset },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radii.control + 3,
+    backgroundColor: colors.inset,
+  },
   segment: {
-    flex: 1,
+    // Sized by its label, so that four long ones wrap to a second line and no word is split.
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',

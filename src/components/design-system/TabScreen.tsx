@@ -81,7 +81,6 @@ export function TabScreen({
           ref={scrollRef}
           tabIndex={0}
           refreshControl={refreshControl}
-          // By default it would also take the first tap in a descendant sheet whose keyboard is open.
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >

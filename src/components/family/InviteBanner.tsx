@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { ReceivedInvite } from '@/api/generated';
 import { useCodeSheet } from '@/components/account/useCodeSheet';
-import { Banner, Text, useDialogs, useSnackbar } from '@/components/design-system';
+import { Banner, Text, useSheets, useSnackbar } from '@/components/design-system';
 import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
@@ -16,7 +16,7 @@ export function InviteBanner({ invite }: { invite: ReceivedInvite }): ReactEleme
   const { emailVerified } = useCurrentUser();
   const account = useAccount();
   const family = useFamilyActions();
-  const { confirm } = useDialogs();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
   const acceptance = useAction(async () => {
@@ -47,28 +47,25 @@ export function InviteBanner({ invite }: { invite: ReceivedInvite }): ReactEleme
   const disabled = acceptance.isPending || verification.isSending || refusal.isPending;
 
   return (
-    <>
-      <Banner
-        icon="account-multiple-plus-outline"
-        tint="blue"
-        title={inviterName ? t('family.received.title', { name: inviterName }) : t('family.received.anonymousTitle')}
-        message={
-          inviterEmail
-            ? t('family.received.message', { email: allowEmailWrap(inviterEmail) })
-            : t('family.received.anonymousMessage')
-        }
-        actions={[
-          { label: t('family.received.accept'), onPress: emailVerified ? acceptance.run : verification.open, disabled },
-          { label: t('family.received.decline'), onPress: refusal.run, disabled },
-        ]}
-      >
-        {!inviterEmailVerified && (
-          <Text variant="smallMedium" tint="blue">
-            {t('family.received.unverifiedInviter')}
-          </Text>
-        )}
-      </Banner>
-      {verification.sheet}
-    </>
+    <Banner
+      icon="account-multiple-plus-outline"
+      tint="blue"
+      title={inviterName ? t('family.received.title', { name: inviterName }) : t('family.received.anonymousTitle')}
+      message={
+        inviterEmail
+          ? t('family.received.message', { email: allowEmailWrap(inviterEmail) })
+          : t('family.received.anonymousMessage')
+      }
+      actions={[
+        { label: t('family.received.accept'), onPress: emailVerified ? acceptance.run : verification.open, disabled },
+        { label: t('family.received.decline'), onPress: refusal.run, disabled },
+      ]}
+    >
+      {!inviterEmailVerified && (
+        <Text variant="smallMedium" tint="blue">
+          {t('family.received.unverifiedInviter')}
+        </Text>
+      )}
+    </Banner>
   );
 }

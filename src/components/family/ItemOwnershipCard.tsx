@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DetailRow, ListCard, ListRow, useDialogs, useSnackbar } from '@/components/design-system';
+import { DetailRow, ListCard, ListRow, useSheets, useSnackbar } from '@/components/design-system';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import type { Item } from '@/domain/item';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
@@ -35,7 +35,7 @@ function PrivateCopyRow({ item }: { item: Item }): ReactElement {
   const { t } = useLocalizer();
   const createPrivateCopy = usePrivateCopy();
   const openItem = useOpenItem();
-  const { confirm } = useDialogs();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
   const copying = useAction(async () => {

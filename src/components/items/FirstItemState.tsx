@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES } from '@/theme';
 
-import { Button, Card, EmptyState, TileFan } from '../design-system';
+import { Button, Card, EmptyState, OverlappingTiles } from '../design-system';
 
 /** What an account without items shows. */
 export function FirstItemState(): ReactElement {
@@ -16,7 +16,7 @@ export function FirstItemState(): ReactElement {
       <EmptyState
         title={t('items.empty.title')}
         message={t('items.empty.message')}
-        illustration={<TileFan tiles={[streaming, passport, leasing]} />}
+        illustration={<OverlappingTiles tiles={[streaming, passport, leasing]} />}
       >
         <Button label={t('common.addItem')} onPress={() => navigation.navigate('ItemEditor')} />
         <Button variant="text" label={t('items.empty.import')} onPress={() => navigation.navigate('Import')} />

@@ -14,33 +14,16 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
 import { DateField } from '../DateField';
-import { Button, FieldError, ListCard, Sheet, Text, TextField } from '../design-system';
+import { Button, FieldError, ListCard, Sheet, type SheetProps, Text, TextField } from '../design-system';
 import { describeAmountError } from './describeAmountError';
 import { describeRenewal } from './describeItem';
 import { useItemCommands } from './useItemCommands';
 
-interface RenewSheetProps {
-  item: Item;
-  visible: boolean;
-  onClose: () => void;
-}
-
-export function RenewSheet({ item, visible, onClose }: RenewSheetProps): ReactElement {
-  const { t } = useLocalizer();
-  return (
-    <Sheet visible={visible} title={t('items.detail.markRenewed')} onClose={onClose}>
-      <RenewForm item={item} onClose={onClose} />
-    </Sheet>
-  );
-}
-
-function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
+export function RenewSheet({ item, close }: SheetProps & { item: Item }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate, locale } = localizer;
   const today = useToday();
   const { commitChanges } = useItemCommands();
-  // The form describes the item as it was on opening, also while the sheet fades out after the save.
-  const [item] = useState(props.item);
   const price = getPrice(item, today);
   const dueDate = getNextDueDate(item, today);
   const [nextDate, setNextDate] = useState<IsoDate | null>(getRenewedDate(item, today));
@@ -51,7 +34,7 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   const amountMinor = price ? parseAmount(amountText, price.currency, locale) : undefined;
   const saving = useAction(async (changes: ItemPatch) => {
     await commitChanges(item, changes, describeRenewal(localizer, item, changes, today));
-    props.onClose();
+    close();
   });
 
   function getDateError(): string | undefined {
@@ -77,8 +60,7 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
   }
 
   return (
-    <>
-      <Text color="body">{getMessage()}</Text>
+    <Sheet title={t('items.detail.markRenewed')} subtitle={item.name} message={getMessage()}>
       <ListCard>
         <DateField
           label={t(item.kind === 'document' ? 'items.renew.newExpiryDate' : 'items.renew.newDueDate')}
@@ -106,6 +88,6 @@ function RenewForm(props: Omit<RenewSheetProps, 'visible'>): ReactElement {
       )}
       <FieldError message={saving.errorMessage} />
       <Button icon="check" label={t('items.detail.markRenewed')} loading={saving.isPending} onPress={submitRenewal} />
-    </>
+    </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { useDialogs, useSnackbar } from '../design-system';
+import { useSheets, useSnackbar } from '../design-system';
 import { describeRenewal } from './describeItem';
 
 interface ItemCommands {
@@ -27,7 +27,7 @@ export function useItemCommands(): ItemCommands {
   const { t } = localizer;
   const context = useRecordContext();
   const { updateItem } = useItemWriter();
-  const { confirm } = useDialogs();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
   const haptics = useHaptics();

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { hasApiErrorCode } from '@/api/ApiError';
@@ -6,7 +5,7 @@ import type { CodeConfirmation } from '@/api/generated';
 import { CODE_LENGTH, CODE_RESEND_INTERVAL_SECONDS, extractCodeDigits } from '@/domain/account/code';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { useErrorMessage } from '../useErrorMessage';
+import { useAction } from '../useAction';
 import { useAuth } from './useAuth';
 import { useCountdown } from './useCountdown';
 
@@ -37,38 +36,40 @@ export interface CodeEntry {
 export function useCodeEntry({ challengeId, onSubmit, onComplete }: CodeEntryOptions): CodeEntry {
   const { t } = useLocalizer();
   const auth = useAuth();
-  const getErrorMessage = useErrorMessage();
   const countdown = useCountdown(CODE_RESEND_INTERVAL_SECONDS);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isInvalidated, setIsInvalidated] = useState(false);
+  const [isResent, setIsResent] = useState(false);
 
-  const submission = useMutation({
-    mutationFn: (submittedCode: string) => onSubmit({ challengeId, code: submittedCode }),
-    onError(error) {
+  const submission = useAction(
+    (submittedCode: string) => onSubmit({ challengeId, code: submittedCode }),
+    ({ message, error }) => {
       const isCodeInvalidated = INVALIDATED_CODE_ERRORS.some((errorCode) => hasApiErrorCode(error, errorCode));
       if (isCodeInvalidated || hasApiErrorCode(error, 'wrong_code')) setCode('');
       setIsInvalidated(isCodeInvalidated);
-      setErrorMessage(getErrorMessage(error));
+      setErrorMessage(message);
     },
-  });
+  );
 
-  const resending = useMutation({
-    mutationFn: () => auth.resendCode(challengeId),
-    onSuccess() {
+  const resending = useAction(
+    async () => {
+      setIsResent(false);
+      await auth.resendCode(challengeId);
+      setIsResent(true);
       setCode('');
       setIsInvalidated(false);
       setErrorMessage(undefined);
       countdown.restart();
     },
-    onError: (error) => setErrorMessage(getErrorMessage(error)),
-  });
+    ({ message }) => setErrorMessage(message),
+  );
 
   function submitCode(submittedCode: string): void {
     if (submission.isPending || isInvalidated) return;
     const isComplete = submittedCode.length === CODE_LENGTH;
     setErrorMessage(isComplete ? undefined : t('account.code.incomplete'));
-    if (isComplete) submission.mutate(submittedCode);
+    if (isComplete) submission.run(submittedCode);
   }
 
   return {
@@ -86,9 +87,9 @@ export function useCodeEntry({ challengeId, onSubmit, onComplete }: CodeEntryOpt
     isSubmitting: submission.isPending,
     isInvalidated,
     errorMessage,
-    resend: () => resending.mutate(),
+    resend: resending.run,
     isResending: resending.isPending,
-    isResent: resending.isSuccess,
+    isResent,
     resendDelaySeconds: countdown.remainingSeconds,
   };
 }

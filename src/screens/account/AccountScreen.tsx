@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { AccountBanners } from '@/components/account/AccountBanners';
 import { SecuritySettingsRows } from '@/components/account/SecuritySettingsRows';
@@ -16,6 +16,7 @@ import {
   Screen,
   Section,
   Text,
+  useSheets,
   useSnackbar,
 } from '@/components/design-system';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -30,7 +31,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   const user = useCurrentUser();
   const account = useAccount();
   const showSnackbar = useSnackbar();
-  const [isEditingName, setIsEditingName] = useState(false);
+  const { openSheet } = useSheets();
   const verification = useCodeSheet({
     title: t('account.verification.title'),
     requestCode: account.requestEmailVerification,
@@ -63,7 +64,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           variant="neutral"
           icon="pencil-outline"
           label={t('account.profile.editName')}
-          onPress={() => setIsEditingName(true)}
+          onPress={() => openSheet((close) => <DisplayNameSheet close={close} />)}
         />
       </Card>
       {!user.emailVerified && (
@@ -91,8 +92,6 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         />
       </ListCard>
       <SignOutButton />
-      {verification.sheet}
-      {isEditingName && <DisplayNameSheet onClosed={() => setIsEditingName(false)} />}
     </Screen>
   );
 }

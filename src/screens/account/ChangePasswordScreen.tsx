@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { FormField } from '@/components/account/FormField';
-import { SubmitButton } from '@/components/account/SubmitButton';
-import { Screen, Text, useSnackbar } from '@/components/design-system';
+import { Screen, SubmitButton, Text, useSnackbar } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { passwordChangeSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -14,7 +13,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { t } = useLocalizer();
   const account = useAccount();
   const showSnackbar = useSnackbar();
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
     errorFields: { wrong_password: 'currentPassword' },

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { FormField } from '@/components/account/FormField';
-import { SubmitButton } from '@/components/account/SubmitButton';
 import { UnsentWorkList } from '@/components/account/UnsentWorkList';
-import { Button, ListCard, ListRow, Screen, Section, Text, useDialogs } from '@/components/design-system';
+import { Button, ListCard, ListRow, Screen, Section, SubmitButton, Text, useSheets } from '@/components/design-system';
 import { passwordSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,8 +14,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { t } = useLocalizer();
   const account = useAccount();
   const { group, isOwner } = useFamily();
-  const { confirm } = useDialogs();
-  const form = useServerForm({
+  const { confirm } = useSheets();
+  const form = useAccountForm({
     schema: passwordSchema,
     defaultValues: { password: '' },
     errorFields: { wrong_password: 'password' },

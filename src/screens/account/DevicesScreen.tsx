@@ -10,7 +10,7 @@ import {
   LoadingState,
   Screen,
   Section,
-  useDialogs,
+  useSheets,
   useSnackbar,
 } from '@/components/design-system';
 import { toIsoDate } from '@/domain/dates';
@@ -76,7 +76,7 @@ function DeviceSections({ devices, onChange }: DeviceSectionsProps): ReactElemen
 function DeviceRow({ device, onChange }: { device: DeviceSession; onChange: () => Promise<unknown> }): ReactElement {
   const { t, formatDate } = useLocalizer();
   const account = useAccount();
-  const { confirm } = useDialogs();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
   const name = device.deviceName || t('account.devices.unknown');
   const date = formatDate(toIsoDate(new Date(device.isCurrent ? device.createdAt : device.lastUsedAt)));

@@ -22,7 +22,7 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
   const getErrorMessage = useAttachmentErrorMessage();
   const { data: attachments } = useAttachments(itemId);
   const { uriQuery, pdfView } = usePdfDocument(itemId, attachmentKey);
-  const { openMenu, shareAttachment, renameSheet } = useAttachmentMenu(navigation.goBack);
+  const { openMenu, shareAttachment } = useAttachmentMenu(navigation.goBack);
   const [position, setPosition] = useState<{ number: number; total: number } | null>(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
   const attachment = attachments?.find(({ key }) => key === attachmentKey);
@@ -115,7 +115,6 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
       }
     >
       {problem ? <View style={styles.problem}>{problem}</View> : renderDocument()}
-      {renameSheet}
     </Screen>
   );
 }

@@ -2,14 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { CodeField } from '@/components/account/CodeField';
 import { FormField } from '@/components/account/FormField';
-import { SubmitButton } from '@/components/account/SubmitButton';
-import { Button } from '@/components/design-system';
+import { Button, SubmitButton } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { emailSchema, newPasswordSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -24,7 +23,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
   const { t } = useLocalizer();
   const auth = useAuth();
   const [challenge, setChallenge] = useState<ResetChallenge | null>(null);
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: emailSchema,
     defaultValues: { email: route.params?.email ?? '' },
     errorFields: { invalid_request: 'email' },
@@ -47,14 +46,14 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
 function NewPasswordStep({ challengeId, email }: ResetChallenge): ReactElement {
   const { t } = useLocalizer();
   const auth = useAuth();
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: newPasswordSchema,
     defaultValues: { newPassword: '' },
     onSubmit: async (): Promise<void> => entry.submit(),
   });
   const entry = useCodeEntry({
     challengeId,
-    onSubmit: (confirmation) => auth.resetPassword({ ...confirmation, ...form.getValues() }),
+    onSubmit: (confirmation) => auth.resetPassword({ ...confirmation, ...form.values }),
     onComplete: () => form.setFocus('newPassword'),
   });
   useDiscardConfirmation(form.isDirty || entry.code !== '');

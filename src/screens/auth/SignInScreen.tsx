@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { FormField } from '@/components/account/FormField';
-import { SubmitButton } from '@/components/account/SubmitButton';
-import { Button, Column } from '@/components/design-system';
+import { Button, Column, SubmitButton } from '@/components/design-system';
 import { signInSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -14,7 +13,7 @@ import { AuthScreen } from './AuthScreen';
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useLocalizer();
   const auth = useAuth();
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: signInSchema,
     defaultValues: { email: route.params?.email ?? '', password: '' },
     errorFields: { invalid_credentials: 'password', invalid_request: 'email' },
@@ -37,7 +36,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
           compact
           variant="text"
           label={t('account.signIn.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.values.email })}
         />
         <Button
           compact

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { FormField } from '@/components/account/FormField';
-import { SubmitButton } from '@/components/account/SubmitButton';
-import { Button } from '@/components/design-system';
+import { Button, SubmitButton } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { signUpSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -15,7 +14,7 @@ import { AuthScreen } from './AuthScreen';
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useLocalizer();
   const auth = useAuth();
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email: '', password: '' },
     errorFields: { email_taken: 'email', invalid_request: 'email' },
@@ -25,7 +24,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
 
   function switchToSignIn(): void {
     allowExit();
-    navigation.replace('SignIn', { email: form.getValues('email') });
+    navigation.replace('SignIn', { email: form.values.email });
   }
 
   return (

@@ -1,8 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { ErrorBanner } from '@/components/account/ErrorBanner';
-import { useSheetControls } from '@/components/account/useSheetControls';
-import { Button, LoadErrorState, LoadingState, Sheet, useSnackbar } from '@/components/design-system';
+import {
+  Button,
+  ErrorBanner,
+  LoadErrorState,
+  LoadingState,
+  Sheet,
+  type SheetProps,
+  useSnackbar,
+} from '@/components/design-system';
 import { getDepartureLosses, type GroupMember } from '@/domain/family/group';
 import type { Item } from '@/domain/item';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
@@ -16,20 +22,18 @@ import { LostItemSection } from './LostItemSection';
 
 export type Departure = { type: 'leave' | 'delete' } | { type: 'remove'; member: GroupMember };
 
-interface DepartureSheetProps {
+interface DepartureSheetProps extends SheetProps {
   departure: Departure;
-  onClosed: () => void;
 }
 
 /** Confirms leaving, deleting the group or removing a member, and lists the items that each side loses. */
-export function DepartureSheet({ departure, onClosed }: DepartureSheetProps): ReactElement {
+export function DepartureSheet({ departure, close }: DepartureSheetProps): ReactElement {
   const { t } = useLocalizer();
   const user = useCurrentUser();
   const family = useFamilyActions();
   const itemsQuery = useItems();
   const createPrivateCopy = usePrivateCopy();
   const showSnackbar = useSnackbar();
-  const { sheetProps, close } = useSheetControls(onClosed);
   const [copiedItemIds, setCopiedItemIds] = useState<string[]>([]);
   const member = departure.type === 'remove' ? departure.member : null;
   const name = member?.displayName ?? '';
@@ -50,7 +54,6 @@ export function DepartureSheet({ departure, onClosed }: DepartureSheetProps): Re
 
   return (
     <Sheet
-      {...sheetProps}
       title={t(`family.departure.${departure.type}.title`, { name })}
       message={t(`family.departure.${departure.type}.message`)}
       footer={

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Card, EmptyState, ListCard, ListRow, TileFan } from '@/components/design-system';
+import { Card, EmptyState, ListCard, ListRow, OverlappingTiles } from '@/components/design-system';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 const TILES = [
@@ -19,7 +19,7 @@ export function FamilyIntroduction(): ReactElement {
         <EmptyState
           title={t('family.intro.title')}
           message={t('family.intro.message')}
-          illustration={<TileFan tiles={TILES} />}
+          illustration={<OverlappingTiles tiles={TILES} />}
         />
       </Card>
       <ListCard>

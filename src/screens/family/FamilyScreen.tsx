@@ -1,6 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { Button, EmptyState, ListCard, ListRow, LoadingState, Screen, Text } from '@/components/design-system';
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  ListRow,
+  LoadingState,
+  Screen,
+  Text,
+  useSheets,
+} from '@/components/design-system';
 import { FamilyBanners } from '@/components/family/FamilyBanners';
 import { isGroupFull } from '@/domain/family/group';
 import { useFamily } from '@/hooks/family/useFamily';
@@ -17,10 +26,13 @@ import { PendingInviteSection } from './PendingInviteSection';
 export function FamilyScreen(): ReactElement {
   const { t } = useLocalizer();
   const { group, isLoaded, isOwner } = useFamily();
-  const [isInviting, setIsInviting] = useState(false);
-  const [departure, setDeparture] = useState<Departure | null>(null);
+  const { openSheet } = useSheets();
   const isFull = isGroupFull(group);
   const ownDepartureType = isOwner ? 'delete' : 'leave';
+
+  function confirmDeparture(departure: Departure): void {
+    void openSheet((close) => <DepartureSheet departure={departure} close={close} />);
+  }
 
   const footer = isLoaded && (isOwner || !group) && (
     <>
@@ -33,7 +45,7 @@ export function FamilyScreen(): ReactElement {
         icon="email-plus-outline"
         label={t('family.invite.action')}
         disabled={isFull}
-        onPress={() => setIsInviting(true)}
+        onPress={() => openSheet((close) => <InviteSheet close={close} />)}
       />
     </>
   );
@@ -48,7 +60,7 @@ export function FamilyScreen(): ReactElement {
           <FamilySummaryCard group={group} />
           <MemberSection
             members={group.members}
-            onRemove={isOwner ? (member) => setDeparture({ type: 'remove', member }) : undefined}
+            onRemove={isOwner ? (member) => confirmDeparture({ type: 'remove', member }) : undefined}
           />
           {group.invites.length > 0 && <PendingInviteSection invites={group.invites} canRevoke={isOwner} />}
           <ListCard>
@@ -56,13 +68,11 @@ export function FamilyScreen(): ReactElement {
               destructive
               icon="exit-to-app"
               title={t(`family.departure.${ownDepartureType}.action`)}
-              onPress={() => setDeparture({ type: ownDepartureType })}
+              onPress={() => confirmDeparture({ type: ownDepartureType })}
             />
           </ListCard>
         </>
       )}
-      {isInviting && <InviteSheet onClosed={() => setIsInviting(false)} />}
-      {departure && <DepartureSheet departure={departure} onClosed={() => setDeparture(null)} />}
     </Screen>
   );
 }

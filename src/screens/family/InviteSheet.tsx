@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { FormField } from '@/components/account/FormField';
-import { SubmitButton } from '@/components/account/SubmitButton';
-import { useSheetControls } from '@/components/account/useSheetControls';
-import { Sheet, useSnackbar } from '@/components/design-system';
+import { FormSheet, type SheetProps, useSnackbar } from '@/components/design-system';
 import { emailSchema } from '@/domain/account/forms';
-import { useServerForm } from '@/hooks/account/useServerForm';
+import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useFamilyActions } from '@/hooks/family/useFamily';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-export function InviteSheet({ onClosed }: { onClosed: () => void }): ReactElement {
+export function InviteSheet({ close }: SheetProps): ReactElement {
   const { t } = useLocalizer();
   const { inviteMember } = useFamilyActions();
   const showSnackbar = useSnackbar();
-  const { sheetProps, close } = useSheetControls(onClosed);
-  const form = useServerForm({
+  const form = useAccountForm({
     schema: emailSchema,
     defaultValues: { email: '' },
     errorFields: { already_invited: 'email', already_member: 'email', invalid_request: 'email' },
@@ -26,13 +23,13 @@ export function InviteSheet({ onClosed }: { onClosed: () => void }): ReactElemen
   });
 
   return (
-    <Sheet
-      {...sheetProps}
+    <FormSheet
+      form={form}
       title={t('family.invite.title')}
       message={t('family.invite.message')}
-      footer={<SubmitButton form={form} label={t('family.invite.send')} />}
+      submitLabel={t('family.invite.send')}
     >
       <FormField form={form} name="email" kind="otherEmail" autoFocus />
-    </Sheet>
+    </FormSheet>
   );
 }

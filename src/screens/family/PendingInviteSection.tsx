@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PendingInvite } from '@/api/generated';
-import { IconButton, IconTile, ListCard, ListRow, Section, useDialogs, useSnackbar } from '@/components/design-system';
+import { IconButton, IconTile, ListCard, ListRow, Section, useSheets, useSnackbar } from '@/components/design-system';
 import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { toIsoDate } from '@/domain/dates';
 import { useFamilyActions } from '@/hooks/family/useFamily';
@@ -16,7 +16,7 @@ interface PendingInviteSectionProps {
 export function PendingInviteSection({ invites, canRevoke }: PendingInviteSectionProps): ReactElement {
   const { t, formatDate } = useLocalizer();
   const { revokeInvite } = useFamilyActions();
-  const { confirm } = useDialogs();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
   const revocation = useAction(async ({ id, email }: PendingInvite) => {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { DateField } from '@/components/DateField';
-import { Banner, Button, ChoiceRow, FieldError, ListCard, Sheet } from '@/components/design-system';
+import { Banner, Button, ChoiceRow, FieldError, ListCard, Sheet, type SheetProps } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import type { Item } from '@/domain/item';
 import { buildCancellationPatch, buildScheduledCancellationPatch } from '@/domain/itemChanges';
@@ -13,22 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-interface CancelSheetProps {
-  item: Item;
-  visible: boolean;
-  onClose: () => void;
-}
-
-export function CancelSheet({ item, visible, onClose }: CancelSheetProps): ReactElement {
-  const { t } = useLocalizer();
-  return (
-    <Sheet visible={visible} title={t('items.cancel.title')} message={t('items.cancel.message')} onClose={onClose}>
-      <CancelForm item={item} onClose={onClose} />
-    </Sheet>
-  );
-}
-
-function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): ReactElement {
+export function CancelSheet({ item, close }: SheetProps & { item: Item }): ReactElement {
   const { t, formatDate, formatMoney } = useLocalizer();
   const today = useToday();
   const { commitChanges } = useItemCommands();
@@ -46,11 +31,11 @@ function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): React
       ? t('items.cancel.scheduled', { date: formatDate(lastPaymentDate) })
       : t('items.cancel.done');
     await commitChanges(item, changes, message);
-    onClose();
+    close();
   });
 
   return (
-    <>
+    <Sheet title={t('items.cancel.title')} subtitle={item.name} message={t('items.cancel.message')}>
       {isRecurring(item) && (
         <ListCard>
           <ChoiceRow
@@ -84,6 +69,6 @@ function CancelForm({ item, onClose }: Omit<CancelSheetProps, 'visible'>): React
       )}
       <FieldError message={saving.errorMessage} />
       <Button label={t('items.cancel.title')} disabled={isDatePast} loading={saving.isPending} onPress={saving.run} />
-    </>
+    </Sheet>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
 import { useShareItem } from '@/components/attachments/useShareItem';
-import { Banner, Button, IconButton, Screen } from '@/components/design-system';
+import { ActionTile, ActionTiles, Banner, Button, IconButton, Screen, useSheets } from '@/components/design-system';
 import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
 import { RenewSheet } from '@/components/items/RenewSheet';
 import { useItemCommands } from '@/components/items/useItemCommands';
@@ -16,7 +16,6 @@ import { isCancelled } from '@/domain/status';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { ActionTile, ActionTiles } from './ActionTiles';
 import { CancelSheet } from './CancelSheet';
 import { FieldsSection } from './FieldsSection';
 import { SummaryCard } from './SummaryCard';
@@ -27,8 +26,7 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
   const today = useToday();
   const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
   const shareItem = useShareItem();
-  const [openSheet, setOpenSheet] = useState<'renew' | 'cancel' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const { openSheet } = useSheets();
   const isItemCancelled = isCancelled(item, today);
 
   async function handleDelete(): Promise<void> {
@@ -48,48 +46,54 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
       return <Button icon="restore" label={t('items.detail.reactivate')} onPress={reactivateItem} />;
     }
     if (getOutstandingDate(item, today) === null) return undefined;
-    return <Button icon="check" label={t('items.detail.markRenewed')} onPress={() => setOpenSheet('renew')} />;
+    return (
+      <Button
+        icon="check"
+        label={t('items.detail.markRenewed')}
+        onPress={() => openSheet((close) => <RenewSheet item={item} close={close} />)}
+      />
+    );
   }
 
   return (
-    <>
-      <Screen
-        trailing={<IconButton icon="trash-can-outline" label={t('common.delete')} onPress={handleDelete} />}
-        footer={renderMainAction()}
-      >
-        {item.syncState === 'rejected' && (
-          <Banner
-            icon="cloud-alert-outline"
-            tint="red"
-            title={t('items.badge.notSynced')}
-            message={t('items.detail.notSyncedMessage')}
+    <Screen
+      trailing={<IconButton icon="trash-can-outline" label={t('common.delete')} onPress={handleDelete} />}
+      footer={renderMainAction()}
+    >
+      {item.syncState === 'rejected' && (
+        <Banner
+          icon="cloud-alert-outline"
+          tint="red"
+          title={t('items.badge.notSynced')}
+          message={t('items.detail.notSyncedMessage')}
+        />
+      )}
+      <SummaryCard item={item} today={today} />
+      <ActionTiles>
+        <ActionTile
+          icon="pencil-outline"
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
+        />
+        <ActionTile
+          icon="line-scan"
+          label={t('items.detail.scan')}
+          onPress={() => navigation.navigate('Scanner', { itemId: item.id })}
+        />
+        <ActionTile icon="share-variant-outline" label={t('common.share')} onPress={() => shareItem(item)} />
+        {!isItemCancelled && (
+          <ActionTile
+            icon="cancel"
+            label={t('items.detail.markCancelled')}
+            onPress={() => openSheet((close) => <CancelSheet item={item} close={close} />)}
           />
         )}
-        <SummaryCard item={item} today={today} />
-        <ActionTiles>
-          <ActionTile
-            icon="pencil-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
-          />
-          <ActionTile
-            icon="line-scan"
-            label={t('items.detail.scan')}
-            onPress={() => navigation.navigate('Scanner', { itemId: item.id })}
-          />
-          <ActionTile icon="share-variant-outline" label={t('common.share')} onPress={() => shareItem(item)} />
-          {!isItemCancelled && (
-            <ActionTile icon="cancel" label={t('items.detail.markCancelled')} onPress={() => setOpenSheet('cancel')} />
-          )}
-        </ActionTiles>
-        <ItemReminderCard item={item} />
-        <ContractCard item={item} />
-        <AttachmentsSection item={item} />
-        <FieldsSection item={item} />
-        <ItemOwnershipCard item={item} />
-      </Screen>
-      <RenewSheet item={item} visible={openSheet === 'renew'} onClose={closeSheet} />
-      <CancelSheet item={item} visible={openSheet === 'cancel'} onClose={closeSheet} />
-    </>
+      </ActionTiles>
+      <ItemReminderCard item={item} />
+      <ContractCard item={item} />
+      <AttachmentsSection item={item} />
+      <FieldsSection item={item} />
+      <ItemOwnershipCard item={item} />
+    </Screen>
   );
 }

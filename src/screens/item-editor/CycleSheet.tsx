@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipGroup, Sheet } from '@/components/design-system';
+import { Chip, ChipGroup, Sheet, type SheetProps } from '@/components/design-system';
 import type { Cycle } from '@/domain/item';
-import { selectCycle } from '@/domain/itemForm';
+import { type ItemFormChanges, selectCycle } from '@/domain/itemForm';
 import { MAX_CYCLE_INTERVAL } from '@/domain/limits';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -10,10 +10,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { PeriodForm, type PeriodUnit } from './PeriodForm';
 import type { ItemFormProps } from './types';
 
-interface CycleSheetProps extends Omit<ItemFormProps, 'errors'> {
-  visible: boolean;
-  onClose: () => void;
-}
+type CycleSheetProps = Pick<ItemFormProps, 'values'> & SheetProps<ItemFormChanges>;
 
 const PRESETS: [Cycle, number][] = [
   ['one_time', 1],
@@ -26,18 +23,17 @@ const PRESETS: [Cycle, number][] = [
 const CYCLES_BY_UNIT: Record<PeriodUnit, Cycle> = { day: 'daily', week: 'weekly', month: 'monthly', year: 'yearly' };
 const UNITS = ['day', 'week', 'month', 'year'] as const;
 
-export function CycleSheet({ visible, values, onChange, onClose }: CycleSheetProps): ReactElement {
+export function CycleSheet({ values, close }: CycleSheetProps): ReactElement {
   const { t } = useLocalizer();
   const unit = UNITS.find((entry) => CYCLES_BY_UNIT[entry] === values.cycle) ?? 'month';
   const count = values.cycleInterval * (values.cycle === 'quarterly' ? 3 : 1);
 
   function submitCycle(cycle: Cycle, cycleInterval: number): void {
-    onChange(selectCycle(cycle, cycleInterval));
-    onClose();
+    close(selectCycle(cycle, cycleInterval));
   }
 
   return (
-    <Sheet visible={visible} title={t('common.fields.cycle')} onClose={onClose}>
+    <Sheet title={t('common.fields.cycle')}>
       <ChipGroup>
         {PRESETS.map(([cycle, cycleInterval]) => (
           <Chip

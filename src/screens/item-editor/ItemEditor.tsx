@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
-import { Button, FieldError, ListCard, ListRow, Screen } from '@/components/design-system';
+import { Button, ListCard, ListRow, Screen, SubmitButton } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import type { Item, ItemKind } from '@/domain/item';
@@ -12,7 +12,6 @@ import { selectScannedFields } from '@/domain/itemForm';
 import type { ScanResult } from '@/domain/scanning/types';
 import { useStagedPdf } from '@/hooks/attachments/useStagedPdf';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation } from '@/navigation/routes';
@@ -37,20 +36,16 @@ const LOWER_FIELD_NAMES = ['nextDate', 'startDate', 'lastPaymentDate', 'notes'];
 export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const { t } = useLocalizer();
-  const { isDirty, isSubmitting, submit, ...form } = useItemForm(item, initialKind);
+  const form = useItemForm({ item, initialKind, onSubmit: saveItem, onInvalid: revealErrors });
   const { createItem, updateItem } = useItemWriter();
   const { confirmDeletion, deleteItem } = useItemCommands();
   const { attachToItem } = useStagedPdf(scan?.pdf);
-  const { allowExit } = useDiscardConfirmation(isDirty || scan !== undefined);
-  const getErrorMessage = useErrorMessage();
+  const { allowExit } = useDiscardConfirmation(form.isDirty || scan !== undefined);
   const haptics = useHaptics();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const mainFieldsOffset = useRef(0);
   // Set once the item exists, so that saving again after its scan failed to attach creates no second item.
   const createdItemId = useRef<string | null>(null);
-  // Both taps of a double tap can arrive before the button renders as busy.
-  const isSaving = useRef(false);
-  const [saveError, setSaveError] = useState<unknown>(null);
   const isDocument = form.values.kind === 'document';
 
   const applyScan = useEffectEvent(({ fields }: ScanResult) => form.onChange(selectScannedFields(form.values, fields)));
@@ -64,31 +59,20 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
   }
 
   async function saveItem(result: ItemFormResult): Promise<void> {
-    try {
-      const itemId = await storeItem(result);
-      await attachToItem(itemId);
-      haptics.confirmAction();
-      allowExit();
-      if (item) navigation.goBack();
-      else navigation.replace('ItemDetail', { itemId });
-    } catch (error) {
-      setSaveError(error);
-    }
+    Keyboard.dismiss();
+    const itemId = await storeItem(result);
+    await attachToItem(itemId);
+    haptics.confirmAction();
+    allowExit();
+    if (item) navigation.goBack();
+    else navigation.replace('ItemDetail', { itemId });
   }
 
   function revealErrors(fieldNames: string[]): void {
+    Keyboard.dismiss();
     if (fieldNames.some((name) => !LOWER_FIELD_NAMES.includes(name))) scrollRef.current?.scrollTo({ y: 0 });
     else if (fieldNames.includes('nextDate')) scrollRef.current?.scrollTo({ y: mainFieldsOffset.current });
     else scrollRef.current?.scrollToEnd();
-  }
-
-  async function handleSave(): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    Keyboard.dismiss();
-    setSaveError(null);
-    await submit(saveItem, revealErrors);
-    isSaving.current = false;
   }
 
   async function handleDelete(existingItem: Item): Promise<void> {
@@ -102,12 +86,7 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
       title={t(item ? 'items.editor.editTitle' : 'items.editor.newTitle')}
       backButton="close"
       scrollRef={scrollRef}
-      footer={
-        <>
-          <FieldError message={saveError ? getErrorMessage(saveError) : undefined} />
-          <Button label={t('common.save')} loading={isSubmitting} onPress={handleSave} />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}
     >
       <KindField {...form} />
       {scan && <StagedPdfCard pdf={scan.pdf} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DateField } from '@/components/DateField';
-import { FieldRow, ListCard, SwitchRow, useDialogs } from '@/components/design-system';
+import { FieldRow, ListCard, SwitchRow, useSheets } from '@/components/design-system';
 import { CATEGORIES_BY_KIND } from '@/domain/item';
 import { selectCategory, selectNextDate } from '@/domain/itemForm';
 import { isRecurring } from '@/domain/recurrence';
@@ -16,7 +16,7 @@ import { VisibilityField } from './VisibilityField';
 export function MainFields({ ownerId, ...form }: ItemFormProps & { ownerId: string | null }): ReactElement {
   const { values, errors, onChange } = form;
   const { t } = useLocalizer();
-  const { choose } = useDialogs();
+  const { choose } = useSheets();
   const isDocument = values.kind === 'document';
 
   async function chooseCategory(): Promise<void> {

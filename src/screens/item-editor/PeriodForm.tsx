@@ -1,8 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { z } from 'zod/v3';
 
-import { Button, SegmentedControl, TextField } from '@/components/design-system';
-import { parseInteger } from '@/domain/text';
+import { FormTextField, SegmentedControl, SubmitButton } from '@/components/design-system';
+import { useForm } from '@/hooks/useForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { createIntegerSchema } from './createIntegerSchema';
 
 export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
 
@@ -23,34 +26,22 @@ interface PeriodFormProps<Unit extends PeriodUnit> {
 export function PeriodForm<Unit extends PeriodUnit>(props: PeriodFormProps<Unit>): ReactElement {
   const { label, units, initialPeriod, maxCount, onSubmit } = props;
   const { t } = useLocalizer();
-  const [countText, setCountText] = useState(String(initialPeriod.count));
-  const [unit, setUnit] = useState(initialPeriod.unit);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const count = parseInteger(countText, 1, maxCount);
-
-  function submitPeriod(): void {
-    setHasSubmitted(true);
-    if (count !== null) onSubmit({ count, unit });
-  }
+  const form = useForm<{ count: string; unit: PeriodUnit }, Period<PeriodUnit>>({
+    schema: z.object({ count: createIntegerSchema(t, 1, maxCount), unit: z.custom<PeriodUnit>() }),
+    defaultValues: { count: String(initialPeriod.count), unit: initialPeriod.unit },
+    onSubmit: (period) => onSubmit(period as Period<Unit>),
+  });
 
   return (
     <>
-      <TextField
-        label={label}
-        inputMode="numeric"
-        selectTextOnFocus
-        value={countText}
-        onChangeText={setCountText}
-        onSubmitEditing={submitPeriod}
-        error={hasSubmitted && count === null ? t('items.errors.integerRange', { min: 1, max: maxCount }) : undefined}
-      />
+      <FormTextField form={form} name="count" label={label} inputMode="numeric" selectTextOnFocus />
       <SegmentedControl
         label={t('items.editor.periodUnit')}
         options={units.map((value) => ({ value, label: t(`items.editor.units.${value as PeriodUnit}`) }))}
-        value={unit}
-        onChange={setUnit}
+        value={form.values.unit}
+        onChange={(unit) => form.onChange({ unit })}
       />
-      <Button label={t('common.done')} onPress={submitPeriod} />
+      <SubmitButton form={form} label={t('common.done')} />
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
-import { Button, Chip, ChipGroup, Column, FieldError, Row, Text } from '@/components/design-system';
+import { Button, Chip, ChipGroup, Column, FieldError, Row, Text, useSheets } from '@/components/design-system';
+import { type ItemFormChanges, selectCycle } from '@/domain/itemForm';
 import { formatAmountText } from '@/domain/money';
-import { selectCycle } from '@/domain/itemForm';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, fontFamilies, spacing, useTheme } from '@/theme';
@@ -20,12 +20,22 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
   const styles = useStyles();
   const { colors } = useTheme();
   const { t, locale } = useLocalizer();
-  const [openSheet, setOpenSheet] = useState<'currency' | 'cycle' | null>(null);
+  const { openSheet } = useSheets();
   const { amountText, currency, cycle, cycleInterval } = values;
   const commonCycle = COMMON_CYCLES.find((entry) => entry === cycle && cycleInterval === 1);
   const customCycleLabel = cycle && !commonCycle ? describeCycle(t, cycle, cycleInterval) : null;
   const placeholder = formatAmountText(0, currency, locale);
   const amountStyle = [styles.amount, amountText.length > MAX_LARGE_AMOUNT_LENGTH && styles.longAmount];
+
+  async function chooseCurrency(): Promise<void> {
+    const code = await openSheet<string>((close) => <CurrencySheet value={currency} close={close} />);
+    if (code) onChange({ currency: code });
+  }
+
+  async function chooseCycle(): Promise<void> {
+    const changes = await openSheet<ItemFormChanges>((close) => <CycleSheet values={values} close={close} />);
+    if (changes) onChange(changes);
+  }
 
   return (
     <Column gap="sm" align="center">
@@ -36,7 +46,7 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
           icon="chevron-down"
           label={currency}
           accessibilityLabel={`${t('common.fields.currency')}, ${currency}`}
-          onPress={() => setOpenSheet('currency')}
+          onPress={chooseCurrency}
         />
         <View style={styles.amountBox}>
           {/* An invisible copy of the text gives the input its width, which keeps the pair centred. */}
@@ -72,21 +82,9 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
           role="button"
           label={customCycleLabel ?? t('items.editor.moreCycles')}
           selected={customCycleLabel !== null}
-          onPress={() => setOpenSheet('cycle')}
+          onPress={chooseCycle}
         />
       </ChipGroup>
-      <CurrencySheet
-        visible={openSheet === 'currency'}
-        value={currency}
-        onSelect={(code) => onChange({ currency: code })}
-        onClose={() => setOpenSheet(null)}
-      />
-      <CycleSheet
-        visible={openSheet === 'cycle'}
-        values={values}
-        onChange={onChange}
-        onClose={() => setOpenSheet(null)}
-      />
     </Column>
   );
 }

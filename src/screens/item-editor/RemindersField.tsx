@@ -1,12 +1,24 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { z } from 'zod/v3';
 
-import { Button, Chip, ChipGroup, FieldRow, Section, Sheet, TextField } from '@/components/design-system';
+import {
+  Chip,
+  ChipGroup,
+  FieldRow,
+  FormSheet,
+  FormTextField,
+  Section,
+  type SheetProps,
+  useSheets,
+} from '@/components/design-system';
 import type { ItemFields } from '@/domain/item';
 import { MAX_EXTRA_REMINDER_COUNT, MAX_REMINDER_DAYS } from '@/domain/limits';
 import { parseInteger } from '@/domain/text';
+import { useForm } from '@/hooks/useForm';
 import type { Translate } from '@/i18n/translator';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { createIntegerSchema } from './createIntegerSchema';
 import type { ItemFormProps } from './types';
 
 type ReminderFields = Pick<ItemFields, 'reminderDays' | 'extraReminderDays'>;
@@ -24,65 +36,62 @@ function describeOffset(t: Translate, count: number): string {
 
 export function RemindersField({ values, onChange }: ItemFormProps): ReactElement {
   const { t } = useLocalizer();
-  const [isOpen, setIsOpen] = useState(false);
+  const { openSheet } = useSheets();
   const { reminderDays, extraReminderDays } = values;
   const mainReminder =
     reminderDays === 0 ? t('items.editor.onTheDay') : t('items.editor.daysBefore', { count: reminderDays });
 
+  async function chooseReminders(): Promise<void> {
+    const fields = await openSheet<ReminderFields>((close) => <RemindersSheet initialFields={values} close={close} />);
+    if (fields) onChange(fields);
+  }
+
   return (
-    <>
-      <FieldRow
-        label={t('items.editor.remindMe')}
-        value={extraReminderDays.length > 0 ? `${mainReminder} +${extraReminderDays.length}` : mainReminder}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet visible={isOpen} title={t('items.editor.remindMe')} onClose={() => setIsOpen(false)}>
-        <RemindersForm
-          initialFields={values}
-          onSubmit={(fields) => {
-            setIsOpen(false);
-            onChange(fields);
-          }}
-        />
-      </Sheet>
-    </>
+    <FieldRow
+      label={t('items.editor.remindMe')}
+      value={extraReminderDays.length > 0 ? `${mainReminder} +${extraReminderDays.length}` : mainReminder}
+      onPress={chooseReminders}
+    />
   );
 }
 
-interface RemindersFormProps {
+interface RemindersSheetProps extends SheetProps<ReminderFields> {
   initialFields: ReminderFields;
-  onSubmit: (fields: ReminderFields) => void;
 }
 
-function RemindersForm({ initialFields, onSubmit }: RemindersFormProps): ReactElement {
+function RemindersSheet({ initialFields, close }: RemindersSheetProps): ReactElement {
   const { t } = useLocalizer();
-  const [daysText, setDaysText] = useState(String(initialFields.reminderDays));
-  const [extraReminderDays, setExtraReminderDays] = useState(initialFields.extraReminderDays);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const reminderDays = parseInteger(daysText, 0, MAX_REMINDER_DAYS);
-  const rangeError = t('items.errors.integerRange', { min: 0, max: MAX_REMINDER_DAYS });
+  const form = useForm({
+    schema: z.object({
+      reminderDays: createIntegerSchema(t, 0, MAX_REMINDER_DAYS),
+      extraReminderDays: z.number().array(),
+    }),
+    defaultValues: {
+      reminderDays: String(initialFields.reminderDays),
+      extraReminderDays: initialFields.extraReminderDays,
+    },
+    onSubmit: close,
+  });
+  const { extraReminderDays } = form.values;
+  const reminderDays = parseInteger(form.values.reminderDays, 0, MAX_REMINDER_DAYS);
 
   function toggleExtraReminder(dayCount: number): void {
     const otherDayCounts = extraReminderDays.filter((entry) => entry !== dayCount);
-    setExtraReminderDays(
-      extraReminderDays.includes(dayCount) ? otherDayCounts : sortAscending([...otherDayCounts, dayCount]),
-    );
-  }
-
-  function submitReminders(): void {
-    setHasSubmitted(true);
-    if (reminderDays !== null) onSubmit({ reminderDays, extraReminderDays });
+    form.onChange({
+      extraReminderDays: extraReminderDays.includes(dayCount)
+        ? otherDayCounts
+        : sortAscending([...otherDayCounts, dayCount]),
+    });
   }
 
   return (
-    <>
-      <TextField
+    <FormSheet form={form} title={t('items.editor.remindMe')} submitLabel={t('common.done')}>
+      <FormTextField
+        form={form}
+        name="reminderDays"
         label={t('items.editor.reminderDays')}
         inputMode="numeric"
         selectTextOnFocus
-        value={daysText}
-        onChangeText={setDaysText}
-        error={hasSubmitted && reminderDays === null ? rangeError : undefined}
       />
       <ChipGroup>
         {REMINDER_PRESETS.map((dayCount) => (
@@ -90,7 +99,7 @@ function RemindersForm({ initialFields, onSubmit }: RemindersFormProps): ReactEl
             key={dayCount}
             label={describeOffset(t, dayCount)}
             selected={dayCount === reminderDays}
-            onPress={() => setDaysText(String(dayCount))}
+            onPress={() => form.onChange({ reminderDays: String(dayCount) })}
           />
         ))}
       </ChipGroup>
@@ -114,7 +123,6 @@ function RemindersForm({ initialFields, onSubmit }: RemindersFormProps): ReactEl
           })}
         </ChipGroup>
       </Section>
-      <Button label={t('common.done')} onPress={submitReminders} />
-    </>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { FieldRow, useDialogs } from '@/components/design-system';
+import { FieldRow, useSheets } from '@/components/design-system';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -16,7 +16,7 @@ export function VisibilityField({
 }: ItemFormProps & { ownerId: string | null }): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalizer();
-  const { choose, confirm } = useDialogs();
+  const { choose, confirm } = useSheets();
   const { groupId } = useFamily();
   const user = useCurrentUser();
   const isOwner = ownerId === null || ownerId === user.id;

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 
 import { describeAmountError } from '@/components/items/describeAmountError';
 import type { Item, ItemFields, ItemKind } from '@/domain/item';
@@ -14,11 +12,10 @@ import {
   toItemFields,
 } from '@/domain/itemForm';
 import { getAnchorAt, getContinuationDate } from '@/domain/schedule';
+import { type Form, useForm } from '@/hooks/useForm';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
-
-import type { ItemFormProps } from './types';
 
 export interface ItemFormResult {
   fields: ItemFields;
@@ -26,16 +23,15 @@ export interface ItemFormResult {
   editedFields: Partial<ItemFields>;
 }
 
-interface ItemForm extends ItemFormProps {
-  isDirty: boolean;
-  isSubmitting: boolean;
-  submit: (
-    onValid: (result: ItemFormResult) => Promise<void>,
-    onInvalid: (fieldNames: string[]) => void,
-  ) => Promise<void>;
+interface ItemFormOptions {
+  /** Null creates an item. */
+  item: Item | null;
+  initialKind: ItemKind;
+  onSubmit: (result: ItemFormResult) => Promise<void>;
+  onInvalid: (fieldNames: string[]) => void;
 }
 
-export function useItemForm(item: Item | null, initialKind: ItemKind): ItemForm {
+export function useItemForm({ item, initialKind, onSubmit, onInvalid }: ItemFormOptions): Form<ItemFormValues> {
   const localizer = useLocalizer();
   const { defaultCurrency } = useSettings();
   const today = useToday();
@@ -46,44 +42,21 @@ export function useItemForm(item: Item | null, initialKind: ItemKind): ItemForm 
       ? createItemForm(item, { today, defaultCurrency, locale: localizer.locale })
       : createBlankForm(initialKind, defaultCurrency),
   }));
-  const { control, formState, handleSubmit, setValue, trigger } = useForm<ItemFormValues>({
+
+  return useForm<ItemFormValues>({
+    schema: createItemFormSchema({ locale, today, initialValues }),
     defaultValues: initialValues,
-    resolver: zodResolver(createItemFormSchema({ locale, today, initialValues })),
-  });
-  const values = useWatch({ control }) as ItemFormValues;
-  const { errors, isDirty, isSubmitted, isSubmitting } = formState;
-
-  const describeError = (code: ItemFormErrorCode): string =>
-    code === 'amountInvalid' ? describeAmountError(localizer, values.currency) : localizer.t(`items.errors.${code}`);
-
-  return {
-    values,
-    isDirty,
-    isSubmitting,
-    errors: Object.fromEntries(
-      Object.entries(errors).map(([name, error]) => [name, describeError(error.message as ItemFormErrorCode)]),
-    ),
-    onChange: (changes) => {
-      for (const [name, value] of Object.entries(changes)) {
-        setValue(name as keyof ItemFormValues, value, { shouldDirty: true });
-      }
-      // One field can fix another's error, as the currency can the amount's, so all of them are validated again.
-      if (isSubmitted) void trigger();
+    describeIssue: (code, { currency }) =>
+      code === 'amountInvalid'
+        ? describeAmountError(localizer, currency)
+        : localizer.t(`items.errors.${code as Exclude<ItemFormErrorCode, 'amountInvalid'>}`),
+    onInvalid,
+    onSubmit(values) {
+      const fields = toItemFields(values, locale);
+      const editedFields = item
+        ? getEditedFields(toItemFields(initialValues, locale), fields, getAnchorAt(item, getContinuationDate(item, today)))
+        : fields;
+      return onSubmit({ fields, editedFields });
     },
-    submit: (onValid, onInvalid) =>
-      handleSubmit(
-        (validValues) => {
-          const fields = toItemFields(validValues, locale);
-          const editedFields = item
-            ? getEditedFields(
-                toItemFields(initialValues, locale),
-                fields,
-                getAnchorAt(item, getContinuationDate(item, today)),
-              )
-            : fields;
-          return onValid({ fields, editedFields });
-        },
-        (fieldErrors) => onInvalid(Object.keys(fieldErrors)),
-      )(),
-  };
+  });
 }

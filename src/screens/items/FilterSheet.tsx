@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Button, Chip, ChipGroup, Section, Sheet } from '@/components/design-system';
+import { Button, Chip, ChipGroup, Section, Sheet, type SheetProps } from '@/components/design-system';
 import { CATEGORIES, ITEM_KINDS, ITEM_STATUSES } from '@/domain/item';
-import { EMPTY_FILTER, type IndexedItem, isFilterEmpty, type ItemFilter } from '@/domain/itemFilter';
+import { EMPTY_FILTER, filterItems, type IndexedItem, isFilterEmpty, type ItemFilter } from '@/domain/itemFilter';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES, type IconName } from '@/theme';
 
@@ -12,33 +12,38 @@ interface FilterOptionsProps {
   onChange: (filter: ItemFilter) => void;
 }
 
-interface FilterSheetProps extends FilterOptionsProps {
-  visible: boolean;
-  resultCount: number;
-  onClose: () => void;
+interface FilterSheetProps extends Omit<FilterOptionsProps, 'filter'>, SheetProps {
+  initialFilter: ItemFilter;
+  query: string;
 }
 
-export function FilterSheet({ visible, resultCount, onClose, ...options }: FilterSheetProps): ReactElement {
+export function FilterSheet({ index, initialFilter, query, onChange, close }: FilterSheetProps): ReactElement {
   const { t } = useLocalizer();
+  const [filter, setFilter] = useState(initialFilter);
+  const resultCount = filterItems(index, filter, query).length;
+
+  function changeFilter(changedFilter: ItemFilter): void {
+    setFilter(changedFilter);
+    onChange(changedFilter);
+  }
+
   return (
     <Sheet
-      visible={visible}
       title={t('items.list.filters')}
-      onClose={onClose}
       footer={
         <>
-          <Button label={t('items.list.showResults', { count: resultCount })} onPress={onClose} />
+          <Button label={t('items.list.showResults', { count: resultCount })} onPress={close} />
           <Button
             variant="text"
             compact
             label={t('items.list.clearFilters')}
-            disabled={isFilterEmpty(options.filter)}
-            onPress={() => options.onChange(EMPTY_FILTER)}
+            disabled={isFilterEmpty(filter)}
+            onPress={() => changeFilter(EMPTY_FILTER)}
           />
         </>
       }
     >
-      <FilterOptions {...options} />
+      <FilterOptions index={index} filter={filter} onChange={changeFilter} />
     </Sheet>
   );
 }

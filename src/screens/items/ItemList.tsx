@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader, useRefreshControl, useTabBarClearance } from '@/components/design-system';
+import { SectionHeader, useRefreshControl, useSheets, useTabBarClearance } from '@/components/design-system';
 import { RenewSheet } from '@/components/items/RenewSheet';
 import type { IsoDate, Item } from '@/domain/item';
 import { buildListRows, type IndexedItem, type ItemGroup, type ItemListRow } from '@/domain/itemFilter';
@@ -25,9 +25,11 @@ export function ItemList({ entries, today, scrollResetKey, onRefresh }: ItemList
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<ItemListRow>>(null);
   const rows = useMemo(() => buildListRows(entries), [entries]);
-  // The item outlives `isOpen`, so that the sheet keeps its content while it closes.
-  const [renewal, setRenewal] = useState<{ item: Item; isOpen: boolean } | null>(null);
-  const openRenewSheet = useCallback((item: Item) => setRenewal({ item, isOpen: true }), []);
+  const { openSheet } = useSheets();
+  const openRenewSheet = useCallback(
+    (item: Item) => void openSheet((close) => <RenewSheet item={item} close={close} />),
+    [openSheet],
+  );
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);
@@ -49,27 +51,18 @@ export function ItemList({ entries, today, scrollResetKey, onRefresh }: ItemList
   );
 
   return (
-    <>
-      <FlashList
-        ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => (row.type === 'header' ? row.group : row.item.id)}
-        getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.xl, paddingBottom }}
-      />
-      {renewal && (
-        <RenewSheet
-          item={renewal.item}
-          visible={renewal.isOpen}
-          onClose={() => setRenewal({ ...renewal, isOpen: false })}
-        />
-      )}
-    </>
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => (row.type === 'header' ? row.group : row.item.id)}
+      getItemType={(row) => row.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: spacing.xl, paddingBottom }}
+    />
   );
 }
 

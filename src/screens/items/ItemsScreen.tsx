@@ -10,6 +10,7 @@ import {
   LoadingState,
   SearchField,
   TabScreen,
+  useSheets,
   useTabBarClearance,
 } from '@/components/design-system';
 import { FirstItemState } from '@/components/items/FirstItemState';
@@ -33,7 +34,7 @@ export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
   const { isFirstSyncRunning, synchronize } = useSyncStatus();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const { openSheet } = useSheets();
 
   // A link from the Dashboard replaces the search and the filters, once.
   const linkedFilter = route.params?.filter;
@@ -47,6 +48,12 @@ export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
   const deferredQuery = useDeferredValue(query);
   const index = useMemo(() => buildItemIndex(items ?? [], today), [items, today]);
   const results = useMemo(() => filterItems(index, filter, deferredQuery), [index, filter, deferredQuery]);
+
+  function openFilters(): void {
+    void openSheet((close) => (
+      <FilterSheet index={index} initialFilter={filter} query={query} onChange={setFilter} close={close} />
+    ));
+  }
 
   function clearCriteria(): void {
     setQuery('');
@@ -66,9 +73,7 @@ export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
     <TabScreen
       title={t('common.tabs.items')}
       scroll={false}
-      trailing={
-        <IconButton icon="tune-variant" label={t('items.list.filters')} onPress={() => setIsFilterSheetOpen(true)} />
-      }
+      trailing={<IconButton icon="tune-variant" label={t('items.list.filters')} onPress={openFilters} />}
     >
       <Column gap="sm" style={styles.padded}>
         <SearchField label={t('items.list.search')} value={query} onChangeText={setQuery} />
@@ -93,14 +98,6 @@ export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
           </EmptyState>
         </ScrollView>
       )}
-      <FilterSheet
-        visible={isFilterSheetOpen}
-        index={index}
-        filter={filter}
-        resultCount={results.length}
-        onChange={setFilter}
-        onClose={() => setIsFilterSheetOpen(false)}
-      />
     </TabScreen>
   );
 }

@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, ChipGroup, ListRow, Sheet, useSnackbar } from '@/components/design-system';
+import { Chip, ChipGroup, ListRow, Sheet, type SheetProps, useSheets, useSnackbar } from '@/components/design-system';
 import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -13,37 +13,36 @@ const MIN_THREE_COLUMN_WIDTH = 360;
 export function NotifyHourRow(): ReactElement {
   const { t, formatTime } = useLocalizer();
   const { notifyHour, updateSettings } = useSettings();
-  const [isSheetVisible, setSheetVisible] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%';
-  const selectHour = useAction((hour: number) => {
-    setSheetVisible(false);
-    return updateSettings({ notifyHour: hour });
+  const { openSheet } = useSheets();
+  const selection = useAction(async () => {
+    const hour = await openSheet<number>((close) => <HourSheet value={notifyHour} close={close} />);
+    if (hour !== undefined) await updateSettings({ notifyHour: hour });
   }, useSnackbar());
 
   return (
-    <>
-      <ListRow
-        icon="clock-outline"
-        tint="amber"
-        title={t('reminders.screen.time')}
-        value={formatTime(notifyHour)}
-        onPress={() => setSheetVisible(true)}
-      />
-      <Sheet
-        visible={isSheetVisible}
-        title={t('reminders.screen.time')}
-        message={t('reminders.screen.timeMessage')}
-        onClose={() => setSheetVisible(false)}
-      >
-        <ChipGroup>
-          {HOURS.map((hour) => (
-            <View key={hour} style={{ flexBasis: cellWidth, flexGrow: 1 }}>
-              <Chip label={formatTime(hour)} selected={hour === notifyHour} onPress={() => selectHour.run(hour)} />
-            </View>
-          ))}
-        </ChipGroup>
-      </Sheet>
-    </>
+    <ListRow
+      icon="clock-outline"
+      tint="amber"
+      title={t('reminders.screen.time')}
+      value={formatTime(notifyHour)}
+      onPress={selection.run}
+    />
+  );
+}
+
+function HourSheet({ value, close }: SheetProps<number> & { value: number }): ReactElement {
+  const { t, formatTime } = useLocalizer();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%';
+  return (
+    <Sheet title={t('reminders.screen.time')} message={t('reminders.screen.timeMessage')}>
+      <ChipGroup>
+        {HOURS.map((hour) => (
+          <View key={hour} style={{ flexBasis: cellWidth, flexGrow: 1 }}>
+            <Chip label={formatTime(hour)} selected={hour === value} onPress={() => close(hour)} />
+          </View>
+        ))}
+      </ChipGroup>
+    </Sheet>
   );
 }

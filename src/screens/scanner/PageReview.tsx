@@ -1,10 +1,9 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { Column, Text, useSnackbar } from '@/components/design-system';
+import { Column, Text, useSheets, useSnackbar } from '@/components/design-system';
 import { MAX_PDF_PAGE_COUNT } from '@/domain/limits';
 import type { ScanDraftState } from '@/hooks/scanner/useScanDraft';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import type { ScanPage } from '@/services/scans/scanDraft';
 
 import { PageGrid } from './PageGrid';
 import { PageSheet } from './PageSheet';
@@ -22,7 +21,7 @@ export function PageReview({ scan, isLocked, onAdd, children }: PageReviewProps)
   const { draft, pages, isCapturing, clearCaptureOutcome } = scan;
   const { t } = useLocalizer();
   const showSnackbar = useSnackbar();
-  const [openPage, setOpenPage] = useState<ScanPage | undefined>();
+  const { openSheet } = useSheets();
 
   function deletePage(index: number): void {
     const undoDeletion = draft.deletePage(index);
@@ -31,6 +30,15 @@ export function PageReview({ scan, isLocked, onAdd, children }: PageReviewProps)
       message: t('scanner.page.deleted', { number: index + 1 }),
       action: { label: t('common.undo'), onPress: undoDeletion },
     });
+  }
+
+  async function openPage(index: number): Promise<void> {
+    const page = pages[index];
+    if (!page) return;
+    const result = await openSheet<{ deletedIndex: number }>((close) => (
+      <PageSheet page={page} initialIndex={index} pageCount={pages.length} onMove={draft.movePage} close={close} />
+    ));
+    if (result) deletePage(result.deletedIndex);
   }
 
   return (
@@ -47,20 +55,11 @@ export function PageReview({ scan, isLocked, onAdd, children }: PageReviewProps)
         pages={pages}
         isCapturing={isCapturing}
         onAdd={onAdd}
-        onOpen={(index) => setOpenPage(pages[index])}
+        onOpen={openPage}
         onDelete={deletePage}
         onMove={draft.movePage}
       />
       {children}
-      {openPage && (
-        <PageSheet
-          pages={pages}
-          page={openPage}
-          onMove={draft.movePage}
-          onDelete={deletePage}
-          onClosed={() => setOpenPage(undefined)}
-        />
-      )}
     </Column>
   );
 }

@@ -1,37 +1,34 @@
 import { type ReactElement, useState } from 'react';
 import { Image, View } from 'react-native';
 
-import { Button, Row, Sheet } from '@/components/design-system';
+import { Button, Row, Sheet, type SheetProps } from '@/components/design-system';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScanPage } from '@/services/scans/scanDraft';
 import { createStyles, radii, spacing } from '@/theme';
 
-interface PageSheetProps {
-  pages: ScanPage[];
+interface PageSheetProps extends SheetProps<{ deletedIndex: number }> {
   page: ScanPage;
+  initialIndex: number;
+  pageCount: number;
   onMove: (fromIndex: number, toIndex: number) => void;
-  onDelete: (index: number) => void;
-  onClosed: () => void;
 }
 
-/** A page at full size, with the buttons that replace dragging. Opens when it mounts. */
-export function PageSheet({ pages, page, onMove, onDelete, onClosed }: PageSheetProps): ReactElement {
+/** A page at full size, with the buttons that replace dragging. */
+export function PageSheet({ page, initialIndex, pageCount, onMove, close }: PageSheetProps): ReactElement {
   const { t } = useLocalizer();
   const styles = useStyles();
-  const [closingAction, setClosingAction] = useState<'close' | 'delete' | null>(null);
-  const index = pages.findIndex(({ path }) => path === page.path);
-  const title = t('scanner.page.title', { number: index + 1, total: pages.length });
+  const [index, setIndex] = useState(initialIndex);
+  const title = t('scanner.page.title', { number: index + 1, total: pageCount });
+
+  function movePage(toIndex: number): void {
+    onMove(index, toIndex);
+    setIndex(toIndex);
+  }
 
   return (
     <Sheet
-      visible={closingAction === null}
       title={title}
       scroll={false}
-      onClose={() => setClosingAction('close')}
-      onClosed={() => {
-        onClosed();
-        if (closingAction === 'delete') onDelete(index);
-      }}
       footer={
         <>
           <Row gap="sm" align="stretch">
@@ -41,7 +38,8 @@ export function PageSheet({ pages, page, onMove, onDelete, onClosed }: PageSheet
               compact
               label={t('scanner.page.moveEarlier')}
               disabled={index === 0}
-              onPress={() => onMove(index, index - 1)}
+              repeatable
+              onPress={() => movePage(index - 1)}
               style={styles.fill}
             />
             <Button
@@ -49,8 +47,9 @@ export function PageSheet({ pages, page, onMove, onDelete, onClosed }: PageSheet
               icon="arrow-right"
               compact
               label={t('scanner.page.moveLater')}
-              disabled={index === pages.length - 1}
-              onPress={() => onMove(index, index + 1)}
+              disabled={index === pageCount - 1}
+              repeatable
+              onPress={() => movePage(index + 1)}
               style={styles.fill}
             />
           </Row>
@@ -58,7 +57,7 @@ export function PageSheet({ pages, page, onMove, onDelete, onClosed }: PageSheet
             variant="dangerText"
             icon="trash-can-outline"
             label={t('common.delete')}
-            onPress={() => setClosingAction('delete')}
+            onPress={() => close({ deletedIndex: index })}
           />
         </>
       }

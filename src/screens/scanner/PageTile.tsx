@@ -91,7 +91,7 @@ export function PageTile(props: PageTileProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, gradient, shadows }) => ({
+const useStyles = createStyles(({ colors, gradients, shadows }) => ({
   tile: { position: 'absolute', borderRadius: radii.control, boxShadow: shadows.card },
   draggedTile: { zIndex: 1, boxShadow: shadows.floating },
   page: {
@@ -115,7 +115,7 @@ const useStyles = createStyles(({ colors, gradient, shadows }) => ({
     left: spacing.sm,
     bottom: spacing.sm,
     // Dark in both themes, because paper is white in both.
-    backgroundColor: gradient[0],
+    backgroundColor: gradients.hero[0],
     boxShadow: `0 0 0 1px ${colors.onGradient}`,
   },
   deleteButton: {

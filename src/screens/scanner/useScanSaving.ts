@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useDialogs, useSnackbar } from '@/components/design-system';
+import { useSheets, useSnackbar } from '@/components/design-system';
 import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
 import { PdfError, type PdfProblem } from '@/domain/scanning/PdfError';
 import { BEST_SCAN_QUALITY, getLowerQuality, type ScanQuality } from '@/domain/scanning/quality';
 import type { ScanResult, StagedPdf } from '@/domain/scanning/types';
 import { useScanDelivery } from '@/hooks/scanner/useScanDelivery';
+import { useAction } from '@/hooks/useAction';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useToday } from '@/hooks/useToday';
 import { describePdfProblem } from '@/i18n/describePdf';
@@ -24,8 +25,8 @@ export type SavingState =
 interface ScanSaving {
   state: SavingState;
   errorMessage: string | null;
-  savePages(fields: ScanResult['fields']): Promise<void>;
-  pickPdf(): Promise<void>;
+  savePages(fields: ScanResult['fields']): void;
+  pickPdf(): void;
   clearError(): void;
 }
 
@@ -35,7 +36,7 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
   const { t, formatDate, formatFileSize } = localizer;
   const navigation = useNavigation<StackNavigation>();
   const today = useToday();
-  const dialogs = useDialogs();
+  const sheets = useSheets();
   const showSnackbar = useSnackbar();
   const haptics = useHaptics();
   const delivery = useScanDelivery(params?.itemId);
@@ -80,7 +81,7 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
       return null;
     }
     setState({ phase: 'idle' });
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await sheets.confirm({
       title: t('scanner.lowerQuality.title'),
       message: t('scanner.lowerQuality.message', { limit }),
       confirmLabel: t('scanner.lowerQuality.confirm'),
@@ -94,7 +95,7 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
   }
 
   function confirmReplacement(): Promise<boolean> {
-    return dialogs.confirm({
+    return sheets.confirm({
       title: t('scanner.replacePages.title'),
       message: t('scanner.replacePages.message'),
       confirmLabel: t('scanner.pickPdf'),
@@ -112,8 +113,8 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
   return {
     state,
     errorMessage: state.phase === 'failed' ? describeFailure(state.cause) : null,
-    savePages: (fields) => savePages(fields).catch((error) => showError(error, 'saveFailed')),
-    pickPdf: () => pickPdf().catch((error) => showError(error, 'pickFailed')),
+    savePages: useAction(savePages, ({ error }) => showError(error, 'saveFailed')).run,
+    pickPdf: useAction(pickPdf, ({ error }) => showError(error, 'pickFailed')).run,
     clearError: () => setState({ phase: 'idle' }),
   };
 }

@@ -19,8 +19,8 @@ import type { Item } from '@/domain/item';
 import { DELETED_ITEM_RETENTION_DAYS } from '@/domain/limits';
 import { getDaysUntilPurge } from '@/domain/retention';
 import { useDeletedItems } from '@/hooks/items/useItems';
-import { useItemRestoration } from '@/hooks/settings/useItemRestoration';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useItemWriter } from '@/hooks/items/useItemWriter';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -56,25 +56,18 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
   const { t } = useLocalizer();
   const insets = useSafeAreaInsets();
   const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
   const { data: items, isError, refetch } = useDeletedItems();
-  const restoration = useItemRestoration();
+  const { updateItem } = useItemWriter();
   const title = t('settings.deleted.title');
   const explanation = t('settings.deleted.explanation', { dayCount: DELETED_ITEM_RETENTION_DAYS });
 
-  function restoreItem({ id, name }: Item): void {
-    restoration.mutate(id, {
-      onSuccess: () =>
-        showSnackbar({
-          message: t('settings.deleted.restored', { name }),
-          action: {
-            label: t('settings.deleted.view'),
-            onPress: () => navigation.navigate('ItemDetail', { itemId: id }),
-          },
-        }),
-      onError: (error) => showSnackbar({ message: getErrorMessage(error) }),
+  const restoration = useAction(async ({ id, name }: Item) => {
+    await updateItem(id, { deleted: false });
+    showSnackbar({
+      message: t('settings.deleted.restored', { name }),
+      action: { label: t('settings.deleted.view'), onPress: () => navigation.navigate('ItemDetail', { itemId: id }) },
     });
-  }
+  }, showSnackbar);
 
   if (isError)
     return (
@@ -108,7 +101,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
         }
         renderItem={({ item, index }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <DeletedItemRow item={item} onRestore={() => restoreItem(item)} />
+            <DeletedItemRow item={item} onRestore={() => restoration.run(item)} />
           </ListCardSegment>
         )}
       />

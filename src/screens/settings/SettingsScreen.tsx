@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { SecuritySettingsRows } from '@/components/account/SecuritySettingsRows';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { CurrencySheet } from '@/components/CurrencySheet';
-import { ListCard, ListRow, Section, TabScreen } from '@/components/design-system';
+import { ListCard, ListRow, Section, TabScreen, useSheets } from '@/components/design-system';
 import { useDeletedItems } from '@/hooks/items/useItems';
 import { useAppVersion } from '@/hooks/settings/useAppVersion';
 import { useSettings } from '@/hooks/useSettings';
@@ -21,7 +21,12 @@ export function SettingsScreen(): ReactElement {
   const updateSettings = useSettingsUpdate();
   const appVersion = useAppVersion();
   const deletedItemCount = useDeletedItems().data?.length ?? 0;
-  const [isCurrencySheetVisible, setIsCurrencySheetVisible] = useState(false);
+  const { openSheet } = useSheets();
+
+  async function chooseCurrency(): Promise<void> {
+    const currency = await openSheet<string>((close) => <CurrencySheet value={defaultCurrency} close={close} />);
+    if (currency) updateSettings({ defaultCurrency: currency });
+  }
 
   return (
     <TabScreen title={t('common.tabs.settings')}>
@@ -64,7 +69,7 @@ export function SettingsScreen(): ReactElement {
             tint="green"
             title={t('settings.defaultCurrency')}
             value={defaultCurrency}
-            onPress={() => setIsCurrencySheetVisible(true)}
+            onPress={chooseCurrency}
           />
         </ListCard>
       </Section>
@@ -121,15 +126,6 @@ export function SettingsScreen(): ReactElement {
         </ListCard>
       </Section>
       <SignOutButton />
-      <CurrencySheet
-        visible={isCurrencySheetVisible}
-        value={defaultCurrency}
-        onSelect={(currency) => {
-          updateSettings({ defaultCurrency: currency });
-          setIsCurrencySheetVisible(false);
-        }}
-        onClose={() => setIsCurrencySheetVisible(false)}
-      />
     </TabScreen>
   );
 }

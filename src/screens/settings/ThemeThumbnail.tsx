@@ -10,13 +10,13 @@ export const THUMBNAIL_ASPECT_RATIO = WIDTH / HEIGHT;
 
 const ROW_TINTS: TintName[] = ['amber', 'green', 'blue'];
 
-function DashboardDrawing({ theme: { colors, tints, gradient } }: { theme: Theme }): ReactElement {
+function DashboardDrawing({ theme: { colors, tints, gradients } }: { theme: Theme }): ReactElement {
   return (
     <G>
       <Rect width={WIDTH} height={HEIGHT} fill={colors.page} />
       <Rect x={8} y={13} width={38} height={5} rx={2.5} fill={colors.heading} />
       <Circle cx={76} cy={15.5} r={5.5} fill={tints.coral.background} />
-      <Rect x={8} y={27} width={74} height={38} rx={7} fill={gradient[0]} />
+      <Rect x={8} y={27} width={74} height={38} rx={7} fill={gradients.hero[0]} />
       <Rect x={14} y={35} width={20} height={3} rx={1.5} fill={LIGHT_THEME.colors.card} opacity={0.6} />
       <Rect x={14} y={43} width={40} height={8} rx={4} fill={LIGHT_THEME.colors.card} />
       <Rect x={8} y={71} width={74} height={58} rx={6} fill={colors.card} stroke={colors.divider} />

@@ -1,4 +1,5 @@
 import { useSnackbar } from '@/components/design-system';
+import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { UserSettings } from '@/services/settings/storedSettings';
@@ -8,5 +9,5 @@ export function useSettingsUpdate(): (changes: Partial<UserSettings>) => void {
   const { updateSettings } = useSettings();
   const { t } = useLocalizer();
   const showSnackbar = useSnackbar();
-  return (changes) => void updateSettings(changes).catch(() => showSnackbar({ message: t('settings.saveFailed') }));
+  return useAction(updateSettings, () => showSnackbar({ message: t('settings.saveFailed') })).run;
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Badge, Banner, Column, Icon, ListCard, Row, RowFrame, Text, useDialogs } from '@/components/design-system';
+import { Badge, Banner, Column, Icon, ListCard, Row, RowFrame, Text, useSheets } from '@/components/design-system';
 import { assignColumn, listMissingFields } from '@/domain/import/columnMapping';
 import { type ColumnTarget, IMPORT_FIELDS } from '@/domain/import/types';
 import type { ImportFlow, MappingStep } from '@/hooks/transfer/useImportFlow';
@@ -34,7 +34,7 @@ function getTargetLabel(t: Translate, target: ColumnTarget): string {
 
 export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingStep }): ReactElement {
   const { t } = useLocalizer();
-  const { choose } = useDialogs();
+  const { choose } = useSheets();
   const [mapping, setMapping] = useState(step.mapping);
   const [missingField] = listMissingFields(mapping);
 

@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
-import { Card, Chip, ChipGroup, Column, Text } from '@/components/design-system';
 import { parseDate } from '@/domain/dateText/dateText';
+import { Card, Chip, ChipGroup, Column, Text, useSheets } from '@/components/design-system';
 import type { DecimalSeparator, ImportConventions, ImportQuestion } from '@/domain/import/types';
 import type { Cycle } from '@/domain/item';
 import { useSettings } from '@/hooks/useSettings';
@@ -96,13 +96,17 @@ function CurrencyQuestion({
 }: PropsOf<'currency'>): ReactElement {
   const { t } = useLocalizer();
   const { defaultCurrency } = useSettings();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { openSheet } = useSheets();
   const answer = answers.currenciesBySymbol?.[symbol];
   const currencies = new Set([...(options.length > 0 ? options : [defaultCurrency]), ...(answer ? [answer] : [])]);
 
   function selectCurrency(currency: string): void {
     onAnswer({ currenciesBySymbol: { ...answers.currenciesBySymbol, [symbol]: currency } });
-    setIsSheetVisible(false);
+  }
+
+  async function chooseCurrency(): Promise<void> {
+    const currency = await openSheet<string>((close) => <CurrencySheet value={answer ?? null} close={close} />);
+    if (currency) selectCurrency(currency);
   }
 
   return (
@@ -117,17 +121,7 @@ function CurrencyQuestion({
       {[...currencies].map((currency) => (
         <Chip key={currency} label={currency} selected={currency === answer} onPress={() => selectCurrency(currency)} />
       ))}
-      <Chip
-        icon="magnify"
-        label={t('transfer.import.questions.otherCurrency')}
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <CurrencySheet
-        visible={isSheetVisible}
-        value={answer ?? ''}
-        onSelect={selectCurrency}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <Chip icon="magnify" label={t('transfer.import.questions.otherCurrency')} onPress={chooseCurrency} />
     </QuestionFrame>
   );
 }

@@ -13,6 +13,7 @@ import {
   Section,
   SegmentedControl,
   Text,
+  useSheets,
 } from '@/components/design-system';
 import type { IsoDate, Item } from '@/domain/item';
 import {
@@ -65,7 +66,7 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
   const [requiredValidityMonths, setRequiredValidityMonths] = useState<RequiredValidityMonths>(0);
   const [addedNames, setAddedNames] = useState<string[]>([]);
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
-  const [isAddingTraveller, setIsAddingTraveller] = useState(false);
+  const { openSheet } = useSheets();
 
   const subjects = useTripSubjects(items, today, addedNames);
   const travellers = subjects.filter(({ type }) => type === 'traveller');
@@ -73,10 +74,11 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
   const selectedSubjects = [...travellers, ...vehicles].filter(({ key }) => selectedKeys.includes(key));
   const returnDateError = returnDate && findReturnDateError(departureDate, returnDate, today);
 
-  function addTraveller(name: string): void {
+  async function addTraveller(): Promise<void> {
+    const name = await openSheet<string>((close) => <AddTravellerSheet close={close} />);
+    if (!name) return;
     setAddedNames([...addedNames, name]);
     setSelectedKeys([...selectedKeys, getSubjectKey('traveller', name)]);
-    setIsAddingTraveller(false);
   }
 
   function renderChip(subject: TripSubject): ReactElement {
@@ -147,7 +149,7 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
       <Section title={t('planning.trip.travellers')}>
         <ChipGroup>
           {travellers.map(renderChip)}
-          <Chip icon="plus" label={t('planning.trip.addTraveller')} onPress={() => setIsAddingTraveller(true)} />
+          <Chip icon="plus" label={t('planning.trip.addTraveller')} onPress={addTraveller} />
         </ChipGroup>
       </Section>
       {vehicles.length > 0 && (
@@ -159,7 +161,6 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
       <Text variant="small" color="muted" align="center">
         {t('planning.trip.disclaimer')}
       </Text>
-      <AddTravellerSheet visible={isAddingTraveller} onAdd={addTraveller} onClose={() => setIsAddingTraveller(false)} />
     </>
   );
 }

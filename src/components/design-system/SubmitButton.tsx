@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Button, Column } from '@/components/design-system';
-import type { ButtonProps } from '@/components/design-system/Button';
+import type { FormStatus } from '@/hooks/useForm';
 
+import { Button, type ButtonProps } from './Button';
 import { ErrorBanner } from './ErrorBanner';
+import { Column } from './Layout';
 
 interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
-  form: { submit(): void; isSubmitting: boolean; errorMessage: string | undefined };
+  form: Omit<FormStatus, 'isDirty'>;
 }
 
-/** A form's main button. The request's failure stands above it, where the keyboard cannot cover it. */
+/** A form's main button. The submission's failure stands above it, where the keyboard cannot cover it. */
 export function SubmitButton({ form, ...buttonProps }: SubmitButtonProps): ReactElement {
   return (
     <Column gap="md">

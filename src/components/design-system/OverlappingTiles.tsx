@@ -12,7 +12,11 @@ interface Tile {
 }
 
 /** An illustration for an `EmptyState` on a card: three overlapping icon tiles. */
-export function TileFan({ tiles: [left, middle, right] }: { tiles: readonly [Tile, Tile, Tile] }): ReactElement {
+export function OverlappingTiles({
+  tiles: [left, middle, right],
+}: {
+  tiles: readonly [Tile, Tile, Tile];
+}): ReactElement {
   const styles = useStyles();
   return (
     <Row>

@@ -1,7 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Icon, Row, Text, Touchable } from '@/components/design-system';
 import { createStyles, type IconName, radii, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function ActionTiles({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -34,7 +38,7 @@ export function ActionTile({
 const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 48,
+    minWidth: 60,
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',

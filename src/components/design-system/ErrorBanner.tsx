@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/design-system';
+import { Banner } from './Banner';
 
 /** Shows why a request failed, or nothing without a `message`. */
 export function ErrorBanner({ message }: { message: string | undefined }): ReactElement | null {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { addDays } from '@/domain/dates';
 import { DEFAULT_REMINDER_DAYS } from '@/domain/item';
@@ -7,32 +7,29 @@ import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { Button, Card, Column, IconTile, Row, Sheet, Text, useSnackbar } from '../design-system';
+import { Card, Column, IconTile, Row, Text, useHasOpenSheet, useSheets, useSnackbar } from '../design-system';
 
-/** Gives the reason for notifications before the system's prompt, which iOS shows only once. */
-export function PermissionPrompt(): ReactElement {
+/** Gives the reason for notifications before the system's prompt, which iOS shows only once. Waits until no sheet is open. */
+export function usePermissionPrompt(): void {
   const { t } = useLocalizer();
-  const showSnackbar = useSnackbar();
+  const { confirm } = useSheets();
+  const hasOpenSheet = useHasOpenSheet();
   const { shouldPrompt, enableNotifications, dismissPrompt } = useNotificationPermission();
-  const decline = useAction(dismissPrompt, showSnackbar);
-  const accept = useAction(() => enableNotifications().finally(dismissPrompt), showSnackbar);
+  const prompting = useAction(async () => {
+    const isAccepted = await confirm({
+      title: t('reminders.permission.promptTitle'),
+      message: t('reminders.permission.promptMessage'),
+      content: <ExampleNotification />,
+      confirmLabel: t('reminders.permission.enable'),
+      cancelLabel: t('common.notNow'),
+    });
+    await (isAccepted ? enableNotifications().finally(dismissPrompt) : dismissPrompt());
+  }, useSnackbar());
 
-  return (
-    <Sheet
-      visible={shouldPrompt}
-      title={t('reminders.permission.promptTitle')}
-      message={t('reminders.permission.promptMessage')}
-      onClose={decline.run}
-      footer={
-        <>
-          <Button label={t('reminders.permission.enable')} loading={accept.isPending} onPress={accept.run} />
-          <Button label={t('common.notNow')} variant="neutral" onPress={decline.run} />
-        </>
-      }
-    >
-      <ExampleNotification />
-    </Sheet>
-  );
+  const showPrompt = useEffectEvent(() => prompting.run());
+  useEffect(() => {
+    if (shouldPrompt && !hasOpenSheet) showPrompt();
+  }, [shouldPrompt, hasOpenSheet]);
 }
 
 function ExampleNotification(): ReactElement {

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Badge, type BadgeProps } from './Badge';
+import { Column, Row } from './Layout';
+import { RowFrame } from './RowFrame';
+import { Text } from './Text';
+import { TickCircle } from './TickCircle';
+
+export interface CompactRowProps {
+  /** A mark, an icon tile or a tick. */
+  leading?: ReactNode;
+  title: string;
+  subtitle?: string;
+  /** An amount at the row's end, above `caption` or `badge`. */
+  value?: string;
+  caption?: string;
+  badge?: BadgeProps;
+  /** Makes the row a checkbox, with a tick at its end. */
+  checked?: boolean;
+  /** Static content at the row's end. */
+  trailing?: ReactNode;
+  /** A separate control at the row's end. */
+  accessory?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+/** A row of a `ListCard` for an item, a charge or a task. Its end moves below the title when both do not fit. */
+export function CompactRow(props: CompactRowProps): ReactElement {
+  const { leading, title, subtitle, value, caption, badge, checked, trailing, accessory, onPress, disabled } = props;
+  return (
+    <RowFrame
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      label={[title, subtitle, value, caption, badge?.label].filter(Boolean).join(', ')}
+      onPress={onPress && (() => onPress())}
+      disabled={disabled}
+      accessory={accessory}
+    >
+      {leading}
+      <Row fill wrap style={styles.content}>
+        <Column style={styles.titles}>
+          <Text variant="bodyBold">{title}</Text>
+          {!!subtitle && (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {(!!value || !!caption || badge) && (
+          <Column align="flex-end" style={styles.end}>
+            {!!value && <Text variant="bodyBold">{value}</Text>}
+            {!!caption && (
+              <Text variant="small" color="muted" align="right">
+                {caption}
+              </Text>
+            )}
+            {badge && <Badge {...badge} />}
+          </Column>
+        )}
+      </Row>
+      {trailing}
+      {checked !== undefined && <TickCircle selected={checked} />}
+    </RowFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { columnGap: spacing.sm, rowGap: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  end: { maxWidth: '100%' },
+});
