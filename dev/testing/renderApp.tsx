@@ -5,7 +5,7 @@ import { App } from '@/App';
 import type { Item, ItemFields } from '@/domain/item';
 import { buildItemFields } from '@/domain/itemDefaults';
 import { type AppServices, getAppServices } from '@/services/createAppServices';
-import type { UserServices } from '@/services/types';
+import type { UserServices } from '@/services/session/createUserServices';
 
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
 import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer';

@@ -26,7 +26,9 @@ test('a sheet hides its screen from screen readers', async () => {
 test('a sheet closes when its screen loses the focus', async () => {
   await openCurrencySheet();
 
-  await act(() => screen.getByLabelText('Calendar', { includeHiddenElements: true }).props.onClick({ nativeEvent: {} }));
+  await act(() =>
+    screen.getByLabelText('Calendar', { includeHiddenElements: true }).props.onClick({ nativeEvent: {} }),
+  );
 
   expect(querySearchField()).toBeNull();
 });

@@ -52,7 +52,8 @@ export function MonthCard({
       <Row justify="space-between">
         <IconButton
           variant="plain"
-          icon="chevron-left" repeatable
+          icon="chevron-left"
+          repeatable
           label={t('planning.calendar.previousMonth')}
           onPress={() => onShowMonth(shiftMonth(month, -1))}
         />
@@ -61,7 +62,8 @@ export function MonthCard({
         </Text>
         <IconButton
           variant="plain"
-          icon="chevron-right" repeatable
+          icon="chevron-right"
+          repeatable
           label={t('planning.calendar.nextMonth')}
           onPress={() => onShowMonth(shiftMonth(month, 1))}
         />
