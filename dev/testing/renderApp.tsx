@@ -63,7 +63,7 @@ export async function renderApp(
   for (const fields of itemFields) createdItems.push(await userServices.items.createItem(buildItemFields(fields)));
   await userServices.sync.synchronize();
   await render(<App platform={platform} />);
-  await screen.findByLabelText('Add item', {}, TIMEOUT);
+  await screen.findAllByLabelText('Add item', {}, TIMEOUT);
   return { platform, services, userServices, createdItems };
 }
 

@@ -54,7 +54,11 @@ export function useItemForm({ item, initialKind, onSubmit, onInvalid }: ItemForm
     onSubmit(values) {
       const fields = toItemFields(values, locale);
       const editedFields = item
-        ? getEditedFields(toItemFields(initialValues, locale), fields, getAnchorAt(item, getContinuationDate(item, today)))
+        ? getEditedFields(
+            toItemFields(initialValues, locale),
+            fields,
+            getAnchorAt(item, getContinuationDate(item, today)),
+          )
         : fields;
       return onSubmit({ fields, editedFields });
     },
