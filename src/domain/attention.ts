@@ -1,0 +1,68 @@
+import { getCancellationOption } from './cancellation';
+import { compareDates, getDaysBetween } from './dates';
+import type { IsoDate, ItemFields } from './item';
+import { isAutoRenewing } from './recurrence';
+import { getOutstandingDate } from './schedule';
+import { getPendingTrialEndDate } from './trial';
+
+/** How far ahead the Dashboard looks. An earlier reminder of an item extends it for that item. */
+export const ATTENTION_DAYS = 30;
+
+/** Why an item needs a person. For a `task`, `date` is the day on which the oldest open one was added. */
+export interface Attention {
+  reason: 'overdue' | 'due' | 'expiry' | 'deadline' | 'trialEnd' | 'task';
+  date: IsoDate;
+}
+
+function compareAttention(first: Attention, second: Attention): number {
+  return Number(first.reason === 'task') - Number(second.reason === 'task') || compareDates(first.date, second.date);
+}
+
+function findDueAttention(item: ItemFields, today: IsoDate): Attention | null {
+  const date = getOutstandingDate(item, today);
+  if (date === null) return null;
+  // Nobody can renew a warranty that has run out.
+  if (date < today) return item.category === 'warranty' ? null : { reason: 'overdue', date };
+  const leadDays = isAutoRenewing(item)
+    ? item.extraReminderDays.filter((dayCount) => dayCount > item.reminderDays)
+    : [ATTENTION_DAYS, item.reminderDays, ...item.extraReminderDays];
+  if (getDaysBetween(today, date) > Math.max(...leadDays)) return null;
+  return { reason: item.kind === 'document' ? 'expiry' : 'due', date };
+}
+
+function findDeadlineAttention(item: ItemFields, today: IsoDate): Attention | null {
+  const option = getCancellationOption(item, today);
+  if (option === null) return null;
+  // A monthly contract always has a deadline within 30 days, and missing one costs little.
+  const leadDays = option.isBinding ? Math.max(ATTENTION_DAYS, item.reminderDays) : item.reminderDays;
+  return getDaysBetween(today, option.deadline) <= leadDays ? { reason: 'deadline', date: option.deadline } : null;
+}
+
+function findTrialAttention(item: ItemFields, today: IsoDate): Attention | null {
+  const date = getPendingTrialEndDate(item, today);
+  return date !== null && getDaysBetween(today, date) <= ATTENTION_DAYS ? { reason: 'trialEnd', date } : null;
+}
+
+/** Returns the most urgent reason for which the item needs a person. An automatic charge alone is none. */
+export function findAttention(item: ItemFields, today: IsoDate): Attention | null {
+  if (item.deleted) return null;
+  const openTasks = Object.values(item.tasks).filter(({ completedAt }) => completedAt === null);
+  const candidates = [
+    findTrialAttention(item, today),
+    findDeadlineAttention(item, today),
+    findDueAttention(item, today),
+    ...openTasks.map(({ createdDate }): Attention => ({ reason: 'task', date: createdDate })),
+  ];
+  return candidates.filter((candidate) => candidate !== null).sort(compareAttention)[0] ?? null;
+}
+
+/** Lists the items that need a person, by date, with those that only have open tasks last. */
+export function listAttentionItems<Entry extends ItemFields>(items: readonly Entry[], today: IsoDate): Entry[] {
+  return items
+    .flatMap((item) => {
+      const attention = findAttention(item, today);
+      return attention ? [{ item, attention }] : [];
+    })
+    .sort((first, second) => compareAttention(first.attention, second.attention))
+    .map(({ item }) => item);
+}
