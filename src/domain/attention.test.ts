@@ -1,4 +1,4 @@
-import { findAttention, listAttentionItems } from './attention';
+import { findAttention, findComingChargeDate, listAttentionItems } from './attention';
 import { buildDocument, buildItem } from './testing/buildItem';
 import { buildTask } from './testing/buildTask';
 
@@ -58,6 +58,14 @@ test('a trial that ends on the day of the first charge is the reason', () => {
 
 test('a cancelled item with an open task still needs a person', () => {
   expect(findAttention(buildItem({ cancelled: true, tasks: { a: buildTask() } }), TODAY)?.reason).toBe('task');
+});
+
+test.each([
+  [{ autoRenew: true, nextDate: '2027-02-10' }, '2027-02-10'],
+  [{ autoRenew: true, nextDate: '2027-02-11' }, null],
+  [{ autoRenew: false, nextDate: '2027-02-10' }, null],
+])('the coming charge of %j is on %s', (overrides, expectedDate) => {
+  expect(findComingChargeDate(buildItem(overrides), TODAY)).toBe(expectedDate);
 });
 
 test('lists items by date, with tasks last', () => {

@@ -56,6 +56,12 @@ export function findAttention(item: ItemFields, today: IsoDate): Attention | nul
   return candidates.filter((candidate) => candidate !== null).sort(compareAttention)[0] ?? null;
 }
 
+/** Returns the date of an automatic item's next charge when it is within `ATTENTION_DAYS`. */
+export function findComingChargeDate(item: ItemFields, today: IsoDate): IsoDate | null {
+  const date = isAutoRenewing(item) ? getOutstandingDate(item, today) : null;
+  return date !== null && getDaysBetween(today, date) <= ATTENTION_DAYS ? date : null;
+}
+
 /** Lists the items that need a person, by date, with those that only have open tasks last. */
 export function listAttentionItems<Entry extends ItemFields>(items: readonly Entry[], today: IsoDate): Entry[] {
   return items
