@@ -14,4 +14,5 @@ report_stale_file() {
 
 poetry -C server run foredue openapi | diff --brief server/openapi.json - || report_stale_file server/openapi.json
 npx openapi-ts --output "$output_directory" --silent --no-log-file
+npx tsx scripts/writeApiConstants.ts "$output_directory"
 diff --brief --recursive src/api/generated "$output_directory" || report_stale_file src/api/generated/

@@ -70,7 +70,7 @@ export function pushChange(store: ItemStore, userId: string, change: ItemChange,
   const updatedAt = new Date(Math.min(Date.parse(change.updatedAt), serverTime)).toISOString();
   const code = mergeChange(store, userId, { ...change, updatedAt });
   renewRevision(store, change.itemId);
-  return { id: change.id, status: code ? 'rejected' : 'applied', code };
+  return { id: change.id, status: code ? 'rejected' : 'applied', code, message: code };
 }
 
 export function purgeDeletedItems(store: ItemStore): void {
@@ -91,7 +91,7 @@ export function readPage(
     .sort(([, first], [, second]) => first.revision - second.revision);
   const page = entries.slice(0, pageSize);
   return {
-    items: page.flatMap(([, record]) => record.item ?? []) as never,
+    items: page.flatMap(([, record]) => (record.item ? [{ ...record.item, initialTimestamp: 0 }] : [])),
     removedIds: page.filter(([, record]) => !record.item).map(([itemId]) => itemId),
     hasMore: entries.length > pageSize,
     revision: page.at(-1)?.[1].revision ?? sinceRevision,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import axios, { type AxiosInstance } from 'axios';
 
+import { API_VERSION } from '@/api/generated/constants.gen';
 import type {
   Change,
   ChallengeResponse,
@@ -58,7 +59,7 @@ function buildItemFields(account: Account, seed: ItemSeed): Change['changedField
     ...(kind !== 'document' && seed.amountMinor !== null && { amountMinor: 1000, currency: 'EUR', cycle: 'monthly' }),
     ...(seed.visibility === 'family' && { groupId: account.groupId }),
     ...seed,
-  } as never;
+  };
 }
 
 function buildChange(itemId: string, changedFields: Change['changedFields'], updatedAt: Date): Change {
@@ -72,14 +73,15 @@ async function pushChanges(account: Account, changes: Change[]): Promise<void> {
     const rejection = data.results.find((result) => result.status === 'rejected');
     if (rejection) {
       const change = batch.find(({ id }) => id === rejection.id);
-      throw new Error(`The server answered ${rejection.code} to ${JSON.stringify(change?.changedFields)}`);
+      throw new Error(`The server answered "${rejection.message}" to ${JSON.stringify(change?.changedFields)}`);
     }
   }
 }
 
 export function createSeeder({ apiUrl, mailbox }: { apiUrl: string; mailbox: Mailbox }): Seeder {
   function createHttpClient(token?: string): AxiosInstance {
-    return axios.create({ baseURL: apiUrl, proxy: false, headers: token ? { Authorization: `Bearer ${token}` } : {} });
+    const headers = { 'Foredue-Api-Version': API_VERSION, ...(token && { Authorization: `Bearer ${token}` }) };
+    return axios.create({ baseURL: apiUrl, proxy: false, headers });
   }
 
   return {

@@ -1,11 +1,10 @@
 """The routes, and the OpenAPI document that describes them."""
 
-from importlib.metadata import version
-
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from foredue.api_version import API_VERSION
 from foredue.attachments.router import router as attachments_router
 from foredue.auth.router import router as auth_router
 from foredue.error_handlers import add_error_handlers
@@ -13,6 +12,7 @@ from foredue.errors import ErrorResponse
 from foredue.events.router import router as events_router
 from foredue.family.router import router as family_router
 from foredue.health.router import router as health_router
+from foredue.items.router import router as items_router
 from foredue.sync.router import router as sync_router
 from foredue.users.router import router as users_router
 
@@ -20,7 +20,7 @@ from foredue.users.router import router as users_router
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app = FastAPI(
         title="Foredue",
-        version=version("foredue"),
+        version=API_VERSION,
         lifespan=lifespan,
         docs=None,
         telemetry={"tracing": False, "metrics": False, "logs": False},
@@ -36,6 +36,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.include_router(users_router)
     app.include_router(family_router)
     app.include_router(sync_router)
+    app.include_router(items_router)
     app.include_router(events_router)
     app.include_router(attachments_router)
     app.include_router(health_router)

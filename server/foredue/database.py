@@ -1,10 +1,11 @@
-"""The engine, and column helpers for the table models."""
+"""The engine, and helpers for table models and SQL statements."""
 
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import URL, Enum, make_url
+from pydantic_core import from_json, to_json
+from sqlalchemy import URL, CursorResult, Enum, make_url, text
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -33,6 +34,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         # JIT compilation of a pull takes longer than the pull itself.
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
     )
@@ -52,6 +54,19 @@ def build_enum_type(enum_class: type[StrEnum], constraint_name: str) -> Any:
         length=32,
         values_callable=lambda members: [member.value for member in members],
     )
+
+
+async def execute_sql(
+    db: AsyncSession, statement: str, **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run SQL text with `:name` parameters in the session's transaction, without a flush."""
+    connection = await db.connection()
+    return await connection.execute(text(statement), parameters)
+
+
+def dump_json(value: object) -> str:
+    """For many rows, one JSON parameter is several times faster than a parameter list or arrays."""
+    return to_json(value).decode()
 
 
 def get_current_time() -> datetime:

@@ -11,7 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
-from foredue.errors import ApiError, ErrorCode, ErrorResponse
+from foredue.errors import ApiError, ErrorCode, ErrorResponse, describe_validation_error
 
 logger = logging.getLogger(__name__)
 
@@ -21,14 +21,19 @@ CODE_BY_STATUS = {404: ErrorCode.NOT_FOUND, 405: ErrorCode.METHOD_NOT_ALLOWED}
 def build_error_response(
     status_code: int, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
-    body = ErrorResponse(code=code, message=message)
-    return JSONResponse(body.model_dump(), status_code, headers)
+    return render_api_error(ApiError(status_code, code, message, headers=dict(headers or {})))
+
+
+def render_api_error(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.detail, outdated_side=error.outdated_side)
+    content = body.model_dump(by_alias=True, exclude_none=True)
+    return JSONResponse(content, error.status_code, error.headers)
 
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error.status_code, error.code, error.detail, error.headers)
+        return render_api_error(error)
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(_: Request, error: HTTPException) -> JSONResponse:
@@ -37,10 +42,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        # The rejected value is left out because it may be a password.
-        first_error = error.errors()[0]
-        location = ".".join(str(part) for part in first_error["loc"])
-        message = f"{location}: {first_error['msg']}"
+        message = describe_validation_error(error.errors()[0])
         return build_error_response(422, ErrorCode.INVALID_REQUEST, message)
 
     @app.exception_handler(ClientDisconnect)

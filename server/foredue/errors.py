@@ -1,10 +1,15 @@
 """Error codes, and the exception that carries one to the client."""
 
+from collections.abc import Mapping
 from enum import StrEnum
+from typing import Any, Literal
 
 from fastapi import HTTPException
+from pydantic import Field
 
 from foredue.schemas import Schema
+
+OutdatedSide = Literal["app", "server"]
 
 
 class ErrorCode(StrEnum):
@@ -12,6 +17,8 @@ class ErrorCode(StrEnum):
     NOT_FOUND = "not_found"
     METHOD_NOT_ALLOWED = "method_not_allowed"
     REQUEST_TOO_LARGE = "request_too_large"
+    REQUEST_TIMEOUT = "request_timeout"
+    UPDATE_REQUIRED = "update_required"
     RATE_LIMITED = "rate_limited"
     INTERNAL_ERROR = "internal_error"
     SERVICE_UNAVAILABLE = "service_unavailable"
@@ -43,6 +50,7 @@ class ErrorCode(StrEnum):
     INVALID_CHANGE = "invalid_change"
     ITEM_NOT_FOUND = "item_not_found"
     ITEM_LIMIT_REACHED = "item_limit_reached"
+    ITEM_NOT_DELETED = "item_not_deleted"
     NOT_ITEM_OWNER = "not_item_owner"
     SHARE_OUTDATED = "share_outdated"
     INVALID_CURSOR = "invalid_cursor"
@@ -63,6 +71,7 @@ class ErrorResponse(Schema):
 
     code: ErrorCode
     message: str
+    outdated_side: OutdatedSide | None = Field(None, description="Only with `update_required`.")
 
 
 class ApiError(HTTPException):
@@ -73,6 +82,15 @@ class ApiError(HTTPException):
         message: str,
         *,
         headers: dict[str, str] | None = None,
+        outdated_side: OutdatedSide | None = None,
     ) -> None:
         super().__init__(status_code, message, headers)
         self.code = code
+        self.outdated_side = outdated_side
+
+
+def describe_validation_error(error: Mapping[str, Any]) -> str:
+    """Name the field and the limit of a pydantic error. Text is left out: it may be a password."""
+    location = ".".join(str(part)[:80] for part in error["loc"])
+    is_number = isinstance(error["input"], int | float) and error["type"] != "string_type"
+    return f"{location}: {error['msg']}" + (f", got {error['input']}" if is_number else "")

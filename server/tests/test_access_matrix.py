@@ -86,7 +86,7 @@ def test_only_these_routes_need_no_session():
 
 @pytest.mark.parametrize("role", SESSION_ERRORS)
 async def test_every_other_route_refuses_an_unusable_session(scenario, role):
-    ids = dict.fromkeys(["key", "sessionId", "inviteId", "userId"], generate_id())
+    ids = dict.fromkeys(["key", "itemId", "sessionId", "inviteId", "userId"], generate_id())
 
     errors = {
         (method, path): read_error(await scenario.clients[role].request(method, path.format(**ids)))
@@ -132,6 +132,16 @@ class TestItemAccess:
 
         expected = expect_for_readers(visibility, "not_item_owner", "item_not_found")
         assert outcomes == expected | {"item_owner": "applied"}
+
+    async def test_erasure(self, scenario, visibility):
+        async def send_request(client):
+            item_id = await scenario.create_item(visibility, deleted=True)
+            return await client.delete(f"/items/{item_id}")
+
+        outcomes = await scenario.collect_outcomes(send_request)
+
+        expected = expect_for_readers(visibility, "not_item_owner", "item_not_found")
+        assert outcomes == expected | {"item_owner": "ok"}
 
     async def test_upload(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)

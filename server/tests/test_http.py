@@ -82,7 +82,7 @@ async def test_unexpected_error_has_a_code(user, monkeypatch):
 
 
 async def test_database_error_logs_no_row_content(user, run_sql, caplog):
-    run_sql("ALTER TABLE item ADD CONSTRAINT test_failure CHECK (name <> 'Top secret')")
+    run_sql("ALTER TABLE item ADD CONSTRAINT test_failure CHECK (content->>'name' <> 'Top secret')")
     try:
         response = await user.post("/sync/push", changes=[build_creation(name="Top secret")])
     finally:

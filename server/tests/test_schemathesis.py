@@ -16,6 +16,7 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
+from foredue.api_version import API_VERSION, API_VERSION_HEADER
 from tests.support.api import generate_client_address
 
 SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[1] / "openapi.json")
@@ -47,6 +48,7 @@ async def test_responses_conform_to_the_schema(api, owner, member, operation):
     def check_responses(case):
         headers = {
             "Authorization": f"Bearer {owner.token}",
+            API_VERSION_HEADER: API_VERSION,
             "X-Forwarded-For": generate_client_address(),
         }
         case.call_and_validate(base_url=api.url, headers=headers, checks=CHECKS, timeout=60)

@@ -7,6 +7,7 @@ import type { Network } from '@/platform/network/types';
 import { ApiError, getErrorCode } from './ApiError';
 import { Sdk } from './generated';
 import { createClient } from './generated/client';
+import { API_VERSION } from './generated/constants.gen';
 
 // Android sets no timeout of its own.
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -97,6 +98,7 @@ export function createApiClient({ platform }: Dependencies): ApiClient {
   const client = createClient({
     axios: http,
     baseURL: platform.apiUrl,
+    headers: { 'Foredue-Api-Version': API_VERSION },
     timeout: REQUEST_TIMEOUT_MS,
     throwOnError: true,
     auth: () => token ?? undefined,

@@ -16,6 +16,7 @@ class Attachment(SQLModel, table=True):
     name: str
     page_count: int | None
     size_bytes: int
+    uploaded_by: UUID | None = Field(foreign_key="app_user.id", ondelete="SET NULL", index=True)
     created_at: datetime = Field(default_factory=get_current_time)
 
 

@@ -14,6 +14,7 @@ class AttachmentResponse(Schema):
     page_count: int | None = Field(description="Null when encryption hides it.")
     size_bytes: int
     created_at: Timestamp
+    uploaded_by: UUID | None = Field(None, description="Null if erased, or from release 1.0.")
 
 
 class AttachmentRename(Schema):

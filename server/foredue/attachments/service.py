@@ -15,10 +15,10 @@ from foredue.attachments import storage
 from foredue.attachments.models import Attachment, DeletedAttachment
 from foredue.config import Settings
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.household import Household, lock_household
-from foredue.items.access import IS_READABLE
+from foredue.family.locks import LockedGroup, lock_group_members
+from foredue.items.access import is_readable_by
 from foredue.items.models import Item
-from foredue.sync.revisions import renew_items
+from foredue.items.revisions import publish_item_changes
 
 MAX_ATTACHMENTS_PER_ITEM = 20
 
@@ -48,11 +48,11 @@ async def store_attachment(
     await db.close()
     async with storage.reserve_temporary_path(settings) as temporary_path:
         size_bytes = await storage.write_pdf(temporary_path, chunks)
-        household = await lock_household(db, user_id)
+        locked_group = await lock_group_members(db, user_id)
         item, attachment = await authorize_upload(db, settings, user_id, upload, size_bytes)
         if attachment is not None and await aiofiles.os.path.exists(path):
             return attachment
-        attachment = attachment or Attachment(**asdict(upload))
+        attachment = attachment or Attachment(**asdict(upload), uploaded_by=user_id)
         attachment.size_bytes = size_bytes
         db.add(attachment)
         try:
@@ -60,7 +60,7 @@ async def store_attachment(
         except IntegrityError:
             raise build_key_in_use_error(upload.key) from None
         await storage.move_file(temporary_path, path)
-    await renew_item(db, household, item)
+    await publish_item_change(db, locked_group, item)
     return attachment
 
 
@@ -68,9 +68,7 @@ async def authorize_upload(
     db: AsyncSession, settings: Settings, user_id: UUID, upload: Upload, size_bytes: int
 ) -> tuple[Item, Attachment | None]:
     """Return the item and any attachment already stored under the key, or refuse the upload."""
-    result = await db.exec(
-        select(Item).where(Item.id == upload.item_id, IS_READABLE), params={"user_id": user_id}
-    )
+    result = await db.exec(select(Item).where(Item.id == upload.item_id, is_readable_by(user_id)))
     item = result.first()
     if item is None:
         raise ApiError(404, ErrorCode.ITEM_NOT_FOUND, f"item {upload.item_id} does not exist")
@@ -115,19 +113,19 @@ async def get_attachment_path(
 
 
 async def rename_attachment(db: AsyncSession, user_id: UUID, key: UUID, name: str) -> Attachment:
-    household = await lock_household(db, user_id)
+    locked_group = await lock_group_members(db, user_id)
     attachment, item = await get_readable_attachment(db, user_id, key)
     attachment.name = name
-    await renew_item(db, household, item)
+    await publish_item_change(db, locked_group, item)
     return attachment
 
 
 async def delete_attachment(db: AsyncSession, settings: Settings, user_id: UUID, key: UUID) -> None:
-    household = await lock_household(db, user_id)
+    locked_group = await lock_group_members(db, user_id)
     attachment, item = await get_readable_attachment(db, user_id, key)
     await db.delete(attachment)
     db.add(DeletedAttachment(item_id=item.id, key=key))
-    await renew_item(db, household, item)
+    await publish_item_change(db, locked_group, item)
     # Before the commit: after a crash the client retries, whereas an orphaned file would stay.
     await storage.delete_file(storage.get_file_path(settings, item.owner_id, item.id, key))
 
@@ -136,8 +134,7 @@ async def get_readable_attachment(
     db: AsyncSession, user_id: UUID, key: UUID
 ) -> tuple[Attachment, Item]:
     result = await db.exec(
-        select(Attachment, Item).join(Item).where(Attachment.key == key, IS_READABLE),
-        params={"user_id": user_id},
+        select(Attachment, Item).join(Item).where(Attachment.key == key, is_readable_by(user_id))
     )
     row = result.first()
     if row is None:
@@ -145,8 +142,8 @@ async def get_readable_attachment(
     return row
 
 
-async def renew_item(db: AsyncSession, household: Household, item: Item) -> None:
-    await renew_items(db, household, item.owner_id, {item.id: item.group_id})
+async def publish_item_change(db: AsyncSession, locked_group: LockedGroup, item: Item) -> None:
+    await publish_item_changes(db, locked_group, item.owner_id, {item.id: item.group_id})
 
 
 def build_not_found_error(key: UUID) -> ApiError:

@@ -7,15 +7,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from foredue.config import Settings
 from foredue.digests import compute_digest
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.household import Household, lock_household
+from foredue.family.locks import LockedGroup, lock_group_members
 from foredue.family.members import get_owned_group, publish_group_change
 from foredue.family.models import FamilyGroup, Membership, MembershipStatus
 from foredue.family.overview import is_pending_invite
 from foredue.family.schemas import MemberRole
 from foredue.items.models import Item
+from foredue.items.revisions import increment_revisions
 from foredue.mail.queue import queue_mail
 from foredue.rate_limits import service as rate_limits
-from foredue.sync.revisions import renew_revisions
 from foredue.users.models import User
 from foredue.users.service import find_user_by_email, get_user
 
@@ -23,12 +23,12 @@ MAX_GROUP_SIZE = 6
 
 
 async def create_invite(db: AsyncSession, settings: Settings, user_id: UUID, email: str) -> None:
-    household = await lock_household(db, user_id)
+    locked_group = await lock_group_members(db, user_id)
     inviter = await get_user(db, user_id)
-    if household.group_id is None:
+    if locked_group.group_id is None:
         group = await create_group(db, inviter)
     else:
-        group = await get_owned_group(db, household)
+        group = await get_owned_group(db, locked_group)
     await check_vacancy(db, group.id, email)
     key = compute_digest(settings, "invite", user_id)
     await rate_limits.count_request(
@@ -80,16 +80,16 @@ async def check_vacancy(db: AsyncSession, group_id: UUID, email: str) -> None:
 
 
 async def accept_invite(db: AsyncSession, user_id: UUID, invite_id: UUID) -> None:
-    household, invite = await lock_received_invite(db, user_id, invite_id)
+    locked_group, invite = await lock_received_invite(db, user_id, invite_id)
     if not (await get_user(db, user_id)).email_verified:
         raise ApiError(403, ErrorCode.EMAIL_NOT_VERIFIED, "the caller's email is not verified")
-    if household.group_id is not None:
+    if locked_group.group_id is not None:
         raise ApiError(409, ErrorCode.ALREADY_IN_GROUP, "the caller already belongs to a group")
 
     invite.user_id = user_id
     invite.status = MembershipStatus.ACTIVE
     item_ids = await db.exec(select(Item.id).where(Item.group_id == invite.group_id))
-    await renew_revisions(db, {user_id: item_ids.all()})
+    await increment_revisions(db, {user_id: item_ids.all()})
     await publish_group_change(db, invite.group_id)
 
 
@@ -99,7 +99,7 @@ async def decline_invite(db: AsyncSession, user_id: UUID, invite_id: UUID) -> No
 
 
 async def revoke_invite(db: AsyncSession, user_id: UUID, invite_id: UUID) -> None:
-    group = await get_owned_group(db, await lock_household(db, user_id))
+    group = await get_owned_group(db, await lock_group_members(db, user_id))
     await delete_invite(db, await get_invite(db, invite_id, col(Membership.group_id) == group.id))
 
 
@@ -110,12 +110,12 @@ async def delete_invite(db: AsyncSession, invite: Membership) -> None:
 
 async def lock_received_invite(
     db: AsyncSession, user_id: UUID, invite_id: UUID
-) -> tuple[Household, Membership]:
-    """Lock the user's household and the inviting group, then read the invite again."""
+) -> tuple[LockedGroup, Membership]:
+    """Lock the user's group and the inviting group, then read the invite again."""
     is_recipient = col(Membership.invited_email) == (await get_user(db, user_id)).email
     group_id = (await get_invite(db, invite_id, is_recipient)).group_id
-    household = await lock_household(db, user_id, target_group_id=group_id)
-    return household, await get_invite(db, invite_id, is_recipient)
+    locked_group = await lock_group_members(db, user_id, target_group_id=group_id)
+    return locked_group, await get_invite(db, invite_id, is_recipient)
 
 
 async def get_invite(

@@ -9,25 +9,25 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.errors import ApiError, ErrorCode
 from foredue.events.publisher import publish_change
-from foredue.family.household import Household, lock_household
+from foredue.family.locks import LockedGroup, lock_group_members
 from foredue.family.models import FamilyGroup, Membership, MembershipStatus
 from foredue.items.models import Item
+from foredue.items.revisions import increment_revisions
 from foredue.items.schemas import Visibility
 from foredue.mail.queue import queue_notice
-from foredue.sync.revisions import renew_revisions
 from foredue.users.models import User
 from foredue.users.service import get_user
 
 
-async def get_group(db: AsyncSession, household: Household) -> FamilyGroup:
-    if household.group_id is None:
+async def get_group(db: AsyncSession, locked_group: LockedGroup) -> FamilyGroup:
+    if locked_group.group_id is None:
         raise ApiError(404, ErrorCode.GROUP_NOT_FOUND, "the caller belongs to no group")
-    return await db.get_one(FamilyGroup, household.group_id)
+    return await db.get_one(FamilyGroup, locked_group.group_id)
 
 
-async def get_owned_group(db: AsyncSession, household: Household) -> FamilyGroup:
-    group = await get_group(db, household)
-    if group.owner_id != household.user_id:
+async def get_owned_group(db: AsyncSession, locked_group: LockedGroup) -> FamilyGroup:
+    group = await get_group(db, locked_group)
+    if group.owner_id != locked_group.user_id:
         raise ApiError(403, ErrorCode.NOT_GROUP_OWNER, "the caller does not own the group")
     return group
 
@@ -43,46 +43,46 @@ async def publish_group_change(db: AsyncSession, group_id: UUID) -> None:
 
 
 async def leave_group(db: AsyncSession, user_id: UUID) -> None:
-    household = await lock_household(db, user_id)
-    await get_group(db, household)
-    await leave_household(db, household)
+    locked_group = await lock_group_members(db, user_id)
+    await get_group(db, locked_group)
+    await leave_locked_group(db, locked_group)
 
 
-async def leave_household(db: AsyncSession, household: Household) -> None:
+async def leave_locked_group(db: AsyncSession, locked_group: LockedGroup) -> None:
     """Take the user out of their group, if any. The owner's leaving deletes the group."""
-    if household.group_id is None:
+    if locked_group.group_id is None:
         return
-    group = await get_group(db, household)
-    if group.owner_id == household.user_id:
-        await dissolve_group(db, household, group.id)
+    group = await get_group(db, locked_group)
+    if group.owner_id == locked_group.user_id:
+        await dissolve_group(db, locked_group, group.id)
     else:
-        await end_membership(db, household, group.id, household.user_id)
-        await queue_notices(db, "member_left", household.user_id, household.member_ids)
+        await end_membership(db, locked_group, group.id, locked_group.user_id)
+        await queue_notices(db, "member_left", locked_group.user_id, locked_group.member_ids)
 
 
 async def remove_member(db: AsyncSession, user_id: UUID, member_id: UUID) -> None:
-    household = await lock_household(db, user_id)
-    group = await get_owned_group(db, household)
-    if member_id not in household.member_ids - {user_id}:
+    locked_group = await lock_group_members(db, user_id)
+    group = await get_owned_group(db, locked_group)
+    if member_id not in locked_group.member_ids - {user_id}:
         raise ApiError(404, ErrorCode.MEMBER_NOT_FOUND, f"user {member_id} is not another member")
-    await end_membership(db, household, group.id, member_id)
+    await end_membership(db, locked_group, group.id, member_id)
     await queue_notices(db, "you_were_removed", user_id, [member_id])
-    await queue_notices(db, "member_left", member_id, household.member_ids - {user_id})
+    await queue_notices(db, "member_left", member_id, locked_group.member_ids - {user_id})
 
 
 async def delete_group(db: AsyncSession, user_id: UUID) -> None:
-    household = await lock_household(db, user_id)
-    group = await get_owned_group(db, household)
-    await dissolve_group(db, household, group.id)
+    locked_group = await lock_group_members(db, user_id)
+    group = await get_owned_group(db, locked_group)
+    await dissolve_group(db, locked_group, group.id)
 
 
 async def end_membership(
-    db: AsyncSession, household: Household, group_id: UUID, member_id: UUID
+    db: AsyncSession, locked_group: LockedGroup, group_id: UUID, member_id: UUID
 ) -> None:
     await publish_group_change(db, group_id)
-    await withdraw_items(db, household, group_id, [member_id])
+    await withdraw_items(db, locked_group, group_id, [member_id])
     remaining_ids = await db.exec(select(Item.id).where(Item.group_id == group_id))
-    await renew_revisions(db, {member_id: remaining_ids.all()})
+    await increment_revisions(db, {member_id: remaining_ids.all()})
     await db.exec(
         update(Membership)
         .where(col(Membership.group_id) == group_id, col(Membership.user_id) == member_id)
@@ -90,15 +90,15 @@ async def end_membership(
     )
 
 
-async def dissolve_group(db: AsyncSession, household: Household, group_id: UUID) -> None:
+async def dissolve_group(db: AsyncSession, locked_group: LockedGroup, group_id: UUID) -> None:
     await publish_group_change(db, group_id)
-    await withdraw_items(db, household, group_id, household.member_ids)
+    await withdraw_items(db, locked_group, group_id, locked_group.member_ids)
     await db.exec(delete(FamilyGroup).where(col(FamilyGroup.id) == group_id))
-    await queue_notices(db, "group_deleted", household.user_id, household.member_ids)
+    await queue_notices(db, "group_deleted", locked_group.user_id, locked_group.member_ids)
 
 
 async def withdraw_items(
-    db: AsyncSession, household: Household, group_id: UUID, owner_ids: Collection[UUID]
+    db: AsyncSession, locked_group: LockedGroup, group_id: UUID, owner_ids: Collection[UUID]
 ) -> None:
     """Return the family items of `owner_ids` to their owners as private items."""
     result = await db.exec(
@@ -112,7 +112,7 @@ async def withdraw_items(
         )
         .returning(col(Item.id))
     )
-    await renew_revisions(db, dict.fromkeys(household.member_ids, result.scalars().all()))
+    await increment_revisions(db, dict.fromkeys(locked_group.member_ids, result.scalars().all()))
 
 
 async def queue_notices(

@@ -3,12 +3,12 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, ScalarSelect, and_
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.database import get_current_time
-from foredue.family.household import GROUP_ID_OF_USER
 from foredue.family.models import FamilyGroup, Membership, MembershipStatus
 from foredue.family.schemas import (
     FamilyGroupResponse,
@@ -21,6 +21,12 @@ from foredue.users.models import User
 from foredue.users.service import get_user
 
 INVITE_LIFETIME = timedelta(days=14)
+
+
+def select_group_id(user_id: UUID) -> ScalarSelect[UUID]:
+    own = aliased(Membership)
+    is_active = col(own.status) == MembershipStatus.ACTIVE
+    return select(own.group_id).where(own.user_id == user_id, is_active).scalar_subquery()
 
 
 def is_pending_invite() -> ColumnElement[bool]:
@@ -42,11 +48,10 @@ async def find_group(db: AsyncSession, user_id: UUID) -> FamilyGroupResponse | N
         select(FamilyGroup, Membership, User)
         .join(Membership, col(Membership.group_id) == FamilyGroup.id)
         .outerjoin(User, col(User.id) == Membership.user_id)
-        .where(FamilyGroup.id == GROUP_ID_OF_USER)
+        .where(FamilyGroup.id == select_group_id(user_id))
         .where(is_pending_invite() | (col(Membership.status) == MembershipStatus.ACTIVE))
         .order_by(col(Membership.user_id).is_distinct_from(FamilyGroup.owner_id))
         .order_by(col(Membership.invited_at)),
-        params={"user_id": user_id},
     )
     rows = result.all()
     if not rows:

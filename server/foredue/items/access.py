@@ -1,10 +1,21 @@
-"""The one predicate that says who can read an item. Its statements take a `user_id` parameter."""
+"""The one predicate that says who can read a row of `item`."""
 
-from sqlalchemy import or_
-from sqlmodel import col
+from uuid import UUID
 
-from foredue.family.household import GROUP_ID_OF_USER, USER_ID
-from foredue.items.models import Item
+from sqlalchemy import TextClause, text
 
-# A CHECK constraint ensures that only family items have a `group_id`.
-IS_READABLE = or_(col(Item.owner_id) == USER_ID, col(Item.group_id) == GROUP_ID_OF_USER)
+
+def build_read_condition(user_id_sql: str = ":user_id") -> str:
+    """Return the SQL condition for the user that a parameter or a column names."""
+    # A CHECK constraint ensures that only family items have a `group_id`.
+    return f"""(
+        item.owner_id = {user_id_sql} OR item.group_id = (
+            SELECT reader.group_id FROM membership AS reader
+            WHERE reader.user_id = {user_id_sql} AND reader.status = 'active'
+        )
+    )"""
+
+
+def is_readable_by(user_id: UUID) -> TextClause:
+    """Return the condition for an ORM query."""
+    return text(build_read_condition()).bindparams(user_id=user_id)

@@ -1,12 +1,30 @@
-from datetime import date
+"""The item's wire formats, derived from `ItemContent`."""
+
 from enum import StrEnum
-from typing import Literal
+from typing import Annotated, Any, get_args, get_origin
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field, with_config
+from pydantic.fields import FieldInfo
+from typing_extensions import TypedDict
 
 from foredue.attachments.schemas import AttachmentResponse
-from foredue.schemas import Schema, Timestamp
+from foredue.items.content import ItemContent
+from foredue.schemas import Timestamp
+
+# JSON values by their camelCase keys.
+Content = dict[str, Any]
+
+CONTENT_FIELDS = {str(field.alias): field for field in ItemContent.model_fields.values()}
+REQUIRED_FIELD_NAMES = {name for name, field in CONTENT_FIELDS.items() if field.is_required()}
+CONTENT_DEFAULTS = {
+    name: field.default for name, field in CONTENT_FIELDS.items() if not field.is_required()
+}
+MAX_KEY_COUNT_BY_MAP: dict[str, int] = {
+    name: field.metadata[0].max_length
+    for name, field in CONTENT_FIELDS.items()
+    if get_origin(field.annotation) is dict
+}
 
 
 class Visibility(StrEnum):
@@ -14,102 +32,49 @@ class Visibility(StrEnum):
     FAMILY = "family"
 
 
-class ItemKind(StrEnum):
-    PAYMENT = "payment"
-    VEHICLE = "vehicle"
-    DOCUMENT = "document"
+class ItemResponse(ItemContent):
+    """A value that equals its default is left out."""
 
-
-class ItemCategory(StrEnum):
-    STREAMING = "streaming"
-    SOFTWARE = "software"
-    PHONE = "phone"
-    INTERNET = "internet"
-    UTILITIES = "utilities"
-    RENT = "rent"
-    INSURANCE = "insurance"
-    LOAN = "loan"
-    GYM = "gym"
-    VEHICLE_INSPECTION = "vehicle_inspection"
-    VEHICLE_INSURANCE = "vehicle_insurance"
-    VIGNETTE = "vignette"
-    LEASING = "leasing"
-    ID_CARD = "id_card"
-    DRIVING_LICENCE = "driving_licence"
-    PASSPORT = "passport"
-    VEHICLE_REGISTRATION = "vehicle_registration"
-    HEALTH_CARD = "health_card"
-    VACCINATION_CARD = "vaccination_card"
-    OTHER = "other"
-
-
-class BillingCycle(StrEnum):
-    DAILY = "daily"
-    WEEKLY = "weekly"
-    MONTHLY = "monthly"
-    QUARTERLY = "quarterly"
-    YEARLY = "yearly"
-    ONE_TIME = "one_time"
-
-
-class NoticePeriodUnit(StrEnum):
-    DAY = "day"
-    WEEK = "week"
-    MONTH = "month"
-
-
-class HistoryEntryResponse(Schema):
-    """A price entry has null dates, and a date entry has null prices."""
-
-    change_id: UUID
-    changed_at: Timestamp
-    user_id: UUID | None = Field(description="Null once the user has been erased.")
-    field: Literal["price", "date"]
-    previous_amount_minor: int | None
-    amount_minor: int | None
-    previous_currency: str | None
-    currency: str | None
-    previous_cycle: BillingCycle | None
-    cycle: BillingCycle | None
-    previous_cycle_interval: int | None
-    cycle_interval: int | None
-    previous_next_date: date | None
-    next_date: date | None
-
-
-class ItemResponse(Schema):
     id: UUID
     owner_id: UUID
-    group_id: UUID | None
-    visibility: Visibility
+    group_id: UUID | None = None
+    visibility: Visibility = Visibility.PRIVATE
     visibility_change_id: UUID | None = Field(
-        description="The id of the last applied change that carried `visibility`."
+        None, description="The id of the last applied change that carried `visibility`."
     )
-    kind: ItemKind
-    category: ItemCategory
-    name: str
-    amount_minor: int | None
-    currency: str | None
-    cycle: BillingCycle | None
-    cycle_interval: int
-    billing_day: int | None
-    start_date: date | None
-    next_date: date
-    auto_renew: bool
-    reminder_days: int
-    extra_reminder_days: list[int]
-    notice_period_count: int | None
-    notice_period_unit: NoticePeriodUnit | None
-    term_end_date: date | None
-    trial_end_date: date | None
-    last_payment_date: date | None
-    cancelled: bool
-    deleted: bool
-    deleted_at: Timestamp | None = Field(description="When the server received the deletion.")
-    vehicle_plate: str | None
-    document_number: str | None
-    holder_name: str | None
-    notes: str
+    deleted_at: Timestamp | None = Field(None, description="When the deletion was received.")
     updated_at: Timestamp
-    attachments: list[AttachmentResponse] = Field(description="Oldest first.")
-    change_history: list[HistoryEntryResponse] = Field(description="The last 100, oldest first.")
+    initial_timestamp: int = Field(description="Unix milliseconds of the creating change.")
+    field_timestamps: dict[str, int] = Field(
+        {},
+        description="Unix milliseconds of the last write, by `field` or `field.key`. "
+        "Without an entry it is `initialTimestamp`.",
+    )
+    attachments: list[AttachmentResponse] = Field([], description="Oldest first.")
+
+
+def build_patch_type(field: FieldInfo) -> Any:
+    """Return the field's type with its constraints. A map's values also allow null."""
+    annotation: Any = field.annotation
+    if get_origin(annotation) is dict:
+        key_type, value_type = get_args(annotation)
+        annotation = dict[key_type, value_type | None]  # type: ignore[valid-type]
+    return Annotated[annotation, *field.metadata] if field.metadata else annotation
+
+
+ChangedFields = with_config(ConfigDict(extra="forbid"))(
+    TypedDict(  # type: ignore[operator]
+        "ChangedFields",
+        {
+            **{name: build_patch_type(field) for name, field in CONTENT_FIELDS.items()},
+            "visibility": Visibility,
+            "groupId": UUID | None,
+            "previousVisibilityChangeId": UUID | None,
+        },
+        total=False,
+    )
+)
+ChangedFields.__doc__ = """A new item needs `kind`, `category`, `name` and `nextDate`.
+
+A map holds only the changed keys, and null removes a key. A share is `visibility: "family"` with
+`groupId` and `previousVisibilityChangeId`."""

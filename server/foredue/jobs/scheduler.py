@@ -20,6 +20,7 @@ from foredue.family.invites import delete_expired_invites
 from foredue.items.purge import purge_deleted_items
 from foredue.mail.queue import send_queued_mail
 from foredue.rate_limits.service import delete_expired_windows
+from foredue.sync.push import delete_oldest_applied_changes
 from foredue.users.deletion import erase_due_accounts
 
 logger = logging.getLogger(__name__)
@@ -40,6 +41,8 @@ async def remove_due_data(db: AsyncSession, settings: Settings) -> None:
     """One job, so that a purge never waits for the lock of a user who is being erased."""
     await erase_due_accounts(db, settings)
     await purge_deleted_items(db, settings)
+    await delete_oldest_applied_changes(db)
+    await db.commit()
 
 
 INTERVAL_BY_JOB: dict[Job, timedelta] = {

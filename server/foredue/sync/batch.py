@@ -1,97 +1,87 @@
 """Applies the changes of one push in memory, and collects what must be written."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from foredue.bulk_sql import Row
-from foredue.errors import ErrorCode
-from foredue.family.household import Household
-from foredue.items import history
-from foredue.sync import merge
-from foredue.sync.merge import ChangeRejectedError
-from foredue.sync.schemas import Change, ChangeResult, MalformedChange
+from pydantic_core import to_json
 
-MAX_ITEMS_PER_USER = 10_000
+from foredue.errors import ApiError, ErrorCode
+from foredue.family.locks import LockedGroup
+from foredue.items.quota import ItemUsage, check_item_quota
+from foredue.items.schemas import MAX_KEY_COUNT_BY_MAP
+from foredue.sync.merge import ItemRow, build_invalid_change, merge_change
+from foredue.sync.schemas import Change, ChangeResult, MalformedChange
 
 
 @dataclass
 class PushBatch:
-    household: Household
+    locked_group: LockedGroup
     now: datetime
     # The stored state, limited to the ids that the push names.
-    readable_items: dict[UUID, Row] = field(default_factory=dict)
-    unreadable_item_ids: set[UUID] = field(default_factory=set)
+    readable_items: dict[UUID, ItemRow] = field(default_factory=dict)
+    # Items that exist, or that the sender could read before a purge.
+    used_item_ids: set[UUID] = field(default_factory=set)
     item_ids_with_revision: set[UUID] = field(default_factory=set)
     applied_change_ids: set[UUID] = field(default_factory=set)
-    # Items that are not deleted, by owner. Needed only if a change can add one.
-    item_counts: Counter[UUID] = field(default_factory=Counter)
+    # Loaded only if a change can exceed a quota.
+    usage_by_owner: dict[UUID, ItemUsage] = field(default_factory=dict)
 
     # What must be written.
-    changed_items: dict[UUID, Row] = field(default_factory=dict)
-    applied_changes: list[Row] = field(default_factory=list)
-    history_entries: list[Row] = field(default_factory=list)
+    changed_items: dict[UUID, ItemRow] = field(default_factory=dict)
+    new_change_ids: list[UUID] = field(default_factory=list)
     item_ids_by_reader: dict[UUID, set[UUID]] = field(default_factory=lambda: defaultdict(set))
-
-    def can_add_item(self, change: Change | MalformedChange) -> bool:
-        return isinstance(change, Change) and (
-            change.item_id not in self.readable_items
-            or change.changed_fields.get("deleted") is False
-        )
 
     def apply_change(self, change: Change | MalformedChange) -> ChangeResult:
         # Whatever the result, the sender's next pull must bring the winning values.
         if change.item_id and change.item_id in self.item_ids_with_revision:
-            self.item_ids_by_reader[self.household.user_id].add(change.item_id)
+            self.item_ids_by_reader[self.locked_group.user_id].add(change.item_id)
         try:
             if isinstance(change, MalformedChange):
-                raise ChangeRejectedError(ErrorCode.INVALID_CHANGE)
+                raise build_invalid_change(change.message)
             if change.id not in self.applied_change_ids:
-                self.merge_change(change)
-        except ChangeRejectedError as error:
-            return ChangeResult(id=str(change.id), status="rejected", code=error.code)
-        return ChangeResult(id=str(change.id), status="applied", code=None)
+                self.apply_new_change(change)
+        except ApiError as error:
+            return ChangeResult(
+                id=str(change.id), status="rejected", code=error.code, message=error.detail
+            )
+        return ChangeResult(id=str(change.id), status="applied", code=None, message=None)
 
-    def merge_change(self, change: Change) -> None:
-        changed_at = merge.clamp_change_time(change, self.now)
+    def apply_new_change(self, change: Change) -> None:
         before = self.readable_items.get(change.item_id)
-        if before is not None:
-            after = merge.update_item(before, change, changed_at, self.household, self.now)
-        elif self.is_unavailable(change.item_id):
-            raise ChangeRejectedError(ErrorCode.ITEM_NOT_FOUND)
-        else:
-            after = merge.create_item(change, changed_at, self.household, self.now)
-        self.update_item_count(before, after)
-
-        self.applied_change_ids.add(change.id)
-        self.applied_changes.append({"user_id": self.household.user_id, "change_id": change.id})
+        if before is None and change.item_id in self.used_item_ids:
+            raise ApiError(404, ErrorCode.ITEM_NOT_FOUND, f"item {change.item_id} does not exist")
+        after = merge_change(before, change, self.locked_group, self.now)
         if after == before:
             return
-        self.readable_items[change.item_id] = self.changed_items[change.item_id] = after
-        self.notify_readers(after)
-        if before is not None:
-            self.notify_readers(before)
-            self.record_history(change, changed_at, before, after)
+        if can_exceed_quota(before, change):
+            self.usage_by_owner[after.owner_id] = check_item_quota(
+                self.usage_by_owner[after.owner_id], get_usage_increase(before, after)
+            )
+        self.applied_change_ids.add(change.id)
+        self.new_change_ids.append(change.id)
+        self.readable_items[after.id] = self.changed_items[after.id] = after
+        group_id = after.group_id or (before.group_id if before else None)
+        for reader_id in self.locked_group.get_reader_ids(after.owner_id, group_id):
+            self.item_ids_by_reader[reader_id].add(after.id)
 
-    def is_unavailable(self, item_id: UUID) -> bool:
-        """Whether the id is another user's, or was purged; a late change must not recreate it."""
-        return item_id in self.unreadable_item_ids or item_id in self.item_ids_with_revision
 
-    def update_item_count(self, before: Row | None, after: Row) -> None:
-        difference = int(not after["deleted"]) - int(before is not None and not before["deleted"])
-        if difference > 0 and self.item_counts[after["owner_id"]] >= MAX_ITEMS_PER_USER:
-            raise ChangeRejectedError(ErrorCode.ITEM_LIMIT_REACHED)
-        self.item_counts[after["owner_id"]] += difference
+def can_exceed_quota(stored: ItemRow | None, change: Change) -> bool:
+    """Whether `change` can add an item or a map key. The schema bounds every other field."""
+    return stored is None or not {"deleted", *MAX_KEY_COUNT_BY_MAP}.isdisjoint(
+        change.changed_fields
+    )
 
-    def notify_readers(self, item: Row) -> None:
-        for reader_id in self.household.get_reader_ids(item["owner_id"], item["group_id"]):
-            self.item_ids_by_reader[reader_id].add(item["id"])
 
-    def record_history(self, change: Change, changed_at: datetime, before: Row, after: Row) -> None:
-        change_columns = {
-            "change_id": change.id,
-            "changed_at": changed_at,
-            "user_id": self.household.user_id,
-        }
-        self.history_entries += history.build_entries(before, after, change_columns)
+def get_usage_increase(before: ItemRow | None, after: ItemRow) -> ItemUsage:
+    if before is None:
+        return ItemUsage(after.deleted_at is None, 1, len(to_json(after.content)))
+    live_count = (after.deleted_at is None) - (before.deleted_at is None)
+    return ItemUsage(live_count, 0, measure_maps(after) - measure_maps(before))
+
+
+def measure_maps(item: ItemRow) -> int:
+    """Return the bytes of the maps and their keys' timestamps, which outlive a removed key."""
+    paths = [path for path in item.field_timestamps if "." in path]
+    return len(to_json([paths, *(item.content.get(name) for name in MAX_KEY_COUNT_BY_MAP)]))

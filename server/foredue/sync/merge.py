@@ -1,145 +1,159 @@
-"""The rules that apply one change to one item. They do no I/O and never mutate their arguments."""
+"""The rules that apply one change to one item. They do no I/O, and reject with an `ApiError`."""
 
+from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
 from typing import Any
+from uuid import UUID
 
-from foredue.bulk_sql import Row
-from foredue.errors import ErrorCode
-from foredue.family.household import Household
-from foredue.items.models import Item
-from foredue.items.schemas import ItemCategory, ItemKind, Visibility
+from foredue.errors import ApiError, ErrorCode
+from foredue.family.locks import LockedGroup
+from foredue.items.content import CATEGORIES_BY_KIND, OTHER_CATEGORY, ChargeSource, ItemKind
+from foredue.items.schemas import (
+    CONTENT_DEFAULTS,
+    CONTENT_FIELDS,
+    MAX_KEY_COUNT_BY_MAP,
+    REQUIRED_FIELD_NAMES,
+    Content,
+    Visibility,
+)
 from foredue.sync.schemas import Change
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)
 
-REQUIRED_FIELDS = frozenset({"kind", "category", "name", "next_date"})
-VISIBILITY_FIELDS = frozenset({"visibility", "group_id", "previous_visibility_change_id"})
-ITEM_DEFAULTS = {
-    name: field.default for name, field in Item.model_fields.items() if not field.is_required()
-}
-CATEGORIES_BY_KIND = {
-    ItemKind.PAYMENT: {
-        ItemCategory.STREAMING,
-        ItemCategory.SOFTWARE,
-        ItemCategory.PHONE,
-        ItemCategory.INTERNET,
-        ItemCategory.UTILITIES,
-        ItemCategory.RENT,
-        ItemCategory.INSURANCE,
-        ItemCategory.LOAN,
-        ItemCategory.GYM,
-        ItemCategory.OTHER,
-    },
-    ItemKind.VEHICLE: {
-        ItemCategory.VEHICLE_INSPECTION,
-        ItemCategory.VEHICLE_INSURANCE,
-        ItemCategory.VIGNETTE,
-        ItemCategory.LEASING,
-        ItemCategory.OTHER,
-    },
-    ItemKind.DOCUMENT: {
-        ItemCategory.ID_CARD,
-        ItemCategory.DRIVING_LICENCE,
-        ItemCategory.PASSPORT,
-        ItemCategory.VEHICLE_REGISTRATION,
-        ItemCategory.HEALTH_CARD,
-        ItemCategory.VACCINATION_CARD,
-        ItemCategory.OTHER,
-    },
-}
+
+@dataclass
+class ItemRow:
+    """The writable columns of `Item`. 500 ORM objects would take longer than the whole push."""
+
+    id: UUID
+    owner_id: UUID
+    updated_at: datetime
+    initial_timestamp: int
+    content: Content
+    field_timestamps: dict[str, int]
+    content_version: int = 0
+    group_id: UUID | None = None
+    visibility: str = Visibility.PRIVATE
+    visibility_change_id: UUID | None = None
+    deleted_at: datetime | None = None
+    deleted_by: UUID | None = None
 
 
-class ChangeRejectedError(Exception):
-    def __init__(self, code: ErrorCode) -> None:
-        super().__init__(code)
-        self.code = code
+def merge_change(
+    stored: ItemRow | None, change: Change, locked_group: LockedGroup, now: datetime
+) -> ItemRow:
+    """Return the item after `change`, leaving `stored` as it is. Null stands for a new item."""
+    fields = change.dump_fields()
+    timestamp = max(0, (min(change.updated_at, now) - UNIX_EPOCH) // MILLISECOND)
+    if stored is None:
+        if missing_names := REQUIRED_FIELD_NAMES - fields.keys():
+            message = f"item {change.item_id} does not exist; a new one needs {min(missing_names)}"
+            raise ApiError(404, ErrorCode.ITEM_NOT_FOUND, message)
+        item = ItemRow(change.item_id, locked_group.user_id, UNIX_EPOCH, timestamp, {}, {})
+    else:
+        item = replace(
+            stored, content={**stored.content}, field_timestamps={**stored.field_timestamps}
+        )
+
+    # An outdated share must not lose a new item, so that item is stored as private.
+    if "visibility" in fields and (stored or not is_outdated_share(item, change, locked_group)):
+        merge_visibility(item, change, locked_group, timestamp)
+    for name, value in fields.items():
+        if name in MAX_KEY_COUNT_BY_MAP:
+            merge_map(item, name, value, timestamp)
+        elif name in CONTENT_FIELDS and timestamp >= get_timestamp(item, name):
+            set_field(item, name, value)
+            set_timestamp(item, name, timestamp)
+    check_content(item.content)
+
+    if "deleted" not in item.content:
+        item.deleted_at = item.deleted_by = None
+    elif item.deleted_at is None:
+        item.deleted_at, item.deleted_by = now, locked_group.user_id
+    if stored is None or item.content != stored.content:
+        item.content_version += 1
+        item.updated_at = max(item.updated_at, UNIX_EPOCH + timestamp * MILLISECOND)
+    return item
 
 
-def clamp_change_time(change: Change, now: datetime) -> datetime:
-    """Return the change's time in whole milliseconds, no later than `now`."""
-    return UNIX_EPOCH + convert_to_milliseconds(min(change.updated_at, now)) * MILLISECOND
+def get_timestamp(item: ItemRow, path: str) -> int:
+    return item.field_timestamps.get(path, item.initial_timestamp)
 
 
-def convert_to_milliseconds(time: datetime) -> int:
-    return max(0, (time - UNIX_EPOCH) // MILLISECOND)
+def set_timestamp(item: ItemRow, path: str, timestamp: int) -> None:
+    if timestamp != get_timestamp(item, path):
+        item.field_timestamps[path] = timestamp
+        item.updated_at = max(item.updated_at, UNIX_EPOCH + timestamp * MILLISECOND)
 
 
-def create_item(change: Change, changed_at: datetime, household: Household, now: datetime) -> Row:
-    if not change.changed_fields.keys() >= REQUIRED_FIELDS:
-        raise ChangeRejectedError(ErrorCode.ITEM_NOT_FOUND)
-    item = {
-        **ITEM_DEFAULTS,
-        **get_content_fields(change),
-        "id": change.item_id,
-        "owner_id": household.user_id,
-        "updated_at": changed_at,
-        "initial_timestamp": convert_to_milliseconds(changed_at),
-    }
-    # An outdated share must not lose a new item, so the item is stored as private.
-    if not is_outdated_share(item, change, household):
-        item |= get_visibility_columns(change)
-    return finalize_item(item, now)
+def set_field(item: ItemRow, name: str, value: Any) -> None:
+    if name in CONTENT_DEFAULTS and value == CONTENT_DEFAULTS[name]:
+        item.content.pop(name, None)
+    else:
+        item.content[name] = value
 
 
-def update_item(
-    item: Row, change: Change, changed_at: datetime, household: Household, now: datetime
-) -> Row:
-    if "visibility" in change.changed_fields and item["owner_id"] != household.user_id:
-        raise ChangeRejectedError(ErrorCode.NOT_ITEM_OWNER)
-    if is_outdated_share(item, change, household):
-        raise ChangeRejectedError(ErrorCode.SHARE_OUTDATED)
-
-    timestamp = convert_to_milliseconds(changed_at)
-    # On a tie, the later arrival wins.
-    winning_fields = {
-        name: value
-        for name, value in get_content_fields(change).items()
-        if timestamp >= item["field_timestamps"].get(name, item["initial_timestamp"])
-    }
-    updated_item = item | winning_fields | get_visibility_columns(change)
-    if winning_fields:
-        new_timestamps = dict.fromkeys(winning_fields, timestamp)
-        updated_item["field_timestamps"] = item["field_timestamps"] | new_timestamps
-        updated_item["updated_at"] = max(item["updated_at"], changed_at)
-    return finalize_item(updated_item, now)
+def is_assumed_charge(value: object) -> bool:
+    return isinstance(value, dict) and value.get("source") == ChargeSource.ASSUMED
 
 
-def get_content_fields(change: Change) -> dict[str, Any]:
-    fields = change.changed_fields.items()
-    return {name: value for name, value in fields if name not in VISIBILITY_FIELDS}
+def merge_map(item: ItemRow, name: str, patch: Content, timestamp: int) -> None:
+    entries = {**item.content.get(name, {})}
+    for key, value in patch.items():
+        path = f"{name}.{key}"
+        if key in entries and is_assumed_charge(value):
+            continue
+        replaces_assumed_charge = value is not None and is_assumed_charge(entries.get(key))
+        if replaces_assumed_charge or timestamp >= get_timestamp(item, path):
+            entries[key] = value
+            set_timestamp(item, path, timestamp)
+    entries = {key: value for key, value in entries.items() if value is not None}
+    if len(entries) > (max_count := MAX_KEY_COUNT_BY_MAP[name]):
+        raise build_invalid_change(f"{name} must have at most {max_count} keys, got {len(entries)}")
+    set_field(item, name, entries)
 
 
-def is_outdated_share(item: Row, change: Change, household: Household) -> bool:
+def merge_visibility(
+    item: ItemRow, change: Change, locked_group: LockedGroup, timestamp: int
+) -> None:
+    if item.owner_id != locked_group.user_id:
+        raise ApiError(403, ErrorCode.NOT_ITEM_OWNER, "only the owner can change visibility")
+    if is_outdated_share(item, change, locked_group):
+        message = "groupId or previousVisibilityChangeId is no longer current"
+        raise ApiError(409, ErrorCode.SHARE_OUTDATED, message)
+    item.visibility = change.changed_fields["visibility"]
+    item.visibility_change_id = change.id
+    # The owner queued the switch before seeing a member's deletion, which therefore does not count.
+    is_private = item.visibility == Visibility.PRIVATE
+    if is_private and item.group_id and item.deleted_by not in (None, item.owner_id):
+        set_field(item, "deleted", False)
+        set_timestamp(item, "deleted", timestamp)
+    item.group_id = None if is_private else locked_group.group_id
+
+
+def is_outdated_share(item: ItemRow, change: Change, locked_group: LockedGroup) -> bool:
     """Whether the group or the item's visibility changed since the phone queued this share."""
-    fields = change.changed_fields
-    if fields.get("visibility") != Visibility.FAMILY:
+    fields: Content = change.changed_fields
+    if fields["visibility"] != Visibility.FAMILY:
         return False
-    if household.group_id is None or fields.get("group_id") != household.group_id:
+    if locked_group.group_id is None or fields.get("groupId") != locked_group.group_id:
         return True
-    return bool(
-        item["visibility"] == Visibility.PRIVATE
-        and fields.get("previous_visibility_change_id") != item["visibility_change_id"]
-    )
+    previous_id = fields.get("previousVisibilityChangeId")
+    return item.visibility == Visibility.PRIVATE and previous_id != item.visibility_change_id
 
 
-def get_visibility_columns(change: Change) -> Row:
-    fields = change.changed_fields
-    if "visibility" not in fields:
-        return {}
-    return {
-        "visibility": fields["visibility"],
-        "group_id": fields["group_id"] if fields["visibility"] == Visibility.FAMILY else None,
-        "visibility_change_id": change.id,
-    }
+def check_content(content: Content) -> None:
+    """Check the rules that span several fields."""
+    kind, category = content["kind"], content["category"]
+    if category != OTHER_CATEGORY and category not in CATEGORIES_BY_KIND[kind]:
+        raise build_invalid_change(f"category must belong to kind {kind}, got {category}")
+    if content["nextDate"] is None and kind != ItemKind.DOCUMENT:
+        raise build_invalid_change(f"nextDate must be set for kind {kind}, got null")
+    for name, unit_name in (("amountMinor", "currency"), ("noticePeriodCount", "noticePeriodUnit")):
+        if name in content and unit_name not in content:
+            raise build_invalid_change(f"{unit_name} must be set with {name}, got null")
 
 
-def finalize_item(item: Row, now: datetime) -> Row:
-    """Check the rules that span several fields, and derive `deleted_at`."""
-    if (
-        item["category"] not in CATEGORIES_BY_KIND[item["kind"]]
-        or (item["amount_minor"] is not None and item["currency"] is None)
-        or (item["notice_period_count"] is not None and item["notice_period_unit"] is None)
-    ):
-        raise ChangeRejectedError(ErrorCode.INVALID_CHANGE)
-    return item | {"deleted_at": (item["deleted_at"] or now) if item["deleted"] else None}
+def build_invalid_change(message: str) -> ApiError:
+    return ApiError(422, ErrorCode.INVALID_CHANGE, message)

@@ -1,55 +1,25 @@
 """Builds one page of a pull. A cursor is `<epoch>.<revision>`."""
 
 import json
+import logging
 import re
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Text, bindparam, cast, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.bulk_sql import get_table
+from foredue.database import execute_sql
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.household import USER_ID
-from foredue.items.access import IS_READABLE
-from foredue.sync.item_json import ITEM_JSON_FOR_USER, item
-from foredue.sync.models import ItemRevision, RenderedItem
+from foredue.items.access import build_read_condition
 
-PAGE_SIZE = 2000
+logger = logging.getLogger(__name__)
+
+MAX_PAGE_ENTRY_COUNT = 2000
+MAX_PAGE_BYTES = 2_000_000
+# An upper bound for the keys and values that come from the item's other columns.
+MAX_COLUMN_BYTES = 400
 CURSOR_PATTERN = re.compile(r"([0-9a-f]+)\.([0-9]{1,18})")
-
-revision = get_table(ItemRevision)
-rendered = get_table(RenderedItem)
-cached_json = select(rendered.c.json_text).where(rendered.c.item_id == item.c.id).scalar_subquery()
-readable_item_json = (
-    select(func.coalesce(cached_json, ITEM_JSON_FOR_USER))
-    .select_from(item)
-    .where(item.c.id == revision.c.item_id, IS_READABLE)
-)
-page = (
-    select(revision.c.item_id, revision.c.revision, readable_item_json.label("item_json"))
-    .where(revision.c.user_id == USER_ID)
-    .where(revision.c.revision > bindparam("since_revision", type_=BigInteger))
-    .order_by(revision.c.revision)
-    .limit(bindparam("page_size"))
-    .subquery()
-)
-# One statement, so that the items and the cursor come from one snapshot.
-SELECT_PAGE = select(
-    func.string_agg(page.c.item_json, ","),
-    cast(func.json_agg(page.c.item_id).filter(page.c.item_json.is_(None)), Text),
-    func.count(),
-    func.max(page.c.revision),
-    select(func.max(revision.c.revision)).where(revision.c.user_id == USER_ID).scalar_subquery(),
-)
-COUNT_REVISIONS = select(func.count()).where(revision.c.user_id == USER_ID)
-
-
-class Page(NamedTuple):
-    # A `PullResponse`.
-    json_text: str
-    entry_count: int
-    has_more: bool
+# The connection's time zone is UTC.
+TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
 
 
 def parse_cursor(cursor: str, epoch: str) -> int:
@@ -62,24 +32,68 @@ def parse_cursor(cursor: str, epoch: str) -> int:
     return int(match[2])
 
 
-async def read_page(db: AsyncSession, user_id: UUID, epoch: str, since: str | None) -> Page:
+async def read_page(db: AsyncSession, user_id: UUID, epoch: str, since: str | None) -> str:
+    """Return a `PullResponse` as JSON text."""
     since_revision = 0 if since is None else parse_cursor(since, epoch)
-    connection = await db.connection()
-    result = await connection.execute(
-        SELECT_PAGE, {"user_id": user_id, "since_revision": since_revision, "page_size": PAGE_SIZE}
+    items, removed_ids, last_revision, latest_revision = await select_page(
+        db, user_id, since_revision
     )
-    items, removed_ids, entry_count, last_revision, latest_revision = result.one()
-    cursor_revision = last_revision or since_revision
-    has_more = cursor_revision < (latest_revision or 0)
-    json_text = (
-        f'{{"items":[{items or ""}],"removedIds":{removed_ids or "[]"},'
-        f'"cursor":"{epoch}.{cursor_revision}","hasMore":{json.dumps(has_more)}}}'
+    if since_revision > latest_revision:
+        logger.error("A cursor is ahead of the database; after a restore, run rotate-epoch")
+        message = f"since has revision {since_revision}, but the latest is {latest_revision}"
+        raise ApiError(409, ErrorCode.CURSOR_EPOCH_MISMATCH, message)
+    return (
+        f'{{"items":[{items}],"removedIds":{removed_ids},"cursor":"{epoch}.{last_revision}",'
+        f'"hasMore":{json.dumps(last_revision < latest_revision)}}}'
     )
-    return Page(json_text, entry_count, has_more)
 
 
-async def count_all_entries(db: AsyncSession, user_id: UUID, first_page: Page) -> int:
-    if not first_page.has_more:
-        return first_page.entry_count
-    connection = await db.connection()
-    return (await connection.execute(COUNT_REVISIONS, {"user_id": user_id})).scalar_one()
+async def select_page(db: AsyncSession, user_id: UUID, since: int) -> tuple[str, str, int, int]:
+    """Return the items, the removed ids, and the page's last and the user's latest revision.
+
+    It is one statement, so that all four come from one snapshot. PostgreSQL writes each
+    `ItemResponse`, several times faster than Python can; `concat` skips the null members.
+    """
+    statement = f"""
+        WITH entry AS (
+            SELECT revision, item_id, stored.*, row_number() OVER by_revision AS position,
+                sum({MAX_COLUMN_BYTES} + coalesce(stored.size_bytes, 0)
+                    + coalesce(octet_length(attachments), 0)) OVER by_revision AS total_bytes
+            FROM item_revision LEFT JOIN LATERAL (
+                SELECT item.*, (
+                    SELECT string_agg(CAST(json_build_object(
+                        'key', key, 'name', name, 'pageCount', page_count, 'sizeBytes', size_bytes,
+                        'createdAt', to_char(created_at, {TIMESTAMP_FORMAT}),
+                        'uploadedBy', uploaded_by
+                    ) AS text), ',' ORDER BY created_at, key)
+                    FROM attachment WHERE attachment.item_id = item.id
+                ) AS attachments
+                FROM item WHERE id = item_revision.item_id AND {build_read_condition()} LIMIT 1
+            ) AS stored ON true
+            WHERE user_id = :user_id AND revision > :since
+            WINDOW by_revision AS (ORDER BY revision ROWS UNBOUNDED PRECEDING)
+            ORDER BY revision LIMIT {MAX_PAGE_ENTRY_COUNT}
+        )
+        SELECT
+            coalesce(string_agg(concat(
+                '{{"id":"', id, '","ownerId":"', owner_id,
+                '","updatedAt":"', to_char(updated_at, {TIMESTAMP_FORMAT}),
+                '","initialTimestamp":', initial_timestamp,
+                ',"visibility":"family","groupId":"' || group_id || '"',
+                ',"visibilityChangeId":"' || visibility_change_id || '"',
+                ',"deletedAt":"' || to_char(deleted_at, {TIMESTAMP_FORMAT}) || '"',
+                ',"fieldTimestamps":' || nullif(CAST(field_timestamps AS text), '{{}}'),
+                ',"attachments":[' || attachments || ']',
+                ',', ltrim(CAST(content AS text), '{{')
+            ), ',') FILTER (WHERE id IS NOT NULL), ''),
+            CAST(coalesce(json_agg(item_id) FILTER (WHERE id IS NULL), '[]') AS text),
+            coalesce(max(revision), :since),
+            (SELECT coalesce(max(revision), 0) FROM item_revision WHERE user_id = :user_id)
+        FROM entry WHERE position = 1 OR total_bytes <= {MAX_PAGE_BYTES}
+    """
+    return tuple((await execute_sql(db, statement, user_id=user_id, since=since)).one())
+
+
+async def count_entries(db: AsyncSession, user_id: UUID) -> int:
+    statement = "SELECT count(*) FROM item_revision WHERE user_id = :user_id"
+    return int((await execute_sql(db, statement, user_id=user_id)).scalar_one())

@@ -1,124 +1,109 @@
 """Loads what a push touches, applies it and stores the result, in a fixed number of statements."""
 
-from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from dataclasses import fields
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, true
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.bulk_sql import (
-    dump_rows,
-    get_table,
-    insert_json_rows,
-    look_up_per_row,
-    read_json_rows,
-)
+from foredue.database import dump_json, execute_sql, get_current_time
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.household import USER_ID, Household, lock_household
-from foredue.items import history
-from foredue.items.access import IS_READABLE
-from foredue.items.models import Item
-from foredue.sync.batch import PushBatch
-from foredue.sync.models import AppliedChange, ItemRevision
-from foredue.sync.revisions import renew_revisions
+from foredue.family.locks import LockedGroup, lock_group_members
+from foredue.items.access import build_read_condition
+from foredue.items.quota import get_usage_by_owner
+from foredue.items.revisions import increment_revisions
+from foredue.sync.batch import PushBatch, can_exceed_quota
+from foredue.sync.merge import ItemRow
 from foredue.sync.schemas import Change, ChangeResult, MalformedChange
 
-item = get_table(Item)
-revision = get_table(ItemRevision)
-applied = get_table(AppliedChange)
-ITEM_COLUMN_NAMES = item.c.keys()
-
-# One row per change: the item that it names, and what the server knows of the sender.
-target = read_json_rows("targets", [revision.c.item_id, applied.c.change_id])
-stored_item = look_up_per_row(
-    select(item, IS_READABLE.label("is_readable")).where(item.c.id == target.c.item_id)
-)
-has_revision = select(true()).where(
-    revision.c.user_id == USER_ID, revision.c.item_id == target.c.item_id
-)
-is_applied = select(true()).where(
-    applied.c.user_id == USER_ID, applied.c.change_id == target.c.change_id
-)
-SELECT_TARGETS = select(
-    stored_item,
-    target,
-    has_revision.correlate(target).label("has_revision"),
-    is_applied.correlate(target).label("is_applied"),
-    func.statement_timestamp().label("now"),
-).select_from(target.outerjoin(stored_item, true()))
-
-COUNT_ITEMS = (
-    select(item.c.owner_id, func.count())
-    .where(item.c.owner_id == any_(bindparam("owner_ids", type_=ARRAY(Uuid))), ~item.c.deleted)
-    .group_by(item.c.owner_id)
-)
-
-insert_items = insert_json_rows(item, "items")
-SAVE_CHANGES = (
-    insert_items.on_conflict_do_update(
-        constraint=item.primary_key,
-        set_={column: insert_items.excluded[column.name] for column in item.c},
-        # The household lock does not exclude a stranger who creates the same id at the same time.
-        where=item.c.owner_id == insert_items.excluded.owner_id,
-    )
-    .add_cte(insert_json_rows(applied, "applied_changes").cte())
-    .add_cte(insert_json_rows(history.entry, "history_entries").cte())
-    .execution_options(preserve_rowcount=True)
-)
+MAX_APPLIED_CHANGE_COUNT = 50_000
+COLUMN_NAMES = [column.name for column in fields(ItemRow)]
+COLUMN_LIST = ", ".join(COLUMN_NAMES)
 
 
 async def push_changes(
     db: AsyncSession, user_id: UUID, changes: Sequence[Change | MalformedChange]
 ) -> list[ChangeResult]:
-    if not changes:
-        return []
-    batch = await load_batch(db, await lock_household(db, user_id), changes)
+    batch = await load_batch(db, await lock_group_members(db, user_id), changes)
     results = [batch.apply_change(change) for change in changes]
-    await save_batch(db, batch)
+    if batch.changed_items:
+        await upsert_items(db, batch.changed_items.values())
+        await insert_applied_changes(db, user_id, batch.new_change_ids)
+    await increment_revisions(db, batch.item_ids_by_reader)
     return results
 
 
 async def load_batch(
-    db: AsyncSession, household: Household, changes: Sequence[Change | MalformedChange]
+    db: AsyncSession, locked_group: LockedGroup, changes: Sequence[Change | MalformedChange]
 ) -> PushBatch:
-    connection = await db.connection()
-    targets = [
+    # LIMIT keeps the lookup per change. As a join, its cached plan could scan a large account.
+    statement = f"""
+        SELECT input.item_id, input.change_id, stored.*,
+            (SELECT true FROM item_revision WHERE user_id = :user_id AND item_id = input.item_id),
+            (SELECT true FROM applied_change
+                WHERE user_id = :user_id AND change_id = input.change_id)
+        FROM json_to_recordset(CAST(:input AS json)) AS input (item_id uuid, change_id uuid)
+        LEFT JOIN LATERAL (
+            SELECT {build_read_condition()} IS TRUE, {COLUMN_LIST}
+            FROM item WHERE id = input.item_id LIMIT 1
+        ) AS stored ON true
+    """
+    valid_changes = [change for change in changes if isinstance(change, Change)]
+    ids = [
         {"item_id": change.item_id, "change_id": change.id if isinstance(change, Change) else None}
         for change in changes
     ]
-    result = await connection.execute(
-        SELECT_TARGETS, {"user_id": household.user_id, "targets": dump_rows(targets)}
-    )
-    rows = result.all()
-    batch = PushBatch(household, now=rows[0].now)
-    for row in rows:
-        if row.is_readable:
-            # The item's columns come first in the row.
-            batch.readable_items[row.id] = dict(zip(ITEM_COLUMN_NAMES, row, strict=False))
-        elif row.id is not None:
-            batch.unreadable_item_ids.add(row.id)
-        if row.has_revision:
-            batch.item_ids_with_revision.add(row.item_id)
-        if row.is_applied:
-            batch.applied_change_ids.add(row.change_id)
-
-    if any(batch.can_add_item(change) for change in changes):
-        counts = await connection.execute(COUNT_ITEMS, {"owner_ids": list(household.member_ids)})
-        batch.item_counts = Counter(dict(counts.all()))
+    rows = await execute_sql(db, statement, user_id=locked_group.user_id, input=dump_json(ids))
+    batch = PushBatch(locked_group, get_current_time())
+    for item_id, change_id, is_readable, *columns, has_revision, is_applied in rows:
+        if is_readable:
+            batch.readable_items[item_id] = ItemRow(*columns)
+        if is_readable is not None or has_revision:
+            batch.used_item_ids.add(item_id)
+        if has_revision:
+            batch.item_ids_with_revision.add(item_id)
+        if is_applied:
+            batch.applied_change_ids.add(change_id)
+    if any(
+        can_exceed_quota(batch.readable_items.get(each.item_id), each) for each in valid_changes
+    ):
+        batch.usage_by_owner = await get_usage_by_owner(db, locked_group.member_ids)
     return batch
 
 
-async def save_batch(db: AsyncSession, batch: PushBatch) -> None:
-    if batch.applied_changes:
-        connection = await db.connection()
-        parameters = {
-            "items": dump_rows(list(batch.changed_items.values())),
-            "applied_changes": dump_rows(batch.applied_changes),
-            "history_entries": dump_rows(batch.history_entries),
-        }
-        result = await connection.execute(SAVE_CHANGES, parameters)
-        if result.rowcount != len(batch.changed_items):
-            raise ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "an itemId was taken concurrently")
-    await history.delete_oldest_entries(db, {entry["item_id"] for entry in batch.history_entries})
-    await renew_revisions(db, batch.item_ids_by_reader)
+async def upsert_items(db: AsyncSession, items: Collection[ItemRow]) -> None:
+    statement = f"""
+        INSERT INTO item ({COLUMN_LIST})
+        SELECT {COLUMN_LIST} FROM json_populate_recordset(NULL::item, CAST(:items AS json))
+        ON CONFLICT (id) DO UPDATE
+        SET ({COLUMN_LIST}) = ({", ".join(f"excluded.{name}" for name in COLUMN_NAMES)})
+        WHERE item.owner_id = excluded.owner_id
+    """
+    result = await execute_sql(db, statement, items=dump_json([vars(item) for item in items]))
+    # The group's lock does not exclude another user who creates the same id at the same time.
+    if result.rowcount != len(items):
+        raise ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "an itemId was taken concurrently")
+
+
+async def insert_applied_changes(db: AsyncSession, user_id: UUID, change_ids: list[UUID]) -> None:
+    statement = """
+        INSERT INTO applied_change (user_id, change_id, applied_at)
+        SELECT :user_id, CAST(json_array_elements_text(CAST(:change_ids AS json)) AS uuid), now()
+    """
+    await execute_sql(db, statement, user_id=user_id, change_ids=dump_json(change_ids))
+
+
+async def delete_oldest_applied_changes(db: AsyncSession) -> None:
+    """Keep each user's latest ids. A phone replays only its last unanswered push."""
+    statement = """
+        DELETE FROM applied_change WHERE (user_id, change_id) IN (
+            SELECT account.user_id, oldest.change_id
+            FROM (
+                SELECT user_id FROM applied_change GROUP BY user_id HAVING count(*) > :max_count
+            ) AS account, LATERAL (
+                SELECT change_id FROM applied_change WHERE user_id = account.user_id
+                ORDER BY applied_at DESC OFFSET :max_count
+            ) AS oldest
+        )
+    """
+    await execute_sql(db, statement, max_count=MAX_APPLIED_CHANGE_COUNT)

@@ -1,13 +1,19 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
-from foredue.auth.dependencies import CurrentCaller
+from foredue.api_version import check_api_version
+from foredue.auth.dependencies import CurrentCaller, authenticate_request
 from foredue.dependencies import Database
 from foredue.sync import pull, push
 from foredue.sync.schemas import PullResponse, PushRequest, PushResponse
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+# The session is checked first, so that an outdated app still learns that it was revoked.
+router = APIRouter(
+    prefix="/sync",
+    tags=["sync"],
+    dependencies=[Depends(authenticate_request), Depends(check_api_version)],
+)
 
 TOTAL_COUNT_HEADER = "X-Total-Count"
 TOTAL_COUNT_SCHEMA = {
@@ -21,7 +27,7 @@ async def push_changes(body: PushRequest, db: Database, caller: CurrentCaller) -
     """Returns one result per change, in order.
 
     Rejection codes: `invalid_change`, `item_not_found`, `item_limit_reached`, `not_item_owner`,
-    `share_outdated`.
+    `share_outdated`, `storage_quota_exceeded`. Errors: `update_required` (426).
     """
     return PushResponse(results=await push.push_changes(db, caller.user_id, body.changes))
 
@@ -36,9 +42,9 @@ async def pull_changes(
     caller: CurrentCaller,
     since: Annotated[str | None, Query(description="The cursor of the previous page.")] = None,
 ) -> Response:
-    """Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`."""
+    """Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`, `update_required` (426)."""
     page = await pull.read_page(db, caller.user_id, caller.epoch, since)
     headers = {}
     if since is None:
-        headers[TOTAL_COUNT_HEADER] = str(await pull.count_all_entries(db, caller.user_id, page))
-    return Response(page.json_text, media_type="application/json", headers=headers)
+        headers[TOTAL_COUNT_HEADER] = str(await pull.count_entries(db, caller.user_id))
+    return Response(page, media_type="application/json", headers=headers)

@@ -1,89 +1,24 @@
-from datetime import date
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
 from pydantic import (
     AwareDatetime,
-    BeforeValidator,
     Field,
     PlainValidator,
-    StrictBool,
-    StrictInt,
     StringConstraints,
+    TypeAdapter,
     ValidationError,
     ValidatorFunctionWrapHandler,
     WrapValidator,
-    with_config,
 )
-from typing_extensions import TypedDict
 
-from foredue.errors import ErrorCode
-from foredue.items.schemas import (
-    BillingCycle,
-    ItemCategory,
-    ItemKind,
-    ItemResponse,
-    NoticePeriodUnit,
-    Visibility,
-)
-from foredue.schemas import (
-    PARTIAL_UPDATE_CONFIG,
-    WITHOUT_NUL,
-    CurrencyCode,
-    Name,
-    Schema,
-    ShortText,
-)
+from foredue.errors import ErrorCode, describe_validation_error
+from foredue.items.schemas import ChangedFields, Content, ItemResponse
+from foredue.schemas import Schema
 
 MAX_CHANGES_PER_PUSH = 500
 
-
-def reject_number(value: object) -> object:
-    if isinstance(value, int | float):
-        raise ValueError(f"must be a YYYY-MM-DD string, got {value}")
-    return value
-
-
-# pydantic would read a number as a Unix time.
-IsoDate = Annotated[date, BeforeValidator(reject_number)]
-
-
-@with_config(PARTIAL_UPDATE_CONFIG)
-class ChangedFields(TypedDict, total=False):
-    """A new item needs `kind`, `category`, `name` and `nextDate`; the other fields have defaults.
-
-    A share is `visibility: "family"` with `groupId` and `previousVisibilityChangeId`.
-    """
-
-    kind: ItemKind
-    category: ItemCategory
-    name: Name
-    amount_minor: Annotated[StrictInt, Field(ge=0, le=10**12)] | None
-    currency: CurrencyCode | None
-    cycle: BillingCycle | None
-    cycle_interval: Annotated[StrictInt, Field(ge=1, le=366)]
-    billing_day: Annotated[StrictInt, Field(ge=1, le=31)] | None
-    start_date: IsoDate | None
-    next_date: IsoDate
-    auto_renew: StrictBool
-    reminder_days: Annotated[StrictInt, Field(ge=0, le=60)]
-    extra_reminder_days: Annotated[
-        list[Annotated[StrictInt, Field(ge=0, le=365)]], Field(max_length=4)
-    ]
-    notice_period_count: Annotated[StrictInt, Field(ge=0, le=999)] | None
-    notice_period_unit: NoticePeriodUnit | None
-    term_end_date: IsoDate | None
-    trial_end_date: IsoDate | None
-    last_payment_date: IsoDate | None
-    cancelled: StrictBool
-    deleted: StrictBool
-    vehicle_plate: ShortText | None
-    document_number: ShortText | None
-    holder_name: ShortText | None
-    notes: Annotated[str, StringConstraints(max_length=5000, pattern=WITHOUT_NUL)]
-    visibility: Visibility
-    group_id: UUID | None
-    previous_visibility_change_id: UUID | None
+changed_fields_adapter: TypeAdapter[Content] = TypeAdapter(ChangedFields)
 
 
 class Change(Schema):
@@ -91,6 +26,13 @@ class Change(Schema):
     item_id: UUID
     updated_at: AwareDatetime
     changed_fields: ChangedFields
+
+    def dump_fields(self) -> Content:
+        """Return the changed fields as they are stored: JSON, without defaults in map values."""
+        fields: Content = changed_fields_adapter.dump_python(
+            self.changed_fields, mode="json", by_alias=True, exclude_defaults=True
+        )
+        return fields
 
 
 def discard_invalid_value(value: object, validate: ValidatorFunctionWrapHandler) -> Any:
@@ -105,13 +47,15 @@ class MalformedChange(Schema):
 
     id: Annotated[str, StringConstraints(max_length=80)]
     item_id: Annotated[UUID | None, WrapValidator(discard_invalid_value)] = None
+    message: str = ""
 
 
 def parse_change(value: object) -> Change | MalformedChange:
     try:
         return Change.model_validate(value)
-    except ValidationError:
-        return MalformedChange.model_validate(value)
+    except ValidationError as error:
+        message = describe_validation_error(error.errors()[0])
+        return MalformedChange.model_validate(value).model_copy(update={"message": message})
 
 
 # Typed `Any` because FastAPI would list `MalformedChange` in the OpenAPI document.
@@ -128,6 +72,7 @@ class ChangeResult(Schema):
     id: str
     status: Literal["applied", "rejected"]
     code: ErrorCode | None
+    message: str | None = Field(description="Names the field and the limit of a rejection.")
 
 
 class PushResponse(Schema):

@@ -10,7 +10,7 @@ from foredue.auth.sessions import Caller, build_session_error
 from foredue.database import get_current_time
 from foredue.errors import ErrorCode
 from foredue.events.publisher import publish_change
-from foredue.family.household import lock_household
+from foredue.family.locks import lock_group_members
 from foredue.users.models import PushToken, User
 from foredue.users.schemas import PushTokenRequest, UserUpdate
 
@@ -37,12 +37,14 @@ async def find_user_by_email(db: AsyncSession, email: str) -> User | None:
 
 
 async def update_user(db: AsyncSession, user_id: UUID, update: UserUpdate) -> User:
-    household = await lock_household(db, user_id)
+    locked_group = await lock_group_members(db, user_id)
     user = await get_user(db, user_id)
     changes = {name: value for name, value in update.items() if getattr(user, name) != value}
     user.sqlmodel_update(changes)
     if changes:
-        await publish_change(db, household.member_ids if "display_name" in changes else [user_id])
+        await publish_change(
+            db, locked_group.member_ids if "display_name" in changes else [user_id]
+        )
     return user
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 import pytest
 
-from foredue.family.household import lock_household
+from foredue.family.locks import lock_group_members
 from tests.support.api import generate_email, read_error
 from tests.support.changes import build_change, build_creation, build_share
 from tests.support.locks import hold_lock, hold_user_lock
@@ -79,7 +79,9 @@ async def test_household_lock_covers_a_member_who_joined_while_it_waited(
 
     async with app.state.session_factory() as db:
         accept = invitee.post(f"/family/invites/{invite_id}/accept")
-        await run_in_order(database_url, [owner.id], [accept, lock_household(db, UUID(owner.id))])
+        await run_in_order(
+            database_url, [owner.id], [accept, lock_group_members(db, UUID(owner.id))]
+        )
 
         statement = "SELECT id FROM app_user WHERE id = %s FOR NO KEY UPDATE SKIP LOCKED"
         assert run_sql(statement, [invitee.id]) == []

@@ -8,6 +8,7 @@ from urllib.parse import quote
 
 from websockets.asyncio.client import connect
 
+from foredue.api_version import API_VERSION, API_VERSION_HEADER
 from foredue.sync.schemas import PullResponse
 from tests.support.changes import build_change, build_creation, build_share, generate_id
 
@@ -45,7 +46,8 @@ class Client:
         self.group_id = None
 
     async def request(self, method, path, *, headers=None, **options):
-        all_headers = {"X-Forwarded-For": self.address, **(headers or {})}
+        all_headers = {"X-Forwarded-For": self.address, API_VERSION_HEADER: API_VERSION}
+        all_headers |= headers or {}
         if self.token:
             all_headers["Authorization"] = f"Bearer {self.token}"
         return await self.api.http.request(
@@ -70,11 +72,17 @@ class Client:
         assert [result["id"] for result in results] == [change["id"] for change in changes]
         return [result["code"] or result["status"] for result in results]
 
+    async def get_rejection(self, change):
+        """Return the message with which the server rejects `change`."""
+        return read_json(await self.post("/sync/push", changes=[change]))["results"][0]["message"]
+
     async def pull_changes(self, since=None):
+        """Return the page with its default values filled in."""
         page = read_json(await self.get("/sync/pull", params={"since": since} if since else {}))
         # PostgreSQL builds this JSON, so every pull in the suite is checked against its schema.
-        assert PullResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
-        return page
+        parsed = PullResponse.model_validate(page)
+        assert parsed.model_dump(mode="json", by_alias=True, exclude_unset=True) == page
+        return parsed.model_dump(mode="json", by_alias=True)
 
     async def get_cursor(self):
         return (await self.pull_changes())["cursor"]

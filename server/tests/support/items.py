@@ -1,5 +1,6 @@
-# Every field that a phone can write, each with a value other than its default.
-EVERY_FIELD = {
+USER_ID = "6f1f1d3e-8c0b-4d55-9a53-0c3a5f0d7b21"
+
+RELEASE_1_0_FIELDS = {
     "kind": "vehicle",
     "category": "leasing",
     "name": "Škoda Octavia",
@@ -24,4 +25,48 @@ EVERY_FIELD = {
     "documentNumber": "L-77",
     "holderName": "Jiří Novák",
     "notes": "First line\nSecond line",
+}
+# Every field that a phone can write, each with a value other than its default.
+EVERY_FIELD = RELEASE_1_0_FIELDS | {
+    "serviceId": "skoda",
+    "mark": "monogram",
+    "amountVaries": True,
+    "reimbursementMinor": 600,
+    "paymentMethod": "Visa 4242",
+    "statementDescriptors": ["skoda fin"],
+    "dateEstimated": True,
+    "billingMonths": [1, 7],
+    "cancellationDate": "2028-01-31",
+    "responsibleUserId": USER_ID,
+    "warrantyMonths": 24,
+    "providerName": "Škoda Financial",
+    "contractNumber": "C-1",
+    "providerPhone": "+420 111 222 333",
+    "providerEmail": "leasing@example.com",
+    "providerWebsite": "https://example.com",
+    "providerAddress": "Hlavní 1\nPraha",
+    "charges": {
+        "2027-01-31": {
+            "state": "paid",
+            "amountMinor": 0,
+            "currency": "CZK",
+            "paidDate": "2027-02-01",
+            "recordedBy": USER_ID,
+            "source": "statement",
+            "documentNumber": "L-76",
+        }
+    },
+    "priceChanges": {
+        "2028-01-01": {"amountMinor": 5, "currency": "CZK", "cycle": "monthly", "cycleInterval": 6}
+    },
+    "pauses": {"2027-08-01": "9999-12-31"},
+    "tasks": {
+        USER_ID: {
+            "title": "Send the new address",
+            "kind": "moving",
+            "createdDate": "2027-01-01",
+            "completedBy": USER_ID,
+            "completedAt": "2027-01-02T03:04:05.678Z",
+        }
+    },
 }

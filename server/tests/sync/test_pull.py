@@ -7,7 +7,7 @@ from tests.support.changes import build_change, build_creation, get_time
 
 @pytest.fixture
 def small_pages(monkeypatch):
-    monkeypatch.setattr(pull, "PAGE_SIZE", 2)
+    monkeypatch.setattr(pull, "MAX_PAGE_ENTRY_COUNT", 2)
 
 
 async def test_pull_returns_only_what_changed_after_the_cursor(user):
@@ -107,8 +107,45 @@ async def test_first_page_carries_the_total_count(user, small_pages, item_count)
     assert (await user.get("/sync/pull")).headers["X-Total-Count"] == str(item_count)
 
 
-async def test_large_page_is_compressed(user):
+async def test_page_stops_at_2_megabytes(user):
+    await user.push_changes(*(build_creation(notes="x" * 5000) for _ in range(450)))
+
+    response = await user.get("/sync/pull")
+
+    assert 1_900_000 < len(response.content) <= 2_000_000
+    remaining_ids = await user.list_item_ids(response.json()["cursor"])
+    assert len(response.json()["items"]) + len(remaining_ids) == 450
+
+
+async def test_item_larger_than_a_page_gets_a_page_of_its_own(user, monkeypatch):
+    monkeypatch.setattr(pull, "MAX_PAGE_BYTES", 10)
+    item_ids = [await user.create_item() for _ in range(2)]
+
+    assert await user.list_item_ids() == item_ids[:1]
+
+
+async def test_pull_leaves_default_values_out(user):
+    await user.create_item(
+        reminderDays=7, charges={"2027-01-15": {"state": "paid", "source": "user"}}
+    )
+
+    (item,) = (await user.get("/sync/pull")).json()["items"]
+
+    assert item["charges"] == {"2027-01-15": {"state": "paid"}}
+    assert item.keys().isdisjoint({"reminderDays", "notes", "visibility", "attachments"})
+
+
+async def test_cursor_beyond_the_latest_revision_is_refused(user):
     await user.create_item()
+    epoch, revision = (await user.get_cursor()).split(".")
+
+    response = await user.get("/sync/pull", params={"since": f"{epoch}.{int(revision) + 1}"})
+
+    assert read_error(response) == (409, "cursor_epoch_mismatch")
+
+
+async def test_large_page_is_compressed(user):
+    await user.create_item(notes="x" * 1000)
 
     assert (await user.get("/sync/pull")).headers["Content-Encoding"] == "gzip"
 

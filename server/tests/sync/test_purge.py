@@ -1,6 +1,7 @@
 import pytest
 
 from foredue.jobs.scheduler import remove_due_data
+from tests.support.api import read_error
 from tests.support.changes import NEW_ITEM_FIELDS
 
 
@@ -56,3 +57,27 @@ async def test_late_change_does_not_recreate_a_purged_item(user, purge_after):
     await purge_after(item_id, days=30)
 
     assert await user.update_item(item_id, **NEW_ITEM_FIELDS) == "item_not_found"
+
+
+async def test_erasure_removes_a_deleted_item_for_every_reader(owner, member):
+    item_id = await owner.create_family_item(deleted=True)
+
+    await owner.delete(f"/items/{item_id}")
+
+    for reader in (owner, member):
+        assert (await reader.pull_changes())["removedIds"] == [item_id]
+
+
+async def test_erasure_deletes_the_files(user, settings):
+    item_id = await user.create_item(deleted=True)
+    await user.create_attachment(item_id)
+
+    await user.delete(f"/items/{item_id}")
+
+    assert list((settings.attachment_directory / user.id).rglob("*.pdf")) == []
+
+
+async def test_erasure_refuses_an_item_that_is_not_deleted(user):
+    response = await user.delete(f"/items/{await user.create_item()}")
+
+    assert read_error(response) == (409, "item_not_deleted")

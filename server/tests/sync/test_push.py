@@ -3,16 +3,18 @@ from datetime import UTC, datetime
 
 import pytest
 
-from foredue.sync import batch
+from foredue.items.schemas import CONTENT_FIELDS
 from tests.support.api import read_error, read_json
 from tests.support.changes import build_change, build_creation, generate_id, get_time
 from tests.support.items import EVERY_FIELD
+
+(EVERY_TASK_FIELD,) = EVERY_FIELD["tasks"].values()
 
 
 async def test_every_field_is_pulled_as_it_was_pushed(user):
     item = await user.get_item(await user.create_item(**EVERY_FIELD))
 
-    assert {name: item[name] for name in EVERY_FIELD} == EVERY_FIELD
+    assert {name: item[name] for name in CONTENT_FIELDS} == EVERY_FIELD
 
 
 async def test_new_item_is_private_with_default_values(user):
@@ -173,6 +175,17 @@ async def test_restore_clears_the_deletion(user):
         {"nextDate": 0},
         {"category": "passport"},
         {"noticePeriodCount": 3},
+        {"noticePeriodCount": 366, "noticePeriodUnit": "day"},
+        {"charges": {"86400": {"state": "paid"}}},
+        {"charges": {"2027-01-15": {"state": "paid", "tip": 1}}},
+        {"charges": None},
+        {"pauses": {"2027-01-15": "soon"}},
+        {"tasks": {generate_id(): {**EVERY_TASK_FIELD, "completedAt": "2027-01-01T00:00:00"}}},
+        {
+            "tasks": {
+                generate_id(): {**EVERY_TASK_FIELD, "completedAt": "0001-01-01T00:00:00+14:00"}
+            }
+        },
         {"ownerId": generate_id()},
         {"updated_at": "2027-01-01T00:00:00"},
     ],
@@ -185,6 +198,28 @@ async def test_invalid_change_is_rejected_without_blocking_the_next(user, fields
 
     assert results == ["invalid_change", "applied"]
     assert await user.list_item_ids() == [valid_creation["itemId"]]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [
+        (
+            {"cycleInterval": 0},
+            "changedFields.cycleInterval: Input should be greater than or equal to 1, got 0",
+        ),
+        ({"name": "x" * 81}, "changedFields.name: String should have at most 80 characters"),
+        ({"nextDate": None}, "nextDate must be set for kind payment, got null"),
+        ({"currency": None}, "currency must be set with amountMinor, got null"),
+    ],
+)
+async def test_rejection_names_the_field_and_the_limit(user, fields, expected):
+    assert await user.get_rejection(build_creation(**fields)) == expected
+
+
+async def test_document_may_never_expire(user):
+    item_id = await user.create_item(kind="document", category="certificate", nextDate=None)
+
+    assert (await user.get_item(item_id))["nextDate"] is None
 
 
 async def test_lone_surrogate_is_an_invalid_change(user):
@@ -228,33 +263,3 @@ async def test_push_refuses_501_changes(user):
 
     assert read_error(response) == (422, "invalid_request")
     assert "500" in response.json()["message"]
-
-
-class TestItemLimit:
-    @pytest.fixture(autouse=True)
-    def lower_limit(self, monkeypatch):
-        monkeypatch.setattr(batch, "MAX_ITEMS_PER_USER", 2)
-
-    async def test_creation_past_the_limit_is_rejected(self, user):
-        await user.create_item()
-
-        results = await user.push_changes(build_creation(), build_creation())
-
-        assert results == ["applied", "item_limit_reached"]
-
-    async def test_edit_at_the_limit_applies(self, user):
-        await user.create_item()
-
-        assert await user.update_item(await user.create_item(), name="Edited") == "applied"
-
-    async def test_deletion_makes_room(self, user):
-        await user.create_item()
-        deletion = build_change(await user.create_item(), deleted=True)
-
-        assert await user.push_changes(deletion, build_creation()) == ["applied", "applied"]
-
-    async def test_restore_by_a_member_counts_against_the_owner(self, owner, member):
-        item_id = await owner.create_family_item(deleted=True)
-        await owner.push_changes(build_creation(), build_creation())
-
-        assert await member.update_item(item_id, deleted=False) == "item_limit_reached"

@@ -145,3 +145,32 @@ async def test_creation_with_an_outdated_share_is_stored_as_private(owner, membe
     await owner.push_changes(creation)
 
     assert (await owner.get_item(creation["itemId"]))["visibility"] == "private"
+
+
+async def test_switch_to_private_undoes_a_members_deletion(owner, member):
+    item_id = await owner.create_family_item()
+    await member.update_item(item_id, deleted=True)
+
+    await owner.update_item(item_id, updated_at=get_time(hours=-2), visibility="private")
+
+    item = await owner.get_item(item_id)
+    assert (item["deleted"], item["deletedAt"]) == (False, None)
+
+
+async def test_switch_to_private_keeps_the_owners_deletion(owner, member):
+    item_id = await owner.create_family_item()
+    await owner.update_item(item_id, deleted=True)
+
+    await owner.update_item(item_id, visibility="private")
+
+    assert (await owner.get_item(item_id))["deleted"] is True
+
+
+async def test_owners_offline_deletion_after_the_switch_applies(owner, member):
+    item_id = await owner.create_family_item()
+    await member.update_item(item_id, deleted=True)
+
+    await owner.update_item(item_id, updated_at=get_time(hours=-2), visibility="private")
+    await owner.update_item(item_id, updated_at=get_time(hours=-1), deleted=True)
+
+    assert (await owner.get_item(item_id))["deleted"] is True

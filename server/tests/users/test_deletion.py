@@ -142,14 +142,20 @@ async def test_erasure_deletes_the_files(user, erase_user, settings):
     assert list(settings.attachment_directory.rglob(f"{key}*")) == []
 
 
-async def test_erasure_keeps_others_history_without_the_author(owner, member, erase_user):
+async def test_erasure_keeps_others_charges_without_the_author(owner, member, erase_user):
     item_id = await owner.create_family_item()
-    await member.update_item(item_id, amountMinor=1200)
+    charges = {"2027-02-15": {"state": "paid", "recordedBy": member.id}}
+    await member.update_item(item_id, charges=charges, responsibleUserId=member.id)
 
     await erase_user(member)
 
-    (entry,) = (await owner.get_item(item_id))["changeHistory"]
-    assert (entry["amountMinor"], entry["userId"]) == (1200, None)
+    item = await owner.get_item(item_id)
+    (charge,) = item["charges"].values()
+    assert (charge["state"], charge["recordedBy"], item["responsibleUserId"]) == (
+        "paid",
+        None,
+        None,
+    )
 
 
 async def test_token_of_an_erased_account_counts_as_revoked(user, erase_user):

@@ -1,8 +1,9 @@
 import { hasApiErrorCode } from '@/api/ApiError';
 import type { PullResponse } from '@/api/generated';
+import { zItemResponse } from '@/api/generated/zod.gen';
 import { saveItemRows } from '@/database/queries/items';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
-import { DEFAULT_ITEM_FIELDS } from '@/domain/item';
+import type { ItemSnapshot } from '@/domain/sync/types';
 
 import type { SyncDependencies } from './dependencies';
 import { beginRecovery, queueLostChanges, queueMissingItems } from './recovery';
@@ -19,8 +20,8 @@ export interface PullOptions {
 
 async function applyPage(dependencies: SyncDependencies, page: PullResponse): Promise<void> {
   const { userId, database, items } = dependencies;
+  const snapshots = page.items.map((item) => ({ ...zItemResponse.parse(item), changeHistory: [] }) as ItemSnapshot);
   const { changedIds, removedItems } = await database.write(async (connection) => {
-    const snapshots = page.items.map((item) => ({ ...DEFAULT_ITEM_FIELDS, ...item }));
     await queueLostChanges(dependencies, connection, snapshots);
     await saveItemRows(
       connection,
