@@ -2,9 +2,11 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ItemKind } from '@/domain/item';
+import type { ItemFields, ItemKind } from '@/domain/item';
 import type { ItemFilter } from '@/domain/itemFilter';
 import type { ScanResult } from '@/domain/scanning/types';
+import type { SubjectKind } from '@/domain/subjects';
+import type { ItemSuggestion } from '@/domain/suggestions';
 
 export type TabParamList = {
   Dashboard: undefined;
@@ -23,11 +25,19 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ItemDetail: { itemId: string };
   /** Without `itemId` it creates an item. */
-  ItemEditor: { itemId?: string; kind?: ItemKind; scan?: ScanResult } | undefined;
+  ItemEditor: { itemId?: string; kind?: ItemKind; initialFields?: Partial<ItemFields>; scan?: ScanResult } | undefined;
   /** Without `itemId` it hands its PDF to a new editor, or with `returnsToEditor` to the one that opened it. */
   Scanner: { itemId?: string; returnsToEditor?: boolean } | undefined;
   PdfViewer: { itemId: string; attachmentKey: string };
   TripCheck: undefined;
+  GettingStarted: undefined;
+  StarterPrices: { suggestions: ItemSuggestion[] };
+  Household: undefined;
+  /** The page of a person, vehicle or payment method. */
+  Subject: { kind: SubjectKind; subjectKey: string };
+  Moving: undefined;
+  Overview: undefined;
+  CancellationLetter: { itemId: string };
 
   Account: undefined;
   ChangePassword: undefined;

@@ -24,7 +24,10 @@ export interface CompactRowProps {
   trailing?: ReactNode;
   /** A separate control at the row's end. */
   accessory?: ReactNode;
+  /** What a screen reader adds for icons in `leading` or `trailing`. */
+  labelSuffix?: string;
   onPress?: () => void;
+  onLongPress?: () => void;
   disabled?: boolean;
 }
 
@@ -35,8 +38,9 @@ export function CompactRow(props: CompactRowProps): ReactElement {
     <RowFrame
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
-      label={[title, subtitle, value, caption, badge?.label].filter(Boolean).join(', ')}
+      label={[title, subtitle, value, caption, badge?.label, props.labelSuffix].filter(Boolean).join(', ')}
       onPress={onPress && (() => onPress())}
+      onLongPress={props.onLongPress}
       disabled={disabled}
       accessory={accessory}
     >

@@ -2,6 +2,7 @@ import account from './account.json';
 import common from './common.json';
 import errors from './errors.json';
 import family from './family.json';
+import household from './household.json';
 import items from './items.json';
 import planning from './planning.json';
 import reminders from './reminders.json';
@@ -10,4 +11,17 @@ import settings from './settings.json';
 import sync from './sync.json';
 import transfer from './transfer.json';
 
-export const en = { account, common, errors, family, items, planning, reminders, scanner, settings, sync, transfer };
+export const en = {
+  account,
+  common,
+  errors,
+  family,
+  household,
+  items,
+  planning,
+  reminders,
+  scanner,
+  settings,
+  sync,
+  transfer,
+};
