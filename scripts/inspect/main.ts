@@ -4,9 +4,12 @@ import { resolve } from 'node:path';
 
 import { isIsoDate } from '@/domain/dates';
 
+import { inspectStatement } from './statement';
 import type { Inspector } from './types';
 
-const INSPECTORS: Record<string, Inspector> = {};
+const INSPECTORS: Record<string, Inspector> = {
+  statement: inspectStatement,
+};
 
 async function inspectFile([mode = '', path, today = '']: string[]): Promise<unknown> {
   const inspect = INSPECTORS[mode];

@@ -8,8 +8,9 @@ import { type ByteSource, streamZipEntry, type ZipEntry } from './zipReader';
 const MAX_XML_SIZE_BYTES = 64 * 1024 * 1024;
 /** saxen scans an incomplete tag or text again with each chunk, so its length is bounded. */
 const MAX_TOKEN_SIZE_BYTES = 1024 * 1024;
-/** Deeper than any workbook. saxen keeps the open elements on a stack. */
+/** Deeper than any workbook or statement. saxen keeps the open elements on a stack. */
 const MAX_DEPTH = 64;
+const TEXT_CHUNK_LENGTH = 16 * 1024;
 
 /** Names come without their namespace prefix. */
 export interface XmlListener {
@@ -24,15 +25,8 @@ function removePrefix(name: string): string {
   return name.slice(name.indexOf(':') + 1);
 }
 
-/** Parses an XML entry of a ZIP as a stream. Rejects with `ImportError`. */
-export async function streamXmlEntry(
-  source: ByteSource,
-  entry: ZipEntry,
-  listener: XmlListener,
-  onProgress?: ProgressCallback,
-): Promise<void> {
-  if (entry.sizeBytes > MAX_XML_SIZE_BYTES) throw new ImportError('contentTooLarge');
-  const decoder = new TextDecoder();
+/** Both methods throw `ImportError`. */
+function createXmlWriter(listener: XmlListener): { write(chunk: string): void; end(): void } {
   let tokenSizeBytes = 0;
   let depth = 0;
   const parser = new Parser()
@@ -55,12 +49,39 @@ export async function streamXmlEntry(
       throw new ImportError('damagedFile', {}, { cause });
     });
 
-  await streamZipEntry(source, entry, async (chunk, fraction) => {
+  function write(chunk: string): void {
     if (tokenSizeBytes > MAX_TOKEN_SIZE_BYTES) throw new ImportError('contentTooLarge');
     tokenSizeBytes += chunk.length;
-    parser.write(decoder.decode(chunk, { stream: true }));
+    parser.write(chunk);
+  }
+
+  return { write, end: () => parser.end() };
+}
+
+/** Parses an XML entry of a ZIP as a stream. Rejects with `ImportError`. */
+export async function streamXmlEntry(
+  source: ByteSource,
+  entry: ZipEntry,
+  listener: XmlListener,
+  onProgress?: ProgressCallback,
+): Promise<void> {
+  if (entry.sizeBytes > MAX_XML_SIZE_BYTES) throw new ImportError('contentTooLarge');
+  const decoder = new TextDecoder();
+  const writer = createXmlWriter(listener);
+  await streamZipEntry(source, entry, async (chunk, fraction) => {
+    writer.write(decoder.decode(chunk, { stream: true }));
     await onProgress?.(fraction);
     return listener.isDone?.() ? 'stop' : undefined;
   });
-  if (!listener.isDone?.()) parser.end();
+  if (!listener.isDone?.()) writer.end();
+}
+
+/** Parses XML text in chunks. Rejects with `ImportError`. */
+export async function streamXmlText(text: string, listener: XmlListener, onProgress: ProgressCallback): Promise<void> {
+  const writer = createXmlWriter(listener);
+  for (let offset = 0; offset < text.length; offset += TEXT_CHUNK_LENGTH) {
+    await onProgress(offset / text.length);
+    writer.write(text.slice(offset, offset + TEXT_CHUNK_LENGTH));
+  }
+  writer.end();
 }

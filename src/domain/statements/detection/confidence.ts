@@ -1,0 +1,117 @@
+import { getDaysBetween } from '@/domain/dates';
+
+import { getShare } from '../collections';
+import type { Chain, Debit, SeriesStatus, Trait } from '../types';
+import { getDeviationDays } from './cadences';
+import {
+  getLatestDebit,
+  getMissedShare,
+  hasFixedAmount,
+  isCollectedByMandate,
+  isHintedContract,
+  isNearAmount,
+} from './chainMeasures';
+import { getPunctualShare } from './dueDates';
+
+type Confidence = 'confident' | 'doubtful' | 'none';
+
+const MIN_PUNCTUAL_SHARE = 0.75;
+const MAX_MISSED_SHARE = 0.25;
+/** Two charges prove little, so their gap must be this close to one cycle. */
+const MAX_PAIR_DEVIATION_DAYS = 3.5;
+/** A price converted from another currency moves by up to this share between two charges. */
+const MAX_EXCHANGE_RATE_CHANGE = 0.05;
+const MIN_UNHINTED_COUNTS = { weekly: 8, amongPurchases: 5, varying: 5, fixed: 3 };
+const MAX_GRACE_DAYS = 20;
+
+function hasTrait(debits: Debit[], trait: Trait): boolean {
+  return getShare(debits, ({ payee }) => payee.traits.has(trait) && payee.service === null) >= 0.5;
+}
+
+/** Cash, round-ups and fees for paying abroad can be regular, but no contract stands behind them. */
+export function isNeverContract(debits: Debit[]): boolean {
+  return (hasTrait(debits, 'cash') && !isCollectedByMandate(debits)) || hasTrait(debits, 'incidental');
+}
+
+/** Returns how late a charge may be before it counts as missing. */
+export function getGraceDays(cycleDays: number): number {
+  return Math.min(0.5 * cycleDays + 4, MAX_GRACE_DAYS);
+}
+
+/** Returns whether the account's files go on well past the charge that should have followed `debit`. */
+export function isOverdue(debit: Debit, cycleDays: number): boolean {
+  return getDaysBetween(debit.date, debit.account.period.to) > cycleDays + getGraceDays(cycleDays);
+}
+
+function hasStablePrice(debits: Debit[]): boolean {
+  const isStable = (debit: Debit, index: number): boolean =>
+    Math.abs(debit.amountMinor - debits[index]!.amountMinor) <= MAX_EXCHANGE_RATE_CHANGE * debit.amountMinor;
+  return getShare(debits.slice(1), isStable) >= 0.5;
+}
+
+function isExactPair({ cadence, debits }: Chain): boolean {
+  const gapDays = debits[1]!.day - debits[0]!.day;
+  const isOneCycle = gapDays < 1.5 * cadence.meanDays;
+  return isOneCycle && getDeviationDays(cadence, gapDays) <= MAX_PAIR_DEVIATION_DAYS * Math.sqrt(cadence.monthCount);
+}
+
+function rateHintedChain(chain: Chain): Confidence {
+  const { cadence, debits, isIsolated } = chain;
+  const isRegular = getMissedShare(chain) <= MAX_MISSED_SHARE;
+  if (debits.length === 2) {
+    if (!isExactPair(chain)) return isIsolated ? 'doubtful' : 'none';
+    const isUsualCadence = cadence.monthCount === 1 || cadence.monthCount === 12;
+    if (!isIsolated) return isUsualCadence ? 'confident' : 'none';
+    const isNear = isNearAmount(debits[0]!.amountMinor, debits[1]!.amountMinor);
+    return hasStablePrice(debits) || (isUsualCadence && isNear) ? 'confident' : 'doubtful';
+  }
+  if (isIsolated) return hasStablePrice(debits) || isRegular ? 'confident' : 'doubtful';
+  return isRegular || getPunctualShare(chain) >= MIN_PUNCTUAL_SHARE ? 'confident' : 'doubtful';
+}
+
+function rateUnhintedChain(chain: Chain): Confidence {
+  const { cadence, debits, isIsolated } = chain;
+  const isRetail = hasTrait(debits, 'retail');
+  const isFixed = hasFixedAmount(debits);
+  const missedShare = getMissedShare(chain);
+  if (debits.length === 2) {
+    if (!isFixed || !isIsolated || isRetail || !isExactPair(chain)) return 'none';
+    return cadence.monthCount === 1 || cadence.monthCount === 12 ? 'confident' : 'doubtful';
+  }
+  if (cadence.monthCount === 0) {
+    if (isRetail || !isIsolated) return 'none';
+    return debits.length >= MIN_UNHINTED_COUNTS.weekly && missedShare <= 0.1 ? 'confident' : 'doubtful';
+  }
+  const isRegular = missedShare <= MAX_MISSED_SHARE;
+  if (isFixed && isIsolated && !isRetail && missedShare === 0) return 'confident';
+  if (getPunctualShare(chain) < MIN_PUNCTUAL_SHARE) {
+    if (!isFixed || !isIsolated || isRetail) return 'none';
+    return isRegular && debits.length >= MIN_UNHINTED_COUNTS.varying ? 'confident' : 'doubtful';
+  }
+  if (!isIsolated || isRetail) {
+    if (!isFixed || !isRegular) return 'none';
+    return debits.length >= MIN_UNHINTED_COUNTS.amongPurchases ? 'confident' : 'doubtful';
+  }
+  const minCount = hasStablePrice(debits) ? MIN_UNHINTED_COUNTS.fixed : MIN_UNHINTED_COUNTS.varying;
+  return isRegular && debits.length >= minCount ? 'confident' : 'doubtful';
+}
+
+function rateMandateChain(chain: Chain): Confidence {
+  const isRemainder = !chain.isIsolated && chain.debits.length === 2;
+  return isRemainder ? rateHintedChain(chain) : 'confident';
+}
+
+function rateChain(chain: Chain): Confidence {
+  if (isNeverContract(chain.debits)) return 'none';
+  if (isCollectedByMandate(chain.debits)) return rateMandateChain(chain);
+  return isHintedContract(chain.debits) ? rateHintedChain(chain) : rateUnhintedChain(chain);
+}
+
+/** Returns null for a chain that is probably chance or no contract. */
+export function getChainStatus(chain: Chain): SeriesStatus | null {
+  const confidence = rateChain(chain);
+  if (confidence === 'none') return null;
+  const isCertain = confidence === 'confident' && !hasTrait(chain.debits, 'savings');
+  if (isOverdue(getLatestDebit(chain), chain.cadence.meanDays)) return isCertain ? 'ended' : null;
+  return isCertain ? 'confident' : 'doubtful';
+}

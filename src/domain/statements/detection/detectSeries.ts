@@ -1,0 +1,37 @@
+import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
+
+import { getMedian, groupBy } from '../collections';
+import { forEachWithProgress } from '../progress';
+import type { Chain, Debit, Series } from '../types';
+import { getChainStatus } from './confidence';
+import { findPayeeChains } from './payeeChains';
+import { joinRenamedChains } from './renamedPayees';
+import { findSingleCharge } from './singleCharges';
+
+/** Finds the recurring payments in `groups`, each of which holds one payee's debits, oldest first. */
+export async function detectSeries(groups: Debit[][], onProgress: ProgressCallback): Promise<Series[]> {
+  const chains: Chain[] = [];
+  for (const [index, debits] of groups.entries()) {
+    if (debits.length < 2) continue;
+    await onProgress((0.8 * index) / groups.length);
+    chains.push(...findPayeeChains(debits));
+  }
+
+  const series: Series[] = [];
+  await forEachWithProgress(joinRenamedChains(chains), scaleProgress(onProgress, 0.8, 0.9), (chain) => {
+    const status = getChainStatus(chain);
+    if (status) series.push({ ...chain, status });
+  });
+
+  const explainedPayees = new Set(series.flatMap(({ debits }) => debits.map((debit) => debit.payee.key)));
+  const medianAmountMinor = getMedian(groups.flatMap((debits) => debits.map((debit) => debit.amountMinor)));
+  await forEachWithProgress(groups, scaleProgress(onProgress, 0.9, 1), (debits) => {
+    const payeePools = groupBy(debits, ({ payee }) => (payee.service ? '' : payee.key));
+    for (const pool of payeePools.values()) {
+      const isExplained = pool.some((debit) => explainedPayees.has(debit.payee.key));
+      const single = isExplained ? null : findSingleCharge(pool, medianAmountMinor);
+      if (single) series.push(single);
+    }
+  });
+  return series;
+}

@@ -1,0 +1,120 @@
+// Splits one payee's debits into the contracts that they pay.
+import { groupBy } from '../collections';
+import { isSamePayee } from '../payees';
+import type { Chain, Debit } from '../types';
+import { findBestChain } from './bestChain';
+import { countCycles, getDeviationDays, MONTHLY } from './cadences';
+import { getLatestDebit, hasFixedAmount, isCollectedByMandate, isHintedContract, isNearAmount } from './chainMeasures';
+import { getPunctualShare } from './dueDates';
+
+/** Among more debits than this, some fit every cadence by chance. */
+const MAX_DEBITS_PER_MONTH = 6;
+const MAX_CHAINS_PER_POOL = 6;
+/** The share of a pool's debits that its chains must contain. */
+const MIN_COVERAGE = { mandate: 0.5, sameAmount: 0.65, other: 0.8 };
+const MIN_PUNCTUAL_SHARE = 0.75;
+const MAX_CONTINUATION_DEVIATION_DAYS = 4;
+/** A mandate's first collection often falls between two billing days. */
+const FIRST_COLLECTION_GAP_DAYS = { min: 7, max: 55 };
+
+function isDense(debits: Debit[]): boolean {
+  const monthCount = 1 + (debits.at(-1)!.day - debits[0]!.day) / MONTHLY.meanDays;
+  return debits.length > MAX_DEBITS_PER_MONTH * monthCount;
+}
+
+function listOtherDebits(debits: Debit[], chains: Pick<Chain, 'debits'>[]): Debit[] {
+  if (chains.length === 0) return debits;
+  const chained = new Set(chains.flatMap((chain) => chain.debits));
+  return debits.filter((debit) => !chained.has(debit));
+}
+
+/** Where a pool has several chains, each needs evidence beyond its gaps. */
+function canShareProvider(chain: Chain, isSameAmountPool: boolean): boolean {
+  if (isCollectedByMandate(chain.debits)) return true;
+  if (!isSameAmountPool && hasFixedAmount(chain.debits))
+    return chain.debits.length > 2 || isHintedContract(chain.debits);
+  return chain.debits.length > 2 && isHintedContract(chain.debits) && getPunctualShare(chain) >= MIN_PUNCTUAL_SHARE;
+}
+
+/** Returns chains that together explain most of `pool`, or none. */
+function findCoveringChains(pool: Debit[], isSameAmountPool: boolean): Chain[] {
+  if (pool.length < 2 || isDense(pool)) return [];
+  const defaultCoverage = isSameAmountPool ? MIN_COVERAGE.sameAmount : MIN_COVERAGE.other;
+  const minCount = pool.length * (isCollectedByMandate(pool) ? MIN_COVERAGE.mandate : defaultCoverage);
+  const chains: Chain[] = [];
+  let remaining = pool;
+  while (chains.length < MAX_CHAINS_PER_POOL) {
+    const best = findBestChain(remaining);
+    if (!best) break;
+    const chain = { cadence: best.cadence, debits: best.debits, isIsolated: !isSameAmountPool };
+    const isSufficient = chains.length === 0 && chain.debits.length >= minCount;
+    if (!isSufficient && !canShareProvider(chain, isSameAmountPool)) break;
+    chains.push(chain);
+    remaining = listOtherDebits(remaining, [chain]);
+  }
+  return pool.length - remaining.length >= minCount ? chains : [];
+}
+
+/** Finds a new mandate whose first two collections are not one month apart. */
+function findNewMandate(pool: Debit[]): Chain[] {
+  if (pool.length !== 2 || !isCollectedByMandate(pool)) return [];
+  const gapDays = pool[1]!.day - pool[0]!.day;
+  const isNew = gapDays >= FIRST_COLLECTION_GAP_DAYS.min && gapDays <= FIRST_COLLECTION_GAP_DAYS.max;
+  return isNew ? [{ cadence: MONTHLY, debits: pool, isIsolated: true }] : [];
+}
+
+/** Returns whether `debit` continues `chain`: after a price change, a pause or a new billing day. */
+function canContinue(chain: Chain, debit: Debit, isIsolated: boolean): boolean {
+  const latest = getLatestDebit(chain);
+  const gapDays = debit.day - latest.day;
+  if (gapDays < chain.cadence.meanDays / 2 || !isSamePayee(latest.payee, debit.payee)) return false;
+  const isSameKey = latest.payee.key === debit.payee.key;
+  const isNear = isNearAmount(latest.amountMinor, debit.amountMinor);
+  if (isIsolated && isSameKey && isCollectedByMandate([debit])) return true;
+  if (latest.amountMinor === debit.amountMinor) return isIsolated || isHintedContract([debit]);
+  const isOnSchedule =
+    countCycles(chain.cadence, gapDays) === 1 &&
+    getDeviationDays(chain.cadence, gapDays) <= MAX_CONTINUATION_DEVIATION_DAYS;
+  return isOnSchedule && isNear;
+}
+
+/** Joins chains of one contract that follow each other. */
+function joinConsecutiveChains(chains: Chain[]): Chain[] {
+  const joined: Chain[] = [];
+  for (const chain of [...chains].sort((first, second) => first.debits[0]!.day - second.debits[0]!.day)) {
+    const earlier = joined.find(
+      (other) => other.cadence === chain.cadence && canContinue(other, chain.debits[0]!, chain.isIsolated),
+    );
+    if (earlier) earlier.debits = [...earlier.debits, ...chain.debits];
+    else joined.push({ ...chain });
+  }
+  return joined;
+}
+
+/** Appends one unchained debit to each contract that it continues, such as the first charge at a new price. */
+function appendLatestDebits(chains: Chain[], debits: Debit[]): Chain[] {
+  const others = new Set(listOtherDebits(debits, chains));
+  return chains.map((chain) => {
+    if (!isHintedContract(chain.debits)) return chain;
+    const next = [...others].find((debit) => canContinue(chain, debit, chain.isIsolated));
+    if (!next) return chain;
+    others.delete(next);
+    return { ...chain, debits: [...chain.debits, next] };
+  });
+}
+
+/** Tries the payee as a whole, then each spelling, then each amount among extra purchases. */
+export function findPayeeChains(debits: Debit[]): Chain[] {
+  if (debits.length < 2) return [];
+  const chains = findCoveringChains(debits, false);
+  const keyPools = [...groupBy(listOtherDebits(debits, chains), (debit) => debit.payee.key).values()];
+  for (const pool of keyPools) {
+    const keyChains = pool.length < debits.length ? findCoveringChains(pool, false) : [];
+    const isWholePayee = !chains.some((chain) => getLatestDebit(chain).payee.key === pool[0]!.payee.key);
+    const poolChains = keyChains.length > 0 ? keyChains : findNewMandate(pool);
+    if (isWholePayee) chains.push(...poolChains);
+  }
+  const amountPools = groupBy(listOtherDebits(debits, chains), (debit) => debit.amountMinor);
+  for (const pool of amountPools.values()) chains.push(...findCoveringChains(pool, true));
+  return appendLatestDebits(joinConsecutiveChains(chains), debits);
+}

@@ -1,0 +1,191 @@
+// Decides which debits pay which existing item.
+import { resolveService } from '@/domain/catalogue/catalogue';
+import type { ProgressCallback } from '@/domain/import/files/progress';
+import type { Item } from '@/domain/item';
+import { getPrice } from '@/domain/prices';
+import { getEndDate } from '@/domain/schedule';
+
+import { groupBy } from '../collections';
+import { getLatestDebit, isNearAmount } from '../detection/chainMeasures';
+import { MAX_SHIFT_DAYS } from '../detection/dueDates';
+import { createPayeeParser, hasMandate, isSameKey } from '../payees';
+import type { Debit, Series } from '../types';
+import { getCycleDays, getDaysOffSchedule, hasCadence } from './itemSchedule';
+import type { ItemMatch } from './types';
+
+const SCORES = { name: 4, sameAmount: 3, nearAmount: 1, cadence: 1, day: 1, category: 1, running: 0.5 };
+
+interface ItemIdentity {
+  item: Item;
+  /** Payee keys: the stored ones, and those of the item's name and provider. */
+  keys: string[];
+  serviceId: string | undefined;
+}
+
+interface Evidence {
+  name: boolean;
+  sameAmount: boolean;
+  nearAmount: boolean;
+  day: boolean;
+  category: boolean;
+  running: boolean;
+  cadence: boolean;
+}
+
+function getFirstWord(key: string): string {
+  return key.split(' ', 1)[0]!;
+}
+
+function compareDebit({ item, keys, serviceId }: ItemIdentity, debit: Debit, series: Series | null): Evidence {
+  const { payee } = debit;
+  const price = getPrice(item, debit.date);
+  const amounts = (series?.debits ?? [debit]).map((other) => other.amountMinor);
+  const isComparable = price !== null && price.currency === debit.currency;
+  const isOtherService = serviceId !== undefined && payee.service !== null && payee.service.id !== serviceId;
+  return {
+    name: payee.service?.id === (serviceId ?? '') || (!isOtherService && keys.some((key) => isSameKey(key, payee.key))),
+    sameAmount: isComparable && amounts.includes(price.amountMinor),
+    nearAmount: isComparable && isNearAmount(price.amountMinor, debit.amountMinor),
+    day: getDaysOffSchedule(item, debit.date) <= MAX_SHIFT_DAYS,
+    category: item.category === payee.category,
+    running: !item.cancelled,
+    cadence: series !== null && hasCadence(item, series.cadence),
+  };
+}
+
+function getScore(evidence: Evidence): number {
+  return (Object.keys(SCORES) as (keyof Evidence)[]).reduce(
+    (sum, name) => sum + (evidence[name] ? SCORES[name] : 0),
+    0,
+  );
+}
+
+/** Without a common name, as with "Rent" and a landlord, the amount and the schedule must agree. */
+function canMatchSeries({ item, serviceId }: ItemIdentity, series: Series, evidence: Evidence): boolean {
+  if (evidence.name) return true;
+  const { service } = getLatestDebit(series).payee;
+  if (!evidence.cadence || item.cancelled) return false;
+  if (item.statementDescriptors.length > 0) return evidence.sameAmount && evidence.day && !(serviceId && service);
+  if (serviceId) return evidence.sameAmount && evidence.day && (service === null || service.category === 'software');
+  return evidence.sameAmount ? evidence.day || evidence.category : evidence.nearAmount && evidence.category;
+}
+
+/** A single debit can be an extra purchase, so it needs more than the payee's name. */
+function canMatchDebit({ item }: ItemIdentity, debit: Debit, evidence: Evidence): boolean {
+  if (getDaysOffSchedule(item, debit.date) === Infinity) return false;
+  if (!evidence.name) return evidence.sameAmount && evidence.category && !item.cancelled;
+  if (evidence.sameAmount || hasMandate(debit.payee)) return true;
+  const isAmountOpen = item.amountVaries || getPrice(item, debit.date)?.currency !== debit.currency;
+  const isDateOpen = item.dateEstimated || !item.autoRenew;
+  return (evidence.nearAmount || isAmountOpen) && (evidence.day || isDateOpen);
+}
+
+/** Indexes `values` by what they can share with an item, so that an item is compared with few of them. */
+function createCandidateLookup<Value>(values: Value[], getDebit: (value: Value) => Debit, byCategory: boolean) {
+  const byWord = groupBy(values, (value) => getFirstWord(getDebit(value).payee.key));
+  const byService = groupBy(values, (value) => getDebit(value).payee.service?.id ?? null);
+  const byAmount = groupBy(values, (value) => getDebit(value).amountMinor);
+  const byCategories = groupBy(byCategory ? values : [], (value) => getDebit(value).payee.category);
+  return ({ item, keys, serviceId }: ItemIdentity): Value[] => {
+    const amounts = [item.amountMinor ?? 0, ...Object.values(item.priceChanges).map((step) => step.amountMinor)];
+    const lists = [
+      ...keys.map((key) => byWord.get(getFirstWord(key))),
+      serviceId ? byService.get(serviceId) : [],
+      ...amounts.map((amountMinor) => byAmount.get(amountMinor)),
+      byCategories.get(item.category),
+    ];
+    return [...new Set(lists.flatMap((list) => list ?? []))];
+  };
+}
+
+/** A payee's debits up to the end of an earlier item of that payee belong to that item's past. */
+function removeEarlierItemDebits(match: ItemMatch, rivals: Item[]): ItemMatch {
+  const endDates = rivals.filter((rival) => rival !== match.item && rival.cancelled).map(getEndDate);
+  const debits = match.debits.filter((debit) => endDates.every((endDate) => !endDate || debit.date > endDate));
+  return { ...match, debits };
+}
+
+async function matchSeries(
+  identities: ItemIdentity[],
+  allSeries: Series[],
+  onProgress: ProgressCallback,
+): Promise<Map<Item, ItemMatch>> {
+  const listCandidates = createCandidateLookup(allSeries, getLatestDebit, true);
+  const pairs: { item: Item; series: Series; score: number }[] = [];
+  for (const identity of identities) {
+    await onProgress(0);
+    for (const series of listCandidates(identity)) {
+      const evidence = compareDebit(identity, getLatestDebit(series), series);
+      if (!canMatchSeries(identity, series, evidence)) continue;
+      const isInStep = identity.item.cancelled === (series.status === 'ended');
+      pairs.push({ item: identity.item, series, score: getScore(evidence) + Number(isInStep) });
+    }
+  }
+
+  const pairsBySeries = groupBy(pairs, (pair) => pair.series);
+  const matches = new Map<Item, ItemMatch>();
+  for (const { item, series } of pairs.sort((first, second) => second.score - first.score)) {
+    const rivals = pairsBySeries.get(series)?.map((pair) => pair.item);
+    if (matches.has(item) || !rivals) continue;
+    matches.set(item, removeEarlierItemDebits({ item, series, debits: series.debits }, rivals));
+    pairsBySeries.delete(series);
+  }
+  return matches;
+}
+
+async function matchDebits(
+  identities: ItemIdentity[],
+  debits: Debit[],
+  onProgress: ProgressCallback,
+): Promise<ItemMatch[]> {
+  const matches = identities.map(({ item }): ItemMatch => ({ item, series: null, debits: [] }));
+  if (identities.length === 0) return matches;
+  const listCandidates = createCandidateLookup(debits, (debit) => debit, false);
+  const pairs: { match: ItemMatch; debit: Debit; score: number }[] = [];
+  for (const [index, identity] of identities.entries()) {
+    for (const debit of listCandidates(identity)) {
+      await onProgress(index / identities.length);
+      const evidence = compareDebit(identity, debit, null);
+      if (canMatchDebit(identity, debit, evidence))
+        pairs.push({ match: matches[index]!, debit, score: getScore(evidence) });
+    }
+  }
+
+  const usedDebits = new Set<Debit>();
+  for (const { match, debit } of pairs.sort((first, second) => second.score - first.score)) {
+    const minGapDays = getCycleDays(match.item) / 2;
+    if (usedDebits.has(debit) || match.debits.some((other) => Math.abs(other.day - debit.day) < minGapDays)) continue;
+    usedDebits.add(debit);
+    match.debits.push(debit);
+  }
+  for (const match of matches) match.debits.sort((first, second) => first.day - second.day);
+  return matches;
+}
+
+/** Returns one match per item. Each series and each debit goes to at most one item. */
+export async function matchItems(
+  items: Item[],
+  series: Series[],
+  groups: Debit[][],
+  onProgress: ProgressCallback,
+): Promise<ItemMatch[]> {
+  if (items.length === 0) return [];
+  const parsePayee = createPayeeParser();
+  const identities: ItemIdentity[] = [];
+  for (const item of items) {
+    await onProgress(0);
+    const names = [item.name, item.providerName].filter((name) => name !== null);
+    const nameKeys = names.map((descriptor) => parsePayee({ descriptor, details: '', typeText: '' }).key);
+    identities.push({ item, keys: [...item.statementDescriptors, ...nameKeys], serviceId: resolveService(item)?.id });
+  }
+
+  const chains = series.filter(({ debits }) => debits.length > 1);
+  const seriesMatches = await matchSeries(identities, chains, onProgress);
+  const chainedDebits = new Set(chains.flatMap(({ debits }) => debits));
+  const otherMatches = await matchDebits(
+    identities.filter(({ item }) => !seriesMatches.has(item)),
+    groups.flatMap((debits) => debits.filter((debit) => !chainedDebits.has(debit))),
+    onProgress,
+  );
+  return [...seriesMatches.values(), ...otherMatches];
+}

@@ -1,0 +1,36 @@
+import { str as calculateCrc32 } from 'crc-32';
+
+import type { Account } from '../types';
+import type { Finding, StatementMemory } from './types';
+
+const MAX_KEY_COUNT = 2_000;
+
+export const EMPTY_MEMORY: StatementMemory = { dismissalKeys: [], accountPayeeKeys: [] };
+
+/** A checksum, so that the phone keeps no account number and no payee that the user left out. */
+export function toMemoryKey(text: string): string {
+  return (calculateCrc32(text) >>> 0).toString(16);
+}
+
+export function getAccountPayeeKey(account: Account, payeeKey: string): string {
+  return toMemoryKey(`${account.key} ${payeeKey}`);
+}
+
+function keepNewestKeys(keys: string[]): string[] {
+  return [...new Set(keys)].slice(-MAX_KEY_COUNT);
+}
+
+export function updateMemory(memory: StatementMemory, accepted: Finding[], dismissed: Finding[]): StatementMemory {
+  const acceptedKeys = new Set(accepted.map((finding) => finding.dismissalKey));
+  const debits = accepted.flatMap((finding) => finding.debits.slice(-1));
+  return {
+    dismissalKeys: keepNewestKeys([
+      ...memory.dismissalKeys.filter((key) => !acceptedKeys.has(key)),
+      ...dismissed.map((finding) => finding.dismissalKey),
+    ]),
+    accountPayeeKeys: keepNewestKeys([
+      ...memory.accountPayeeKeys,
+      ...debits.map(({ account, payee }) => getAccountPayeeKey(account, payee.key)),
+    ]),
+  };
+}
