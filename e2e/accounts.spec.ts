@@ -122,7 +122,7 @@ test('hides an open sheet behind the app lock, and brings back what was typed', 
   await page.evaluate(() => (window.foreduePlatform.deviceLock.isAuthenticationSuccessful = false));
   await leaveAndReturn(page);
   await expect(page.getByRole('heading')).toHaveText(['Foredue is locked']);
-  await expect(page.getByLabel('Your name', { exact: true })).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Your name' })).toBeHidden();
 
   await page.evaluate(() => (window.foreduePlatform.deviceLock.isAuthenticationSuccessful = true));
   await pressButton(page, 'Unlock');

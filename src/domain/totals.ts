@@ -1,5 +1,5 @@
 import { MONTHS_PER_YEAR } from './dates';
-import type { Category, IsoDate, ItemFields } from './item';
+import type { IsoDate, ItemFields } from './item';
 import { compareCurrencies } from './money';
 import { isPaused } from './pauses';
 import { getPrice } from './prices';
@@ -13,10 +13,6 @@ export interface Cost {
 
 export interface CurrencyTotal extends Cost {
   currency: string;
-}
-
-export interface CategoryTotal extends Cost {
-  category: Category;
 }
 
 type CycleFields = Pick<ItemFields, 'kind' | 'cycle' | 'cycleInterval' | 'billingMonths'>;
@@ -61,45 +57,23 @@ function roundSum(sum: YearlySum): Cost {
   };
 }
 
-/** Sums the items that count on `today` into one cost per key. An item whose key is null is left out. */
-function sumCostsByKey<Key>(
-  items: readonly ItemFields[],
-  today: IsoDate,
-  getKey: (item: ItemFields) => Key | null,
-): [Key, Cost][] {
-  const sums = new Map<Key, YearlySum>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (key === null || !countsInTotals(item, today)) continue;
-    const price = getPrice(item, today);
-    const numerator = price && getYearlyNumerator(item, price.amountMinor);
-    if (numerator === null) continue;
-    const sum: YearlySum = sums.get(key) ?? new Map();
-    sums.set(key, sum.set(item.cycleInterval, (sum.get(item.cycleInterval) ?? 0n) + numerator));
-  }
-  return [...sums].map(([key, sum]) => [key, roundSum(sum)]);
-}
-
 /** Returns one total for each currency that has a recurring cost: `defaultCurrency` first, then alphabetically. */
 export function calculateTotals(
   items: readonly ItemFields[],
   today: IsoDate,
   defaultCurrency?: string,
 ): CurrencyTotal[] {
-  return sumCostsByKey(items, today, (item) => item.currency)
-    .map(([currency, cost]) => ({ currency, ...cost }))
+  const sums = new Map<string, YearlySum>();
+  for (const item of items) {
+    const price = countsInTotals(item, today) ? getPrice(item, today) : null;
+    const numerator = price && getYearlyNumerator(item, price.amountMinor);
+    if (price === null || numerator === null) continue;
+    const sum: YearlySum = sums.get(price.currency) ?? new Map();
+    sums.set(price.currency, sum.set(item.cycleInterval, (sum.get(item.cycleInterval) ?? 0n) + numerator));
+  }
+  return [...sums]
+    .map(([currency, sum]) => ({ currency, ...roundSum(sum) }))
     .sort((first, second) => compareCurrencies(first.currency, second.currency, defaultCurrency));
-}
-
-/** Returns the cost of each category in `currency`, highest first. */
-export function calculateCategoryTotals(
-  items: readonly ItemFields[],
-  today: IsoDate,
-  currency: string,
-): CategoryTotal[] {
-  return sumCostsByKey(items, today, (item) => (item.currency === currency ? item.category : null))
-    .map(([category, cost]) => ({ category, ...cost }))
-    .sort((first, second) => second.yearlyMinor - first.yearlyMinor);
 }
 
 /** Returns what `amountMinor` per charge adds up to in a year, or null for an item without a cycle. */
@@ -112,4 +86,11 @@ export function getYearlyAmount(item: CycleFields, amountMinor: number): number 
 export function getYearlyCost(item: ItemFields, date: IsoDate): number | null {
   const price = getPrice(item, date);
   return price && getYearlyAmount(item, price.amountMinor);
+}
+
+/** Returns `getYearlyCost` with its fraction of a minor unit, for a caller that rounds several costs together. */
+export function getUnroundedYearlyCost(item: ItemFields, date: IsoDate): number | null {
+  const price = getPrice(item, date);
+  const numerator = price && getYearlyNumerator(item, price.amountMinor);
+  return numerator === null ? null : Number(numerator) / item.cycleInterval;
 }

@@ -49,9 +49,9 @@ test('groups the digits of a count', () => {
 });
 
 test('does not expand a placeholder inside a value', () => {
-  const text = buildLocalizer('en-GB').t('items.dashboard.otherCurrency', { monthly: '%{yearly} $&', yearly: '12' });
+  const text = buildLocalizer('en-GB').t('dashboard.showCurrency', { currency: '%{totals} $&', totals: '12' });
 
-  expect(text).toBe('%{yearly} $& a month · 12 a year');
+  expect(text).toBe('Show totals in %{totals} $&: 12');
 });
 
 test.each([

@@ -13,6 +13,9 @@ const DATE_FORMATS = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Thursday, 7 January */
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thu 7 Jan */
+  shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
+  year: { year: 'numeric' },
   month: { month: 'long' },
   monthNarrow: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },
@@ -34,6 +37,8 @@ export interface Localizer extends LocalizerOptions {
   /** `ratio` 0.25 gives 25%. */
   formatPercent: (ratio: number) => string;
   formatMoney: (amountMinor: number, currency: string) => string;
+  /** Formats a difference, with a plus sign for an increase. */
+  formatMoneyChange: (amountMinor: number, currency: string) => string;
   /** Returns an empty string where the platform has no name for `currency`. */
   getCurrencyName: (currency: string) => string;
   formatDate: (date: IsoDate, style?: DateStyle) => string;
@@ -70,6 +75,8 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
     });
   });
   const formatNumber = (value: number): string => numberFormat.format(value);
+  const formatMoney = (amountMinor: number, currency: string): string =>
+    getMoneyFormat(currency).format(amountMinor / 10 ** getCurrencyDigits(currency));
   const t = createTranslator(language, formatNumber);
 
   return {
@@ -77,8 +84,8 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
     t,
     formatNumber,
     formatPercent: (ratio) => percentFormat.format(ratio),
-    formatMoney: (amountMinor, currency) =>
-      getMoneyFormat(currency).format(amountMinor / 10 ** getCurrencyDigits(currency)),
+    formatMoney,
+    formatMoneyChange: (amountMinor, currency) => `${amountMinor > 0 ? '+' : ''}${formatMoney(amountMinor, currency)}`,
     // Hermes has no Intl.DisplayNames, so the name is a formatted amount without its number.
     getCurrencyName: (currency) =>
       (1)

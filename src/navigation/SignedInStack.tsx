@@ -9,6 +9,7 @@ import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { DevicesScreen } from '@/screens/account/DevicesScreen';
 import { PdfViewerScreen } from '@/screens/attachments/PdfViewerScreen';
 import { FamilyScreen } from '@/screens/family/FamilyScreen';
+import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { ItemDetailScreen } from '@/screens/item-detail/ItemDetailScreen';
 import { ItemEditorScreen } from '@/screens/item-editor/ItemEditorScreen';
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
@@ -41,6 +42,7 @@ export function SignedInStack(): ReactElement {
         <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Scanner" component={ScannerScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
+        <Stack.Screen name="Insights" component={InsightsScreen} />
         <Stack.Screen name="TripCheck" component={TripCheckScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -9,7 +9,8 @@ import type { SubjectKind } from '@/domain/subjects';
 import type { ItemSuggestion } from '@/domain/suggestions';
 
 export type TabParamList = {
-  Dashboard: undefined;
+  /** A new `scrollResetKey` scrolls to the top. */
+  Dashboard: { scrollResetKey: number } | undefined;
   Items: { filter: Partial<ItemFilter> } | undefined;
   Calendar: undefined;
   Settings: undefined;
@@ -29,6 +30,7 @@ export type StackParamList = {
   /** Without `itemId` it hands its PDF to a new editor, or with `returnsToEditor` to the one that opened it. */
   Scanner: { itemId?: string; returnsToEditor?: boolean } | undefined;
   PdfViewer: { itemId: string; attachmentKey: string };
+  Insights: { currency: string };
   TripCheck: undefined;
   GettingStarted: undefined;
   StarterPrices: { suggestions: ItemSuggestion[] };

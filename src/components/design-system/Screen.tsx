@@ -80,7 +80,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </View>
         <Row gap="sm" style={styles.trailing}>
           {trailing}
-          {onMore && <IconButton icon="dots-horizontal" label={t('common.more')} onPress={onMore} />}
+          {onMore && <IconButton icon="dots-horizontal" label={t('common.moreActions')} onPress={onMore} />}
         </Row>
       </Row>
       {scroll ? (

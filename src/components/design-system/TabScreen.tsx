@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { RefreshControl, type RefreshControlProps, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,6 +42,8 @@ interface TabScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** False when the content scrolls by itself; it then has no padding and uses `useTabBarClearance`. */
   scroll?: boolean;
+  /** The content returns to its top when this changes. */
+  scrollResetKey?: number;
   children: ReactNode;
 }
 
@@ -52,6 +54,7 @@ export function TabScreen({
   trailing,
   onRefresh,
   scroll = true,
+  scrollResetKey,
   children,
 }: TabScreenProps): ReactElement {
   const styles = useStyles();
@@ -60,6 +63,9 @@ export function TabScreen({
   const refreshControl = useRefreshControl(onRefresh);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

@@ -22,7 +22,7 @@ export interface Milestone {
 const MAX_COUNTDOWN_DAYS = 60;
 
 /** Leaves out the year when it is the current one. */
-function formatRowDate({ formatDate }: Localizer, date: IsoDate, today: IsoDate): string {
+export function formatRowDate({ formatDate }: Localizer, date: IsoDate, today: IsoDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
 }
 

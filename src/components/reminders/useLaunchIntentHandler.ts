@@ -43,7 +43,11 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
       case 'scanDocument':
         return navigation.dispatch(StackActions.push('Scanner'));
       case 'expiringSoon':
-        return navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true });
+        return navigation.navigate(
+          'Tabs',
+          { screen: 'Dashboard', params: { scrollResetKey: Date.now() } },
+          { pop: true },
+        );
       default:
         return handleReminderIntent(intent);
     }

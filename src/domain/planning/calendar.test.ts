@@ -1,80 +1,80 @@
-import type { Item } from '../item';
-import { buildCharge } from '../chargePatches';
 import { buildDocument, buildItem } from '../testing/buildItem';
-import { buildCalendarMonth, type CalendarEntry, listMonthWeeks } from './calendar';
+import { buildPaidCharge } from '../testing/buildPaidCharge';
+import { buildCalendarMonth, listMonthWeeks } from './calendar';
 
 const TODAY = '2027-02-10';
 
-function listEntries(items: Item[], month = '2027-02'): CalendarEntry[] {
-  return [...buildCalendarMonth(items, TODAY, month, 'EUR').entriesByDate.values()].flat();
+function listEntries(item, month = '2027-02') {
+  return buildCalendarMonth([item], TODAY, month, 'EUR').entries.map(
+    ({ event, state }) => `${event.date} ${event.type} ${state}`,
+  );
 }
 
 describe('buildCalendarMonth', () => {
   test('lists every repeat in the month', () => {
-    const entries = listEntries([buildItem({ cycle: 'weekly' })], '2027-04');
-
-    expect(entries.map(({ date }) => date)).toEqual(['2027-04-05', '2027-04-12', '2027-04-19', '2027-04-26']);
-  });
-
-  test('lists an expiry without a price', () => {
-    expect(listEntries([buildDocument()])).toMatchObject([{ date: '2027-02-15', reason: 'due', price: null }]);
-  });
-
-  test('lists a cancellation deadline', () => {
-    const item = buildItem({
-      nextDate: '2027-03-01',
-      noticePeriodCount: 3,
-      noticePeriodUnit: 'month',
-      termEndDate: '2027-05-31',
-    });
-
-    expect(listEntries([item])).toMatchObject([{ date: '2027-02-28', reason: 'cancellationDeadline', price: null }]);
-  });
-
-  test('lists the end of a trial, and no charge inside it', () => {
-    expect(listEntries([buildItem({ trialEndDate: '2027-02-20' })])).toMatchObject([
-      { date: '2027-02-20', reason: 'trialEnd' },
+    expect(listEntries(buildItem({ cycle: 'weekly' }))).toEqual([
+      '2027-02-15 charge upcoming',
+      '2027-02-22 charge upcoming',
     ]);
   });
 
-  test('marks a past manual payment as overdue', () => {
-    expect(listEntries([buildItem({ nextDate: '2027-02-05' })])).toMatchObject([{ state: 'overdue' }]);
+  test.each([
+    ['an expiry', buildDocument(), '2027-02-15 expiry upcoming'],
+    ['an expiry that has passed', buildDocument({ nextDate: '2027-02-05' }), '2027-02-05 expiry overdue'],
+    [
+      'a cancellation deadline',
+      buildItem({ nextDate: '2027-03-01', noticePeriodCount: 3, noticePeriodUnit: 'month', termEndDate: '2027-05-31' }),
+      '2027-02-28 deadline upcoming',
+    ],
+    [
+      'a term without a notice period',
+      buildItem({ nextDate: '2027-03-01', termEndDate: '2027-02-28' }),
+      '2027-02-28 termEnd upcoming',
+    ],
+    [
+      'the end of a trial and no charge inside it',
+      buildItem({ trialEndDate: '2027-02-20' }),
+      '2027-02-20 trialEnd upcoming',
+    ],
+    ['a past manual payment', buildItem({ nextDate: '2027-02-05' }), '2027-02-05 charge overdue'],
+    ['a past automatic charge', buildItem({ nextDate: '2027-02-05', autoRenew: true }), '2027-02-05 charge paid'],
+    [
+      'a payment made in advance',
+      buildItem({ charges: { '2027-02-15': buildPaidCharge() } }),
+      '2027-02-15 charge paid',
+    ],
+  ])('lists %s', (_title, item, expectedEntry) => {
+    expect(listEntries(item)).toEqual([expectedEntry]);
   });
 
-  test('marks a past automatic charge as settled', () => {
-    expect(listEntries([buildItem({ nextDate: '2027-02-05', autoRenew: true })])).toMatchObject([{ state: 'settled' }]);
+  test("starts the current month with last month's overdue charge", () => {
+    expect(listEntries(buildItem({ nextDate: '2027-01-28' }))).toEqual([
+      '2027-01-28 charge overdue',
+      '2027-02-28 charge upcoming',
+    ]);
   });
 
-  test('keeps a payment that was marked renewed, as settled', () => {
-    const item = buildItem({ nextDate: '2027-03-15', changeHistory: [buildDateChange('2027-02-15', '2027-03-15')] });
-
-    expect(listEntries([item])).toMatchObject([{ date: '2027-02-15', state: 'settled' }]);
-  });
-
-  test('lists a payment once after its renewal was undone', () => {
-    const changeHistory = [buildDateChange('2027-02-15', '2027-03-15'), buildDateChange('2027-03-15', '2027-02-15')];
-
-    expect(listEntries([buildItem({ changeHistory })])).toMatchObject([{ date: '2027-02-15', state: 'upcoming' }]);
-  });
-
-  test('shows a past charge at the price of its time', () => {
-    const item = buildItem({ nextDate: '2026-11-15', autoRenew: true, changeHistory: [buildPriceChange(800, 1000)] });
-
-    expect(listEntries([item], '2026-12')[0]?.price).toEqual({ amountMinor: 800, currency: 'EUR' });
+  test('carries no overdue charge into a later month', () => {
+    expect(listEntries(buildItem({ nextDate: '2027-01-28' }), '2027-03')).toEqual(['2027-03-28 charge upcoming']);
   });
 
   test('puts what needs action first within a day', () => {
-    const items = [buildItem({ name: 'Automatic', autoRenew: true }), buildDocument()];
+    const { entries } = buildCalendarMonth(
+      [buildItem({ name: 'Automatic', autoRenew: true }), buildDocument()],
+      TODAY,
+      '2027-02',
+      'EUR',
+    );
 
-    expect(listEntries(items).map(({ item }) => item.name)).toEqual(['Passport', 'Automatic']);
+    expect(entries.map(({ item }) => item.name)).toEqual(['Passport', 'Automatic']);
   });
 
-  test('totals each currency, with what is still outstanding', () => {
+  test('totals what is paid and what is to pay in each currency', () => {
     const items = [buildItem({ currency: 'CZK' }), buildItem(), buildItem({ nextDate: '2027-02-05', autoRenew: true })];
 
     expect(buildCalendarMonth(items, TODAY, '2027-02', 'EUR').totals).toEqual([
-      { currency: 'EUR', totalMinor: 2000, outstandingMinor: 1000 },
-      { currency: 'CZK', totalMinor: 1000, outstandingMinor: 1000 },
+      { currency: 'EUR', paidMinor: 1000, toPayMinor: 1000 },
+      { currency: 'CZK', paidMinor: 0, toPayMinor: 1000 },
     ]);
   });
 });

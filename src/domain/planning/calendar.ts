@@ -1,71 +1,74 @@
-import { getChargeState, isSettled } from '../charges';
+import { type ChargeState, getChargeState, isSettled, listOutstandingCharges } from '../charges';
 import {
   addDays,
+  compareDates,
   type DateRange,
   DAYS_PER_WEEK,
   getDayOfMonth,
   getDayOfWeek,
   getMonthRange,
+  isInRange,
   type IsoMonth,
 } from '../dates';
-import { listItemEvents } from '../events';
-import type { DateReason } from '../expiringSoon';
+import { type ItemEvent, listItemEvents } from '../events';
+import { groupBy } from '../groupBy';
 import type { IsoDate, Item } from '../item';
-import { compareCurrencies, type Money } from '../money';
+import { compareCurrencies } from '../money';
 import { isAutoRenewing } from '../recurrence';
 
 export interface CalendarEntry {
   item: Item;
-  date: IsoDate;
-  reason: DateReason;
-  /** `settled` is an automatic charge in the past, or a date that the user has marked renewed. */
-  state: 'overdue' | 'upcoming' | 'settled';
-  /** The charge on this date; null for deadlines, trial ends and items without an amount. */
-  price: Money | null;
+  event: ItemEvent;
+  /** An event other than a charge is `upcoming`, or `overdue` for an expiry that has passed. */
+  state: ChargeState;
 }
 
 export interface MonthTotal {
   currency: string;
-  totalMinor: number;
-  outstandingMinor: number;
+  paidMinor: number;
+  toPayMinor: number;
 }
 
 export interface CalendarMonth {
-  /** Only days with an entry have a key. Within a day, what needs action comes first. */
+  /** By date; within a day, what needs action comes first. The current month starts with earlier overdue charges. */
+  entries: CalendarEntry[];
   entriesByDate: Map<IsoDate, CalendarEntry[]>;
   totals: MonthTotal[];
 }
 
-export function listCalendarEntries(item: Item, today: IsoDate, range: DateRange): CalendarEntry[] {
-  return listItemEvents(item, range).flatMap((event): CalendarEntry[] => {
-    const { type, date } = event;
-    const openState = date < today ? 'overdue' : 'upcoming';
-    if (event.type === 'charge') {
-      const state = isSettled(getChargeState(item, event, today)) ? 'settled' : openState;
-      return [{ item, date, reason: 'due', state, price: event.amount }];
-    }
-    if (type === 'expiry') return [{ item, date, reason: 'due', state: openState, price: null }];
-    if (date < today || (type !== 'deadline' && type !== 'trialEnd')) return [];
-    return [
-      { item, date, reason: type === 'deadline' ? 'cancellationDeadline' : type, state: 'upcoming', price: null },
-    ];
-  });
+function listEntries(item: Item, today: IsoDate, range: DateRange): CalendarEntry[] {
+  const entries: CalendarEntry[] = [];
+  for (const event of listItemEvents(item, range)) {
+    if (event.type === 'charge') entries.push({ item, event, state: getChargeState(item, event, today) });
+    else if (event.date >= today) entries.push({ item, event, state: 'upcoming' });
+    else if (event.type === 'expiry') entries.push({ item, event, state: 'overdue' });
+  }
+  return entries;
 }
 
-function getUrgencyRank({ item, reason, state }: CalendarEntry): number {
-  if (state === 'settled') return 3;
-  if (reason !== 'due') return 0;
+function listOverdueEntries(item: Item, today: IsoDate, to: IsoDate): CalendarEntry[] {
+  return listOutstandingCharges(item, today, to).map((event) => ({ item, event, state: 'overdue' }));
+}
+
+function getUrgencyRank({ item, event, state }: CalendarEntry): number {
+  if (isSettled(state)) return 3;
+  if (event.type === 'priceChange' || event.type === 'pauseEnd') return 2;
+  if (event.type !== 'charge') return 0;
   return isAutoRenewing(item) ? 2 : 1;
+}
+
+function compareEntries(first: CalendarEntry, second: CalendarEntry): number {
+  return compareDates(first.event.date, second.event.date) || getUrgencyRank(first) - getUrgencyRank(second);
 }
 
 function sumByCurrency(entries: readonly CalendarEntry[], defaultCurrency: string): MonthTotal[] {
   const totals = new Map<string, MonthTotal>();
-  for (const { price, state } of entries) {
-    if (price === null) continue;
-    const total = totals.get(price.currency) ?? { currency: price.currency, totalMinor: 0, outstandingMinor: 0 };
-    total.totalMinor += price.amountMinor;
-    if (state !== 'settled') total.outstandingMinor += price.amountMinor;
-    totals.set(price.currency, total);
+  for (const { event, state } of entries) {
+    if (event.type !== 'charge' || event.amount === null) continue;
+    const { currency, amountMinor } = event.amount;
+    const total = totals.get(currency) ?? { currency, paidMinor: 0, toPayMinor: 0 };
+    total[isSettled(state) ? 'paidMinor' : 'toPayMinor'] += amountMinor;
+    totals.set(currency, total);
   }
   return [...totals.values()].sort((first, second) =>
     compareCurrencies(first.currency, second.currency, defaultCurrency),
@@ -79,18 +82,16 @@ export function buildCalendarMonth(
   defaultCurrency: string,
 ): CalendarMonth {
   const range = getMonthRange(month);
-  const entries = items.flatMap((item) => listCalendarEntries(item, today, range));
-
-  const entriesByDate = new Map<IsoDate, CalendarEntry[]>();
-  for (const entry of entries) {
-    const dayEntries = entriesByDate.get(entry.date) ?? [];
-    dayEntries.push(entry);
-    entriesByDate.set(entry.date, dayEntries);
-  }
-  for (const dayEntries of entriesByDate.values()) {
-    dayEntries.sort((first, second) => getUrgencyRank(first) - getUrgencyRank(second));
-  }
-  return { entriesByDate, totals: sumByCurrency(entries, defaultCurrency) };
+  const previousMonthEnd = addDays(range.from, -1);
+  const overdueEntries = isInRange(today, range)
+    ? items.flatMap((item) => listOverdueEntries(item, today, previousMonthEnd))
+    : [];
+  const entries = overdueEntries.concat(items.flatMap((item) => listEntries(item, today, range))).sort(compareEntries);
+  return {
+    entries,
+    entriesByDate: groupBy(entries, ({ event }) => event.date),
+    totals: sumByCurrency(entries, defaultCurrency),
+  };
 }
 
 /** Returns the grid's rows of seven dates, padded with adjacent months' days. `firstWeekday` is 0 for Sunday. */

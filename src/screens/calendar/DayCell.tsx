@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '@/components/design-system';
+import { ItemMark } from '@/components/items/ItemMark';
 import { getDayOfMonth } from '@/domain/dates';
 import type { IsoDate } from '@/domain/item';
 import type { CalendarEntry } from '@/domain/planning/calendar';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { CATEGORY_STYLES, createStyles, radii, sizes, useTheme } from '@/theme';
+import { createStyles, radii, sizes, useTheme } from '@/theme';
+
+import { describeEntryBadge } from './describeEntry';
 
 interface DayCellProps {
   date: IsoDate;
@@ -16,20 +19,23 @@ interface DayCellProps {
   onPress: () => void;
 }
 
-const MAX_MARKER_COUNT = 3;
-const MARKER_ICON_SIZE = 11;
+const MAX_MARK_COUNT = 2;
+const MARK_SIZE = 19;
+/** A larger count would not fit beside a mark. */
+const MAX_OVERFLOW_COUNT = 99;
 
 export function DayCell({ date, entries, isToday, isSelected, onPress }: DayCellProps): ReactElement {
   const styles = useStyles();
-  const { t, formatDate, formatNumber } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatDate, formatNumber } = localizer;
+  const markedEntries = entries.slice(0, entries.length > MAX_MARK_COUNT ? MAX_MARK_COUNT - 1 : MAX_MARK_COUNT);
+  const overflowCount = entries.length - markedEntries.length;
   const label = [
     formatDate(date, 'weekdayDayMonth'),
     isToday && t('common.today'),
-    entries.length > 0 && t('common.itemCount', { count: entries.length }),
-    entries.some(({ state }) => state === 'overdue') && t('common.statuses.overdue'),
-    entries.some(({ reason }) => reason === 'cancellationDeadline') && t('planning.entry.cancellationDeadline'),
+    ...markedEntries.flatMap((entry) => [entry.item.name, describeEntryBadge(localizer, entry)?.label]),
+    overflowCount > 0 && t('calendar.moreEntries', { count: overflowCount }),
   ];
-  const unselectedColor = isToday ? 'primary' : 'heading';
 
   return (
     <Touchable
@@ -41,52 +47,66 @@ export function DayCell({ date, entries, isToday, isSelected, onPress }: DayCell
     >
       <View style={[styles.cell, isToday && styles.todayCell, isSelected && styles.selectedCell]}>
         <Text
-          variant={isToday || isSelected ? 'bodyBold' : 'bodyMedium'}
-          color={isSelected ? 'onPrimary' : unselectedColor}
+          variant={isToday || isSelected ? 'smallBold' : 'smallMedium'}
+          color={isToday ? 'onPrimary' : 'heading'}
           maxFontSizeMultiplier={1.4}
         >
           {formatNumber(getDayOfMonth(date))}
         </Text>
-        <Row style={styles.markers}>
-          {entries.slice(0, MAX_MARKER_COUNT).map((entry, index) => (
-            <EntryMarker key={index} entry={entry} isSelected={isSelected} />
+        <Row style={styles.marks}>
+          {markedEntries.map((entry, index) => (
+            <EntryMark key={index} entry={entry} />
           ))}
+          {overflowCount > 0 && (
+            <Text
+              variant="labelBold"
+              color={isToday ? 'onPrimary' : 'muted'}
+              allowFontScaling={false}
+              style={styles.overflow}
+            >
+              {`+${formatNumber(Math.min(MAX_OVERFLOW_COUNT, overflowCount))}`}
+            </Text>
+          )}
         </Row>
       </View>
     </Touchable>
   );
 }
 
-/** A dot in the category's colour, hollow once settled. What needs attention has an icon, not just another colour. */
-function EntryMarker({ entry, isSelected }: { entry: CalendarEntry; isSelected: boolean }): ReactElement {
+/** The item's mark, or the badge's icon for an entry that needs a person. */
+function EntryMark({ entry }: { entry: CalendarEntry }): ReactElement {
   const styles = useStyles();
-  const { colors, tints } = useTheme();
-  if (entry.state === 'overdue') {
-    return <Icon name="alert-circle" size={MARKER_ICON_SIZE} color={isSelected ? 'onPrimary' : 'danger'} />;
-  }
-  if (entry.reason !== 'due') {
-    return (
-      <Icon name="clock-outline" size={MARKER_ICON_SIZE} color="onPrimary" tint={isSelected ? undefined : 'amber'} />
-    );
-  }
-  const color = isSelected ? colors.onPrimary : tints[CATEGORY_STYLES[entry.item.category].tint].accent;
-  return <View style={[styles.dot, { borderColor: color }, entry.state !== 'settled' && { backgroundColor: color }]} />;
+  const { tints } = useTheme();
+  const badge = describeEntryBadge(useLocalizer(), entry);
+  if (!badge || badge.tint === 'neutral') return <ItemMark item={entry.item} size={MARK_SIZE} />;
+  return (
+    <View style={[styles.badgeMark, { backgroundColor: tints[badge.tint].background }]}>
+      <Icon name={badge.icon} tint={badge.tint} size={14} />
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { flex: 1, alignItems: 'center', paddingVertical: 1 },
+  target: { flex: 1, alignItems: 'center' },
   cell: {
-    width: sizes.touchTarget - 2,
-    minHeight: sizes.touchTarget,
+    width: sizes.touchTarget + 1,
+    maxWidth: '100%',
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: 2,
+    paddingTop: 1,
+    paddingBottom: 4,
     borderRadius: radii.control,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  todayCell: { borderColor: colors.primary },
-  selectedCell: { backgroundColor: colors.primary, borderColor: colors.primary },
-  markers: { height: MARKER_ICON_SIZE, gap: 2 },
-  dot: { width: 6, height: 6, borderRadius: 3, borderWidth: 1 },
+  todayCell: { backgroundColor: colors.primary },
+  selectedCell: { borderColor: colors.heading },
+  marks: { height: MARK_SIZE, gap: 1 },
+  badgeMark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: MARK_SIZE * 0.3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  overflow: { fontSize: 10 },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { Card, IconButton, Row, Text } from '@/components/design-system';
+import { Card, Row, Text } from '@/components/design-system';
 import { DAYS_PER_WEEK, getMonth, type IsoMonth, shiftMonth } from '@/domain/dates';
 import type { IsoDate } from '@/domain/item';
 import { type CalendarMonth, listMonthWeeks } from '@/domain/planning/calendar';
@@ -10,12 +10,12 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, sizes, spacing } from '@/theme';
 
 import { DayCell } from './DayCell';
-import { formatMonthTitle } from './formatMonthTitle';
 import { MonthTotals } from './MonthTotals';
 
 interface MonthCardProps {
   calendarMonth: CalendarMonth;
-  selectedDate: IsoDate;
+  month: IsoMonth;
+  selectedDate: IsoDate | null;
   today: IsoDate;
   onSelectDate: (date: IsoDate) => void;
   onShowMonth: (month: IsoMonth) => void;
@@ -27,16 +27,15 @@ const SWIPE_DISTANCE = 48;
 
 export function MonthCard({
   calendarMonth,
+  month,
   selectedDate,
   today,
   onSelectDate,
   onShowMonth,
 }: MonthCardProps): ReactElement {
   const styles = useStyles();
-  const localizer = useLocalizer();
-  const { t, formatDate, firstWeekday } = localizer;
+  const { formatDate, firstWeekday } = useLocalizer();
   const { width } = useWindowDimensions();
-  const month = getMonth(selectedDate);
   const weeks = listMonthWeeks(month, firstWeekday);
 
   const swipeGesture = Gesture.Pan()
@@ -49,25 +48,6 @@ export function MonthCard({
 
   return (
     <Card style={[styles.card, width < MIN_INSET_LAYOUT_WIDTH && styles.fullWidthCard]}>
-      <Row justify="space-between">
-        <IconButton
-          variant="plain"
-          icon="chevron-left"
-          repeatable
-          label={t('planning.calendar.previousMonth')}
-          onPress={() => onShowMonth(shiftMonth(month, -1))}
-        />
-        <Text role="heading" aria-live="polite" variant="subheading" align="center">
-          {formatMonthTitle(localizer, month)}
-        </Text>
-        <IconButton
-          variant="plain"
-          icon="chevron-right"
-          repeatable
-          label={t('planning.calendar.nextMonth')}
-          onPress={() => onShowMonth(shiftMonth(month, 1))}
-        />
-      </Row>
       <Row aria-hidden style={styles.weekdays}>
         {weeks[0]?.map((date) => (
           <Text
@@ -112,6 +92,6 @@ export function MonthCard({
 const useStyles = createStyles(() => ({
   card: { padding: spacing.xs, gap: 0 },
   fullWidthCard: { marginHorizontal: -spacing.xl, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
-  weekdays: { paddingBottom: spacing.xs },
+  weekdays: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   column: { flex: 1 },
 }));

@@ -1,65 +1,41 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Column, Row, Text } from '@/components/design-system';
+import { Column, ProgressBar, Row, Text } from '@/components/design-system';
 import type { MonthTotal } from '@/domain/planning/calendar';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { createStyles, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
+/** One line for each currency. The bar shows the first, since amounts in different currencies do not add up. */
 export function MonthTotals({ totals }: { totals: readonly MonthTotal[] }): ReactElement {
-  const styles = useStyles();
   const { t, formatMoney } = useLocalizer();
-  const isPartlySettled = totals.some(({ totalMinor, outstandingMinor }) => outstandingMinor !== totalMinor);
-  const outstandingTotals = totals.filter(({ outstandingMinor }) => outstandingMinor > 0);
+  const [firstTotal] = totals;
+  if (!firstTotal) {
+    return (
+      <Text variant="small" color="muted" align="center" style={styles.totals}>
+        {t('calendar.noPayments')}
+      </Text>
+    );
+  }
 
   return (
-    <Column gap="xs" style={styles.panel}>
-      {totals.length === 0 ? (
-        <Text variant="small" color="muted" align="center">
-          {t('planning.calendar.noPayments')}
-        </Text>
-      ) : (
-        <TotalRow
-          label={t('planning.calendar.monthTotal')}
-          amounts={totals.map(({ totalMinor, currency }) => formatMoney(totalMinor, currency))}
-        />
-      )}
-      {isPartlySettled && outstandingTotals.length > 0 && (
-        <>
-          <View style={styles.divider} />
-          <TotalRow
-            label={t('planning.calendar.leftToPay')}
-            amounts={outstandingTotals.map(({ outstandingMinor, currency }) => formatMoney(outstandingMinor, currency))}
-          />
-        </>
-      )}
+    <Column gap="xs" style={styles.totals}>
+      <ProgressBar
+        tint="green"
+        label={t('calendar.paidShare')}
+        progress={firstTotal.paidMinor / (firstTotal.paidMinor + firstTotal.toPayMinor || 1)}
+      />
+      {totals.map(({ currency, paidMinor, toPayMinor }) => (
+        <Row key={currency} accessible wrap justify="space-between" style={styles.row}>
+          <Text variant="smallMedium">{t('calendar.paid', { amount: formatMoney(paidMinor, currency) })}</Text>
+          <Text variant="smallMedium">{t('calendar.toPay', { amount: formatMoney(toPayMinor, currency) })}</Text>
+        </Row>
+      ))}
     </Column>
   );
 }
 
-/** `amounts` holds one formatted amount per currency. */
-function TotalRow({ label, amounts }: { label: string; amounts: readonly string[] }): ReactElement {
-  const styles = useStyles();
-  return (
-    <Row accessible wrap align="flex-start" style={styles.row}>
-      <Text color="body">{label}</Text>
-      <Text variant="bodyBold" align="right" style={styles.amounts}>
-        {amounts.join('\n')}
-      </Text>
-    </Row>
-  );
-}
-
-const useStyles = createStyles(({ colors }) => ({
-  panel: {
-    margin: spacing.sm,
-    marginTop: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-    borderRadius: radii.control,
-    backgroundColor: colors.inset,
-  },
-  divider: { height: 1, marginVertical: spacing.xs, backgroundColor: colors.divider },
+const styles = StyleSheet.create({
+  totals: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   row: { columnGap: spacing.md },
-  amounts: { flexGrow: 1 },
-}));
+});

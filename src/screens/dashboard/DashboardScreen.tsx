@@ -6,8 +6,9 @@ import { Avatar, LoadErrorState, LoadingState, TabScreen, Touchable } from '@/co
 import { FamilyBanners } from '@/components/family/FamilyBanners';
 import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
 import { ReminderFailureBanner } from '@/components/reminders/ReminderFailureBanner';
+import { IncompleteItemsNotice } from '@/components/sync/IncompleteItemsNotice';
 import { SyncBanners } from '@/components/sync/SyncBanners';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useOptionalUser } from '@/hooks/account/useCurrentUser';
 import { useItems } from '@/hooks/items/useItems';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useLocalHour } from '@/hooks/useLocalHour';
@@ -22,30 +23,42 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-export function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>): ReactElement {
+export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard'>): ReactElement {
   const { t, formatDate } = useLocalizer();
-  const { displayName } = useCurrentUser();
-  const { synchronize, isFirstSyncRunning, lastSyncedAt } = useSyncStatus();
+  const user = useOptionalUser();
+  const { synchronize, hasAllItems } = useSyncStatus();
   const { data: items, isError, refetch } = useItems();
   const today = useToday();
   const hour = useLocalHour();
-  const [firstName = ''] = displayName.trim().split(/\s+/);
+  const [firstName] = user?.displayName.trim().split(/\s+/) ?? [];
 
   function renderContent(): ReactElement {
     if (isError) return <LoadErrorState onRetry={refetch} />;
-    if (!items || (items.length === 0 && isFirstSyncRunning)) return <LoadingState heroHeight={176} />;
-    return <DashboardContent items={items} today={today} hasAllItems={lastSyncedAt !== null} />;
+    if (!items) return <LoadingState heroHeight={132} />;
+    return (
+      <>
+        <IncompleteItemsNotice isEmpty={items.length === 0} />
+        {(hasAllItems || items.length > 0) && (
+          <DashboardContent items={items} today={today} hasAllItems={hasAllItems} />
+        )}
+      </>
+    );
   }
 
   return (
     <TabScreen
-      title={t(`items.dashboard.greeting.${getDayPeriod(hour)}`, { name: firstName })}
+      title={t(`dashboard.${firstName ? 'greeting' : 'anonymousGreeting'}.${getDayPeriod(hour)}`, {
+        name: firstName ?? '',
+      })}
       subtitle={formatDate(today, 'weekdayDayMonth')}
+      scrollResetKey={route.params?.scrollResetKey}
       onRefresh={synchronize}
       trailing={
-        <Touchable label={t('items.dashboard.account')} onPress={() => navigation.navigate('Account')}>
-          <Avatar name={displayName} />
-        </Touchable>
+        user && (
+          <Touchable label={t('dashboard.account')} onPress={() => navigation.navigate('Account')}>
+            <Avatar name={user.displayName} />
+          </Touchable>
+        )
       }
     >
       <SyncBanners />

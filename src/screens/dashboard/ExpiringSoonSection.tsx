@@ -3,52 +3,44 @@ import type { ReactElement } from 'react';
 import { ListCard, ListRow, Section } from '@/components/design-system';
 import { ItemRow } from '@/components/items/ItemRow';
 import { useOpenItem } from '@/components/items/useOpenItem';
-import type { ExpiringEntry } from '@/domain/expiringSoon';
-import type { IsoDate } from '@/domain/item';
+import type { IsoDate, Item } from '@/domain/item';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 interface ExpiringSoonSectionProps {
-  entries: ExpiringEntry[];
+  /** Most urgent first. */
+  items: Item[];
   today: IsoDate;
-  onSeeAll: () => void;
+  /** Absent when the list behind it would be empty. */
+  onSeeAll?: () => void;
 }
 
-/** Routine charges fill the card up to the first count; entries that need action extend it up to the second. */
-const MIN_ROW_COUNT = 5;
-const MAX_ROW_COUNT = 10;
+/** More rows would push the coming charges off the first screen. */
+const MAX_ROW_COUNT = 5;
 
-export function ExpiringSoonSection({ entries, today, onSeeAll }: ExpiringSoonSectionProps): ReactElement {
+export function ExpiringSoonSection({ items, today, onSeeAll }: ExpiringSoonSectionProps): ReactElement {
   const { t } = useLocalizer();
   const openItem = useOpenItem();
-  const shownEntries = entries
-    .slice(0, MAX_ROW_COUNT)
-    .filter((entry, index) => entry.needsAction || index < MIN_ROW_COUNT);
-  const hiddenCount = entries.length - shownEntries.length;
+  const visibleItems = items.length > MAX_ROW_COUNT ? items.slice(0, MAX_ROW_COUNT - 1) : items;
+  const hiddenCount = items.length - visibleItems.length;
 
   return (
     <Section
-      title={t('items.dashboard.expiringSoon')}
-      action={entries.length > 0 ? { label: t('items.dashboard.seeAll'), onPress: onSeeAll } : undefined}
+      title={t('dashboard.expiringSoon')}
+      action={onSeeAll && { label: t('dashboard.seeAll'), onPress: onSeeAll }}
     >
       <ListCard>
-        {entries.length === 0 && (
+        {items.length === 0 && (
           <ListRow
             icon="check-circle-outline"
             tint="green"
-            title={t('items.dashboard.nothingDueTitle')}
-            subtitle={t('items.dashboard.nothingDueMessage')}
+            title={t('dashboard.nothingDueTitle')}
+            subtitle={t('dashboard.nothingDueMessage')}
           />
         )}
-        {shownEntries.map(({ item, reason, date }) => (
-          <ItemRow
-            key={item.id}
-            item={item}
-            today={today}
-            milestone={reason === 'due' ? undefined : { reason, date }}
-            onPress={openItem}
-          />
+        {visibleItems.map((item) => (
+          <ItemRow key={item.id} item={item} today={today} onPress={openItem} />
         ))}
-        {hiddenCount > 0 && <ListRow title={t('items.dashboard.moreDue', { count: hiddenCount })} onPress={onSeeAll} />}
+        {hiddenCount > 0 && <ListRow title={t('dashboard.moreItems', { count: hiddenCount })} onPress={onSeeAll} />}
       </ListCard>
     </Section>
   );

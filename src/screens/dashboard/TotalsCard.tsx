@@ -1,98 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Column, FittedFigure, GradientCard, Icon, Row, Text, Touchable } from '@/components/design-system';
 import type { DashboardTotal } from '@/domain/dashboardTotals';
-import type { Localizer } from '@/i18n/localizer';
+import type { IsoDate, Item } from '@/domain/item';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { createStyles, radii, sizes, spacing } from '@/theme';
+import { createStyles, sizes, spacing } from '@/theme';
+
+import { TrendBars } from './TrendBars';
 
 interface TotalsCardProps {
+  items: Item[];
+  today: IsoDate;
   total: DashboardTotal;
-  leftToPayMinor: number | null;
   otherTotals: DashboardTotal[];
   onSelectCurrency: (currency: string) => void;
 }
 
-function describeTotal({ t, formatMoney }: Localizer, total: DashboardTotal): string {
-  const { currency, monthlyMinor, yearlyMinor, leftToPayMinor } = total;
-  if (yearlyMinor === 0) return `${t('items.dashboard.leftToPay')} · ${formatMoney(leftToPayMinor, currency)}`;
-  return t('items.dashboard.otherCurrency', {
-    monthly: formatMoney(monthlyMinor, currency),
-    yearly: formatMoney(yearlyMinor, currency),
-  });
-}
+/** The bars' share of the window's width. */
+const TREND_WIDTH_RATIO = 0.27;
 
-export function TotalsCard({ total, leftToPayMinor, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
+export function TotalsCard({ items, today, total, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
   const styles = useStyles();
-  const localizer = useLocalizer();
-  const { t, formatMoney } = localizer;
+  const navigation = useNavigation();
+  const { t, formatMoney } = useLocalizer();
+  const trendWidth = useWindowDimensions().width * TREND_WIDTH_RATIO;
+  const { currency } = total;
+  const monthlyTotal = formatMoney(total.monthlyMinor, currency);
+  const openInsights = (): void => navigation.navigate('Insights', { currency });
 
   return (
-    <GradientCard>
-      <Column accessible testID="monthly-total">
-        <Text variant="overline" color="onGradientMuted">
-          {t('items.dashboard.monthlyTotal')}
-        </Text>
-        <FittedFigure variant="display" color="onGradient">
-          {formatMoney(total.monthlyMinor, total.currency)}
-        </FittedFigure>
-      </Column>
-      <Column gap="sm">
-        <Row wrap gap="sm" align="stretch">
-          <Figure
-            testID="yearly-total"
-            label={t('items.dashboard.yearlyTotal')}
-            value={formatMoney(total.yearlyMinor, total.currency)}
-          />
-          {leftToPayMinor !== null && (
-            <Figure label={t('items.dashboard.leftToPay')} value={formatMoney(leftToPayMinor, total.currency)} />
-          )}
+    <GradientCard style={styles.card}>
+      <Touchable
+        label={[t('dashboard.monthlyTotal'), t('dashboard.average'), monthlyTotal].join(', ')}
+        onPress={openInsights}
+        style={styles.summary}
+      >
+        <Row wrap style={styles.labels}>
+          <Text variant="overline" color="onGradientMuted">
+            {t('dashboard.monthlyTotal')}
+          </Text>
+          <Text variant="label" color="onGradientMuted">
+            {t('dashboard.average')}
+          </Text>
         </Row>
-        {otherTotals.map((otherTotal) => {
-          const { currency } = otherTotal;
-          const totals = describeTotal(localizer, otherTotal);
-          return (
-            <Touchable
-              key={currency}
-              label={t('items.dashboard.showCurrency', { currency, totals })}
-              onPress={() => onSelectCurrency(currency)}
-              style={[styles.panel, styles.currencyRow]}
-            >
-              <Text variant="label" color="onGradient" style={styles.currencyText}>
-                {totals}
-              </Text>
-              <Icon name="swap-horizontal" size={18} color="onGradientMuted" />
-            </Touchable>
-          );
-        })}
-      </Column>
+        <Row gap="sm" justify="space-between">
+          <Column testID="monthly-total">
+            <FittedFigure variant="display" color="onGradient" reservedWidth={trendWidth + spacing.sm}>
+              {monthlyTotal}
+            </FittedFigure>
+          </Column>
+          <TrendBars items={items} today={today} total={total} width={trendWidth} />
+        </Row>
+      </Touchable>
+      <Row wrap style={styles.footer}>
+        <Text testID="yearly-total" variant="smallBold" color="onGradient" style={styles.yearlyTotal}>
+          {t('dashboard.yearlyTotal', { amount: formatMoney(total.yearlyMinor, currency) })}
+        </Text>
+        {otherTotals.map((otherTotal) => (
+          <CurrencyButton
+            key={otherTotal.currency}
+            total={otherTotal}
+            onPress={() => onSelectCurrency(otherTotal.currency)}
+          />
+        ))}
+        <Touchable label={t('insights.title')} onPress={openInsights} style={[styles.button, styles.insightsButton]}>
+          <Text variant="smallBold" color="onGradient">
+            {t('insights.title')}
+          </Text>
+          <Icon name="chevron-right" size={18} color="onGradient" />
+        </Touchable>
+      </Row>
     </GradientCard>
   );
 }
 
-function Figure({ label, value, testID }: { label: string; value: string; testID?: string }): ReactElement {
+/** Shows another currency's yearly total, or what is left to pay in one that has only one-time charges. */
+function CurrencyButton({ total, onPress }: { total: DashboardTotal; onPress: () => void }): ReactElement {
   const styles = useStyles();
+  const { t, formatMoney } = useLocalizer();
+  const { currency, yearlyMinor, leftToPayMinor } = total;
+  const amount = formatMoney(yearlyMinor || leftToPayMinor, currency);
+  const description = t(yearlyMinor ? 'dashboard.yearlyTotal' : 'dashboard.leftThisMonth', { amount });
   return (
-    <Column accessible testID={testID} justify="space-between" style={[styles.panel, styles.figure]}>
-      <Text variant="label" color="onGradientMuted">
-        {label}
+    <Touchable
+      label={t('dashboard.showCurrency', { currency, totals: description })}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Text variant="small" color="onGradientMuted" style={styles.currencyText}>
+        {`+ ${yearlyMinor ? amount : description}`}
       </Text>
-      <Text variant="bodyBold" color="onGradient">
-        {value}
-      </Text>
-    </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { paddingHorizontal: spacing.md, borderRadius: radii.card, backgroundColor: colors.gradientPanel },
-  figure: { flexGrow: 1, maxWidth: '100%', paddingVertical: 10, gap: 2 },
-  currencyRow: {
+  card: { gap: 0, paddingTop: spacing.lg, paddingBottom: 2 },
+  summary: { paddingBottom: spacing.sm },
+  labels: { columnGap: 6 },
+  footer: { columnGap: spacing.sm, borderTopWidth: 1, borderTopColor: colors.gradientPanel },
+  yearlyTotal: { paddingVertical: spacing.md },
+  button: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
   },
-  currencyText: { flex: 1 },
+  currencyText: { textDecorationLine: 'underline' },
+  insightsButton: { marginLeft: 'auto', marginRight: -spacing.xs },
 }));

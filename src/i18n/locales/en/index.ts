@@ -1,8 +1,11 @@
 import account from './account.json';
+import calendar from './calendar.json';
 import common from './common.json';
+import dashboard from './dashboard.json';
 import errors from './errors.json';
 import family from './family.json';
 import household from './household.json';
+import insights from './insights.json';
 import items from './items.json';
 import planning from './planning.json';
 import reminders from './reminders.json';
@@ -13,10 +16,13 @@ import transfer from './transfer.json';
 
 export const en = {
   account,
+  calendar,
   common,
+  dashboard,
   errors,
   family,
   household,
+  insights,
   items,
   planning,
   reminders,

@@ -1,0 +1,93 @@
+import {
+  addDays,
+  addMonths,
+  getEarlierDate,
+  getLaterDate,
+  getMonth,
+  getMonthRange,
+  type IsoMonth,
+  MIN_DATE,
+  MONTHS_PER_YEAR,
+  shiftMonth,
+} from '../dates';
+import { groupBy } from '../groupBy';
+import type { IsoDate, Item } from '../item';
+import { getOutstandingDate } from '../schedule';
+import {
+  filterByCurrency,
+  getPastYearStart,
+  type ItemAmount,
+  type ItemCharge,
+  listPaidCharges,
+  sortByAmount,
+  sumAmounts,
+  sumCharges,
+} from '../spending';
+
+/** `amountMinor` is the item's change. */
+export interface ItemChange extends ItemAmount {
+  previousMinor: number;
+  currentMinor: number;
+}
+
+export interface YearComparison {
+  /** The first month that has records a year earlier. The comparison runs from it to the current month. */
+  firstMonth: IsoMonth;
+  changeMinor: number;
+  rows: ItemChange[];
+}
+
+/** Returns the month of the first paid charge in `currency`, or null when there is none. */
+export function findFirstRecordMonth(items: readonly Item[], today: IsoDate, currency: string): IsoMonth | null {
+  let firstMonth: IsoMonth | null = null;
+  let to = getMonthRange(getMonth(today)).to;
+  for (const item of items) {
+    // Only an earlier month can change the result, so the range shrinks and most items list nothing.
+    const [firstCharge] = filterByCurrency(listPaidCharges([item], today, { from: MIN_DATE, to }), currency);
+    if (!firstCharge) continue;
+    firstMonth = firstCharge.month;
+    to = getMonthRange(shiftMonth(firstMonth, -1)).to;
+  }
+  return firstMonth;
+}
+
+/** Last year's counterpart of a charge that is not paid yet is left out, so that both periods have the same length. */
+function getPreviousYearEnd(item: Item, today: IsoDate): IsoDate {
+  const monthEnd = getMonthRange(shiftMonth(getMonth(today), -MONTHS_PER_YEAR)).to;
+  const outstandingDate = getOutstandingDate(item, today);
+  if (outstandingDate === null) return monthEnd;
+  return getEarlierDate(monthEnd, addDays(addMonths(outstandingDate, -MONTHS_PER_YEAR), -1));
+}
+
+interface ComparisonInput {
+  /** The last twelve months' paid charges in `currency`. */
+  charges: readonly ItemCharge[];
+  currency: string;
+  firstRecordMonth: IsoMonth;
+}
+
+/** Compares with the same months a year earlier. Returns null when none of those has records. */
+export function compareWithPreviousYear(
+  items: readonly Item[],
+  today: IsoDate,
+  { charges, currency, firstRecordMonth }: ComparisonInput,
+): YearComparison | null {
+  const firstComparableMonth = shiftMonth(firstRecordMonth, MONTHS_PER_YEAR);
+  if (firstComparableMonth > getMonth(today)) return null;
+  const firstMonth = getLaterDate(firstComparableMonth, getPastYearStart(today));
+  const from = getMonthRange(shiftMonth(firstMonth, -MONTHS_PER_YEAR)).from;
+  const chargesByItem = groupBy(
+    charges.filter(({ month }) => month >= firstMonth),
+    ({ item }) => item,
+  );
+
+  const rows = items
+    .map((item): ItemChange => {
+      const previousCharges = listPaidCharges([item], today, { from, to: getPreviousYearEnd(item, today) });
+      const previousMinor = sumCharges(filterByCurrency(previousCharges, currency));
+      const currentMinor = sumCharges(chargesByItem.get(item) ?? []);
+      return { item, previousMinor, currentMinor, amountMinor: currentMinor - previousMinor };
+    })
+    .filter(({ amountMinor }) => amountMinor !== 0);
+  return { firstMonth, changeMinor: sumAmounts(rows), rows: sortByAmount(rows) };
+}
