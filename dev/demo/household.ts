@@ -1,11 +1,11 @@
-import { subDays } from 'date-fns/subDays';
+import type { ItemFields } from '@/domain/item';
 
 import type { Account, Seeder } from '../server/seeder';
-import { listMemberItems, listOwnerItems, type DemoItem } from './items';
+import { listMemberDocuments, listOwnerDocuments } from './documents';
+import { buildDemoPayment } from './history';
+import { listMemberPayments, listOwnerPayments } from './payments';
 
 const PASSWORD = 'foredue-demo';
-const DAYS_BETWEEN_PRICES = 365;
-const DAYS_SINCE_LAST_PRICE = 45;
 
 /** The test logins that `npm run dev` creates and prints. */
 export const DEMO_LOGINS = {
@@ -18,26 +18,11 @@ export interface Household {
   member: Account;
 }
 
-async function createItemWithHistory(seeder: Seeder, account: Account, item: DemoItem): Promise<void> {
-  const { previousAmountsMinor = [], ...seed } = item;
-  const [firstAmountMinor, ...laterAmountsMinor] = [...previousAmountsMinor, seed.amountMinor];
-  const getPriceDate = (laterPriceCount: number): Date =>
-    subDays(new Date(), DAYS_SINCE_LAST_PRICE + laterPriceCount * DAYS_BETWEEN_PRICES);
-
-  const firstSeed = { ...seed, amountMinor: firstAmountMinor };
-  const [itemId = ''] = await seeder.createItems(account, [firstSeed], getPriceDate(laterAmountsMinor.length));
-  for (const [index, amountMinor] of laterAmountsMinor.entries()) {
-    const price = { amountMinor, currency: 'EUR', cycle: seed.cycle ?? 'monthly', cycleInterval: 1 };
-    await seeder.updateItem(account, itemId, price, getPriceDate(laterAmountsMinor.length - index - 1));
-  }
-}
-
-async function createDemoItems(seeder: Seeder, account: Account, items: DemoItem[]): Promise<void> {
-  const itemsWithoutHistory = items.filter((item) => !item.previousAmountsMinor);
-  await seeder.createItems(account, itemsWithoutHistory);
-  for (const item of items.filter(({ previousAmountsMinor }) => previousAmountsMinor)) {
-    await createItemWithHistory(seeder, account, item);
-  }
+async function createDemoItems(seeder: Seeder, account: Account, items: ItemFields[]): Promise<void> {
+  await seeder.createItems(
+    account,
+    items.map((item) => (item.visibility === 'family' ? { ...item, groupId: account.groupId } : item)),
+  );
 }
 
 /** Creates Eva's and Tomas's family with its items. Without `logins`, each call uses new addresses. */
@@ -47,7 +32,13 @@ export async function seedHousehold(seeder: Seeder, logins?: typeof DEMO_LOGINS)
     seeder.signUp({ displayName: 'Tomas', ...logins?.member }),
   ]);
   await seeder.createFamily(owner, [member]);
-  await createDemoItems(seeder, owner, listOwnerItems());
-  await createDemoItems(seeder, member, listMemberItems());
+  await createDemoItems(seeder, owner, [
+    ...listOwnerPayments(member.userId).map((payment) => buildDemoPayment(payment, owner.userId)),
+    ...listOwnerDocuments(member.userId),
+  ]);
+  await createDemoItems(seeder, member, [
+    ...listMemberPayments().map((payment) => buildDemoPayment(payment, member.userId)),
+    ...listMemberDocuments(),
+  ]);
   return { owner, member };
 }
