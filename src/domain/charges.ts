@@ -91,6 +91,15 @@ export function listSettledCharges(item: ItemFields, today: IsoDate): ChargeEven
   );
 }
 
+/** Returns one sum per currency, in order of first appearance. */
+export function sumCharges(events: readonly ChargeEvent[]): Money[] {
+  const sums = new Map<string, number>();
+  for (const { amount } of events) {
+    if (amount) sums.set(amount.currency, (sums.get(amount.currency) ?? 0) + amount.amountMinor);
+  }
+  return [...sums].map(([currency, amountMinor]) => ({ currency, amountMinor }));
+}
+
 /** Returns the part of a charge that stays with the household after others have paid back theirs. */
 export function getOwnShareMinor(
   item: Pick<ItemFields, 'currency' | 'reimbursementMinor'>,

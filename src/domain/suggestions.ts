@@ -1,5 +1,6 @@
 import {
   type CatalogueService,
+  findServiceByName,
   getServiceFields,
   rankServices,
   searchServices,
@@ -77,4 +78,23 @@ export function listSuggestions({ text, kind, regionCode, getCategoryName }: Sug
   ]
     .filter((suggestion) => !isEmpty || suggestion.kind === kind)
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the service that `name` is, or the category of `kind` that it mentions, as "Anna's passport" does. */
+export function findSuggestionInName(
+  name: string,
+  kind: ItemKind,
+  getCategoryName: SuggestionQuery['getCategoryName'],
+): ItemSuggestion | undefined {
+  // Chinese has no spaces between words, so only Latin text is matched by whole words.
+  const padWords = (text: string): string => ` ${normalizeSearchText(text)} `.replace(/[\s,.'’-]+/g, ' ');
+  const mentionsText = (text: string): boolean =>
+    padWords(name).includes(/[a-z]/i.test(text) ? padWords(text) : padWords(text).trim());
+  const service = findServiceByName(name);
+  return [
+    ...(service ? [buildServiceSuggestion(service)] : []),
+    ...SUGGESTED_CATEGORIES.filter((category) => mentionsText(getCategoryName(category))).map((category) =>
+      buildCategorySuggestion(category, name),
+    ),
+  ].find((suggestion) => suggestion.kind === kind);
 }

@@ -72,7 +72,19 @@ describe('calculateTotals', () => {
   });
 
   test('leaves out an item from the day after its last payment', () => {
-    expect(calculateTotals([buildItem({ lastPaymentDate: '2027-06-15' })], '2027-06-16')).toEqual([]);
+    expect(calculateTotals([buildItem({ autoRenew: true, lastPaymentDate: '2027-06-15' })], '2027-06-16')).toEqual([]);
+  });
+
+  test('leaves out a paused item', () => {
+    expect(calculateTotals([buildItem({ pauses: { '2027-01-01': '2027-03-31' } })], '2027-02-01')).toEqual([]);
+  });
+
+  test('counts only the billing months', () => {
+    const item = buildItem({ amountMinor: 10_000, billingMonths: [9, 10, 11, 12] });
+
+    expect(calculateTotals([item], '2027-02-01')).toEqual([
+      { currency: 'EUR', monthlyMinor: 3333, yearlyMinor: 40_000 },
+    ]);
   });
 
   test('keeps currencies apart, with the default one first', () => {

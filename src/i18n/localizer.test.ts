@@ -62,3 +62,12 @@ test.each([
 ])('describes %s × %i as %s', (cycle, cycleInterval, expectedText) => {
   expect(describeCycle(buildLocalizer('en-GB').t, cycle, cycleInterval)).toBe(expectedText);
 });
+
+test.each([
+  [2_690_000, '$ 26.900'],
+  [2_690_050, '$ 26.900,50'],
+])('writes %i minor units of COP in Colombia as %s', (amountMinor, expected) => {
+  const { formatMoney } = createLocalizer({ language: 'es', locale: 'es-CO', firstWeekday: 0 });
+
+  expect(formatMoney(amountMinor, 'COP').replace(/\s/g, ' ')).toBe(expected);
+});

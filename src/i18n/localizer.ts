@@ -17,6 +17,8 @@ const DATE_FORMATS = {
   shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   year: { year: 'numeric' },
   month: { month: 'long' },
+  monthShort: { month: 'short' },
+  monthYearShort: { month: 'short', year: 'numeric' },
   monthNarrow: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },
   weekdayNarrow: { weekday: 'narrow' },
@@ -74,9 +76,16 @@ export function createLocalizer(options: LocalizerOptions): Localizer {
       maximumFractionDigits: digitCount,
     });
   });
+  // A locale writes some currencies without their decimals, as Colombia does its peso. Only a whole amount may.
+  const getWholeMoneyFormat = memoize((currency: string) => {
+    const format = new Intl.NumberFormat(locale, { style: 'currency', currency });
+    return format.resolvedOptions().maximumFractionDigits === 0 ? format : getMoneyFormat(currency);
+  });
   const formatNumber = (value: number): string => numberFormat.format(value);
-  const formatMoney = (amountMinor: number, currency: string): string =>
-    getMoneyFormat(currency).format(amountMinor / 10 ** getCurrencyDigits(currency));
+  const formatMoney = (amountMinor: number, currency: string): string => {
+    const amount = amountMinor / 10 ** getCurrencyDigits(currency);
+    return (Number.isInteger(amount) ? getWholeMoneyFormat : getMoneyFormat)(currency).format(amount);
+  };
   const t = createTranslator(language, formatNumber);
 
   return {

@@ -1,7 +1,6 @@
 import { getDaysBetween } from '@/domain/dates';
 import type { DateReason } from '@/domain/expiringSoon';
 import type { IsoDate, Item } from '@/domain/item';
-import { applyItemPatch, type ItemPatch } from '@/domain/itemPatch';
 import { getRecurringCycle } from '@/domain/recurrence';
 import { getNextDueDate, getOutstandingDate } from '@/domain/schedule';
 import { getItemStatus } from '@/domain/status';
@@ -71,10 +70,4 @@ export function describeBadge(t: Translate, item: Item, today: IsoDate, mileston
   if (dayCount > MAX_COUNTDOWN_DAYS) return null;
   const label = describeCountdown(t, dayCount);
   return getItemStatus(item, today) === 'expiring' ? { label, tint: 'amber', icon: 'clock-outline' } : { label };
-}
-
-/** Returns the confirmation of "Mark renewed" with `changes`. */
-export function describeRenewal({ t, formatDate }: Localizer, item: Item, changes: ItemPatch, today: IsoDate): string {
-  const nextDate = getOutstandingDate(applyItemPatch(item, changes), today);
-  return nextDate === null ? t('items.badge.noMorePayments') : t('items.renew.done', { date: formatDate(nextDate) });
 }

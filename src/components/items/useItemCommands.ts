@@ -7,15 +7,17 @@ import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import type { ItemUpdate } from '@/services/items/types';
 
 import { useSheets, useSnackbar } from '../design-system';
-import { describeRenewal } from './describeItem';
 
 interface ItemCommands {
-  /** Saves `changes` and shows `message` with Undo. Rejects when the save fails, for a sheet to show why. */
-  commitChanges: (item: Item, changes: ItemPatch, message: string) => Promise<void>;
+  /** Saves `update` and shows `message` with Undo. Rejects when the save fails, for a sheet to show why. */
+  commitChanges: (item: Item, update: ItemUpdate, message: string) => Promise<void>;
+  /** Like `commitChanges`, with a message that names the item's next date. */
+  commitRenewal: (item: Item, update: ItemUpdate) => Promise<void>;
   /** Like `commitChanges`, but shows a failure in the snackbar and then resolves to false. */
-  applyChanges: (item: Item, changes: ItemPatch, message: string) => Promise<boolean>;
+  applyChanges: (item: Item, update: ItemUpdate, message: string) => Promise<boolean>;
   /** Records the outstanding charge as paid today, at its price, with Undo. */
   markPaid: (item: Item) => Promise<boolean>;
   confirmDeletion: (item: Item) => Promise<boolean>;
@@ -23,8 +25,7 @@ interface ItemCommands {
 }
 
 export function useItemCommands(): ItemCommands {
-  const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t, formatDate } = useLocalizer();
   const context = useRecordContext();
   const { updateItem } = useItemWriter();
   const { confirm } = useSheets();
@@ -42,22 +43,36 @@ export function useItemCommands(): ItemCommands {
     }
   }
 
-  const commitChanges: ItemCommands['commitChanges'] = async (item, changes, message) => {
-    const saved = await updateItem(item.id, changes);
+  async function saveWithUndo(item: Item, update: ItemUpdate, getMessage: (saved: Item) => string): Promise<void> {
+    let buildUndoPatch: (current: Item) => ItemPatch;
+    const saved = await updateItem(item.id, (before) => {
+      const patch = typeof update === 'function' ? update(before) : update;
+      buildUndoPatch = (current) => getUndoPatch(before, patch, current);
+      return patch;
+    });
     haptics.confirmAction();
-    const undoChanges = (): void => void reportFailure(updateItem(item.id, getUndoPatch(item, changes, saved)));
-    showSnackbar({ message, action: { label: t('common.undo'), onPress: undoChanges } });
-  };
-  const applyChanges: ItemCommands['applyChanges'] = (item, changes, message) =>
-    reportFailure(commitChanges(item, changes, message));
+    const undoChanges = (): void => void reportFailure(updateItem(item.id, buildUndoPatch));
+    showSnackbar({ message: getMessage(saved), action: { label: t('common.undo'), onPress: undoChanges } });
+  }
+
+  function describeRenewal(saved: Item): string {
+    const nextDate = getOutstandingDate(saved, context.today);
+    return nextDate === null ? t('payments.renew.doneLast') : t('payments.renew.done', { date: formatDate(nextDate) });
+  }
+
+  const commitChanges: ItemCommands['commitChanges'] = (item, update, message) =>
+    saveWithUndo(item, update, () => message);
+  const commitRenewal: ItemCommands['commitRenewal'] = (item, update) => saveWithUndo(item, update, describeRenewal);
+  const applyChanges: ItemCommands['applyChanges'] = (item, update, message) =>
+    reportFailure(commitChanges(item, update, message));
 
   return {
     commitChanges,
+    commitRenewal,
     applyChanges,
     markPaid(item) {
       const dueDate = getOutstandingDate(item, context.today);
-      const patch = buildPaymentPatch(item, dueDate === null ? [] : [dueDate], context);
-      return applyChanges(item, patch, describeRenewal(localizer, item, patch, context.today));
+      return reportFailure(commitRenewal(item, buildPaymentPatch(item, dueDate === null ? [] : [dueDate], context)));
     },
     confirmDeletion: ({ name, visibility }) =>
       confirm({

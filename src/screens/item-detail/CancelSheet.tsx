@@ -1,74 +1,102 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { z } from 'zod/v3';
 
 import { DateField } from '@/components/DateField';
-import { Banner, Button, ChoiceRow, FieldError, ListCard, Sheet, type SheetProps } from '@/components/design-system';
+import { Banner, ChoiceRow, FormSheet, ListCard, type SheetProps, SwitchRow } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import type { Item } from '@/domain/item';
-import { buildCancellationPatch, buildScheduledCancellationPatch } from '@/domain/itemChanges';
+import {
+  buildCancellationPatch,
+  buildScheduledCancellationPatch,
+  listChargesOpenAtCancellation,
+} from '@/domain/itemChanges';
 import { suggestLastPaymentDate } from '@/domain/lastPayment';
-import { getPrice } from '@/domain/prices';
-import { isRecurring } from '@/domain/recurrence';
+import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
 import { getYearlyCost } from '@/domain/totals';
-import { useAction } from '@/hooks/useAction';
-import { useToday } from '@/hooks/useToday';
+import { useRecordContext } from '@/hooks/items/useRecordContext';
+import { useForm } from '@/hooks/useForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 export function CancelSheet({ item, close }: SheetProps & { item: Item }): ReactElement {
   const { t, formatDate, formatMoney } = useLocalizer();
-  const today = useToday();
+  const context = useRecordContext();
+  const { today } = context;
   const { commitChanges } = useItemCommands();
-  const [hasLastPayment, setHasLastPayment] = useState(false);
-  const [lastPaymentDate, setLastPaymentDate] = useState(() => suggestLastPaymentDate(item, today));
-  const price = getPrice(item, today);
   const yearlyMinor = getYearlyCost(item, today);
-  const isDatePast = hasLastPayment && lastPaymentDate < today;
+  const openChargeCount = listChargesOpenAtCancellation(item, today).length;
 
-  const saving = useAction(async () => {
-    const changes = hasLastPayment
-      ? buildScheduledCancellationPatch(lastPaymentDate)
-      : buildCancellationPatch(item, { today, userId: null }, false);
-    const message = hasLastPayment
-      ? t('items.cancel.scheduled', { date: formatDate(lastPaymentDate) })
-      : t('items.cancel.done');
-    await commitChanges(item, changes, message);
-    close();
+  const form = useForm({
+    schema: z
+      .object({ isScheduled: z.boolean(), lastPaymentDate: z.string(), owesOpenCharges: z.boolean() })
+      .refine((values) => !values.isScheduled || values.lastPaymentDate >= today, {
+        path: ['lastPaymentDate'],
+        message: t('items.errors.lastPaymentPassed'),
+      }),
+    defaultValues: {
+      isScheduled: false as boolean,
+      lastPaymentDate: suggestLastPaymentDate(item, today),
+      owesOpenCharges: isAutoRenewing(item),
+    },
+    async onSubmit({ isScheduled, lastPaymentDate, owesOpenCharges }) {
+      if (isScheduled) {
+        const message = t('items.cancel.scheduled', { date: formatDate(lastPaymentDate) });
+        await commitChanges(item, buildScheduledCancellationPatch(lastPaymentDate), message);
+      } else {
+        const message = t('items.cancel.done');
+        await commitChanges(item, (current) => buildCancellationPatch(current, context, owesOpenCharges), message);
+      }
+      close();
+    },
   });
+  const { values, errors, onChange } = form;
 
   return (
-    <Sheet title={t('items.cancel.title')} subtitle={item.name} message={t('items.cancel.message')}>
+    <FormSheet
+      form={form}
+      title={t('items.cancel.title')}
+      subtitle={item.name}
+      message={t(item.kind === 'document' ? 'items.cancel.documentMessage' : 'items.cancel.message')}
+      submitLabel={t('items.cancel.title')}
+    >
       {isRecurring(item) && (
         <ListCard>
           <ChoiceRow
             title={t('items.cancel.now')}
             subtitle={t('items.cancel.nowHint')}
-            selected={!hasLastPayment}
-            onPress={() => setHasLastPayment(false)}
+            selected={!values.isScheduled}
+            onPress={() => onChange({ isScheduled: false })}
           />
           <ChoiceRow
             title={t('items.cancel.later')}
             subtitle={t('items.cancel.laterHint')}
-            selected={hasLastPayment}
-            onPress={() => setHasLastPayment(true)}
+            selected={values.isScheduled}
+            onPress={() => onChange({ isScheduled: true })}
           />
-          {hasLastPayment && (
+          {values.isScheduled && (
             <DateField
               label={t('common.fields.lastPaymentDate')}
-              value={lastPaymentDate}
-              onChange={setLastPaymentDate}
-              error={isDatePast ? t('items.errors.lastPaymentPassed') : undefined}
+              value={values.lastPaymentDate}
+              onChange={(lastPaymentDate) => onChange({ lastPaymentDate })}
+              error={errors.lastPaymentDate}
+            />
+          )}
+          {!values.isScheduled && openChargeCount > 0 && (
+            <SwitchRow
+              title={t('items.cancel.owed', { count: openChargeCount })}
+              subtitle={t('items.cancel.owedHint')}
+              value={values.owesOpenCharges}
+              onValueChange={(owesOpenCharges) => onChange({ owesOpenCharges })}
             />
           )}
         </ListCard>
       )}
-      {price && !!yearlyMinor && (
+      {item.currency && !!yearlyMinor && (
         <Banner
           icon="piggy-bank-outline"
           tint="green"
-          message={t('items.cancel.saving', { amount: formatMoney(yearlyMinor, price.currency) })}
+          message={t('items.cancel.saving', { amount: formatMoney(yearlyMinor, item.currency) })}
         />
       )}
-      <FieldError message={saving.errorMessage} />
-      <Button label={t('items.cancel.title')} disabled={isDatePast} loading={saving.isPending} onPress={saving.run} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,65 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
-import { useShareItem } from '@/components/attachments/useShareItem';
-import { ActionTile, ActionTiles, Banner, Button, IconButton, Screen, useSheets } from '@/components/design-system';
+import { ActionTile, ActionTiles, Banner, Button, Screen, useSheets } from '@/components/design-system';
 import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
-import { RenewSheet } from '@/components/items/RenewSheet';
-import { useItemCommands } from '@/components/items/useItemCommands';
 import { ContractCard } from '@/components/planning/ContractCard';
 import { ItemReminderCard } from '@/components/reminders/ItemReminderCard';
 import type { Item } from '@/domain/item';
-import { buildReactivationPatch } from '@/domain/itemChanges';
-import { getContinuationDate, getOutstandingDate } from '@/domain/schedule';
-import { isCancelled } from '@/domain/status';
-import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { CancelSheet } from './CancelSheet';
+import { EarlierDocumentsSection } from './EarlierDocumentsSection';
 import { FieldsSection } from './FieldsSection';
-import { SummaryCard } from './SummaryCard';
+import { ItemHeader } from './ItemHeader';
+import { PaymentsSection } from './PaymentsSection';
+import { PriceSection } from './PriceSection';
+import { ScheduleBanners } from './ScheduleBanners';
+import { useItemActions } from './useItemActions';
 
 export function ItemDetail({ item }: { item: Item }): ReactElement {
-  const navigation = useNavigation();
   const { t } = useLocalizer();
-  const today = useToday();
-  const { applyChanges, confirmDeletion, deleteItem } = useItemCommands();
-  const shareItem = useShareItem();
-  const { openSheet } = useSheets();
-  const isItemCancelled = isCancelled(item, today);
+  const { choose } = useSheets();
+  const { mainAction, tileActions, menuActions } = useItemActions(item);
+  const isDocument = item.kind === 'document';
 
-  async function handleDelete(): Promise<void> {
-    if (!(await confirmDeletion(item))) return;
-    navigation.goBack();
-    await deleteItem(item);
-  }
-
-  function renderMainAction(): ReactElement | undefined {
-    if (isItemCancelled) {
-      const reactivateItem = (): void =>
-        void applyChanges(
-          item,
-          buildReactivationPatch(item, getContinuationDate(item, today), today),
-          t('items.cancel.reactivated'),
-        );
-      return <Button icon="restore" label={t('items.detail.reactivate')} onPress={reactivateItem} />;
-    }
-    if (getOutstandingDate(item, today) === null) return undefined;
-    return (
-      <Button
-        icon="check"
-        label={t('items.detail.markRenewed')}
-        onPress={() => openSheet((close) => <RenewSheet item={item} close={close} />)}
-      />
-    );
+  async function openMenu(): Promise<void> {
+    const options = menuActions.map((action) => ({ ...action, title: action.label, value: action }));
+    (await choose({ title: item.name, options }))?.onPress();
   }
 
   return (
-    <Screen
-      trailing={<IconButton icon="trash-can-outline" label={t('common.delete')} onPress={handleDelete} />}
-      footer={renderMainAction()}
-    >
+    <Screen scrollTitle={item.name} onMore={openMenu} footer={mainAction && <Button {...mainAction} />}>
       {item.syncState === 'rejected' && (
         <Banner
           icon="cloud-alert-outline"
@@ -68,31 +37,20 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
           message={t('items.detail.notSyncedMessage')}
         />
       )}
-      <SummaryCard item={item} today={today} />
+      <ItemHeader item={item} />
       <ActionTiles>
-        <ActionTile
-          icon="pencil-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('ItemEditor', { itemId: item.id })}
-        />
-        <ActionTile
-          icon="line-scan"
-          label={t('items.detail.scan')}
-          onPress={() => navigation.navigate('Scanner', { itemId: item.id })}
-        />
-        <ActionTile icon="share-variant-outline" label={t('common.share')} onPress={() => shareItem(item)} />
-        {!isItemCancelled && (
-          <ActionTile
-            icon="cancel"
-            label={t('items.detail.markCancelled')}
-            onPress={() => openSheet((close) => <CancelSheet item={item} close={close} />)}
-          />
-        )}
+        {tileActions.map((action) => (
+          <ActionTile key={action.label} {...action} />
+        ))}
       </ActionTiles>
-      <ItemReminderCard item={item} />
+      <ScheduleBanners item={item} />
       <ContractCard item={item} />
+      <PriceSection item={item} />
+      <PaymentsSection item={item} />
       <AttachmentsSection item={item} />
+      {isDocument && <EarlierDocumentsSection item={item} />}
       <FieldsSection item={item} />
+      <ItemReminderCard item={item} />
       <ItemOwnershipCard item={item} />
     </Screen>
   );

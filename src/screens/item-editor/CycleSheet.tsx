@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Chip, ChipGroup, Sheet, type SheetProps } from '@/components/design-system';
 import type { Cycle } from '@/domain/item';
-import { type ItemFormChanges, selectCycle } from '@/domain/itemForm';
+import { selectCycle } from '@/domain/itemForm/selections';
+import type { ItemFormChanges } from '@/domain/itemForm/values';
 import { MAX_CYCLE_INTERVAL } from '@/domain/limits';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';

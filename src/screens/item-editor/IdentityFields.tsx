@@ -1,110 +1,77 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { Chip, ChipGroup, Column, TextField, type TextFieldProps } from '@/components/design-system';
-import { hasVehiclePlate, selectSuggestion } from '@/domain/itemForm';
-import { listSuggestions } from '@/domain/suggestions';
-import { useSubjectNames } from '@/hooks/items/useSubjects';
+import { Chip, ChipGroup, Column, TextField } from '@/components/design-system';
+import type { Category, ItemFields } from '@/domain/item';
+import { selectName, selectSuggestion } from '@/domain/itemForm/selections';
+import { hasDocumentNumber } from '@/domain/itemForm/values';
+import type { SubjectKind } from '@/domain/subjects';
+import { findSuggestionInName, listSuggestions } from '@/domain/suggestions';
 import { useRegionCode } from '@/hooks/useRegionCode';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES } from '@/theme';
 
+import { ItemTextField, SubjectField } from './TextFields';
 import type { ItemFormProps } from './types';
 
-/** The name with its suggestions, and the plate, holder and number where they apply. */
-export function IdentityFields({
-  showsSuggestions,
-  ...form
-}: ItemFormProps & { showsSuggestions: boolean }): ReactElement {
+/** Returns the person, vehicle or card that belongs beside the name; the others are folded away. */
+export function getMainSubjectKind({ kind, category }: Pick<ItemFields, 'kind' | 'category'>): SubjectKind | null {
+  if (kind === 'vehicle' || category === 'vehicle_registration') return 'vehicle';
+  if (category === 'payment_card') return 'paymentMethod';
+  return kind === 'document' && category !== 'warranty' ? 'person' : null;
+}
+
+/** The name with its suggestions, and the plate, holder, card label and number where they apply. */
+export function IdentityFields({ isNew, ...form }: ItemFormProps & { isNew: boolean }): ReactElement {
   const { values, errors, onChange } = form;
   const { t } = useLocalizer();
   const regionCode = useRegionCode();
-  const [hasUsedSuggestion, setHasUsedSuggestion] = useState(false);
-  const suggestions =
-    showsSuggestions && (!hasUsedSuggestion || values.name === '')
-      ? listSuggestions({
-          text: values.name,
-          kind: values.kind,
-          regionCode,
-          getCategoryName: (category) => t(`common.categories.${category}`),
-        })
-      : [];
+  const getCategoryName = (category: Category): string => t(`common.categories.${category}`);
+  const { kind, name, category } = values;
+  const subjectKind = getMainSubjectKind(values);
+  // A name that came from a category is one tap from the kind's other categories.
+  const text = name === getCategoryName(category) ? '' : name;
+  const suggestions = isNew
+    ? listSuggestions({ text, kind, regionCode, getCategoryName }).filter(
+        (suggestion) => !values.isCategoryChosen || suggestion.name !== name,
+      )
+    : [];
 
   return (
     <>
       <Column gap="xs">
         <TextField
           label={t('common.fields.name')}
-          placeholder={t(`items.editor.namePlaceholder.${values.kind}`)}
+          placeholder={t(`items.editor.namePlaceholder.${kind}`)}
           autoCapitalize="sentences"
           autoComplete="off"
           enterKeyHint="done"
-          value={values.name}
-          onChangeText={(name) => onChange({ name })}
+          value={name}
+          onChangeText={(value) =>
+            onChange(selectName(values, value, findSuggestionInName(value, kind, getCategoryName)))
+          }
           error={errors.name}
         />
         {suggestions.length > 0 && (
           <ChipGroup layout="scroll">
             {suggestions.map((suggestion) => (
               <Chip
-                key={suggestion.name}
+                key={suggestion.serviceId ?? suggestion.category}
                 label={suggestion.name}
                 icon={CATEGORY_STYLES[suggestion.category].icon}
-                onPress={() => {
-                  setHasUsedSuggestion(true);
-                  onChange(selectSuggestion(values, suggestion));
-                }}
+                onPress={() => onChange(selectSuggestion(values, suggestion))}
               />
             ))}
           </ChipGroup>
         )}
       </Column>
-      {hasVehiclePlate(values) && <ReusableField {...form} name="vehiclePlate" autoCapitalize="characters" />}
-      {values.kind === 'document' && (
-        <>
-          <ReusableField {...form} name="holderName" autoCapitalize="words" autoComplete="name" />
-          <TextField
-            label={t('common.fields.documentNumber')}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            enterKeyHint="done"
-            value={values.documentNumber}
-            onChangeText={(documentNumber) => onChange({ documentNumber })}
-            error={errors.documentNumber}
-          />
-        </>
+      {subjectKind && <SubjectField {...form} kind={subjectKind} />}
+      {hasDocumentNumber(values) && (
+        <ItemTextField
+          {...form}
+          name="documentNumber"
+          label={category === 'warranty' ? t('common.fields.serialNumber') : undefined}
+        />
       )}
     </>
-  );
-}
-
-interface ReusableFieldProps extends ItemFormProps, Pick<TextFieldProps, 'autoCapitalize' | 'autoComplete'> {
-  name: 'vehiclePlate' | 'holderName';
-}
-
-/** Offers the values of the user's other items, so that one person or vehicle keeps one spelling. */
-function ReusableField({ name, values, errors, onChange, ...inputProps }: ReusableFieldProps): ReactElement {
-  const { t } = useLocalizer();
-  const subjectNames = useSubjectNames(name === 'holderName' ? 'person' : 'vehicle');
-  const usedValues = values[name] === '' ? subjectNames : [];
-  return (
-    <Column gap="xs">
-      <TextField
-        {...inputProps}
-        label={t(`common.fields.${name}`)}
-        autoCorrect={false}
-        enterKeyHint="done"
-        value={values[name]}
-        onChangeText={(text) => onChange({ [name]: text })}
-        error={errors[name]}
-      />
-      {usedValues.length > 0 && (
-        <ChipGroup layout="scroll">
-          {usedValues.map((value) => (
-            <Chip key={value} label={value} onPress={() => onChange({ [name]: value })} />
-          ))}
-        </ChipGroup>
-      )}
-    </Column>
   );
 }

@@ -4,15 +4,19 @@ import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
-import { Button, ListCard, ListRow, Screen, SubmitButton } from '@/components/design-system';
+import { Button, ListCard, ListRow, Screen, SubmitButton, useSnackbar } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
-import type { Item, ItemKind } from '@/domain/item';
-import { selectScannedFields } from '@/domain/itemForm';
+import type { Item, ItemFields } from '@/domain/item';
+import { buildItemFields } from '@/domain/itemDefaults';
+import { buildFormPatch, type FormEdit, isPriceReplaced } from '@/domain/itemForm/formPatch';
+import { getFieldsForNextItem, selectFields } from '@/domain/itemForm/selections';
+import { toItemFields } from '@/domain/itemForm/values';
 import type { ScanResult } from '@/domain/scanning/types';
 import { useStagedPdf } from '@/hooks/attachments/useStagedPdf';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation } from '@/navigation/routes';
 
@@ -20,59 +24,75 @@ import { IdentityFields } from './IdentityFields';
 import { KindField } from './KindField';
 import { MainFields } from './MainFields';
 import { OptionalFields } from './OptionalFields';
+import { PriceChangeFields } from './PriceChangeFields';
 import { PriceFields } from './PriceFields';
-import { type ItemFormResult, useItemForm } from './useItemForm';
+import { useItemForm } from './useItemForm';
 
 interface ItemEditorProps {
   /** Null creates an item. */
   item: Item | null;
-  initialKind?: ItemKind;
+  initialFields?: Partial<ItemFields>;
   scan?: ScanResult;
 }
 
-/** The fields that can be invalid and that a small screen shows only after scrolling. */
-const LOWER_FIELD_NAMES = ['nextDate', 'startDate', 'lastPaymentDate', 'notes'];
+const TOP_FIELD_NAMES = ['amountText', 'name', 'documentNumber'];
 
-export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorProps): ReactElement {
+export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const { t } = useLocalizer();
-  const form = useItemForm({ item, initialKind, onSubmit: saveItem, onInvalid: revealErrors });
+  const today = useToday();
+  const form = useItemForm({ item, initialFields, onSubmit: saveItem, onInvalid: revealErrors });
   const { createItem, updateItem } = useItemWriter();
   const { confirmDeletion, deleteItem } = useItemCommands();
   const { attachToItem } = useStagedPdf(scan?.pdf);
   const { allowExit } = useDiscardConfirmation(form.isDirty || scan !== undefined);
+  const showSnackbar = useSnackbar();
   const haptics = useHaptics();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const mainFieldsOffset = useRef(0);
+  const addsAnother = useRef(false);
   // Set once the item exists, so that saving again after its scan failed to attach creates no second item.
   const createdItemId = useRef<string | null>(null);
   const isDocument = form.values.kind === 'document';
 
-  const applyScan = useEffectEvent(({ fields }: ScanResult) => form.onChange(selectScannedFields(form.values, fields)));
+  const applyScan = useEffectEvent(({ fields }: ScanResult) =>
+    form.onChange(selectFields(form.values, fields, form.locale)),
+  );
   useEffect(() => scan && applyScan(scan), [scan]);
 
-  async function storeItem({ fields, editedFields }: ItemFormResult): Promise<string> {
-    const existingItemId = item?.id ?? createdItemId.current;
-    if (existingItemId) return (await updateItem(existingItemId, editedFields)).id;
-    createdItemId.current = (await createItem(fields)).id;
-    return createdItemId.current;
+  async function storeItem(edit: FormEdit): Promise<Item> {
+    if (item) return updateItem(item.id, (current) => buildFormPatch(current, edit, today));
+    const fields = toItemFields(edit.values, edit.locale);
+    if (createdItemId.current) return updateItem(createdItemId.current, fields);
+    const createdItem = await createItem(buildItemFields({ ...initialFields, ...fields }));
+    createdItemId.current = createdItem.id;
+    return createdItem;
   }
 
-  async function saveItem(result: ItemFormResult): Promise<void> {
+  async function saveItem(edit: FormEdit): Promise<void> {
     Keyboard.dismiss();
-    const itemId = await storeItem(result);
-    await attachToItem(itemId);
+    const savedItem = await storeItem(edit);
+    await attachToItem(savedItem.id);
     haptics.confirmAction();
     allowExit();
-    if (item) navigation.goBack();
-    else navigation.replace('ItemDetail', { itemId });
+    if (item) return navigation.goBack();
+    if (!addsAnother.current) return navigation.replace('ItemDetail', { itemId: savedItem.id });
+    showSnackbar({ message: t('items.editor.saved', { name: savedItem.name }) });
+    const categoryName = t(`common.categories.${savedItem.category}`);
+    navigation.replace('ItemEditor', { initialFields: getFieldsForNextItem(savedItem, categoryName) });
+  }
+
+  function submitForm(isSeries: boolean): void {
+    if (form.isSubmitting) return;
+    addsAnother.current = isSeries;
+    form.submit();
   }
 
   function revealErrors(fieldNames: string[]): void {
     Keyboard.dismiss();
-    if (fieldNames.some((name) => !LOWER_FIELD_NAMES.includes(name))) scrollRef.current?.scrollTo({ y: 0 });
-    else if (fieldNames.includes('nextDate')) scrollRef.current?.scrollTo({ y: mainFieldsOffset.current });
-    else scrollRef.current?.scrollToEnd();
+    const isAtTop = fieldNames.some((name) => TOP_FIELD_NAMES.includes(name));
+    if (isAtTop || fieldNames.includes('nextDate'))
+      scrollRef.current?.scrollTo({ y: isAtTop ? 0 : mainFieldsOffset.current });
   }
 
   async function handleDelete(existingItem: Item): Promise<void> {
@@ -81,31 +101,48 @@ export function ItemEditor({ item, initialKind = 'payment', scan }: ItemEditorPr
     navigation.popToTop();
   }
 
+  // A field in a folded group can be far from the visible part, so its error is repeated above the button.
+  const [otherError] = Object.entries(form.errors).flatMap(([name, message]) =>
+    name === 'nextDate' || TOP_FIELD_NAMES.includes(name) ? [] : t('items.errors.checkFields', { message }),
+  );
+  const submission = { ...form, submit: () => submitForm(false), errorMessage: form.errorMessage ?? otherError };
+
+  const scanCard = !item && !scan && (
+    <ListCard>
+      <ListRow
+        icon="line-scan"
+        tint="coral"
+        title={t(isDocument ? 'items.editor.scanTitle' : 'items.editor.scanBillTitle')}
+        subtitle={t(isDocument ? 'items.editor.scanMessage' : 'items.editor.scanBillMessage')}
+        onPress={() => navigation.navigate('Scanner', { returnsToEditor: true })}
+      />
+    </ListCard>
+  );
+
   return (
     <Screen
       title={t(item ? 'items.editor.editTitle' : 'items.editor.newTitle')}
       backButton="close"
       scrollRef={scrollRef}
-      footer={<SubmitButton form={form} label={t('common.save')} />}
+      footer={
+        <>
+          <SubmitButton form={submission} label={t('common.save')} />
+          {!item && (
+            <Button compact variant="text" label={t('items.editor.saveAndAdd')} onPress={() => submitForm(true)} />
+          )}
+        </>
+      }
     >
       <KindField {...form} />
       {scan && <StagedPdfCard pdf={scan.pdf} />}
-      {isDocument && !item && !scan && (
-        <ListCard>
-          <ListRow
-            icon="line-scan"
-            tint="coral"
-            title={t('items.editor.scanTitle')}
-            subtitle={t('items.editor.scanMessage')}
-            onPress={() => navigation.navigate('Scanner', { returnsToEditor: true })}
-          />
-        </ListCard>
-      )}
+      {isDocument && scanCard}
       {!isDocument && <PriceFields {...form} />}
-      <IdentityFields {...form} showsSuggestions={!item} />
+      {item && isPriceReplaced(form) && <PriceChangeFields {...form} />}
+      <IdentityFields {...form} isNew={!item} />
       <View onLayout={(event) => (mainFieldsOffset.current = event.nativeEvent.layout.y)}>
         <MainFields {...form} ownerId={item?.ownerId ?? null} />
       </View>
+      {!isDocument && scanCard}
       <OptionalFields {...form} />
       {item && (
         <Button

@@ -9,8 +9,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { ItemEditor } from './ItemEditor';
 
 export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
-  const { itemId, kind, scan } = route.params ?? {};
-  return itemId ? <ExistingItemEditor itemId={itemId} /> : <ItemEditor item={null} initialKind={kind} scan={scan} />;
+  const { itemId, kind, initialFields, scan } = route.params ?? {};
+  return itemId ? (
+    <ExistingItemEditor itemId={itemId} />
+  ) : (
+    <ItemEditor item={null} initialFields={{ ...(kind && { kind }), ...initialFields }} scan={scan} />
+  );
 }
 
 function ExistingItemEditor({ itemId }: { itemId: string }): ReactElement {

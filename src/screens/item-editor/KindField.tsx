@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 
 import { SegmentedControl } from '@/components/design-system';
 import { type Category, ITEM_KINDS, type ItemKind } from '@/domain/item';
-import { selectKind } from '@/domain/itemForm';
+import { selectKind } from '@/domain/itemForm/selections';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import type { ItemFormProps } from './types';

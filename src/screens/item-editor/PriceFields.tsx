@@ -3,7 +3,8 @@ import { TextInput, View } from 'react-native';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
 import { Button, Chip, ChipGroup, Column, FieldError, Row, Text, useSheets } from '@/components/design-system';
-import { type ItemFormChanges, selectCycle } from '@/domain/itemForm';
+import { selectCycle } from '@/domain/itemForm/selections';
+import type { ItemFormChanges } from '@/domain/itemForm/values';
 import { formatAmountText } from '@/domain/money';
 import { describeCycle } from '@/i18n/describeCycle';
 import { useLocalizer } from '@/i18n/useLocalizer';

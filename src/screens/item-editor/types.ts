@@ -1,4 +1,4 @@
-import type { ItemFormChanges, ItemFormValues } from '@/domain/itemForm';
+import type { ItemFormChanges, ItemFormValues } from '@/domain/itemForm/values';
 
 /** What each part of the editor receives. */
 export interface ItemFormProps {

@@ -1,66 +1,50 @@
 import { useState } from 'react';
 
 import { describeAmountError } from '@/components/items/describeAmountError';
-import type { Item, ItemFields, ItemKind } from '@/domain/item';
-import {
-  createBlankForm,
-  createItemForm,
-  createItemFormSchema,
-  getEditedFields,
-  type ItemFormErrorCode,
-  type ItemFormValues,
-  toItemFields,
-} from '@/domain/itemForm';
-import { getAnchorAt, getContinuationDate } from '@/domain/schedule';
+import type { Item, ItemFields } from '@/domain/item';
+import type { FormEdit } from '@/domain/itemForm/formPatch';
+import { createItemFormSchema, type ItemFormErrorCode } from '@/domain/itemForm/schema';
+import { selectFields } from '@/domain/itemForm/selections';
+import { createBlankForm, createItemForm, type ItemFormValues } from '@/domain/itemForm/values';
 import { type Form, useForm } from '@/hooks/useForm';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-export interface ItemFormResult {
-  fields: ItemFields;
-  /** For an existing item, the fields that differ from those that the form opened with. */
-  editedFields: Partial<ItemFields>;
-}
-
 interface ItemFormOptions {
   /** Null creates an item. */
   item: Item | null;
-  initialKind: ItemKind;
-  onSubmit: (result: ItemFormResult) => Promise<void>;
+  initialFields: Partial<ItemFields>;
+  onSubmit: (edit: FormEdit) => Promise<void>;
   onInvalid: (fieldNames: string[]) => void;
 }
 
-export function useItemForm({ item, initialKind, onSubmit, onInvalid }: ItemFormOptions): Form<ItemFormValues> {
+export function useItemForm(options: ItemFormOptions): Form<ItemFormValues> & FormEdit {
+  const { item, initialFields, onSubmit, onInvalid } = options;
   const localizer = useLocalizer();
   const { defaultCurrency } = useSettings();
   const today = useToday();
   // The amount is read in the locale that it was written in, even if the language changes while the form is open.
-  const [{ locale, initialValues }] = useState(() => ({
-    locale: localizer.locale,
-    initialValues: item
-      ? createItemForm(item, { today, defaultCurrency, locale: localizer.locale })
-      : createBlankForm(initialKind, defaultCurrency),
-  }));
-
-  return useForm<ItemFormValues>({
-    schema: createItemFormSchema({ locale, today, initialValues }),
-    defaultValues: initialValues,
-    describeIssue: (code, { currency }) =>
-      code === 'amountInvalid'
-        ? describeAmountError(localizer, currency)
-        : localizer.t(`items.errors.${code as Exclude<ItemFormErrorCode, 'amountInvalid'>}`),
-    onInvalid,
-    onSubmit(values) {
-      const fields = toItemFields(values, locale);
-      const editedFields = item
-        ? getEditedFields(
-            toItemFields(initialValues, locale),
-            fields,
-            getAnchorAt(item, getContinuationDate(item, today)),
-          )
-        : fields;
-      return onSubmit({ fields, editedFields });
-    },
+  const [locale] = useState(localizer.locale);
+  const [initialValues] = useState(() => {
+    const context = { today, defaultCurrency, locale };
+    if (item) return createItemForm(item, context);
+    const blankValues = createBlankForm('payment', context);
+    return { ...blankValues, ...selectFields(blankValues, initialFields, locale) };
   });
+
+  function describeIssue(message: string, { currency }: ItemFormValues): string {
+    const [code, maxLength] = message.split(':') as [ItemFormErrorCode, string?];
+    if (code === 'amountInvalid') return describeAmountError(localizer, currency);
+    return localizer.t(`items.errors.${code}`, { count: Number(maxLength) });
+  }
+
+  const form = useForm<ItemFormValues>({
+    schema: createItemFormSchema({ locale, today, initialValues, item }),
+    defaultValues: initialValues,
+    describeIssue,
+    onInvalid,
+    onSubmit: (values) => onSubmit({ initialValues, values, locale }),
+  });
+  return { ...form, initialValues, locale };
 }

@@ -7,6 +7,7 @@ import family from './family.json';
 import household from './household.json';
 import insights from './insights.json';
 import items from './items.json';
+import payments from './payments.json';
 import planning from './planning.json';
 import reminders from './reminders.json';
 import scanner from './scanner.json';
@@ -24,6 +25,7 @@ export const en = {
   household,
   insights,
   items,
+  payments,
   planning,
   reminders,
   scanner,

@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod/v3';
+
+import type { IsoDate, Item } from '@/domain/item';
+import { getPrice } from '@/domain/prices';
+import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
+import { buildMarkRenewedPatch, listPayableDates } from '@/domain/renewal';
+import { useRecordContext } from '@/hooks/items/useRecordContext';
+import { useForm } from '@/hooks/useForm';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import { DateField } from '../DateField';
+import { CompactRow, FieldError, FormSheet, ListCard, Section, type SheetProps, SwitchRow } from '../design-system';
+import { AmountField, createAmountSchema, toAmountText } from './AmountField';
+import { useItemCommands } from './useItemCommands';
+
+/** Any further overdue charges are offered the next time. */
+const MAX_LISTED_DATE_COUNT = 36;
+
+export function PaymentSheet({ item, close }: SheetProps & { item: Item }): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatDate, formatMoney, locale } = localizer;
+  const context = useRecordContext();
+  const { today } = context;
+  const { commitRenewal } = useItemCommands();
+  const payableDates = listPayableDates(item, today);
+  const listedDates = payableDates.slice(0, MAX_LISTED_DATE_COUNT);
+  const [firstDate = today] = payableDates;
+  const price = getPrice(item, firstDate);
+  const initialAmountText = toAmountText(price, locale);
+  const canRestartCycle = (dueDates: IsoDate[]): boolean =>
+    isRecurring(item) && dueDates.length === payableDates.length;
+
+  const form = useForm({
+    schema: z.object({
+      dueDates: z.array(z.string()).min(1, t('payments.renew.chooseCharge')),
+      paidDate: z.string().refine((date) => date <= today, t('payments.errors.dateInFuture')),
+      amount: createAmountSchema(localizer, price?.currency ?? '', price === null),
+      isNewPrice: z.boolean(),
+      restartsCycle: z.boolean(),
+    }),
+    defaultValues: {
+      dueDates: [firstDate],
+      paidDate: today,
+      amount: initialAmountText,
+      isNewPrice: false as boolean,
+      restartsCycle: false as boolean,
+    },
+    async onSubmit({ amount, ...input }) {
+      const amountMinor = amount === price?.amountMinor ? null : amount;
+      const restartsCycle = input.restartsCycle && canRestartCycle(input.dueDates);
+      await commitRenewal(item, (current) =>
+        buildMarkRenewedPatch(current, { ...input, amountMinor, restartsCycle }, context),
+      );
+      close();
+    },
+  });
+  const { values, errors, onChange } = form;
+
+  function renderChargeRow(date: IsoDate): ReactElement {
+    const isChecked = values.dueDates.includes(date);
+    const datePrice = getPrice(item, date);
+    const dueDates = listedDates.filter((entry) => (entry === date ? !isChecked : values.dueDates.includes(entry)));
+    return (
+      <CompactRow
+        key={date}
+        title={formatDate(date)}
+        value={datePrice ? formatMoney(datePrice.amountMinor, datePrice.currency) : undefined}
+        checked={isChecked}
+        onPress={() => onChange({ dueDates })}
+      />
+    );
+  }
+
+  function getMessage(): string {
+    if (listedDates.length > 1) return t('payments.renew.several');
+    return t(isAutoRenewing(item) ? 'payments.renew.automatic' : 'payments.renew.single', {
+      date: formatDate(firstDate),
+    });
+  }
+
+  const title = t(isRecurring(item) ? 'items.detail.markRenewed' : 'payments.markPaid');
+  return (
+    <FormSheet form={form} title={title} subtitle={item.name} message={getMessage()} submitLabel={title}>
+      {listedDates.length > 1 && (
+        <Section
+          title={t('payments.renew.unpaid')}
+          action={{ label: t('payments.renew.tickAll'), onPress: () => onChange({ dueDates: listedDates }) }}
+        >
+          <ListCard>{listedDates.map(renderChargeRow)}</ListCard>
+          <FieldError message={errors.dueDates} />
+        </Section>
+      )}
+      {price && (
+        <AmountField
+          form={form}
+          name="amount"
+          currency={price.currency}
+          label={t(values.dueDates.length > 1 ? 'payments.renew.amountEach' : 'payments.amountPaid')}
+        />
+      )}
+      <ListCard>
+        {isRecurring(item) && values.amount !== initialAmountText && (
+          <SwitchRow
+            title={t('payments.renew.isNewPrice')}
+            value={values.isNewPrice}
+            onValueChange={(isNewPrice) => onChange({ isNewPrice })}
+          />
+        )}
+        <DateField
+          label={t('payments.paidOn')}
+          value={values.paidDate}
+          error={errors.paidDate}
+          onChange={(paidDate) => onChange({ paidDate })}
+        />
+        {canRestartCycle(values.dueDates) && (
+          <SwitchRow
+            title={
+              values.paidDate === today
+                ? t('payments.renew.countFromToday')
+                : t('payments.renew.countFromDate', { date: formatDate(values.paidDate) })
+            }
+            value={values.restartsCycle}
+            onValueChange={(restartsCycle) => onChange({ restartsCycle })}
+          />
+        )}
+      </ListCard>
+    </FormSheet>
+  );
+}

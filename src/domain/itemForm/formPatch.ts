@@ -1,0 +1,50 @@
+import isEqual from 'fast-deep-equal';
+
+import type { IsoDate, ItemFields } from '../item';
+import { buildEditPatch, buildPriceCorrectionPatch, buildPricePatch } from '../itemChanges';
+import { combinePatches, type ItemPatch } from '../itemPatch';
+import { getPrice, hasSameBasis } from '../prices';
+import { isRecurring } from '../recurrence';
+import { type EditableFields, type ItemFormValues, toItemFields } from './values';
+
+export interface FormEdit {
+  initialValues: ItemFormValues;
+  values: ItemFormValues;
+  locale: string;
+}
+
+/** Returns whether the edit replaces a recurring price, so that the user chooses between a step and a correction. */
+export function isPriceReplaced({ initialValues, values, locale }: FormEdit): boolean {
+  const before = toItemFields(initialValues, locale);
+  const after = toItemFields(values, locale);
+  return isRecurring(after) && hasSameBasis(before, after) && before.amountMinor !== after.amountMinor;
+}
+
+/**
+ * Returns only what the user edited, so that saving keeps what another phone changed while the editor was open.
+ * `item` is the item at the time of saving.
+ */
+export function buildFormPatch(item: ItemFields, edit: FormEdit, today: IsoDate): ItemPatch {
+  const before = toItemFields(edit.initialValues, edit.locale);
+  const after = toItemFields(edit.values, edit.locale);
+  const editedFields: Partial<EditableFields> = Object.fromEntries(
+    Object.entries(after).filter(([name, value]) => !isEqual(value, before[name as keyof EditableFields])),
+  );
+  const { nextDate, billingDay, amountMinor, currency, cycle, cycleInterval } = after;
+  const { amountMinor: editedAmountMinor, ...changes } = editedFields;
+  if (nextDate !== before.nextDate || billingDay !== before.billingDay) {
+    Object.assign(changes, { nextDate, billingDay });
+  }
+
+  if (editedAmountMinor === undefined && hasSameBasis(before, after)) return buildEditPatch(item, changes, today);
+  // An amount means nothing without the currency and the cycle that the user saw beside it.
+  if (amountMinor === null || !hasSameBasis(item, after)) {
+    return buildEditPatch(item, { ...changes, amountMinor, currency, cycle, cycleInterval }, today);
+  }
+  const { priceDate } = edit.values;
+  const pricePatch =
+    priceDate !== null && isRecurring(item) && getPrice(item, today) !== null
+      ? buildPricePatch(item, amountMinor, priceDate)
+      : buildPriceCorrectionPatch(item, amountMinor, today);
+  return combinePatches(buildEditPatch(item, changes, today), pricePatch);
+}

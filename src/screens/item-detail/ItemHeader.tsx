@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+
+import { Badge, type BadgeProps, Column, Row, Text } from '@/components/design-system';
+import { ItemMark } from '@/components/items/ItemMark';
+import { getDaysBetween, MAX_DATE } from '@/domain/dates';
+import type { IsoDate, Item } from '@/domain/item';
+import { getPauseEndDate } from '@/domain/pauses';
+import { getPrice } from '@/domain/prices';
+import { isAutoRenewing, isOneTimePayment, isRecurring } from '@/domain/recurrence';
+import { needsRenewal } from '@/domain/renewal';
+import { getOutstandingDate } from '@/domain/schedule';
+import { getEndReason } from '@/domain/status';
+import { isInTrial } from '@/domain/trial';
+import { useToday } from '@/hooks/useToday';
+import { describeCycle } from '@/i18n/describeCycle';
+import type { Localizer } from '@/i18n/localizer';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import { spacing } from '@/theme';
+
+/** Only what needs a person has a warning colour. */
+function describeStatus({ t, formatDate }: Localizer, item: Item, today: IsoDate): BadgeProps {
+  const endReason = getEndReason(item, today);
+  if (endReason === 'cancelled') return { label: t('common.statuses.cancelled'), icon: 'cancel' };
+  const dueDate = getOutstandingDate(item, today);
+  if (dueDate !== null && dueDate < today) {
+    const count = getDaysBetween(dueDate, today);
+    return { label: t('payments.status.overdue', { count }), tint: 'red', icon: 'alert-circle-outline' };
+  }
+  const pauseEndDate = endReason === null ? getPauseEndDate(item, today) : null;
+  if (pauseEndDate === MAX_DATE) return { label: t('payments.status.paused'), icon: 'pause' };
+  if (pauseEndDate)
+    return { label: t('payments.status.pausedUntil', { date: formatDate(pauseEndDate) }), icon: 'pause' };
+  if (dueDate === null) {
+    const label = t(isOneTimePayment(item) ? 'payments.states.paid' : 'payments.status.noMorePayments');
+    return { label, tint: 'green', icon: 'check' };
+  }
+  const count = getDaysBetween(today, dueDate);
+  const event = isAutoRenewing(item) ? 'renews' : 'due';
+  return {
+    label: count === 0 ? t(`items.detail.${event}.today`) : t(`items.detail.${event}.later`, { count }),
+    icon: 'clock-outline',
+    tint:
+      needsRenewal(item, today) && count <= Math.max(item.reminderDays, ...item.extraReminderDays)
+        ? 'amber'
+        : 'neutral',
+  };
+}
+
+/** The top of a payment's or a vehicle item's screen: what it is, what it costs and when it is due. */
+export function ItemHeader({ item }: { item: Item }): ReactElement {
+  const localizer = useLocalizer();
+  const { t, formatMoney, formatDate } = localizer;
+  const today = useToday();
+  const price = getPrice(item, today);
+  const dueDate = getOutstandingDate(item, today);
+  const isRunning = getEndReason(item, today) === null;
+  const dateText = dueDate && formatDate(dueDate, dueDate.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
+  const schedule = [
+    item.cycle && describeCycle(t, item.cycle, item.cycleInterval),
+    dateText && t(item.dateEstimated ? 'payments.header.estimated' : 'payments.header.due', { date: dateText }),
+  ];
+
+  return (
+    <Column gap="md">
+      <Row gap="lg">
+        <ItemMark item={item} size={64} />
+        <Column fill>
+          <Text role="heading" variant="heading" selectable>
+            {item.name}
+          </Text>
+          <Row wrap align="baseline" style={{ columnGap: spacing.sm }}>
+            {price && <Text variant="heading">{formatMoney(price.amountMinor, price.currency)}</Text>}
+            <Text variant="small" color="muted">
+              {schedule.filter(Boolean).join(' · ')}
+            </Text>
+          </Row>
+        </Column>
+      </Row>
+      <Row wrap gap="xs">
+        <Badge {...describeStatus(localizer, item, today)} />
+        {isRunning && isInTrial(item, today) && (
+          <Badge label={t('payments.status.trial')} tint="violet" icon="gift-outline" />
+        )}
+        {isRunning && isRecurring(item) && (
+          <Badge
+            label={t(item.autoRenew ? 'payments.header.automatic' : 'payments.header.manual')}
+            icon={item.autoRenew ? 'autorenew' : 'hand-coin-outline'}
+          />
+        )}
+        {item.amountVaries && <Badge label={t('payments.amountVaries')} icon="swap-vertical" />}
+        <VisibilityBadge item={item} />
+      </Row>
+    </Column>
+  );
+}
+
+function VisibilityBadge({ item }: { item: Item }): ReactElement {
+  const { t } = useLocalizer();
+  return item.visibility === 'family' ? (
+    <Badge label={t('common.visibility.family')} icon="account-multiple-outline" tint="blue" />
+  ) : (
+    <Badge label={t('common.visibility.private')} icon="lock-outline" />
+  );
+}
