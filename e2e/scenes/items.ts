@@ -23,29 +23,6 @@ scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'items-no-results');
 });
 
-scene('item detail', async ({ openPhone, seeder, capture }) => {
-  const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
-  const { page } = phone;
-  await openItem(page, 'Home insurance');
-  await capture(phone, 'item-detail', { isMainScreen: true });
-  await pressButton(page, 'Mark renewed');
-  await capture(phone, 'item-renew-sheet');
-  await closeSheet(page);
-  await pressButton(page, 'Mark cancelled');
-  await page.getByRole('radio', { name: /^After a last payment/ }).click();
-  await capture(phone, 'item-cancel-sheet');
-  await page.getByRole('radio', { name: /^Now/ }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Mark cancelled' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await capture(phone, 'item-detail-cancelled');
-  await pressButton(page, 'Delete');
-  await capture(phone, 'item-delete-confirmation');
-  await closeSheet(page);
-  await pressButton(page, 'Back');
-  await openItem(page, 'Passport');
-  await capture(phone, 'item-detail-document');
-});
-
 scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
   const phone = await openPhone({ account: await seeder.signUp() });
   const { page } = phone;
@@ -67,7 +44,7 @@ scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'In 1 week');
   await capture(phone, 'editor', { isMainScreen: true });
 
-  await pressButton(page, /^Start date, trial/);
+  for (const groupName of [/^Contract/, /^Billing/, /^Provider/, /^Notes and more/]) await pressButton(page, groupName);
   const sheets = [
     [/^Currency/, 'editor-currency-sheet'],
     ['More', 'editor-cycle-sheet'],
@@ -75,6 +52,7 @@ scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
     [/^Remind me/, 'editor-reminders-sheet'],
     [/^Visible to/, 'editor-visibility-sheet'],
     [/^Notice period/, 'editor-notice-sheet'],
+    [/^Paid in/, 'editor-months-sheet'],
   ] as const;
   for (const [buttonName, stateName] of sheets) {
     await pressButton(page, buttonName);
@@ -85,6 +63,9 @@ scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
 
   await page.getByRole('radio', { name: 'Document' }).click();
   await capture(phone, 'editor-document');
+  await page.getByLabel('Name').fill('Warr');
+  await pressButton(page, 'Warranty');
+  await capture(phone, 'editor-warranty');
   await pressButton(page, 'Close');
   await capture(phone, 'editor-discard-confirmation');
 });

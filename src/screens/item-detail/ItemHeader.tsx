@@ -55,9 +55,10 @@ export function ItemHeader({ item }: { item: Item }): ReactElement {
   const dueDate = getOutstandingDate(item, today);
   const isRunning = getEndReason(item, today) === null;
   const dateText = dueDate && formatDate(dueDate, dueDate.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
+  const dateLabel = isRecurring(item) && dueDate !== null && dueDate >= today ? 'next' : 'due';
   const schedule = [
     item.cycle && describeCycle(t, item.cycle, item.cycleInterval),
-    dateText && t(item.dateEstimated ? 'payments.header.estimated' : 'payments.header.due', { date: dateText }),
+    dateText && t(`payments.header.${item.dateEstimated ? 'estimated' : dateLabel}`, { date: dateText }),
   ];
 
   return (

@@ -1,0 +1,60 @@
+import { expect, getDateFromToday, scene, seedHousehold } from '../support';
+import { closeSheet, openItem, pressButton } from '../support/actions';
+
+scene('a subscription and its sheets', async ({ openPhone, seeder, capture }) => {
+  const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
+  const { page } = phone;
+  await openItem(page, 'Netflix');
+  await capture(phone, 'item-detail', { isMainScreen: true });
+  const sheets = [
+    ['More actions', 'item-menu'],
+    ['Pause', 'item-pause-sheet'],
+    [/, Next charge/, 'item-charge-sheet'],
+    ['Add a charge or refund', 'item-extra-charge-sheet'],
+  ] as const;
+  for (const [buttonName, stateName] of sheets) {
+    await pressButton(page, buttonName);
+    await capture(phone, stateName);
+    await closeSheet(page);
+  }
+  await pressButton(page, 'Price changes');
+  await capture(phone, 'item-price-list');
+  await pressButton(page, /^€15.99 from/);
+  await capture(phone, 'item-price-sheet');
+  await closeSheet(page);
+
+  await pressButton(page, 'Mark cancelled');
+  await page.getByRole('radio', { name: /^After a last payment/ }).click();
+  await capture(phone, 'item-cancel-sheet');
+  await page.getByRole('radio', { name: /^Now/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Mark cancelled' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await capture(phone, 'item-detail-cancelled');
+  await pressButton(page, 'Reactivate');
+  await capture(phone, 'item-reactivate-sheet');
+});
+
+scene('an overdue bill, a contract and a document', async ({ openPhone, seeder, capture }) => {
+  const { owner } = await seedHousehold(seeder);
+  await seeder.createItems(owner, [{ name: 'Piano lessons', amountMinor: 8000, nextDate: getDateFromToday(-70) }]);
+  const phone = await openPhone({ account: owner });
+  const { page } = phone;
+  await openItem(page, 'Piano lessons');
+  await capture(phone, 'item-detail-overdue');
+  await pressButton(page, 'Mark renewed');
+  await capture(phone, 'item-renew-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Amount').fill('85');
+  await capture(phone, 'editor-price-change');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Back');
+
+  await openItem(page, 'City Gym');
+  await capture(phone, 'item-detail-contract');
+  await pressButton(page, 'Back');
+  await openItem(page, 'Passport');
+  await capture(phone, 'item-detail-document');
+  await pressButton(page, 'Mark renewed');
+  await capture(phone, 'item-renew-document-sheet');
+});
