@@ -174,6 +174,11 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // React Navigation's `getComponent` must return synchronously, so a screen is loaded at first use with `require`.
+    files: ['src/navigation/*.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   LAYERS.flatMap((directories, layerIndex) =>
     directories.map((directory) => ({
       files: [`src/${directory}/**/*.{ts,tsx}`],

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview/fontScale';
 import './preview/frame';
 
 import { registerRootComponent } from 'expo';

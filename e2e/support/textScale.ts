@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { waitForStableLayout } from './layout';
+
 interface Fiber {
   return: Fiber | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
@@ -7,11 +9,20 @@ interface Fiber {
 
 const STYLE_ELEMENT_ID = 'text-scale';
 
+function reportFontScale(page: Page, fontScale: number): Promise<void> {
+  return page.evaluate((scale) => {
+    window.foredueFontScale = scale;
+    visualViewport?.dispatchEvent(new Event('resize'));
+  }, fontScale);
+}
+
 /**
- * Enlarges the text that is on the page now, as a phone's text size setting does. `useWindowDimensions().fontScale`
- * stays 1. React Native Web drops `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React's tree.
+ * Enlarges the text that is on the page now, as a phone's text size setting does.
+ * React Native Web drops `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from React's tree.
  */
 export async function applyTextScale(page: Page, textScale: number): Promise<void> {
+  await reportFontScale(page, textScale);
+  await waitForStableLayout(page);
   await page.evaluate(
     ({ scale, styleElementId }) => {
       const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')].map(
@@ -41,6 +52,7 @@ export async function applyTextScale(page: Page, textScale: number): Promise<voi
 }
 
 export async function resetTextScale(page: Page): Promise<void> {
+  await reportFontScale(page, 1);
   await page.evaluate((styleElementId) => {
     document.getElementById(styleElementId)?.remove();
     document.querySelectorAll('[data-text-index]').forEach((element) => element.removeAttribute('data-text-index'));

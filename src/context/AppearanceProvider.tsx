@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
@@ -18,13 +19,16 @@ export function AppearanceProvider({ themePreference, localizer, children }: App
   const systemScheme = useColorScheme();
   const scheme = themePreference === 'system' ? systemScheme : themePreference;
   const theme = scheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+  // Both libraries name the colour of the bar's icons.
+  const barStyle = theme.isDark ? 'light' : 'dark';
 
   // The window's own background shows during transitions and behind the keyboard.
   useEffect(() => void SystemUI.setBackgroundColorAsync(theme.colors.page), [theme]);
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      <StatusBar style={barStyle} />
+      <NavigationBar style={barStyle} />
       <LocalizerContext value={localizer}>{children}</LocalizerContext>
     </ThemeContext>
   );

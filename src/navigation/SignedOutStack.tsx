@@ -1,12 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { SignUpScreen } from '@/screens/auth/SignUpScreen';
-import { TwoFactorScreen } from '@/screens/auth/TwoFactorScreen';
-import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
-
 import type { StackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -14,11 +8,14 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export function SignedOutStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />
-      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="Welcome" getComponent={() => require('@/screens/auth/WelcomeScreen').WelcomeScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => require('@/screens/auth/SignInScreen').SignInScreen} />
+      <Stack.Screen name="SignUp" getComponent={() => require('@/screens/auth/SignUpScreen').SignUpScreen} />
+      <Stack.Screen name="TwoFactor" getComponent={() => require('@/screens/auth/TwoFactorScreen').TwoFactorScreen} />
+      <Stack.Screen
+        name="ForgotPassword"
+        getComponent={() => require('@/screens/auth/ForgotPasswordScreen').ForgotPasswordScreen}
+      />
     </Stack.Navigator>
   );
 }

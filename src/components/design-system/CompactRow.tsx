@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -31,9 +31,13 @@ export interface CompactRowProps {
   disabled?: boolean;
 }
 
+/** At the normal text size. */
+const MIN_TITLE_WIDTH = 104;
+
 /** A row of a `ListCard` for an item, a charge or a task. Its end moves below the title when both do not fit. */
 export function CompactRow(props: CompactRowProps): ReactElement {
   const { leading, title, subtitle, value, caption, badge, checked, trailing, accessory, onPress, disabled } = props;
+  const { fontScale } = useWindowDimensions();
   return (
     <RowFrame
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -46,7 +50,7 @@ export function CompactRow(props: CompactRowProps): ReactElement {
     >
       {leading}
       <Row fill wrap style={styles.content}>
-        <Column style={styles.titles}>
+        <Column style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text variant="bodyBold">{title}</Text>
           {!!subtitle && (
             <Text variant="small" color="muted">
@@ -55,7 +59,7 @@ export function CompactRow(props: CompactRowProps): ReactElement {
           )}
         </Column>
         {(!!value || !!caption || badge) && (
-          <Column align="flex-end" style={styles.end}>
+          <Column align="flex-end" style={[styles.end, !!value && styles.amountEnd]}>
             {!!value && <Text variant="bodyBold">{value}</Text>}
             {!!caption && (
               <Text variant="small" color="muted" align="right">
@@ -74,6 +78,7 @@ export function CompactRow(props: CompactRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { columnGap: spacing.sm, rowGap: spacing.xs },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   end: { maxWidth: '100%' },
+  amountEnd: { marginLeft: 'auto' },
 });

@@ -36,7 +36,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: 14,
-    paddingVertical: spacing.md,
+    paddingVertical: 10,
   },
   accessory: { paddingRight: spacing.sm },
 }));

@@ -55,7 +55,7 @@ interface SectionProps extends SectionHeaderProps {
 
 export function Section({ footer, children, ...header }: SectionProps): ReactElement {
   return (
-    <Column gap="sm">
+    <Column style={styles.section}>
       <SectionHeader {...header} />
       {children}
       {!!footer && (
@@ -68,6 +68,7 @@ export function Section({ footer, children, ...header }: SectionProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  section: { gap: 6 },
   header: { columnGap: spacing.md, alignContent: 'center', minHeight: spacing.xxl, paddingHorizontal: spacing.xs },
   // The negative margin keeps a full-size touch target from making the header taller.
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, marginVertical: -10, justifyContent: 'center' },

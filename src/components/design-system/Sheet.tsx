@@ -102,7 +102,7 @@ export function Sheet(props: SheetFrameProps): ReactElement {
             <View>
               <View style={styles.handle} />
               <Row gap="sm" style={styles.header}>
-                <Column fill>
+                <Column fill style={styles.titles}>
                   <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
                     {title}
                   </Text>
@@ -162,6 +162,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.divider,
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.sm, paddingVertical: spacing.xs },
+  titles: { paddingVertical: spacing.xs },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xl, gap: spacing.lg },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.sm },
 }));

@@ -9,6 +9,7 @@ export { ChipGroup } from './ChipGroup';
 export { ChoiceRow } from './ChoiceRow';
 export { CompactRow, type CompactRowProps } from './CompactRow';
 export { DetailRow } from './DetailRow';
+export { EmphasizedText } from './EmphasizedText';
 export { EmptyState, LoadErrorState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { FieldError } from './FieldError';

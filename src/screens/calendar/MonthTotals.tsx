@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, ProgressBar, Row, Text } from '@/components/design-system';
+import { Column, EmphasizedText, ProgressBar, Row, Text } from '@/components/design-system';
 import type { MonthTotal } from '@/domain/planning/calendar';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
@@ -18,6 +18,10 @@ export function MonthTotals({ totals }: { totals: readonly MonthTotal[] }): Reac
     );
   }
 
+  function renderAmount(key: 'calendar.paid' | 'calendar.toPay', amount: string): ReactElement {
+    return <EmphasizedText emphasis={amount}>{t(key, { amount })}</EmphasizedText>;
+  }
+
   return (
     <Column gap="xs" style={styles.totals}>
       <ProgressBar
@@ -27,8 +31,8 @@ export function MonthTotals({ totals }: { totals: readonly MonthTotal[] }): Reac
       />
       {totals.map(({ currency, paidMinor, toPayMinor }) => (
         <Row key={currency} accessible wrap justify="space-between" style={styles.row}>
-          <Text variant="smallMedium">{t('calendar.paid', { amount: formatMoney(paidMinor, currency) })}</Text>
-          <Text variant="smallMedium">{t('calendar.toPay', { amount: formatMoney(toPayMinor, currency) })}</Text>
+          {renderAmount('calendar.paid', formatMoney(paidMinor, currency))}
+          {renderAmount('calendar.toPay', formatMoney(toPayMinor, currency))}
         </Row>
       ))}
     </Column>

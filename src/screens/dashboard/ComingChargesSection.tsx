@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ChipGroup, Column, IconTile, Row, Section, Text, Touchable } from '@/components/design-system';
 import { ItemMark } from '@/components/items/ItemMark';
@@ -22,7 +23,8 @@ interface ComingChargesSectionProps {
 }
 
 const MAX_CARD_COUNT = 10;
-const MARK_SIZE = 32;
+const MARK_SIZE = 28;
+const MAX_NAME_WIDTH = 104;
 
 export function ComingChargesSection({
   charges,
@@ -73,6 +75,7 @@ function ChargeCard({ charge: { item, date, price }, today }: { charge: ComingCh
   const styles = useStyles();
   const { t, formatDate, formatMoney } = useLocalizer();
   const openItem = useOpenItem();
+  const { fontScale } = useWindowDimensions();
   const amount = price && formatMoney(price.amountMinor, price.currency);
   const day = date === today ? t('common.today') : formatDate(date, 'dayMonth');
   return (
@@ -89,7 +92,7 @@ function ChargeCard({ charge: { item, date, price }, today }: { charge: ComingCh
       </Row>
       <Column>
         <Text variant="bodyBold">{amount ?? '–'}</Text>
-        <Text variant="label" color="muted" numberOfLines={1} style={styles.name}>
+        <Text variant="label" color="muted" numberOfLines={1} style={{ maxWidth: MAX_NAME_WIDTH * fontScale }}>
           {item.name}
         </Text>
       </Column>
@@ -100,12 +103,12 @@ function ChargeCard({ charge: { item, date, price }, today }: { charge: ComingCh
 const useStyles = createStyles(({ colors }) => ({
   card: {
     minWidth: 104,
-    gap: 6,
-    padding: spacing.md,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  name: { maxWidth: 104 },
 }));

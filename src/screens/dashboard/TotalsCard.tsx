@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, FittedFigure, GradientCard, Icon, Row, Text, Touchable } from '@/components/design-system';
+import {
+  Column,
+  EmphasizedText,
+  FittedFigure,
+  GradientCard,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+} from '@/components/design-system';
 import type { DashboardTotal } from '@/domain/dashboardTotals';
 import type { IsoDate, Item } from '@/domain/item';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -28,6 +37,7 @@ export function TotalsCard({ items, today, total, otherTotals, onSelectCurrency 
   const trendWidth = useWindowDimensions().width * TREND_WIDTH_RATIO;
   const { currency } = total;
   const monthlyTotal = formatMoney(total.monthlyMinor, currency);
+  const yearlyTotal = formatMoney(total.yearlyMinor, currency);
   const openInsights = (): void => navigation.navigate('Insights', { currency });
 
   return (
@@ -55,9 +65,9 @@ export function TotalsCard({ items, today, total, otherTotals, onSelectCurrency 
         </Row>
       </Touchable>
       <Row wrap style={styles.footer}>
-        <Text testID="yearly-total" variant="smallBold" color="onGradient" style={styles.yearlyTotal}>
-          {t('dashboard.yearlyTotal', { amount: formatMoney(total.yearlyMinor, currency) })}
-        </Text>
+        <EmphasizedText testID="yearly-total" emphasis={yearlyTotal} color="onGradient" style={styles.yearlyTotal}>
+          {t('dashboard.yearlyTotal', { amount: yearlyTotal })}
+        </EmphasizedText>
         {otherTotals.map((otherTotal) => (
           <CurrencyButton
             key={otherTotal.currency}

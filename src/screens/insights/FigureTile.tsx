@@ -14,10 +14,10 @@ export function FigureTile({ label, value, tint, onPress }: FigureTileProps): Re
   const styles = useStyles();
   return (
     <Touchable label={`${label}, ${value}`} onPress={() => onPress()} style={styles.tile}>
-      <Text variant="small" color="muted">
+      <Text variant="label" color="muted">
         {label}
       </Text>
-      <Text variant="heading" tint={tint}>
+      <Text variant="subheading" tint={tint}>
         {value}
       </Text>
     </Touchable>
@@ -30,7 +30,7 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: '45%',
     maxWidth: '100%',
     justifyContent: 'space-between',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -41,7 +41,10 @@ test('says from which month the records start', async () => {
 });
 
 test('names the peak of the next 12 months', async () => {
-  await openInsights([FILMS, { ...FILMS, name: 'Car insurance', amountMinor: 61_200, cycle: 'yearly', nextDate: '2027-12-01' }]);
+  await openInsights([
+    FILMS,
+    { ...FILMS, name: 'Car insurance', amountMinor: 61_200, cycle: 'yearly', nextDate: '2027-12-01' },
+  ]);
 
   await pressControl('Next 12 months');
 
@@ -51,7 +54,8 @@ test('names the peak of the next 12 months', async () => {
 test('shows one currency at a time', async () => {
   await openInsights([FILMS, { ...FILMS, currency: 'GBP', amountMinor: 500 }]);
 
-  await pressControl('GBP');
+  await pressControl('Currency, EUR');
+  await pressControl(/^GBP/);
 
   expect(screen.getByLabelText(/^£60.00, Actually paid/)).toBeOnTheScreen();
 });

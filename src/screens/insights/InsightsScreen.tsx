@@ -3,8 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react';
 import {
   Button,
   Card,
-  Chip,
-  ChipGroup,
   EmptyState,
   LoadErrorState,
   LoadingState,
@@ -20,6 +18,7 @@ import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { CurrencyButton } from './CurrencyButton';
 import { InsightsContent } from './InsightsContent';
 
 const PERIODS = ['past', 'future'] as const;
@@ -58,13 +57,6 @@ export function InsightsScreen({ navigation, route }: ScreenProps<'Insights'>): 
           value={period}
           onChange={setPeriod}
         />
-        {insights.currencies.length > 1 && (
-          <ChipGroup layout="scroll">
-            {insights.currencies.map((code) => (
-              <Chip key={code} label={code} selected={code === insights.currency} onPress={() => setCurrency(code)} />
-            ))}
-          </ChipGroup>
-        )}
         <InsightsContent
           key={`${period}:${insights.currency}`}
           insights={insights}
@@ -77,7 +69,15 @@ export function InsightsScreen({ navigation, route }: ScreenProps<'Insights'>): 
   }
 
   return (
-    <Screen title={t('insights.title')}>
+    <Screen
+      title={t('insights.title')}
+      trailing={
+        insights &&
+        insights.currencies.length > 1 && (
+          <CurrencyButton currency={insights.currency} currencies={insights.currencies} onSelect={setCurrency} />
+        )
+      }
+    >
       {items && <IncompleteItemsNotice isEmpty={insights?.currencies.length === 0} />}
       {renderContent()}
     </Screen>
