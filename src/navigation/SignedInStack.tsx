@@ -3,25 +3,6 @@ import type { ReactElement } from 'react';
 
 import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { useItemQuerySync } from '@/hooks/items/useItems';
-import { AccountScreen } from '@/screens/account/AccountScreen';
-import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
-import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
-import { DevicesScreen } from '@/screens/account/DevicesScreen';
-import { PdfViewerScreen } from '@/screens/attachments/PdfViewerScreen';
-import { FamilyScreen } from '@/screens/family/FamilyScreen';
-import { InsightsScreen } from '@/screens/insights/InsightsScreen';
-import { ItemDetailScreen } from '@/screens/item-detail/ItemDetailScreen';
-import { ItemEditorScreen } from '@/screens/item-editor/ItemEditorScreen';
-import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
-import { ScannerScreen } from '@/screens/scanner/ScannerScreen';
-import { AboutScreen } from '@/screens/settings/AboutScreen';
-import { AppearanceScreen } from '@/screens/settings/AppearanceScreen';
-import { LanguageScreen } from '@/screens/settings/LanguageScreen';
-import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
-import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
-import { ExportScreen } from '@/screens/transfer/ExportScreen';
-import { ImportScreen } from '@/screens/transfer/ImportScreen';
-import { TripCheckScreen } from '@/screens/trip/TripCheckScreen';
 
 import type { StackParamList } from './routes';
 import { Tabs } from './Tabs';
@@ -38,25 +19,60 @@ export function SignedInStack(): ReactElement {
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-        <Stack.Screen name="ItemEditor" component={ItemEditorScreen} options={FORM_OPTIONS} />
-        <Stack.Screen name="Scanner" component={ScannerScreen} options={FORM_OPTIONS} />
-        <Stack.Screen name="PdfViewer" component={PdfViewerScreen} />
-        <Stack.Screen name="Insights" component={InsightsScreen} />
-        <Stack.Screen name="TripCheck" component={TripCheckScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="Devices" component={DevicesScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Family" component={FamilyScreen} />
-        <Stack.Screen name="Reminders" component={RemindersScreen} />
-        <Stack.Screen name="Appearance" component={AppearanceScreen} />
-        <Stack.Screen name="Language" component={LanguageScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen
+          name="ItemDetail"
+          getComponent={() => require('@/screens/item-detail/ItemDetailScreen').ItemDetailScreen}
+        />
+        <Stack.Screen
+          name="ItemEditor"
+          getComponent={() => require('@/screens/item-editor/ItemEditorScreen').ItemEditorScreen}
+          options={FORM_OPTIONS}
+        />
+        <Stack.Screen
+          name="Scanner"
+          getComponent={() => require('@/screens/scanner/ScannerScreen').ScannerScreen}
+          options={FORM_OPTIONS}
+        />
+        <Stack.Screen
+          name="PdfViewer"
+          getComponent={() => require('@/screens/attachments/PdfViewerScreen').PdfViewerScreen}
+        />
+        <Stack.Screen
+          name="Insights"
+          getComponent={() => require('@/screens/insights/InsightsScreen').InsightsScreen}
+        />
+        <Stack.Screen name="TripCheck" getComponent={() => require('@/screens/trip/TripCheckScreen').TripCheckScreen} />
+        <Stack.Screen name="Account" getComponent={() => require('@/screens/account/AccountScreen').AccountScreen} />
+        <Stack.Screen
+          name="ChangePassword"
+          getComponent={() => require('@/screens/account/ChangePasswordScreen').ChangePasswordScreen}
+        />
+        <Stack.Screen name="Devices" getComponent={() => require('@/screens/account/DevicesScreen').DevicesScreen} />
+        <Stack.Screen
+          name="DeleteAccount"
+          getComponent={() => require('@/screens/account/DeleteAccountScreen').DeleteAccountScreen}
+        />
+        <Stack.Screen name="Family" getComponent={() => require('@/screens/family/FamilyScreen').FamilyScreen} />
+        <Stack.Screen
+          name="Reminders"
+          getComponent={() => require('@/screens/reminders/RemindersScreen').RemindersScreen}
+        />
+        <Stack.Screen
+          name="Appearance"
+          getComponent={() => require('@/screens/settings/AppearanceScreen').AppearanceScreen}
+        />
+        <Stack.Screen
+          name="Language"
+          getComponent={() => require('@/screens/settings/LanguageScreen').LanguageScreen}
+        />
+        <Stack.Screen name="Import" getComponent={() => require('@/screens/transfer/ImportScreen').ImportScreen} />
+        <Stack.Screen name="Export" getComponent={() => require('@/screens/transfer/ExportScreen').ExportScreen} />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          getComponent={() => require('@/screens/settings/RecentlyDeletedScreen').RecentlyDeletedScreen}
+        />
+        <Stack.Screen name="Privacy" getComponent={() => require('@/screens/settings/PrivacyScreen').PrivacyScreen} />
+        <Stack.Screen name="About" getComponent={() => require('@/screens/settings/AboutScreen').AboutScreen} />
       </Stack.Navigator>
       <ReminderHost />
     </>
