@@ -13,6 +13,7 @@ const LINK_SCORES = {
   perMissedCycle: -0.45,
 };
 const MAX_MISSED_SHARE = 0.5;
+const WEEKDAY_SAMPLE_SIZE = 6;
 /** An end charge with an amount of its own must be this punctual to count as a price change. */
 const MAX_PRICE_CHANGE_DEVIATION_DAYS = 4;
 
@@ -85,8 +86,12 @@ function trimExtraPurchases(path: ScoredChain, hasOtherDebits: boolean): ScoredC
 
 function isPlausible(path: ScoredChain): boolean {
   if (path.debits.length < path.cadence.minChargeCount || getMissedShare(path) > MAX_MISSED_SHARE) return false;
-  // Varying amounts every week or two are shopping, or several monthly contracts with one provider.
-  return path.cadence.monthCount > 0 || hasFixedAmount(path.debits);
+  const { cadence, debits } = path;
+  if (cadence.monthCount > 0) return true;
+  // Varying amounts or a drifting weekday mean shopping, or monthly contracts.
+  const keepsWeekday = (debit: Debit): boolean =>
+    getDeviationDays(cadence, debits.at(-1)!.day - debit.day) <= cadence.toleranceDays;
+  return hasFixedAmount(debits) && debits.slice(-WEEKDAY_SAMPLE_SIZE, -1).every(keepsWeekday);
 }
 
 /** Returns the debits, out of `debits` (oldest first), that follow one cadence best. */

@@ -20,7 +20,7 @@ const MAX_MISSED_SHARE = 0.25;
 /** Two charges prove little, so their gap must be this close to one cycle. */
 const MAX_PAIR_DEVIATION_DAYS = 3.5;
 /** A price converted from another currency moves by up to this share between two charges. */
-const MAX_EXCHANGE_RATE_CHANGE = 0.05;
+const MAX_EXCHANGE_RATE_CHANGE = 0.04;
 const MIN_UNHINTED_COUNTS = { weekly: 8, amongPurchases: 5, varying: 5, fixed: 3 };
 const MAX_GRACE_DAYS = 20;
 
@@ -75,8 +75,10 @@ function rateUnhintedChain(chain: Chain): Confidence {
   const isFixed = hasFixedAmount(debits);
   const missedShare = getMissedShare(chain);
   if (debits.length === 2) {
-    if (!isFixed || !isIsolated || isRetail || !isExactPair(chain)) return 'none';
-    return cadence.monthCount === 1 || cadence.monthCount === 12 ? 'confident' : 'doubtful';
+    if (!hasStablePrice(debits) || !isIsolated || isRetail || !isExactPair(chain)) return 'none';
+    if (cadence.monthCount === 1) return 'confident';
+    if (!isFixed) return 'none';
+    return cadence.monthCount === 12 ? 'confident' : 'doubtful';
   }
   if (cadence.monthCount === 0) {
     if (isRetail || !isIsolated) return 'none';

@@ -29,18 +29,27 @@ function listOtherDebits(debits: Debit[], chains: Pick<Chain, 'debits'>[]): Debi
 }
 
 /** Where a pool has several chains, each needs evidence beyond its gaps. */
-function canShareProvider(chain: Chain, isSameAmountPool: boolean): boolean {
-  if (isCollectedByMandate(chain.debits)) return true;
-  if (!isSameAmountPool && hasFixedAmount(chain.debits))
-    return chain.debits.length > 2 || isHintedContract(chain.debits);
-  return chain.debits.length > 2 && isHintedContract(chain.debits) && getPunctualShare(chain) >= MIN_PUNCTUAL_SHARE;
+function canShareProvider(chain: Chain, pool: Debit[]): boolean {
+  const { debits } = chain;
+  if (isCollectedByMandate(debits)) return true;
+  const amounts = new Set(debits.map((debit) => debit.amountMinor));
+  const sameAmountCount = pool.filter((debit) => amounts.has(debit.amountMinor)).length;
+  const hasOwnPrice = hasFixedAmount(debits) && debits.length >= MIN_COVERAGE.sameAmount * sameAmountCount;
+  if (hasOwnPrice) return debits.length > 2 || isHintedContract(debits);
+  return debits.length > 2 && isHintedContract(debits) && getPunctualShare(chain) >= MIN_PUNCTUAL_SHARE;
+}
+
+function getMinCoveredCount(pool: Debit[], isSameAmountPool: boolean): number {
+  if (isCollectedByMandate(pool)) return MIN_COVERAGE.mandate * pool.length;
+  const minCount = (isSameAmountPool ? MIN_COVERAGE.sameAmount : MIN_COVERAGE.other) * pool.length;
+  // A contract's first charge often falls between two billing days.
+  return pool.length > 3 ? Math.min(minCount, pool.length - 1) : minCount;
 }
 
 /** Returns chains that together explain most of `pool`, or none. */
 function findCoveringChains(pool: Debit[], isSameAmountPool: boolean): Chain[] {
   if (pool.length < 2 || isDense(pool)) return [];
-  const defaultCoverage = isSameAmountPool ? MIN_COVERAGE.sameAmount : MIN_COVERAGE.other;
-  const minCount = pool.length * (isCollectedByMandate(pool) ? MIN_COVERAGE.mandate : defaultCoverage);
+  const minCount = getMinCoveredCount(pool, isSameAmountPool);
   const chains: Chain[] = [];
   let remaining = pool;
   while (chains.length < MAX_CHAINS_PER_POOL) {
@@ -48,7 +57,7 @@ function findCoveringChains(pool: Debit[], isSameAmountPool: boolean): Chain[] {
     if (!best) break;
     const chain = { cadence: best.cadence, debits: best.debits, isIsolated: !isSameAmountPool };
     const isSufficient = chains.length === 0 && chain.debits.length >= minCount;
-    if (!isSufficient && !canShareProvider(chain, isSameAmountPool)) break;
+    if (!isSufficient && !canShareProvider(chain, pool)) break;
     chains.push(chain);
     remaining = listOtherDebits(remaining, [chain]);
   }
@@ -91,28 +100,39 @@ function joinConsecutiveChains(chains: Chain[]): Chain[] {
   return joined;
 }
 
-/** Appends one unchained debit to each contract that it continues, such as the first charge at a new price. */
+/** Appends unchained debits to the contract that they continue, such as the first charge at a new price. */
 function appendLatestDebits(chains: Chain[], debits: Debit[]): Chain[] {
   const others = new Set(listOtherDebits(debits, chains));
   return chains.map((chain) => {
     if (!isHintedContract(chain.debits)) return chain;
-    const next = [...others].find((debit) => canContinue(chain, debit, chain.isIsolated));
-    if (!next) return chain;
-    others.delete(next);
-    return { ...chain, debits: [...chain.debits, next] };
+    const extended = { ...chain, debits: [...chain.debits] };
+    for (const debit of others) {
+      if (!canContinue(extended, debit, chain.isIsolated)) continue;
+      others.delete(debit);
+      extended.debits.push(debit);
+      if (!isCollectedByMandate([debit])) break;
+    }
+    return extended;
   });
+}
+
+function hasMainKey({ debits }: Chain): boolean {
+  return [...groupBy(debits, (debit) => debit.payee.key).values()].some((pool) => pool.length >= debits.length - 1);
 }
 
 /** Tries the payee as a whole, then each spelling, then each amount among extra purchases. */
 export function findPayeeChains(debits: Debit[]): Chain[] {
   if (debits.length < 2) return [];
-  const chains = findCoveringChains(debits, false);
-  const keyPools = [...groupBy(listOtherDebits(debits, chains), (debit) => debit.payee.key).values()];
-  for (const pool of keyPools) {
-    const keyChains = pool.length < debits.length ? findCoveringChains(pool, false) : [];
-    const isWholePayee = !chains.some((chain) => getLatestDebit(chain).payee.key === pool[0]!.payee.key);
-    const poolChains = keyChains.length > 0 ? keyChains : findNewMandate(pool);
-    if (isWholePayee) chains.push(...poolChains);
+  const wholeChains = findCoveringChains(debits, false);
+  const keyPools = [...groupBy(debits, (debit) => debit.payee.key).values()];
+  // As many spellings as chains, such as "Energy Ltd" and "Energy Gas", name one contract each.
+  const hasKeyPerChain =
+ keyPools.length > 1 && keyPools.length === wholeChains.length && wholeChains.every(hasMainKey);
+  const chains = hasKeyPerChain ? [] : wholeChains;
+  const chainedKeys = new Set(chains.flatMap((chain) => chain.debits.map((debit) => debit.payee.key)));
+  for (const pool of keyPools.filter(([debit]) => !chainedKeys.has(debit!.payee.key))) {
+    const keyChains = keyPools.length > 1 ? findCoveringChains(pool, false) : [];
+    chains.push(...(keyChains.length > 0 ? keyChains : findNewMandate(pool)));
   }
   const amountPools = groupBy(listOtherDebits(debits, chains), (debit) => debit.amountMinor);
   for (const pool of amountPools.values()) chains.push(...findCoveringChains(pool, true));

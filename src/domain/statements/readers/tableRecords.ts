@@ -95,7 +95,7 @@ export async function readTableRecords(
       // Some banks continue a description in a row of its own.
       if (dateText === '' && previousRecord?.rowNumber === rowNumber - 1) previousRecord.details += ` ${descriptor}`;
     } else if (typeof money === 'string') {
-      source.unreadRows.push({ rowNumber, value: money });
+      if (/\d{2}/.test(dateText + money)) source.unreadRows.push({ rowNumber, value: money });
     } else if (cells.length > layout.columnCount && cells.slice(layout.columnCount).some(isFilled)) {
       source.unreadRows.push({ rowNumber, value: cells.join() });
     } else if (dateText !== '' || descriptor !== '') {
