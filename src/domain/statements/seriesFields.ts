@@ -7,12 +7,13 @@ import { buildItemFields } from '@/domain/itemDefaults';
 
 import { MONTHLY } from './detection/cadences';
 import { getLatestDebit } from './detection/chainMeasures';
+import { isInInstalmentBreak } from './detection/confidence';
 import { estimateBillingDay, listDueDates, MAX_SHIFT_DAYS } from './detection/dueDates';
 import { getPriceHistory } from './seriesPrices';
 import type { Chain, Debit, Series } from './types';
 
 const MAX_DESCRIPTOR_COUNT = 10;
-const MIN_INSTALMENT_COUNT = 8;
+const MIN_BILLING_MONTH_COUNT = 8;
 
 type Charges = Pick<Chain, 'cadence' | 'debits'>;
 type Schedule = Pick<ItemFields, 'cycle' | 'cycleInterval' | 'billingDay'> & { nextDate: IsoDate };
@@ -49,7 +50,8 @@ export function getSchedule(chain: Charges): Schedule {
 function findBillingMonths(chain: Charges, keys: IsoDate[]): number[] {
   const months = [...new Set(keys.map(getMonthOfYear))].sort((first, second) => first - second);
   const freeMonthCount = MONTHS_PER_YEAR - months.length;
-  if (chain.cadence !== MONTHLY || freeMonthCount === 0 || months.length < MIN_INSTALMENT_COUNT) return [];
+  if (chain.cadence !== MONTHLY || freeMonthCount === 0 || months.length < MIN_BILLING_MONTH_COUNT) return [];
+  if (isInInstalmentBreak(chain)) return months;
   const missedCount = getMonthsBetween(keys[0]!, keys.at(-1)!) + 1 - keys.length;
   const requiredGapCount = getLatestDebit(chain).payee.category === 'taxes' ? 1 : 2;
   return missedCount === requiredGapCount * freeMonthCount || missedCount >= 2 * freeMonthCount ? months : [];

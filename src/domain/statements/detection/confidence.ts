@@ -22,7 +22,9 @@ const MAX_PAIR_DEVIATION_DAYS = 3.5;
 /** A price converted from another currency moves by up to this share between two charges. */
 const MAX_EXCHANGE_RATE_CHANGE = 0.04;
 const MIN_UNHINTED_COUNTS = { weekly: 8, amongPurchases: 5, varying: 5, fixed: 3 };
-const MAX_GRACE_DAYS = 20;
+const MAX_GRACE_DAYS = 12;
+const MIN_INSTALMENT_COUNT = 8;
+const MAX_INSTALMENT_BREAK_DAYS = 92;
 
 function hasTrait(debits: Debit[], trait: Trait): boolean {
   return getShare(debits, ({ payee }) => payee.traits.has(trait) && payee.service === null) >= 0.5;
@@ -109,11 +111,19 @@ function rateChain(chain: Chain): Confidence {
   return isHintedContract(chain.debits) ? rateHintedChain(chain) : rateUnhintedChain(chain);
 }
 
+/** Taxes are often paid in ten instalments, so a statement can end within their break. */
+export function isInInstalmentBreak(chain: Pick<Chain, 'cadence' | 'debits'>): boolean {
+  const latest = getLatestDebit(chain);
+  const isInstalments = latest.payee.category === 'taxes' && chain.debits.length >= MIN_INSTALMENT_COUNT;
+  return isInstalments && isOverdue(latest, chain.cadence.meanDays) && !isOverdue(latest, MAX_INSTALMENT_BREAK_DAYS);
+}
+
 /** Returns null for a chain that is probably chance or no contract. */
 export function getChainStatus(chain: Chain): SeriesStatus | null {
   const confidence = rateChain(chain);
   if (confidence === 'none') return null;
   const isCertain = confidence === 'confident' && !hasTrait(chain.debits, 'savings');
+  if (isInInstalmentBreak(chain)) return 'doubtful';
   if (isOverdue(getLatestDebit(chain), chain.cadence.meanDays)) return isCertain ? 'ended' : null;
   return isCertain ? 'confident' : 'doubtful';
 }

@@ -31,7 +31,7 @@ function listOtherDebits(debits: Debit[], chains: Pick<Chain, 'debits'>[]): Debi
 /** Where a pool has several chains, each needs evidence beyond its gaps. */
 function canShareProvider(chain: Chain, pool: Debit[]): boolean {
   const { debits } = chain;
-  if (isCollectedByMandate(debits)) return true;
+  if (isCollectedByMandate(debits)) return debits.length > 2 || chain.cadence === MONTHLY || hasFixedAmount(debits);
   const amounts = new Set(debits.map((debit) => debit.amountMinor));
   const sameAmountCount = pool.filter((debit) => amounts.has(debit.amountMinor)).length;
   const hasOwnPrice = hasFixedAmount(debits) && debits.length >= MIN_COVERAGE.sameAmount * sameAmountCount;
