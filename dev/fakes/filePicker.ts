@@ -1,5 +1,5 @@
-import type { FilePicker } from '@/platform/filePicker/types';
-import type { Files } from '@/platform/files/types';
+import type { FilePicker, PickedFile } from '@/platform/filePicker/types';
+import type { FilePath, Files } from '@/platform/files/types';
 
 export interface ChosenFile {
   name: string;
@@ -9,24 +9,35 @@ export interface ChosenFile {
 
 export interface FakeFilePicker extends FilePicker {
   /** Sets what the user chooses the next time that the picker opens. */
-  queueFile(file: ChosenFile): void;
+  queueFile(...selection: ChosenFile[]): void;
 }
 
-/** `chooseFile` answers when no file is queued; without it, the user cancels. */
+/** `chooseFiles` answers when nothing is queued; without it, the user cancels. */
 export function createFakeFilePicker(
   { files }: { files: Files },
-  chooseFile?: (mimeTypes: string[]) => Promise<ChosenFile | null>,
+  chooseFiles?: (mimeTypes: string[], allowsMultiple: boolean) => Promise<ChosenFile[]>,
 ): FakeFilePicker {
-  const queue: ChosenFile[] = [];
+  const queue: ChosenFile[][] = [];
+
+  /** As on a phone, the type filter does not check the content. */
+  async function takeSelection(mimeTypes: string[], allowsMultiple: boolean): Promise<ChosenFile[]> {
+    return queue.shift() ?? (await chooseFiles?.(mimeTypes, allowsMultiple)) ?? [];
+  }
+
+  async function copyFile({ name, content }: ChosenFile, destination: FilePath): Promise<PickedFile> {
+    await files.write(destination, Array.isArray(content) ? Uint8Array.from(content) : content);
+    return { path: destination, name, sizeBytes: await files.getSize(destination) };
+  }
 
   return {
-    queueFile: (file) => void queue.push(file),
+    queueFile: (...selection) => void queue.push(selection),
     async pickFile(mimeTypes, destination) {
-      // As on a phone, the type filter does not check the content.
-      const file = queue.shift() ?? (await chooseFile?.(mimeTypes));
-      if (!file) return null;
-      await files.write(destination, Array.isArray(file.content) ? Uint8Array.from(file.content) : file.content);
-      return { path: destination, name: file.name, sizeBytes: await files.getSize(destination) };
+      const [file] = await takeSelection(mimeTypes, false);
+      return file ? copyFile(file, destination) : null;
+    },
+    async pickFiles(mimeTypes, createDestination) {
+      const selection = await takeSelection(mimeTypes, true);
+      return Promise.all(selection.map((file) => copyFile(file, createDestination())));
     },
     deleteTemporaryFiles: () => Promise.resolve(),
   };

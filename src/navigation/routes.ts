@@ -2,11 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TextEncoding } from '@/domain/import/files/textEncodings';
 import type { ItemFields, ItemKind } from '@/domain/item';
 import type { ItemFilter } from '@/domain/itemFilter';
 import type { ScanResult } from '@/domain/scanning/types';
 import type { SubjectKind } from '@/domain/subjects';
 import type { ItemSuggestion } from '@/domain/suggestions';
+import type { PickedFile } from '@/platform/filePicker/types';
 
 export type TabParamList = {
   /** A new `scrollResetKey` scrolls to the top. */
@@ -51,6 +53,8 @@ export type StackParamList = {
   Language: undefined;
   Import: undefined;
   Export: undefined;
+  /** The screen takes over `files` and deletes them. Without files it offers its picker. */
+  Statement: { files?: PickedFile[]; encoding?: TextEncoding } | undefined;
   RecentlyDeleted: undefined;
   Privacy: undefined;
   About: undefined;

@@ -1,7 +1,7 @@
 // The two steps from read files to recurring payments. The user's answers come between them.
+import { groupBy } from '@/domain/groupBy';
 import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
 
-import { groupBy } from './collections';
 import { collectDebits, type DebitSummary } from './debits';
 import { detectSeries } from './detection/detectSeries';
 import { MAX_TRANSACTION_COUNT, StatementError } from './errors';

@@ -1,14 +1,3 @@
-export function groupBy<Value, Key>(values: readonly Value[], getKey: (value: Value) => Key): Map<Key, Value[]> {
-  const groups = new Map<Key, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
-}
-
 /** Returns the share of `values` that pass `test`, or 0 for no values. */
 export function getShare<Value>(values: readonly Value[], test: (value: Value, index: number) => boolean): number {
   return values.length === 0 ? 0 : values.filter(test).length / values.length;

@@ -1,8 +1,8 @@
 import { type DateRange, getDaysBetween, getEarlierDate, getLaterDate, MAX_DATE, MIN_DATE } from '@/domain/dates';
+import { groupBy } from '@/domain/groupBy';
 import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
 import type { IsoDate } from '@/domain/item';
 
-import { groupBy } from './collections';
 import { createPayeeParser } from './payees';
 import { forEachWithProgress } from './progress';
 import type { Account, Debit, Statement } from './types';

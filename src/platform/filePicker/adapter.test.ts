@@ -28,3 +28,18 @@ test('returns null for a cancellation', async () => {
 
   expect(await picker.pickFile(['application/pdf'], 'cache/picked')).toBeNull();
 });
+
+test('moves each of several files to its own destination', async () => {
+  const uris = ['file:///app/Caches/DocumentPicker/1.csv', 'file:///app/Caches/DocumentPicker/2.csv'];
+  resetEntries(uris);
+  const assets = uris.map((uri, index) => ({ uri, name: `${index}.csv`, lastModified: 0 }));
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
+  let pathCount = 0;
+
+  const files = await picker.pickFiles(['*/*'], () => `cache/${(pathCount += 1)}`);
+
+  expect(files.map(({ name, path }) => [name, path])).toEqual([
+    ['0.csv', 'cache/1'],
+    ['1.csv', 'cache/2'],
+  ]);
+});

@@ -28,6 +28,7 @@ export interface FileExchange {
   shareText(text: string, subject?: string): Promise<void>;
   /** Resolves with a temporary copy that the caller deletes, or with null when the user cancels. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+  pickFiles(mimeTypes: string[]): Promise<PickedFile[]>;
 }
 
 export interface FileExchangeDependencies {
@@ -57,5 +58,7 @@ export function createFileExchange({ platform, appLock }: FileExchangeDependenci
     shareText: (text, subject) => appLock.runWithoutLocking(() => share.shareText(text, subject)),
     pickFile: (mimeTypes) =>
       appLock.runWithoutLocking(() => filePicker.pickFile(mimeTypes, createTemporaryPath(platform))),
+    pickFiles: (mimeTypes) =>
+      appLock.runWithoutLocking(() => filePicker.pickFiles(mimeTypes, () => createTemporaryPath(platform))),
   };
 }

@@ -1,6 +1,7 @@
+import { groupBy } from '@/domain/groupBy';
 import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
 
-import { getMedian, groupBy } from '../collections';
+import { getMedian } from '../collections';
 import { forEachWithProgress } from '../progress';
 import type { Chain, Debit, Series } from '../types';
 import { getChainStatus } from './confidence';

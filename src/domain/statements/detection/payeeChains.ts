@@ -1,5 +1,6 @@
 // Splits one payee's debits into the contracts that they pay.
-import { groupBy } from '../collections';
+import { groupBy } from '@/domain/groupBy';
+
 import { isSamePayee } from '../payees';
 import type { Chain, Debit } from '../types';
 import { findBestChain } from './bestChain';
@@ -126,8 +127,7 @@ export function findPayeeChains(debits: Debit[]): Chain[] {
   const wholeChains = findCoveringChains(debits, false);
   const keyPools = [...groupBy(debits, (debit) => debit.payee.key).values()];
   // As many spellings as chains, such as "Energy Ltd" and "Energy Gas", name one contract each.
-  const hasKeyPerChain =
- keyPools.length > 1 && keyPools.length === wholeChains.length && wholeChains.every(hasMainKey);
+  const hasKeyPerChain = keyPools.length > 1 && keyPools.length === wholeChains.length && wholeChains.every(hasMainKey);
   const chains = hasKeyPerChain ? [] : wholeChains;
   const chainedKeys = new Set(chains.flatMap((chain) => chain.debits.map((debit) => debit.payee.key)));
   for (const pool of keyPools.filter(([debit]) => !chainedKeys.has(debit!.payee.key))) {

@@ -1,4 +1,5 @@
-import { groupBy } from '../collections';
+import { groupBy } from '@/domain/groupBy';
+
 import type { Chain } from '../types';
 import { countCycles, getDeviationDays } from './cadences';
 import { getLatestDebit, isCollectedByMandate } from './chainMeasures';

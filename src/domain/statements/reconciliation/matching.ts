@@ -1,11 +1,11 @@
 // Decides which debits pay which existing item.
 import { resolveService } from '@/domain/catalogue/catalogue';
+import { groupBy } from '@/domain/groupBy';
 import type { ProgressCallback } from '@/domain/import/files/progress';
 import type { Item } from '@/domain/item';
 import { getPrice } from '@/domain/prices';
 import { getEndDate } from '@/domain/schedule';
 
-import { groupBy } from '../collections';
 import { getLatestDebit, isNearAmount } from '../detection/chainMeasures';
 import { MAX_SHIFT_DAYS } from '../detection/dueDates';
 import { createPayeeParser, hasMandate, isSameKey } from '../payees';
