@@ -1,95 +1,117 @@
-import { compareDates, getMonth, type IsoMonth } from './dates';
-import { listExpiringSoon } from './expiringSoon';
-import type { Category, IsoDate, Item, ItemKind, ItemStatus, Visibility } from './item';
+import { findAttention, findComingChargeDate } from './attention';
+import { compareDates } from './dates';
+import {
+  CATEGORIES,
+  type Category,
+  type IsoDate,
+  type Item,
+  type ItemKind,
+  type ItemStatus,
+  type Visibility,
+} from './item';
 import { getNextDueDate } from './schedule';
 import { getItemStatus } from './status';
 import { createSearchMatcher, normalizeSearchText } from './text';
 
 /** A null criterion matches every item. */
 export interface ItemFilter {
+  /** `active` includes a running item that is due soon. */
   status: ItemStatus | null;
   visibility: Visibility | null;
   kind: ItemKind | null;
   category: Category | null;
-  /** Only the items of the Dashboard's "Expiring soon". */
+  /** Only the items of the Dashboard's "Expiring soon" and "Coming charges". */
   isDueSoon: true | null;
 }
 
 export const EMPTY_FILTER: ItemFilter = { status: null, visibility: null, kind: null, category: null, isDueSoon: null };
 
-export type ItemGroup = 'overdue' | 'cancelled' | IsoMonth;
+interface SearchTexts {
+  normalizedName: string;
+  searchText: string;
+  /** Plates and numbers without their separators. */
+  identifierText: string;
+}
 
 /** An item with everything that filtering needs, so that a keystroke derives nothing. */
-export interface IndexedItem {
+export interface IndexedItem extends SearchTexts {
   item: Item;
   status: ItemStatus;
   dueDate: IsoDate;
-  group: ItemGroup;
   isDueSoon: boolean;
-  searchText: string;
 }
-
-export type ItemListRow =
-  { type: 'header'; group: ItemGroup } | { type: 'item'; item: Item; isFirst: boolean; isLast: boolean };
 
 /** An unchanged item keeps its identity, so an edit normalizes one item's text and not the whole list's. */
-const searchTextCache = new WeakMap<Item, string>();
+const searchTextCache = new WeakMap<Item, SearchTexts>();
 
-function getSearchText(item: Item): string {
-  const cachedText = searchTextCache.get(item);
-  if (cachedText !== undefined) return cachedText;
-  const { name, vehiclePlate, holderName, documentNumber, notes } = item;
-  const compactPlate = vehiclePlate?.replace(/[\s-]/g, '');
-  const text = normalizeSearchText([name, vehiclePlate, compactPlate, holderName, documentNumber, notes].join('\n'));
-  searchTextCache.set(item, text);
-  return text;
+function removeSeparators(normalizedText: string): string {
+  return normalizedText.replace(/[ \-–./()]/g, '');
 }
 
-function compareIndexedItems(first: IndexedItem, second: IndexedItem): number {
-  return (
-    Number(first.status === 'cancelled') - Number(second.status === 'cancelled') ||
-    compareDates(first.dueDate, second.dueDate) ||
-    (first.searchText < second.searchText ? -1 : Number(first.searchText > second.searchText))
-  );
+function getSearchTexts(item: Item): SearchTexts {
+  const cachedTexts = searchTextCache.get(item);
+  if (cachedTexts) return cachedTexts;
+  const identifiers = [item.vehiclePlate, item.documentNumber, item.contractNumber, item.providerPhone].join('\n');
+  const normalizedIdentifiers = normalizeSearchText(identifiers);
+  const identifierText = removeSeparators(normalizedIdentifiers);
+  const words = [item.name, item.holderName, item.providerName, item.paymentMethod, item.notes].join('\n');
+  const texts = {
+    normalizedName: normalizeSearchText(item.name),
+    searchText: [normalizeSearchText(words), normalizedIdentifiers, identifierText].join('\n'),
+    identifierText,
+  };
+  searchTextCache.set(item, texts);
+  return texts;
+}
+
+export function compareNames(first: IndexedItem, second: IndexedItem): number {
+  return first.normalizedName < second.normalizedName ? -1 : Number(first.normalizedName > second.normalizedName);
 }
 
 /** Returns the items by next date, then by name, with cancelled items last. */
 export function buildItemIndex(items: readonly Item[], today: IsoDate): IndexedItem[] {
-  const dueSoonItems = new Set(listExpiringSoon(items, today).map((entry) => entry.item));
   return items
-    .map((item): IndexedItem => {
-      const status = getItemStatus(item, today);
-      const dueDate = getNextDueDate(item, today);
-      const group = status === 'overdue' || status === 'cancelled' ? status : getMonth(dueDate);
-      return { item, status, dueDate, group, isDueSoon: dueSoonItems.has(item), searchText: getSearchText(item) };
-    })
-    .sort(compareIndexedItems);
+    .map((item) => ({
+      item,
+      status: getItemStatus(item, today),
+      dueDate: getNextDueDate(item, today),
+      isDueSoon: findComingChargeDate(item, today) !== null || findAttention(item, today) !== null,
+      ...getSearchTexts(item),
+    }))
+    .sort(
+      (first, second) =>
+        Number(first.status === 'cancelled') - Number(second.status === 'cancelled') ||
+        compareDates(first.dueDate, second.dueDate) ||
+        compareNames(first, second),
+    );
 }
 
-export function filterItems(index: readonly IndexedItem[], filter: ItemFilter, query: string): IndexedItem[] {
-  const matchesQuery = createSearchMatcher(query);
+export function filterItems(index: readonly IndexedItem[], filter: ItemFilter): IndexedItem[] {
   return index.filter(
-    ({ item, status, isDueSoon, searchText }) =>
-      (filter.status === null || filter.status === status) &&
+    ({ item, status, isDueSoon }) =>
+      (filter.status === null || filter.status === status || (filter.status === 'active' && status === 'expiring')) &&
       (filter.visibility === null || filter.visibility === item.visibility) &&
       (filter.kind === null || filter.kind === item.kind) &&
       (filter.category === null || filter.category === item.category) &&
-      (filter.isDueSoon === null || isDueSoon) &&
-      matchesQuery(searchText),
+      (filter.isDueSoon === null || isDueSoon),
   );
 }
 
-export function isFilterEmpty(filter: ItemFilter): boolean {
-  return Object.values(filter).every((criterion) => criterion === null);
-}
-
-/** Flattens sorted items into list rows, with a header before each group. */
-export function buildListRows(entries: readonly IndexedItem[]): ItemListRow[] {
-  const rows: ItemListRow[] = [];
-  entries.forEach(({ item, group }, index) => {
-    const isFirst = group !== entries[index - 1]?.group;
-    if (isFirst) rows.push({ type: 'header', group });
-    rows.push({ type: 'item', item, isFirst, isLast: group !== entries[index + 1]?.group });
-  });
-  return rows;
+/** Keeps the entries that contain every word of `query`, or whose plate or number contains it without separators. */
+export function searchItems(
+  entries: IndexedItem[],
+  query: string,
+  getCategoryName: (category: Category) => string,
+): IndexedItem[] {
+  if (query.trim() === '') return entries;
+  const matchesQuery = createSearchMatcher(query);
+  const identifierQuery = removeSeparators(normalizeSearchText(query));
+  const categoryTexts = new Map(
+    CATEGORIES.map((category) => [category, normalizeSearchText(getCategoryName(category))]),
+  );
+  return entries.filter(
+    ({ item, searchText, identifierText }) =>
+      matchesQuery(`${searchText}\n${categoryTexts.get(item.category)}`) ||
+      (identifierQuery !== '' && identifierText.includes(identifierQuery)),
+  );
 }

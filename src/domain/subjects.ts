@@ -1,3 +1,4 @@
+import { groupBy } from './groupBy';
 import type { ItemFields } from './item';
 import { normalizeSearchText } from './text';
 
@@ -30,6 +31,11 @@ export function getSubjectKey(text: string): string {
   return normalizeSearchText(text).replace(/[\s\-\u2010-\u2015]/g, '');
 }
 
+/** A payment method is a label. The shortest card number has 13 digits. */
+export function containsCardNumber(text: string): boolean {
+  return /(?:\d[ -]?){13}/.test(text);
+}
+
 /** Of equally used spellings, one with lower-case letters wins over a scan's capitals. */
 function selectSpelling(spellings: string[]): string {
   const counts = new Map<string, number>();
@@ -45,18 +51,11 @@ export function listSubjects<Entry extends SubjectFields>(
   items: readonly Entry[],
   kind: SubjectKind,
 ): Subject<Entry>[] {
-  const groups = new Map<string, { spellings: string[]; items: Entry[] }>();
-  for (const item of items) {
-    const spelling = item[SUBJECT_FIELDS[kind]];
-    const key = spelling && getSubjectKey(spelling);
-    if (!key) continue;
-    const group = groups.get(key) ?? { spellings: [], items: [] };
-    group.spellings.push(spelling);
-    group.items.push(item);
-    groups.set(key, group);
-  }
-  return [...groups]
-    .map(([key, group]) => ({ kind, key, name: selectSpelling(group.spellings), items: group.items }))
+  const getSpelling = (item: Entry): string => item[SUBJECT_FIELDS[kind]] ?? '';
+  const namedItems = items.filter((item) => getSpelling(item) !== '');
+  return [...groupBy(namedItems, (item) => getSubjectKey(getSpelling(item)))]
+    .filter(([key]) => key !== '')
+    .map(([key, members]) => ({ kind, key, name: selectSpelling(members.map(getSpelling)), items: members }))
     .sort((left, right) => (left.key < right.key ? -1 : 1));
 }
 

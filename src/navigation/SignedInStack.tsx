@@ -41,6 +41,29 @@ export function SignedInStack(): ReactElement {
           name="Insights"
           getComponent={() => require('@/screens/insights/InsightsScreen').InsightsScreen}
         />
+        <Stack.Screen
+          name="GettingStarted"
+          getComponent={() => require('@/screens/getting-started/GettingStartedScreen').GettingStartedScreen}
+          options={FORM_OPTIONS}
+        />
+        <Stack.Screen
+          name="StarterPrices"
+          getComponent={() => require('@/screens/getting-started/StarterPricesScreen').StarterPricesScreen}
+        />
+        <Stack.Screen
+          name="Household"
+          getComponent={() => require('@/screens/household/HouseholdScreen').HouseholdScreen}
+        />
+        <Stack.Screen name="Subject" getComponent={() => require('@/screens/household/SubjectScreen').SubjectScreen} />
+        <Stack.Screen name="Moving" getComponent={() => require('@/screens/household/MovingScreen').MovingScreen} />
+        <Stack.Screen
+          name="Overview"
+          getComponent={() => require('@/screens/household/OverviewScreen').OverviewScreen}
+        />
+        <Stack.Screen
+          name="CancellationLetter"
+          getComponent={() => require('@/screens/household/CancellationLetterScreen').CancellationLetterScreen}
+        />
         <Stack.Screen name="TripCheck" getComponent={() => require('@/screens/trip/TripCheckScreen').TripCheckScreen} />
         <Stack.Screen name="Account" getComponent={() => require('@/screens/account/AccountScreen').AccountScreen} />
         <Stack.Screen

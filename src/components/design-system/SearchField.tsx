@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, fontFamilies, radii, spacing, useTheme } from '@/theme';
@@ -7,13 +7,13 @@ import { createStyles, fontFamilies, radii, spacing, useTheme } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ label, value, onChangeText, ...inputProps }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useLocalizer();
@@ -21,6 +21,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
     <View style={styles.box}>
       <Icon name="magnify" size={20} color="muted" />
       <TextInput
+        {...inputProps}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -19,6 +19,11 @@ export function FirstItemState(): ReactElement {
         illustration={<OverlappingTiles tiles={[streaming, passport, leasing]} />}
       >
         <Button label={t('common.addItem')} onPress={() => navigation.navigate('ItemEditor')} />
+        <Button
+          variant="secondary"
+          label={t('household.start.title')}
+          onPress={() => navigation.navigate('GettingStarted')}
+        />
         <Button variant="text" label={t('items.empty.import')} onPress={() => navigation.navigate('Import')} />
       </EmptyState>
     </Card>

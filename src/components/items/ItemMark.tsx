@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { type MarkedItem, resolveMark } from '@/domain/catalogue/marks';
-import { CATEGORY_STYLES, sizes, useTheme } from '@/theme';
+import { sizes, useTheme } from '@/theme';
 import { BRAND_ICON_PATHS, BRAND_MARK_COLORS } from '@/theme/brandMarks';
+import { getNameTint } from '@/theme/nameTint';
 
 import { Text } from '../design-system';
 import { CategoryTile } from './CategoryTile';
@@ -20,7 +21,7 @@ export function ItemMark({ item, size = sizes.iconTile }: { item: MarkedItem; si
         foreground: BRAND_MARK_COLORS[mark.service.isLightColor ? 'onLight' : 'onDark'],
         background: mark.service.color,
       }
-    : tints[CATEGORY_STYLES[item.category].tint];
+    : tints[getNameTint(item.name)];
   return (
     <View
       aria-hidden

@@ -1,35 +1,20 @@
 import type { ReactElement } from 'react';
 
+import { ATTENTION_DAYS } from '@/domain/attention';
 import { getCancellationOption, getNoticePeriod } from '@/domain/cancellation';
 import { getDaysBetween } from '@/domain/dates';
-import { EXPIRING_SOON_DAYS } from '@/domain/expiringSoon';
 import type { Item } from '@/domain/item';
-import { isCancelled } from '@/domain/status';
 import { isInTrial } from '@/domain/trial';
-import { useShareCancellationLetter } from '@/hooks/planning/usePlanningShares';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import {
-  Badge,
-  Button,
-  Column,
-  DetailRow,
-  IconTile,
-  ListCard,
-  Row,
-  RowFrame,
-  Section,
-  Text,
-  useSnackbar,
-} from '../design-system';
-import { describeBadge } from '../items/describeItem';
+import { Badge, Column, DetailRow, IconTile, ListCard, Row, RowFrame, Section, Text } from '../design-system';
+import { describeAttentionBadge } from '../items/describeItemRow';
 
 /** The cancellation deadline, notice period, term, trial and last payment. Renders nothing for an item without any. */
 export function ContractCard({ item }: { item: Item }): ReactElement | null {
   const { t, formatDate } = useLocalizer();
   const today = useToday();
-  const shareLetter = useShareCancellationLetter(useSnackbar());
   const { termEndDate, lastPaymentDate } = item;
   const noticePeriod = getNoticePeriod(item);
   const trialEndDate = isInTrial(item, today) ? item.trialEndDate : null;
@@ -69,19 +54,6 @@ export function ContractCard({ item }: { item: Item }): ReactElement | null {
             value={formatDate(lastPaymentDate, 'long')}
           />
         )}
-        {hasTerms && !isCancelled(item, today) && (
-          <RowFrame label="">
-            <Button
-              compact
-              variant="secondary"
-              icon="email-edit-outline"
-              label={t('planning.contract.writeCancellation')}
-              loading={shareLetter.isPending}
-              onPress={() => shareLetter.run(item)}
-              style={{ flex: 1 }}
-            />
-          </RowFrame>
-        )}
       </ListCard>
     </Section>
   );
@@ -92,8 +64,8 @@ function DeadlineRow({ item }: { item: Item }): ReactElement | null {
   const today = useToday();
   const option = getCancellationOption(item, today);
   if (option === null) return null;
-  const badge = describeBadge(t, item, today, { reason: 'cancellationDeadline', date: option.deadline });
-  const tint = getDaysBetween(today, option.deadline) <= EXPIRING_SOON_DAYS ? 'amber' : 'blue';
+  const badge = describeAttentionBadge(t, item, { reason: 'deadline', date: option.deadline }, today);
+  const tint = getDaysBetween(today, option.deadline) <= ATTENTION_DAYS ? 'amber' : 'blue';
 
   return (
     <RowFrame label="">
@@ -104,7 +76,7 @@ function DeadlineRow({ item }: { item: Item }): ReactElement | null {
         </Text>
         <Row wrap justify="space-between" gap="xs">
           <Text variant="bodyBold">{formatDate(option.deadline, 'long')}</Text>
-          {badge && <Badge {...badge} tint={tint} />}
+          <Badge {...badge} tint={tint} />
         </Row>
         <Text variant="small" color="muted">
           {t('planning.contract.endsOn', { date: formatDate(option.endDate, 'long') })}

@@ -151,6 +151,14 @@ describe('marks', () => {
     expect(resolveMark({ name: 'Vodafone router', category: 'warranty' })).toEqual({ type: 'category' });
   });
 
+  test('an item of the category other gets its initial', () => {
+    expect(resolveMark({ name: 'piano lessons', category: 'other' })).toEqual({
+      type: 'monogram',
+      service: null,
+      letter: 'P',
+    });
+  });
+
   test('a service without an icon gets a monogram', () => {
     expect(resolveMark({ name: 'Car: Allianz', category: 'insurance' })).toMatchObject({
       type: 'monogram',

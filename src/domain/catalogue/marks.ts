@@ -6,7 +6,7 @@ export type MarkedItem = Pick<ItemFields, 'name' | 'category'> &
 
 export type Mark =
   | { type: 'brand'; service: CatalogueService; icon: string }
-  /** Without a `service`, a monogram takes the category's tint. */
+  /** Without a `service`, a monogram takes a tint from the item's name. */
   | { type: 'monogram'; service: CatalogueService | null; letter: string }
   | { type: 'category' };
 
@@ -19,7 +19,9 @@ function getInitial(name: string): string {
 export function resolveMark(item: MarkedItem): Mark {
   if (item.mark === 'category') return { type: 'category' };
   const service = getService(item.mark ?? null) ?? resolveService(item);
-  if (item.mark === 'monogram') return { type: 'monogram', service, letter: getInitial(item.name) };
+  // The icon of "Other" says nothing about the item.
+  const needsMonogram = !service && item.category === 'other' && item.name.trim() !== '';
+  if (item.mark === 'monogram' || needsMonogram) return { type: 'monogram', service, letter: getInitial(item.name) };
   if (!service) return { type: 'category' };
   return service.icon
     ? { type: 'brand', service, icon: service.icon }

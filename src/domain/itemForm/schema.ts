@@ -5,6 +5,7 @@ import type { IsoDate, ItemFields } from '../item';
 import { CONTENT_LIMITS } from '../../api/generated/constants.gen';
 import { parseAmount } from '../money';
 import { isRecurring } from '../recurrence';
+import { containsCardNumber } from '../subjects';
 import { getAutoRenew, hasDate, type ItemFormValues, TEXT_FIELD_NAMES, toItemFields } from './values';
 
 export type ItemFormErrorCode =
@@ -30,17 +31,15 @@ interface ValidationContext {
 
 type FieldErrors = Partial<Record<keyof ItemFormValues, ItemFormErrorCode | `textTooLong:${number}` | false>>;
 
-const CARD_NUMBER_PATTERN = /(?:\d[ -]?){13}/;
-
 function findTextErrors(values: ItemFormValues, { locale }: ValidationContext): FieldErrors {
   const fields = toItemFields(values, locale);
   const errors: FieldErrors = {};
   for (const name of ['name', 'notes', ...TEXT_FIELD_NAMES] as const) {
     const text = fields[name] ?? '';
-    const describesCard = values.category === 'payment_card' && ['name', 'notes', 'paymentMethod'].includes(name);
+    const describesCard = values.category === 'payment_card' && ['name', 'notes'].includes(name);
     const { maxLength } = CONTENT_LIMITS[name];
     if ([...text].length > maxLength) errors[name] = `textTooLong:${maxLength}`;
-    else if (describesCard && CARD_NUMBER_PATTERN.test(text)) errors[name] = 'cardNumber';
+    else if ((describesCard || name === 'paymentMethod') && containsCardNumber(text)) errors[name] = 'cardNumber';
   }
   return fields.name === '' ? { ...errors, name: 'nameRequired' } : errors;
 }

@@ -7,7 +7,7 @@ import {
   listTripSubjects,
   type Trip,
   type TripResult,
-  type TripVerdict,
+  type ValidityStatus,
 } from './tripCheck';
 
 const TODAY = '2027-01-10';
@@ -21,8 +21,8 @@ function checkItems(items: Item[], extraNames: string[] = [], trip = TRIP): Trip
   return checkTrip(listTripSubjects(items, TODAY, extraNames), TODAY, trip);
 }
 
-function getVerdict(item: Item, trip = TRIP): TripVerdict | undefined {
-  return checkItems([item], [], trip).subjectChecks[0]?.itemChecks[0]?.verdict;
+function getValidityStatus(item: Item, trip = TRIP): ValidityStatus | undefined {
+  return checkItems([item], [], trip).subjectChecks[0]?.itemChecks[0]?.status;
 }
 
 describe('listTripSubjects', () => {
@@ -39,7 +39,7 @@ describe('listTripSubjects', () => {
   });
 
   test('counts a vehicle registration as part of a vehicle', () => {
-    const items = [buildDocument({ category: 'vehicle_registration', holderName: 'Eva' })];
+    const items = [buildDocument({ category: 'vehicle_registration' })];
 
     expect(listTripSubjects(items, TODAY, [])).toMatchObject([{ type: 'vehicle', name: null }]);
   });
@@ -63,38 +63,83 @@ describe('checkTrip', () => {
     ['2028-02-28', 'expiresTooSoonAfterReturn'],
     ['2028-02-29', 'valid'],
   ])('with six months required, a passport valid until %s is %s', (nextDate, expected) => {
-    expect(getVerdict(buildDocument({ nextDate }))).toBe(expected);
+    expect(getValidityStatus(buildDocument({ nextDate }))).toBe(expected);
   });
 
   test('with no months required, a passport may expire on the day of return', () => {
-    expect(getVerdict(buildDocument({ nextDate: '2027-08-31' }), { ...TRIP, requiredValidityMonths: 0 })).toBe('valid');
+    expect(getValidityStatus(buildDocument({ nextDate: '2027-08-31' }), { ...TRIP, requiredValidityMonths: 0 })).toBe(
+      'valid',
+    );
   });
 
   test('a vehicle obligation only has to last until the return', () => {
-    expect(getVerdict(buildObligation({ nextDate: '2027-09-01' }))).toBe('valid');
+    expect(getValidityStatus(buildObligation({ nextDate: '2027-09-01' }))).toBe('valid');
   });
 
   test('an auto-renewing obligation needs no action', () => {
-    expect(getVerdict(buildObligation({ autoRenew: true }))).toBe('renewsAutomatically');
+    expect(getValidityStatus(buildObligation({ autoRenew: true }))).toBe('renewsAutomatically');
   });
 
   test('an auto-renewing obligation ends with its last payment', () => {
-    expect(getVerdict(buildObligation({ autoRenew: true, lastPaymentDate: '2027-06-15' }))).toBe(
+    expect(getValidityStatus(buildObligation({ autoRenew: true, lastPaymentDate: '2027-06-15' }))).toBe(
       'expiresBeforeDeparture',
     );
   });
 
-  test('a traveller with no document is never an all-clear', () => {
+  test('a traveller with no document is incomplete', () => {
     expect(checkItems([], ['Mia'])).toMatchObject({
       incompleteTravellerCount: 1,
       subjectChecks: [{ missing: 'anyDocument' }],
     });
   });
 
-  test('a health card alone is not an all-clear', () => {
+  test('a health card alone is incomplete', () => {
     const healthCard = buildDocument({ category: 'health_card', nextDate: '2035-01-01' });
 
     expect(checkItems([healthCard]).subjectChecks[0]?.missing).toBe('identityDocument');
+  });
+
+  test('a bank card that expires changes nothing', () => {
+    const items = [
+      buildDocument({ holderName: 'Eva', nextDate: '2035-01-01' }),
+      buildDocument({ holderName: 'Eva', category: 'payment_card' }),
+    ];
+
+    expect(checkItems(items)).toMatchObject({ renewalCount: 0, incompleteTravellerCount: 0 });
+  });
+
+  test('a warranty without a holder adds no traveller', () => {
+    expect(checkItems([buildDocument({ category: 'warranty' })]).subjectChecks).toEqual([]);
+  });
+
+  test('a document that never expires lasts', () => {
+    expect(getValidityStatus(buildDocument({ category: 'id_card', nextDate: null }))).toBe('valid');
+  });
+
+  test.each([
+    { cancelled: true, cancellationDate: '2026-12-01' },
+    { cancelled: true, cancellationDate: TODAY, nextDate: '2028-01-01' },
+    { autoRenew: true, nextDate: '2026-11-01', lastPaymentDate: '2026-12-01' },
+    { autoRenew: true, pauses: { '2027-01-01': '9999-12-31' } },
+    { category: 'vehicle_inspection', cancelled: true },
+  ] as Partial<Item>[])('an obligation that has ended with %j fails', (overrides) => {
+    expect(getValidityStatus(buildObligation(overrides))).toBe('expiresBeforeDeparture');
+  });
+
+  test.each([
+    ['2027-03-02', 0],
+    ['2027-08-20', 1],
+  ])('insurance that ends in March, with a successor from %s, leaves %i to renew', (startDate, expectedCount) => {
+    const items = [
+      buildObligation({ autoRenew: true, cancellationDate: '2027-03-01' }),
+      buildObligation({ autoRenew: true, startDate, nextDate: startDate }),
+    ];
+
+    expect(checkItems(items).renewalCount).toBe(expectedCount);
+  });
+
+  test('a cancelled vignette is left out', () => {
+    expect(checkItems([buildObligation({ category: 'vignette', cancelled: true })]).subjectChecks).toEqual([]);
   });
 
   test('counts the items to renew across travellers and vehicles', () => {
@@ -107,7 +152,7 @@ describe('checkTrip', () => {
 test('a member is not offered beside a holder with a longer form of their name', () => {
   const items = [buildDocument({ holderName: 'Tomáš Novák' })];
 
-  expect(listNamesWithoutDocuments(['Tomas', 'Eva Novak'], items, TODAY)).toEqual(['Eva Novak']);
+  expect(listNamesWithoutDocuments(['Tomas', 'Eva Novak'], items)).toEqual(['Eva Novak']);
 });
 
 test.each([

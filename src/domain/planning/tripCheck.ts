@@ -1,10 +1,29 @@
-import { addMonths, compareDates } from '../dates';
-import type { IsoDate, Item } from '../item';
-import { hasVehiclePlate } from '../itemForm';
+import { addDays, addMonths, compareDates, getLaterDate } from '../dates';
+import type { Category, IsoDate, Item } from '../item';
+import { listPauses } from '../pauses';
 import { isAutoRenewing } from '../recurrence';
-import { getLastPaymentDate, getNextDueDate } from '../schedule';
+import { getEndDate, getNextDueDate } from '../schedule';
 import { isCancelled } from '../status';
+import { getSubjectKey, listSubjects } from '../subjects';
 import { normalizeSearchText } from '../text';
+
+const TRAVEL_CATEGORIES: readonly Category[] = [
+  'passport',
+  'id_card',
+  'visa',
+  'driving_licence',
+  'health_card',
+  'vaccination_card',
+];
+/** A vehicle may not be driven without these, so one that has ended counts until it has a successor. */
+const MANDATORY_CATEGORIES: readonly Category[] = ['vehicle_insurance', 'vehicle_inspection'];
+const VEHICLE_CATEGORIES: readonly Category[] = [
+  ...MANDATORY_CATEGORIES,
+  'vehicle_registration',
+  'vehicle_tax',
+  'vignette',
+  'leasing',
+];
 
 export const REQUIRED_VALIDITY_MONTHS = [0, 3, 6] as const;
 export type RequiredValidityMonths = (typeof REQUIRED_VALIDITY_MONTHS)[number];
@@ -25,13 +44,14 @@ export interface TripSubject {
   items: Item[];
 }
 
-export type TripVerdict =
+export type ValidityStatus =
   'valid' | 'renewsAutomatically' | 'expiresBeforeDeparture' | 'expiresDuringTrip' | 'expiresTooSoonAfterReturn';
 
 export interface ItemCheck {
   item: Item;
+  /** `MAX_DATE` for a document that never expires. */
   expiryDate: IsoDate;
-  verdict: TripVerdict;
+  status: ValidityStatus;
 }
 
 export interface SubjectCheck {
@@ -45,19 +65,18 @@ export interface SubjectCheck {
 export interface TripResult {
   subjectChecks: SubjectCheck[];
   renewalCount: number;
-  /** Travellers whose documents are missing. While there is one, the result is never an all-clear. */
+  /** The number of `subjectChecks` with a `missing` value. The check passes only when it is 0. */
   incompleteTravellerCount: number;
 }
 
-/** Case and spacing are ignored; diacritics are not, because merging two people could hide a missing document. */
-export function getSubjectKey(type: TripSubject['type'], name: string | null): string {
-  return `${type}:${(name ?? '').normalize('NFC').toLowerCase().replace(/[\s-]/g, '')}`;
+export function getTripSubjectKey(type: TripSubject['type'], name: string | null): string {
+  return `${type}:${getSubjectKey(name ?? '')}`;
 }
 
-function getSubjectIdentity(item: Item): Pick<TripSubject, 'type' | 'name'> | null {
-  if (hasVehiclePlate(item)) return { type: 'vehicle', name: item.vehiclePlate?.trim() || null };
-  if (item.kind === 'document') return { type: 'traveller', name: item.holderName?.trim() || null };
-  return null;
+function getSubjectIdentity(item: Item, today: IsoDate): Pick<TripSubject, 'type' | 'name'> | null {
+  if (item.deleted || (isCancelled(item, today) && !MANDATORY_CATEGORIES.includes(item.category))) return null;
+  if (VEHICLE_CATEGORIES.includes(item.category)) return { type: 'vehicle', name: item.vehiclePlate };
+  return TRAVEL_CATEGORIES.includes(item.category) ? { type: 'traveller', name: item.holderName } : null;
 }
 
 function compareSubjects(first: TripSubject, second: TripSubject): number {
@@ -65,20 +84,20 @@ function compareSubjects(first: TripSubject, second: TripSubject): number {
   return first.name.localeCompare(second.name);
 }
 
-/** Groups current documents by holder and vehicle items by plate. `extraNames` adds travellers without documents. */
+/** Groups travel documents by holder and vehicle obligations by plate. Every person and `extraNames` can travel. */
 export function listTripSubjects(items: readonly Item[], today: IsoDate, extraNames: readonly string[]): TripSubject[] {
   const subjects = new Map<string, TripSubject>();
   function ensureSubject(type: TripSubject['type'], name: string | null): TripSubject {
-    const key = getSubjectKey(type, name);
+    const key = getTripSubjectKey(type, name);
     const subject = subjects.get(key) ?? { key, type, name, items: [] };
     subjects.set(key, subject);
     return subject;
   }
 
+  for (const { name } of listSubjects(items, 'person')) ensureSubject('traveller', name);
   for (const item of items) {
-    const identity = getSubjectIdentity(item);
-    if (identity === null || item.deleted || isCancelled(item, today)) continue;
-    ensureSubject(identity.type, identity.name).items.push(item);
+    const identity = getSubjectIdentity(item, today);
+    if (identity) ensureSubject(identity.type, identity.name).items.push(item);
   }
   for (const name of extraNames) ensureSubject('traveller', name);
   return [...subjects.values()].sort(compareSubjects);
@@ -98,10 +117,8 @@ function isSimilarName(first: string, second: string): boolean {
 }
 
 /** Returns the `names` that resemble no holder, so that the choice of travellers offers each person once. */
-export function listNamesWithoutDocuments(names: readonly string[], items: readonly Item[], today: IsoDate): string[] {
-  const holderNames = listTripSubjects(items, today, []).flatMap(({ type, name }) =>
-    type === 'traveller' && name ? [name] : [],
-  );
+export function listNamesWithoutDocuments(names: readonly string[], items: readonly Item[]): string[] {
+  const holderNames = listSubjects(items, 'person').map(({ name }) => name);
   return names.filter((name) => !holderNames.some((holderName) => isSimilarName(name, holderName)));
 }
 
@@ -118,26 +135,60 @@ export function getRequiredValidityDate(trip: Trip): IsoDate {
   return addMonths(trip.returnDate, trip.requiredValidityMonths);
 }
 
-function needsRenewal(verdict: TripVerdict): boolean {
-  return verdict !== 'valid' && verdict !== 'renewsAutomatically';
+function needsRenewal(status: ValidityStatus): boolean {
+  return status !== 'valid' && status !== 'renewsAutomatically';
 }
 
-function getVerdict(item: Item, expiryDate: IsoDate, trip: Trip): TripVerdict {
+function getValidityStatus(item: Item, expiryDate: IsoDate, trip: Trip): ValidityStatus {
   if (expiryDate < trip.departureDate) return 'expiresBeforeDeparture';
   if (expiryDate < trip.returnDate) return 'expiresDuringTrip';
-  if (!hasVehiclePlate(item) && expiryDate < getRequiredValidityDate(trip)) return 'expiresTooSoonAfterReturn';
+  if (TRAVEL_CATEGORIES.includes(item.category) && expiryDate < getRequiredValidityDate(trip))
+    return 'expiresTooSoonAfterReturn';
   return 'valid';
 }
 
-function checkItem(item: Item, today: IsoDate, trip: Trip): ItemCheck {
-  const dueDate = getNextDueDate(item, today);
-  if (!isAutoRenewing(item)) return { item, expiryDate: dueDate, verdict: getVerdict(item, dueDate, trip) };
+/** Returns the last day of cover, or null for an automatic item that runs through the trip. */
+function findCoverEndDate(item: Item, today: IsoDate, trip: Trip): IsoDate | null {
   // How long cover outlasts a last payment is unknown, so it counts as ending on that date.
-  const lastPaymentDate = getLastPaymentDate(item);
-  if (lastPaymentDate !== null && lastPaymentDate < trip.returnDate) {
-    return { item, expiryDate: lastPaymentDate, verdict: getVerdict(item, lastPaymentDate, trip) };
-  }
-  return { item, expiryDate: dueDate, verdict: dueDate < trip.returnDate ? 'renewsAutomatically' : 'valid' };
+  const endDate = getEndDate(item);
+  if (isCancelled(item, today)) return endDate !== null && endDate < today ? endDate : addDays(today, -1);
+  const pause = listPauses(item).find(({ from, to }) => from <= trip.returnDate && to >= trip.departureDate);
+  if (pause) return addDays(pause.from, -1);
+  if (!isAutoRenewing(item)) return getNextDueDate(item, today);
+  return endDate !== null && endDate < trip.returnDate ? endDate : null;
+}
+
+function checkItem(item: Item, today: IsoDate, trip: Trip): ItemCheck {
+  const expiryDate = findCoverEndDate(item, today, trip);
+  if (expiryDate !== null) return { item, expiryDate, status: getValidityStatus(item, expiryDate, trip) };
+  const dueDate = getNextDueDate(item, today);
+  return { item, expiryDate: dueDate, status: dueDate < trip.returnDate ? 'renewsAutomatically' : 'valid' };
+}
+
+/** An obligation with an end is replaced by one of its category that lasts longer and leaves no gap in the trip. */
+function hasSuccessor(
+  { item, expiryDate }: ItemCheck,
+  checks: readonly ItemCheck[],
+  today: IsoDate,
+  trip: Trip,
+): boolean {
+  const hasEnd = isCancelled(item, today) || getEndDate(item) !== null;
+  if (!hasEnd || !VEHICLE_CATEGORIES.includes(item.category)) return false;
+  const latestStartDate = getLaterDate(trip.departureDate, addDays(expiryDate, 1));
+  return checks.some(
+    (other) =>
+      other.item !== item &&
+      other.item.category === item.category &&
+      (other.status === 'renewsAutomatically' || other.expiryDate > expiryDate) &&
+      (other.item.startDate ?? latestStartDate) <= latestStartDate,
+  );
+}
+
+function checkItems(items: readonly Item[], today: IsoDate, trip: Trip): ItemCheck[] {
+  const checks = items.map((item) => checkItem(item, today, trip));
+  return checks
+    .filter((check) => !needsRenewal(check.status) || !hasSuccessor(check, checks, today, trip))
+    .sort(compareItemChecks);
 }
 
 function findMissingDocument({ type, items }: TripSubject): SubjectCheck['missing'] {
@@ -147,7 +198,7 @@ function findMissingDocument({ type, items }: TripSubject): SubjectCheck['missin
 }
 
 function compareItemChecks(first: ItemCheck, second: ItemCheck): number {
-  const urgencyDifference = Number(needsRenewal(second.verdict)) - Number(needsRenewal(first.verdict));
+  const urgencyDifference = Number(needsRenewal(second.status)) - Number(needsRenewal(first.status));
   return urgencyDifference || compareDates(first.expiryDate, second.expiryDate);
 }
 
@@ -155,12 +206,12 @@ function compareItemChecks(first: ItemCheck, second: ItemCheck): number {
 export function checkTrip(subjects: readonly TripSubject[], today: IsoDate, trip: Trip): TripResult {
   const subjectChecks = subjects.map((subject) => ({
     subject,
-    itemChecks: subject.items.map((item) => checkItem(item, today, trip)).sort(compareItemChecks),
+    itemChecks: checkItems(subject.items, today, trip),
     missing: findMissingDocument(subject),
   }));
   return {
     subjectChecks,
-    renewalCount: subjectChecks.flatMap(({ itemChecks }) => itemChecks).filter(({ verdict }) => needsRenewal(verdict))
+    renewalCount: subjectChecks.flatMap(({ itemChecks }) => itemChecks).filter(({ status }) => needsRenewal(status))
       .length,
     incompleteTravellerCount: subjectChecks.filter(({ missing }) => missing !== null).length,
   };

@@ -2,15 +2,15 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { App } from '@/App';
-import { ItemRowLayout } from '@/components/items/ItemRowLayout';
+import { ItemMark } from '@/components/items/ItemMark';
 import { buildItem } from '@/domain/testing/buildItem';
 import { getAppServices } from '@/services/createAppServices';
 
 import { createInMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
 
-jest.mock('@/components/items/ItemRowLayout', () => ({
-  ItemRowLayout: jest.fn(jest.requireActual('@/components/items/ItemRowLayout').ItemRowLayout),
+jest.mock('@/components/items/ItemMark', () => ({
+  ItemMark: jest.fn(jest.requireActual('@/components/items/ItemMark').ItemMark),
 }));
 
 // Its gestures need the real worklet runtime.
@@ -30,11 +30,11 @@ test('saving and syncing one edit renders only that row again', async () => {
   await fireEvent.press(await screen.findByLabelText('Items'));
   await act(() => jest.advanceTimersByTimeAsync(1000));
   const { items } = (await getAppServices(device.platform)).session.store.getState().userServices!;
-  jest.mocked(ItemRowLayout).mockClear();
+  jest.mocked(ItemMark).mockClear();
 
   await act(() => items.updateItem(gym!.id, { name: 'Gym Plus' }));
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
-  const renderedNames = jest.mocked(ItemRowLayout).mock.calls.map(([{ item }]) => item.name);
+  const renderedNames = jest.mocked(ItemMark).mock.calls.map(([{ item }]) => item.name);
   expect(new Set(renderedNames)).toEqual(new Set(['Gym Plus']));
 });

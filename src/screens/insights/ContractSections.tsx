@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PagedListCard, Section } from '@/components/design-system';
-import { formatRowDate } from '@/components/items/describeItem';
+import { formatRowDate } from '@/components/items/describeItemRow';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import { AmountRow } from '@/components/spending/AmountRow';
 import type { InsightPeriod, Insights } from '@/domain/insights/insights';

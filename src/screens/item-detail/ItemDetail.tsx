@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
 import { ActionTile, ActionTiles, Banner, Button, Screen, useSheets } from '@/components/design-system';
 import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
+import { ProviderSection } from '@/components/household/ProviderSection';
+import { SubjectLinks } from '@/components/household/SubjectLinks';
+import { TasksSection } from '@/components/household/TasksSection';
+import { WalletCard } from '@/components/household/WalletCard';
 import { ContractCard } from '@/components/planning/ContractCard';
 import { ItemReminderCard } from '@/components/reminders/ItemReminderCard';
 import type { Item } from '@/domain/item';
@@ -37,7 +41,8 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
           message={t('items.detail.notSyncedMessage')}
         />
       )}
-      <ItemHeader item={item} />
+      {isDocument ? <WalletCard item={item} /> : <ItemHeader item={item} />}
+      <SubjectLinks item={item} />
       <ActionTiles>
         {tileActions.map((action) => (
           <ActionTile key={action.label} {...action} />
@@ -48,6 +53,8 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
       <PriceSection item={item} />
       <PaymentsSection item={item} />
       <AttachmentsSection item={item} />
+      <TasksSection item={item} />
+      <ProviderSection item={item} />
       {isDocument && <EarlierDocumentsSection item={item} />}
       <FieldsSection item={item} />
       <ItemReminderCard item={item} />

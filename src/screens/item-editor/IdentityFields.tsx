@@ -10,6 +10,7 @@ import { useRegionCode } from '@/hooks/useRegionCode';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES } from '@/theme';
 
+import { MarkButton } from './MarkButton';
 import { ItemTextField, SubjectField } from './TextFields';
 import type { ItemFormProps } from './types';
 
@@ -50,6 +51,7 @@ export function IdentityFields({ isNew, ...form }: ItemFormProps & { isNew: bool
             onChange(selectName(values, value, findSuggestionInName(value, kind, getCategoryName)))
           }
           error={errors.name}
+          trailing={<MarkButton values={values} onChange={onChange} />}
         />
         {suggestions.length > 0 && (
           <ChipGroup layout="scroll">

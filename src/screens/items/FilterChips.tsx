@@ -1,38 +1,34 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Chip, ChipGroup } from '@/components/design-system';
-import { EMPTY_FILTER, type IndexedItem, isFilterEmpty, type ItemFilter } from '@/domain/itemFilter';
+import type { ItemFilter } from '@/domain/itemFilter';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-interface FilterChipsProps {
-  index: IndexedItem[];
-  filter: ItemFilter;
-  onChange: (filter: ItemFilter) => void;
+/** The kind is a segment of the screen, so it does not count. */
+export function hasCriteria(filter: ItemFilter): boolean {
+  return Object.values({ ...filter, kind: null }).some((criterion) => criterion !== null);
 }
 
-const QUICK_STATUSES = ['overdue', 'expiring', 'cancelled'] as const;
-const VISIBILITIES = ['family', 'private'] as const;
-
-/** The common filters as toggles, after a removable chip for each other filter in effect. */
-export const FilterChips = memo(function FilterChips({ index, filter, onChange }: FilterChipsProps): ReactElement {
-  const { t, formatNumber } = useLocalizer();
-  const hasFamilyItems = index.some(({ item }) => item.visibility === 'family');
-  const removableFilters: [keyof ItemFilter, string | null | false][] = [
-    ['isDueSoon', filter.isDueSoon && t('items.list.dueSoon')],
-    ['category', filter.category && t(`common.categories.${filter.category}`)],
-    ['kind', filter.kind && t(`common.kinds.${filter.kind}`)],
-    ['status', filter.status === 'active' && t('common.statuses.active')],
-  ];
+/** A removable chip for each filter in effect. */
+export function FilterChips({
+  filter,
+  onChange,
+}: {
+  filter: ItemFilter;
+  onChange: (filter: ItemFilter) => void;
+}): ReactElement | null {
+  const { t } = useLocalizer();
+  if (!hasCriteria(filter)) return null;
+  const labels = {
+    isDueSoon: filter.isDueSoon && t('items.list.dueSoon'),
+    status: filter.status && t(`common.statuses.${filter.status}`),
+    visibility: filter.visibility && t(`common.visibility.${filter.visibility}`),
+    category: filter.category && t(`common.categories.${filter.category}`),
+  };
 
   return (
     <ChipGroup layout="scroll">
-      <Chip
-        role="checkbox"
-        label={`${t('items.list.all')} ${formatNumber(index.length)}`}
-        selected={isFilterEmpty(filter)}
-        onPress={() => onChange(EMPTY_FILTER)}
-      />
-      {removableFilters.map(([name, label]) =>
+      {Object.entries(labels).map(([name, label]) =>
         label ? (
           <Chip
             key={name}
@@ -45,29 +41,6 @@ export const FilterChips = memo(function FilterChips({ index, filter, onChange }
           />
         ) : null,
       )}
-      {QUICK_STATUSES.map((status) => {
-        const itemCount = index.filter((entry) => entry.status === status).length;
-        const isSelected = filter.status === status;
-        return itemCount > 0 || isSelected ? (
-          <Chip
-            key={status}
-            role="checkbox"
-            label={`${t(`common.statuses.${status}`)} ${formatNumber(itemCount)}`}
-            selected={isSelected}
-            onPress={() => onChange({ ...filter, status: isSelected ? null : status })}
-          />
-        ) : null;
-      })}
-      {(hasFamilyItems || filter.visibility) &&
-        VISIBILITIES.map((visibility) => (
-          <Chip
-            key={visibility}
-            role="checkbox"
-            label={t(`common.visibility.${visibility}`)}
-            selected={filter.visibility === visibility}
-            onPress={() => onChange({ ...filter, visibility: filter.visibility === visibility ? null : visibility })}
-          />
-        ))}
     </ChipGroup>
   );
-});
+}

@@ -1,30 +1,44 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, Chip, ChipGroup, Section, Sheet, type SheetProps } from '@/components/design-system';
-import { CATEGORIES, ITEM_KINDS, ITEM_STATUSES } from '@/domain/item';
-import { EMPTY_FILTER, filterItems, type IndexedItem, isFilterEmpty, type ItemFilter } from '@/domain/itemFilter';
+import { Button, Chip, ChipGroup, Section, SegmentedControl, Sheet, type SheetProps } from '@/components/design-system';
+import { CATEGORIES, ITEM_STATUSES } from '@/domain/item';
+import { EMPTY_FILTER, filterItems, type IndexedItem, type ItemFilter } from '@/domain/itemFilter';
+import { ITEM_SORT_ORDERS, type ItemSortOrder } from '@/domain/itemListRows';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { CATEGORY_STYLES, type IconName } from '@/theme';
 
+import { hasCriteria } from './FilterChips';
+
 interface FilterOptionsProps {
-  index: IndexedItem[];
+  entries: IndexedItem[];
   filter: ItemFilter;
   onChange: (filter: ItemFilter) => void;
 }
 
-interface FilterSheetProps extends Omit<FilterOptionsProps, 'filter'>, SheetProps {
+interface FilterSheetProps extends SheetProps {
+  /** The items that match the search, before any filter. */
+  entries: IndexedItem[];
   initialFilter: ItemFilter;
-  query: string;
+  initialSortOrder: ItemSortOrder;
+  onFilterChange: (filter: ItemFilter) => void;
+  onSortOrderChange: (sortOrder: ItemSortOrder) => void;
 }
 
-export function FilterSheet({ index, initialFilter, query, onChange, close }: FilterSheetProps): ReactElement {
+export function FilterSheet(props: FilterSheetProps): ReactElement {
+  const { entries, initialFilter, initialSortOrder, onFilterChange, onSortOrderChange, close } = props;
   const { t } = useLocalizer();
   const [filter, setFilter] = useState(initialFilter);
-  const resultCount = filterItems(index, filter, query).length;
+  const [sortOrder, setSortOrder] = useState(initialSortOrder);
+  const resultCount = filterItems(entries, filter).length;
 
   function changeFilter(changedFilter: ItemFilter): void {
     setFilter(changedFilter);
-    onChange(changedFilter);
+    onFilterChange(changedFilter);
+  }
+
+  function changeSortOrder(changedSortOrder: ItemSortOrder): void {
+    setSortOrder(changedSortOrder);
+    onSortOrderChange(changedSortOrder);
   }
 
   return (
@@ -37,20 +51,30 @@ export function FilterSheet({ index, initialFilter, query, onChange, close }: Fi
             variant="text"
             compact
             label={t('items.list.clearFilters')}
-            disabled={isFilterEmpty(filter)}
-            onPress={() => changeFilter(EMPTY_FILTER)}
+            disabled={!hasCriteria(filter)}
+            onPress={() => changeFilter({ ...EMPTY_FILTER, kind: filter.kind })}
           />
         </>
       }
     >
-      <FilterOptions index={index} filter={filter} onChange={changeFilter} />
+      <Section title={t('household.list.sortBy')}>
+        <SegmentedControl
+          label={t('household.list.sortBy')}
+          options={ITEM_SORT_ORDERS.map((value) => ({ value, label: t(`household.list.sortOrders.${value}`) }))}
+          value={sortOrder}
+          onChange={changeSortOrder}
+        />
+      </Section>
+      <FilterOptions entries={entries} filter={filter} onChange={changeFilter} />
     </Sheet>
   );
 }
 
-function FilterOptions({ index, filter, onChange }: FilterOptionsProps): ReactElement {
+function FilterOptions({ entries, filter, onChange }: FilterOptionsProps): ReactElement {
   const { t } = useLocalizer();
-  const usedCategories = new Set(index.map(({ item }) => item.category));
+  const usedCategories = new Set(
+    filterItems(entries, { ...EMPTY_FILTER, kind: filter.kind }).map(({ item }) => item.category),
+  );
 
   function renderChip<Name extends keyof ItemFilter>(
     name: Name,
@@ -76,9 +100,6 @@ function FilterOptions({ index, filter, onChange }: FilterOptionsProps): ReactEl
           {renderChip('visibility', 'family', t('common.visibility.family'), 'account-multiple-outline')}
           {renderChip('visibility', 'private', t('common.visibility.private'), 'lock-outline')}
         </ChipGroup>
-      </Section>
-      <Section title={t('common.fields.kind')}>
-        <ChipGroup>{ITEM_KINDS.map((kind) => renderChip('kind', kind, t(`common.kinds.${kind}`)))}</ChipGroup>
       </Section>
       <Section title={t('common.fields.category')}>
         <ChipGroup>

@@ -1,20 +1,22 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
-  Button,
   Column,
-  EmptyState,
   IconButton,
   LoadErrorState,
   LoadingState,
+  Row,
   SearchField,
+  SegmentedControl,
   TabScreen,
   useSheets,
-  useTabBarClearance,
 } from '@/components/design-system';
 import { FirstItemState } from '@/components/items/FirstItemState';
-import { buildItemIndex, EMPTY_FILTER, filterItems } from '@/domain/itemFilter';
+import { IncompleteItemsNotice } from '@/components/sync/IncompleteItemsNotice';
+import { type Item, ITEM_KINDS } from '@/domain/item';
+import { buildItemIndex, EMPTY_FILTER, filterItems, type ItemFilter, searchItems } from '@/domain/itemFilter';
+import type { ItemSortOrder } from '@/domain/itemListRows';
 import { useItems } from '@/hooks/items/useItems';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
@@ -22,81 +24,131 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { TabScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-import { FilterChips } from './FilterChips';
+import { FilterChips, hasCriteria } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
+import { HouseholdChips } from './HouseholdChips';
 import { ItemList } from './ItemList';
+import { NoItemsFound } from './NoItemsFound';
+import { SelectionActions, SelectionButtons } from './SelectionActions';
+import { useSelection } from './useSelection';
 
 export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
   const { t } = useLocalizer();
-  const today = useToday();
-  const paddingBottom = useTabBarClearance();
   const { data: items, isError, refetch } = useItems();
-  const { isFirstSyncRunning, synchronize } = useSyncStatus();
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const { hasAllItems, synchronize } = useSyncStatus();
+  if (!isError && items && items.length > 0) return <ItemBrowser items={items} linkedFilter={route.params?.filter} />;
+
+  function renderState(): ReactElement {
+    if (isError) return <LoadErrorState onRetry={refetch} />;
+    if (!items) return <LoadingState rowCount={6} />;
+    return hasAllItems ? <FirstItemState /> : <IncompleteItemsNotice isEmpty />;
+  }
+
+  return (
+    <TabScreen title={t('common.tabs.items')} onRefresh={synchronize}>
+      {renderState()}
+    </TabScreen>
+  );
+}
+
+function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Partial<ItemFilter> }): ReactElement {
+  const { t } = useLocalizer();
+  const today = useToday();
   const { openSheet } = useSheets();
+  // Null while the search field is closed.
+  const [query, setQuery] = useState<string | null>(null);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [sortOrder, setSortOrder] = useState<ItemSortOrder>('date');
 
   // A link from the Dashboard replaces the search and the filters, once.
-  const linkedFilter = route.params?.filter;
   const [appliedLinkedFilter, setAppliedLinkedFilter] = useState<typeof linkedFilter>();
   if (linkedFilter && linkedFilter !== appliedLinkedFilter) {
     setAppliedLinkedFilter(linkedFilter);
     setFilter({ ...EMPTY_FILTER, ...linkedFilter });
-    setQuery('');
+    setQuery(null);
   }
 
-  const deferredQuery = useDeferredValue(query);
-  const index = useMemo(() => buildItemIndex(items ?? [], today), [items, today]);
-  const results = useMemo(() => filterItems(index, filter, deferredQuery), [index, filter, deferredQuery]);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const index = useMemo(() => buildItemIndex(items, today), [items, today]);
+  const matches = useMemo(
+    () => searchItems(index, deferredQuery, (category) => t(`common.categories.${category}`)),
+    [index, deferredQuery, t],
+  );
+  const results = useMemo(() => filterItems(matches, filter), [matches, filter]);
+  const selection = useSelection(results);
+  const isNarrowed = hasCriteria(filter) || deferredQuery.trim() !== '';
 
   function openFilters(): void {
     void openSheet((close) => (
-      <FilterSheet index={index} initialFilter={filter} query={query} onChange={setFilter} close={close} />
+      <FilterSheet
+        entries={matches}
+        initialFilter={filter}
+        initialSortOrder={sortOrder}
+        onFilterChange={setFilter}
+        onSortOrderChange={setSortOrder}
+        close={close}
+      />
     ));
   }
 
   function clearCriteria(): void {
-    setQuery('');
+    setQuery(null);
     setFilter(EMPTY_FILTER);
   }
 
-  if (isError || index.length === 0) {
-    return (
-      <TabScreen title={t('common.tabs.items')} onRefresh={synchronize}>
-        {isError && <LoadErrorState onRetry={refetch} />}
-        {!isError && (!items || isFirstSyncRunning ? <LoadingState rowCount={6} /> : <FirstItemState />)}
-      </TabScreen>
-    );
-  }
+  const buttons = (
+    <Row gap="sm">
+      <IconButton
+        icon={query === null ? 'magnify' : 'magnify-close'}
+        label={t(query === null ? 'household.list.search' : 'household.list.closeSearch')}
+        onPress={() => setQuery(query === null ? '' : null)}
+      />
+      <IconButton
+        icon="checkbox-multiple-marked-circle-outline"
+        label={t('household.selection.start')}
+        onPress={selection.startSelecting}
+      />
+      <IconButton icon="tune-variant" label={t('items.list.filters')} onPress={openFilters} />
+    </Row>
+  );
 
   return (
     <TabScreen
       title={t('common.tabs.items')}
+      subtitle={
+        selection.isSelecting ? t('household.selection.count', { count: selection.selectedItems.length }) : undefined
+      }
       scroll={false}
-      trailing={<IconButton icon="tune-variant" label={t('items.list.filters')} onPress={openFilters} />}
+      trailing={selection.isSelecting ? <SelectionButtons selection={selection} /> : buttons}
     >
       <Column gap="sm" style={styles.padded}>
-        <SearchField label={t('items.list.search')} value={query} onChangeText={setQuery} />
-        <FilterChips index={index} filter={filter} onChange={setFilter} />
+        <IncompleteItemsNotice isEmpty={false} />
+        {selection.isSelecting && <SelectionActions selection={selection} />}
+        {query !== null && (
+          <SearchField autoFocus label={t('household.list.searchHint')} value={query} onChangeText={setQuery} />
+        )}
+        <SegmentedControl
+          label={t('common.fields.kind')}
+          options={[
+            { value: null, label: t('items.list.all') },
+            ...ITEM_KINDS.map((kind) => ({ value: kind, label: t(`household.list.kinds.${kind}`) })),
+          ]}
+          value={filter.kind}
+          onChange={(kind) => setFilter({ ...filter, kind })}
+        />
+        <FilterChips filter={filter} onChange={setFilter} />
       </Column>
       {results.length > 0 ? (
         <ItemList
           entries={results}
-          today={today}
-          scrollResetKey={JSON.stringify([filter, deferredQuery])}
-          onRefresh={synchronize}
+          kind={filter.kind}
+          sortOrder={sortOrder}
+          selection={selection}
+          header={isNarrowed ? null : <HouseholdChips kind={filter.kind} />}
+          scrollResetKey={JSON.stringify([filter, deferredQuery, sortOrder])}
         />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.noResults, { paddingBottom }]}>
-          <EmptyState
-            icon="magnify"
-            tint="neutral"
-            title={t('items.list.noResultsTitle')}
-            message={t('items.list.noResultsMessage')}
-          >
-            <Button variant="secondary" label={t('items.list.showAll')} onPress={clearCriteria} />
-          </EmptyState>
-        </ScrollView>
+        <NoItemsFound emptyKind={isNarrowed ? null : filter.kind} onShowAll={clearCriteria} />
       )}
     </TabScreen>
   );
@@ -104,5 +156,4 @@ export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
 
 const styles = StyleSheet.create({
   padded: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
-  noResults: { padding: spacing.xl },
 });

@@ -2,31 +2,22 @@ import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, ListCardSegment, Text, Touchable } from '@/components/design-system';
-import { ItemRow } from '@/components/items/ItemRow';
+import { Icon, Text, Touchable, useSheets } from '@/components/design-system';
+import { ItemRow, type ItemRowProps } from '@/components/items/ItemRow';
+import { RenewSheet } from '@/components/items/RenewSheet';
 import { useItemCommands } from '@/components/items/useItemCommands';
-import { useOpenItem } from '@/components/items/useOpenItem';
-import type { IsoDate, Item } from '@/domain/item';
 import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
 import { getOutstandingDate } from '@/domain/schedule';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, type IconName, spacing, type TintName, useTheme } from '@/theme';
 
-interface SwipeableItemRowProps {
-  item: Item;
-  today: IsoDate;
-  isFirst: boolean;
-  isLast: boolean;
-  onOpenRenewSheet: (item: Item) => void;
-}
-
 /** The swipe actions are shortcuts: Item detail offers both, and is where a screen reader finds them. */
-export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableItemRowProps): ReactElement {
-  const { item, today, isFirst, isLast, onOpenRenewSheet } = props;
+export const SwipeableItemRow = memo(function SwipeableItemRow(props: ItemRowProps): ReactElement {
+  const { item, today } = props;
   const styles = useStyles();
   const { t } = useLocalizer();
   const { markPaid, confirmDeletion, deleteItem } = useItemCommands();
-  const openItem = useOpenItem();
+  const { openSheet } = useSheets();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   // The list recycles this row for another item, which must not inherit an open action.
@@ -34,8 +25,8 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableI
 
   function handleRenew(): void {
     swipeableRef.current?.close();
-    if (!isRecurring(item) || isAutoRenewing(item)) return onOpenRenewSheet(item);
-    void markPaid(item);
+    if (!isRecurring(item) || isAutoRenewing(item)) void openSheet((close) => <RenewSheet item={item} close={close} />);
+    else void markPaid(item);
   }
 
   async function handleDelete(): Promise<void> {
@@ -44,25 +35,23 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: SwipeableI
   }
 
   return (
-    <ListCardSegment isFirst={isFirst} isLast={isLast}>
-      <Swipeable
-        ref={swipeableRef}
-        overshootRight={false}
-        // Both are on one side: Swipeable's invisible right panel takes the taps meant for a left action on Android.
-        renderRightActions={() => (
-          <>
-            <SwipeAction icon="trash-can-outline" tint="red" label={t('common.delete')} onPress={handleDelete} />
-            {getOutstandingDate(item, today) !== null && (
-              <SwipeAction icon="check" tint="green" label={t('items.list.renew')} onPress={handleRenew} />
-            )}
-          </>
-        )}
-      >
-        <View style={styles.row}>
-          <ItemRow item={item} today={today} onPress={openItem} />
-        </View>
-      </Swipeable>
-    </ListCardSegment>
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      // Both are on one side: Swipeable's invisible right panel takes the taps meant for a left action on Android.
+      renderRightActions={() => (
+        <>
+          <SwipeAction icon="trash-can-outline" tint="red" label={t('common.delete')} onPress={handleDelete} />
+          {getOutstandingDate(item, today) !== null && (
+            <SwipeAction icon="check" tint="green" label={t('items.list.renew')} onPress={handleRenew} />
+          )}
+        </>
+      )}
+    >
+      <View style={styles.row}>
+        <ItemRow {...props} />
+      </View>
+    </Swipeable>
   );
 });
 

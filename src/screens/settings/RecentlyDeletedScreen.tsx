@@ -10,14 +10,20 @@ import {
   ListRow,
   LoadErrorState,
   LoadingState,
+  Row,
   Screen,
   Text,
+  useSheets,
   useSnackbar,
 } from '@/components/design-system';
-import { CategoryTile } from '@/components/items/CategoryTile';
+import { ItemMark } from '@/components/items/ItemMark';
 import type { Item } from '@/domain/item';
 import { DELETED_ITEM_RETENTION_DAYS } from '@/domain/limits';
+import { getPrice } from '@/domain/prices';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { getDaysUntilPurge } from '@/domain/retention';
+import { useUserId } from '@/hooks/account/useCurrentUser';
+import { useEraseItem } from '@/hooks/items/useEraseItem';
 import { useDeletedItems } from '@/hooks/items/useItems';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useAction } from '@/hooks/useAction';
@@ -26,9 +32,26 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
-function DeletedItemRow({ item, onRestore }: { item: Item; onRestore: () => void }): ReactElement {
-  const { t } = useLocalizer();
-  const dayCount = getDaysUntilPurge(item, useToday());
+interface DeletedItemRowProps {
+  item: Item;
+  isErasing: boolean;
+  onRestore: () => void;
+  /** Absent for another member's item. */
+  onErase?: () => void;
+}
+
+function DeletedItemRow({ item, isErasing, onRestore, onErase }: DeletedItemRowProps): ReactElement {
+  const { t, formatDate, formatMoney } = useLocalizer();
+  const today = useToday();
+  const dayCount = getDaysUntilPurge(item, today);
+  const price = getPrice(item, today);
+  const name = getQualifiedName(item);
+  const identity = [
+    item.vehiclePlate ?? item.holderName,
+    item.documentNumber,
+    item.kind === 'document' && item.nextDate && t('household.row.until', { date: formatDate(item.nextDate) }),
+    price && formatMoney(price.amountMinor, price.currency),
+  ];
   const details = [
     dayCount === 0 ? t('settings.deleted.lastDay') : t('settings.deleted.daysLeft', { count: dayCount }),
     item.attachments.length > 0 && t('transfer.pdfCount', { count: item.attachments.length }),
@@ -36,17 +59,33 @@ function DeletedItemRow({ item, onRestore }: { item: Item; onRestore: () => void
   ];
   return (
     <ListRow
-      leading={<CategoryTile category={item.category} />}
+      leading={<ItemMark item={item} />}
       title={item.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={[identity, details]
+        .map((parts) => parts.filter(Boolean).join(' · '))
+        .filter(Boolean)
+        .join('\n')}
       accessory={
-        <IconButton
-          variant="plain"
-          icon="restore"
-          color="primary"
-          label={t('settings.deleted.restore', { name: item.name })}
-          onPress={onRestore}
-        />
+        <Row>
+          {onErase && (
+            <IconButton
+              variant="plain"
+              icon="delete-forever-outline"
+              color="muted"
+              label={t('household.deleted.eraseLabel', { name })}
+              disabled={isErasing}
+              onPress={onErase}
+            />
+          )}
+          <IconButton
+            variant="plain"
+            icon="restore"
+            color="primary"
+            label={t('settings.deleted.restore', { name })}
+            disabled={isErasing}
+            onPress={onRestore}
+          />
+        </Row>
       }
     />
   );
@@ -58,6 +97,9 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
   const showSnackbar = useSnackbar();
   const { data: items, isError, refetch } = useDeletedItems();
   const { updateItem } = useItemWriter();
+  const eraseItem = useEraseItem();
+  const userId = useUserId();
+  const { confirm } = useSheets();
   const title = t('settings.deleted.title');
   const explanation = t('settings.deleted.explanation', { dayCount: DELETED_ITEM_RETENTION_DAYS });
 
@@ -67,6 +109,20 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
       message: t('settings.deleted.restored', { name }),
       action: { label: t('settings.deleted.view'), onPress: () => navigation.navigate('ItemDetail', { itemId: id }) },
     });
+  }, showSnackbar);
+
+  const erasure = useAction(async (item: Item) => {
+    const name = getQualifiedName(item);
+    const isConfirmed = await confirm({
+      title: t('household.deleted.erase'),
+      subtitle: name,
+      message: t('household.deleted.eraseMessage'),
+      confirmLabel: t('household.deleted.erase'),
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await eraseItem(item);
+    showSnackbar({ message: t('household.deleted.erased', { name }) });
   }, showSnackbar);
 
   if (isError)
@@ -101,7 +157,12 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
         }
         renderItem={({ item, index }) => (
           <ListCardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            <DeletedItemRow item={item} onRestore={() => restoration.run(item)} />
+            <DeletedItemRow
+              item={item}
+              isErasing={erasure.isPending && erasure.input?.id === item.id}
+              onErase={item.ownerId === userId ? () => erasure.run(item) : undefined}
+              onRestore={() => restoration.run(item)}
+            />
           </ListCardSegment>
         )}
       />

@@ -15,17 +15,18 @@ import {
   Text,
   useSheets,
 } from '@/components/design-system';
+import { IncompleteItemsNotice } from '@/components/sync/IncompleteItemsNotice';
 import type { IsoDate, Item } from '@/domain/item';
 import {
   findReturnDateError,
-  getSubjectKey,
+  getTripSubjectKey,
   listNamesWithoutDocuments,
   listTripSubjects,
   REQUIRED_VALIDITY_MONTHS,
   type RequiredValidityMonths,
   type TripSubject,
 } from '@/domain/planning/tripCheck';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useOptionalUser } from '@/hooks/account/useCurrentUser';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useItems } from '@/hooks/items/useItems';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -49,18 +50,18 @@ export function TripCheckScreen(): ReactElement {
 }
 
 function useTripSubjects(items: Item[], today: IsoDate, addedNames: string[]): TripSubject[] {
-  const { displayName } = useCurrentUser();
+  const user = useOptionalUser();
   const { group } = useFamily();
   return useMemo(() => {
-    const householdNames = [displayName, ...(group?.members.map((member) => member.displayName) ?? [])];
-    return listTripSubjects(items, today, [...listNamesWithoutDocuments(householdNames, items, today), ...addedNames]);
-  }, [items, today, addedNames, displayName, group]);
+    const householdNames = (group?.members ?? (user ? [user] : [])).map(({ displayName }) => displayName);
+    return listTripSubjects(items, today, [...listNamesWithoutDocuments(householdNames, items), ...addedNames]);
+  }, [items, today, addedNames, user, group]);
 }
 
 function TripCheckForm({ items }: { items: Item[] }): ReactElement {
   const { t } = useLocalizer();
   const today = useToday();
-  const { isFirstSyncRunning } = useSyncStatus();
+  const { hasAllItems } = useSyncStatus();
   const [departureDate, setDepartureDate] = useState<IsoDate | null>(null);
   const [returnDate, setReturnDate] = useState<IsoDate | null>(null);
   const [requiredValidityMonths, setRequiredValidityMonths] = useState<RequiredValidityMonths>(0);
@@ -78,7 +79,7 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
     const name = await openSheet<string>((close) => <AddTravellerSheet close={close} />);
     if (!name) return;
     setAddedNames([...addedNames, name]);
-    setSelectedKeys([...selectedKeys, getSubjectKey('traveller', name)]);
+    setSelectedKeys([...selectedKeys, getTripSubjectKey('traveller', name)]);
   }
 
   function renderChip(subject: TripSubject): ReactElement {
@@ -100,8 +101,8 @@ function TripCheckForm({ items }: { items: Item[] }): ReactElement {
   }
 
   function renderResults(): ReactElement {
-    // A verdict on a partial download could be a false all-clear.
-    if (isFirstSyncRunning) return <LoadingState rowCount={2} />;
+    // A partial download could pass a trip that a missing item would fail.
+    if (!hasAllItems) return <IncompleteItemsNotice isEmpty />;
     if (departureDate && returnDate && !returnDateError && selectedSubjects.length > 0) {
       const trip = { departureDate, returnDate, requiredValidityMonths };
       return <TripResults subjects={selectedSubjects} today={today} trip={trip} />;

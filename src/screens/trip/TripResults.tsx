@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { type BadgeProps, Banner, ListCard, ListRow, Section } from '@/components/design-system';
-import { ItemRowLayout } from '@/components/items/ItemRowLayout';
+import { type BadgeProps, Banner, CompactRow, ListCard, ListRow, Section } from '@/components/design-system';
+import { ItemMark } from '@/components/items/ItemMark';
 import { useOpenItem } from '@/components/items/useOpenItem';
+import { MAX_DATE } from '@/domain/dates';
 import type { IsoDate } from '@/domain/item';
 import {
   checkTrip,
@@ -12,13 +13,13 @@ import {
   type Trip,
   type TripResult,
   type TripSubject,
-  type TripVerdict,
+  type ValidityStatus,
 } from '@/domain/planning/tripCheck';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { describeSubject } from './describeSubject';
 
-const VERDICT_STYLES: Record<TripVerdict, Omit<BadgeProps, 'label'>> = {
+const STATUS_STYLES: Record<ValidityStatus, Omit<BadgeProps, 'label'>> = {
   valid: { tint: 'green', icon: 'check' },
   renewsAutomatically: { tint: 'green', icon: 'autorenew' },
   expiresBeforeDeparture: { tint: 'red', icon: 'alert-circle-outline' },
@@ -77,18 +78,31 @@ function SubjectSection({ check }: { check: SubjectCheck }): ReactElement {
             tint="amber"
             title={t(`planning.trip.missing.${check.missing}`)}
             subtitle={t('planning.trip.missingHint')}
-            onPress={() => navigation.navigate('ItemEditor', { kind: 'document' })}
+            onPress={() =>
+              navigation.navigate('ItemEditor', {
+                initialFields: {
+                  kind: 'document',
+                  category: 'passport',
+                  name: t('common.categories.passport'),
+                  holderName: check.subject.name,
+                },
+              })
+            }
           />
         )}
-        {check.itemChecks.map(({ item, expiryDate, verdict }) => (
-          <ItemRowLayout
+        {check.itemChecks.map(({ item, expiryDate, status }) => (
+          <CompactRow
             key={item.id}
-            item={item}
-            hidesAmount
-            subtitle={t(verdict === 'renewsAutomatically' ? 'planning.trip.renewsOn' : 'planning.trip.validUntil', {
-              date: formatDate(expiryDate),
-            })}
-            badge={{ label: t(`planning.trip.verdicts.${verdict}`), ...VERDICT_STYLES[verdict] }}
+            leading={<ItemMark item={item} />}
+            title={item.name}
+            subtitle={
+              expiryDate === MAX_DATE
+                ? t('household.row.neverExpires')
+                : t(status === 'renewsAutomatically' ? 'planning.trip.renewsOn' : 'planning.trip.validUntil', {
+                    date: formatDate(expiryDate),
+                  })
+            }
+            badge={{ label: t(`planning.trip.verdicts.${status}`), ...STATUS_STYLES[status] }}
             onPress={() => openItem(item)}
           />
         ))}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { ActionTile, ActionTiles, Button, IconButton, Row, useSnackbar } from '@/components/design-system';
+import { useFamily } from '@/hooks/family/useFamily';
+import { useAction } from '@/hooks/useAction';
+import { useLocalizer } from '@/i18n/useLocalizer';
+
+import type { Selection } from './useSelection';
+import { type SelectionCommand, useSelectionCommands } from './useSelectionCommands';
+
+export function SelectionButtons({ selection }: { selection: Selection }): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Row gap="xs" style={{ flexShrink: 1 }}>
+      <Button
+        compact
+        variant="text"
+        label={t(selection.isAllSelected ? 'household.selection.selectNone' : 'household.selection.selectAll')}
+        onPress={selection.toggleAll}
+        style={{ flexShrink: 1 }}
+      />
+      <IconButton icon="close" label={t('common.done')} onPress={selection.stopSelecting} />
+    </Row>
+  );
+}
+
+export function SelectionActions({ selection }: { selection: Selection }): ReactElement {
+  const { t } = useLocalizer();
+  const { group } = useFamily();
+  const showSnackbar = useSnackbar();
+  const commands = useSelectionCommands(selection.stopSelecting);
+  const { run: runCommand } = useAction(async (command: SelectionCommand) => {
+    if (selection.selectedItems.length === 0) return showSnackbar({ message: t('household.selection.hint') });
+    await command(selection.selectedItems);
+  }, showSnackbar);
+
+  return (
+    <ActionTiles>
+      {group && (
+        <>
+          <ActionTile
+            icon="account-multiple-outline"
+            label={t('common.share')}
+            onPress={() => runCommand(commands.shareItems)}
+          />
+          <ActionTile
+            icon="lock-outline"
+            label={t('household.selection.makePrivate')}
+            onPress={() => runCommand(commands.unshareItems)}
+          />
+        </>
+      )}
+      <ActionTile
+        icon="pencil-outline"
+        label={t('household.selection.change')}
+        onPress={() => runCommand(commands.changeField)}
+      />
+      <ActionTile
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        onPress={() => runCommand(commands.deleteItems)}
+      />
+    </ActionTiles>
+  );
+}
