@@ -1,6 +1,7 @@
 import type { InternalAxiosRequestConfig } from 'axios';
 
 import type { ErrorCode, FamilyResponse, UserResponse } from '@/api/generated';
+import { API_VERSION } from '@/api/generated/constants.gen';
 import type { ItemChange, ItemSnapshot } from '@/domain/sync/types';
 import type { Socket, SocketHandlers } from '@/platform/network/types';
 
@@ -24,6 +25,7 @@ export interface InMemoryServer {
   createBackup(): ItemStore;
   /** Also changes the epoch, as the documented restore does. */
   restoreBackup(backup: ItemStore): void;
+  setApiVersion(version: string): void;
   /** Answers 401 with `code` from now on; null accepts the token again. */
   refuseToken(code: ErrorCode | null): void;
 }
@@ -63,6 +65,7 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
   let user = buildUser();
   let store = createItemStore();
   let epoch = 1;
+  let apiVersion: string = API_VERSION;
   let refusalCode: ErrorCode | null = null;
 
   function handlePush(changes: ItemChange[]): Reply {
@@ -73,7 +76,7 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
 
   function handlePull(cursor: string | null): Reply {
     const [cursorEpoch, sinceRevision = 0] = cursor?.split('.').map(Number) ?? [epoch];
-    if (cursorEpoch !== epoch) return [409, { code: 'cursor_epoch_mismatch' }];
+    if (cursorEpoch !== epoch || sinceRevision > store.revision) return [409, { code: 'cursor_epoch_mismatch' }];
     const { revision, totalCount, ...page } = readPage(store, sinceRevision, pageSize);
     return [200, { ...page, cursor: `${epoch}.${revision}` }, cursor ? {} : { 'x-total-count': String(totalCount) }];
   }
@@ -86,6 +89,13 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
     const code = getRefusalCode(String(request.headers.Authorization).replace('Bearer ', ''));
     if (code) return [401, { code }];
     const url = new URL(request.url ?? '');
+    const appVersion = request.headers['Foredue-Api-Version'] ?? '1.0';
+    if (url.pathname.startsWith('/sync/') && appVersion !== apiVersion) {
+      return [
+        426,
+        { code: 'update_required', outdatedSide: Number(appVersion) < Number(apiVersion) ? 'app' : 'server' },
+      ];
+    }
     switch (`${request.method?.toUpperCase()} ${url.pathname}`) {
       case 'POST /sync/push':
         return handlePush(JSON.parse(request.data).changes);
@@ -138,12 +148,15 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
         return settleResponse(request, status, body, { date: new Date(clock.getTime()).toUTCString(), ...headers });
       },
     },
-    listItems: () => Object.values(store.records).flatMap((record) => record.item ?? []),
+    listItems: () => Object.values(store.records).flatMap((record) => record.item?.snapshot ?? []),
     purgeDeletedItems: () => purgeDeletedItems(store),
     createBackup: () => copyStore(store),
     restoreBackup(backup) {
       store = copyStore(backup);
       epoch += 1;
+    },
+    setApiVersion(version) {
+      apiVersion = version;
     },
     refuseToken(code) {
       refusalCode = code;

@@ -1,14 +1,15 @@
-import type { ChangeResult, ErrorCode, PullResponse } from '@/api/generated';
+import type { ChangeResult, ErrorCode, ItemResponse, PullResponse } from '@/api/generated';
+import { zChangedFields } from '@/api/generated/zod.gen';
 import { DEFAULT_ITEM_FIELDS } from '@/domain/item';
-import { applyItemPatch } from '@/domain/itemPatch';
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_REMINDER_DAYS } from '@/domain/limits';
-import { applyChanges, buildNewSnapshot } from '@/domain/sync/applyChanges';
-import type { ChangedFields, ItemChange, ItemSnapshot } from '@/domain/sync/types';
+import { applyItemPatch, combinePatches, isMapFieldName } from '@/domain/itemPatch';
+import { applyChanges, applyVersionedChanges, buildNewSnapshot, getWriteTime } from '@/domain/sync/applyChanges';
+import { listPatchPaths } from '@/domain/sync/changedFields';
+import { compactSnapshot } from '@/domain/sync/snapshotFormat';
+import type { ChangedFields, ContentPatch, ItemChange, VersionedSnapshot } from '@/domain/sync/types';
 
 interface ItemRecord {
   /** Null once purged. */
-  item: ItemSnapshot | null;
-  fieldTimes: Record<string, number>;
+  item: VersionedSnapshot | null;
   revision: number;
 }
 
@@ -23,62 +24,71 @@ export function createItemStore(): ItemStore {
   return { records: {}, appliedChangeIds: {}, revision: 0 };
 }
 
-/** Checks the limits that tests use to provoke a rejection, not the real server's whole schema. */
-function isValid({ name = 'valid', notes = '', reminderDays = 0 }: ChangedFields): boolean {
-  return (
-    name !== '' &&
-    name.length <= MAX_NAME_LENGTH &&
-    notes.length <= MAX_NOTES_LENGTH &&
-    reminderDays <= MAX_REMINDER_DAYS
-  );
-}
-
-function createRecord(userId: string, change: ItemChange): ItemRecord | undefined {
+function createItem(userId: string, change: ItemChange): VersionedSnapshot | null {
   const { kind, category, name, nextDate } = change.changedFields;
-  if (!kind || !category || !name || !nextDate) return undefined;
+  if (!kind || !category || !name || nextDate === undefined) return null;
   const fields = applyItemPatch({ ...DEFAULT_ITEM_FIELDS, kind, category, name, nextDate }, change.changedFields);
-  const item = buildNewSnapshot({ id: change.itemId, ownerId: userId, updatedAt: change.updatedAt }, fields);
-  return { item, fieldTimes: {}, revision: 0 };
+  return buildNewSnapshot({ id: change.itemId, ownerId: userId, updatedAt: change.updatedAt }, fields);
 }
 
-/** Returns the rejection code, or null if the change was applied. */
-function mergeChange(store: ItemStore, userId: string, change: ItemChange): ErrorCode | null {
-  if (store.appliedChangeIds[change.id]) return null;
-  if (!isValid(change.changedFields)) return 'invalid_change';
-  const record = store.records[change.itemId] ?? createRecord(userId, change);
-  if (!record?.item) return 'item_not_found';
-  // The one user belongs to no group.
-  if (change.changedFields.visibility === 'family') return 'share_outdated';
+/** Returns the values of `change` that replace the item's. */
+function pickWinningValues({ snapshot, timestamps }: VersionedSnapshot, change: ItemChange): ContentPatch {
+  const fields = change.changedFields;
+  const patches = listPatchPaths(fields).map((path): ContentPatch => {
+    const [name, key = ''] = path.split('.') as [keyof ContentPatch, string?];
+    const isNewer = Date.parse(change.updatedAt) >= getWriteTime(timestamps, path);
+    if (!isMapFieldName(name)) return isNewer ? { [name]: fields[name] } : {};
+    const [charge, storedCharge] = name === 'charges' ? [fields.charges?.[key], snapshot.charges[key]] : [];
+    const isAssumedPair = charge && storedCharge && [charge.source, storedCharge.source].includes('assumed');
+    return (isAssumedPair ? charge.source !== 'assumed' : isNewer) ? { [name]: { [key]: fields[name]?.[key] } } : {};
+  });
+  return combinePatches(...patches);
+}
 
-  const time = Date.parse(change.updatedAt);
-  const winners = Object.entries(change.changedFields).filter(
-    ([name]) => name === 'visibility' || time >= (record.fieldTimes[name] ?? 0),
-  );
-  for (const [name] of winners) record.fieldTimes[name] = time;
-  record.item = applyChanges(record.item, [{ ...change, changedFields: Object.fromEntries(winners) }], userId);
+/** Returns the rejection, or null if the change was applied. The rules that span several fields are not checked. */
+function mergeChange(store: ItemStore, userId: string, sentChange: ItemChange): [ErrorCode, string] | null {
+  if (store.appliedChangeIds[sentChange.id]) return null;
+  // Tests name users and groups with ids that are not UUIDs.
+  const { data, error } = zChangedFields.omit({ groupId: true }).safeParse(sentChange.changedFields);
+  if (error) return ['invalid_change', `${error.issues[0]?.path.join('.')}: ${error.issues[0]?.message}`];
+  const change = { ...sentChange, changedFields: data as ChangedFields };
+
+  const record = store.records[change.itemId] ?? { item: createItem(userId, change), revision: 0 };
+  if (!record.item) return ['item_not_found', `item ${change.itemId} does not exist`];
+  // The one user belongs to no group.
+  if (data.visibility === 'family') return ['share_outdated', 'groupId is no longer current'];
+
+  record.item = data.visibility
+    ? { ...record.item, snapshot: applyChanges(record.item.snapshot, [change]) }
+    : applyVersionedChanges(record.item, [{ ...change, changedFields: pickWinningValues(record.item, change) }]);
   store.records[change.itemId] = record;
   store.appliedChangeIds[change.id] = true;
   return null;
 }
 
-function renewRevision(store: ItemStore, itemId: string): void {
+function incrementRevision(store: ItemStore, itemId: string): void {
   const record = store.records[itemId];
   if (record) record.revision = ++store.revision;
 }
 
 export function pushChange(store: ItemStore, userId: string, change: ItemChange, serverTime: number): ChangeResult {
   const updatedAt = new Date(Math.min(Date.parse(change.updatedAt), serverTime)).toISOString();
-  const code = mergeChange(store, userId, { ...change, updatedAt });
-  renewRevision(store, change.itemId);
-  return { id: change.id, status: code ? 'rejected' : 'applied', code, message: code };
+  const [code = null, message = null] = mergeChange(store, userId, { ...change, updatedAt }) ?? [];
+  incrementRevision(store, change.itemId);
+  return { id: change.id, status: code ? 'rejected' : 'applied', code, message };
 }
 
 export function purgeDeletedItems(store: ItemStore): void {
   for (const [itemId, record] of Object.entries(store.records)) {
-    if (!record.item?.deleted) continue;
+    if (!record.item?.snapshot.deleted) continue;
     record.item = null;
-    renewRevision(store, itemId);
+    incrementRevision(store, itemId);
   }
+}
+
+function toItemResponse({ snapshot, timestamps: { initial, byPath } }: VersionedSnapshot): ItemResponse {
+  const fieldTimestamps = Object.keys(byPath).length > 0 ? byPath : undefined;
+  return { ...compactSnapshot(snapshot), initialTimestamp: initial, fieldTimestamps } as ItemResponse;
 }
 
 export function readPage(
@@ -91,7 +101,7 @@ export function readPage(
     .sort(([, first], [, second]) => first.revision - second.revision);
   const page = entries.slice(0, pageSize);
   return {
-    items: page.flatMap(([, record]) => (record.item ? [{ ...record.item, initialTimestamp: 0 }] : [])),
+    items: page.flatMap(([, record]) => (record.item ? toItemResponse(record.item) : [])),
     removedIds: page.filter(([, record]) => !record.item).map(([itemId]) => itemId),
     hasMore: entries.length > pageSize,
     revision: page.at(-1)?.[1].revision ?? sinceRevision,

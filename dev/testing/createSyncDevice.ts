@@ -1,11 +1,13 @@
 import { createApiClient, type ApiClient } from '@/api/client';
 import { openDatabase, type Database } from '@/database/database';
+import { createLoggerAdapter } from '@/platform/logger/adapter';
 import { createItemService, type ItemService } from '@/services/items/itemService';
 import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
 
 import { createFakeAppState } from '../fakes/appState';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeIds } from '../fakes/ids';
+import { createFakeKeyValueStore } from '../fakes/keyValueStore';
 import { createFakeNetwork } from '../fakes/network';
 import { createFakeSqlite } from '../fakes/sqlite';
 import { getTransport, type ReachableServer, type TestAccount } from './transport';
@@ -15,6 +17,7 @@ export type SyncPlatform = ReturnType<typeof createSyncPlatform>;
 /** The data layer alone. The engine is not started, so nothing syncs until the test says so. */
 export interface SyncDevice {
   userId: string;
+  hasAccount: true;
   platform: SyncPlatform;
   api: ApiClient;
   database: Database;
@@ -26,11 +29,13 @@ export interface SyncDevice {
 
 // The inferred type keeps each fake's controls.
 export function createSyncPlatform(server: ReachableServer) {
+  const clock = createFakeClock();
   return {
     apiUrl: server.apiUrl,
     appState: createFakeAppState(),
-    clock: createFakeClock(),
+    clock,
     ids: createFakeIds(),
+    logger: createLoggerAdapter({ clock, keyValueStore: createFakeKeyValueStore() }),
     network: createFakeNetwork(getTransport(server)),
     sqlite: createFakeSqlite(),
   };
@@ -45,7 +50,7 @@ export async function createSyncDevice(
   const api = createApiClient({ platform });
   api.setToken(token);
   const database = await openDatabase({ userId, platform });
-  const items = createItemService({ userId, platform, api, database });
+  const items = createItemService({ userId, hasAccount: true, platform, database });
   const sync = createSyncEngine({ userId, platform, api, database, items });
 
   async function restart(): Promise<SyncDevice> {
@@ -54,7 +59,7 @@ export async function createSyncDevice(
     return createSyncDevice(server, account, platform);
   }
 
-  return { userId, platform, api, database, items, sync, restart };
+  return { userId, hasAccount: true, platform, api, database, items, sync, restart };
 }
 
 /** Syncs the devices one after another, and fails unless each run succeeds. */

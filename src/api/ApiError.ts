@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-const errorBodySchema = z.object({ code: z.string() });
+const errorBodySchema = z.object({ code: z.string(), outdatedSide: z.string().nullish() });
 
 /** A request that failed. `code` is the server's error code, `offline` without a response, or `server_error`. */
 export class ApiError extends Error {
@@ -16,9 +16,13 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns the code in an error response's parsed body; a proxy's error page has none. */
+/**
+ * Returns the code in an error response's parsed body; a proxy's error page has none. `update_required` is reported
+ * as `server_outdated` when it is the server that needs the update.
+ */
 export function getErrorCode(body: unknown): string {
-  return errorBodySchema.safeParse(body).data?.code ?? 'server_error';
+  const { data } = errorBodySchema.safeParse(body);
+  return data?.outdatedSide === 'server' ? 'server_outdated' : (data?.code ?? 'server_error');
 }
 
 export function hasApiErrorCode(error: unknown, code: string): boolean {

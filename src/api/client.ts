@@ -1,6 +1,7 @@
 import { isAxiosError, type AxiosResponse } from 'axios';
 import mitt, { type Emitter } from 'mitt';
 
+import { CLOCK_TOLERANCE_MS } from '@/domain/sync/clockCorrection';
 import type { Clock } from '@/platform/clock/types';
 import type { Network } from '@/platform/network/types';
 
@@ -11,8 +12,6 @@ import { API_VERSION } from './generated/constants.gen';
 
 // Android sets no timeout of its own.
 const REQUEST_TIMEOUT_MS = 30_000;
-// The Date header has a resolution of one second and spends time in transit, so a smaller offset is noise.
-const MIN_CLOCK_OFFSET_MS = 5_000;
 
 declare module 'axios' {
   interface InternalAxiosRequestConfig {
@@ -22,7 +21,7 @@ declare module 'axios' {
 }
 
 export type ApiEvents = {
-  /** The server refused the current token. `code` is `session_revoked` when synced data must be erased. */
+  /** The server refused the current token. `code` decides what is erased from the phone. */
   unauthorized: { code: string };
 };
 
@@ -62,10 +61,10 @@ export function createApiClient({ platform }: Dependencies): ApiClient {
     const serverTime = Date.parse(response.headers.date);
     const receivedAt = platform.clock.getTime();
     // A slow download, or an app suspended during the request, would look like a clock that runs ahead.
-    const isDelayed = receivedAt - (response.config.sentAt ?? receivedAt) >= MIN_CLOCK_OFFSET_MS;
+    const isDelayed = receivedAt - (response.config.sentAt ?? receivedAt) >= CLOCK_TOLERANCE_MS;
     if (Number.isNaN(serverTime) || isDelayed) return;
     const offsetMs = serverTime - receivedAt;
-    clockOffsetMs = Math.abs(offsetMs) < MIN_CLOCK_OFFSET_MS ? 0 : offsetMs;
+    clockOffsetMs = Math.abs(offsetMs) < CLOCK_TOLERANCE_MS ? 0 : offsetMs;
   }
 
   function getRequestHeaders(): Record<string, string> {

@@ -1,13 +1,18 @@
+import { CONTENT_LIMITS } from '@/api/generated/constants.gen';
+
+/** Each item field's limits, as the server declares them. */
+export { CONTENT_LIMITS };
+
 export const MAX_OWNED_ITEM_COUNT = 10_000;
-export const MAX_NAME_LENGTH = 80;
-export const MAX_TEXT_FIELD_LENGTH = 80;
-export const MAX_NOTES_LENGTH = 5_000;
-export const MAX_AMOUNT_MINOR = 10 ** 12;
-export const MAX_CYCLE_INTERVAL = 366;
-export const MAX_REMINDER_DAYS = 60;
-export const MAX_EXTRA_REMINDER_COUNT = 4;
-export const MAX_EXTRA_REMINDER_DAYS = 365;
-export const MAX_NOTICE_PERIOD_COUNT = 365;
+export const MAX_NAME_LENGTH = CONTENT_LIMITS.name.maxLength;
+export const MAX_TEXT_FIELD_LENGTH = CONTENT_LIMITS.holderName.maxLength;
+export const MAX_NOTES_LENGTH = CONTENT_LIMITS.notes.maxLength;
+export const MAX_AMOUNT_MINOR = CONTENT_LIMITS.amountMinor.maximum;
+export const MAX_CYCLE_INTERVAL = CONTENT_LIMITS.cycleInterval.maximum;
+export const MAX_REMINDER_DAYS = CONTENT_LIMITS.reminderDays.maximum;
+export const MAX_EXTRA_REMINDER_COUNT = CONTENT_LIMITS.extraReminderDays.maxItems;
+export const MAX_EXTRA_REMINDER_DAYS = CONTENT_LIMITS.extraReminderDays.items.maximum;
+export const MAX_NOTICE_PERIOD_COUNT = CONTENT_LIMITS.noticePeriodCount.maximum;
 export const DELETED_ITEM_RETENTION_DAYS = 30;
 
 export const MAX_PDF_PAGE_COUNT = 25;

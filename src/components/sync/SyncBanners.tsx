@@ -1,58 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner, ProgressBar } from '@/components/design-system';
+import { Banner, ProgressBar, useSnackbar } from '@/components/design-system';
+import { useCorruptValue } from '@/hooks/sync/useCorruptValue';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useUploadStatus } from '@/hooks/sync/useUploadStatus';
+import { useAction } from '@/hooks/useAction';
+import { describeUploadFailure } from '@/i18n/describePdf';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { describeSyncFailure } from './describeSyncFailure';
+import { LostItemsBanner } from './LostItemsBanner';
+import { PendingPrivacyBanner } from './PendingPrivacyBanner';
+import { ProfileMoveBanner } from './ProfileMoveBanner';
 import { SyncNoticeBanner } from './SyncNoticeBanner';
 
 /** Renders nothing while sync needs no attention. */
 export function SyncBanners(): ReactElement {
-  const { t, formatNumber } = useLocalizer();
-  const { phase, isOffline, errorCode, lastSyncedAt, progress, notices, synchronize } = useSyncStatus();
-  const hasFailed = errorCode !== null && errorCode !== 'offline' && !isOffline;
-  // Without this, the empty Dashboard of a new phone would look like an empty account.
-  const incompleteMessage = lastSyncedAt === null ? t('sync.incomplete.partial') : null;
-  const failureMessage =
-    errorCode === 'storage_full' ? t('sync.failure.storageFull') : (incompleteMessage ?? t('sync.failure.server'));
-
+  const { notices } = useSyncStatus();
   return (
     <>
-      {isOffline && (
-        <Banner
-          icon="cloud-off-outline"
-          tint="amber"
-          title={incompleteMessage ? t('sync.status.offline') : undefined}
-          message={incompleteMessage ?? t('sync.offline')}
-        />
-      )}
-      {hasFailed && (
-        <Banner
-          icon="cloud-alert-outline"
-          tint="amber"
-          title={t('sync.failure.title')}
-          message={failureMessage}
-          actions={[{ label: t('common.retry'), onPress: synchronize, disabled: phase === 'syncing' }]}
-        />
-      )}
-      {progress && !isOffline && (
-        <Banner
-          icon="cloud-download-outline"
-          tint="blue"
-          title={t('sync.progress.title')}
-          message={t('sync.progress.message', {
-            completed: formatNumber(progress.completedCount),
-            total: formatNumber(progress.totalCount),
-          })}
-        >
-          <ProgressBar
-            label={t('sync.progress.title')}
-            progress={progress.completedCount / progress.totalCount}
-            tint="blue"
-          />
-        </Banner>
-      )}
+      <ConnectionBanner />
+      <PendingPrivacyBanner />
+      <ProfileMoveBanner />
       <SyncNoticeBanner notices={notices} />
+      <CorruptValueBanner />
+      <LostItemsBanner />
+      <UploadFailureBanner />
     </>
+  );
+}
+
+function ConnectionBanner(): ReactElement | null {
+  const { t, formatNumber } = useLocalizer();
+  const { phase, isOffline, errorCode, hasAllItems, progress, synchronize } = useSyncStatus();
+
+  if (progress && !isOffline) {
+    const { completedCount, totalCount } = progress;
+    const title = t('sync.progress.title');
+    const counts = { completed: formatNumber(completedCount), total: formatNumber(totalCount) };
+    return (
+      <Banner icon="cloud-download-outline" tint="blue" title={title} message={t('sync.progress.message', counts)}>
+        <ProgressBar label={title} progress={completedCount / totalCount} tint="blue" />
+      </Banner>
+    );
+  }
+  if (isOffline) return <Banner icon="cloud-off-outline" tint="amber" message={t('sync.offline')} />;
+  if (errorCode === null) return null;
+  // Until every item has arrived, `IncompleteItemsNotice` has the retry button.
+  const retry = { label: t('common.retry'), onPress: synchronize, disabled: phase === 'syncing' };
+  const actions = hasAllItems ? [retry] : [];
+  return <Banner icon="cloud-alert-outline" tint="amber" {...describeSyncFailure(errorCode, t)} actions={actions} />;
+}
+
+function CorruptValueBanner(): ReactElement | null {
+  const { t } = useLocalizer();
+  const corruptValue = useCorruptValue();
+  const dismissal = useAction(async () => corruptValue?.dismiss(), useSnackbar());
+  if (!corruptValue) return null;
+  const message = t(`sync.corrupt.${corruptValue.name}`);
+  return <Banner icon="database-alert-outline" tint="amber" message={message} onDismiss={() => dismissal.run()} />;
+}
+
+function UploadFailureBanner(): ReactElement | null {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const navigation = useNavigation();
+  const { failedUpload } = useUploadStatus();
+  if (!failedUpload) return null;
+  const { itemId, name, failureCode } = failedUpload;
+  return (
+    <Banner
+      icon="file-alert-outline"
+      tint="amber"
+      title={t('sync.status.pdfFailed', { name })}
+      message={describeUploadFailure(localizer, failureCode)}
+      actions={[{ label: t('sync.notices.openItem'), onPress: () => navigation.navigate('ItemDetail', { itemId }) }]}
+    />
   );
 }

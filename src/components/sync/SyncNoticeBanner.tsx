@@ -2,30 +2,42 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner, useSnackbar } from '@/components/design-system';
-import type { SyncNotice } from '@/domain/sync/types';
+import type { SyncNotice, SyncNoticeKind } from '@/domain/sync/types';
 import { useSyncNoticeActions } from '@/hooks/sync/useSyncNoticeActions';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import type { IconName, TintName } from '@/theme';
 
 import { describeNotice } from './describeNotice';
+
+const CONFLICT_KINDS: SyncNoticeKind[] = ['ownValueLost', 'otherValueLost', 'deletionConflict'];
+/** An item that was refused for one of these reasons needs no edit. */
+const RETRYABLE_CODES = ['item_limit_reached', 'storage_quota_exceeded', 'corrupt_change'];
+
+function getAppearance({ kind }: SyncNotice): { icon: IconName; tint: TintName } {
+  if (CONFLICT_KINDS.includes(kind)) return { icon: 'call-merge', tint: 'amber' };
+  if (kind === 'serverRestored') return { icon: 'backup-restore', tint: 'amber' };
+  return { icon: 'alert-circle-outline', tint: 'red' };
+}
 
 /** Shows one notice at a time, because one refused import can leave hundreds. */
 export function SyncNoticeBanner({ notices }: { notices: SyncNotice[] }): ReactElement | null {
   const localizer = useLocalizer();
   const { t, formatNumber } = localizer;
   const navigation = useNavigation();
-  const { dismissNotices, resendItem } = useSyncNoticeActions(useSnackbar());
+  const { dismissNotices, resendItem, restoreLostValues } = useSyncNoticeActions(useSnackbar());
   const [notice] = notices;
   if (!notice) return null;
 
-  const isRestoreNotice = notice.kind === 'serverRestored';
-  const isItemOnPhone = notice.itemName !== null && notice.kind !== 'changeDropped';
-  // An item that was refused only because of the limit needs no edit.
-  const itemAction =
-    notice.kind === 'itemRejected' && notice.code === 'item_limit_reached'
-      ? { label: t('common.retry'), onPress: () => resendItem(notice.id) }
-      : { label: t('sync.notices.openItem'), onPress: () => navigation.navigate('ItemDetail', { itemId: notice.id }) };
+  const { kind, itemId, code } = notice;
   const actions = [
-    isItemOnPhone && itemAction,
+    CONFLICT_KINDS.includes(kind) && { label: t('sync.notices.restore'), onPress: () => restoreLostValues(notice) },
+    kind === 'itemRejected' &&
+      RETRYABLE_CODES.includes(code ?? '') && { label: t('common.retry'), onPress: () => resendItem(notice.id) },
+    itemId !== null &&
+      kind !== 'deletionConflict' && {
+        label: t('sync.notices.openItem'),
+        onPress: () => navigation.navigate('ItemDetail', { itemId }),
+      },
     notices.length > 1 && {
       label: t('sync.notices.dismissAll', { total: formatNumber(notices.length) }),
       onPress: () => dismissNotices(notices.map(({ id }) => id)),
@@ -35,8 +47,7 @@ export function SyncNoticeBanner({ notices }: { notices: SyncNotice[] }): ReactE
   return (
     <Banner
       {...describeNotice(notice, localizer)}
-      icon={isRestoreNotice ? 'backup-restore' : 'alert-circle-outline'}
-      tint={isRestoreNotice ? 'amber' : 'red'}
+      {...getAppearance(notice)}
       actions={actions}
       onDismiss={() => dismissNotices([notice.id])}
     />

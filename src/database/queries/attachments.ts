@@ -1,6 +1,9 @@
-import { and, eq, inArray, isNull, notInArray, sql } from 'drizzle-orm/sql';
+import { and, eq, inArray, isNotNull, isNull, ne, sql } from 'drizzle-orm/sql';
 
-import type { Connection } from '../database';
+import type { ItemFields, StoredAttachment } from '@/domain/item';
+
+import { isInList, splitIntoBatches } from '../batching';
+import type { Connection } from '../connection';
 import { attachmentChanges, attachmentUploads } from '../schema/attachments';
 
 export type UploadRow = typeof attachmentUploads.$inferSelect;
@@ -11,8 +14,17 @@ export interface AttachmentQueue {
   changes: ChangeRow[];
 }
 
-/** The states of a PDF that the server has never accepted. */
-export const UNSENT_STATES: UploadRow['state'][] = ['waiting', 'failed', 'orphaned'];
+/** The states of a PDF that may exist only on this phone. */
+export const UNSENT_STATES: UploadRow['state'][] = ['waiting', 'failed', 'orphaned', 'unverified'];
+
+export function buildUploadRow(
+  { id: itemId, kind, category, name: itemName, nextDate }: ItemFields & { id: string },
+  { key, name, pageCount, sizeBytes, createdAt }: Omit<StoredAttachment, 'uploadedBy'>,
+  state: UploadRow['state'],
+): UploadRow {
+  const itemFields = { kind, category, name: itemName, nextDate };
+  return { key, itemId, name, pageCount, sizeBytes, createdAt, state, failureCode: null, itemFields };
+}
 
 /** Uploads are in insertion order. */
 export async function readAttachmentQueue(connection: Connection): Promise<AttachmentQueue> {
@@ -25,30 +37,46 @@ export async function readAttachmentQueue(connection: Connection): Promise<Attac
   };
 }
 
-export async function saveUpload(connection: Connection, upload: UploadRow): Promise<void> {
-  await connection
-    .insert(attachmentUploads)
-    .values(upload)
-    .onConflictDoUpdate({ target: attachmentUploads.key, set: upload });
+/** Skips a PDF that already has a row. */
+export async function insertUploads(connection: Connection, uploads: readonly UploadRow[]): Promise<void> {
+  for (const batch of splitIntoBatches(uploads)) {
+    await connection.insert(attachmentUploads).values(batch).onConflictDoNothing();
+  }
 }
 
+/** Leaves an upload that was orphaned during its request as it is. */
 export async function updateUpload(connection: Connection, key: string, values: Partial<UploadRow>): Promise<void> {
-  await connection.update(attachmentUploads).set(values).where(eq(attachmentUploads.key, key));
+  await connection
+    .update(attachmentUploads)
+    .set(values)
+    .where(and(eq(attachmentUploads.key, key), ne(attachmentUploads.state, 'orphaned')));
 }
 
-export async function deleteUpload(connection: Connection, key: string): Promise<void> {
-  await connection.delete(attachmentUploads).where(eq(attachmentUploads.key, key));
+export async function deleteUploads(connection: Connection, keys: readonly string[]): Promise<void> {
+  await connection.delete(attachmentUploads).where(isInList(attachmentUploads.key, keys));
 }
 
-/** Marks the item's unsent PDFs as orphaned, and forgets those that the server had. */
-export async function orphanUploads(connection: Connection, itemId: string): Promise<void> {
-  const isOfItem = eq(attachmentUploads.itemId, itemId);
-  await connection.delete(attachmentUploads).where(and(isOfItem, notInArray(attachmentUploads.state, UNSENT_STATES)));
-  await connection.update(attachmentUploads).set({ state: 'orphaned' }).where(isOfItem);
+export async function deleteUploadsOfItems(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection.delete(attachmentUploads).where(isInList(attachmentUploads.itemId, itemIds));
 }
 
 export async function deleteUploadsInStates(connection: Connection, states: UploadRow['state'][]): Promise<void> {
   await connection.delete(attachmentUploads).where(inArray(attachmentUploads.state, states));
+}
+
+export async function orphanUploads(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection
+    .update(attachmentUploads)
+    .set({ state: 'orphaned', failureCode: null })
+    .where(isInList(attachmentUploads.itemId, itemIds));
+}
+
+/** Queues the orphaned PDFs of items that have returned to this phone. */
+export async function requeueOrphanedUploads(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection
+    .update(attachmentUploads)
+    .set({ state: 'unverified' })
+    .where(and(eq(attachmentUploads.state, 'orphaned'), isInList(attachmentUploads.itemId, itemIds)));
 }
 
 /** Replaces any earlier change of the PDF. A null `name` queues its deletion. */
@@ -68,6 +96,25 @@ export async function markChangeSent(connection: Connection, { key, name }: Chan
     .where(and(eq(attachmentChanges.key, key), hasSameName));
 }
 
-export async function deleteSentChanges(connection: Connection): Promise<void> {
-  await connection.delete(attachmentChanges).where(eq(attachmentChanges.isSent, true));
+export async function deleteSentRenames(connection: Connection, keys: readonly string[]): Promise<void> {
+  const isSentRename = and(eq(attachmentChanges.isSent, true), isNotNull(attachmentChanges.name));
+  await connection.delete(attachmentChanges).where(and(isSentRename, isInList(attachmentChanges.key, keys)));
+}
+
+/** Records PDFs that another phone deleted. */
+export async function saveSentDeletions(connection: Connection, keys: readonly string[]): Promise<void> {
+  for (const batch of splitIntoBatches(keys)) {
+    await connection
+      .insert(attachmentChanges)
+      .values(batch.map((key) => ({ key, name: null, isSent: true })))
+      .onConflictDoUpdate({ target: attachmentChanges.key, set: { name: null, isSent: true } });
+  }
+}
+
+/** Queues the recorded deletions among `keys` again. */
+export async function requeueDeletions(connection: Connection, keys: readonly string[]): Promise<void> {
+  await connection
+    .update(attachmentChanges)
+    .set({ isSent: false })
+    .where(and(isNull(attachmentChanges.name), isInList(attachmentChanges.key, keys)));
 }

@@ -1,7 +1,7 @@
 import type { SyncNotice } from '@/domain/sync/types';
 
 import { isInList, splitIntoBatches } from '../batching';
-import type { Connection } from '../database';
+import type { Connection } from '../connection';
 import { syncNotices } from '../schema/items';
 
 export async function listNotices(connection: Connection): Promise<SyncNotice[]> {
@@ -13,8 +13,13 @@ export async function deleteNotices(connection: Connection, noticeIds?: readonly
   await connection.delete(syncNotices).where(noticeIds && isInList(syncNotices.id, noticeIds));
 }
 
+export async function deleteNoticesOfItems(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection.delete(syncNotices).where(isInList(syncNotices.itemId, itemIds));
+}
+
 /** Replaces any notice with the same id. Among `notices`, the first with each id is kept. */
 export async function saveNotices(connection: Connection, notices: readonly SyncNotice[]): Promise<void> {
+  if (notices.length === 0) return;
   await deleteNotices(
     connection,
     notices.map((notice) => notice.id),

@@ -1,10 +1,16 @@
-import type { Connection } from '../database';
+import type { Connection } from '../connection';
 import { syncState } from '../schema/items';
 
 export type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
 
 const ROW_ID = 1;
-const INITIAL_SYNC_STATE: SyncState = { cursor: null, lastSyncedAt: null, clockOffsetMs: 0 };
+const INITIAL_SYNC_STATE: SyncState = {
+  cursor: null,
+  lastSyncedAt: null,
+  clockOffsetMs: 0,
+  hasAllItems: false,
+  schemaKey: null,
+};
 
 export async function getSyncState(connection: Connection): Promise<SyncState> {
   return (await connection.select().from(syncState).get()) ?? INITIAL_SYNC_STATE;

@@ -15,11 +15,12 @@ export const attachmentUploads = sqliteTable('attachment_uploads', {
   /**
    * - `waiting`: queued.
    * - `failed`: refused by the server, until the user retries.
-   * - `orphaned`: its item left the phone first.
+   * - `orphaned`: its item left the phone, and the user is offered a copy.
    * - `sent`: accepted, and shown from here until the next pull lists it.
    * - `unverified`: the server had it before it was restored from a backup.
    */
   state: text('state', { enum: ['waiting', 'failed', 'orphaned', 'sent', 'unverified'] }).notNull(),
+  /** The server's reason for the last failed attempt. */
   failureCode: text('failure_code'),
   /** Enough of the item to offer an orphaned PDF as a new one. */
   itemFields: text('item_fields', { mode: 'json' })
@@ -32,6 +33,6 @@ export const attachmentChanges = sqliteTable('attachment_changes', {
   key: text('key').primaryKey(),
   /** Null for a deletion. */
   name: text('name'),
-  /** A sent change is still applied on screen until the next pull reflects it. */
+  /** A sent rename stays until the next pull reflects it. A sent deletion stays, to be repeated after a restore. */
   isSent: integer('is_sent', { mode: 'boolean' }).notNull(),
 });

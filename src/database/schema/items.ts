@@ -1,11 +1,18 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { customType, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ChangedFields, ItemSnapshot, SyncNotice } from '@/domain/sync/types';
+import { compactSnapshot, expandSnapshot } from '@/domain/sync/snapshotFormat';
+import type { ChangedFields, ContentPatch, ItemSnapshot, SyncNoticeKind, WriteTimestamps } from '@/domain/sync/types';
+
+const snapshotColumn = customType<{ data: ItemSnapshot; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (snapshot) => JSON.stringify(compactSnapshot(snapshot)),
+  fromDriver: (json) => expandSnapshot(JSON.parse(json)),
+});
 
 /**
  * What the server last held for each item; the item on screen is this snapshot with the outbox applied.
  * The snapshot is one JSON value because no query filters on a field, and parsing it is much faster than
- * mapping 33 columns in JavaScript.
+ * mapping one column per field in JavaScript.
  */
 export const items = sqliteTable(
   'items',
@@ -14,11 +21,15 @@ export const items = sqliteTable(
     /**
      * - `new`: made on this phone and not acknowledged yet.
      * - `rejected`: a new item that the server refused.
-     * - `stored`: the server has it.
+     * - `stored`: the server has it, or the profile has no account.
      * - `unverified`: the server had it before it was restored from a backup.
      */
     state: text('state', { enum: ['new', 'rejected', 'stored', 'unverified'] }).notNull(),
-    snapshot: text('snapshot', { mode: 'json' }).$type<ItemSnapshot>().notNull(),
+    snapshot: snapshotColumn('snapshot').notNull(),
+    timestamps: text('timestamps', { mode: 'json' })
+      .$type<WriteTimestamps>()
+      .notNull()
+      .default({ initial: 0, byPath: {} }),
   },
   (table) => [index('items_state').on(table.state)],
 );
@@ -32,6 +43,7 @@ export const outbox = sqliteTable(
     itemId: text('item_id').notNull(),
     updatedAt: text('updated_at').notNull(),
     changedFields: text('changed_fields', { mode: 'json' }).$type<ChangedFields>().notNull(),
+    deviceTime: integer('device_time'),
   },
   (table) => [index('outbox_item_id').on(table.itemId)],
 );
@@ -41,12 +53,38 @@ export const syncState = sqliteTable('sync_state', {
   id: integer('id').primaryKey(),
   cursor: text('cursor'),
   lastSyncedAt: text('last_synced_at'),
+  /** The offset with which every change in the outbox is stamped. */
   clockOffsetMs: integer('clock_offset_ms').notNull().default(0),
+  hasAllItems: integer('has_all_items', { mode: 'boolean' }).notNull().default(false),
+  /** The `ITEM_SCHEMA_KEY` with which the snapshots were pulled. Any other value causes a pull from the start. */
+  schemaKey: text('schema_key'),
 });
 
 export const syncNotices = sqliteTable('sync_notices', {
   id: text('id').primaryKey(),
-  kind: text('kind').$type<SyncNotice['kind']>().notNull(),
+  kind: text('kind').$type<SyncNoticeKind>().notNull(),
   itemName: text('item_name'),
   code: text('code'),
+  itemId: text('item_id'),
+  lostValues: text('lost_values', { mode: 'json' }).$type<ContentPatch>(),
+});
+
+/** Items that a restored server does not give this user, until the user copies or discards them. */
+export const lostItems = sqliteTable('lost_items', {
+  id: text('id').primaryKey(),
+  snapshot: snapshotColumn('snapshot').notNull(),
+});
+
+/** The text of stored values that were not valid JSON. Nothing reads it; it is kept for a manual rescue. */
+export const corruptValues = sqliteTable('corrupt_values', {
+  tableName: text('table_name').notNull(),
+  rowId: text('row_id').notNull(),
+  value: text('value').notNull(),
+});
+
+/** The items that a move copied from another profile. They are saved with the copies, so a repeated move skips both. */
+export const movedItems = sqliteTable('moved_items', {
+  itemId: text('item_id').primaryKey(),
+  moveId: text('move_id').notNull(),
+  sourceItemId: text('source_item_id').notNull(),
 });

@@ -1,6 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
-import { DEFAULT_ITEM_FIELDS, type ItemFields } from '../item';
+import { CONTENT_FIELD_NAMES } from '@/api/generated/constants.gen';
+
+import type { ItemFields } from '../item';
 import { isMapFieldName } from '../itemPatch';
 import type { ChangedFields, ContentFields, ContentPatch, ItemSnapshot } from './types';
 
@@ -15,9 +17,6 @@ const LINKED_FIELD_GROUPS: FieldName[][] = [
   ['cancelled', 'cancellationDate'],
 ];
 
-const { visibility: _visibility, groupId: _groupId, ...DEFAULT_CONTENT } = DEFAULT_ITEM_FIELDS;
-const FIELD_NAMES = ['kind', 'category', 'name', 'nextDate', ...Object.keys(DEFAULT_CONTENT)] as FieldName[];
-
 export const MAKE_PRIVATE: ChangedFields = { visibility: 'private' };
 
 /** Returns the names of the fields that a change of `name` carries, `name` included. */
@@ -26,7 +25,7 @@ export function getFieldGroup(name: FieldName): FieldName[] {
 }
 
 export function pickContentFields(fields: ContentFields): ContentFields {
-  return Object.fromEntries(FIELD_NAMES.map((name) => [name, fields[name]])) as unknown as ContentFields;
+  return Object.fromEntries(CONTENT_FIELD_NAMES.map((name) => [name, fields[name]])) as unknown as ContentFields;
 }
 
 /** Returns the keys whose value differs, with null for a key that `after` lacks. */
@@ -37,11 +36,24 @@ function diffMaps(before: Record<string, unknown>, after: Record<string, unknown
 
 /** Returns the field groups and map keys in which `after` differs from `before`, or null if there is none. */
 export function diffContentFields(before: ContentFields, after: ContentFields): ContentPatch | null {
-  const changedNames = FIELD_NAMES.filter((name) => !isEqual(before[name], after[name])).flatMap(getFieldGroup);
+  const changedNames = CONTENT_FIELD_NAMES.filter((name) => !isEqual(before[name], after[name])).flatMap(getFieldGroup);
   if (changedNames.length === 0) return null;
   return Object.fromEntries(
     changedNames.map((name) => [name, isMapFieldName(name) ? diffMaps(before[name], after[name]) : after[name]]),
   );
+}
+
+/** Lists the content values that `patch` writes. A path is `field`, or `field.key` in a map. */
+export function listPatchPaths(patch: ContentPatch | null): string[] {
+  return CONTENT_FIELD_NAMES.filter((name) => patch?.[name] !== undefined).flatMap((name) =>
+    isMapFieldName(name) ? Object.keys(patch?.[name] ?? {}).map((key) => `${name}.${key}`) : name,
+  );
+}
+
+/** Returns the patch that writes the value which `fields` has at `path`. */
+export function readPath(fields: ContentFields, path: string): ContentPatch {
+  const [name, key = ''] = path.split('.') as [FieldName, string?];
+  return { [name]: isMapFieldName(name) ? { [key]: fields[name][key] ?? null } : fields[name] };
 }
 
 function buildShare(groupId: string | null, previousVisibilityChangeId: string | null): ChangedFields {

@@ -9,12 +9,12 @@ import {
   type ItemFields,
   type PriceChange,
 } from '../item';
-import { MAX_NOTICE_PERIOD_COUNT } from '../limits';
+import { CONTENT_LIMITS, MAX_NOTICE_PERIOD_COUNT } from '../limits';
 import { hasSameBasis } from '../prices';
 import { findIndexFrom, getDateAtIndex, getRecurrence, isAutoRenewing } from '../recurrence';
 
 const DAYS_PER_MONTH = 30;
-const MAX_CHARGE_COUNT = 12_000;
+const MAX_CHARGE_COUNT = CONTENT_LIMITS.charges.maxProperties;
 
 /** One change of the price or of `nextDate`. The other field's values are null or absent. */
 export interface ReleasedHistoryEntry {

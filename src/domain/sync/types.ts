@@ -1,8 +1,21 @@
 import type { IsoTimestamp, Item, ItemFields } from '../item';
 import type { ItemPatch } from '../itemPatch';
 
-/** An item as the server sends it. */
+/** An item as the server holds it. */
 export type ItemSnapshot = Omit<Item, 'syncState'>;
+
+/** When each value of a snapshot was written, in Unix milliseconds. */
+export interface WriteTimestamps {
+  /** Applies to every path that `byPath` lacks. */
+  initial: number;
+  /** By `field`, or by `field.key` in a map. */
+  byPath: Record<string, number>;
+}
+
+export interface VersionedSnapshot {
+  snapshot: ItemSnapshot;
+  timestamps: WriteTimestamps;
+}
 
 /** The fields that are merged by timestamp: all but visibility. */
 export type ContentFields = Omit<ItemFields, 'visibility' | 'groupId'>;
@@ -22,13 +35,40 @@ export interface ItemChange {
   changedFields: ChangedFields;
 }
 
-/** Something that sync did to the user's work. It is shown until dismissed. */
+export interface QueuedChange extends ItemChange {
+  /** The phone's uncorrected clock at the edit; null when the timestamp did not come from it. */
+  deviceTime: number | null;
+}
+
+export type SyncNoticeKind =
+  | 'itemRejected'
+  | 'changeRejected'
+  | 'changeDropped'
+  /** Two phones wrote the same value, and this phone's write lost. */
+  | 'ownValueLost'
+  /** Two phones wrote the same value, and the other phone's write lost. */
+  | 'otherValueLost'
+  /** One phone deleted an item that another edited. */
+  | 'deletionConflict'
+  | 'serverRestored'
+  | 'itemCorrupt'
+  | 'changeCorrupt';
+
+/** Something that happened to the user's work. It is shown until dismissed. */
 export interface SyncNotice {
-  /** The item's id, or a fixed key for a notice about no single item. A newer notice replaces an older one. */
+  /** A newer notice with the same id replaces an older one. A rejection has its item's id. */
   id: string;
-  kind: 'itemRejected' | 'changeRejected' | 'changeDropped' | 'serverRestored';
-  /** Null when the notice is about no single item, or the item has been erased from the phone. */
+  kind: SyncNoticeKind;
+  /** Null when the notice is about no single item. */
+  itemId: string | null;
+  /** Also null when the item has been erased from the phone. */
   itemName: string | null;
-  /** The server's reason for a rejection. */
+  /** The server's reason for a rejection, or `unrecoverable` for a corrupt item that the server does not have. */
   code: string | null;
+  /** The values that are not in the item. After a conflict, applying them restores what lost. */
+  lostValues: ContentPatch | null;
+}
+
+export function buildNotice(notice: Pick<SyncNotice, 'id' | 'kind'> & Partial<SyncNotice>): SyncNotice {
+  return { itemId: null, itemName: null, code: null, lostValues: null, ...notice };
 }

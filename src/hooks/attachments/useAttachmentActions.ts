@@ -6,12 +6,7 @@ import { createFileExchange } from '@/services/files/fileExchange';
 
 type ServiceActions = Pick<
   AttachmentService,
-  | 'listAttachments'
-  | 'renameAttachment'
-  | 'deleteAttachment'
-  | 'retryUpload'
-  | 'keepOrphanedScan'
-  | 'discardOrphanedScan'
+  'listAttachments' | 'renameAttachment' | 'deleteAttachment' | 'retryUpload'
 >;
 
 interface AttachmentActions extends ServiceActions {

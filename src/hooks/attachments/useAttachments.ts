@@ -2,10 +2,10 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useEffect } from 'react';
 
 import { useUserServices } from '@/context/ServicesContext';
-import type { Attachment, OrphanedScan } from '@/services/attachments/types';
+import type { Attachment } from '@/services/attachments/types';
 
 /** Rereads whenever the queue or an item changes. */
-function useAttachmentQuery<Data>(key: string, queryFn: () => Promise<Data>): UseQueryResult<Data> {
+export function useAttachmentQuery<Data>(key: string, queryFn: () => Promise<Data>): UseQueryResult<Data> {
   const { userId, items, attachments } = useUserServices();
   const queryClient = useQueryClient();
   useEffect(() => {
@@ -28,9 +28,4 @@ function useAttachmentQuery<Data>(key: string, queryFn: () => Promise<Data>): Us
 export function useAttachments(itemId: string): UseQueryResult<Attachment[]> {
   const { attachments } = useUserServices();
   return useAttachmentQuery(itemId, () => attachments.listAttachments(itemId));
-}
-
-export function useOrphanedScans(): UseQueryResult<OrphanedScan[]> {
-  const { attachments } = useUserServices();
-  return useAttachmentQuery('orphaned', attachments.listOrphanedScans);
 }

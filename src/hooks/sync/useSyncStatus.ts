@@ -14,7 +14,7 @@ export function useSyncStatus(): SyncStatusView {
   const status = useStore(sync.store);
   return {
     ...status,
-    isFirstSyncRunning: status.lastSyncedAt === null && status.phase === 'syncing' && !status.isOffline,
+    isFirstSyncRunning: !status.hasAllItems && status.phase === 'syncing' && !status.isOffline,
     synchronize: () => sync.synchronize('manual'),
   };
 }

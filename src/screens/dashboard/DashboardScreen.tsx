@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { AccountBanners } from '@/components/account/AccountBanners';
-import { OrphanedScanBanner } from '@/components/attachments/OrphanedScanBanner';
 import { Avatar, LoadErrorState, LoadingState, TabScreen, Touchable } from '@/components/design-system';
 import { FamilyBanners } from '@/components/family/FamilyBanners';
 import { NotificationPermissionBanner } from '@/components/reminders/NotificationPermissionBanner';
@@ -64,7 +63,6 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
       <SyncBanners />
       <AccountBanners />
       <FamilyBanners />
-      <OrphanedScanBanner />
       <NotificationPermissionBanner />
       <ReminderFailureBanner />
       {renderContent()}

@@ -46,7 +46,7 @@ interface Dependencies {
   settings: Pick<SettingsService, 'getStored'>;
   tokenRevoker: Pick<TokenRevoker, 'revokeCurrentToken'>;
   sync: Pick<SyncEngine, 'store' | 'synchronize'>;
-  attachments: Pick<AttachmentService, 'countUnsentPdfs' | 'countUnsentChanges'>;
+  attachments: Pick<AttachmentService, 'countUnsentPdfs' | 'countUnsentChanges' | 'waitForUploads'>;
 }
 
 export function createAccountService(dependencies: Dependencies): AccountService {
@@ -80,6 +80,7 @@ export function createAccountService(dependencies: Dependencies): AccountService
     },
     async sendUnsentWork() {
       await sync.synchronize();
+      await attachments.waitForUploads();
       const changeCount =
         sync.store.getState().pendingChangeCount +
         (await attachments.countUnsentChanges()) +

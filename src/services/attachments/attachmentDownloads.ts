@@ -24,7 +24,7 @@ export interface AttachmentDownloads {
 }
 
 interface Dependencies {
-  platform: Pick<Platform, 'files' | 'network' | 'ids'>;
+  platform: Pick<Platform, 'files' | 'network' | 'ids' | 'logger'>;
   repository: AttachmentRepository;
   transferClient: TransferClient;
   items: Pick<ItemService, 'getItem' | 'listItems'>;
@@ -91,7 +91,9 @@ export function createAttachmentDownloads(dependencies: Dependencies): Attachmen
     startDownloads() {
       const { signal } = abortController;
       // A failed batch is repeated after the next sync, and its PDFs still download when they are opened.
-      batchMutex.runExclusive(() => downloadBatch(signal)).catch(() => undefined);
+      batchMutex
+        .runExclusive(() => downloadBatch(signal))
+        .catch((error: unknown) => platform.logger.logError('attachments.download_failed', error));
     },
     waitForDownloads: () => batchMutex.runExclusive(() => undefined),
     async suspendDownloads() {

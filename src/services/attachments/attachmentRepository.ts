@@ -3,12 +3,12 @@ import mitt, { type Emitter } from 'mitt';
 
 import type { Connection, Database } from '@/database/database';
 import { readAttachmentQueue, type AttachmentQueue, type UploadRow } from '@/database/queries/attachments';
-import type { Item, ItemFields } from '@/domain/item';
+import type { Item } from '@/domain/item';
 import type { FilePath } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
 import type { ItemService } from '@/services/items/types';
 
-import type { Attachment, AttachmentEvents, AttachmentStatus } from './types';
+import type { Attachment, AttachmentEvents, AttachmentStatus, UploadStatus } from './types';
 
 /** This phone's PDFs: the server's lists, the queue on top of them, and the files. */
 export interface AttachmentRepository {
@@ -21,6 +21,9 @@ export interface AttachmentRepository {
   /** Deleted items are included: they keep their PDFs while they can be restored. */
   listAllItems(): Promise<Item[]>;
   listAttachments(items: Item[]): Promise<Attachment[]>;
+  /** Returns those of `pdfs` whose file is on this phone, with its path. */
+  listStoredPdfs<Pdf extends { key: string }>(pdfs: Pdf[]): Promise<(Pdf & { path: FilePath })[]>;
+  readUploadStatus(): Promise<UploadStatus>;
   setUploadingKey(key: string | null): void;
   /** Keeps `deleteUnusedFiles` out while `operation` adds a file together with the reference to it. */
   runExclusively<Result>(operation: () => Promise<Result>): Promise<Result>;
@@ -30,6 +33,8 @@ export interface AttachmentRepository {
 
 export interface RepositoryDependencies {
   userId: string;
+  /** Without an account nothing is uploaded, so a queued PDF counts as stored. */
+  hasAccount: boolean;
   platform: Pick<Platform, 'files'>;
   database: Database;
   items: Pick<ItemService, 'listItems' | 'listDeletedItems'>;
@@ -44,7 +49,7 @@ const STATUS_BY_UPLOAD_STATE: Record<UploadRow['state'], AttachmentStatus> = {
 };
 
 export function createAttachmentRepository(dependencies: RepositoryDependencies): AttachmentRepository {
-  const { userId, platform, database, items } = dependencies;
+  const { userId, hasAccount, platform, database, items } = dependencies;
   const { files } = platform;
   const directory: FilePath = `documents/attachments/${userId}`;
   const events = mitt<AttachmentEvents>();
@@ -64,14 +69,14 @@ export function createAttachmentRepository(dependencies: RepositoryDependencies)
     const attachments = new Map<string, Attachment>();
 
     for (const { id: itemId, attachments: storedAttachments } of selectedItems) {
-      for (const stored of storedAttachments) {
+      for (const { uploadedBy, ...stored } of storedAttachments) {
         const isOnDevice = localKeys.has(stored.key);
         attachments.set(stored.key, { ...stored, itemId, status: 'stored', failureCode: null, isOnDevice });
       }
     }
     for (const { state, itemFields: _itemFields, ...upload } of uploads) {
       if (!itemIds.has(upload.itemId) || state === 'orphaned' || attachments.has(upload.key)) continue;
-      const status = upload.key === uploadingKey ? 'uploading' : STATUS_BY_UPLOAD_STATE[state];
+      const status = upload.key === uploadingKey ? 'uploading' : STATUS_BY_UPLOAD_STATE[hasAccount ? state : 'sent'];
       attachments.set(upload.key, { ...upload, status, isOnDevice: localKeys.has(upload.key) });
     }
     for (const { key, name } of changes) {
@@ -82,6 +87,16 @@ export function createAttachmentRepository(dependencies: RepositoryDependencies)
     return [...attachments.values()];
   }
 
+  async function readUploadStatus(): Promise<UploadStatus> {
+    const { uploads, changes } = hasAccount ? await readQueue() : { uploads: [], changes: [] };
+    const unsentUploads = uploads.filter(({ state }) => state !== 'sent' && state !== 'orphaned');
+    return {
+      unsentCount: unsentUploads.length + changes.filter(({ isSent }) => !isSent).length,
+      isUploading: uploadingKey !== null,
+      failedUpload: unsentUploads.find(({ failureCode }) => failureCode !== null) ?? null,
+    };
+  }
+
   async function deleteFilesExcept(keptPdfs: { key: string }[]): Promise<void> {
     const keptKeys = new Set(keptPdfs.map(({ key }) => key));
     for (const key of await listLocalKeys()) {
@@ -90,6 +105,7 @@ export function createAttachmentRepository(dependencies: RepositoryDependencies)
   }
 
   async function deleteUnusedFiles(): Promise<void> {
+    if ((await listLocalKeys()).length === 0) return;
     // The queue is read first, because a `sent` upload leaves it only after its item lists it.
     const { uploads } = await readQueue();
     await deleteFilesExcept([...uploads, ...(await listAttachments(await listAllItems()))]);
@@ -106,6 +122,11 @@ export function createAttachmentRepository(dependencies: RepositoryDependencies)
     },
     listAllItems,
     listAttachments,
+    async listStoredPdfs(pdfs) {
+      const localKeys = new Set(pdfs.length > 0 ? await listLocalKeys() : []);
+      return pdfs.filter(({ key }) => localKeys.has(key)).map((pdf) => ({ ...pdf, path: getPath(pdf.key) }));
+    },
+    readUploadStatus,
     setUploadingKey(key) {
       uploadingKey = key;
       events.emit('changed');
@@ -114,8 +135,4 @@ export function createAttachmentRepository(dependencies: RepositoryDependencies)
     deleteFilesExcept,
     deleteUnusedFiles: () => fileMutex.runExclusive(deleteUnusedFiles),
   };
-}
-
-export function getItemFieldsForUpload({ kind, category, name, nextDate }: ItemFields): UploadRow['itemFields'] {
-  return { kind, category, name, nextDate };
 }

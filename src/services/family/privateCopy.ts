@@ -1,23 +1,18 @@
 import type { Item } from '@/domain/item';
-import { pickContentFields } from '@/domain/sync/changedFields';
+import { buildPrivateCopyFields } from '@/domain/sync/privateCopy';
 
 import type { AttachmentService } from '../attachments/types';
-import type { ItemService } from '../items/types';
 
 interface Dependencies {
-  items: Pick<ItemService, 'createItem' | 'updateItem'>;
-  attachments: Pick<AttachmentService, 'downloadItemAttachments' | 'copyAttachments'>;
+  userId: string;
+  attachments: Pick<AttachmentService, 'downloadItemAttachments' | 'createItemCopies'>;
 }
 
 /** Copies a family item with its PDFs. A failure leaves no copy, which the user could mistake for a complete one. */
-export async function createPrivateCopy({ items, attachments }: Dependencies, item: Item): Promise<Item> {
-  await attachments.downloadItemAttachments(item.id);
-  const copy = await items.createItem({ ...pickContentFields(item), visibility: 'private', groupId: null });
-  try {
-    await attachments.copyAttachments(item.id, copy.id);
-  } catch (error) {
-    await items.updateItem(copy.id, { deleted: true });
-    throw error;
-  }
-  return copy;
+export async function createPrivateCopy({ userId, attachments }: Dependencies, item: Item): Promise<Item> {
+  const fields = buildPrivateCopyFields(item, { sourceUserId: userId, targetUserId: userId });
+  const [copy] = await attachments.createItemCopies([
+    { fields, pdfs: await attachments.downloadItemAttachments(item.id) },
+  ]);
+  return copy!;
 }

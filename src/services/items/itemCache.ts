@@ -10,17 +10,17 @@ export interface ItemCache {
 }
 
 // The map changes only inside database operations, so it follows the order of the transactions.
-export function createItemCache(database: Database, userId: string): ItemCache {
+export function createItemCache(database: Database): ItemCache {
   let itemsById: Map<string, Item> | null = null;
 
   const indexById = (items: Item[]): Map<string, Item> => new Map(items.map((item) => [item.id, item]));
 
   return {
     getItemsById: async () =>
-      itemsById ?? database.read(async (connection) => (itemsById ??= indexById(await listItems(connection, userId)))),
+      itemsById ?? database.read(async (connection) => (itemsById ??= indexById(await listItems(connection)))),
     refreshItems: (itemIds) =>
       database.read(async (connection) => {
-        const currentItems = indexById(await listItems(connection, userId, itemIds));
+        const currentItems = indexById(await listItems(connection, itemIds));
         for (const itemId of itemIds) {
           const item = currentItems.get(itemId);
           if (item) itemsById?.set(itemId, item);

@@ -1,6 +1,5 @@
 import mitt from 'mitt';
 
-import type { ApiClient } from '@/api/client';
 import { splitIntoBatches } from '@/database/batching';
 import type { Connection, Database } from '@/database/database';
 import { listItems, saveItemRows } from '@/database/queries/items';
@@ -20,8 +19,8 @@ export type { ItemService } from './types';
 
 interface Dependencies {
   userId: string;
+  hasAccount: boolean;
   platform: Pick<Platform, 'clock' | 'ids'>;
-  api: Pick<ApiClient, 'getClockOffset'>;
   database: Database;
 }
 
@@ -54,12 +53,12 @@ async function saveUpdates(
   updatesById: ReadonlyMap<string, ItemUpdate>,
 ): Promise<ItemWrite[]> {
   const itemIds = [...updatesById.keys()];
-  const writes = (await listItems(connection, context.userId, itemIds)).map((item) => {
+  const writes = (await listItems(connection, itemIds)).map((item) => {
     const update = updatesById.get(item.id)!;
     return planUpdate(context, item, typeof update === 'function' ? update(item) : update);
   });
   await saveWrites(connection, writes);
-  // A new save is the user's answer to a notice about the item.
+  // A new save is the user's answer to a rejection of the item.
   await deleteNotices(connection, itemIds);
   return writes;
 }
@@ -69,9 +68,9 @@ function getOnlyItem([item]: Item[], itemId: string): Item {
   return item;
 }
 
-export function createItemService({ userId, platform, api, database }: Dependencies): ItemService {
+export function createItemService({ userId, hasAccount, platform, database }: Dependencies): ItemService {
   const events = mitt<ItemEvents>();
-  const cache = createItemCache(database, userId);
+  const cache = createItemCache(database);
 
   async function filterItems(predicate: (item: Item) => boolean): Promise<Item[]> {
     return [...(await cache.getItemsById()).values()].filter(predicate);
@@ -82,8 +81,15 @@ export function createItemService({ userId, platform, api, database }: Dependenc
     write: (connection: Connection, context: WriteContext) => Promise<ItemWrite[]>,
   ): Promise<Item[]> {
     const writes = await database.write(async (connection) => {
-      const clockOffsetMs = api.getClockOffset() ?? (await getSyncState(connection)).clockOffsetMs;
-      return write(connection, { userId, ids: platform.ids, serverTime: platform.clock.getTime() + clockOffsetMs });
+      const { clockOffsetMs } = await getSyncState(connection);
+      const deviceTime = platform.clock.getTime();
+      return write(connection, {
+        userId,
+        hasAccount,
+        ids: platform.ids,
+        deviceTime,
+        serverTime: deviceTime + clockOffsetMs,
+      });
     });
     const items = await cache.refreshItems(writes.map(({ itemId }) => itemId));
     const itemIds = writes.filter(({ row, changes }) => row || changes.length > 0).map(({ itemId }) => itemId);

@@ -12,9 +12,11 @@ import { createReminderService, type ReminderService } from '../reminders/remind
 import { createScanService, type ScanService } from '../scans/createScanService';
 import { createSettingsSync } from '../settings/settingsSync';
 import type { SharedServices } from '../sharedServices';
+import { createLocalSyncEngine } from '../sync/localSyncEngine';
 import { createSyncEngine } from '../sync/syncEngine';
 import type { SyncEngine } from '../sync/types';
 import { LOCAL_USER_ID } from './localProfile';
+import { createProfileMoveService, type ProfileMoveService } from './profileMove';
 import { createUserSession, type UserSession } from './userSession';
 
 /** The services that exist while a user is signed in. */
@@ -29,6 +31,7 @@ export interface UserServices {
   reminders: ReminderService;
   attachments: AttachmentService;
   account: AccountService;
+  profileMove: ProfileMoveService;
   scans: ScanService;
   importer: ImportService;
   exporter: ExportService;
@@ -39,17 +42,18 @@ export async function createUserServices(
   sharedServices: SharedServices,
   userId: string,
 ): Promise<UserSession<UserServices>> {
-  const database = await openDatabase({ ...sharedServices, userId });
   const hasAccount = userId !== LOCAL_USER_ID;
+  const database = await openDatabase({ ...sharedServices, userId, hasAccount });
   const common = { ...sharedServices, userId, hasAccount, database };
 
   const items = createItemService(common);
-  const sync = createSyncEngine({ ...common, items });
+  const sync = (hasAccount ? createSyncEngine : createLocalSyncEngine)({ ...common, items });
   const family = createFamilyService({ ...common, sync });
   const reminders = createReminderService({ ...common, items, sync, family });
   const attachments = createAttachmentService({ ...common, items, sync });
   const account = createAccountService({ ...common, sync, attachments });
   const settingsSync = createSettingsSync({ ...common, sync, account });
+  const profileMove = createProfileMoveService({ ...common, attachments });
   const scans = createScanService(common);
   const importer = createImportService({ ...common, items, attachments });
   const exporter = createExportService({ ...common, items, attachments });
@@ -65,12 +69,13 @@ export async function createUserServices(
       reminders,
       attachments,
       account,
+      profileMove,
       scans,
       importer,
       exporter,
     },
     // The sync engine starts last and stops first, so that each of its runs includes every other service's task.
-    sessionServices: [settingsSync, family, reminders, attachments, sync],
+    sessionServices: [settingsSync, family, reminders, attachments, profileMove, sync],
     database,
   });
 }

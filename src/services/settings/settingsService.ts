@@ -8,7 +8,13 @@ import { createLocalizer, type Localizer } from '@/i18n/localizer';
 import type { Locale, LocalePreferences } from '@/platform/locale/types';
 
 import type { JsonStore } from '../storage/jsonStore';
-import { DEFAULT_STORED_SETTINGS, type StoredSettings, parseStoredSettings, type UserSettings } from './storedSettings';
+import {
+  DEFAULT_STORED_SETTINGS,
+  getSettingValues,
+  type StoredSettings,
+  parseStoredSettings,
+  type UserSettings,
+} from './storedSettings';
 
 const FALLBACK_CURRENCY = 'EUR';
 
@@ -22,6 +28,8 @@ export interface SettingsState extends UserSettings {
 
 export interface SettingsService {
   store: StoreApi<SettingsState>;
+  /** Apart from `store`, so that an acknowledgement does not redraw every screen. */
+  unsentStore: StoreApi<{ unsentCount: number }>;
   /** `updated` follows each call of `update`. */
   events: Emitter<{ updated: undefined }>;
   /** Loads the user's settings. They stay in effect after the session ends, unless they are erased. */
@@ -62,7 +70,7 @@ export function createSettingsService({ platform, jsonStore }: Dependencies): Se
 
   function deriveState(): SettingsState {
     const preferences = platform.locale.getPreferences();
-    const values = { ...stored.syncedValues, ...stored.pendingChanges };
+    const values = getSettingValues(stored);
     return {
       ...values,
       defaultCurrency: values.defaultCurrency ?? getRegionCurrency(preferences),
@@ -72,6 +80,7 @@ export function createSettingsService({ platform, jsonStore }: Dependencies): Se
   }
 
   const store = createStore<SettingsState>(deriveState);
+  const unsentStore = createStore(() => ({ unsentCount: 0 }));
   const events = mitt<{ updated: undefined }>();
 
   // Subscribers reschedule reminders and redraw every screen, so an equal state is not published.
@@ -80,6 +89,7 @@ export function createSettingsService({ platform, jsonStore }: Dependencies): Se
     const state = deriveState();
     if (shallow(state.mutedItemIds, previousState.mutedItemIds)) state.mutedItemIds = previousState.mutedItemIds;
     if (!shallow(state, previousState)) store.setState(state);
+    unsentStore.setState({ unsentCount: Object.keys(stored.pendingChanges).length });
   }
 
   async function setStored(value: StoredSettings): Promise<void> {
@@ -96,6 +106,7 @@ export function createSettingsService({ platform, jsonStore }: Dependencies): Se
 
   return {
     store,
+    unsentStore,
     events,
     readUserSettings,
     async selectUser(userId) {

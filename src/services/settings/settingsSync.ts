@@ -5,7 +5,13 @@ import type { SyncEngine, SyncTaskContext } from '@/services/sync/types';
 import type { SessionService } from '@/services/types';
 
 import type { SettingsService } from './settingsService';
-import { acknowledgeChanges, DEFAULT_STORED_SETTINGS, mergeServerValues, userSettingsSchema } from './storedSettings';
+import {
+  acknowledgeChanges,
+  DEFAULT_STORED_SETTINGS,
+  getSettingValues,
+  mergeServerValues,
+  userSettingsSchema,
+} from './storedSettings';
 
 interface Dependencies {
   userId: string;
@@ -58,7 +64,7 @@ export function createSettingsSync({ userId, api, account, settings, sync }: Dep
     await settings.setStored({
       ...stored,
       syncedValues: DEFAULT_STORED_SETTINGS.syncedValues,
-      pendingChanges: { ...stored.syncedValues, ...stored.pendingChanges },
+      pendingChanges: getSettingValues(stored),
     });
   }
 

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod/v3';
 
 import { LANGUAGES } from '@/i18n/languages';
@@ -37,6 +38,16 @@ const partialSettingsSchema = storedSettingsSchema.extend({ syncedValues: userSe
 export function parseStoredSettings(value: unknown): StoredSettings {
   const stored = partialSettingsSchema.safeParse(value).data ?? DEFAULT_STORED_SETTINGS;
   return { ...stored, syncedValues: { ...DEFAULT_STORED_SETTINGS.syncedValues, ...stored.syncedValues } };
+}
+
+export function getSettingValues({ syncedValues, pendingChanges }: StoredSettings): UserSettings {
+  return { ...syncedValues, ...pendingChanges };
+}
+
+/** Returns the settings that differ from their defaults. */
+export function pickChosenSettings(values: UserSettings): Partial<UserSettings> {
+  const defaults: Record<string, unknown> = DEFAULT_STORED_SETTINGS.syncedValues;
+  return Object.fromEntries(Object.entries(values).filter(([name, value]) => !isEqual(value, defaults[name])));
 }
 
 /** Takes the server's values and keeps pending changes on top. Mutes merge item by item. */

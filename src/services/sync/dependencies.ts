@@ -6,7 +6,7 @@ import type { ItemService } from '../items/types';
 
 export interface SyncDependencies {
   userId: string;
-  platform: Pick<Platform, 'apiUrl' | 'appState' | 'clock' | 'ids' | 'network'>;
+  platform: Pick<Platform, 'apiUrl' | 'appState' | 'clock' | 'ids' | 'logger' | 'network'>;
   api: Pick<ApiClient, 'sdk' | 'getToken' | 'getClockOffset'>;
   database: Database;
   items: Pick<ItemService, 'events' | 'publishSyncedItems'>;

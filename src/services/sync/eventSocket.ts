@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { ApiClient } from '@/api/client';
+import type { Logger } from '@/platform/logger/types';
 import type { Network, Socket } from '@/platform/network/types';
 
 import { getBackoffDelay } from './backoff';
@@ -8,12 +9,11 @@ import { getBackoffDelay } from './backoff';
 // React Native's WebSocket sends no pings, so a dead connection would otherwise look open.
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
-const CLOSE_CODE_UNAUTHORIZED = 4401;
 
 const messageSchema = z.object({ type: z.string() });
 
 interface Dependencies {
-  platform: { apiUrl: string; network: Pick<Network, 'openSocket'> };
+  platform: { apiUrl: string; network: Pick<Network, 'openSocket'>; logger: Logger };
   api: Pick<ApiClient, 'getToken'>;
 }
 
@@ -23,16 +23,23 @@ export interface EventSocket {
   disconnect(): void;
 }
 
-function getMessageType(text: string): string | null {
+function getMessageType(text: string, logger: Logger): string | null {
   try {
     return messageSchema.parse(JSON.parse(text)).type;
-  } catch {
+  } catch (error) {
+    logger.logError('sync.socket_message_invalid', error);
     return null;
   }
 }
 
-/** Calls `onChange` whenever the server may have something new, a refused token included. */
-export function createEventSocket({ platform, api }: Dependencies, onChange: () => void): EventSocket {
+/**
+ * Calls `onChange` whenever the server may have something new, and when the connection fails, so that a request finds
+ * out why. `isRecovered` marks the first connection after a failure.
+ */
+export function createEventSocket(
+  { platform, api }: Dependencies,
+  onChange: (isRecovered: boolean) => void,
+): EventSocket {
   const url = `${platform.apiUrl.replace(/^http/, 'ws')}/sync/events`;
   let currentSocket: Socket | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -55,6 +62,7 @@ export function createEventSocket({ platform, api }: Dependencies, onChange: () 
     disconnect();
     failureCount += 1;
     setTimer(connect, getBackoffDelay(failureCount));
+    onChange(false);
   }
 
   function sendAndAwaitResponse(text: string): void {
@@ -72,14 +80,14 @@ export function createEventSocket({ platform, api }: Dependencies, onChange: () 
       onMessage(text) {
         if (socket !== currentSocket) return;
         setTimer(() => sendAndAwaitResponse('ping'), HEARTBEAT_INTERVAL_MS);
-        const type = getMessageType(text);
-        if (type === 'ready') failureCount = 0;
-        if (type === 'ready' || type === 'changed') onChange();
+        const type = getMessageType(text, platform.logger);
+        if (type === 'changed') onChange(false);
+        if (type !== 'ready') return;
+        onChange(failureCount > 0);
+        failureCount = 0;
       },
-      onClose(code) {
-        if (socket !== currentSocket) return;
-        reconnectLater();
-        if (code === CLOSE_CODE_UNAUTHORIZED) onChange();
+      onClose() {
+        if (socket === currentSocket) reconnectLater();
       },
     });
     currentSocket = socket;

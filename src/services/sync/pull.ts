@@ -1,12 +1,19 @@
 import { hasApiErrorCode } from '@/api/ApiError';
 import type { PullResponse } from '@/api/generated';
-import { zItemResponse } from '@/api/generated/zod.gen';
-import { saveItemRows } from '@/database/queries/items';
+import type { Connection } from '@/database/database';
+import { requeueOrphanedUploads, saveSentDeletions } from '@/database/queries/attachments';
+import { listItemRows, saveItemRows } from '@/database/queries/items';
+import { deleteLostSnapshots } from '@/database/queries/lostItems';
+import { groupChangesByItemId, listChanges } from '@/database/queries/outbox';
+import { saveNotices } from '@/database/queries/syncNotices';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
-import type { ItemSnapshot } from '@/domain/sync/types';
+import { listConflictNotices } from '@/domain/sync/conflicts';
+import { ITEM_SCHEMA_KEY, parsePulledItem } from '@/domain/sync/snapshotFormat';
+import type { VersionedSnapshot } from '@/domain/sync/types';
 
+import { saveClockOffset } from './clockOffset';
 import type { SyncDependencies } from './dependencies';
-import { beginRecovery, queueLostChanges, queueMissingItems } from './recovery';
+import { beginRecovery, listMissingAttachments, queueLostChanges, queueMissingItems, type PulledRow } from './recovery';
 import { removeItems } from './removeItems';
 import type { SyncProgress } from './types';
 
@@ -18,15 +25,51 @@ export interface PullOptions {
   onServerRestored(): Promise<void>;
 }
 
+/** Records what other phones did since `row` was stored: conflicts with queued changes, and deleted PDFs. */
+async function saveRemoteEffects(connection: Connection, pulledRows: PulledRow[]): Promise<void> {
+  const itemIds = pulledRows.map(({ row }) => row.id);
+  const changesByItemId = groupChangesByItemId(await listChanges(connection, itemIds));
+  const notices = pulledRows.flatMap(({ row, pulled }) => {
+    const changes = changesByItemId.get(row.id);
+    return changes ? listConflictNotices(row.snapshot, changes, pulled) : [];
+  });
+  await saveNotices(connection, notices);
+  const deletedAttachments = pulledRows.flatMap(listMissingAttachments);
+  await saveSentDeletions(
+    connection,
+    deletedAttachments.map(({ key }) => key),
+  );
+}
+
+async function savePulledItems(
+  dependencies: SyncDependencies,
+  connection: Connection,
+  pulledItems: VersionedSnapshot[],
+): Promise<void> {
+  const pulledItemsById = new Map(pulledItems.map((pulled) => [pulled.snapshot.id, pulled]));
+  const itemIds = [...pulledItemsById.keys()];
+  const rows = await listItemRows(connection, { itemIds });
+  const pulledRows = rows.map((row) => ({ row, pulled: pulledItemsById.get(row.id)! }));
+  const unverifiedRows = pulledRows.filter(({ row }) => row.state === 'unverified');
+  const otherRows = pulledRows.filter(({ row }) => row.state !== 'unverified');
+
+  await queueLostChanges(dependencies, connection, unverifiedRows);
+  await saveRemoteEffects(connection, otherRows);
+  await saveItemRows(
+    connection,
+    pulledItems.map((pulled) => ({ id: pulled.snapshot.id, state: 'stored', ...pulled })),
+  );
+  // An item that is shared again needs no copy.
+  await deleteLostSnapshots(connection, itemIds);
+  await requeueOrphanedUploads(connection, itemIds);
+}
+
 async function applyPage(dependencies: SyncDependencies, page: PullResponse): Promise<void> {
   const { userId, database, items } = dependencies;
-  const snapshots = page.items.map((item) => ({ ...zItemResponse.parse(item), changeHistory: [] }) as ItemSnapshot);
+  const pulledItems = page.items.map(parsePulledItem);
   const { changedIds, removedItems } = await database.write(async (connection) => {
-    await queueLostChanges(dependencies, connection, snapshots);
-    await saveItemRows(
-      connection,
-      snapshots.map((snapshot) => ({ id: snapshot.id, state: 'stored', snapshot })),
-    );
+    await saveClockOffset(dependencies, connection);
+    if (pulledItems.length > 0) await savePulledItems(dependencies, connection, pulledItems);
     await updateSyncState(connection, { cursor: page.cursor });
     const pulledIds = page.items.map((item) => item.id);
     const unreadableItems = await removeItems(connection, userId, page.removedIds);
@@ -42,12 +85,15 @@ async function applyPage(dependencies: SyncDependencies, page: PullResponse): Pr
 }
 
 async function pullPages(dependencies: SyncDependencies, { signal, onProgress }: PullOptions): Promise<void> {
-  let { cursor } = await dependencies.database.read(getSyncState);
+  const { database, api } = dependencies;
+  let { cursor } = await database.read(getSyncState);
+  if (cursor === null)
+    await database.write((connection) => updateSyncState(connection, { schemaKey: ITEM_SCHEMA_KEY }));
   let totalCount = 0;
   let completedCount = 0;
   let hasMore = true;
   while (hasMore) {
-    const { data: page, headers } = await dependencies.api.sdk.pullChanges({
+    const { data: page, headers } = await api.sdk.pullChanges({
       query: cursor === null ? {} : { since: cursor },
       signal,
     });
@@ -61,12 +107,21 @@ async function pullPages(dependencies: SyncDependencies, { signal, onProgress }:
 
 /** Pulls every page after the stored cursor, and starts a recovery if the server no longer knows that cursor. */
 export async function pullChanges(dependencies: SyncDependencies, options: PullOptions): Promise<void> {
+  const { database } = dependencies;
   try {
     await pullPages(dependencies, options);
   } catch (error) {
     if (!hasApiErrorCode(error, 'cursor_epoch_mismatch') && !hasApiErrorCode(error, 'invalid_cursor')) throw error;
     await options.onServerRestored();
-    await dependencies.database.write(beginRecovery);
+    await database.write(beginRecovery);
     await pullPages(dependencies, options);
   }
+
+  // The old cursor is used first, because only a cursor reveals a restored server.
+  const { schemaKey, hasAllItems } = await database.read(getSyncState);
+  if (schemaKey !== ITEM_SCHEMA_KEY) {
+    await database.write((connection) => updateSyncState(connection, { cursor: null }));
+    return pullChanges(dependencies, options);
+  }
+  if (!hasAllItems) await database.write((connection) => updateSyncState(connection, { hasAllItems: true }));
 }

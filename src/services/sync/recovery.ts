@@ -1,20 +1,41 @@
 // Recovery from a server that was restored from an older backup. Its progress is the `unverified` state of the rows,
 // so it continues after a restart.
 import type { Connection } from '@/database/database';
-import { listItemRows, markStoredItemsUnverified, saveItemRows } from '@/database/queries/items';
+import { buildUploadRow, insertUploads, requeueDeletions, type UploadRow } from '@/database/queries/attachments';
+import { type ItemRow, listItemRows, markStoredItemsUnverified, saveItemRows } from '@/database/queries/items';
 import { appendChanges, deleteChangesOfItems, listChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
 import { updateSyncState } from '@/database/queries/syncState';
+import type { StoredAttachment } from '@/domain/item';
 import { buildNewSnapshot } from '@/domain/sync/applyChanges';
-import { pickContentFields } from '@/domain/sync/changedFields';
-import { listLostChanges } from '@/domain/sync/recovery';
-import type { ItemChange, ItemSnapshot } from '@/domain/sync/types';
+import { listLostChanges, listRecreationChanges, type RecoveryChange } from '@/domain/sync/recovery';
+import { buildNotice, type ItemSnapshot, type VersionedSnapshot } from '@/domain/sync/types';
 
-import { buildChanges } from '../items/itemWrites';
 import type { SyncDependencies } from './dependencies';
 
-/** Queues `changes` ahead of their items' pending edits, which depend on them. No push runs during a pull. */
-async function queueBeforePendingChanges(connection: Connection, changes: ItemChange[]): Promise<void> {
+/** An item as this phone stores it, and as the server has just sent it. */
+export interface PulledRow {
+  row: ItemRow;
+  pulled: VersionedSnapshot;
+}
+
+export function listMissingAttachments({ row, pulled }: PulledRow): StoredAttachment[] {
+  return row.snapshot.attachments.filter(({ key }) => !pulled.snapshot.attachments.some((other) => other.key === key));
+}
+
+function buildUnverifiedUploads(item: ItemSnapshot, attachments: StoredAttachment[]): UploadRow[] {
+  return attachments.map((attachment) => buildUploadRow(item, attachment, 'unverified'));
+}
+
+/** Queues the changes ahead of their items' pending edits, which depend on them. No push runs during a pull. */
+async function queueBeforePendingChanges(
+  { platform }: SyncDependencies,
+  connection: Connection,
+  changesByItemId: [string, RecoveryChange[]][],
+): Promise<void> {
+  const changes = changesByItemId.flatMap(([itemId, itemChanges]) =>
+    itemChanges.map((change) => ({ ...change, id: platform.ids.createId(), itemId, deviceTime: null })),
+  );
   const itemIds = changes.map((change) => change.itemId);
   const pendingChanges = await listChanges(connection, itemIds);
   await deleteChangesOfItems(connection, itemIds);
@@ -24,43 +45,58 @@ async function queueBeforePendingChanges(connection: Connection, changes: ItemCh
 export async function beginRecovery(connection: Connection): Promise<void> {
   await updateSyncState(connection, { cursor: null });
   await markStoredItemsUnverified(connection);
-  await saveNotices(connection, [{ id: 'serverRestored', kind: 'serverRestored', itemName: null, code: null }]);
+  await saveNotices(connection, [buildNotice({ id: 'serverRestored', kind: 'serverRestored' })]);
 }
 
-/** Queues what the pulled items have lost. It must run before they replace the phone's rows. */
+/** Queues the values, PDFs and PDF deletions that the pulled items lack. It must run before they replace the rows. */
 export async function queueLostChanges(
-  { platform }: SyncDependencies,
+  dependencies: SyncDependencies,
   connection: Connection,
-  pulledItems: ItemSnapshot[],
+  pulledRows: PulledRow[],
 ): Promise<void> {
-  const pulledItemsById = new Map(pulledItems.map((item) => [item.id, item]));
-  const rows = await listItemRows(connection, { itemIds: [...pulledItemsById.keys()], state: 'unverified' });
-  if (rows.length === 0) return;
-  const changes = rows.flatMap(({ id, snapshot }) =>
-    buildChanges(platform.ids, snapshot, listLostChanges(snapshot, pulledItemsById.get(id) ?? snapshot)),
+  if (pulledRows.length === 0) return;
+  await queueBeforePendingChanges(
+    dependencies,
+    connection,
+    pulledRows.map(({ row, pulled }) => [row.id, listLostChanges(row, pulled)]),
   );
-  await queueBeforePendingChanges(connection, changes);
+  await insertUploads(
+    connection,
+    pulledRows.flatMap((pulledRow) =>
+      buildUnverifiedUploads(pulledRow.row.snapshot, listMissingAttachments(pulledRow)),
+    ),
+  );
+  await requeueDeletions(
+    connection,
+    pulledRows.flatMap(({ pulled }) => pulled.snapshot.attachments.map(({ key }) => key)),
+  );
 }
 
 /** After the last page, queues the user's own items that the server lacks, as private. Other owners send theirs. */
 export async function queueMissingItems(
-  { userId, platform }: SyncDependencies,
+  dependencies: SyncDependencies,
   connection: Connection,
 ): Promise<{ ownItemIds: string[]; otherItemIds: string[] }> {
-  const missingItems = (await listItemRows(connection, { state: 'unverified' })).map((row) => row.snapshot);
-  const ownItems = missingItems.filter((item) => item.ownerId === userId);
-  if (ownItems.length > 0) {
+  const missingRows = await listItemRows(connection, { state: 'unverified' });
+  const isOwnRow = ({ snapshot }: ItemRow): boolean => snapshot.ownerId === dependencies.userId;
+  const ownRows = missingRows.filter(isOwnRow);
+  if (ownRows.length > 0) {
     await saveItemRows(
       connection,
-      ownItems.map((item) => ({ id: item.id, state: 'new', snapshot: buildNewSnapshot(item, item) })),
+      ownRows.map((row) => ({ ...row, state: 'new', snapshot: buildNewSnapshot(row.snapshot, row.snapshot).snapshot })),
     );
     await queueBeforePendingChanges(
+      dependencies,
       connection,
-      ownItems.flatMap((item) => buildChanges(platform.ids, item, [pickContentFields(item)])),
+      ownRows.map((row) => [row.id, listRecreationChanges(row)]),
+    );
+    await insertUploads(
+      connection,
+      ownRows.flatMap(({ snapshot }) => buildUnverifiedUploads(snapshot, snapshot.attachments)),
     );
   }
   return {
-    ownItemIds: ownItems.map((item) => item.id),
-    otherItemIds: missingItems.filter((item) => item.ownerId !== userId).map((item) => item.id),
+    ownItemIds: ownRows.map((row) => row.id),
+    otherItemIds: missingRows.filter((row) => !isOwnRow(row)).map((row) => row.id),
   };
 }

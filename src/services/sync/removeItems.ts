@@ -1,35 +1,77 @@
-import type { Connection, Database } from '@/database/database';
+import type { Connection } from '@/database/database';
+import {
+  buildUploadRow,
+  deleteUploadsOfItems,
+  insertUploads,
+  orphanUploads,
+  type UploadRow,
+} from '@/database/queries/attachments';
 import { deleteItemRows, listItemRows, listItems } from '@/database/queries/items';
-import { deleteChangesOfItems } from '@/database/queries/outbox';
-import { saveNotices } from '@/database/queries/syncNotices';
+import { saveLostSnapshots } from '@/database/queries/lostItems';
+import { deleteChangesOfItems, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
+import { deleteNoticesOfItems, saveNotices } from '@/database/queries/syncNotices';
 import type { Item } from '@/domain/item';
+import { combinePatches } from '@/domain/itemPatch';
 import { DELETED_ITEM_RETENTION_DAYS } from '@/domain/limits';
+import { buildNotice, type SyncNotice } from '@/domain/sync/types';
+
+import type { SyncDependencies } from './dependencies';
 
 const RETENTION_MS = DELETED_ITEM_RETENTION_DAYS * 86_400_000;
 
-/** Deletes the items and their queued changes, leaves a notice for each edit that is lost, and returns the items. */
+const listIds = (items: { id: string }[]): string[] => items.map((item) => item.id);
+
+async function listDroppedChangeNotices(connection: Connection, items: Item[]): Promise<SyncNotice[]> {
+  const changesByItemId = groupChangesByItemId(await listChanges(connection, listIds(items)));
+  return items.flatMap(({ id, name }) => {
+    const patches = changesByItemId.get(id)?.map((change) => change.changedFields);
+    if (!patches) return [];
+    return buildNotice({ id, kind: 'changeDropped', itemName: name, lostValues: combinePatches(...patches) });
+  });
+}
+
+/**
+ * Deletes the items and their queued changes, and returns the items. What the user would lose is kept for a private
+ * copy: a whole item that a restored server took away, and otherwise the PDFs that this user added.
+ */
 export async function removeItems(connection: Connection, userId: string, itemIds: string[]): Promise<Item[]> {
   if (itemIds.length === 0) return [];
-  const items = await listItems(connection, userId, itemIds);
-  const presentIds = items.map((item) => item.id);
-  await deleteItemRows(connection, presentIds);
-  await deleteChangesOfItems(connection, presentIds);
-  await saveNotices(
-    connection,
-    items
-      .filter((item) => item.syncState === 'pending' && !item.deleted)
-      .map((item) => ({ id: item.id, kind: 'changeDropped', itemName: item.name, code: null })),
+  const items = await listItems(connection, itemIds);
+  const unverifiedIds = new Set(listIds(await listItemRows(connection, { itemIds, state: 'unverified' })));
+  const liveItems = items.filter((item) => !item.deleted);
+  const lostItems = liveItems.filter((item) => unverifiedIds.has(item.id));
+  const unsharedItems = liveItems.filter((item) => !unverifiedIds.has(item.id));
+  const uploads = liveItems.flatMap((item): UploadRow[] =>
+    item.attachments
+      .filter(({ uploadedBy }) => unverifiedIds.has(item.id) || (uploadedBy === userId && item.ownerId !== userId))
+      .map((attachment) => buildUploadRow(item, attachment, 'orphaned')),
   );
+
+  await saveLostSnapshots(
+    connection,
+    lostItems.map(({ syncState, ...snapshot }) => snapshot),
+  );
+  await orphanUploads(connection, listIds(liveItems));
+  await insertUploads(connection, uploads);
+  await deleteUploadsOfItems(connection, listIds(items.filter((item) => item.deleted)));
+  // A conflict's notice holds another member's value, which leaves with the item.
+  await deleteNoticesOfItems(connection, listIds(items));
+  await saveNotices(connection, await listDroppedChangeNotices(connection, unsharedItems));
+  await deleteItemRows(connection, listIds(items));
+  await deleteChangesOfItems(connection, listIds(items));
   return items;
 }
 
-/** The server purges deleted items, except those that it never accepted. */
-export function purgeRejectedItems(database: Database, userId: string, time: number): Promise<Item[]> {
-  return database.write(async (connection) => {
-    const rows = await listItemRows(connection, { state: 'rejected' });
-    const expiredIds = rows
-      .filter(({ snapshot }) => snapshot.deletedAt !== null && Date.parse(snapshot.deletedAt) + RETENTION_MS <= time)
-      .map((row) => row.id);
-    return removeItems(connection, userId, expiredIds);
-  });
+/** Removes those of `deletedItems` whose retention period is over. The server purges the items that it stores. */
+export async function purgeDeletedItems(
+  { userId, platform, database, items }: Pick<SyncDependencies, 'userId' | 'platform' | 'database' | 'items'>,
+  deletedItems: Pick<Item, 'id' | 'deletedAt'>[],
+): Promise<void> {
+  const time = platform.clock.getTime();
+  const expiredItems = deletedItems.filter(
+    ({ deletedAt }) => deletedAt && Date.parse(deletedAt) + RETENTION_MS <= time,
+  );
+  if (expiredItems.length === 0) return;
+  const removedItems = await database.write((connection) => removeItems(connection, userId, listIds(expiredItems)));
+  await items.publishSyncedItems([], removedItems);
 }

@@ -1,14 +1,15 @@
-import { Mutex } from 'async-mutex';
 import mitt from 'mitt';
 import { createStore } from 'zustand/vanilla';
 
-import { deleteAcknowledgedItemRows } from '@/database/queries/items';
+import { deleteAcknowledgedItemRows, listItemRows } from '@/database/queries/items';
+import { deleteLostSnapshots } from '@/database/queries/lostItems';
 import { deleteNotices } from '@/database/queries/syncNotices';
 import { updateSyncState } from '@/database/queries/syncState';
 
+import { createSerialRunner } from '../serialRunner';
 import { getBackoffDelay } from './backoff';
 import type { SyncDependencies } from './dependencies';
-import { purgeRejectedItems } from './removeItems';
+import { purgeDeletedItems } from './removeItems';
 import { runTasks, synchronizeItems } from './syncRun';
 import { INITIAL_SYNC_STATUS, readStoredStatus, toSyncFailure, type SyncFailure } from './syncStatus';
 import { subscribeToTriggers, type TriggerSubscription } from './triggerSources';
@@ -18,22 +19,23 @@ export type { SyncEngine } from './types';
 
 /** Decides when a sync runs: one at a time, with back-off after a failure. `syncRun.ts` holds what a run does. */
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { userId, platform, database, items } = dependencies;
+  const { platform, database } = dependencies;
   const store = createStore(() => INITIAL_SYNC_STATUS);
   const events = mitt<SyncEvents>();
   const tasks = new Set<SyncTask>();
   const recoveryTasks = new Set<SyncTask>();
-  const runMutex = new Mutex();
+  const runner = createSerialRunner(executeRun);
   const pendingTriggers = new Set<SyncTrigger>();
   let abortController = new AbortController();
   let subscription: TriggerSubscription | null = null;
-  let queuedRun: Promise<SyncOutcome> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | null = null;
   let failureCount = 0;
 
   /** A failure keeps the previous values; the next run meets the same error and reports it. */
   async function refreshStatus(): Promise<void> {
-    store.setState(await database.read(readStoredStatus).catch(() => ({})));
+    await database
+      .read(readStoredStatus)
+      .then(store.setState, (error) => platform.logger.logError('sync.status_failed', error));
   }
 
   function cancelRetry(): void {
@@ -55,12 +57,14 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       return null;
     } catch (error) {
       await refreshStatus();
-      return toSyncFailure(error);
+      const failure = toSyncFailure(error);
+      // A repeated failure would fill the log.
+      if (failure.errorCode !== store.getState().errorCode) platform.logger.logError('sync.run_failed', error);
+      return failure;
     }
   }
 
   async function executeRun(): Promise<SyncOutcome> {
-    queuedRun = null;
     const { signal } = abortController;
     if (signal.aborted) return 'stopped';
     const triggers = new Set(pendingTriggers);
@@ -68,7 +72,9 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     cancelRetry();
 
     store.setState({ phase: 'syncing' });
+    events.emit('started');
     const failure = await attemptRun(triggers, signal);
+    const isOffline = failure?.outcome === 'offline' && !(await platform.network.isConnected());
     if (signal.aborted) return 'stopped';
 
     if (failure) {
@@ -79,20 +85,18 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     }
     const outcome = failure?.outcome ?? 'synced';
     store.setState({
-      phase: outcome === 'failed' ? 'failed' : 'idle',
+      phase: outcome === 'failed' || (outcome === 'offline' && !isOffline) ? 'failed' : 'idle',
       errorCode: failure?.errorCode ?? null,
-      isOffline: outcome === 'offline',
+      isOffline,
       progress: null,
     });
     events.emit('completed', { outcome, triggers });
     return outcome;
   }
 
-  /** Every call made during a run shares the one run that follows it. */
   function synchronize(trigger: SyncTrigger = 'manual'): Promise<SyncOutcome> {
     pendingTriggers.add(trigger);
-    queuedRun ??= runMutex.runExclusive(executeRun);
-    return queuedRun;
+    return runner.run();
   }
 
   function handleTrigger(trigger: SyncTrigger): void {
@@ -128,7 +132,11 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     },
     async start() {
       if (abortController.signal.aborted) abortController = new AbortController();
-      await items.publishSyncedItems([], await purgeRejectedItems(database, userId, platform.clock.getTime()));
+      const rejectedRows = await database.read((connection) => listItemRows(connection, { state: 'rejected' }));
+      await purgeDeletedItems(
+        dependencies,
+        rejectedRows.map((row) => row.snapshot),
+      );
       await refreshStatus();
       subscription = await subscribeToTriggers(dependencies, {
         onTrigger: handleTrigger,
@@ -141,7 +149,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       subscription = null;
       cancelRetry();
       abortController.abort();
-      await runMutex.waitForUnlock();
+      await runner.waitForIdle();
       store.setState({ phase: 'idle', progress: null });
     },
     // For `all`, the session deletes the whole database file.
@@ -150,7 +158,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
       await database.write(async (connection) => {
         await deleteAcknowledgedItemRows(connection);
         await deleteNotices(connection);
-        await updateSyncState(connection, { cursor: null, lastSyncedAt: null });
+        await deleteLostSnapshots(connection);
+        await updateSyncState(connection, { cursor: null, lastSyncedAt: null, hasAllItems: false });
       });
     },
   };

@@ -10,14 +10,14 @@ import type { SyncStatus, SyncTask, SyncTaskContext } from './types';
 
 /**
  * Pulls, then pushes the outbox and pulls its results, until the outbox is empty. The pull comes first because only
- * it detects a restored server, where an edit could reach the family in an item that was made private after the backup.
+ * it detects a conflict, a changed clock or a restored server.
  */
 export async function synchronizeItems(
   dependencies: SyncDependencies,
   store: StoreApi<SyncStatus>,
   { signal, onServerRestored }: Omit<PullOptions, 'onProgress'>,
 ): Promise<void> {
-  const { api, database, platform } = dependencies;
+  const { database, platform } = dependencies;
   const refreshStatus = async (): Promise<void> => store.setState(await database.read(readStoredStatus));
   let hasPushed: boolean;
   do {
@@ -26,7 +26,7 @@ export async function synchronizeItems(
       onServerRestored,
       onProgress: (progress) => store.setState({ progress }),
     });
-    store.setState({ isOffline: false, progress: null });
+    store.setState({ ...(await database.read(readStoredStatus)), isOffline: false, progress: null });
     hasPushed = false;
     while (await pushBatch(dependencies, signal)) {
       hasPushed = true;
@@ -35,8 +35,7 @@ export async function synchronizeItems(
   } while (hasPushed);
 
   const lastSyncedAt = new Date(platform.clock.getTime()).toISOString();
-  const clockOffsetMs = api.getClockOffset() ?? undefined;
-  await database.write((connection) => updateSyncState(connection, { lastSyncedAt, clockOffsetMs }));
+  await database.write((connection) => updateSyncState(connection, { lastSyncedAt }));
   await refreshStatus();
 }
 

@@ -2,32 +2,31 @@ import { ApiError } from '@/api/ApiError';
 import type { Connection } from '@/database/database';
 import { DatabaseError } from '@/database/DatabaseError';
 import { listItemRows } from '@/database/queries/items';
-import { countChanges } from '@/database/queries/outbox';
+import { countChanges, listPendingPrivateItemIds } from '@/database/queries/outbox';
 import { listNotices } from '@/database/queries/syncNotices';
 import { getSyncState } from '@/database/queries/syncState';
 
-import type { SyncOutcome, SyncStatus } from './types';
+import type { StoredSyncStatus, SyncOutcome, SyncStatus } from './types';
 
 export const INITIAL_SYNC_STATUS: SyncStatus = {
   phase: 'idle',
   errorCode: null,
   isOffline: false,
+  progress: null,
   pendingChangeCount: 0,
+  pendingPrivateItemIds: [],
   hasAllItems: false,
   lastSyncedAt: null,
-  progress: null,
   notices: [],
 };
 
-/** Returns the part of the status that outlives the process. */
-export async function readStoredStatus(
-  connection: Connection,
-): Promise<Pick<SyncStatus, 'pendingChangeCount' | 'hasAllItems' | 'lastSyncedAt' | 'notices'>> {
+export async function readStoredStatus(connection: Connection): Promise<StoredSyncStatus> {
   const rejectedRows = await listItemRows(connection, { state: 'rejected' });
-  const { lastSyncedAt } = await getSyncState(connection);
+  const { hasAllItems, lastSyncedAt } = await getSyncState(connection);
   return {
     pendingChangeCount: (await countChanges(connection)) + rejectedRows.filter((row) => !row.snapshot.deleted).length,
-    hasAllItems: lastSyncedAt !== null,
+    pendingPrivateItemIds: await listPendingPrivateItemIds(connection),
+    hasAllItems,
     lastSyncedAt,
     notices: await listNotices(connection),
   };

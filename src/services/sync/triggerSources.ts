@@ -19,8 +19,8 @@ export async function subscribeToTriggers(
   dependencies: SyncDependencies,
   { onTrigger, onDisconnect }: TriggerHandlers,
 ): Promise<TriggerSubscription> {
-  const { platform, items } = dependencies;
-  const socket = createEventSocket(dependencies, () => onTrigger('serverEvent'));
+  const { platform, database, items } = dependencies;
+  const socket = createEventSocket(dependencies, (isRecovered) => onTrigger(isRecovered ? 'reconnect' : 'serverEvent'));
   let isConnected = await platform.network.isConnected();
   let isInForeground = platform.appState.getStatus() !== 'background';
 
@@ -31,7 +31,13 @@ export async function subscribeToTriggers(
     if (source === 'local') onTrigger('localChange');
   }
 
+  function handleCorruptValues({ count }: { count: number }): void {
+    platform.logger.logWarning('database.values_set_aside', { count });
+    onTrigger('localChange');
+  }
+
   items.events.on('changed', handleItemChange);
+  database.events.on('corruptValuesSetAside', handleCorruptValues);
   const removeNetworkListener = platform.network.addListener((nextIsConnected) => {
     isConnected = nextIsConnected;
     updateSocket();
@@ -51,6 +57,7 @@ export async function subscribeToTriggers(
     canRetry: isActive,
     unsubscribe() {
       items.events.off('changed', handleItemChange);
+      database.events.off('corruptValuesSetAside', handleCorruptValues);
       removeNetworkListener();
       removeAppStateListener();
       socket.disconnect();

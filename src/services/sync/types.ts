@@ -9,7 +9,7 @@ import type { SessionService } from '../types';
 export type SyncTrigger =
   | 'start'
   | 'localChange'
-  /** A live update, or the event socket connecting, since updates may have been missed without it. */
+  /** A live update, or the event socket connecting or failing. */
   | 'serverEvent'
   | 'reconnect'
   | 'foreground'
@@ -17,6 +17,7 @@ export type SyncTrigger =
   | 'background'
   | 'retry';
 
+/** `offline` means that no response arrived, with or without a connection. */
 export type SyncOutcome = 'synced' | 'offline' | 'failed' | 'unauthorized' | 'stopped';
 
 export interface SyncProgress {
@@ -24,21 +25,28 @@ export interface SyncProgress {
   totalCount: number;
 }
 
-export interface SyncStatus {
-  /** `failed` means that the server or the phone's storage failed, and a retry is scheduled. */
-  phase: 'idle' | 'syncing' | 'failed';
-  /** The error code of the last run, or null if it succeeded. */
-  errorCode: string | null;
-  isOffline: boolean;
+/** The part of the status that outlives the process. */
+export interface StoredSyncStatus {
   /** Queued changes plus new items that the server rejected: what signing out would lose. */
   pendingChangeCount: number;
+  /** Items that were made private here, and that the family can read until the change is sent. */
+  pendingPrivateItemIds: string[];
   /** False until a pull has reached its last page. Until then, an empty list does not mean an empty account. */
   hasAllItems: boolean;
   /** Null until the first sync on this phone has completed. */
   lastSyncedAt: IsoTimestamp | null;
+  notices: SyncNotice[];
+}
+
+export interface SyncStatus extends StoredSyncStatus {
+  /** `failed` means that the last run failed although the phone has a connection, and a retry is scheduled. */
+  phase: 'idle' | 'syncing' | 'failed';
+  /** The error code of the last run, or null if it succeeded. `offline` means that no response arrived. */
+  errorCode: string | null;
+  /** The phone has no connection. A server that does not respond leaves this false. */
+  isOffline: boolean;
   /** Set while every item is being downloaded. */
   progress: SyncProgress | null;
-  notices: SyncNotice[];
 }
 
 export interface SyncTaskContext {
@@ -52,6 +60,7 @@ export interface SyncTaskContext {
 export type SyncTask = (context: SyncTaskContext) => Promise<void>;
 
 export type SyncEvents = {
+  started: undefined;
   completed: { outcome: SyncOutcome; triggers: ReadonlySet<SyncTrigger> };
 };
 
