@@ -14,6 +14,9 @@ const LAYERS = [
   ['domain'],
 ];
 
+/** The generated item model is plain data and schemas, so every layer may import it. */
+const GENERATED_MODEL_PATTERN = '@/api/generated/(constants|zod)\\.gen$';
+
 const COMMON_IMPORT_RESTRICTIONS = [
   { regex: '^(\\.{1,2}/)+(dev|e2e|scripts|benchmarks)/', message: 'Phone code must not import development tooling.' },
   {
@@ -88,7 +91,7 @@ function listLayerRestrictions(directory, layerIndex) {
   const restrictions = [];
   if (layerIndex > 0) {
     restrictions.push({
-      regex: buildDirectoryPattern(LAYERS.slice(0, layerIndex).flat()),
+      regex: `^(?!${GENERATED_MODEL_PATTERN})${buildDirectoryPattern(LAYERS.slice(0, layerIndex).flat())}`,
       allowTypeImports: directory !== 'domain',
       message: `src/${directory}/ must not import a higher layer.`,
     });

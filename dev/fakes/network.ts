@@ -48,7 +48,7 @@ export function createNetworkError(config: InternalAxiosRequestConfig): AxiosErr
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
-const UNREACHABLE_TRANSPORT: Transport = {
+export const UNREACHABLE_TRANSPORT: Transport = {
   sendRequest: (config) => Promise.reject(createNetworkError(config)),
   openSocket(_url, handlers) {
     void Promise.resolve().then(() => handlers.onClose(ABNORMAL_CLOSURE, ''));

@@ -25,6 +25,8 @@ export interface InMemoryServer {
   createBackup(): ItemStore;
   /** Also changes the epoch, as the documented restore does. */
   restoreBackup(backup: ItemStore): void;
+  /** Ends the event sockets, as a stopping server does. */
+  closeSockets(): void;
   setApiVersion(version: string): void;
   /** Answers 401 with `code` from now on; null accepts the token again. */
   refuseToken(code: ErrorCode | null): void;
@@ -154,6 +156,10 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
     restoreBackup(backup) {
       store = copyStore(backup);
       epoch += 1;
+    },
+    closeSockets() {
+      subscribers.forEach((handlers) => handlers.onClose(CLOSE_CODE_NORMAL, ''));
+      subscribers.clear();
     },
     setApiVersion(version) {
       apiVersion = version;

@@ -59,7 +59,9 @@ test("an error does not quote the user's text", async () => {
 
 test('a deleted item leaves no trace in the files', async () => {
   const snapshot = buildItem({ documentNumber: 'C01X00T47' });
-  await database.write((connection) => saveItemRows(connection, [{ id: snapshot.id, state: 'stored', snapshot }]));
+  await database.write((connection) =>
+    saveItemRows(connection, [{ id: snapshot.id, state: 'stored', snapshot, timestamps: { initial: 0, byPath: {} } }]),
+  );
 
   await database.write((connection) => deleteItemRows(connection, [snapshot.id]));
   await database.close();

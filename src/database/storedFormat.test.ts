@@ -32,21 +32,21 @@ afterAll(async () => {
 
 describe('a version 1 database', () => {
   test('gives its synced, pending and rejected items', async () => {
-    expect(await database.read((connection) => listItems(connection, USER_ID))).toMatchObject([
+    expect(await database.read((connection) => listItems(connection))).toMatchObject([
       {
         name: 'Rent',
         notes: 'Edited offline',
         syncState: 'pending',
-        changeHistory: [{ previousAmountMinor: 80_000, amountMinor: 85_000 }],
+        amountMinor: 80_000,
+        priceChanges: { '2027-01-10': { amountMinor: 85_000 } },
       },
       { name: 'Cestovní pas', holderName: 'Tomáš', extraReminderDays: [180], syncState: 'synced' },
       { name: 'Gym', syncState: 'rejected' },
     ]);
   });
 
-  // The columns' migrations do not reach into the JSON snapshots, so a new item field needs an UPDATE of its own.
   test('gives an item every field of the current version', async () => {
-    const [item] = await database.read((connection) => listItems(connection, USER_ID));
+    const [item] = await database.read((connection) => listItems(connection));
 
     expect(Object.keys(item!).sort()).toEqual(Object.keys(buildDocument()).sort());
   });

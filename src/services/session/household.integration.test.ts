@@ -29,6 +29,7 @@ async function attachPdf({ platform, userServices }: TestDevice, name: string): 
 async function synchronizePhones(...phones: TestDevice[]): Promise<void> {
   for (const { userServices } of phones) {
     await userServices.sync.synchronize();
+    await userServices.attachments.waitForUploads();
     await userServices.sync.synchronize();
     await userServices.attachments.waitForDownloads();
   }

@@ -1,5 +1,6 @@
 import type { SocketHandlers } from '@/platform/network/types';
 
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { createEventSocket } from './eventSocket';
 
 interface RecordedSocket extends SocketHandlers {
@@ -19,7 +20,10 @@ function connectSocket() {
     },
   };
   const eventSocket = createEventSocket(
-    { platform: { apiUrl: 'https://api.example.com', network }, api: { getToken: () => 'token-1' } },
+    {
+      platform: { apiUrl: 'https://api.example.com', network, logger: createFakePlatform().logger },
+      api: { getToken: () => 'token-1' },
+    },
     onChange,
   );
   eventSocket.connect();

@@ -61,12 +61,12 @@ describe('an app that is killed at any SQL statement', () => {
       (phone) => phone.sync.synchronize(),
       async ({ phone, otherPhone, item }) => {
         await synchronizeInOrder(phone, otherPhone);
-        const prices = (await otherPhone.items.getItem(item.id))?.changeHistory.map((entry) => entry.amountMinor);
-        return { names: await listItemNames(otherPhone), prices };
+        const amountMinor = (await otherPhone.items.getItem(item.id))?.amountMinor;
+        return { names: await listItemNames(otherPhone), amountMinor, notices: phone.sync.store.getState().notices };
       },
     );
 
-    expect(listDistinct(results)).toEqual([{ names: ['Gym', 'Rent'], prices: [1200] }]);
+    expect(listDistinct(results)).toEqual([{ names: ['Gym', 'Rent'], amountMinor: 1200, notices: [] }]);
   });
 
   test('of a save has either no new item or one that syncs', async () => {

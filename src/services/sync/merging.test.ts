@@ -44,18 +44,17 @@ test('an edit made during a pull stays on top of the pulled item', async () => {
   });
 });
 
-test('a change whose push response was lost is recorded once', async () => {
+test('a change whose push response was lost is no conflict with the next one', async () => {
   const { phone, item } = await createSyncFixture();
   await phone.items.updateItem(item.id, { amountMinor: 1200 });
   phone.platform.network.loseNextResponse('/sync/push');
   await phone.sync.synchronize();
+  await phone.items.updateItem(item.id, { amountMinor: 1300 });
 
   await synchronizeInOrder(phone);
 
-  expect(await phone.items.getItem(item.id)).toMatchObject({
-    syncState: 'synced',
-    changeHistory: [{ previousAmountMinor: 1000, amountMinor: 1200 }],
-  });
+  expect(await phone.items.getItem(item.id)).toMatchObject({ syncState: 'synced', amountMinor: 1300 });
+  expect(phone.sync.store.getState().notices).toEqual([]);
 });
 
 test('the replay of a change does not undo a later edit from another phone', async () => {

@@ -35,7 +35,14 @@ describe('a rejected edit', () => {
     await synchronizeInOrder(restartedPhone);
 
     expect(restartedPhone.sync.store.getState().notices).toEqual([
-      { id: item.id, kind: 'changeRejected', itemName: 'Rent', code: 'invalid_change' },
+      {
+        id: item.id,
+        kind: 'changeRejected',
+        itemId: item.id,
+        itemName: 'Rent',
+        code: 'invalid_change',
+        lostValues: INVALID_FIELDS,
+      },
     ]);
   });
 

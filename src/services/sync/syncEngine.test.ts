@@ -1,6 +1,6 @@
 import { buildItem } from '@/domain/testing/buildItem';
 
-import { createNetworkError } from '../../../dev/fakes/network';
+import { UNREACHABLE_TRANSPORT } from '../../../dev/fakes/network';
 import { listItemNames, synchronizeInOrder } from '../../../dev/testing/createSyncDevice';
 import { createSyncFixture, type SyncFixture } from '../../../dev/testing/createSyncFixture';
 import type { SyncTrigger } from './types';
@@ -123,14 +123,29 @@ test('a connection that is lost just after the last response shows as offline', 
   expect(phone.sync.store.getState().isOffline).toBe(true);
 });
 
-test('a server that cannot be reached shows as offline until a retry succeeds', async () => {
-  network.interceptNextRequest('/sync/pull', (_send, request) => Promise.reject(createNetworkError(request)));
-  await phone.sync.synchronize();
-  const wasOffline = phone.sync.store.getState().isOffline;
+describe('with a connection and a server that does not respond', () => {
+  const UNREACHABLE_STATUS = { isOffline: false, phase: 'failed', errorCode: 'offline' };
 
-  await jest.advanceTimersByTimeAsync(2000);
+  async function stopServer(): Promise<void> {
+    network.setTransport(UNREACHABLE_TRANSPORT);
+    fixture.server.closeSockets();
+    await jest.advanceTimersByTimeAsync(0);
+  }
 
-  expect([wasOffline, phone.sync.store.getState().isOffline]).toEqual([true, false]);
+  test('an idle phone reports a failure, and not that it is offline', async () => {
+    await stopServer();
+
+    expect(phone.sync.store.getState()).toMatchObject(UNREACHABLE_STATUS);
+  });
+
+  test('the failure ends when the server responds again', async () => {
+    await stopServer();
+
+    network.setTransport(fixture.server.transport);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(phone.sync.store.getState()).toMatchObject({ phase: 'idle', errorCode: null });
+  });
 });
 
 describe('back-off', () => {

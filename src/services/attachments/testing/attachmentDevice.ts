@@ -38,7 +38,11 @@ async function addAttachmentService(device: SyncDevice, platform: FakePlatform):
       return (await attachments.listAttachments(itemId)).at(-1)!;
     },
     async synchronize() {
-      await synchronizeInOrder(device, device);
+      await synchronizeInOrder(device);
+      await attachments.waitForUploads();
+      await synchronizeInOrder(device);
+      await attachments.waitForUploads();
+      await synchronizeInOrder(device);
       await attachments.waitForDownloads();
     },
     listStatuses: async (itemId) =>
