@@ -19,6 +19,7 @@ scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'items-filter-sheet');
   await closeSheet(page);
   await capture(phone, 'items-filtered');
+  await pressButton(page, 'Search');
   await page.getByRole('searchbox').fill('boat');
   await capture(phone, 'items-no-results');
 });

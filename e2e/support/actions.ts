@@ -9,10 +9,17 @@ export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 
+/** Types `text` into the search of the Items tab, which must be open. */
+export async function searchItems(page: Page, text: string): Promise<void> {
+  const toggle = page.getByRole('button', { name: /^(Search|Close search)$/ });
+  if ((await toggle.getAttribute('aria-label')) === 'Search') await toggle.click();
+  await page.getByRole('searchbox').fill(text);
+}
+
 /** Opens Item detail of the first item that a search for `name` finds. */
 export async function openItem(page: Page, name: string): Promise<void> {
   await openTab(page, 'Items');
-  await page.getByRole('searchbox').fill(name);
+  await searchItems(page, name);
   await page
     .getByRole('button', { name: `${name},` })
     .first()

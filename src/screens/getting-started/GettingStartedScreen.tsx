@@ -84,7 +84,7 @@ export function GettingStartedScreen({ navigation }: ScreenProps<'GettingStarted
         </Text>
         <Text color="muted">{t('household.start.subtitle')}</Text>
       </Column>
-      {query === null && <StatementCard onPress={() => navigation.navigate('Import')} />}
+      {query === null && <StatementCard onPress={() => navigation.navigate('Statement')} />}
       <Section
         title={t('household.start.tick')}
         action={{
