@@ -1,4 +1,4 @@
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import permissionTexts from './assets/permissionTexts.json';
 import { version } from './package.json';
@@ -8,6 +8,24 @@ const CORAL = '#D66A4E';
 const NAVY = '#1A1A2E';
 const LIGHT_PAGE = '#FAFAF8';
 const DARK_PAGE = '#0F111A';
+
+/** `text/plain` is left out because expo-sharing reads it as a message and ignores its file. */
+const SHARED_MIME_TYPES = [
+  'application/pdf',
+  'image/*',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'application/csv',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/x-ofx',
+  'application/vnd.intu.qfx',
+  'application/xml',
+  'text/xml',
+  // Android has no type for the extensions .ofx and .qfx.
+  'application/octet-stream',
+];
 
 const IOS_LOCALES = Object.keys(permissionTexts);
 const ANDROID_LOCALES = IOS_LOCALES.map((locale) => (locale === 'zh-Hans' ? 'zh-CN' : locale));
@@ -27,11 +45,14 @@ function buildShortcutIcon(name: string): { foregroundImage: string; backgroundC
   return { foregroundImage: `./assets/shortcut-${name}.png`, backgroundColor: NAVY };
 }
 
-export default function getConfig(): ExpoConfig {
+/** `config` is app.json, to which `eas init` writes the project's id. */
+export default function getConfig({ config }: ConfigContext): ExpoConfig {
   assertReleaseApiUrl();
   return {
+    ...config,
     name: 'Foredue',
     slug: 'foredue',
+    scheme: 'foredue',
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
@@ -40,9 +61,15 @@ export default function getConfig(): ExpoConfig {
     primaryColor: CORAL,
     // Android words its permission prompts itself.
     locales: Object.fromEntries(
-      Object.entries(permissionTexts).map(([locale, { camera, faceId }]) => [
+      Object.entries(permissionTexts).map(([locale, { camera, faceId, photos }]) => [
         locale,
-        { ios: { NSCameraUsageDescription: camera, NSFaceIDUsageDescription: faceId } },
+        {
+          ios: {
+            NSCameraUsageDescription: camera,
+            NSFaceIDUsageDescription: faceId,
+            NSPhotoLibraryUsageDescription: photos,
+          },
+        },
       ]),
     ),
     ios: {
@@ -70,7 +97,11 @@ export default function getConfig(): ExpoConfig {
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       [
         'expo-image-picker',
-        { cameraPermission: permissionTexts.en.camera, photosPermission: false, microphonePermission: false },
+        {
+          cameraPermission: permissionTexts.en.camera,
+          photosPermission: permissionTexts.en.photos,
+          microphonePermission: false,
+        },
       ],
       ['expo-local-authentication', { faceIDPermission: permissionTexts.en.faceId }],
       ['expo-localization', { supportedLocales: { ios: IOS_LOCALES, android: ANDROID_LOCALES } }],
@@ -85,7 +116,25 @@ export default function getConfig(): ExpoConfig {
           },
         },
       ],
-      ['expo-secure-store', { faceIDPermission: permissionTexts.en.faceId }],
+      ['expo-secure-store', { faceIDPermission: permissionTexts.en.faceId, configureAndroidBackup: false }],
+      [
+        'expo-sharing',
+        {
+          ios: {
+            enabled: true,
+            appGroupId: `group.${APPLICATION_ID}`,
+            activationRule: { supportsImageWithMaxCount: 25, supportsFileWithMaxCount: 25 },
+          },
+          android: {
+            enabled: true,
+            singleShareMimeTypes: SHARED_MIME_TYPES,
+            multipleShareMimeTypes: SHARED_MIME_TYPES,
+          },
+        },
+      ],
+      './plugins/withDataExtractionRules',
+      './plugins/withSingleUseLaunchIntent',
+      './plugins/withTextRecognitionModel',
       [
         'expo-splash-screen',
         {

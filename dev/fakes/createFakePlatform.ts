@@ -15,12 +15,14 @@ import { createFakeFiles } from './files';
 import { createFakeHaptics } from './haptics';
 import { createFakeIds } from './ids';
 import { createFakeImages } from './images';
+import { createFakeIncomingShare } from './incomingShare';
 import { createFakeKeyValueStore } from './keyValueStore';
 import { createFakeLinks } from './links';
 import { createFakeLocale } from './locale';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePdfView } from './pdfView';
+import { createFakePhotoLibrary } from './photoLibrary';
 import { createFakePrinter } from './printer';
 import { createFakePush } from './push';
 import { createFakeQuickActions } from './quickActions';
@@ -55,6 +57,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
     haptics: createFakeHaptics(),
     ids: createFakeIds(),
     images: createFakeImages({ files }),
+    incomingShare: createFakeIncomingShare({ files }),
     keyValueStore,
     links: createFakeLinks(),
     locale: createFakeLocale(),
@@ -62,6 +65,7 @@ export function createFakePlatform(apiUrl = 'http://api.foredue.test') {
     network,
     notifications: createFakeNotifications(clock),
     pdfView: createFakePdfView(),
+    photoLibrary: createFakePhotoLibrary({ files }),
     printer: createFakePrinter({ files }),
     push: createFakePush(),
     quickActions: createFakeQuickActions(),

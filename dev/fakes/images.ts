@@ -1,5 +1,5 @@
 import type { Files } from '@/platform/files/types';
-import type { Images } from '@/platform/images/types';
+import type { Images, JpegOptions } from '@/platform/images/types';
 
 import { concatenateBytes } from './files';
 
@@ -8,12 +8,27 @@ export interface FakeImages extends Images {
   paddingFactor: number;
 }
 
-export function createFakeImages({ files }: { files: Files }): FakeImages {
+const EXIF_MARKER = 0xe1;
+
+/** Decodes only JPEG, and drops a leading Exif segment as a native encoder does. */
+function copyJpeg(bytes: Uint8Array): Uint8Array {
+  if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new Error('Could not load the image');
+  if (bytes[3] !== EXIF_MARKER) return bytes;
+  return concatenateBytes(bytes.subarray(0, 2), bytes.subarray(4 + bytes[4]! * 256 + bytes[5]!));
+}
+
+export function createFakeImages(
+  { files }: { files: Files },
+  encodeJpeg: (bytes: Uint8Array, options: JpegOptions) => Uint8Array | Promise<Uint8Array> = copyJpeg,
+): FakeImages {
   const images: FakeImages = {
     paddingFactor: 0,
-    async resizeJpeg(source, destination, { maxSidePixels, quality }) {
-      const padding = new Uint8Array(Math.round(maxSidePixels ** 2 * quality * images.paddingFactor));
-      await files.write(destination, concatenateBytes(await files.readBytes(source), padding));
+    async resizeJpeg(source, destination, options) {
+      const padding = new Uint8Array(Math.round(options.maxSidePixels ** 2 * options.quality * images.paddingFactor));
+      await files.write(
+        destination,
+        concatenateBytes(await encodeJpeg(await files.readBytes(source), options), padding),
+      );
     },
     deleteTemporaryFiles: () => Promise.resolve(),
   };

@@ -13,6 +13,9 @@ export interface FakePrinter extends Printer {
   getLastHtml(): string | undefined;
 }
 
+/** Android encodes the HTML as base64 for a data URL, and Chromium drops a URL that is longer than this. */
+const MAX_DATA_URL_LENGTH = 20 * 1024 * 1024;
+
 /** Builds a real PDF with one page for each base64 image, the only kind that iOS loads. */
 export function createFakePrinter({ files }: { files: Files }): FakePrinter {
   const faults: PrintFault[] = [];
@@ -24,7 +27,7 @@ export function createFakePrinter({ files }: { files: Files }): FakePrinter {
     async printPdf({ html, pageSize: { width, height }, destination }) {
       lastHtml = html;
       const fault = faults.shift();
-      if (fault === 'hang') return new Promise(() => undefined);
+      if (fault === 'hang' || (html.length * 4) / 3 > MAX_DATA_URL_LENGTH) return new Promise(() => undefined);
       if (fault === 'failure') throw new Error('An error occurred while writing the PDF data');
 
       const pdf = await PDFDocument.create();

@@ -44,7 +44,7 @@ function drawTextPage(context: Context, lines: string[]): void {
   }
 }
 
-async function renderPage({ lines, isLandscape }: FakePage): Promise<Uint8Array> {
+export async function renderPage({ lines, isLandscape }: FakePage): Promise<Uint8Array> {
   const canvas = isLandscape ? new OffscreenCanvas(LONG_SIDE, SHORT_SIDE) : new OffscreenCanvas(SHORT_SIDE, LONG_SIDE);
   (isLandscape ? drawCard : drawTextPage)(canvas.getContext('2d')!, lines);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });

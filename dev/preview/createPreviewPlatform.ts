@@ -12,7 +12,7 @@ import { createFakeClock } from '../fakes/clock';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeDeviceLock } from '../fakes/deviceLock';
 import { createFakeHaptics } from '../fakes/haptics';
-import { createFakeImages } from '../fakes/images';
+import { createFakeIncomingShare } from '../fakes/incomingShare';
 import { createFakeLinks } from '../fakes/links';
 import { createFakeNotifications } from '../fakes/notifications';
 import { createFakePrinter } from '../fakes/printer';
@@ -24,9 +24,11 @@ import { createPreviewCamera } from './camera';
 import { createPreviewDatePicker } from './datePicker';
 import { createPreviewFilePicker } from './filePicker';
 import { createPreviewFiles } from './files';
+import { createPreviewImages } from './images';
 import { createPreviewLocale } from './locale';
 import { createPreviewNetwork } from './network';
 import { createPreviewPdfView } from './pdfView';
+import { createPreviewPhotoLibrary } from './photoLibrary';
 import { createPreviewSecureStore } from './secureStore';
 import { createPreviewShare } from './share';
 
@@ -53,7 +55,8 @@ export function createPreviewPlatform(apiUrl: string) {
     files,
     haptics: createFakeHaptics(),
     ids: createIdsAdapter(),
-    images: createFakeImages({ files }),
+    images: createPreviewImages({ files }),
+    incomingShare: createFakeIncomingShare({ files }),
     keyValueStore,
     links: createFakeLinks(),
     locale: createPreviewLocale(),
@@ -61,6 +64,7 @@ export function createPreviewPlatform(apiUrl: string) {
     network,
     notifications: createFakeNotifications(clock),
     pdfView: createPreviewPdfView(),
+    photoLibrary: createPreviewPhotoLibrary({ files }),
     printer: createFakePrinter({ files }),
     push: createFakePush(),
     quickActions: createFakeQuickActions(),

@@ -2,7 +2,7 @@ import type { Files } from '@/platform/files/types';
 
 import { createFakeFilePicker, type ChosenFile, type FakeFilePicker } from '../fakes/filePicker';
 
-async function chooseFiles(mimeTypes: string[], allowsMultiple: boolean): Promise<ChosenFile[]> {
+export async function chooseFiles(mimeTypes: string[], allowsMultiple: boolean): Promise<ChosenFile[]> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = mimeTypes.join(',');

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { IncomingShareHost } from '@/components/attachments/IncomingShareHost';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { useItemQuerySync } from '@/hooks/items/useItems';
 
@@ -32,6 +33,10 @@ export function SignedInStack(): ReactElement {
           name="Scanner"
           getComponent={() => require('@/screens/scanner/ScannerScreen').ScannerScreen}
           options={FORM_OPTIONS}
+        />
+        <Stack.Screen
+          name="StagedPdfViewer"
+          getComponent={() => require('@/screens/attachments/StagedPdfViewerScreen').StagedPdfViewerScreen}
         />
         <Stack.Screen
           name="PdfViewer"
@@ -98,6 +103,7 @@ export function SignedInStack(): ReactElement {
         <Stack.Screen name="About" getComponent={() => require('@/screens/settings/AboutScreen').AboutScreen} />
       </Stack.Navigator>
       <ReminderHost />
+      <IncomingShareHost />
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 import type { TextEncoding } from '@/domain/import/files/textEncodings';
 import type { ItemFields, ItemKind } from '@/domain/item';
 import type { ItemFilter } from '@/domain/itemFilter';
-import type { ScanResult } from '@/domain/scanning/types';
+import type { ScanResult, StagedPdf } from '@/domain/scanning/types';
 import type { SubjectKind } from '@/domain/subjects';
 import type { ItemSuggestion } from '@/domain/suggestions';
 import type { PickedFile } from '@/platform/filePicker/types';
@@ -29,8 +29,9 @@ export type StackParamList = {
   ItemDetail: { itemId: string };
   /** Without `itemId` it creates an item. */
   ItemEditor: { itemId?: string; kind?: ItemKind; initialFields?: Partial<ItemFields>; scan?: ScanResult } | undefined;
-  /** Without `itemId` it hands its PDF to a new editor, or with `returnsToEditor` to the one that opened it. */
-  Scanner: { itemId?: string; returnsToEditor?: boolean } | undefined;
+  /** Without `itemId` it hands its PDF to a new editor, or to the one that passed its `editorFields`. */
+  Scanner: { itemId?: string; editorFields?: Partial<ItemFields>; sharedFiles?: PickedFile[] } | undefined;
+  StagedPdfViewer: { pdf: StagedPdf };
   PdfViewer: { itemId: string; attachmentKey: string };
   Insights: { currency: string };
   TripCheck: undefined;

@@ -12,6 +12,7 @@ import { createFilesAdapter } from './files/adapter';
 import { createHapticsAdapter } from './haptics/adapter';
 import { createIdsAdapter } from './ids/adapter';
 import { createImagesAdapter } from './images/adapter';
+import { createIncomingShareAdapter } from './incomingShare/adapter';
 import { createKeyValueStoreAdapter } from './keyValueStore/adapter';
 import { createLinksAdapter } from './links/adapter';
 import { createLocaleAdapter } from './locale/adapter';
@@ -19,6 +20,7 @@ import { createLoggerAdapter } from './logger/adapter';
 import { createNetworkAdapter } from './network/adapter';
 import { createNotificationsAdapter } from './notifications/adapter';
 import { createPdfViewAdapter } from './pdfView/adapter';
+import { createPhotoLibraryAdapter } from './photoLibrary/adapter';
 import { createPrinterAdapter } from './printer/adapter';
 import { createPushAdapter } from './push/adapter';
 import { createQuickActionsAdapter } from './quickActions/adapter';
@@ -49,6 +51,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     haptics: createHapticsAdapter(),
     ids: createIdsAdapter(),
     images: createImagesAdapter(),
+    incomingShare: createIncomingShareAdapter(),
     keyValueStore,
     links: createLinksAdapter(),
     locale: createLocaleAdapter(),
@@ -56,6 +59,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     network: createNetworkAdapter(),
     notifications,
     pdfView: createPdfViewAdapter(),
+    photoLibrary: createPhotoLibraryAdapter(),
     printer: createPrinterAdapter(),
     push: createPushAdapter(notifications),
     quickActions: createQuickActionsAdapter(),

@@ -7,6 +7,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { Attachment } from '@/services/attachments/types';
 
 import { RenameAttachmentSheet } from './RenameAttachmentSheet';
+import { useAttachmentSharing } from './useAttachmentSharing';
 
 interface AttachmentMenu {
   openMenu(attachment: Attachment): void;
@@ -20,6 +21,7 @@ export function useAttachmentMenu(onDeleting?: () => void): AttachmentMenu {
   const sheets = useSheets();
   const showSnackbar = useSnackbar();
   const actions = useAttachmentActions();
+  const shareAttachment = useAttachmentSharing();
   const getErrorMessage = useAttachmentErrorMessage();
 
   const showError = ({ error }: { error: Error }): void => showSnackbar({ message: getErrorMessage(error) });
@@ -52,7 +54,7 @@ export function useAttachmentMenu(onDeleting?: () => void): AttachmentMenu {
       ],
     });
     if (action === 'retry') await actions.retryUpload(attachment);
-    if (action === 'share') await actions.shareAttachment(attachment);
+    if (action === 'share') await shareAttachment(attachment);
     if (action === 'rename')
       await sheets.openSheet((close) => <RenameAttachmentSheet attachment={attachment} close={close} />);
     if (action === 'delete') await confirmDeletion(attachment);
@@ -60,6 +62,6 @@ export function useAttachmentMenu(onDeleting?: () => void): AttachmentMenu {
 
   return {
     openMenu: useAction(openMenu, showError).run,
-    shareAttachment: useAction((attachment: Attachment) => actions.shareAttachment(attachment), showError).run,
+    shareAttachment: useAction((attachment: Attachment) => shareAttachment(attachment), showError).run,
   };
 }

@@ -7,8 +7,11 @@ export type PdfProblem =
 
 /** A PDF that cannot be attached, for a reason that the user can act on. */
 export class PdfError extends Error {
-  constructor(readonly problem: PdfProblem) {
-    super(`PDF refused: ${JSON.stringify(problem)}`);
+  constructor(
+    readonly problem: PdfProblem,
+    options?: ErrorOptions,
+  ) {
+    super(`PDF refused: ${JSON.stringify(problem)}`, options);
     this.name = 'PdfError';
   }
 }

@@ -1,4 +1,8 @@
-import type { ItemFields } from '@/domain/item';
+import type { Category, Cycle, IsoDate, ItemFields } from '@/domain/item';
+import type { ItemPatch } from '@/domain/itemPatch';
+import type { Money } from '@/domain/money';
+
+import type { NoticePeriod } from './reading/types';
 
 /** A checked PDF in the temporary directory that belongs to no item yet. Serializable, for route parameters. */
 export interface StagedPdf {
@@ -16,8 +20,34 @@ export interface ScanResult {
   fields: Partial<ItemFields>;
 }
 
-export const RECOGNIZED_FIELD_NAMES = ['nextDate', 'documentNumber', 'holderName'] as const;
-export type RecognizedFieldName = (typeof RECOGNIZED_FIELD_NAMES)[number];
+export type ProposalName =
+  | 'category'
+  | 'provider'
+  | 'expiryDate'
+  | 'termEndDate'
+  | 'dueDate'
+  | 'amount'
+  | 'priceChange'
+  | 'payment'
+  | 'documentNumber'
+  | 'holderName'
+  | 'contractNumber'
+  | 'noticePeriod';
 
-/** Values that text recognition proposes. */
-export type RecognizedFields = Partial<Record<RecognizedFieldName, string>>;
+export type ProposalValue =
+  | { type: 'text'; text: string }
+  | { type: 'date'; date: IsoDate }
+  | { type: 'category'; category: Category }
+  | { type: 'money'; money: Money; cycle?: Cycle }
+  | ({ type: 'noticePeriod' } & NoticePeriod);
+
+/** A value read from a paper. Proposals with the same name are alternatives, of which the user chooses one. */
+export interface Proposal {
+  name: ProposalName;
+  value: ProposalValue;
+  /** The item's present value; null when it has none. */
+  replacedValue: ProposalValue | null;
+  /** The charge that a payment settles, or the day from which a price applies. */
+  date?: IsoDate;
+  patch: ItemPatch;
+}

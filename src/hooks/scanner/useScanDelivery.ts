@@ -1,19 +1,20 @@
 import { useEffect, useRef } from 'react';
 
 import { useUserServices } from '@/context/ServicesContext';
-import type { ScanResult, StagedPdf } from '@/domain/scanning/types';
+import { buildEditPatch } from '@/domain/itemChanges';
+import type { ItemPatch } from '@/domain/itemPatch';
+import type { StagedPdf } from '@/domain/scanning/types';
+import { useToday } from '@/hooks/useToday';
 
 /** `attached`: the PDF is on the item. `staged`: it still needs an item. `abandoned`: the Scanner closed first. */
 export type DeliveryOutcome = 'attached' | 'staged' | 'abandoned';
 
-interface ScanDelivery {
-  pickPdf(): Promise<StagedPdf | null>;
-  deliverScan(result: ScanResult): Promise<DeliveryOutcome>;
-}
+type DeliverScan = (pdf: StagedPdf, itemId: string | undefined, patch: ItemPatch) => Promise<DeliveryOutcome>;
 
-/** Attaches a finished PDF to the item and applies its confirmed values. */
-export function useScanDelivery(itemId: string | undefined): ScanDelivery {
+/** Returns a function that attaches a finished PDF to an item and applies the accepted values. */
+export function useScanDelivery(): DeliverScan {
   const { items, attachments, scans } = useUserServices();
+  const today = useToday();
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -23,20 +24,18 @@ export function useScanDelivery(itemId: string | undefined): ScanDelivery {
     };
   }, []);
 
-  async function deliverScan({ pdf, fields }: ScanResult): Promise<DeliveryOutcome> {
-    // If a sync took the item away during the scan, the PDF becomes a new document instead of being lost.
+  return async (pdf, itemId, patch) => {
+    // If a sync took the item away during the scan, the PDF starts a new item instead of being lost.
     const item = itemId ? await items.getItem(itemId) : null;
     if (isMounted.current && (!item || item.deleted)) return 'staged';
     try {
       if (!isMounted.current || !item) return 'abandoned';
       // The update goes first because repeating it after a failure changes nothing.
-      await items.updateItem(item.id, fields);
+      await items.updateItem(item.id, (currentItem) => buildEditPatch(currentItem, patch, today));
       await attachments.addAttachment(item.id, pdf);
       return 'attached';
     } finally {
       await scans.discardPdf(pdf);
     }
-  }
-
-  return { pickPdf: scans.pickPdf, deliverScan };
+  };
 }

@@ -2,16 +2,19 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppServices, useUserServices } from '@/context/ServicesContext';
-import type { CaptureOutcome, ScanDraft, ScanPage } from '@/services/scans/scanDraft';
+import { useSettings } from '@/hooks/useSettings';
+import { useToday } from '@/hooks/useToday';
+import { getDateOrder } from '@/i18n/getDateOrder';
+import { useLocalizer } from '@/i18n/useLocalizer';
+import type { CaptureOutcome, ScanDraft, ScanDraftContent } from '@/services/scans/scanDraft';
 
-export interface ScanDraftState {
+export interface ScanDraftState extends ScanDraftContent {
   draft: ScanDraft;
-  pages: ScanPage[];
-  /** The result of the last pass; null before the first, and once it no longer applies. */
+  /** The result of the last addition of pages; null before the first, and once it no longer applies. */
   captureOutcome: CaptureOutcome | null;
+  setCaptureOutcome(outcome: CaptureOutcome | null): void;
   isCapturing: boolean;
   capturePages(): Promise<void>;
-  clearCaptureOutcome(): void;
   openSystemSettings(): void;
 }
 
@@ -19,8 +22,11 @@ export interface ScanDraftState {
 export function useScanDraft(): ScanDraftState {
   const { camera, appState, systemSettings } = useAppServices().platform;
   const { scans } = useUserServices();
-  const [draft] = useState(scans.createDraft);
-  const pages = useStore(draft.store, (state) => state.pages);
+  const today = useToday();
+  const localizer = useLocalizer();
+  const { defaultCurrency } = useSettings();
+  const [draft] = useState(() => scans.createDraft({ today, defaultCurrency, dateOrder: getDateOrder(localizer) }));
+  const content = useStore(draft.store);
   const [captureOutcome, setCaptureOutcome] = useState<CaptureOutcome | null>(null);
   const [isCapturing, setIsCapturing] = useState(false);
 
@@ -38,16 +44,16 @@ export function useScanDraft(): ScanDraftState {
   useEffect(() => appState.addListener((status) => status === 'active' && setIsCapturing(false)), [appState]);
 
   return {
+    ...content,
     draft,
-    pages,
     captureOutcome,
+    setCaptureOutcome,
     isCapturing,
     async capturePages() {
       setIsCapturing(true);
       setCaptureOutcome(await draft.capturePages());
       setIsCapturing(false);
     },
-    clearCaptureOutcome: () => setCaptureOutcome(null),
     openSystemSettings: () => void systemSettings.open(),
   };
 }

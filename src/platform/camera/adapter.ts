@@ -2,8 +2,7 @@ import { Paths } from 'expo-file-system';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import DocumentScanner from 'react-native-document-scanner-plugin';
 
-import { moveNativeFile } from '@/platform/files/nativePaths';
-import type { FilePath } from '@/platform/files/types';
+import { moveNativeFiles } from '@/platform/files/nativePaths';
 
 import type { Camera } from './types';
 
@@ -21,13 +20,7 @@ export function createCameraAdapter(): Camera {
         maxNumDocuments: maxPageCount,
         croppedImageQuality: CAPTURE_QUALITY_PERCENT,
       });
-      const paths: FilePath[] = [];
-      for (const uri of scannedImages) {
-        const path = createPath();
-        await moveNativeFile(uri, path);
-        paths.push(path);
-      }
-      return paths;
+      return moveNativeFiles(scannedImages, createPath);
     },
     async deleteTemporaryFiles() {
       for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) {

@@ -23,6 +23,16 @@ export async function moveNativeFile(sourceUri: string, destination: FilePath): 
   await new File(sourceUri).move(prepareNativeFile(destination), { overwrite: true });
 }
 
+export async function moveNativeFiles(sourceUris: string[], createPath: () => FilePath): Promise<FilePath[]> {
+  const paths: FilePath[] = [];
+  for (const sourceUri of sourceUris) {
+    const path = createPath();
+    await moveNativeFile(sourceUri, path);
+    paths.push(path);
+  }
+  return paths;
+}
+
 export async function deleteNativePath(path: FilePath): Promise<void> {
   const uri = getNativeUri(path);
   const { exists, isDirectory } = Paths.info(uri);

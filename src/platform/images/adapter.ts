@@ -30,6 +30,9 @@ export function createImagesAdapter(): Images {
         original.release();
       }
     },
-    deleteTemporaryFiles: () => deleteNativePath('cache/ImageManipulator'),
+    async deleteTemporaryFiles() {
+      await deleteNativePath('cache/ImageManipulator');
+      await deleteNativePath('cache/ImagePicker');
+    },
   };
 }

@@ -8,8 +8,8 @@ export interface JpegOptions {
 }
 
 export interface Images {
-  /** Writes a downscaled JPEG copy of `source`. */
+  /** Writes a downscaled JPEG copy of a JPEG, PNG or HEIC image, upright and without its metadata. */
   resizeJpeg(source: FilePath, destination: FilePath, options: JpegOptions): Promise<void>;
-  /** Deletes results that an interrupted `resizeJpeg` did not move. */
+  /** Deletes the images that an interrupted `resizeJpeg` or `PhotoLibrary.pickPhotos` did not move. */
   deleteTemporaryFiles(): Promise<void>;
 }

@@ -1,12 +1,29 @@
 import type { ReactElement } from 'react';
 import PdfRendererView from 'react-native-pdf-renderer';
 
-import type { PdfView, PdfViewProps } from './types';
+import type { PdfThumbnailProps, PdfView, PdfViewProps } from './types';
+
+/** On Android the longest side of a page's bitmap, of which an item shows up to 20. */
+const THUMBNAIL_RESOLUTION = 400;
 
 function NativePdfView({ uri, backgroundColor, onPageChange, onError }: PdfViewProps): ReactElement {
   return <PdfRendererView source={uri} style={{ backgroundColor }} onPageChange={onPageChange} onError={onError} />;
 }
 
+function NativePdfThumbnail({ uri, onError }: PdfThumbnailProps): ReactElement {
+  return (
+    <PdfRendererView
+      source={uri}
+      singlePage
+      maxZoom={1}
+      maxPageResolution={THUMBNAIL_RESOLUTION}
+      distanceBetweenPages={0}
+      style={{ backgroundColor: 'transparent' }}
+      onError={onError}
+    />
+  );
+}
+
 export function createPdfViewAdapter(): PdfView {
-  return { Component: NativePdfView };
+  return { Component: NativePdfView, Thumbnail: NativePdfThumbnail };
 }

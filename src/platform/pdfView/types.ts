@@ -8,7 +8,11 @@ export interface PdfViewProps {
   onError: () => void;
 }
 
+export type PdfThumbnailProps = Pick<PdfViewProps, 'uri' | 'onError'>;
+
 export interface PdfView {
+  /** Fills its parent with the first page. */
+  Thumbnail: ComponentType<PdfThumbnailProps>;
   /** Fills its parent with the scrollable, zoomable pages. */
   Component: ComponentType<PdfViewProps>;
 }

@@ -1,3 +1,4 @@
+import { extractText } from 'expo-pdf-text-extract';
 import { extractTextFromImage } from 'expo-text-extractor';
 
 import { getNativeUri } from '@/platform/files/nativePaths';
@@ -11,5 +12,6 @@ export function createTextRecognizerAdapter(): TextRecognizer {
       const texts = await extractTextFromImage(getNativeUri(imagePath));
       return texts.flatMap((text) => text.split('\n'));
     },
+    extractPdfLines: async (pdfPath) => (await extractText(getNativeUri(pdfPath))).split(/\r?\n/),
   };
 }

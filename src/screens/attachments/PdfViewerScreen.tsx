@@ -1,29 +1,25 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAttachmentMenu } from '@/components/attachments/useAttachmentMenu';
 import { Button, Column, EmptyState, IconButton, Screen, Text } from '@/components/design-system';
 import { useAttachmentErrorMessage } from '@/hooks/attachments/useAttachmentErrorMessage';
 import { useAttachments } from '@/hooks/attachments/useAttachments';
-import { usePdfDocument } from '@/hooks/attachments/usePdfDocument';
-import { describePdf } from '@/i18n/describePdf';
+import { useAttachmentUri } from '@/hooks/attachments/useAttachmentUri';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
-import { createStyles, spacing, useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
+
+import { PdfPages } from './PdfPages';
 
 export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>): ReactElement {
   const { itemId, attachmentKey } = route.params;
-  const localizer = useLocalizer();
-  const { t } = localizer;
-  const styles = useStyles();
+  const { t } = useLocalizer();
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const getErrorMessage = useAttachmentErrorMessage();
   const { data: attachments } = useAttachments(itemId);
-  const { uriQuery, pdfView } = usePdfDocument(itemId, attachmentKey);
+  const uriQuery = useAttachmentUri({ itemId, key: attachmentKey });
   const { openMenu, shareAttachment } = useAttachmentMenu(navigation.goBack);
-  const [position, setPosition] = useState<{ number: number; total: number } | null>(null);
   const [isUnreadable, setIsUnreadable] = useState(false);
   const attachment = attachments?.find(({ key }) => key === attachmentKey);
 
@@ -78,19 +74,11 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
       );
     }
     return (
-      <>
-        <View style={styles.document}>
-          <pdfView.Component
-            uri={uriQuery.data}
-            backgroundColor={colors.inset}
-            onPageChange={(pageIndex, total) => setPosition({ number: pageIndex + 1, total })}
-            onError={() => setIsUnreadable(true)}
-          />
-        </View>
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-          <Text variant="smallMedium" color="muted">
-            {position ? t('scanner.page.title', position) : describePdf(localizer, attachment)}
-          </Text>
+      <PdfPages
+        uri={uriQuery.data}
+        pdf={attachment}
+        onError={() => setIsUnreadable(true)}
+        action={
           <Button
             compact
             variant="secondary"
@@ -98,8 +86,8 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
             label={t('common.share')}
             onPress={() => shareAttachment(attachment)}
           />
-        </View>
-      </>
+        }
+      />
     );
   }
 
@@ -114,20 +102,7 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
         )
       }
     >
-      {problem ? <View style={styles.problem}>{problem}</View> : renderDocument()}
+      {problem ? <View style={{ paddingTop: spacing.xxxl }}>{problem}</View> : renderDocument()}
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  problem: { paddingTop: spacing.xxxl },
-  document: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.divider },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.md,
-  },
-}));

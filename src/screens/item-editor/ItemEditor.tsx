@@ -82,6 +82,10 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
     navigation.replace('ItemEditor', { initialFields: getFieldsForNextItem(savedItem, categoryName) });
   }
 
+  function openScanner(): void {
+    navigation.navigate('Scanner', { editorFields: toItemFields(form.values, form.locale) });
+  }
+
   function submitForm(isSeries: boolean): void {
     if (form.isSubmitting) return;
     addsAnother.current = isSeries;
@@ -114,7 +118,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
         tint="coral"
         title={t(isDocument ? 'items.editor.scanTitle' : 'items.editor.scanBillTitle')}
         subtitle={t(isDocument ? 'items.editor.scanMessage' : 'items.editor.scanBillMessage')}
-        onPress={() => navigation.navigate('Scanner', { returnsToEditor: true })}
+        onPress={openScanner}
       />
     </ListCard>
   );
@@ -134,7 +138,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
       }
     >
       <KindField {...form} />
-      {scan && <StagedPdfCard pdf={scan.pdf} />}
+      {scan && <StagedPdfCard pdf={scan.pdf} onRedo={openScanner} />}
       {isDocument && scanCard}
       {!isDocument && <PriceFields {...form} />}
       {item && isPriceReplaced(form) && <PriceChangeFields {...form} />}

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { Column, Text, useSheets, useSnackbar } from '@/components/design-system';
+import { Column, Text, useSheets } from '@/components/design-system';
 import { MAX_PDF_PAGE_COUNT } from '@/domain/limits';
 import type { ScanDraftState } from '@/hooks/scanner/useScanDraft';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -10,27 +10,15 @@ import { PageSheet } from './PageSheet';
 
 interface PageReviewProps {
   scan: ScanDraftState;
-  /** True while the PDF is being built from these pages. */
-  isLocked: boolean;
   onAdd: () => void;
-  children: ReactNode;
+  onDelete: (index: number) => void;
 }
 
-/** The counter and the thumbnails, with `children` below them. */
-export function PageReview({ scan, isLocked, onAdd, children }: PageReviewProps): ReactElement {
-  const { draft, pages, isCapturing, clearCaptureOutcome } = scan;
+/** The counter and the thumbnails. */
+export function PageReview({ scan, onAdd, onDelete }: PageReviewProps): ReactElement {
+  const { draft, pages, isCapturing } = scan;
   const { t } = useLocalizer();
-  const showSnackbar = useSnackbar();
   const { openSheet } = useSheets();
-
-  function deletePage(index: number): void {
-    const undoDeletion = draft.deletePage(index);
-    clearCaptureOutcome();
-    showSnackbar({
-      message: t('scanner.page.deleted', { number: index + 1 }),
-      action: { label: t('common.undo'), onPress: undoDeletion },
-    });
-  }
 
   async function openPage(index: number): Promise<void> {
     const page = pages[index];
@@ -38,11 +26,11 @@ export function PageReview({ scan, isLocked, onAdd, children }: PageReviewProps)
     const result = await openSheet<{ deletedIndex: number }>((close) => (
       <PageSheet page={page} initialIndex={index} pageCount={pages.length} onMove={draft.movePage} close={close} />
     ));
-    if (result) deletePage(result.deletedIndex);
+    if (result) onDelete(result.deletedIndex);
   }
 
   return (
-    <Column gap="lg" style={{ pointerEvents: isLocked ? 'none' : 'auto' }}>
+    <Column gap="lg">
       <Column>
         <Text role="heading" aria-live="polite" variant="heading">
           {t('scanner.pageCounter', { count: pages.length, max: MAX_PDF_PAGE_COUNT })}
@@ -56,10 +44,9 @@ export function PageReview({ scan, isLocked, onAdd, children }: PageReviewProps)
         isCapturing={isCapturing}
         onAdd={onAdd}
         onOpen={openPage}
-        onDelete={deletePage}
+        onDelete={onDelete}
         onMove={draft.movePage}
       />
-      {children}
     </Column>
   );
 }

@@ -10,22 +10,30 @@ import { spacing } from '@/theme';
 /** At large text sizes the message scrolls instead of pushing the buttons off the screen. */
 const MAX_WINDOW_HEIGHT_SHARE = 0.3;
 
-interface ScannerBannerProps {
-  scan: ScanDraftState;
-  savingError: string | null;
-  onDismissSavingError: () => void;
+export interface PageDeletion {
+  pageNumber: number;
+  undoDeletion: () => void;
 }
 
-/** The Scanner's latest problem. It stands in the footer, where it is seen however far the pages are scrolled. */
-export function ScannerBanner({ scan, savingError, onDismissSavingError }: ScannerBannerProps): ReactElement | null {
+interface ScannerBannerProps {
+  scan: ScanDraftState;
+  errorMessage: string | null;
+  deletion: PageDeletion | null;
+  onDismiss: () => void;
+}
+
+/** The Scanner's latest message. It stands in the footer, where it is seen however far the pages are scrolled. */
+export function ScannerBanner({ scan, errorMessage, deletion, onDismiss }: ScannerBannerProps): ReactElement | null {
   const { t } = useLocalizer();
   const { height } = useWindowDimensions();
 
   function getBannerProps(): ComponentProps<typeof Banner> | null {
-    if (savingError)
-      return { icon: 'alert-circle-outline', tint: 'red', message: savingError, onDismiss: onDismissSavingError };
+    if (errorMessage) return { icon: 'alert-circle-outline', tint: 'red', message: errorMessage };
     if (scan.captureOutcome === 'failed') {
       return { icon: 'camera-off-outline', tint: 'red', message: t('scanner.errors.cameraFailed') };
+    }
+    if (scan.captureOutcome === 'unreadableImage') {
+      return { icon: 'image-off-outline', tint: 'amber', message: t('scanner.errors.unreadableImage') };
     }
     if (scan.captureOutcome === 'limitExceeded') {
       return {
@@ -39,14 +47,24 @@ export function ScannerBanner({ scan, savingError, onDismissSavingError }: Scann
       const actions = [{ label: t('common.openSettings'), onPress: scan.openSystemSettings }];
       return { icon: 'camera-off-outline', tint: 'amber', message: t('scanner.denied.title'), actions };
     }
-    return null;
+    if (!deletion) return null;
+    const undoDeletion = (): void => {
+      deletion.undoDeletion();
+      onDismiss();
+    };
+    return {
+      icon: 'trash-can-outline',
+      tint: 'neutral',
+      message: t('scanner.page.deleted', { number: deletion.pageNumber }),
+      actions: [{ label: t('common.undo'), onPress: undoDeletion }],
+    };
   }
 
   const bannerProps = getBannerProps();
   if (!bannerProps) return null;
   return (
     <ScrollView bounces={false} style={{ maxHeight: height * MAX_WINDOW_HEIGHT_SHARE, marginBottom: spacing.sm }}>
-      <Banner onDismiss={scan.clearCaptureOutcome} {...bannerProps} />
+      <Banner onDismiss={onDismiss} {...bannerProps} />
     </ScrollView>
   );
 }

@@ -1,86 +1,94 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { Button, EmptyState, Screen } from '@/components/design-system';
+import { StagedPdfRow } from '@/components/attachments/StagedPdfRow';
+import { Button, Column, EmptyState, IconButton, LoadingState, Screen } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
-import { listProposals, toItemChanges, type Proposal } from '@/domain/scanning/proposals';
-import type { RecognizedFields } from '@/domain/scanning/types';
 import { useAttachments } from '@/hooks/attachments/useAttachments';
-import { useItem } from '@/hooks/items/useItems';
+import { useProposals } from '@/hooks/scanner/useProposals';
 import { useScanDraft } from '@/hooks/scanner/useScanDraft';
+import { useScanTarget } from '@/hooks/scanner/useScanTarget';
 import { describePdfProblem } from '@/i18n/describePdf';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PageReview } from './PageReview';
-import { ProposalCard } from './ProposalCard';
+import { ProposalSection } from './ProposalSection';
 import { SavingProgress } from './SavingProgress';
-import { ScannerBanner } from './ScannerBanner';
+import { type PageDeletion, ScannerBanner } from './ScannerBanner';
 import { ScannerIntro } from './ScannerIntro';
+import { SourceButtons } from './SourceButtons';
+import { TargetSection } from './TargetSection';
 import { useScanSaving } from './useScanSaving';
+import { useScanSources } from './useScanSources';
 
 export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): ReactElement {
-  const itemId = route.params?.itemId;
+  const { itemId, editorFields, sharedFiles } = route.params ?? {};
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { data: item } = useItem(itemId ?? '');
-  const { data: attachments = [] } = useAttachments(itemId ?? '');
   const scan = useScanDraft();
-  const { pages, captureOutcome } = scan;
-  const hasPages = pages.length > 0;
-  const { allowExit } = useDiscardConfirmation(hasPages);
-  const { state, errorMessage, savePages, pickPdf, clearError } = useScanSaving(scan.draft, route.params, allowExit);
-  const [confirmedValues, setConfirmedValues] = useState<RecognizedFields>({});
+  const { draft, pages, pdf } = scan;
+  const hasContent = pages.length > 0 || pdf !== null;
+  const target = useScanTarget(scan, itemId, sharedFiles !== undefined);
+  const selection = useProposals(scan.reading, target.item, editorFields);
+  const { data: attachments = [] } = useAttachments(itemId ?? '');
+  const { allowExit } = useDiscardConfirmation(hasContent);
+  const saving = useScanSaving(draft, route.params, allowExit);
+  const sources = useScanSources(scan, sharedFiles, savePdfWithoutProposals);
+  const [deletion, setDeletion] = useState<PageDeletion | null>(null);
+  const targetItemId = target.item?.id ?? itemId;
+  const isBusy = saving.isSaving || sources.pendingSource !== undefined;
+  const isDenied = scan.captureOutcome === 'permissionDenied';
+  const title = t(sharedFiles ? 'scanner.target.screenTitle' : 'scanner.title');
 
-  const isDenied = captureOutcome === 'permissionDenied';
-  const isIdle = state.phase === 'idle' || state.phase === 'failed';
+  /** A picked PDF needs no review when there is nothing to decide. */
+  function savePdfWithoutProposals(): void {
+    if (sharedFiles || selection.listReadingProposals(draft.store.getState().reading).length > 0) return;
+    saving.saveScan({ itemId: targetItemId, acceptedProposals: [] });
+  }
 
-  const proposals = useMemo(
-    () =>
-      listProposals(
-        pages.map((page) => page.textLines),
-        item,
-      ),
-    [item, pages],
-  );
-  // Comparing values drops a confirmation once its page is deleted or another page proposes something else.
-  const confirmedProposals = proposals.filter(({ fieldName, value }) => confirmedValues[fieldName] === value);
-
-  function toggleProposal({ fieldName, value }: Proposal): void {
-    setConfirmedValues((values) => ({ ...values, [fieldName]: values[fieldName] === value ? undefined : value }));
+  function clearMessages(): void {
+    scan.setCaptureOutcome(null);
+    saving.clearError();
+    sources.clearError();
+    setDeletion(null);
   }
 
   function capturePages(): void {
-    clearError();
+    clearMessages();
     void scan.capturePages();
   }
 
+  function deletePage(index: number): void {
+    clearMessages();
+    setDeletion({ pageNumber: index + 1, undoDeletion: draft.deletePage(index) });
+  }
+
   function saveScan(): void {
-    scan.clearCaptureOutcome();
-    void savePages(toItemChanges(confirmedProposals));
+    clearMessages();
+    saving.saveScan({ itemId: targetItemId, acceptedProposals: selection.acceptedProposals });
   }
 
   function renderMainAction(): ReactElement {
-    if (state.phase === 'building')
-      return <SavingProgress preparedPageCount={state.preparedPageCount} pageCount={pages.length} />;
-    if (hasPages) {
-      return <Button label={t('scanner.savePdf')} disabled={!isIdle} onPress={saveScan} />;
-    }
+    if (saving.isSaving && !pdf)
+      return <SavingProgress preparedPageCount={saving.preparedPageCount} pageCount={pages.length} />;
+    if (hasContent)
+      return <Button label={t('scanner.savePdf')} loading={saving.isSaving} disabled={isBusy} onPress={saveScan} />;
     if (isDenied) return <Button label={t('common.openSettings')} onPress={scan.openSystemSettings} />;
     return (
       <Button
         icon="camera-outline"
         label={t('scanner.intro.openCamera')}
         loading={scan.isCapturing}
-        disabled={!isIdle}
+        disabled={isBusy}
         onPress={capturePages}
       />
     );
   }
 
-  if (!hasPages && isIdle && attachments.length >= MAX_ATTACHMENTS_PER_ITEM) {
+  if (!hasContent && !isBusy && attachments.length >= MAX_ATTACHMENTS_PER_ITEM) {
     return (
-      <Screen title={t('scanner.title')} backButton="close">
+      <Screen title={title} backButton="close">
         <EmptyState
           icon="file-multiple-outline"
           tint="amber"
@@ -92,38 +100,52 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
       </Screen>
     );
   }
+  if (!hasContent && sources.pendingSource === 'shared') {
+    return (
+      <Screen title={title} backButton="close">
+        <LoadingState rowCount={3} />
+      </Screen>
+    );
+  }
 
-  const pickButton = (
-    <Button
-      variant="text"
-      icon="file-pdf-box"
-      label={t('scanner.pickPdf')}
-      loading={state.phase === 'picking'}
-      disabled={state.phase === 'building'}
-      onPress={pickPdf}
+  const sourceButtons = <SourceButtons sources={sources} disabled={isBusy} onStart={clearMessages} />;
+  const removeButton = (
+    <IconButton
+      variant="plain"
+      icon="close"
+      color="muted"
+      label={t('scanner.attachments.remove')}
+      onPress={draft.removePdf}
     />
   );
   return (
     <Screen
-      title={t('scanner.title')}
+      title={title}
       backButton="close"
       footer={
         <>
-          <ScannerBanner scan={scan} savingError={errorMessage} onDismissSavingError={clearError} />
+          <ScannerBanner
+            scan={scan}
+            errorMessage={saving.errorMessage ?? sources.errorMessage}
+            deletion={deletion}
+            onDismiss={clearMessages}
+          />
           {renderMainAction()}
-          {!hasPages && pickButton}
+          {!hasContent && sourceButtons}
         </>
       }
     >
-      {hasPages && (
-        <PageReview scan={scan} isLocked={!isIdle} onAdd={capturePages}>
-          {proposals.length > 0 && (
-            <ProposalCard proposals={proposals} confirmedProposals={confirmedProposals} onToggle={toggleProposal} />
-          )}
-          {pickButton}
-        </PageReview>
+      {hasContent ? (
+        <Column gap="lg" style={{ pointerEvents: saving.isSaving ? 'none' : 'auto' }}>
+          {pdf && <StagedPdfRow pdf={pdf} accessory={removeButton} />}
+          {sharedFiles && <TargetSection target={target} />}
+          <ProposalSection scan={scan} selection={selection} />
+          {!pdf && <PageReview scan={scan} onAdd={capturePages} onDelete={deletePage} />}
+          {!pdf && sourceButtons}
+        </Column>
+      ) : (
+        <ScannerIntro isDenied={isDenied} />
       )}
-      {!hasPages && <ScannerIntro isDenied={isDenied} />}
     </Screen>
   );
 }

@@ -1,91 +1,111 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
+import { BEST_SCAN_QUALITY } from '@/domain/scanning/quality';
 
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { concatenateBytes } from '../../../dev/fakes/files';
+import { buildJpegHeader } from '../../../dev/fakes/pageImages';
 import { buildPdf } from '../../../dev/testing/buildPdf';
 import { createScanService } from './createScanService';
 
-/** The samples are three blank pages that qpdf wrote with the page tree in an encrypted object stream. */
-function readSample(fileName: string): Uint8Array {
-  return Uint8Array.from(readFileSync(path.join(__dirname, 'testing', fileName)));
-}
+const JPEG = buildJpegHeader({ lines: [] });
 
-function setUp(content?: string | Uint8Array) {
+function setUp() {
   const platform = createFakePlatform();
-  if (content !== undefined) platform.filePicker.queueFile({ name: 'Policy.pdf', content });
-  return { platform, scans: createScanService({ platform, appLock: { runWithoutLocking: (action) => action() } }) };
+  const scans = createScanService({ platform, appLock: { runWithoutLocking: (action) => action() } });
+  const draft = scans.createDraft({ today: '2027-01-11', dateOrder: 'dayFirst', defaultCurrency: 'EUR' });
+  return { platform, scans, draft };
 }
 
-test('stages a picked PDF under its own name', async () => {
-  const content = await buildPdf({ pageCount: 25 });
+describe('a picked PDF', () => {
+  test('is staged under its own name, with what its text says', async () => {
+    const { platform, draft } = setUp();
+    platform.filePicker.queueFile({ name: 'Bill.pdf', content: await buildPdf({ lines: ['Amount due €12.50'] }) });
 
-  const pdf = await setUp(content).scans.pickPdf();
+    await draft.pickPdf();
 
-  expect(pdf).toMatchObject({ name: 'Policy', pageCount: 25, sizeBytes: content.length });
+    expect(draft.store.getState()).toMatchObject({
+      pdf: { name: 'Bill', pageCount: 1 },
+      reading: { amount: { amountMinor: 1250, currency: 'EUR' } },
+    });
+  });
+
+  test('is staged although a password hides its text', async () => {
+    const { platform, draft } = setUp();
+    platform.filePicker.queueFile({ name: 'Bill.pdf', content: await buildPdf({ userPassword: 'secret' }) });
+
+    await draft.pickPdf();
+
+    expect(draft.store.getState().pdf?.textLines).toEqual([]);
+  });
+
+  test('leaves the pages when it is refused', async () => {
+    const { platform, draft } = setUp();
+    await draft.capturePages();
+    platform.filePicker.queueFile({ name: 'Bill.pdf', content: 'name,amount' });
+
+    await expect(draft.pickPdf()).rejects.toThrow('notPdf');
+
+    expect(draft.store.getState().pages).toHaveLength(1);
+  });
+
+  test('leaves no file once it and its draft are discarded', async () => {
+    const { platform, scans, draft } = setUp();
+    platform.filePicker.queueFile({ name: 'Bill.pdf', content: await buildPdf() });
+    await draft.pickPdf();
+
+    await scans.discardPdf(await draft.buildPdf({ name: '', quality: BEST_SCAN_QUALITY, onProgress: jest.fn() }));
+    await draft.discard();
+
+    expect(platform.files.listAllPaths()).toEqual([]);
+  });
 });
 
-test('returns null when the user cancels the picker', async () => {
-  expect(await setUp().scans.pickPdf()).toBeNull();
+describe('photos', () => {
+  test('are stored without their Exif segment, and the originals are deleted', async () => {
+    const { platform, draft } = setUp();
+    const exifSegment = Uint8Array.of(0xff, 0xe1, 0, 5, ...Buffer.from('GPS'));
+    platform.photoLibrary.queuePhotos([concatenateBytes(JPEG.subarray(0, 2), exifSegment, JPEG.subarray(2))]);
+
+    await draft.pickPhotos('library');
+
+    expect(await Promise.all(platform.files.listAllPaths().map(platform.files.readBytes))).toEqual([JPEG]);
+  });
+
+  test('from files join the scanned pages', async () => {
+    const { platform, draft } = setUp();
+    await draft.capturePages();
+    platform.filePicker.queueFile({ name: 'IMG_1.jpg', content: JPEG });
+
+    await draft.pickPhotos('files');
+
+    expect(draft.store.getState().pages).toHaveLength(2);
+  });
+
+  test('that cannot be decoded are reported, and the others are kept', async () => {
+    const { platform, draft } = setUp();
+    platform.photoLibrary.queuePhotos([Uint8Array.of(1, 2, 3), JPEG]);
+
+    expect([await draft.pickPhotos('library'), draft.store.getState().pages.length]).toEqual(['unreadableImage', 1]);
+  });
+
+  test('stop at 25 pages', async () => {
+    const { platform, draft } = setUp();
+    platform.photoLibrary.queuePhotos(Array.from({ length: 26 }, () => JPEG));
+
+    expect([await draft.pickPhotos('library'), draft.store.getState().pages.length]).toEqual(['limitExceeded', 25]);
+  });
 });
 
-test.each(['name,amount', ''])('refuses the content "%s" as not a PDF', async (content) => {
-  await expect(setUp(content).scans.pickPdf()).rejects.toMatchObject({ problem: { code: 'notPdf' } });
-});
+test('sorts shared files by their content into papers and data files', async () => {
+  const { platform, scans } = setUp();
+  platform.incomingShare.shareFiles([
+    { name: 'front', content: JPEG },
+    { name: 'bill.bin', content: await buildPdf() },
+    { name: 'statement.pdf', content: 'Date,Amount' },
+    { name: 'back', content: Buffer.from('\0\0\0\x18ftypheic') },
+  ]);
 
-test('refuses a PDF that was cut off', async () => {
-  const content = (await buildPdf({ pageCount: 3 })).slice(0, -200);
-
-  await expect(setUp(content).scans.pickPdf()).rejects.toMatchObject({ problem: { code: 'damaged' } });
-});
-
-test('refuses a PDF without a page tree', async () => {
-  await expect(setUp('%PDF-1.7\nnoise\n%%EOF').scans.pickPdf()).rejects.toMatchObject({ problem: { code: 'damaged' } });
-});
-
-test('refuses 26 pages and reports the count', async () => {
-  const { scans } = setUp(await buildPdf({ pageCount: 26 }));
-
-  await expect(scans.pickPdf()).rejects.toMatchObject({ problem: { code: 'tooManyPages', pageCount: 26 } });
-});
-
-test('refuses one byte more than 20 MB and reports the size', async () => {
-  const pdf = await buildPdf();
-  const { scans } = setUp(concatenateBytes(pdf, new Uint8Array(20_971_521 - pdf.length)));
-
-  await expect(scans.pickPdf()).rejects.toMatchObject({ problem: { code: 'tooLarge', sizeBytes: 20_971_521 } });
-});
-
-test('counts the pages of a password-protected PDF', async () => {
-  const { scans } = setUp(await buildPdf({ pageCount: 3, userPassword: 'secret' }));
-
-  expect(await scans.pickPdf()).toMatchObject({ pageCount: 3 });
-});
-
-test('counts the pages of a restricted PDF that needs no password to open', async () => {
-  const { scans } = setUp(readSample('restricted.pdf'));
-
-  expect(await scans.pickPdf()).toMatchObject({ pageCount: 3 });
-});
-
-test('accepts a PDF whose password hides its page count', async () => {
-  const { scans } = setUp(readSample('passwordProtected.pdf'));
-
-  expect(await scans.pickPdf()).toMatchObject({ pageCount: null });
-});
-
-test('keeps no copy of a refused file', async () => {
-  const { platform, scans } = setUp('name,amount');
-
-  await expect(scans.pickPdf()).rejects.toThrow('notPdf');
-
-  expect(platform.files.listAllPaths()).toEqual([]);
-});
-
-test('deletes a staged PDF that is discarded', async () => {
-  const { platform, scans } = setUp(await buildPdf());
-
-  await scans.discardPdf((await scans.pickPdf())!);
-
-  expect(platform.files.listAllPaths()).toEqual([]);
+  expect(await scans.receiveSharedFiles()).toMatchObject({
+    papers: [[{ name: 'bill.bin' }], [{ name: 'front' }, { name: 'back' }]],
+    dataFiles: [{ name: 'statement.pdf' }],
+  });
 });

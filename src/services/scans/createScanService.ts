@@ -1,40 +1,45 @@
-import { toAttachmentName } from '@/domain/scanning/attachmentName';
+import type { ReadingContext } from '@/domain/scanning/reading/types';
 import type { StagedPdf } from '@/domain/scanning/types';
-import { createFileExchange, FILE_TYPES, type FileExchangeDependencies } from '@/services/files/fileExchange';
+import type { PickedFile } from '@/platform/filePicker/types';
+import type { Platform } from '@/platform/types';
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
 
-import { inspectPdf } from './pdfInspection';
+import { detectFileFormat } from './fileFormat';
 import { createScanDraft, type ScanDraft, type ScanDraftDependencies } from './scanDraft';
 
-/** Produces staged PDFs, from the camera or from an existing file. */
+export interface SharedFiles {
+  /** One entry per paper: a PDF, or all images as its pages. */
+  papers: PickedFile[][];
+  /** Spreadsheets, statements and whatever else the import has to judge. */
+  dataFiles: PickedFile[];
+}
+
+/** Produces staged PDFs, from the camera, from photos or from an existing file. */
 export interface ScanService {
-  createDraft(): ScanDraft;
-  /** Resolves with null when the user cancels. Throws `PdfError` for a file that cannot be attached. */
-  pickPdf(): Promise<StagedPdf | null>;
+  createDraft(context: ReadingContext): ScanDraft;
+  /** Takes the files that another app has shared. The caller deletes them. */
+  receiveSharedFiles(): Promise<SharedFiles>;
   /** Does nothing once the PDF has been attached. */
   discardPdf(pdf: Pick<StagedPdf, 'path'>): Promise<void>;
 }
 
-export function createScanService(dependencies: ScanDraftDependencies & FileExchangeDependencies): ScanService {
-  const { platform } = dependencies;
-  const fileExchange = createFileExchange(dependencies);
+type Dependencies = ScanDraftDependencies & { platform: Pick<Platform, 'incomingShare'> };
 
-  async function pickPdf(): Promise<StagedPdf | null> {
-    const file = await fileExchange.pickFile([FILE_TYPES.pdf.mimeType]);
-    if (!file) return null;
-    try {
-      const measures = await inspectPdf(platform.files, file.path);
-      const path = createTemporaryPath(platform, '.pdf');
-      await platform.files.move(file.path, path);
-      return { path, name: toAttachmentName(file.name), ...measures };
-    } finally {
-      await platform.files.delete(file.path);
-    }
+export function createScanService(dependencies: Dependencies): ScanService {
+  const { platform } = dependencies;
+
+  async function receiveSharedFiles(): Promise<SharedFiles> {
+    const sharedFiles = await platform.incomingShare.takeFiles(() => createTemporaryPath(platform));
+    const formats = await Promise.all(sharedFiles.map(({ path }) => detectFileFormat(platform.files, path)));
+    const selectFiles = (format: (typeof formats)[number]): PickedFile[] =>
+      sharedFiles.filter((_file, index) => formats[index] === format);
+    const papers = [...selectFiles('pdf').map((file) => [file]), selectFiles('image')];
+    return { papers: papers.filter((paper) => paper.length > 0), dataFiles: selectFiles('other') };
   }
 
   return {
-    createDraft: () => createScanDraft(dependencies),
-    pickPdf,
+    createDraft: (context) => createScanDraft(dependencies, context),
+    receiveSharedFiles,
     discardPdf: (pdf) => platform.files.delete(pdf.path),
   };
 }

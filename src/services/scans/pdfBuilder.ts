@@ -3,13 +3,18 @@ import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import { A4_PAGE_SIZE, buildPrintHtml } from '@/domain/scanning/printHtml';
 import type { ScanQuality } from '@/domain/scanning/quality';
 import type { StagedPdf } from '@/domain/scanning/types';
-import type { FilePath, Files } from '@/platform/files/types';
+import type { FilePath } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
 
 import { checkPdfSize } from './pdfInspection';
+import { resolveStreamLengths } from './pdfStreams';
 
 export const PRINT_TIMEOUT_MS = 120_000;
+/** Android's WebView receives the HTML as a data URL, encoded twice, and drops one above 20 MiB: 11 MiB of JPEG. */
+const MAX_BATCH_SIZE_BYTES = 6 * 1024 * 1024;
+/** pdf-lib copies each stream byte by byte, so it yields to the UI after every few objects. */
+const SAVED_OBJECTS_PER_TICK = 5;
 
 type PdfBuilderPlatform = Pick<Platform, 'files' | 'images' | 'printer' | 'ids'>;
 
@@ -20,29 +25,28 @@ export interface BuildOptions {
   onProgress(preparedPageCount: number): void;
 }
 
-/** Works on one page at a time, because a decoded page takes tens of megabytes. */
-async function encodePages(
-  platform: PdfBuilderPlatform,
+/** Downscales one page at a time, because a decoded page takes tens of megabytes, and groups them for printing. */
+async function prepareBatches(
+  { files, images }: PdfBuilderPlatform,
   imagePaths: FilePath[],
+  directory: FilePath,
   { quality, onProgress }: BuildOptions,
-): Promise<string[]> {
-  const { files, images } = platform;
-  const resizedPath = createTemporaryPath(platform, '.jpg');
-  const base64Jpegs: string[] = [];
-  let totalSizeBytes = 0;
-  try {
-    for (const imagePath of imagePaths) {
-      await images.resizeJpeg(imagePath, resizedPath, quality);
-      // The PDF is at least as large as its images, so an oversized one is refused before it can exhaust the memory.
-      totalSizeBytes += await files.getSize(resizedPath);
-      checkPdfSize(totalSizeBytes);
-      base64Jpegs.push(await files.readBase64(resizedPath));
-      onProgress(base64Jpegs.length);
-    }
-  } finally {
-    await files.delete(resizedPath);
+): Promise<FilePath[][]> {
+  const batches: { paths: FilePath[]; sizeBytes: number }[] = [];
+  for (const [index, imagePath] of imagePaths.entries()) {
+    const path: FilePath = `${directory}/${index}.jpg`;
+    await images.resizeJpeg(imagePath, path, quality);
+    const sizeBytes = await files.getSize(path);
+    const batch = batches.at(-1);
+    if (batch && batch.sizeBytes + sizeBytes <= MAX_BATCH_SIZE_BYTES) {
+      batch.paths.push(path);
+      batch.sizeBytes += sizeBytes;
+    } else batches.push({ paths: [path], sizeBytes });
+    // The PDF is at least as large as its images, so an oversized one is refused before it can exhaust the memory.
+    checkPdfSize(batches.reduce((total, entry) => total + entry.sizeBytes, 0));
+    onProgress(index + 1);
   }
-  return base64Jpegs;
+  return batches.map(({ paths }) => paths);
 }
 
 function printPages({ printer }: PdfBuilderPlatform, base64Jpegs: string[], destination: FilePath): Promise<void> {
@@ -58,18 +62,26 @@ function printPages({ printer }: PdfBuilderPlatform, base64Jpegs: string[], dest
   });
 }
 
-/** Counts from the file, since Android only estimates the count, and removes the blank last page that iOS can add. */
-async function ensurePageCount(files: Files, path: FilePath, expectedPageCount: number): Promise<void> {
-  const document = await PDFDocument.load(await files.readBytes(path), { parseSpeed: ParseSpeeds.Fast });
+/** Counts from the file, since Android only estimates the count. iOS can add a blank last page. */
+function checkPageCount(document: PDFDocument, expectedPageCount: number): void {
   const pageCount = document.getPageCount();
-  if (pageCount === expectedPageCount) return;
-
-  const lastPageImages = document.getPage(pageCount - 1).node.normalizedEntries().XObject;
-  if (pageCount !== expectedPageCount + 1 || lastPageImages.keys().length > 0) {
-    throw new Error(`printed PDF must have pageCount=${expectedPageCount}, got ${pageCount}`);
+  const isLastPageBlank =
+    document
+      .getPage(pageCount - 1)
+      .node.normalizedEntries()
+      .XObject.keys().length === 0;
+  if (pageCount - Number(isLastPageBlank) !== expectedPageCount) {
+    throw new Error(`printed PDF must have pageCount=${expectedPageCount} with images, got ${pageCount}`);
   }
-  document.removePage(pageCount - 1);
-  await files.write(path, await document.save());
+}
+
+async function printBatch(platform: PdfBuilderPlatform, imagePaths: FilePath[], path: FilePath): Promise<PDFDocument> {
+  const { files } = platform;
+  await printPages(platform, await Promise.all(imagePaths.map((imagePath) => files.readBase64(imagePath))), path);
+  const bytes = resolveStreamLengths(await files.readBytes(path), () => true);
+  const document = await PDFDocument.load(bytes, { parseSpeed: ParseSpeeds.Fast });
+  checkPageCount(document, imagePaths.length);
+  return document;
 }
 
 /** Leaves the page images untouched. Throws `PdfError` when the result is too large at the given quality. */
@@ -78,15 +90,20 @@ export async function buildPdf(
   imagePaths: FilePath[],
   options: BuildOptions,
 ): Promise<StagedPdf> {
-  const { files } = platform;
-  const path = createTemporaryPath(platform, '.pdf');
+  const directory = createTemporaryPath(platform);
   try {
-    await printPages(platform, await encodePages(platform, imagePaths, options), path);
-    checkPdfSize(await files.getSize(path));
-    await ensurePageCount(files, path, imagePaths.length);
-    return { path, name: options.name, pageCount: imagePaths.length, sizeBytes: await files.getSize(path) };
-  } catch (error) {
-    await files.delete(path);
-    throw error;
+    const document = await PDFDocument.create({ updateMetadata: false });
+    for (const batch of await prepareBatches(platform, imagePaths, directory, options)) {
+      const printedBatch = await printBatch(platform, batch, `${directory}/batch.pdf`);
+      for (const page of await document.copyPages(printedBatch, [...batch.keys()])) document.addPage(page);
+    }
+    const bytes = await document.save({ useObjectStreams: false, objectsPerTick: SAVED_OBJECTS_PER_TICK });
+    checkPdfSize(bytes.length);
+    const path = createTemporaryPath(platform, '.pdf');
+    await platform.files.write(`${directory}/merged.pdf`, bytes);
+    await platform.files.move(`${directory}/merged.pdf`, path);
+    return { path, name: options.name, pageCount: imagePaths.length, sizeBytes: bytes.length };
+  } finally {
+    await platform.files.delete(directory);
   }
 }

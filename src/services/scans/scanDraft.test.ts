@@ -9,14 +9,15 @@ import { PRINT_TIMEOUT_MS } from './pdfBuilder';
 import { createScanDraft } from './scanDraft';
 
 const BUILD_OPTIONS = { name: 'Scan', quality: BEST_SCAN_QUALITY, onProgress: () => undefined };
+const READING_CONTEXT = { today: '2027-01-11', dateOrder: 'dayFirst', defaultCurrency: 'EUR' } as const;
 
 async function setUp(firstCapture: FakeCapture) {
   const platform = createFakePlatform();
-  const draft = createScanDraft({ platform, appLock: { runWithoutLocking: (action) => action() } });
+  const draft = createScanDraft({ platform, appLock: { runWithoutLocking: (action) => action() } }, READING_CONTEXT);
   platform.camera.queueCapture(firstCapture);
   const outcome = await draft.capturePages();
   await jest.advanceTimersByTimeAsync(0);
-  const listTitles = (): string[] => draft.store.getState().pages.flatMap((page) => page.textLines);
+  const listTitles = (): string[] => draft.store.getState().pages.flatMap((page) => page.textLines ?? []);
   return { platform, draft, outcome, listTitles };
 }
 
@@ -80,7 +81,21 @@ describe('capturing', () => {
     await draft.capturePages();
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(draft.store.getState().pages).toMatchObject([{ textLines: [] }]);
+    expect(draft.store.getState().pages).toMatchObject([{ textLines: null }]);
+  });
+
+  test('reads the text again once the recognizer has its model', async () => {
+    const { platform, draft } = await setUp(0);
+    platform.textRecognizer.isAvailable = false;
+    platform.camera.queueCapture([{ lines: ['Valid until 03.02.2030'] }]);
+    await draft.capturePages();
+    await draft.readText();
+    expect(draft.store.getState().readingStatus).toBe('failed');
+    platform.textRecognizer.isAvailable = true;
+
+    await draft.readText();
+
+    expect(draft.store.getState()).toMatchObject({ readingStatus: 'idle', reading: { expiryDates: ['2030-02-03'] } });
   });
 });
 
@@ -126,6 +141,19 @@ describe('editing', () => {
 });
 
 describe('building', () => {
+  // pdf-lib yields through timers while it saves.
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: 1 }));
+
+  test("prints 25 pages of 600 kB in batches that Android's WebView accepts", async () => {
+    const { platform, draft } = await setUp(25);
+    platform.images.paddingFactor = 0.18;
+
+    const pdf = await draft.buildPdf(BUILD_OPTIONS);
+
+    const document = await PDFDocument.load(await platform.files.readBytes(pdf.path));
+    expect([document.getPageCount(), pdf.sizeBytes > 25 * 600_000]).toEqual([25, true]);
+  }, 60_000);
+
   test('prints the pages in their new order', async () => {
     const { platform, draft } = await setUp([{ lines: ['A'] }, { lines: ['B'] }]);
     const printPdf = jest.spyOn(platform.printer, 'printPdf');
@@ -177,7 +205,7 @@ describe('building', () => {
     const { platform, draft } = await setUp(3);
     platform.printer.queueFault('missingPage');
 
-    await expect(draft.buildPdf(BUILD_OPTIONS)).rejects.toThrow('must have pageCount=3, got 2');
+    await expect(draft.buildPdf(BUILD_OPTIONS)).rejects.toThrow('must have pageCount=3 with images, got 2');
   });
 
   test('times out when the printer never answers', async () => {

@@ -9,7 +9,8 @@ import { describePdf } from '@/i18n/describePdf';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { Attachment } from '@/services/attachments/types';
 
-import { PDF_TILE } from './pdfTile';
+import { AttachmentThumbnail } from './PdfThumbnail';
+import { useAttachmentSharing } from './useAttachmentSharing';
 
 /** Returns the Share action of an item. It asks what to share only when one sheet cannot carry everything. */
 export function useShareItem(): (item: Item) => void {
@@ -19,6 +20,7 @@ export function useShareItem(): (item: Item) => void {
   const sheets = useSheets();
   const showSnackbar = useSnackbar();
   const actions = useAttachmentActions();
+  const shareAttachment = useAttachmentSharing();
   const getErrorMessage = useAttachmentErrorMessage();
 
   async function chooseContent(attachments: Attachment[]): Promise<Attachment | 'summary' | undefined> {
@@ -36,10 +38,15 @@ export function useShareItem(): (item: Item) => void {
           subtitle: t('scanner.share.summaryOnly'),
         },
         ...attachments.map((attachment) => ({
-          ...PDF_TILE,
+          leading: <AttachmentThumbnail attachment={attachment} />,
           value: attachment,
           title: attachment.name,
-          subtitle: actions.canCombineTextAndFile ? t('scanner.share.withSummary') : describePdf(localizer, attachment),
+          subtitle: [
+            describePdf(localizer, attachment),
+            actions.canCombineTextAndFile && t('scanner.share.withSummary'),
+          ]
+            .filter(Boolean)
+            .join('\n'),
         })),
       ],
     });
@@ -49,7 +56,7 @@ export function useShareItem(): (item: Item) => void {
     const summary = describeItemSummary(localizer, item, today);
     const content = await chooseContent(await actions.listAttachments(item.id));
     if (content === 'summary') await actions.shareText(summary, item.name);
-    else if (content) await actions.shareAttachment(content, summary);
+    else if (content) await shareAttachment(content, summary);
   }
 
   return useAction(shareItem, ({ error }) => showSnackbar({ message: getErrorMessage(error) })).run;

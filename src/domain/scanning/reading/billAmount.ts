@@ -1,0 +1,134 @@
+import { findDates } from '@/domain/dateText/dateText';
+import { listSymbolCurrencies } from '@/domain/import/vocabulary/currencySymbols';
+import type { Cycle } from '@/domain/item';
+import { parseAmount, type Money } from '@/domain/money';
+
+import { createLabelFinder, getAlignedValue, getLineSuffix, groupValues, type LabelGroup, type Span } from './labels';
+import { compileTerms } from './termPattern';
+import { AMOUNT_LABEL_TERMS, CREDIT_NOTE_TERMS, CYCLE_TERMS, type AmountRole } from './vocabulary/amountLabels';
+
+export interface BillAmount {
+  amount: Money;
+  cycle?: Cycle;
+}
+
+interface AmountValue extends Span {
+  /** With a decimal point and no grouping. */
+  decimalText: string;
+  /** The currencies that the adjacent symbol can stand for; empty without one. */
+  currencies: string[];
+  isNegative: boolean;
+}
+
+type AmountGroup = LabelGroup<AmountRole, AmountValue>;
+
+const NUMBER_PATTERN = new RegExp(
+  String.raw`(?<![\d.,/]\d|\d[.,/]|\d)(` +
+    [
+      // 1,234.56 and the Indian 1,23,456.78
+      String.raw`\d{1,3}(?:,\d\d)*(?:[,']\d{3})+(?:\.\d\d)?`,
+      // 1.234,56 and 1 234,56. In "1 234.56" the first number is more often a quantity.
+      String.raw`\d{1,3}(?:[. ]\d{3})+(?:,\d\d)?`,
+      String.raw`\d+(?:[.,]\d\d)?`,
+    ].join('|') +
+    String.raw`)([,./]-)?(?![.,]?\d| ?%)`,
+  'g',
+);
+const SYMBOL = String.raw`[a-z]{0,2}[$€£¥₹元]|[a-z]{2,4}\.?`;
+const LEADING_SYMBOL_PATTERN = new RegExp(`(?<![a-z])(${SYMBOL}) ?-?$`);
+const TRAILING_SYMBOL_PATTERN = new RegExp(`^ ?(${SYMBOL})(?![a-z])`);
+const PAGE_SYMBOL_PATTERN = /[$€£¥₹元]|\b(?:eur|usd|gbp|chf|czk|pln|inr|cny|cad|aud|mxn|kc|zl|rs)\b/g;
+/** Currency codes that are also words. */
+const WORD_PATTERN = /^(?:all|bob|cup|gel|mad|mop|pen|sos|top|try|ft|fr)\.?$/;
+const MAX_SYMBOL_LENGTH = 7;
+
+const findLabels = createLabelFinder(AMOUNT_LABEL_TERMS);
+const CREDIT_NOTE_PATTERN = new RegExp(`^${compileTerms(CREDIT_NOTE_TERMS).source}(?!.*\\d[.,]\\d\\d\\b)`, 'm');
+const CYCLE_PATTERNS = CYCLE_TERMS.map(([cycle, terms]) => ({ cycle, pattern: compileTerms(terms) }));
+
+function matchSymbol(text: string, pattern: RegExp): { length: number; currencies: string[] } | null {
+  const [match = '', symbol = ''] = pattern.exec(text) ?? [];
+  const currencies = WORD_PATTERN.test(symbol) ? [] : listSymbolCurrencies(symbol.replace(/\.$/, ''));
+  return currencies.length > 0 ? { length: match.length, currencies } : null;
+}
+
+/** Finds the numbers that have two decimals or a currency. */
+function findAmountValues(text: string): AmountValue[] {
+  const values: AmountValue[] = [];
+  for (const match of text.matchAll(NUMBER_PATTERN)) {
+    const [matchedText, number = '', wholeAmountSuffix] = match;
+    const endIndex = match.index + matchedText.length;
+    const prefixIndex = Math.max(values.at(-1)?.endIndex ?? 0, match.index - MAX_SYMBOL_LENGTH);
+    const leading = matchSymbol(text.slice(prefixIndex, match.index), LEADING_SYMBOL_PATTERN);
+    const suffix = text.slice(endIndex, endIndex + MAX_SYMBOL_LENGTH);
+    const [, integer = number, fraction] = /^(.*)[.,](\d\d)$/.exec(number) ?? [];
+    // In "1 $5.00" the symbol belongs to the second number.
+    const trailing =
+      leading || (!fraction && /^ \D{1,3} ?\d/.test(suffix)) ? null : matchSymbol(suffix, TRAILING_SYMBOL_PATTERN);
+    if (!fraction && !leading && !trailing && !wholeAmountSuffix) continue;
+    const startIndex = match.index - (leading?.length ?? 0);
+    values.push({
+      startIndex,
+      endIndex: endIndex + (trailing?.length ?? 0),
+      decimalText: `${integer.replace(/\D/g, '')}.${fraction ?? '00'}`,
+      currencies: (leading ?? trailing)?.currencies ?? [],
+      isNegative: text[match.index - 1] === '-' || text[startIndex - 1] === '-' || /^ ?cr\b/.test(suffix),
+    });
+  }
+  return values;
+}
+
+/** Replaces each date by spaces, so that "amount due on 3 May 2027: 12.00" is a label and its value. */
+function maskDates(text: string): string {
+  return findDates(text)
+    .filter((match) => match.hasDay)
+    .reduce(
+      (maskedText, { startIndex, endIndex }) =>
+        maskedText.slice(0, startIndex) + ' '.repeat(endIndex - startIndex) + maskedText.slice(endIndex),
+      text,
+    );
+}
+
+/** A row of totals ends with the gross amount. */
+function selectValue(group: AmountGroup, role: AmountRole): AmountValue | undefined {
+  const [onlyRole, secondRole] = group.roles;
+  if (onlyRole !== role || secondRole !== undefined || role === 'price') return getAlignedValue(group, role);
+  const isOneCurrency = new Set(group.values.flatMap(({ currencies }) => currencies.slice(0, 1))).size <= 1;
+  return isOneCurrency && role === 'total' ? findLargest(group.values) : group.values[0];
+}
+
+function findLargest(values: AmountValue[]): AmountValue | undefined {
+  return [...values].sort((first, second) => Number(second.decimalText) - Number(first.decimalText))[0];
+}
+
+function selectCurrency(text: string, value: AmountValue, defaultCurrency: string): string {
+  const pageCurrencies = (text.match(PAGE_SYMBOL_PATTERN) ?? []).map(listSymbolCurrencies);
+  const candidates = value.currencies.length > 0 ? value.currencies : (pageCurrencies[0] ?? [defaultCurrency]);
+  const namedCurrencies = [
+    ...pageCurrencies.filter((currencies) => currencies.length === 1).flat(),
+    ...(/[\u4e00-\u9fff]/.test(text) && !/[\u3040-\u30ff]/.test(text) ? ['CNY'] : []),
+    defaultCurrency,
+  ];
+  return namedCurrencies.find((currency) => candidates.includes(currency)) ?? candidates[0] ?? defaultCurrency;
+}
+
+/** Reads the amount to pay, or else a contract's price, or else the total, from normalized text. */
+export function readBillAmount(pageText: string, defaultCurrency: string): BillAmount | null {
+  if (CREDIT_NOTE_PATTERN.test(pageText)) return null;
+  const text = maskDates(pageText);
+  const groups = groupValues(text, findLabels(text), findAmountValues(text));
+  const listValues = (role: AmountRole): AmountValue[] =>
+    groups.flatMap((group) => selectValue(group, role) ?? []).filter((value) => Number(value.decimalText) > 0);
+  const value = listValues('payable')[0] ?? findLargest(listValues('total')) ?? listValues('price')[0];
+  if (!value || value.isNegative) return null;
+
+  const currency = selectCurrency(text, value, defaultCurrency);
+  const amountMinor = parseAmount(value.decimalText, currency, 'en');
+  if (amountMinor === null) return null;
+  const label = groups.find((group) => group.values.includes(value))?.labels.at(-1) ?? value;
+  const phrase = `${text.slice(label.startIndex, label.endIndex)} ${getLineSuffix(text, value.endIndex)}`;
+  return {
+    amount: { amountMinor, currency },
+    cycle: CYCLE_PATTERNS.find(({ pattern }) => pattern.test(phrase))?.cycle,
+  };
+}

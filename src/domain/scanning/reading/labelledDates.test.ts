@@ -1,0 +1,109 @@
+// The layouts are invented and their expected values are model-labelled. "|" separates recognized lines.
+import { readText } from './testing/readText';
+
+test.each([
+  'Valid until: 3rd February 2027',
+  'Expiry date February 3, 2027',
+  'Date of expiry 03 FEB/FÉV 27',
+  'Expiration 2027-02-03',
+  'Platnost do 3. 2. 2027',
+  'Platí do 3. února 2027',
+  'Gültig bis 03.02.27',
+  "Valable jusqu'au 3 février 2027",
+  'Válido hasta el 3 de febrero de 2027',
+  'VALIDEZ 03 02 2027',
+  'Ważne do 3 lutego 2027',
+  '有效期至2027年2月3日',
+  'वैधता: 03-02-2027',
+  '03/02/2027 तक वैध',
+  'Gültig bis|03.02.2027',
+  'Expires O3.O2.2O27',
+  'Your cover expires at midnight on Wednesday 3 February 2027.',
+  'Der Ausweis ist gültig in allen Staaten bis zum 03.02.2027',
+  "Date of expiry / Date d'expiration (8)|03 FEB /FEV 27",
+  'Printed 01.01.2030, valid until 03.02.2027',
+  'Date of issue|Date of expiry|04.02.2017|03.02.2027',
+  'Date of expiry Date of issue|03.02.2027 04.02.2017',
+  'Authority Date of expiry|HMPO 03 FEB 2027',
+  'Expiry date|03.02.27|Date of birth 14.03.85',
+  'Expiry date|3 February 2027|Printed 02/04/2028',
+  'expire le 3 février 2027, tel 01 02 34 56 78',
+  '3. 02.02.1981|4a. 04.02.2017 4b. 03.02.2027',
+  '4a 04.02.2017 4c DVLA|4b 03.02.2027',
+  'Issue Date Validity(NT) Validity(TR)|04-02-2007 03-02-2027',
+  'Gültig vom 04.02.2026 bis 03.02.2027',
+  'Valid from 04.02.2026|Valid to 03.02.2027',
+  'Period of insurance|From 00:01 on 4 Feb 2026 to 23:59 on 3 Feb 2027',
+  'Okres ubezpieczenia: 04.02.2026 - 03.02.2027',
+  'Valable du 04/02/2026 au 03/02/2027',
+  'Vigencia: desde el 04/02/2026 hasta el 03/02/2027',
+  'Platnost od 4. 2. 2026 do 3. 2. 2027',
+  '有效期限 2017.02.03-2027.02.03',
+  'Valid Period 2021-02-03 2027-02-03',
+  '保险期间：自2026年2月4日0时起至2027年2月3日24时止',
+  'Příští prohlídka musí být provedena do 3.2.2027',
+  'Der Vertrag endet mit Ablauf des 03.02.2027',
+  '2017-02-03 至 2027-02-03',
+  'Date of test 04.02.2026|Expiry date 03.02.2027|Earliest retest 04.01.2027',
+  'Data badania 03.02.2026|Termin następnego badania technicznego do 03.02.2027',
+  'Offer valid until 01.03.2027|Membership expires 03.02.2027',
+  'Vertragsbeginn: 04.02.2025|Mindestlaufzeit: 24 Monate',
+])('reads 3 February 2027 from "%s"', (text) => {
+  expect(readText(text).expiryDates).toEqual(['2027-02-03']);
+});
+
+test.each([
+  ['Valid thru 02/2028', '2028-02-29'],
+  ['Próxima inspección antes de 09/2028', '2028-09-30'],
+  ['Nächste HU: November 2028', '2028-11-30'],
+  ['VALID FROM EXPIRES END|04/25 04/29', '2029-04-30'],
+  ['检验有效期至2028年06月', '2028-06-30'],
+])('takes the last day of the month in "%s"', (text, expectedDate) => {
+  expect(readText(text).expiryDates).toEqual([expectedDate]);
+});
+
+test.each([
+  'Date of birth 14.03.2005',
+  'Expires 31.02.2027',
+  'Expires 3?.03.2027',
+  'Valid from 01.01.2027',
+  'Expires: never|01.02.2027',
+  'Gültig bis: unbefristet|Berlin, 01.02.2026',
+  '有效期限 2020.03.09-长期',
+  'Validity 01.01.2027 -',
+  'Expiry date|Next appointment 05.06.2027',
+  'Date of issue|Date of expiry|04.02.2017',
+  'Expiry notice sent 01.02.2027',
+  'If your card expires you must tell us within two weeks of that day|01.02.2027',
+  'Abrechnungszeitraum vom 01.01.2026 bis 31.12.2026',
+  'Expires 03/15',
+  '4a. 07.06.2021',
+  'Room 4B 14 March 2027',
+  'Gültig bis auf Widerruf|12.01.2026',
+  'Validity extended from 01.03.2027',
+  'Valid only with photo ID|12.03.2026',
+  'Work experience|01.02.2015 - 31.08.2021',
+  'Expiry date: see reverse|01.05.2024',
+])('reads no expiry from "%s"', (text) => {
+  expect(readText(text).expiryDates).toEqual([]);
+});
+
+describe('the order of day and month', () => {
+  test('stays open, with the order of the user first', () => {
+    expect(readText('Expires 03/02/2027', { dateOrder: 'monthFirst' }).expiryDates).toEqual([
+      '2027-03-02',
+      '2027-02-03',
+    ]);
+  });
+
+  test.each([
+    ['Expires 02/28/2027', '2027-02-28'],
+    ['ISS 05/19/2024|EXP 02/03/2032', '2032-02-03'],
+    ['DOB 19/05/1984|EXP 02/03/2032', '2032-03-02'],
+    ['Expiry (MM/DD/YYYY) 02/03/2032', '2032-02-03'],
+    ['Caducidad 02/03/2032', '2032-03-02'],
+    ['Union of India|Valid till 02/03/2032', '2032-03-02'],
+  ])('follows from the page in "%s"', (text, expectedDate) => {
+    expect(readText(text).expiryDates).toEqual([expectedDate]);
+  });
+});

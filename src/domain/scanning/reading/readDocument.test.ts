@@ -1,0 +1,88 @@
+// The papers are invented and their expected values are model-labelled. "|" separates recognized lines.
+import { readText } from './testing/readText';
+
+describe('a bill', () => {
+  test.each([
+    ['Subtotal £35.00|VAT 20% £7.00|Total due £42.00|Payment due by 05/02/2027', 4200, 'GBP'],
+    ['Základ daně 1 000,00|Celkem k úhradě: 1 210,00 Kč|Datum splatnosti: 5. 2. 2027', 121_000, 'CZK'],
+    ['Nettobetrag 33,61 €|Rechnungsbetrag 39,99 €|Wir buchen den Betrag am 05.02.2027 ab.', 3999, 'EUR'],
+    ['Total HT 24,99 €|Total TTC 29,99 €|Date limite de paiement : 5 février 2027', 2999, 'EUR'],
+    ['Base imponible 1.000,00|Total a pagar 1.210,00 €|Fecha de vencimiento: 05/02/2027', 121_000, 'EUR'],
+    ['Razem 100,00 23,00 123,00|Do zapłaty: 123,00 zł|Termin płatności: 2027-02-05', 12_300, 'PLN'],
+    ['本期应缴金额：¥128.00|缴费截止日期：2027年2月5日', 12_800, 'CNY'],
+    ['कुल देय राशि: ₹1,23,456.00|देय तिथि: 05/02/2027', 12_345_600, 'INR'],
+    ['Previous balance $80.00|Amount due Due date|$64.20 Feb 5, 2027', 6420, 'USD'],
+    ['Amount payable Rs. 499/-|Amount after due date Rs. 599/-|Due date 05-Feb-2027', 49_900, 'INR'],
+    ['Subtotal|VAT|Total|10.00|2.00|12.00|Due 5 Feb 2027', 1200, 'EUR'],
+  ])('has its amount and due date in "%s"', (text, amountMinor, currency) => {
+    expect(readText(text)).toMatchObject({
+      kind: 'payment',
+      amount: { amountMinor, currency },
+      dueDates: ['2027-02-05'],
+    });
+  });
+
+  test('has its total when nothing is left to pay', () => {
+    expect(readText('Total 19.99 EUR|Amount due 0.00 EUR').amount?.amountMinor).toBe(1999);
+  });
+
+  test.each([
+    'Amount due -12.00',
+    'Credit note|Total 12.00',
+    'Total 12 items',
+    'Total VAT 3.00',
+    'Total data 12.50 GB',
+  ])('has no amount in "%s"', (text) => {
+    expect(readText(text).amount).toBeUndefined();
+  });
+
+  test('takes the provider and its category from the letterhead', () => {
+    expect(readText('Netflix International B.V.|Total €13.99')).toMatchObject({
+      service: { name: 'Netflix' },
+      category: 'streaming',
+    });
+  });
+
+  test('takes no provider from an advertisement', () => {
+    expect(readText(`Town Cable|${'Line|'.repeat(10)}Total €13.99|Ask us about Netflix`).service).toBeUndefined();
+  });
+});
+
+describe('a contract', () => {
+  test.each([
+    ['Customer number: 4471 2290', '4471 2290'],
+    ['Vertragsnummer 77|Kundennummer: K-20931', 'K-20931'],
+    ['Numéro de client|00981234', '00981234'],
+    ['Nr umowy: U/2027/0012 z dnia 02.01.2027', 'U/2027/0012'],
+    ['户号：3100458821', '3100458821'],
+    ['Customer number|Invoice date', undefined],
+    ['Account number 12345678|Sort code 20-00-00', undefined],
+  ])('has the customer number of "%s"', (text, expectedNumber) => {
+    expect(readText(text).contractNumber).toBe(expectedNumber);
+  });
+
+  test('has a price with its cycle, a term and a notice period', () => {
+    expect(readText('Monatlicher Beitrag: 24,90 €|Vertragsende: 31.12.2028|Kündigungsfrist: 3 Monate')).toMatchObject({
+      amount: { amountMinor: 2490 },
+      cycle: 'monthly',
+      expiryDates: ['2028-12-31'],
+      noticePeriod: { count: 3, unit: 'month' },
+    });
+  });
+});
+
+test.each([
+  ['ŘIDIČSKÝ PRŮKAZ', 'driving_licence'],
+  ["DRIVER'S LICENSE", 'driving_licence'],
+  ['中华人民共和国机动车驾驶证', 'driving_licence'],
+  ['PASSPORT / PASSEPORT', 'passport'],
+  ['VISA|Passport No. X123|Number of entries MULT', 'visa'],
+  ['VISA|4000 1234 5678 9010|VALID THRU 04/29', 'payment_card'],
+  ['EUROPEAN HEALTH INSURANCE CARD', 'health_card'],
+  ['MOT test certificate', 'vehicle_inspection'],
+  ['Versicherungsschein|Kfz-Haftpflichtversicherung', 'vehicle_insurance'],
+  ['Bring your passport to the desk when you come to collect the parcel', undefined],
+  ['Passport photos|Total €12.00', undefined],
+])('reads the category of "%s"', (text, expectedCategory) => {
+  expect(readText(text).category).toBe(expectedCategory);
+});

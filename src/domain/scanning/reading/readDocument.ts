@@ -1,0 +1,85 @@
+import type { CatalogueService } from '@/domain/catalogue/catalogue';
+import { findServiceInBillText } from '@/domain/catalogue/textMatching';
+import { addDays, addMonths } from '@/domain/dates';
+import { normalizeDateText } from '@/domain/dateText/dateText';
+import { getCategoryKind } from '@/domain/item';
+
+import { readBillAmount } from './billAmount';
+import { readCategory } from './category';
+import { readContractNumber, readNoticePeriod, readTermMonthCount } from './contractTerms';
+import { readLabelledDates, type LabelledDates } from './labelledDates';
+import { readMachineReadableZone } from './machineReadableZone';
+import type { DocumentReading, ReadingContext } from './types';
+
+/** The values stand at the start of a paper. The limit bounds the time that pages of terms and conditions can take. */
+const MAX_TEXT_LENGTH = 12_000;
+const LETTERHEAD_LINE_COUNT = 10;
+/** A numeric date in which the recognizer read a 0 or a 1 as a letter. */
+const MISREAD_DATE_PATTERN = /\b[\dol]{2}([./-])[\dol]{2}\1[\dol]{4}\b/g;
+
+function normalizePages(pages: string[][]): string {
+  return pages
+    .flat()
+    .join('\n')
+    .slice(0, MAX_TEXT_LENGTH)
+    .split('\n')
+    .map(normalizeDateText)
+    .filter(Boolean)
+    .join('\n')
+    .replace(MISREAD_DATE_PATTERN, (date) => date.replaceAll('o', '0').replaceAll('l', '1'));
+}
+
+/** One mention below the letterhead is more often an advertisement or a means of payment. */
+function findProvider(text: string): CatalogueService | undefined {
+  const service = findServiceInBillText(text);
+  if (!service) return undefined;
+  const isMentioned = text.split('\n').map((line) => findServiceInBillText(line) === service);
+  return isMentioned.indexOf(true) < LETTERHEAD_LINE_COUNT || isMentioned.filter(Boolean).length > 1
+    ? service
+    : undefined;
+}
+
+function listExpiryDates(text: string, dates: LabelledDates, isBill: boolean): DocumentReading['expiryDates'] {
+  if (dates.expiryDates.length > 0) return dates.expiryDates;
+  const monthCount = readTermMonthCount(text);
+  if (monthCount && dates.startDates.length > 0) {
+    return dates.startDates.map((startDate) => addDays(addMonths(startDate, monthCount), -1));
+  }
+  // On a bill, a range is the period that it charges for.
+  return isBill ? [] : dates.unlabelledRangeEndDates;
+}
+
+/** Reads the recognized lines of each page. It leaves out whatever it cannot read with confidence. */
+export function readDocument(pages: string[][], context: ReadingContext): DocumentReading {
+  const text = normalizePages(pages);
+  const zones = pages.flatMap((lines) => readMachineReadableZone(lines) ?? []);
+  // One zone supplies every value, so that two people's documents in one scan are not mixed.
+  const zone = zones.find((fields) => fields.expiryDate) ?? zones[0];
+  const billAmount = zone ? null : readBillAmount(text, context.defaultCurrency);
+  const isBill = billAmount !== null && billAmount.cycle === undefined;
+  const dates = readLabelledDates(text, isBill, context);
+  const category = zone?.category ?? readCategory(text, isBill);
+  const expiryDates = zone?.expiryDate ? [zone.expiryDate] : listExpiryDates(text, dates, isBill);
+
+  if (zone || (category && getCategoryKind(category) === 'document')) {
+    const { documentNumber, holderName } = zone ?? {};
+    return { kind: 'document', category, documentNumber, holderName, expiryDates, dueDates: [], issueDates: [] };
+  }
+  const contractNumber = readContractNumber(text);
+  const noticePeriod = readNoticePeriod(text);
+  const isCommercial = [billAmount, contractNumber, noticePeriod, ...dates.dueDates, ...dates.issueDates].some(Boolean);
+  const service = isCommercial || category ? findProvider(text) : undefined;
+  const paymentCategory = category ?? service?.category;
+  const isPayable = billAmount !== null || dates.dueDates.length > 0;
+  return {
+    kind: paymentCategory || isPayable ? getCategoryKind(paymentCategory ?? 'other') : undefined,
+    category: paymentCategory,
+    service,
+    ...billAmount,
+    contractNumber,
+    noticePeriod,
+    expiryDates,
+    dueDates: dates.dueDates,
+    issueDates: dates.issueDates,
+  };
+}

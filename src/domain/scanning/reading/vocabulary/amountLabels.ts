@@ -1,0 +1,57 @@
+import type { Cycle } from '@/domain/item';
+
+import type { LabelTerms } from '../labels';
+
+/** `price` is a contract's recurring price. `unrelated` only keeps its amount from the other labels. */
+export type AmountRole = 'payable' | 'total' | 'price' | 'unrelated';
+
+export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
+  payable: {
+    english: `(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay), total (?:due|payable|to pay), (?:please|you) pay, to pay, net payable,
+      grand total, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, total (?:amount )?(?:incl?|including)[.]? (?:vat|tax|gst), amount (?:charged|paid),
+      total for this (?:bill|invoice)`,
+    translations: `(?:celkem |částka )?k (?:úhradě|platbě|zaplacení)(?: celkem)?, celkem (?:s|vč[.]?|včetně) dph,
+      (?:rechnungs|zahl|end|brutto|gesamt|abbuchungs)betrag(?: brutto)?, zu zahlen(?:der betrag)?, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
+      (?:net |total |montant |somme |reste )?à (?:payer|régler)(?: ttc)?, (?:montant|total|montant total)(?: facture)? ttc, montant (?:dû|prélevé|de (?:la|votre) facture),
+      (?:total |importe )?a pagar, importe total, total (?:importe )?factura, importe de la factura,
+      (?:razem |kwota |pozostało )?do zapłaty, należność(?: ogółem)?, (?:razem|wartość|kwota) brutto,
+      (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 价税合计, 实付金额, (?:कुल )?देय राशि, कुल देय, बिल राशि`,
+  },
+  total: {
+    english: 'total(?: amount| charges| price)?',
+    translations: `celkem, celková (?:částka|cena), gesamt(?:summe|preis)?, summe, montant(?: total)?, importe, razem, suma, ogółem, 合计(?:金额)?, 总计, 总金额, कुल(?: राशि)?`,
+  },
+  price: {
+    english: `(?:monthly|annual|yearly|quarterly|total) (?:fee|price|charge|cost|payment|rent|premium|instalment), premium, rent, membership fee`,
+    translations: `(?:měsíční|roční|čtvrtletní) (?:platba|paušál|poplatek|cena|splátka|záloha|pojistné|nájemné), pojistné, nájemné,
+      (?:monatliche|jährliche)[rs]? (?:beitrag|grundpreis|grundgebühr|preis|abschlag|rate|miete|entgelt), (?:monats|jahres)(?:beitrag|preis|rate|miete|prämie), beitrag, grundgebühr, gesamtmiete,
+      (?:cotisation|prime|loyer|abonnement|prix|tarif) (?:mensuel|annuel)(?:le)?(?: ttc)?, mensualité, (?:cuota|prima|renta|precio) (?:mensual|anual|trimestral),
+      (?:opłata|składka|rata) (?:miesięczna|roczna), (?:abonament|czynsz)(?: miesięczny)?, składka, 月租金?, 月费, 年费, 保险?费(?:合计)?, मासिक (?:शुल्क|किराया|किस्त), (?:वार्षिक )?प्रीमियम`,
+  },
+  unrelated: {
+    english: `sub[- ]?total, (?:total )?(?:vat|tax|gst)(?: amount| total)?, net(?: total| amount)?, total (?:net|excl?[.]?|excluding|before|savings|discount|paid|credits)(?: vat| tax)?, discount,
+      (?:previous|last)(?: bill| month)?(?: balance| total| amount)?(?: due)?, minimum (?:amount|payment)(?: due)?, (?:amount )?(?:payable )?after due date, late fee, deposit, excess`,
+    translations: `mezisoučet, (?:celkem )?bez dph, dph(?: celkem)?, základ(?: daně)?, zwischensumme, (?:gesamt|summe|gesamtbetrag|rechnungsbetrag) netto, netto(?:betrag|summe)?, mwst, ust, umsatzsteuer, guthaben,
+      sous[- ]total, (?:total |montant )?(?:ht|tva), base imponible, (?:total |importe )?iva, (?:razem |wartość )?netto, 小计, 税额, 上期(?:应[付缴交还])?(?:金额|余额)?, पिछला बकाया`,
+  },
+};
+
+export const CYCLE_TERMS: [Cycle, string][] = [
+  [
+    'quarterly',
+    'quarterly, per quarter, čtvrtletn[íě], vierteljährliche?r?, trimestriel(?:le)?, trimestral, kwartaln(?:a|ie), 每季度?, तिमाही',
+  ],
+  [
+    'monthly',
+    `monthly, (?:per|a|/) month, / mo, měsíčn[íě], / měs(?:íc)?, monatliche?[rs]?, monats[a-z]+, (?:pro|im|/) monat, mtl, mensuel(?:le)?, mensualité, (?:par|/) mois,
+    mensual(?:es)?, (?:al|por|/) mes, miesięczn(?:[ay]|ie), / mies(?:iąc)?, 每月, /月, 月[租费], मासिक, प्रति माह`,
+  ],
+  [
+    'yearly',
+    `annual(?:ly)?, yearly, (?:per|a|/) year, ročn[íě], jährliche?[rs]?, jahres[a-z]+, (?:pro|im|/) jahr, annuel(?:le)?, (?:par|/) an, anual(?:es)?, (?:al|por|/) año,
+    roczn(?:[ay]|ie), 每年, /年, 年费, वार्षिक`,
+  ],
+];
+
+/** A refund is not an amount to pay. */
+export const CREDIT_NOTE_TERMS = `credit note, dobropis, gutschrift, facture d['’ ]avoir, factura rectificativa, faktura korygująca`;

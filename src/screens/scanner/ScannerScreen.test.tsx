@@ -1,0 +1,119 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { getPrice } from '@/domain/prices';
+
+import { type FakePage, PASSPORT_PAGE } from '../../../dev/fakes/pageImages';
+import { buildPdf } from '../../../dev/testing/buildPdf';
+import { enterText, pressControl, renderApp, type RenderedApp, TIMEOUT } from '../../../dev/testing/renderApp';
+
+jest.setTimeout(60_000);
+
+const PLAN = {
+  name: 'Vodafone',
+  category: 'phone',
+  cycle: 'monthly',
+  nextDate: '2027-02-16',
+  amountMinor: 3999,
+  currency: 'EUR',
+} as const;
+const BILL_LINES = ['Vodafone', 'Amount due €44.99', 'Due date 16 February 2027'];
+
+async function shareFile({ platform }: RenderedApp, name: string, content: string | Uint8Array): Promise<void> {
+  await act(() => platform.incomingShare.shareFiles([{ name, content }]));
+}
+
+async function scanNewPaper({ platform }: RenderedApp, pages: FakePage[]): Promise<void> {
+  await act(() => platform.quickActions.select('scanDocument'));
+  platform.camera.queueCapture(pages);
+  await pressControl('Open camera');
+}
+
+test('a scanned passport becomes an item with its category and its early reminder', async () => {
+  const app = await renderApp();
+  await scanNewPaper(app, [PASSPORT_PAGE]);
+  await screen.findByLabelText('Category, Passport', {}, TIMEOUT);
+  await pressControl('Save PDF');
+
+  await enterText('Name', 'Travel papers');
+  await pressControl('Save');
+
+  await waitFor(async () => {
+    expect(await app.userServices.items.listItems()).toMatchObject([
+      { name: 'Travel papers', category: 'passport', extraReminderDays: [180], nextDate: '2032-02-02' },
+    ]);
+  }, TIMEOUT);
+});
+
+test('an ambiguous date is asked, with neither reading ticked', async () => {
+  await scanNewPaper(await renderApp(), [{ lines: ['Expires 03/04/2030'] }]);
+
+  await screen.findByText(/can be read in more than one way/, {}, TIMEOUT);
+
+  expect(screen.getAllByRole('checkbox', { name: /^Expiry date/, checked: false })).toHaveLength(2);
+});
+
+test('a shared bill goes to its item and changes the price from its charge on', async () => {
+  const app = await renderApp([PLAN]);
+  await shareFile(app, 'Bill.pdf', await buildPdf({ lines: BILL_LINES }));
+
+  await pressControl(/^New price from .*€44\.99, Replaces €39\.99$/);
+  await pressControl('Save PDF');
+
+  await screen.findByText('PDF attached', {}, TIMEOUT);
+  const [item] = await app.userServices.items.listItems();
+  expect(['2027-02-15', '2027-02-16'].map((date) => getPrice(item!, date)?.amountMinor)).toEqual([3999, 4499]);
+});
+
+test('a shared file waits behind the app lock', async () => {
+  const app = await renderApp([PLAN]);
+  await act(() => app.services.appLock.store.setState({ isLocked: true }));
+  await shareFile(app, 'Bill.pdf', await buildPdf({ lines: BILL_LINES }));
+  expect(app.platform.incomingShare.hasFiles()).toBe(true);
+
+  await act(() => app.services.appLock.store.setState({ isLocked: false }));
+
+  expect(await screen.findByRole('radio', { name: /^Vodafone/, checked: true }, TIMEOUT)).toBeOnTheScreen();
+});
+
+test('a file that is shared while signed out is announced and kept', async () => {
+  const app = await renderApp();
+  await act(() => app.services.session.endSession('expired'));
+  await screen.findByLabelText('Sign in', {}, TIMEOUT);
+
+  await shareFile(app, 'Bill.pdf', await buildPdf());
+
+  expect([await screen.findByText(/The shared file opens once/), app.platform.incomingShare.hasFiles()]).toEqual([
+    expect.anything(),
+    true,
+  ]);
+});
+
+test('a shared PDF that is damaged is refused with its cause', async () => {
+  await shareFile(await renderApp(), 'Bill.pdf', '%PDF-1.7\nnoise');
+
+  expect(await screen.findByText(/That PDF is damaged/, {}, TIMEOUT)).toBeOnTheScreen();
+});
+
+test('the offer to undo a deletion ends with the Scanner', async () => {
+  await scanNewPaper(await renderApp(), [{ lines: ['A'] }, { lines: ['B'] }]);
+  await pressControl('Delete page 2');
+  await screen.findByText('Page 2 deleted');
+
+  await pressControl('Save PDF');
+
+  await screen.findByText(/Attached when you save/, {}, TIMEOUT);
+  expect(screen.queryByText('Page 2 deleted')).toBeNull();
+});
+
+test('removing the scan of a new item deletes its file', async () => {
+  const app = await renderApp();
+  await scanNewPaper(app, [{ lines: ['A'] }]);
+  await pressControl('Save PDF');
+
+  await pressControl(/^Actions for Scan/);
+  await pressControl('Remove');
+  await screen.findByText('Remove this PDF?');
+  await pressControl('Remove');
+
+  await waitFor(() => expect(app.platform.files.listAllPaths()).toEqual([]), TIMEOUT);
+});
