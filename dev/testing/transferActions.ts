@@ -1,6 +1,6 @@
 import type { Item } from '@/domain/item';
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
-import type { ImportSource } from '@/services/import/importService';
+import type { ImportReceipt, ImportSource } from '@/services/import/importService';
 
 import type { ChosenFile } from '../fakes/filePicker';
 import type { TestDevice } from './createTestDevice';
@@ -28,20 +28,22 @@ export async function exportArchive(device: TestDevice): Promise<Uint8Array> {
   return file.bytes;
 }
 
+/** Picks and reads a file, and returns the first thing that it offers. */
 export async function pickSource(device: TestDevice, content: ChosenFile['content']): Promise<ImportSource> {
+  const { importer } = device.userServices;
   device.platform.filePicker.queueFile({ name: 'picked', content });
-  const source = await device.userServices.importer.pickSource();
-  if (!source) throw new Error('pickSource resolved with null');
+  const [source] = await importer.readSources(await importer.pickFiles());
+  if (!source) throw new Error('readSources resolved with no source');
   return source;
 }
 
-/** Imports every item of the archive, and returns the new ids. */
-export async function importArchive(device: TestDevice, bytes: Uint8Array): Promise<string[]> {
+/** Imports every item of the archive and its settings. */
+export async function importArchive(device: TestDevice, bytes: Uint8Array): Promise<ImportReceipt> {
   const source = await pickSource(device, bytes);
   const entries = source.type === 'archive' ? source.archive.entries : [];
   try {
-    return await device.userServices.importer.importEntries(source, entries);
+    return await device.userServices.importer.importEntries(source, entries, { restoresSettings: true });
   } finally {
-    await device.userServices.importer.releaseSource(source);
+    await device.userServices.importer.releaseFiles([source.file]);
   }
 }

@@ -1,19 +1,22 @@
 import type { JSHandle, Page } from '@playwright/test';
 
+import { buildWorkbook } from '../../src/domain/import/testing/buildWorkbook';
 import { expect, scene } from '../support';
 import { pressButton } from '../support/actions';
 import { holdDownloads, uploadPdf } from '../support/scanning';
 import { chooseImportFile, openSettingsRow } from '../support/transfer';
 
 const SPREADSHEET = [
-  'Name;Category;Amount;Cycle;When;Notice period;Paid by',
-  'Rent;Rent;1.150 €;monthly;01/02/2099;3 months;Eva',
-  'Film streaming;Streaming;€14;monthly;03/02/2099;;Tomas',
-  'Photo storage;Software;$99;yearly;08/03/2099;by e-mail;Eva',
-  'Car insurance;Car insurance;€412;;06/05/2099;;Tomas',
-  'Passport;Passport;;;09/10/2099;;',
-  'City Gym;Gym;€39;now and then;05/02/2099;;Eva',
+  'Name;Category;Amount;Cycle;When;Notice period;Holder;Plate',
+  'Rent;Rent;1.150 €;monthly;01/02/2099;3 months;;',
+  'Film streaming;Streaming;€16;monthly;03/02/2099;;;',
+  'Spotify;;$99;yearly;08/03/2099;by e-mail;;',
+  'Car insurance;;€412;;06/05/2099;;;4AB 2291',
+  'Passport;;;;09/10/2099;;Eva;',
+  'City Gym;Gym;€39;now and then;05/02/2099;;;',
 ].join('\n');
+/** "Název;Částka", then "Pojištění;4 380 Kč". */
+const WINDOWS_1250_BYTES = [...Buffer.from('N\xe1zev;\xc8\xe1stka\nPoji\x9at\xecn\xed;4 380 K\xe8\n', 'latin1')];
 
 /** Stops the next import at 60% until the returned gate is opened, since a real one is over too soon to capture. */
 function holdImport(page: Page): Promise<JSHandle<{ open(): void }>> {
@@ -21,10 +24,10 @@ function holdImport(page: Page): Promise<JSHandle<{ open(): void }>> {
     const { importer } = (await window.foredueServices).session.store.getState().userServices!;
     const { importEntries } = importer;
     const gate = { open() {} };
-    importer.importEntries = async (source, entries, onProgress) => {
-      onProgress?.(0.6);
+    importer.importEntries = async (source, entries, options) => {
+      options?.onProgress?.(0.6);
       await new Promise<void>((resolve) => (gate.open = resolve));
-      return importEntries(source, entries, onProgress);
+      return importEntries(source, entries, options);
     };
     return gate;
   });
@@ -49,33 +52,43 @@ scene('import and export', async ({ openPhone, seeder, capture }) => {
   await openSettingsRow(page, 'Import');
   await capture(phone, 'import-start');
 
-  await chooseImportFile(page, 'Bills.csv', [0xff, 0xfe, 0x4e, 0x00]);
-  await expect(page.getByText('Nothing was imported')).toBeVisible();
+  await chooseImportFile(page, 'Bills.xls', [0xd0, 0xcf, 0x11, 0xe0]);
+  await expect(page.getByText("Couldn't import Bills.xls")).toBeVisible();
   await capture(phone, 'import-error');
 
-  await chooseImportFile(page, 'Household bills.csv', SPREADSHEET);
-  await expect(page.getByText('Match the columns')).toBeVisible();
-  await capture(phone, 'import-mapping');
-  await pressButton(page, 'When, Add to notes');
-  await capture(phone, 'import-mapping-sheet');
-  await page.getByRole('radio', { name: 'Next due date' }).click();
-  await pressButton(page, 'Continue');
+  await chooseImportFile(page, 'Platby.csv', WINDOWS_1250_BYTES);
+  await page.getByRole('radio', { name: /^Název Částka/ }).first().click();
+  await capture(phone, 'import-encoding');
+  await pressButton(page, 'Back');
 
+  const sheet = [['Name', 'Due'], ['Rent', '2099-01-01']];
+  await chooseImportFile(page, 'Home.xlsx', [...buildWorkbook({ Bills: sheet, Documents: sheet })]);
+  await expect(page.getByText('What would you like to import?')).toBeVisible();
+  await capture(phone, 'import-choice');
+  await pressButton(page, 'Back');
+
+  await chooseImportFile(page, 'Household bills.csv', SPREADSHEET);
   for (const name of ['1 February 2099', '1150', 'USD', 'Yearly']) {
     await page.getByRole('radio', { name, exact: true }).click();
   }
   await capture(phone, 'import-questions');
   await pressButton(page, 'Continue');
-  await expect(page.getByText('Duplicates · 1')).toBeVisible();
+  await expect(page.getByText('New prices · 1')).toBeVisible();
   await capture(phone, 'import-preview');
 
   const importGate = await holdImport(page);
-  await pressButton(page, 'Import 4 items');
+  await pressButton(page, 'Import 5 items');
   await capture(phone, 'import-progress');
   await importGate.evaluate((gate) => gate.open());
-  await expect(page.getByText('4 items imported')).toBeVisible();
+  await expect(page.getByText('5 items imported')).toBeVisible();
   await capture(phone, 'import-result');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Undo import');
+
+  await chooseImportFile(page, 'List.csv', 'Name;Colour\nRent;Green\n');
+  await expect(page.getByText('Match the columns')).toBeVisible();
+  await capture(phone, 'import-mapping');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await openSettingsRow(page, 'Export');
   await capture(phone, 'export-options');

@@ -11,5 +11,5 @@ export async function openSettingsRow(page: Page, title: string): Promise<void> 
 /** Chooses a file on the first step of the Import screen. */
 export async function chooseImportFile(page: Page, name: string, content: string | number[]): Promise<void> {
   await page.evaluate((file) => window.foreduePlatform.filePicker.queueFile(file), { name, content });
-  await pressButton(page, 'Choose a file');
+  await pressButton(page, 'Choose files');
 }

@@ -5,10 +5,15 @@ import { resolve } from 'node:path';
 import { isIsoDate } from '@/domain/dates';
 
 import { inspectScan } from './scan';
+import { inspectSpreadsheet } from './spreadsheet';
 import { inspectStatement } from './statement';
 import type { Inspector } from './types';
 
-const INSPECTORS: Record<string, Inspector> = { scan: inspectScan, statement: inspectStatement };
+const INSPECTORS: Record<string, Inspector> = {
+  scan: inspectScan,
+  spreadsheet: inspectSpreadsheet,
+  statement: inspectStatement,
+};
 
 async function inspectFile([mode = '', path, today = '']: string[]): Promise<unknown> {
   const inspect = INSPECTORS[mode];

@@ -93,8 +93,8 @@ export function SignedInStack(): ReactElement {
           name="Language"
           getComponent={() => require('@/screens/settings/LanguageScreen').LanguageScreen}
         />
-        <Stack.Screen name="Import" getComponent={() => require('@/screens/transfer/ImportScreen').ImportScreen} />
-        <Stack.Screen name="Export" getComponent={() => require('@/screens/transfer/ExportScreen').ExportScreen} />
+        <Stack.Screen name="Import" getComponent={() => require('@/screens/import-export/ImportScreen').ImportScreen} />
+        <Stack.Screen name="Export" getComponent={() => require('@/screens/import-export/ExportScreen').ExportScreen} />
         <Stack.Screen
           name="RecentlyDeleted"
           getComponent={() => require('@/screens/settings/RecentlyDeletedScreen').RecentlyDeletedScreen}

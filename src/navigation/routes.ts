@@ -52,7 +52,8 @@ export type StackParamList = {
   Reminders: undefined;
   Appearance: undefined;
   Language: undefined;
-  Import: undefined;
+  /** `files` were shared to the app. The screen takes them over and deletes them. */
+  Import: { files?: PickedFile[] } | undefined;
   Export: undefined;
   /** The screen takes over `files` and deletes them. Without files it offers its picker. */
   Statement: { files?: PickedFile[]; encoding?: TextEncoding } | undefined;

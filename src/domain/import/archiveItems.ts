@@ -1,93 +1,117 @@
 import { z } from 'zod/v3';
 
-import { isIsoDate } from '@/domain/dates';
+import { zBillingCycle, zItemResponse } from '@/api/generated/zod.gen';
+import { getDaysBetween, isIsoDate } from '@/domain/dates';
 import { ARCHIVE_FORMAT, ARCHIVE_VERSION } from '@/domain/export/archiveManifest';
-import { CATEGORIES_BY_KIND, CYCLES, DEFAULT_ITEM_FIELDS, ITEM_KINDS, NOTICE_PERIOD_UNITS } from '@/domain/item';
-import * as limits from '@/domain/limits';
+import type { ItemFields } from '@/domain/item';
+import { MAP_FIELD_NAMES, type MapFieldName } from '@/domain/itemPatch';
+import { CONTENT_LIMITS, MAX_ATTACHMENTS_PER_ITEM, MAX_PDF_SIZE_BYTES } from '@/domain/limits';
+import { migrateReleasedItem, type ReleasedHistoryEntry } from '@/domain/sync/migrateReleasedItem';
 
 import { ImportError } from './errors';
 import type { ImportEntry } from './types';
 
-function createIntegerSchema(minimum: number, maximum: number) {
-  return z.number().int().min(minimum).max(maximum);
-}
+const RELEASED_VERSION = 1;
+/** Migration lists each due date that a history entry moved past. This is over 1,000 years of them. */
+const MAX_HISTORY_DAY_COUNT = 400_000;
 
-/** Lengths count code points, as the server does, and it cannot store NUL. */
-function createTextSchema(minLength: number, maxLength: number) {
-  return z.string().refine((text) => {
-    const { length } = Array.from(text);
-    return length >= minLength && length <= maxLength && !text.includes('\0');
-  });
-}
+const headerSchema = z.object({ format: z.literal(ARCHIVE_FORMAT), version: z.number().int(), settings: z.unknown() });
+export type ArchiveHeader = z.infer<typeof headerSchema>;
 
-const dateSchema = z.string().refine(isIsoDate);
-const shortTextSchema = createTextSchema(0, limits.MAX_TEXT_FIELD_LENGTH).nullable();
-const nameSchema = createTextSchema(1, limits.MAX_NAME_LENGTH);
+/** Whatever the API's item gains is restored, unless it is listed here as belonging to the exporting account. */
+const contentSchema = zItemResponse.omit({
+  id: true,
+  ownerId: true,
+  groupId: true,
+  visibility: true,
+  visibilityChangeId: true,
+  deletedAt: true,
+  updatedAt: true,
+  initialTimestamp: true,
+  fieldTimestamps: true,
+  attachments: true,
+});
+const { name: nameSchema, amountMinor, currency, cycleInterval, startDate: dateSchema } = contentSchema.shape;
 
-const envelopeSchema = z.object({
-  format: z.literal(ARCHIVE_FORMAT),
-  version: z.number().int(),
-  items: z.unknown(),
+const extrasSchema = z.object({
+  isMuted: z.boolean().default(false),
+  attachments: z
+    .array(z.object({ path: z.string(), name: nameSchema, sizeBytes: z.number().int().max(MAX_PDF_SIZE_BYTES) }))
+    .max(MAX_ATTACHMENTS_PER_ITEM)
+    .default([]),
 });
 
-/** Leaves out ownership, visibility and history, which belong to the account that made the archive. */
-const itemSchema = z
-  .object({
-    kind: z.enum(ITEM_KINDS),
-    category: z.enum([...CATEGORIES_BY_KIND.payment, ...CATEGORIES_BY_KIND.vehicle, ...CATEGORIES_BY_KIND.document]),
-    name: nameSchema,
-    amountMinor: createIntegerSchema(0, limits.MAX_AMOUNT_MINOR).nullable(),
-    currency: z
-      .string()
-      .regex(/^[A-Z]{3}$/)
-      .nullable(),
-    cycle: z.enum(CYCLES).nullable(),
-    cycleInterval: createIntegerSchema(1, limits.MAX_CYCLE_INTERVAL),
-    billingDay: createIntegerSchema(1, 31).nullable(),
-    startDate: dateSchema.nullable(),
-    nextDate: dateSchema,
-    autoRenew: z.boolean(),
-    reminderDays: createIntegerSchema(0, limits.MAX_REMINDER_DAYS),
-    extraReminderDays: z
-      .array(createIntegerSchema(0, limits.MAX_EXTRA_REMINDER_DAYS))
-      .max(limits.MAX_EXTRA_REMINDER_COUNT),
-    noticePeriodCount: createIntegerSchema(0, limits.MAX_NOTICE_PERIOD_COUNT).nullable(),
-    noticePeriodUnit: z.enum(NOTICE_PERIOD_UNITS).nullable(),
-    termEndDate: dateSchema.nullable(),
-    trialEndDate: dateSchema.nullable(),
-    lastPaymentDate: dateSchema.nullable(),
-    cancelled: z.boolean(),
-    vehiclePlate: shortTextSchema,
-    documentNumber: shortTextSchema,
-    holderName: shortTextSchema,
-    notes: createTextSchema(0, limits.MAX_NOTES_LENGTH),
-    attachments: z
-      .array(
-        z.object({
-          path: z.string(),
-          name: nameSchema,
-          sizeBytes: z.number().int(),
-        }),
-      )
-      .max(limits.MAX_ATTACHMENTS_PER_ITEM),
-  })
-  .refine((item) => item.amountMinor === null || item.currency !== null)
-  .refine((item) => item.noticePeriodCount === null || item.noticePeriodUnit !== null);
+const timestampSchema = z.string().datetime({ offset: true });
+const historyEntrySchema = z.object({
+  changedAt: timestampSchema,
+  userId: contentSchema.shape.responsibleUserId,
+  field: z.enum(['price', 'date']),
+  previousAmountMinor: amountMinor,
+  amountMinor,
+  previousCurrency: currency,
+  currency,
+  previousCycle: zBillingCycle.nullish(),
+  cycle: zBillingCycle.nullish(),
+  previousCycleInterval: cycleInterval.nullish(),
+  cycleInterval: cycleInterval.nullish(),
+  previousNextDate: dateSchema,
+  nextDate: dateSchema,
+});
 
-/** Validates a parsed `items.json`, and returns its items as private ones. */
-export function parseArchiveManifest(json: unknown): ImportEntry[] {
-  const envelope = envelopeSchema.safeParse(json).data;
-  if (!envelope) throw new ImportError('unknownArchive');
-  if (envelope.version > ARCHIVE_VERSION) throw new ImportError('newerArchive');
-  const records = z.array(z.record(z.unknown())).safeParse(envelope.items).data;
-  if (!records) throw new ImportError('damagedFile');
-  if (records.length === 0) throw new ImportError('noRows');
+function countMovedDays({ previousNextDate, nextDate }: ReleasedHistoryEntry): number {
+  const dayCount = previousNextDate && nextDate ? getDaysBetween(previousNextDate, nextDate) : 0;
+  return Math.min(Math.max(0, dayCount), CONTENT_LIMITS.charges.maxProperties);
+}
 
-  return records.map((record, index) => {
-    const rowNumber = index + 1;
-    const result = itemSchema.safeParse({ ...DEFAULT_ITEM_FIELDS, ...record });
-    if (!result.success) throw new ImportError('invalidArchiveItem', { rowNumber }, { cause: result.error });
-    const { attachments, ...fields } = result.data;
-    return { rowNumber, fields: { ...DEFAULT_ITEM_FIELDS, ...fields }, unreadValues: [], attachments };
+const releasedSchema = contentSchema.extend({
+  noticePeriodCount: z.number().int().min(0).max(999).nullable().default(null),
+  updatedAt: timestampSchema,
+  changeHistory: z
+    .array(historyEntrySchema)
+    .default([])
+    .refine((entries) => entries.reduce((sum, entry) => sum + countMovedDays(entry), 0) <= MAX_HISTORY_DAY_COUNT),
+});
+
+const isId = (key: string): boolean => z.string().uuid().safeParse(key).success;
+/** The generated schema describes a map's values, but neither its keys nor its size. */
+const KEY_TESTS: Record<MapFieldName, (key: string) => boolean> = {
+  charges: (key) => isIsoDate(key) || isId(key),
+  priceChanges: isIsoDate,
+  pauses: isIsoDate,
+  tasks: isId,
+};
+
+function hasValidMaps(fields: Pick<ItemFields, MapFieldName>): boolean {
+  return MAP_FIELD_NAMES.every((name) => {
+    const keys = Object.keys(fields[name]);
+    return keys.length <= CONTENT_LIMITS[name].maxProperties && keys.every(KEY_TESTS[name]);
   });
+}
+
+/** Validates what precedes `items` in the manifest. Throws `ImportError`. */
+export function parseArchiveHeader(json: unknown): ArchiveHeader {
+  const { data: header, error } = headerSchema.safeParse(json);
+  if (!header) throw new ImportError('unknownArchive', {}, { cause: error });
+  if (header.version > ARCHIVE_VERSION) throw new ImportError('newerArchive');
+  return header;
+}
+
+/** Validates one element of the manifest's `items`, and returns it as a private item. Throws `ImportError`. */
+export function parseArchivedItem(json: unknown, rowNumber: number, version: number): ImportEntry {
+  const extras = extrasSchema.safeParse(json);
+  const content = (
+    version === RELEASED_VERSION ? releasedSchema.transform((item) => migrateReleasedItem(item)) : contentSchema
+  ).safeParse(json);
+  if (!content.success || !extras.success || !hasValidMaps(content.data)) {
+    throw new ImportError('invalidArchiveItem', { rowNumber }, { cause: content.error ?? extras.error });
+  }
+  // A private item has no other member who could be responsible for it.
+  const fields: ItemFields = {
+    ...content.data,
+    visibility: 'private',
+    groupId: null,
+    responsibleUserId: null,
+    deleted: false,
+  };
+  return { rowNumber, fields, unreadValues: [], ...extras.data };
 }

@@ -1,47 +1,142 @@
+import { readDateCell } from './cellText';
+import { fitsField, inferFieldFromValues, listSampleRows, sampleColumn } from './columnValues';
+import { CONFIDENCE, type FieldCandidate, interpretHeader } from './headerText';
 import {
   type ColumnMapping,
   type ColumnTarget,
+  CYCLE_AMOUNT_FIELDS,
+  IMPORT_FIELDS,
   type ImportField,
   type ImportTable,
-  REQUIRED_IMPORT_FIELDS,
+  SCHEDULE_FIELDS,
   type TableFormat,
 } from './types';
-import { listSymbolCurrencies } from './vocabulary/currencySymbols';
-import { findFieldByGenericHeader, findFieldByHeader } from './vocabulary/headers';
 import { toTermKey } from './vocabulary/termLookup';
 
 /** Columns that say nothing new: imported items are private, and SubTrackr's schedule names its own interval. */
-const SKIPPED_HEADER_KEYS: Partial<Record<TableFormat, string>> = {
-  foredue: 'visibility',
-  subtrackr: 'scheduleinterval',
+const SKIPPED_HEADER_KEYS: Partial<Record<TableFormat, string[]>> = {
+  foredue: ['visibility', 'responsibleuserid'],
+  subtrackr: ['scheduleinterval'],
 };
 
-const HEADER_CURRENCY_PATTERN = /^(.+?)(?:\s*[([]\s*|\s+(?:in|en|v|w)\s+|[\s_]+)([^\s()[\]]{1,4})\s*[)\]]?$/;
+const AMOUNT_FIELDS: ImportField[] = ['amount', ...CYCLE_AMOUNT_FIELDS];
+/** The columns that can name the items of a table that has no better one, in order of preference. */
+const NAME_SUBSTITUTES: ColumnTarget[] = ['appendToNotes', 'category', 'kind', 'paymentMethod', 'notes'];
 
-/** Splits "Price (EUR)" or "Betrag in €" into its title and currency symbol. */
-export function splitHeader(header: string): { title: string; symbol: string } {
-  const [, title, symbol] = HEADER_CURRENCY_PATTERN.exec(header.normalize('NFKC')) ?? [];
-  return title && symbol && listSymbolCurrencies(symbol).length > 0 ? { title, symbol } : { title: header, symbol: '' };
+/** The days from 2020 to 2036. */
+const RECENT_SERIAL_NUMBER_PATTERN = /^4[4-9]\d{3}$/;
+
+interface Column {
+  header: string;
+  sample: string[];
+  isKnown: boolean;
+  candidates: FieldCandidate[];
 }
 
-export function matchHeader(header: string): ImportField | undefined {
-  const field = findFieldByHeader(header) ?? findFieldByGenericHeader(header);
-  if (field) return field;
-  return findFieldByHeader(splitHeader(header).title) === 'amount' ? 'amount' : undefined;
+function describeColumn(format: TableFormat, header: string, sample: string[]): Column {
+  const exportedField = format === 'foredue' ? IMPORT_FIELDS.find((field) => field === header) : undefined;
+  if (exportedField) {
+    return { header, sample, isKnown: true, candidates: [{ field: exportedField, confidence: CONFIDENCE.wholeHeader }] };
+  }
+
+  const { candidates, isKnown } = interpretHeader(header);
+  const fitting = sample.length > 0 ? candidates.filter(({ field }) => fitsField(sample, field)) : candidates.slice(0, 1);
+  if (fitting.length > 0) return { header, sample, isKnown, candidates: fitting };
+  // Values that fit nothing stay with a field that the header names outright, so that each is reported.
+  const reportable = candidates.filter(({ confidence }) => confidence === CONFIDENCE.wholeHeader);
+  return { header, sample, isKnown, candidates: reportable };
 }
 
-/** Maps each column by its header. Of two columns for one field, the second goes to the notes. */
-export function matchColumns({ format, headers }: ImportTable): ColumnMapping {
-  const specificFields = headers.map(findFieldByHeader);
-  const fields = headers.map((header) => {
-    const genericField = findFieldByGenericHeader(header);
-    return genericField && specificFields.includes(genericField) ? undefined : matchHeader(header);
+/** Gives each field to its surest column. A column that loses a field can still take its next candidate. */
+function assignCandidates(columns: Column[], mapping: ColumnMapping): void {
+  const claims = columns
+    .flatMap(({ candidates, sample }, index) =>
+      candidates.map((candidate, rank) => ({ ...candidate, index, rank, isEmpty: sample.length === 0 })),
+    )
+    .sort(
+      (first, second) =>
+        Number(first.isEmpty) - Number(second.isEmpty) ||
+        second.confidence - first.confidence ||
+        first.rank - second.rank ||
+        first.index - second.index,
+    );
+  for (const { field, index } of claims) {
+    if (mapping[index] === 'appendToNotes' && !mapping.includes(field)) mapping[index] = field;
+  }
+}
+
+function getLatestDate({ sample }: Column): string {
+  return sample.reduce((latest, cell) => [latest, readDateCell(cell) ?? ''].sort()[1] ?? '', '');
+}
+
+/** Fills the main fields that no header has named. Of several date columns, the latest holds the due dates. */
+function assignByValues(columns: Column[], mapping: ColumnMapping): void {
+  const unknownColumns = columns
+    .map((column, index) => ({ index, field: inferFieldFromValues(column.sample), date: getLatestDate(column) }))
+    .filter(({ index }) => mapping[index] === 'appendToNotes' && !columns[index]?.isKnown)
+    .sort((first, second) =>
+      first.field === 'nextDate' && second.field === 'nextDate' ? second.date.localeCompare(first.date) : 0,
+    );
+  for (const { field, index } of unknownColumns) {
+    const equivalentFields: (ColumnTarget | undefined)[] = field === 'amount' ? AMOUNT_FIELDS : [field];
+    if (field && !mapping.some((target) => equivalentFields.includes(target))) mapping[index] = field;
+  }
+}
+
+function assignName(columns: Column[], mapping: ColumnMapping): void {
+  const indexes = NAME_SUBSTITUTES.flatMap((target) => [...mapping.keys()].filter((index) => mapping[index] === target));
+  const index = indexes.find((candidateIndex) => {
+    const { sample = [], isKnown } = columns[candidateIndex] ?? {};
+    const isExcluded = isKnown && mapping[candidateIndex] === 'appendToNotes';
+    // One account pays many bills, and then it names none of them.
+    const isShared = mapping[candidateIndex] === 'paymentMethod' && new Set(sample).size < sample.length;
+    return !isExcluded && !isShared && sample.length > 0 && fitsField(sample, 'name');
   });
-  return headers.map((header, index) => {
-    if (toTermKey(header) === SKIPPED_HEADER_KEYS[format]) return 'skip';
-    const field = fields[index];
-    return field && fields.indexOf(field) === index ? field : 'appendToNotes';
-  });
+  if (index !== undefined) mapping[index] = 'name';
+}
+
+/** In a table without a header, whole numbers after the name are amounts; those before it are ids. */
+function assignWholeAmounts(columns: Column[], mapping: ColumnMapping): void {
+  const index = columns.findIndex(
+    ({ header, sample }, columnIndex) =>
+      header === '' &&
+      columnIndex > mapping.indexOf('name') &&
+      mapping[columnIndex] === 'appendToNotes' &&
+      sample.length > 0 &&
+      fitsField(sample, 'amount'),
+  );
+  if (index !== -1) mapping[index] = 'amount';
+}
+
+/** Once the amounts are found elsewhere, unlabelled numbers of five digits are a spreadsheet's serial dates. */
+function assignSerialDates(columns: Column[], mapping: ColumnMapping): void {
+  const index = columns.findIndex(
+    ({ isKnown, sample }, columnIndex) =>
+      !isKnown &&
+      mapping[columnIndex] === 'appendToNotes' &&
+      sample.length > 0 &&
+      sample.every((cell) => RECENT_SERIAL_NUMBER_PATTERN.test(cell)),
+  );
+  if (index !== -1) mapping[index] = 'nextDate';
+}
+
+function hasAnyField(mapping: ColumnMapping, fields: ImportField[]): boolean {
+  return fields.some((field) => mapping.includes(field));
+}
+
+/** Maps each column by the words of its header and by its values. A column without a field goes to the notes. */
+export function matchColumns(table: ImportTable): ColumnMapping {
+  const rows = listSampleRows(table);
+  const columns = table.headers.map((header, index) => describeColumn(table.format, header, sampleColumn(rows, index)));
+  const mapping: ColumnMapping = columns.map(({ header }) =>
+    SKIPPED_HEADER_KEYS[table.format]?.includes(toTermKey(header)) ? 'skip' : 'appendToNotes',
+  );
+  assignCandidates(columns, mapping);
+  assignByValues(columns, mapping);
+  if (!mapping.includes('name')) assignName(columns, mapping);
+  if (!hasAnyField(mapping, AMOUNT_FIELDS)) assignWholeAmounts(columns, mapping);
+  if (!hasAnyField(mapping, SCHEDULE_FIELDS)) assignSerialDates(columns, mapping);
+  return mapping;
 }
 
 /** Gives `target` to one column. A column that held that field before goes to the notes. */
@@ -52,11 +147,10 @@ export function assignColumn(mapping: ColumnMapping, columnIndex: number, target
   });
 }
 
-export function listMissingFields(mapping: ColumnMapping): ImportField[] {
-  return REQUIRED_IMPORT_FIELDS.filter((field) => !mapping.includes(field));
-}
-
-/** Another app's extra columns are known to belong in the notes; a spreadsheet's may be fields under other names. */
-export function needsMappingReview(table: ImportTable, mapping: ColumnMapping): boolean {
-  return listMissingFields(mapping).length > 0 || (table.format === 'spreadsheet' && mapping.includes('appendToNotes'));
+/** A payment's date can be estimated, so a date column is needed only where there are no amounts. */
+export function listMissingFields(mapping: ColumnMapping): ('name' | 'nextDate')[] {
+  return [
+    ...(mapping.includes('name') ? [] : (['name'] as const)),
+    ...(hasAnyField(mapping, [...SCHEDULE_FIELDS, ...AMOUNT_FIELDS]) ? [] : (['nextDate'] as const)),
+  ];
 }

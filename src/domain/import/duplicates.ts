@@ -1,29 +1,60 @@
-import type { ItemFields } from '@/domain/item';
+import type { IsoDate, Item, ItemFields } from '@/domain/item';
+import { buildPriceCorrectionPatch, buildPricePatch } from '@/domain/itemChanges';
+import { getPrice } from '@/domain/prices';
 import { isRecurring } from '@/domain/recurrence';
-import { normalizeSearchText } from '@/domain/text';
+import { getSubjectKey } from '@/domain/subjects';
 
-import type { ImportEntry } from './types';
+import type { ImportEntry, PriceUpdate } from './types';
 
 /** A recurring item's date moves with each renewal, so it does not tell two items apart. */
 function getIdentityKey(item: ItemFields): string {
-  const schedule = isRecurring(item) ? [item.cycle, item.cycleInterval] : item.nextDate;
-  return JSON.stringify([normalizeSearchText(item.name), item.amountMinor, item.currency, schedule]);
+  const names = [item.name, item.holderName, item.vehiclePlate].map((text) => getSubjectKey(text ?? ''));
+  return JSON.stringify([names, isRecurring(item) ? [item.cycle, item.cycleInterval] : item.nextDate]);
 }
 
-/**
- * Lists the entries that the user already has. Each existing item accounts for one entry, so that a second phone
- * plan of the same name and price still arrives.
- */
-export function listExistingEntries(entries: ImportEntry[], existingItems: readonly ItemFields[]): ImportEntry[] {
-  const countsByKey = new Map<string, number>();
-  for (const key of existingItems.map(getIdentityKey)) countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+/** Pairs entries with items of the same key. Each item accounts for one entry, so a second phone plan still arrives. */
+function pairByKey(
+  entries: ImportEntry[],
+  items: readonly Item[],
+  getKey: (item: ItemFields) => string,
+): Map<ImportEntry, Item> {
+  const itemsByKey = new Map<string, Item[]>();
+  for (const item of entries.length > 0 ? items : []) {
+    const key = getKey(item);
+    if (!itemsByKey.get(key)?.push(item)) itemsByKey.set(key, [item]);
+  }
+  const pairs = new Map<ImportEntry, Item>();
+  for (const entry of itemsByKey.size > 0 ? entries : []) {
+    const item = itemsByKey.get(getKey(entry.fields))?.pop();
+    if (item) pairs.set(entry, item);
+  }
+  return pairs;
+}
 
-  return entries.filter(({ fields }) => {
-    const key = getIdentityKey(fields);
-    const count = countsByKey.get(key) ?? 0;
-    countsByKey.set(key, count - 1);
-    return count > 0;
-  });
+/** Finds the item that the user already has for an entry, at the same price. */
+export function findExistingItems(entries: ImportEntry[], items: readonly Item[], today: IsoDate): Map<ImportEntry, Item> {
+  return pairByKey(entries, items, (item) => getIdentityKey(item) + JSON.stringify(getPrice(item, today)));
+}
+
+/** Finds the running item whose price an entry changes. A recurring one gets a step from today. */
+export function findPriceUpdates(
+  entries: ImportEntry[],
+  items: readonly Item[],
+  today: IsoDate,
+): Map<ImportEntry, PriceUpdate> {
+  const isRunningAndPriced = (item: ItemFields): boolean => !item.cancelled && getPrice(item, today) !== null;
+  const pairs = pairByKey(
+    entries.filter(({ fields }) => isRunningAndPriced(fields)),
+    items.filter(isRunningAndPriced),
+    (item) => getIdentityKey(item) + item.currency,
+  );
+  return new Map(
+    [...pairs].map(([entry, item]) => {
+      const buildPatch = isRecurring(item) ? buildPricePatch : buildPriceCorrectionPatch;
+      const patch = buildPatch(item, entry.fields.amountMinor ?? 0, today);
+      return [entry, { itemId: item.id, previousPrice: getPrice(item, today), patch }];
+    }),
+  );
 }
 
 /** Lists the entries that repeat an earlier one in every field. */

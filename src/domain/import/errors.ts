@@ -8,6 +8,8 @@ export type ImportErrorCode =
   | 'rowTooLong'
   | 'contentTooLarge'
   | 'wrongEncoding'
+  | 'unknownFormat'
+  | 'paymentsExport'
   | 'noRows'
   | 'unbalancedQuotes'
   | 'invalidJson'
@@ -23,6 +25,7 @@ export type ImportErrorCode =
 export interface ImportErrorDetails {
   rowNumber?: number;
   name?: string;
+  fileName?: string;
 }
 
 /** Refuses a whole file. */

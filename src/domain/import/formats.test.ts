@@ -1,7 +1,7 @@
 import { importText } from './testing/importText';
 
 describe('a German spreadsheet', () => {
-  const { items, questions } = importText(
+  const result = importText(
     [
       '\ufeffHaushalt 2027;;;;',
       ';;;;',
@@ -13,11 +13,15 @@ describe('a German spreadsheet', () => {
     ].join('\r\n'),
   );
 
-  test('needs no question', () => {
+  test('needs no question', async () => {
+    const { questions } = await result;
+
     expect(questions).toEqual([]);
   });
 
-  test('gives a payment, a vehicle item and a document', () => {
+  test('gives a payment, a vehicle item and a document', async () => {
+    const { items } = await result;
+
     expect(items).toMatchObject([
       {
         name: 'Wohnung',
@@ -34,7 +38,7 @@ describe('a German spreadsheet', () => {
 });
 
 describe('a Wallos CSV export', () => {
-  const { items, questions } = importText(
+  const result = importText(
     [
       '\ufeffName,Payment Cycle,Next Payment,Renewal,Category,Payment Method,Paid By,Price,Notes,URL,State,Notifications,Cancellation Date,Active',
       'Tom &amp; Ann&#039;s radio,Monthly,2027-03-31,Automatic,Podcasts,,,€7.5,"Duo plan\n2 devices",https://example.org/?x=1&amp;y=2,Enabled,,,Yes',
@@ -45,11 +49,15 @@ describe('a Wallos CSV export', () => {
     { currenciesBySymbol: { $: 'CAD' } },
   );
 
-  test('asks only which currency $ is', () => {
+  test('asks only which currency $ is', async () => {
+    const { questions } = await result;
+
     expect(questions).toMatchObject([{ type: 'currency', symbol: '$', example: 'Backup' }]);
   });
 
-  test('reads prices, cycles, renewal and state', () => {
+  test('reads prices, cycles, renewal and state', async () => {
+    const { items } = await result;
+
     expect(items).toMatchObject([
       { amountMinor: 750, currency: 'EUR', cycle: 'monthly', autoRenew: true, cancelled: false },
       {
@@ -65,24 +73,29 @@ describe('a Wallos CSV export', () => {
     ]);
   });
 
-  test('undoes the HTML escaping of names and URLs', () => {
+  test('undoes the HTML escaping of names and URLs', async () => {
+    const { items } = await result;
+
     expect(items[0]).toMatchObject({
       name: "Tom & Ann's radio",
-      notes: 'Duo plan\n2 devices\n\nCategory: Podcasts\nURL: https://example.org/?x=1&y=2',
+      providerWebsite: 'https://example.org/?x=1&y=2',
+ notes: 'Duo plan\n2 devices\n\nCategory: Podcasts',
     });
   });
 
-  test('does not cancel an item for its cancellation date', () => {
+  test('does not cancel an item for its cancellation date', async () => {
+    const { items } = await result;
+
     expect(items[1]).toMatchObject({ cancelled: false, lastPaymentDate: null, notes: 'Cancellation Date: 2028-02-02' });
   });
 });
 
-test('reads the JSON export of an older Wallos with fewer fields', () => {
+test('reads the JSON export of an older Wallos with fewer fields', async () => {
   const json = [
     { Name: 'R&amp;B radio', 'Payment Cycle': 'One-time', 'Next Payment': '2027-03-01', Price: '€30', Notes: null },
   ];
 
-  expect(importText(JSON.stringify(json)).items).toMatchObject([
+  expect((await importText(JSON.stringify(json))).items).toMatchObject([
     { name: 'R&B radio', cycle: 'one_time', nextDate: '2027-03-01', amountMinor: 3000, currency: 'EUR', notes: '' },
   ]);
 });
@@ -122,8 +135,8 @@ describe('a Wallos database export', () => {
     );
   }
 
-  test('resolves the currency, category and cycle', () => {
-    expect(importSubscription({}).items).toMatchObject([
+  test('resolves the currency, category and cycle', async () => {
+    expect((await importSubscription({})).items).toMatchObject([
       {
         amountMinor: 2490,
         currency: 'PLN',
@@ -138,29 +151,29 @@ describe('a Wallos database export', () => {
     ]);
   });
 
-  test('keeps the billing day of the anchor date', () => {
-    expect(importSubscription({ anchor_date: '2026-10-31' }).items).toMatchObject([{ billingDay: 31 }]);
+  test('keeps the billing day of the anchor date', async () => {
+    expect((await importSubscription({ anchor_date: '2026-10-31' })).items).toMatchObject([{ billingDay: 31 }]);
   });
 
-  test('cancels an inactive subscription', () => {
-    expect(importSubscription({ inactive: true }).items).toMatchObject([{ cancelled: true }]);
+  test('cancels an inactive subscription', async () => {
+    expect((await importSubscription({ inactive: true })).items).toMatchObject([{ cancelled: true }]);
   });
 
-  test('reads cycle 5 as one-time', () => {
-    expect(importSubscription({ cycle: 5 }).items).toMatchObject([{ cycle: 'one_time', cycleInterval: 1 }]);
+  test('reads cycle 5 as one-time', async () => {
+    expect((await importSubscription({ cycle: 5 })).items).toMatchObject([{ cycle: 'one_time', cycleInterval: 1 }]);
   });
 
-  test('keeps further categories in the notes', () => {
-    expect(importSubscription({ category_ids: [5, 6] }).items).toMatchObject([{ notes: 'Other Categories: Work' }]);
+  test('keeps further categories in the notes', async () => {
+    expect((await importSubscription({ category_ids: [5, 6] })).items).toMatchObject([{ notes: 'Other Categories: Work' }]);
   });
 
-  test('asks for a currency that the file does not define', () => {
-    expect(importSubscription({ currency_id: 9 }).questions).toMatchObject([{ type: 'currency', symbol: '' }]);
+  test('asks for a currency that the file does not define', async () => {
+    expect((await importSubscription({ currency_id: 9 })).questions).toMatchObject([{ type: 'currency', symbol: '' }]);
   });
 });
 
 describe('a SubTrackr export', () => {
-  const { items, problems } = importText(
+  const result = importText(
     [
       'ID,Name,Category,Cost,Currency,Schedule,Schedule Interval,Status,Autopay,Start Date,Renewal Date,Cancellation Notice Days,Minimum Term End,Notes',
       '7,Anime club,,1200.00,JPY,Annual,1,Trial,false,2026-04-04,2027-04-04,0,,',
@@ -170,31 +183,43 @@ describe('a SubTrackr export', () => {
     ].join('\n'),
   );
 
-  test('reads yen written with two decimals', () => {
+  test('reads yen written with two decimals', async () => {
+    const { items } = await result;
+
     expect(items[0]).toMatchObject({ amountMinor: 1200, currency: 'JPY', cycle: 'yearly' });
   });
 
-  test('applies the interval once', () => {
+  test('applies the interval once', async () => {
+    const { items } = await result;
+
     expect(items[1]).toMatchObject({ cycle: 'monthly', cycleInterval: 3 });
   });
 
-  test('removes the apostrophe before a formula', () => {
+  test('removes the apostrophe before a formula', async () => {
+    const { items } = await result;
+
     expect(items[1]?.name).toBe('+Mobile');
   });
 
-  test('reads the notice period and the minimum term', () => {
+  test('reads the notice period and the minimum term', async () => {
+    const { items } = await result;
+
     expect(items[1]).toMatchObject({ noticePeriodCount: 30, noticePeriodUnit: 'day', termEndDate: '2027-11-11' });
   });
 
-  test('renews trial and active items whatever Autopay says, and cancels paused ones', () => {
+  test('renews trial and active items whatever Autopay says, and pauses paused ones', async () => {
+    const { items } = await result;
+
     expect(items).toMatchObject([
       { cancelled: false, autoRenew: true },
       { cancelled: false, autoRenew: true },
-      { cancelled: true, autoRenew: false },
+      { cancelled: false, pauses: { '2027-01-11': '9999-12-31' } },
     ]);
   });
 
-  test('lists the row without a renewal date', () => {
+  test('lists the row without a renewal date', async () => {
+    const { problems } = await result;
+
     expect(problems).toEqual([{ rowNumber: 5, name: 'Old hosting', cause: 'missingDate', value: '' }]);
   });
 });

@@ -1,30 +1,24 @@
 import { decode as decodeHtmlEntities } from 'html-entities';
 
-import { CSV_COLUMNS, unescapeFormula } from '@/domain/export/csv';
+import { CSV_COLUMNS, unescapeFormula } from '@/domain/export/csvText';
 import { MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
 
-import { readCsvTable } from './csvTable';
 import { ImportError } from './errors';
+import type { FileContent } from './files/fileContent';
 import { readJsonTable } from './jsonTable';
+import { splitHeaderRow } from './tableHeader';
 import type { ImportTable, TableFormat } from './types';
 import { toTermKey } from './vocabulary/termLookup';
 
 /** The headers that every version of each format has. */
-const SIGNATURE_HEADERS: [TableFormat, string[]][] = [
+const SIGNATURE_HEADERS: [TableFormat, readonly string[]][] = [
   ['foredue', CSV_COLUMNS],
   ['wallos', ['Name', 'Payment Cycle', 'Next Payment', 'Price']],
   ['subtrackr', ['Name', 'Cost', 'Schedule', 'Status', 'Renewal Date']],
 ];
 
-const JSON_START_PATTERN = /^\s*(?:\{\s*["}]|\[\s*[{\]])/;
-
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new ImportError('wrongEncoding', {}, { cause });
-  }
-}
+/** The user's own text, whose surrounding spaces Foredue's export keeps. */
+const VERBATIM_HEADER_KEYS = ['name', 'notes'];
 
 function detectFormat(headerKeys: string[]): TableFormat {
   const match = SIGNATURE_HEADERS.find(([, headers]) =>
@@ -33,23 +27,20 @@ function detectFormat(headerKeys: string[]): TableFormat {
   return match?.[0] ?? 'spreadsheet';
 }
 
+export function isAppExport(headers: string[]): boolean {
+  return detectFormat(headers.map(toTermKey)) !== 'spreadsheet';
+}
+
 /** Undoes the escaping that the file's writer applied. */
 function cleanCell(cell: string, headerKey: string | undefined, format: TableFormat): string {
-  // Text that Foredue exported is the user's own, surrounding spaces included.
-  if (format === 'foredue' && (headerKey === 'name' || headerKey === 'notes')) return unescapeFormula(cell);
-  const text = unescapeFormula(cell.trim());
+  if (format === 'foredue' && VERBATIM_HEADER_KEYS.includes(headerKey ?? '')) return unescapeFormula(cell);
+  // A JSON string can spell NUL, which the server cannot store.
+  const text = unescapeFormula(cell.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim());
   const isHtml = format === 'wallos' && (headerKey === 'name' || headerKey === 'url');
   return isHtml ? decodeHtmlEntities(text, { scope: 'strict' }) : text;
 }
 
-/** Reads a CSV or JSON file into rows of plain text. Throws `ImportError` when the whole file is unusable. */
-export function readImportTable(bytes: Uint8Array): ImportTable {
-  const text = decodeText(bytes);
-  // The server cannot store NUL, and no UTF-8 table contains it.
-  if (text.includes('\0')) throw new ImportError('wrongEncoding');
-
-  const { headers, rows } = JSON_START_PATTERN.test(text) ? readJsonTable(text) : readCsvTable(text);
-  if (rows.length === 0) throw new ImportError('noRows');
+function buildTable({ headers, rows }: Omit<ImportTable, 'format'>): ImportTable {
   if (rows.length > MAX_IMPORT_ROW_COUNT) throw new ImportError('tooManyRows');
 
   const headerKeys = headers.map(toTermKey);
@@ -62,4 +53,24 @@ export function readImportTable(bytes: Uint8Array): ImportTable {
       cells: cells.map((cell, index) => cleanCell(cell, headerKeys[index], format)),
     })),
   };
+}
+
+export interface NamedTable {
+  /** The sheet's name in a workbook, else the empty string. */
+  sheetName: string;
+  table: ImportTable;
+}
+
+/** Lists the tables of a file that have data rows, as plain text. Throws `ImportError` when there is none. */
+export function listImportTables(content: FileContent): NamedTable[] {
+  if (content.type === 'markup') throw new ImportError('unknownFormat');
+  const sheets =
+    content.type === 'table'
+      ? content.sheets.map(({ name, rows }) => ({ name, ...splitHeaderRow(rows) }))
+      : [{ name: '', ...readJsonTable(content.text) }];
+  const tables = sheets
+    .filter(({ rows }) => rows.length > 0)
+    .map((sheet) => ({ sheetName: sheet.name, table: buildTable(sheet) }));
+  if (tables.length === 0) throw new ImportError('noRows');
+  return tables;
 }

@@ -1,15 +1,24 @@
 import { z } from 'zod/v3';
 
 import { getDayOfMonth } from '@/domain/dates';
-
 import { parseDate } from '@/domain/dateText/dateText';
+import { MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
+
 import { ImportError } from './errors';
+import { parseBoundedJson } from './files/boundedJson';
+import { MAX_TABLE_COLUMN_COUNT } from './files/rowCollector';
 import type { ImportTable } from './types';
 
 const cellSchema = z.union([z.string(), z.number(), z.boolean()]).nullish();
 type Cell = z.infer<typeof cellSchema>;
 
 const recordsSchema = z.array(z.record(z.string(), cellSchema));
+/** Finds the list without validating its elements, so that its length is checked first. */
+const listSchema = z.custom<unknown[]>(Array.isArray);
+const subscriptionListSchema = z.union([
+  listSchema,
+  z.object({ subscriptions: listSchema }).transform(({ subscriptions }) => subscriptions),
+]);
 
 const wallosDataSchema = z.object({
   format: z.literal('wallos-user-data'),
@@ -83,25 +92,21 @@ function toWallosRecords({ currencies = [], categories = [], subscriptions }: Wa
   });
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (cause) {
-    throw new ImportError('invalidJson', {}, { cause });
-  }
-}
-
 /** Reads an array of flat records, or Wallos's database export. */
 export function readJsonTable(text: string): Omit<ImportTable, 'format'> {
-  const json = parseJson(text);
+  const json = parseBoundedJson(text, 'invalidJson');
+  const { data: subscriptions } = subscriptionListSchema.safeParse(json);
+  if (!subscriptions) throw new ImportError('unknownJson');
+  if (subscriptions.length > MAX_IMPORT_ROW_COUNT) throw new ImportError('tooManyRows');
   const wallosData = wallosDataSchema.safeParse(json).data;
-  const records = wallosData ? toWallosRecords(wallosData) : recordsSchema.safeParse(json).data;
+  const records = wallosData ? toWallosRecords(wallosData) : recordsSchema.safeParse(subscriptions).data;
   if (!records) throw new ImportError('unknownJson');
 
   const headers = [...new Set(records.flatMap((record) => Object.keys(record)))];
+  if (headers.length > MAX_TABLE_COLUMN_COUNT) throw new ImportError('tooManyColumns');
   const rows = records.map((record, index) => ({
     rowNumber: index + 1,
-    cells: headers.map((header) => toText(record[header])),
+    cells: headers.map((header) => (Object.hasOwn(record, header) ? toText(record[header]) : '')),
   }));
   return { headers, rows };
 }

@@ -1,26 +1,40 @@
-import type { ItemFields } from '@/domain/item';
+import type { IsoDate, Item } from '@/domain/item';
 
-import { listExistingEntries, listRepeatedEntries } from './duplicates';
-import { convertRows } from './rowConversion';
-import type { ColumnMapping, ImportConventions, ImportEntry, ImportPreview, ImportTable } from './types';
+import { findExistingItems, findPriceUpdates, listRepeatedEntries } from './duplicates';
+import type { ConversionResult } from './rowConversion';
+import type { ImportEntry, ImportPreview, TableFormat } from './types';
 
-function toRowNumbers(entries: ImportEntry[]): Set<number> {
-  return new Set(entries.map((entry) => entry.rowNumber));
+function toRowNumbers(entries: Iterable<ImportEntry>): Set<number> {
+  return new Set(Array.from(entries, (entry) => entry.rowNumber));
 }
 
 export function buildTablePreview(
-  table: ImportTable,
-  mapping: ColumnMapping,
-  conventions: ImportConventions,
-  existingItems: readonly ItemFields[],
+  { entries, problems }: ConversionResult,
+  format: TableFormat,
+  items: readonly Item[],
+  today: IsoDate,
 ): ImportPreview {
-  const { entries, problems } = convertRows(table, mapping, conventions);
+  const existingItems = findExistingItems(entries, items, today);
   // In an app's export, equal rows were separate items. In a spreadsheet they are more likely pasted twice.
-  const repeatedEntries = table.format === 'spreadsheet' ? listRepeatedEntries(entries) : [];
-  const duplicateRowNumbers = toRowNumbers([...listExistingEntries(entries, existingItems), ...repeatedEntries]);
-  return { entries, problems, duplicateRowNumbers };
+  const repeatedEntries = format === 'spreadsheet' ? listRepeatedEntries(entries) : [];
+  const duplicateRowNumbers = toRowNumbers([...existingItems.keys(), ...repeatedEntries]);
+
+  const matchedItems = new Set(existingItems.values());
+  const updates = findPriceUpdates(
+    entries.filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber)),
+    items.filter((item) => !matchedItems.has(item)),
+    today,
+  );
+  return {
+    entries: entries.map((entry) => (updates.has(entry) ? { ...entry, update: updates.get(entry) } : entry)),
+    problems,
+    duplicateRowNumbers,
+  };
 }
 
-export function buildArchivePreview(entries: ImportEntry[], existingItems: readonly ItemFields[]): ImportPreview {
-  return { entries, problems: [], duplicateRowNumbers: toRowNumbers(listExistingEntries(entries, existingItems)) };
+/** An archive's price is older than the item's, so an entry at another price is a duplicate and no update. */
+export function buildArchivePreview(entries: ImportEntry[], items: readonly Item[], today: IsoDate): ImportPreview {
+  const preview = buildTablePreview({ entries, problems: [] }, 'foredue', items, today);
+  const repricedRowNumbers = toRowNumbers(preview.entries.filter(({ update }) => update));
+  return { entries, problems: [], duplicateRowNumbers: new Set([...preview.duplicateRowNumbers, ...repricedRowNumbers]) };
 }

@@ -1,47 +1,96 @@
-import { CATEGORIES_BY_KIND, type Category, getCategoryKind, type ItemKind } from '@/domain/item';
-
-import { isCurrencySymbol, splitAmount } from './amountText';
-import { splitHeader } from './columnMapping';
-import { type ColumnMapping, IMPORT_FIELDS, type ImportField, type ImportTable, type TableRow } from './types';
+import { type AmountCell, isPlaceholder, readAmountCell, readCurrencyCell } from './cellText';
+import { parseCycle } from './cycleText';
+import { findHeaderSymbol, splitHeaderWords } from './headerText';
+import {
+  type ColumnMapping,
+  CYCLE_AMOUNT_FIELDS,
+  type CycleAmountField,
+  CYCLES_BY_AMOUNT_FIELD,
+  IMPORT_FIELDS,
+  type ImportField,
+  type ImportTable,
+  type TableRow,
+} from './types';
 import { listSymbolCurrencies } from './vocabulary/currencySymbols';
-import { findCategory, findKind } from './vocabulary/values';
 
 /** A row's text by field. An unmapped field and an empty cell are both the empty string. */
 export type RowValues = Record<ImportField, string>;
 
-/** Dashes and "n/a" stand for an empty cell. */
-const PLACEHOLDER_PATTERN = /^(?:[-–—]+|n\/a|null)$/i;
+/** A row with its price and cycle gathered from wherever the sheet keeps them. */
+export interface SheetRow extends TableRow {
+  values: RowValues;
+  /** The column that gives this row's price. */
+  amountField: CycleAmountField | 'amount';
+  price: AmountCell | null;
+  /** The currency cell, else the symbol in the amount's header; null when the cell is no currency. */
+  statedSymbol: string | null;
+  cycleText: string;
+}
+
 const FREE_TEXT_FIELDS: ImportField[] = ['name', 'notes'];
+const EMPTY_VALUES = Object.fromEntries(IMPORT_FIELDS.map((field) => [field, ''])) as RowValues;
 
-export function createRowReader(table: ImportTable, mapping: ColumnMapping): (row: TableRow) => RowValues {
-  const columns = IMPORT_FIELDS.map((field) => ({ field, index: mapping.indexOf(field) }));
-  const headerSymbol = splitHeader(table.headers[mapping.indexOf('amount')] ?? '').symbol;
+/** Prefers the amount of one charge, then the column for the row's cycle, then the first that is not zero. */
+function selectAmountField(values: RowValues): SheetRow['amountField'] {
+  const filledFields = CYCLE_AMOUNT_FIELDS.filter((field) => values[field] !== '');
+  if (values.amount !== '' || filledFields.length === 0) return 'amount';
+  const cycle = parseCycle(values.cycle)?.cycle;
+  return (
+    filledFields.find((field) => CYCLES_BY_AMOUNT_FIELD[field] === cycle) ??
+    filledFields.find((field) => /[1-9]/.test(values[field])) ??
+    filledFields[0] ??
+    'amount'
+  );
+}
 
-  return ({ cells }) => {
-    const values = {} as RowValues;
+/** Joins a count with its unit, which stands in another column or, as in "Every (months)", in the count's header. */
+function joinCycle({ cycle, cycleCount }: RowValues, headerUnit: string): string {
+  if (cycleCount === '') return cycle;
+  const unit = cycle || headerUnit;
+  const parsedUnit = parseCycle(unit);
+  const isComplete = parsedUnit !== null && (parsedUnit.cycleInterval > 1 || parsedUnit.cycle === 'one_time');
+  return isComplete ? unit : `${cycleCount.replace(/[.,]0+$/, '')} ${unit}`.trim();
+}
+
+export function readSheetRows(table: ImportTable, mapping: ColumnMapping): SheetRow[] {
+  const getHeader = (field: ImportField): string => table.headers[mapping.indexOf(field)] ?? '';
+  const columns = IMPORT_FIELDS.map((field) => ({ field, index: mapping.indexOf(field) })).filter(
+    ({ index }) => index !== -1,
+  );
+  const headerSymbols = new Map(
+    (['amount', ...CYCLE_AMOUNT_FIELDS] as const).map((field) => [field, findHeaderSymbol(getHeader(field))]),
+  );
+  const headerUnit = splitHeaderWords(getHeader('cycleCount')).find((word) => parseCycle(`1 ${word}`)) ?? '';
+
+  return table.rows.map(({ rowNumber, cells }) => {
+    const values = { ...EMPTY_VALUES };
     for (const { field, index } of columns) {
-      const cell = index === -1 ? '' : (cells[index] ?? '');
-      values[field] = PLACEHOLDER_PATTERN.test(cell) && !FREE_TEXT_FIELDS.includes(field) ? '' : cell;
+      const cell = cells[index] ?? '';
+      const isText = table.format === 'foredue' || FREE_TEXT_FIELDS.includes(field);
+      values[field] = !isText && isPlaceholder(cell) ? '' : cell;
     }
     if (table.format !== 'foredue') values.name = values.name.replace(/\s+/g, ' ');
-    values.currency = (values.currency || headerSymbol).normalize('NFKC');
-    return values;
-  };
+
+    const amountField = selectAmountField(values);
+    const price = readAmountCell(values[amountField]);
+    const columnCycle = amountField === 'amount' ? '' : CYCLES_BY_AMOUNT_FIELD[amountField];
+    return {
+      rowNumber,
+      cells,
+      values,
+      amountField,
+      price,
+      statedSymbol: values.currency === '' ? (headerSymbols.get(amountField) ?? '') : readCurrencyCell(values.currency),
+      cycleText: joinCycle(values, headerUnit) || price?.cycleText || columnCycle,
+    };
+  });
 }
 
-/** The category decides the kind, except for `other`, which every kind has. A "Type" column may hold either. */
-export function classifyRow(values: RowValues): { kind: ItemKind; category: Category } {
-  const category = findCategory(values.category) ?? findCategory(values.kind) ?? 'other';
-  const kind = findKind(values.kind);
-  const kindCategories: readonly Category[] = kind ? CATEGORIES_BY_KIND[kind] : [];
-  return { category, kind: kind && kindCategories.includes(category) ? kind : getCategoryKind(category) };
-}
-
-/** Returns the more specific of the currency cell and the amount's own symbol; null when the cell is no currency. */
-export function getCurrencySymbol(values: RowValues): string | null {
-  const amountSymbol = splitAmount(values.amount)?.symbol ?? '';
-  if (values.currency === '') return amountSymbol;
-  if (!isCurrencySymbol(values.currency)) return null;
-  const isCellAmbiguous = listSymbolCurrencies(values.currency).length !== 1;
-  return isCellAmbiguous && listSymbolCurrencies(amountSymbol).length === 1 ? amountSymbol : values.currency;
+/** Returns the more specific of the stated currency and the amount's own symbol; null when the cell is no currency. */
+export function getCurrencySymbol({ price, statedSymbol }: SheetRow): string | null {
+  const amountSymbol = price?.amount.symbol ?? '';
+  if (statedSymbol === null) return null;
+  if (statedSymbol === '') return amountSymbol;
+  const isStatedAmbiguous = listSymbolCurrencies(statedSymbol).length !== 1;
+  return isStatedAmbiguous && listSymbolCurrencies(amountSymbol).length === 1 ? amountSymbol : statedSymbol;
 }

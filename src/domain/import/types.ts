@@ -1,14 +1,21 @@
 import type { DateOrder } from '@/domain/dateText/dateText';
 import type { ArchivedAttachment } from '@/domain/export/archiveManifest';
-import type { Cycle, ItemFields } from '@/domain/item';
+import type { Cycle, IsoDate, ItemFields } from '@/domain/item';
+import type { ItemPatch } from '@/domain/itemPatch';
+import type { Money } from '@/domain/money';
 
 /** What a column can hold, in the order that the mapping step offers. */
-export const IMPORT_FIELDS = [
+export const SELECTABLE_FIELDS = [
   'name',
   'nextDate',
   'amount',
+  'weeklyAmount',
+  'monthlyAmount',
+  'quarterlyAmount',
+  'yearlyAmount',
   'currency',
   'cycle',
+  'cycleCount',
   'category',
   'kind',
   'notes',
@@ -16,18 +23,59 @@ export const IMPORT_FIELDS = [
   'active',
   'autoRenew',
   'startDate',
+  'previousDate',
   'billingDay',
+  'billingMonths',
   'reminderDays',
   'noticePeriod',
   'noticeDays',
   'termEndDate',
+  'trialEndDate',
+  'finalPaymentDate',
+  'reimbursement',
+  'paymentMethod',
+  'holderName',
   'vehiclePlate',
   'documentNumber',
-  'holderName',
+  'warrantyLength',
+  'providerName',
+  'contractNumber',
+  'providerPhone',
+  'providerEmail',
+  'providerWebsite',
+  'providerAddress',
 ] as const;
+export type SelectableField = (typeof SELECTABLE_FIELDS)[number];
+
+/** Columns that only Foredue's full CSV has. */
+const FULL_CSV_FIELDS = [
+  'extraReminderDays',
+  'cancellationDate',
+  'dateEstimated',
+  'amountVaries',
+  'priceChanges',
+  'pauses',
+  'tasks',
+  'serviceId',
+  'mark',
+  'statementDescriptors',
+] as const;
+
+export const IMPORT_FIELDS = [...SELECTABLE_FIELDS, ...FULL_CSV_FIELDS];
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
-export const REQUIRED_IMPORT_FIELDS = ['name', 'nextDate'] as const satisfies ImportField[];
+/** The columns whose header gives the amount's cycle. A row without a cycle takes the first that it fills. */
+export const CYCLES_BY_AMOUNT_FIELD = {
+  monthlyAmount: 'monthly',
+  yearlyAmount: 'yearly',
+  quarterlyAmount: 'quarterly',
+  weeklyAmount: 'weekly',
+} as const satisfies Partial<Record<ImportField, Cycle>>;
+export type CycleAmountField = keyof typeof CYCLES_BY_AMOUNT_FIELD;
+export const CYCLE_AMOUNT_FIELDS = Object.keys(CYCLES_BY_AMOUNT_FIELD) as CycleAmountField[];
+
+/** The columns from which a due date can be derived. */
+export const SCHEDULE_FIELDS: ImportField[] = ['nextDate', 'billingDay', 'previousDate', 'startDate', 'termEndDate'];
 
 export type ColumnTarget = ImportField | 'appendToNotes' | 'skip';
 
@@ -59,6 +107,8 @@ export interface ImportConventions {
   currenciesBySymbol?: Record<string, string>;
   /** The cycle of amounts that have none. */
   defaultCycle?: Cycle;
+  /** True when at least half of the amounts have a minus sign, which then marks a cost. */
+  areCostsNegative?: boolean;
 }
 
 /** `example` is a cell that raised the question. */
@@ -73,9 +123,12 @@ export type RowProblemCause =
   | 'missingDate'
   | 'invalidDate'
   | 'invalidAmount'
+  | 'income'
+  | 'totalRow'
   | 'invalidCurrency'
   | 'conflictingCurrency'
   | 'invalidCycle'
+  | 'conflictingCycle'
   | 'textTooLong'
   | 'notesTooLong'
   | 'extraCells';
@@ -95,6 +148,23 @@ export interface ImportEntry {
   /** Cells of optional fields that could not be read. They are kept in the notes. */
   unreadValues: string[];
   attachments: Pick<ArchivedAttachment, 'path' | 'name' | 'sizeBytes'>[];
+  isMuted?: boolean;
+  /** True for an amount without a minus in a table whose costs have one. */
+  mayBeIncome?: boolean;
+  /** When set, importing the entry creates no item. */
+  update?: PriceUpdate;
+}
+
+/** An existing item whose price a row changes. */
+export interface PriceUpdate {
+  itemId: string;
+  previousPrice: Money | null;
+  patch: ItemPatch;
+}
+
+export interface ImportContext {
+  today: IsoDate;
+  createId(): string;
 }
 
 export interface ImportPreview {

@@ -1,27 +1,19 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { compareDates } from '@/domain/dates';
-import {
-  ARCHIVE_FORMAT,
-  ARCHIVE_VERSION,
-  type ArchivedItem,
-  type ArchiveManifest,
-  buildAttachmentPath,
-  CHECKSUMS_PATH,
-  MANIFEST_PATH,
-  toArchivedItem,
-} from '@/domain/export/archiveManifest';
-import { buildCsv } from '@/domain/export/csv';
+import type { CsvFormat } from '@/domain/export/csv';
 import type { IsoDate, Item } from '@/domain/item';
 import { MAX_ARCHIVE_PDF_SIZE_BYTES } from '@/domain/limits';
 import { getNextDueDate } from '@/domain/schedule';
-import type { FilePath } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
 import type { Attachment, AttachmentService } from '@/services/attachments/types';
-import { createFileExchange, type FileExchangeDependencies } from '@/services/files/fileExchange';
+import { createFileExchange, type FileExchangeDependencies, type ShareFileRequest } from '@/services/files/fileExchange';
+import { parseArchivedSettings } from '@/services/import/archiveSettings';
+import { createProgressCallback, type ProgressOptions } from '@/services/import/progress';
 import type { ItemService } from '@/services/items/types';
+import type { SettingsService } from '@/services/settings/settingsService';
 
-import { createZipWriter } from './zipWriter';
+const CSV_BATCH_SIZE = 50;
 
 export interface ArchiveContents {
   pdfCount: number;
@@ -30,17 +22,12 @@ export interface ArchiveContents {
   remotePdfCount: number;
 }
 
-export interface ArchiveOptions {
-  /** Receives the share of PDFs written, from 0 to 1. */
-  onProgress?(progress: number): void;
-  signal?: AbortSignal;
-}
-
 export interface ExportService {
-  shareCsv(): Promise<void>;
+  /** Resolves without sharing when aborted. */
+  shareCsv(format: CsvFormat, options?: ProgressOptions): Promise<void>;
   getArchiveContents(): Promise<ArchiveContents>;
   /** Shares nothing unless every PDF is on this phone or can be downloaded. Resolves without sharing when aborted. */
-  shareArchive(options?: ArchiveOptions): Promise<void>;
+  shareArchive(options?: ProgressOptions): Promise<void>;
 }
 
 interface Dependencies extends FileExchangeDependencies {
@@ -48,18 +35,7 @@ interface Dependencies extends FileExchangeDependencies {
   today: { store: Pick<StoreApi<{ today: IsoDate }>, 'getState'> };
   items: Pick<ItemService, 'listItems'>;
   attachments: Pick<AttachmentService, 'listAllAttachments' | 'getLocalPath'>;
-}
-
-function throwAbortError(): never {
-  throw new Error('archive export was aborted');
-}
-
-function waitForAbort(signal: AbortSignal | undefined): Promise<null> {
-  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
-}
-
-function encodeJson(value: unknown): Uint8Array {
-  return new TextEncoder().encode(JSON.stringify(value, null, 2));
+  settings: Pick<SettingsService, 'store' | 'getLocalizer'>;
 }
 
 function sumSizes(pdfs: Attachment[]): number {
@@ -67,10 +43,9 @@ function sumSizes(pdfs: Attachment[]): number {
 }
 
 export function createExportService(dependencies: Dependencies): ExportService {
-  const { platform, today, items, attachments } = dependencies;
+  const { platform, today, items, attachments, settings } = dependencies;
   const fileExchange = createFileExchange(dependencies);
   const getToday = (): IsoDate => today.store.getState().today;
-  const buildFileName = (): string => `Foredue ${getToday()}`;
 
   async function listSortedItems(): Promise<Item[]> {
     const date = getToday();
@@ -85,49 +60,30 @@ export function createExportService(dependencies: Dependencies): ExportService {
     return (await attachments.listAllAttachments()).filter(({ itemId }) => itemIds.has(itemId));
   }
 
-  async function writeArchive(destination: FilePath, { onProgress, signal }: ArchiveOptions): Promise<void> {
-    const abortPromise = waitForAbort(signal);
-    const itemList = await listSortedItems();
-    const pdfs = await listAttachmentsOf(itemList);
-    if (sumSizes(pdfs) > MAX_ARCHIVE_PDF_SIZE_BYTES) {
-      throw new RangeError(`pdfSizeBytes must be at most ${MAX_ARCHIVE_PDF_SIZE_BYTES}, got ${sumSizes(pdfs)}`);
+  async function shareUnlessAborted(request: ShareFileRequest, signal: AbortSignal | undefined): Promise<void> {
+    try {
+      await fileExchange.shareFile(request);
+    } catch (error) {
+      if (!signal?.aborted) throw error;
     }
-    const zip = createZipWriter(platform.files, destination);
-    const archivedItemsById = new Map<string, ArchivedItem>(
-      itemList.map((item) => [item.id, toArchivedItem(item, [])]),
-    );
-
-    for (const [index, pdf] of pdfs.entries()) {
-      // Cancelling does not wait for a slow download.
-      const localPath = (await Promise.race([abortPromise, attachments.getLocalPath(pdf)])) ?? throwAbortError();
-      const { name, pageCount, createdAt } = pdf;
-      const archivedItem = archivedItemsById.get(pdf.itemId);
-      const path = buildAttachmentPath(index + 1, archivedItem?.name ?? '', name);
-      const sizeBytes = await zip.addFile(path, localPath);
-      archivedItem?.attachments.push({ path, name, pageCount, sizeBytes, createdAt });
-      onProgress?.((index + 1) / pdfs.length);
-    }
-
-    const manifest: ArchiveManifest = {
-      format: ARCHIVE_FORMAT,
-      version: ARCHIVE_VERSION,
-      exportedAt: new Date(platform.clock.getTime()).toISOString(),
-      items: [...archivedItemsById.values()],
-    };
-    await zip.addBytes(MANIFEST_PATH, encodeJson(manifest));
-    await zip.addBytes(CHECKSUMS_PATH, encodeJson(zip.getChecksums()));
-    await zip.close();
-    if (signal?.aborted) throwAbortError();
   }
 
   return {
-    async shareCsv() {
-      const csv = buildCsv(await listSortedItems(), getToday());
-      await fileExchange.shareFile({
-        name: buildFileName(),
-        extension: 'csv',
-        writeFile: (path) => platform.files.write(path, csv),
-      });
+    shareCsv(format, options = {}) {
+      const date = getToday();
+      const writeFile: ShareFileRequest['writeFile'] = async (path) => {
+        const { buildCsvHeader, buildCsvRows } = await import('@/domain/export/csv');
+        const reportProgress = createProgressCallback(options);
+        const itemList = await listSortedItems();
+        await platform.files.write(path, buildCsvHeader(format));
+        for (let index = 0; index < itemList.length; index += CSV_BATCH_SIZE) {
+          const rows = buildCsvRows(format, itemList.slice(index, index + CSV_BATCH_SIZE), date);
+          await platform.files.append(path, new TextEncoder().encode(rows));
+          await reportProgress(index / itemList.length);
+        }
+      };
+      const name = settings.getLocalizer().t(`transfer.export.csv.fileNames.${format}`, { date });
+      return shareUnlessAborted({ name, extension: 'csv', writeFile }, options.signal);
     },
     async getArchiveContents() {
       const pdfs = await listAttachmentsOf(await items.listItems());
@@ -137,16 +93,26 @@ export function createExportService(dependencies: Dependencies): ExportService {
         remotePdfCount: pdfs.filter((pdf) => !pdf.isOnDevice).length,
       };
     },
-    async shareArchive(options = {}) {
-      try {
-        await fileExchange.shareFile({
-          name: buildFileName(),
-          extension: 'zip',
-          writeFile: (path) => writeArchive(path, options),
-        });
-      } catch (error) {
-        if (!options.signal?.aborted) throw error;
-      }
+    shareArchive(options = {}) {
+      const writeFile: ShareFileRequest['writeFile'] = async (path) => {
+        const { writeArchive } = await import('./archiveWriter');
+        const itemList = await listSortedItems();
+        const pdfs = await listAttachmentsOf(itemList);
+        if (sumSizes(pdfs) > MAX_ARCHIVE_PDF_SIZE_BYTES) {
+          throw new RangeError(`pdfSizeBytes must be at most ${MAX_ARCHIVE_PDF_SIZE_BYTES}, got ${sumSizes(pdfs)}`);
+        }
+        const state = settings.store.getState();
+        const input = {
+          items: itemList,
+          pdfs,
+          settings: parseArchivedSettings(state) ?? {},
+          mutedItemIds: state.mutedItemIds,
+          exportedAt: new Date(platform.clock.getTime()).toISOString(),
+          getLocalPath: (pdf: Attachment) => attachments.getLocalPath(pdf),
+        };
+        await writeArchive(platform.files, path, input, options);
+      };
+      return shareUnlessAborted({ name: `Foredue ${getToday()}`, extension: 'zip', writeFile }, options.signal);
     },
   };
 }

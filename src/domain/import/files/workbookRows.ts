@@ -10,7 +10,7 @@ import {
 import { type ProgressCallback, scaleProgress } from './progress';
 import { createRowCollector, MAX_TABLE_CELL_COUNT, MAX_TABLE_COLUMN_COUNT } from './rowCollector';
 import { streamXmlEntry, type XmlListener } from './xmlStream';
-import type { ByteSource, ZipEntry } from './zipReader';
+import { type ByteSource, checkExpansion, type ZipEntry } from './zipReader';
 
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 /** Excel's own limit is about 64,000 formats. */
@@ -199,6 +199,10 @@ export async function readWorkbookSheets(
   entries: ZipEntry[],
   { previewRowCount = Infinity, onProgress }: WorkbookOptions = {},
 ): Promise<Sheet[]> {
+  checkExpansion(
+    entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+    source,
+  );
   const readXml: XmlReader = async (path, listener, onEntryProgress) => {
     const entry = entries.find(({ name }) => name === path);
     if (entry) await streamXmlEntry(source, entry, listener, onEntryProgress);

@@ -8,7 +8,9 @@ const END_RECORD_SIZE_BYTES = 22;
 const MAX_COMMENT_SIZE_BYTES = 0xffff;
 const DIRECTORY_RECORD_SIGNATURE = 0x02014b50;
 const DIRECTORY_RECORD_SIZE_BYTES = 46;
-const MAX_DIRECTORY_SIZE_BYTES = 32 * 1024 * 1024;
+const MAX_DIRECTORY_SIZE_BYTES = 64 * 1024 * 1024;
+/** Above 10,000 items with 20 PDFs each. */
+const MAX_ENTRY_COUNT = 250_000;
 const LOCAL_HEADER_SIZE_BYTES = 30;
 const ZIP64_EXTRA_FIELD_ID = 1;
 const ZIP64_PLACEHOLDER = 0xffffffff;
@@ -16,6 +18,10 @@ const STORED_METHOD = 0;
 const STORED_CHUNK_SIZE_BYTES = 256 * 1024;
 /** Deflate expands at most 1,032 times, so one step produces at most about 4 MB. */
 const DEFLATED_CHUNK_SIZE_BYTES = 4 * 1024;
+
+/** Real sheets and manifests shrink up to about 30 times, and PDFs hardly at all. */
+const MAX_EXPANSION_RATIO = 100;
+const UNCHECKED_SIZE_BYTES = 4 * 1024 * 1024;
 
 /** Random access to a file, so that a ZIP of several gigabytes is never in memory. */
 export interface ByteSource {
@@ -39,6 +45,12 @@ export function createByteSource(bytes: Uint8Array): ByteSource {
 
 export function isZip(firstBytes: Uint8Array): boolean {
   return strFromU8(firstBytes.subarray(0, 4), true) === 'PK\x03\x04';
+}
+
+/** Throws `ImportError` when `sizeBytes` of content is out of proportion to the ZIP that holds it. */
+export function checkExpansion(sizeBytes: number, source: ByteSource): void {
+  if (sizeBytes > UNCHECKED_SIZE_BYTES + MAX_EXPANSION_RATIO * source.sizeBytes)
+    throw new ImportError('contentTooLarge');
 }
 
 function throwDamagedZip(cause: unknown): never {
@@ -90,6 +102,7 @@ function parseDirectory(directory: DataView): ZipEntry[] {
     const getUint16 = (fieldOffset: number): number => directory.getUint16(offset + fieldOffset, true);
     const getUint32 = (fieldOffset: number): number => directory.getUint32(offset + fieldOffset, true);
     if (getUint32(0) !== DIRECTORY_RECORD_SIGNATURE) throw new Error(`no directory record at offset ${offset}`);
+    if (entries.length === MAX_ENTRY_COUNT) throw new RangeError(`entry count must be at most ${MAX_ENTRY_COUNT}`);
     const nameOffset = offset + DIRECTORY_RECORD_SIZE_BYTES;
     const extraOffset = nameOffset + getUint16(28);
     const extraEnd = extraOffset + getUint16(30);

@@ -3,8 +3,8 @@ import { describeCycle } from '@/i18n/describeCycle';
 import { LANGUAGES } from '@/i18n/languages';
 import { createTranslator } from '@/i18n/translator';
 
-import { matchHeader } from '../columnMapping';
 import { parseCycle } from '../cycleText';
+import { interpretHeader } from '../headerText';
 import { findCategory, findKind, findStatus } from './values';
 
 const LABELLED_FIELDS = [
@@ -39,6 +39,8 @@ describe.each(LANGUAGES)("a spreadsheet in the app's own words in %s", (language
   const t = createTranslator(language, String);
 
   test('has its headers matched', () => {
+    const matchHeader = (label: string): string | undefined => interpretHeader(label).candidates[0]?.field;
+
     expect(listUnreadLabels(LABELLED_FIELDS, (field) => t(`common.fields.${field}`), matchHeader)).toEqual([]);
   });
 
@@ -54,7 +56,7 @@ describe.each(LANGUAGES)("a spreadsheet in the app's own words in %s", (language
     expect(ITEM_STATUSES.map((status) => findStatus(t(`common.statuses.${status}`)))).toEqual([
       'active',
       'active',
-      'active',
+      'overdue',
       'cancelled',
     ]);
   });

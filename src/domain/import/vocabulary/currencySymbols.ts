@@ -63,7 +63,7 @@ const CURRENCIES_BY_SYMBOL = new Map<string, string[]>([
 
 /** Lists the currencies that a code or symbol commonly stands for, the likeliest first; none for an unknown one. */
 export function listSymbolCurrencies(symbol: string): string[] {
-  const code = symbol.toUpperCase();
+  const code = symbol.toUpperCase().replace(/\.$/, '');
   if (isCurrencyCode(code)) return [code];
   return CURRENCIES_BY_SYMBOL.get(symbol.toLowerCase().replaceAll('.', '')) ?? [];
 }

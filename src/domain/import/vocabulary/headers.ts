@@ -49,11 +49,12 @@ export const findFieldByHeader = createTermLookup<ImportField>({
   documentNumber: `document number, číslo dokladu, dokumentnummer, ausweisnummer, numéro du document,
     número de documento, numer dokumentu, 证件号, 证件号码, दस्तावेज़ संख्या, दस्तावेज़ नंबर`,
   holderName: `holder, holder name, držitel, inhaber, titulaire, titular, posiadacz, 持有人, धारक`,
+  trialEndDate: `free trial ends, trial end date`,
+  reimbursement: `others pay back, reimbursement`,
+  billingMonths: `paid in, billing months, payment months`,
+  paymentMethod: `payment method, způsob platby, platební metoda, zahlungsmethode, zahlungsart, zahlungsmittel,
+    moyen de paiement, mode de paiement, método de pago, forma de pago, metoda płatności, 支付方式, 付款方式,
+    भुगतान का तरीका`,
   notes: `notes, note, comment, comments, poznámky, poznámka, notizen, notiz, bemerkung, bemerkungen, kommentar,
     remarques, remarque, commentaire, notas, nota, comentarios, observaciones, notatki, uwagi, 备注, नोट, नोट्स, टिप्पणी`,
-});
-
-/** A bare "Date" is the due date only in a table that has no better column for it. */
-export const findFieldByGenericHeader = createTermLookup<ImportField>({
-  nextDate: 'date, datum, fecha, data, 日期, तारीख',
 });

@@ -1,5 +1,8 @@
 import { normalizeSearchText } from '@/domain/text';
 
+/** Longer text is no term, and is not worth normalizing. */
+const MAX_TERM_LENGTH = 80;
+
 /** Removes what varies between spellings of one term: case, diacritics, spaces and punctuation. */
 export function toTermKey(text: string): string {
   return normalizeSearchText(text).replace(/[\s_\-–.,:：'’/#*?]/g, '');
@@ -12,6 +15,7 @@ export function createTermLookup<Value extends string>(
   let valuesByKey: Map<string, Value> | undefined;
 
   return (text) => {
+    if (text === '' || text.length > MAX_TERM_LENGTH) return undefined;
     valuesByKey ??= new Map(
       (Object.entries(termsByValue) as [Value, string][]).flatMap(([value, terms]) =>
         terms.split(',').map((term) => [toTermKey(term), value] as const),

@@ -2,15 +2,18 @@ import { type ReactElement, useState } from 'react';
 
 import { Badge, Banner, Column, Icon, ListCard, Row, RowFrame, Text, useSheets } from '@/components/design-system';
 import { assignColumn, listMissingFields } from '@/domain/import/columnMapping';
-import { type ColumnTarget, IMPORT_FIELDS } from '@/domain/import/types';
-import type { ImportFlow, MappingStep } from '@/hooks/transfer/useImportFlow';
+import { type ColumnTarget, type ImportField, SELECTABLE_FIELDS, type SelectableField } from '@/domain/import/types';
+import type { MappingStep } from '@/hooks/import-export/importSteps';
+import type { ImportFlow } from '@/hooks/import-export/useImportFlow';
 import type { Translate } from '@/i18n/translator';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { IconName, TintName } from '@/theme';
 
 import { StepScreen } from './StepScreen';
 
-const TARGETS: ColumnTarget[] = ['appendToNotes', 'skip', ...IMPORT_FIELDS];
+type SelectableTarget = Exclude<ColumnTarget, ImportField> | SelectableField;
+
+const TARGETS: SelectableTarget[] = ['appendToNotes', 'skip', ...SELECTABLE_FIELDS];
 
 const FIELD_BADGE = { tint: 'green', icon: 'check' } as const;
 const OTHER_BADGES: Partial<Record<ColumnTarget, { tint: TintName; icon: IconName }>> = {
@@ -18,11 +21,18 @@ const OTHER_BADGES: Partial<Record<ColumnTarget, { tint: TintName; icon: IconNam
   skip: { tint: 'neutral', icon: 'minus-circle-outline' },
 };
 
-function getTargetLabel(t: Translate, target: ColumnTarget): string {
+function getTargetLabel(t: Translate, target: SelectableTarget): string {
   switch (target) {
     case 'appendToNotes':
     case 'skip':
     case 'active':
+    case 'weeklyAmount':
+    case 'monthlyAmount':
+    case 'quarterlyAmount':
+    case 'yearlyAmount':
+    case 'cycleCount':
+    case 'previousDate':
+    case 'finalPaymentDate':
     case 'billingDay':
     case 'reminderDays':
     case 'noticeDays':
@@ -40,7 +50,7 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
 
   async function chooseTarget(columnIndex: number, title: string): Promise<void> {
     const options = TARGETS.map((value) => ({ value, title: getTargetLabel(t, value) }));
-    const target = await choose({ title, options, selectedValue: mapping[columnIndex] });
+    const target = await choose({ title, options, selectedValue: TARGETS.find((option) => option === mapping[columnIndex]) });
     if (target) setMapping(assignColumn(mapping, columnIndex, target));
   }
 
@@ -63,9 +73,11 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
       )}
       <ListCard>
         {mapping.map((target, index) => {
-          const title = step.table.headers[index] || t('transfer.import.mapping.column', { number: index + 1 });
-          const example = step.table.rows.find(({ cells }) => cells[index])?.cells[index];
-          const targetLabel = getTargetLabel(t, target);
+          const title = step.source.table.headers[index] || t('transfer.import.mapping.column', { number: index + 1 });
+          const example = step.source.table.rows.find(({ cells }) => cells[index])?.cells[index];
+          // A column that only the full CSV has keeps its own name.
+const selectableTarget = TARGETS.find((option) => option === target);
+const targetLabel = selectableTarget ? getTargetLabel(t, selectableTarget) : title;
           return (
             <RowFrame key={index} label={`${title}, ${targetLabel}`} onPress={() => void chooseTarget(index, title)}>
               <Column fill gap="xs">

@@ -2,17 +2,19 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Column, ListCard, ListCardSegment, ListRow, Screen, SectionHeader } from '@/components/design-system';
+import { Button, Column, ListCard, ListCardSegment, ListRow, Screen, SectionHeader, SwitchRow } from '@/components/design-system';
+import { ImportErrorBanner } from '@/components/import/ImportErrorBanner';
 import { LabelledProgress } from '@/components/LabelledProgress';
 import type { ImportEntry, ImportPreview as Preview, RowProblem } from '@/domain/import/types';
-import type { ImportFlow, PreviewStep } from '@/hooks/transfer/useImportFlow';
+import type { PreviewStep } from '@/hooks/import-export/importSteps';
+import type { ImportFlow } from '@/hooks/import-export/useImportFlow';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
-import { ImportErrorBanner } from './ImportErrorBanner';
 import { EntryRow, ProblemRow } from './PreviewRows';
+import { SourceRow } from './SourceRow';
 
-type SectionName = 'problems' | 'duplicates' | 'ready';
+type SectionName = 'problems' | 'duplicates' | 'updates' | 'ready';
 
 type ListElement =
   | { type: 'header'; section: SectionName; rows: (ImportEntry | RowProblem)[] }
@@ -23,7 +25,8 @@ function buildListElements({ entries, problems, duplicateRowNumbers }: Preview):
   const sections: [SectionName, (ImportEntry | RowProblem)[]][] = [
     ['problems', problems],
     ['duplicates', entries.filter(({ rowNumber }) => duplicateRowNumbers.has(rowNumber))],
-    ['ready', entries.filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber))],
+    ['updates', entries.filter(({ update }) => update)],
+    ['ready', entries.filter(({ rowNumber, update }) => !update && !duplicateRowNumbers.has(rowNumber))],
   ];
   return sections
     .filter(([, rows]) => rows.length > 0)
@@ -42,6 +45,7 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
   const { t, formatNumber, formatPercent } = useLocalizer();
   const { source, preview, mappingStep } = step;
   const [skippedRowNumbers, setSkippedRowNumbers] = useState(preview.duplicateRowNumbers);
+  const [restoresSettings, setRestoresSettings] = useState(step.restoresSettings);
   const elements = useMemo(() => buildListElements(preview), [preview]);
   const selectedEntries = preview.entries.filter(({ rowNumber }) => !skippedRowNumbers.has(rowNumber));
 
@@ -98,7 +102,7 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
           label={count > 0 ? t('transfer.import.preview.action', { count }) : t('transfer.import.preview.nothing')}
           disabled={count === 0}
           loading={flow.isBusy}
-          onPress={() => flow.importEntries(step, selectedEntries)}
+          onPress={() => flow.importEntries(step, selectedEntries, restoresSettings ?? false)}
         />
       </Column>
     );
@@ -114,12 +118,10 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <ListCard>
-            <ListRow
-              icon={source.type === 'archive' ? 'folder-zip-outline' : 'file-table-outline'}
-              tint={source.type === 'archive' ? 'violet' : 'green'}
-              title={source.file.name}
-              subtitle={t(`transfer.import.formats.${source.type === 'archive' ? 'archive' : source.table.format}`)}
-            />
+<SourceRow source={source} />
+{restoresSettings !== null && (
+<SwitchRow icon="cog-outline" title={t('transfer.import.preview.restoreSettings')} subtitle={t('transfer.import.preview.settingsHint')} value={restoresSettings} onValueChange={setRestoresSettings} />
+)}
             {mappingStep && (
               <ListRow
                 icon="table-edit"
@@ -128,6 +130,9 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
                 onPress={() => flow.editMapping(mappingStep)}
               />
             )}
+{source.type === 'table' && source.table.format === 'spreadsheet' && (
+<ListRow icon="bank-outline" title={t('transfer.import.preview.readAsStatement')} disabled={flow.isBusy} onPress={() => flow.openAsStatements([source])} />
+)}
           </ListCard>
         }
         renderItem={({ item }) => renderElement(item)}

@@ -18,5 +18,7 @@ export function ImportErrorBanner({ error }: { error: Error | null }): ReactElem
           maxItemCount: formatNumber(MAX_OWNED_ITEM_COUNT),
         })
       : t('transfer.import.errors.unexpected');
-  return <Banner icon="alert-circle-outline" tint="red" title={t('transfer.import.errors.title')} message={message} />;
+  const fileName = error instanceof ImportError ? error.details.fileName : undefined;
+  const title = fileName ? t('transfer.import.errors.fileTitle', { fileName }) : t('transfer.import.errors.title');
+  return <Banner icon="alert-circle-outline" tint="red" title={title} message={message} />;
 }

@@ -1,18 +1,20 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { useUserServices } from '@/context/ServicesContext';
+import type { CsvFormat } from '@/domain/export/csv';
+import { useAction } from '@/hooks/useAction';
 import type { ArchiveContents } from '@/services/export/exportService';
 
-export type ExportFormat = 'csv' | 'archive';
+export type ExportFormat = CsvFormat | 'archive';
 
 export interface ExportState {
   archiveContents: ArchiveContents | undefined;
   /** The export that is being written or shared. */
-  runningFormat: ExportFormat | null;
+  runningFormat: ExportFormat | undefined;
+  failedFormat: ExportFormat | undefined;
   /** From 0 to 1, for the archive. */
   progress: number;
-  failure: { format: ExportFormat; error: Error } | null;
   startExport(format: ExportFormat): void;
   cancelExport(): void;
 }
@@ -28,14 +30,12 @@ export function useExport(): ExportState {
     staleTime: 0,
     gcTime: 0,
   });
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationFn(format: ExportFormat) {
-      if (format === 'csv') return exporter.shareCsv();
-      setProgress(0);
-      abortController.current = new AbortController();
-      return exporter.shareArchive({ onProgress: setProgress, signal: abortController.current.signal });
-    },
-    onSettled: () => void contents.refetch(),
+  const { run, isPending, error, input } = useAction((format: ExportFormat) => {
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    if (format !== 'archive') return exporter.shareCsv(format, { signal });
+    setProgress(0);
+    return exporter.shareArchive({ onProgress: setProgress, signal }).finally(() => void contents.refetch());
   });
 
   // The share sheet must not open over another screen.
@@ -43,10 +43,10 @@ export function useExport(): ExportState {
 
   return {
     archiveContents: contents.data,
-    runningFormat: isPending ? variables : null,
+    runningFormat: isPending ? input : undefined,
+    failedFormat: error ? input : undefined,
     progress,
-    failure: error ? { format: variables, error } : null,
-    startExport: (format) => mutate(format),
+    startExport: run,
     cancelExport: () => abortController.current?.abort(),
   };
 }

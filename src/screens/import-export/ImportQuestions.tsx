@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { QuestionCard } from '@/components/import/QuestionCard';
 import { isAnswered } from '@/domain/import/questions';
-import type { ImportFlow, QuestionsStep } from '@/hooks/transfer/useImportFlow';
+import type { QuestionsStep } from '@/hooks/import-export/importSteps';
+import type { ImportFlow } from '@/hooks/import-export/useImportFlow';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { QuestionCard } from './QuestionCard';
 import { StepScreen } from './StepScreen';
 
 export function ImportQuestions({ flow, step }: { flow: ImportFlow; step: QuestionsStep }): ReactElement {

@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   Column,
+  ErrorBanner,
   IconTile,
   LoadErrorState,
   LoadingState,
@@ -13,12 +14,15 @@ import {
   Text,
 } from '@/components/design-system';
 import { LabelledProgress } from '@/components/LabelledProgress';
+import { IncompleteItemsNotice } from '@/components/sync/IncompleteItemsNotice';
 import { MAX_ARCHIVE_PDF_SIZE_BYTES } from '@/domain/limits';
 import { useItems } from '@/hooks/items/useItems';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
-import { useExport } from '@/hooks/transfer/useExport';
+import { useExport } from '@/hooks/import-export/useExport';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { IconName, TintName } from '@/theme';
+
+const CSV_FORMATS = ['summary', 'full', 'payments'] as const;
 
 interface FormatCardProps {
   icon: IconName;
@@ -53,10 +57,10 @@ function FormatCard({ icon, tint, title, summary, description, children }: Forma
 
 function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
   const { t, formatFileSize } = useLocalizer();
-  const { isOffline } = useSyncStatus();
-  const { archiveContents, runningFormat, progress, failure, startExport, cancelExport } = useExport();
+  const { isOffline, hasAllItems } = useSyncStatus();
+  const { archiveContents, runningFormat, failedFormat, progress, startExport, cancelExport } = useExport();
   const { pdfCount = 0, pdfSizeBytes = 0, remotePdfCount = 0 } = archiveContents ?? {};
-  const isDisabled = itemCount === 0 || runningFormat !== null;
+  const isDisabled = itemCount === 0 || runningFormat !== undefined;
   const needsConnection = isOffline && remotePdfCount > 0;
   const isTooLarge = pdfSizeBytes > MAX_ARCHIVE_PDF_SIZE_BYTES;
   const itemSummary = t('common.itemCount', { count: itemCount });
@@ -64,7 +68,8 @@ function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
 
   return (
     <>
-      {itemCount === 0 && (
+      <IncompleteItemsNotice isEmpty={false} />
+      {itemCount === 0 && hasAllItems && (
         <Banner
           icon="information-outline"
           tint="blue"
@@ -79,15 +84,17 @@ function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
         summary={itemSummary}
         description={t('transfer.export.csv.description')}
       >
-        {failure?.format === 'csv' && (
-          <Banner icon="alert-circle-outline" tint="red" message={t('transfer.export.failed')} />
-        )}
-        <Button
-          label={t('transfer.export.csv.action')}
-          loading={runningFormat === 'csv'}
-          disabled={isDisabled}
-          onPress={() => startExport('csv')}
-        />
+        {failedFormat && failedFormat !== 'archive' && <ErrorBanner message={t('transfer.export.failed')} />}
+        {CSV_FORMATS.map((format) => (
+          <Button
+            key={format}
+            variant={format === 'summary' ? 'primary' : 'secondary'}
+            label={t(`transfer.export.csv.actions.${format}`)}
+            loading={runningFormat === format}
+            disabled={isDisabled}
+            onPress={() => startExport(format)}
+          />
+        ))}
       </FormatCard>
       <FormatCard
         icon="folder-zip-outline"
@@ -110,7 +117,7 @@ function ExportOptions({ itemCount }: { itemCount: number }): ReactElement {
             message={t('transfer.export.archive.offline', { count: remotePdfCount })}
           />
         )}
-        {failure?.format === 'archive' && !needsConnection && (
+        {failedFormat === 'archive' && !needsConnection && (
           <Banner
             icon="alert-circle-outline"
             tint="red"

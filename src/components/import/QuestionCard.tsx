@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
-import { parseDate } from '@/domain/dateText/dateText';
 import { Card, Chip, ChipGroup, Column, Text, useSheets } from '@/components/design-system';
+import { parseDate } from '@/domain/dateText/dateText';
+import { CYCLE_OPTIONS } from '@/domain/import/questions';
 import type { DecimalSeparator, ImportConventions, ImportQuestion } from '@/domain/import/types';
-import type { Cycle } from '@/domain/item';
 import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
-
-const CYCLE_OPTIONS: Cycle[] = ['monthly', 'yearly', 'quarterly', 'weekly', 'one_time'];
 
 interface QuestionProps<Question = ImportQuestion> {
   question: Question;
@@ -17,7 +15,15 @@ interface QuestionProps<Question = ImportQuestion> {
 }
 type PropsOf<Type extends ImportQuestion['type']> = QuestionProps<Extract<ImportQuestion, { type: Type }>>;
 
-function QuestionFrame({ title, hint, children }: { title: string; hint: string; children: ReactNode }): ReactElement {
+export function QuestionFrame({
+  title,
+  hint,
+  children,
+}: {
+  title: string;
+  hint: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <Card role="group" aria-label={title}>
       <Column gap="xs">
@@ -35,12 +41,17 @@ function QuestionFrame({ title, hint, children }: { title: string; hint: string;
 
 function DateOrderQuestion({ question: { example, options }, answers, onAnswer }: PropsOf<'dateOrder'>): ReactElement {
   const { t, formatDate } = useLocalizer();
+  // The order of the user's own region is offered first.
+  const localOrder = /^\D/.test(formatDate('2000-01-31', 'long')) ? 'monthFirst' : 'dayFirst';
+  const sortedOptions = [...options].sort(
+    (first, second) => Number(second === localOrder) - Number(first === localOrder),
+  );
   return (
     <QuestionFrame
       title={t('transfer.import.questions.dateOrder', { example })}
       hint={t('transfer.import.questions.appliesToAll')}
     >
-      {options.map((dateOrder) => {
+      {sortedOptions.map((dateOrder) => {
         const date = parseDate(example, dateOrder);
         const label = date ? formatDate(date, 'long') : t(`transfer.import.questions.orders.${dateOrder}`);
         return (

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, EmptyState, ListCard, ListRow, Screen, useSnackbar } from '@/components/design-system';
 import { ITEM_KINDS } from '@/domain/item';
-import type { ImportFlow, ResultStep } from '@/hooks/transfer/useImportFlow';
+import type { ResultStep } from '@/hooks/import-export/importSteps';
+import type { ImportFlow } from '@/hooks/import-export/useImportFlow';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation } from '@/navigation/routes';
@@ -19,7 +20,8 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
   const navigation = useNavigation<StackNavigation>();
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
-  const { entries, skippedRowCount } = step;
+  const { entries, skippedRowCount, remainingSources, receipt } = step;
+  const updateCount = entries.filter(({ update }) => update).length;
   const pdfCount = entries.flatMap((entry) => entry.attachments).length;
 
   return (
@@ -28,8 +30,10 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
       backButton="close"
       footer={
         <>
-          <Button
-            label={t('transfer.import.result.viewItems')}
+{remainingSources.length > 0 && <Button label={t('transfer.import.result.importMore')} onPress={() => flow.showRemainingSources(step)} />}
+<Button
+variant={remainingSources.length > 0 ? 'secondary' : 'primary'}
+label={t('transfer.import.result.viewItems')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Items' })}
           />
           <Button
@@ -51,7 +55,7 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
       />
       <ListCard>
         {ITEM_KINDS.map((kind) => {
-          const count = entries.filter(({ fields }) => fields.kind === kind).length;
+          const count = entries.filter(({ fields, update }) => !update && fields.kind === kind).length;
           return (
             count > 0 && (
               <ListRow
@@ -63,6 +67,8 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
             )
           );
         })}
+{updateCount > 0 && <ListRow icon="swap-vertical" tint="green" title={t('transfer.import.result.updated', { count: updateCount })} />}
+{receipt.previousSettings && <ListRow icon="cog-outline" title={t('transfer.import.result.settingsRestored')} />}
         {pdfCount > 0 && <ListRow icon="paperclip" tint="violet" title={t('transfer.pdfCount', { count: pdfCount })} />}
         {skippedRowCount > 0 && (
           <ListRow
