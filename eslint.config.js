@@ -45,10 +45,29 @@ const HERMES_MISSING_PROPERTIES = [
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
   { object: 'crypto', property: 'randomUUID' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Iterator', property: 'from' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Uint8Array', property: 'fromHex' },
+  { property: 'toBase64' },
+  { property: 'toHex' },
   { property: 'toSorted' },
 ];
 
+const ITERATOR_SOURCES = '/^(keys|values|entries|matchAll)$/';
+const ITERATOR_HELPERS = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
+
 const COMMON_SYNTAX_RESTRICTIONS = [
+  {
+    // `Object.keys` and its siblings return arrays.
+    selector: `MemberExpression[object.callee.property.name=${ITERATOR_SOURCES}][object.callee.object.name!='Object'][property.name=${ITERATOR_HELPERS}]`,
+    message: 'Hermes has no iterator helpers. Copy the iterator with Array.from first.',
+  },
+  {
+    selector:
+      "Literal[regex.flags=/v/], :matches(NewExpression, CallExpression)[callee.name='RegExp'][arguments.1.value=/v/]",
+    message: 'Hermes does not implement the v flag of regular expressions.',
+  },
   {
     selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
     message: 'Phone code has no web branch. Inject an adapter through Platform.',

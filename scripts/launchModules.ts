@@ -10,6 +10,7 @@ export const DEFERRED_PACKAGES = [
   '@cantoo/pdf-lib',
   '@exodus/bytes',
   'expo-image-manipulator',
+  'expo-pdf-text-extract',
   'expo-print',
   'expo-text-extractor',
   'fflate',

@@ -3,10 +3,11 @@ import { expect, type Page } from '@playwright/test';
 import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
 
 import { buildTextPage, PASSPORT_PAGE } from '../../dev/fakes/pageImages';
+import { getDateFromToday } from '../../dev/server/relativeDates';
 import { buildPdf } from '../../dev/testing/buildPdf';
 import { scene } from '../support';
 import { closeSheet, openItem, openTab, pressButton } from '../support/actions';
-import { attachPdf, capturePages, holdDownloads, pickPdf, uploadPdf } from '../support/scanning';
+import { attachPdf, capturePages, holdDownloads, pickPdf, shareBill, uploadPdf } from '../support/scanning';
 
 function returnToApp(page: Page): Promise<void> {
   return page.evaluate(() => {
@@ -43,8 +44,7 @@ scene('scanner', async ({ openPhone, seeder, capture }) => {
   await page.evaluate(() => void (window.foreduePlatform.camera.isPermissionGranted = true));
   await returnToApp(page);
   await capturePages(page, [PASSPORT_PAGE, ...[1, 2, 3, 4].map(buildTextPage)]);
-  await page.getByRole('checkbox', { name: /Expiry date/ }).click();
-  await page.getByText('5 of 25 pages').scrollIntoViewIfNeeded();
+  await page.getByRole('checkbox', { name: /Document number/ }).click();
   await capture(phone, 'scanner-pages', { isMainScreen: true });
 
   await pressButton(page, 'Page 2');
@@ -72,6 +72,37 @@ scene('scanner', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Save PDF');
   await expect(page.getByText('Building the PDF')).toBeVisible();
   await capture(phone, 'scanner-saving');
+});
+
+scene('shared papers', async ({ openPhone, seeder, capture }) => {
+  const account = await seeder.signUp();
+  const nextDate = getDateFromToday(5);
+  await seeder.createItems(account, [
+    { name: 'Vodafone', category: 'phone', cycle: 'monthly', amountMinor: 3999, currency: 'EUR', nextDate },
+    { name: 'Rent', category: 'rent' },
+  ]);
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await phone.synchronize();
+  await shareBill(page, ['Vodafone', 'Customer number: 4471 2290', 'Amount due €44.99', `Due date ${nextDate}`]);
+  await page.getByRole('checkbox', { name: /^New price/ }).click();
+  await capture(phone, 'shared-bill');
+
+  await pressButton(page, 'Choose another item');
+  await capture(phone, 'shared-item-search');
+  await closeSheet(page);
+
+  await page.getByRole('radio', { name: 'A new item' }).click();
+  await pressButton(page, 'Save PDF');
+  await expect(page.getByText('Attached when you save')).toBeVisible();
+  await capture(phone, 'shared-editor');
+
+  await pressButton(page, /^Actions for Invoice/);
+  await pressButton(page, 'Scan again');
+  await capturePages(page, [{ lines: ['Valid until 03/04/2030'] }, buildTextPage(1)]);
+  await pressButton(page, 'Delete page 2');
+  await expect(page.getByText('more than one way')).toBeVisible();
+  await capture(phone, 'scanner-date-question');
 });
 
 scene('attachments', async ({ openPhone, seeder, capture }) => {
@@ -103,6 +134,7 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await releaseDownloads();
   await expect(page.getByRole('button', { name: 'Open in another app' })).toBeVisible();
   await capture(phone, 'attachments-viewer-unreadable');
+  await page.evaluate(() => void (window.foreduePlatform.pdfView.isFailing = false));
   await pressButton(page, 'Back');
 
   await page.route('**/attachments/*', (route) =>
@@ -118,7 +150,7 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await phone.setOffline(true);
   await attachPdf(page, 'Receipt', await buildPdf());
   await expect(page.getByText('PDF attached')).toBeHidden();
-  await page.getByRole('heading', { name: 'Attachments' }).evaluate((heading) => heading.scrollIntoView());
+  await page.getByRole('heading', { name: 'Scans' }).evaluate((heading) => heading.scrollIntoView());
   await capture(phone, 'attachments-list');
 
   await pressButton(page, 'Actions for Claim form');
@@ -129,9 +161,16 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'attachments-rename');
   await closeSheet(page);
 
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Share');
   await expect(page.getByText('Text summary', { exact: true })).toBeVisible();
   await capture(phone, 'attachments-share');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Policy 2026,/ })
+    .click();
+  await expect(page.getByText("This PDF isn't on your phone yet")).toBeVisible();
+  await capture(phone, 'attachments-share-offline');
   await closeSheet(page);
 
   await pressButton(page, /^Policy 2026,/);
@@ -145,7 +184,7 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
   await openTab(page, 'Dashboard');
-  await expect(page.getByText("A scan wasn't uploaded")).toBeVisible();
+  await expect(page.getByText('The scans that you added are still on this phone')).toBeVisible();
   await capture(phone, 'attachments-orphaned');
 
   const [fullItemId] = await seeder.createItems(member, [{ name: 'Electricity', category: 'utilities' }]);

@@ -17,6 +17,12 @@ export async function pickPdf(page: Page, name: string, bytes: Uint8Array): Prom
   await pressButton(page, 'Pick existing PDF');
 }
 
+/** Shares a PDF with this text from another app. */
+export async function shareBill(page: Page, lines: string[]): Promise<void> {
+  const file = { name: 'Invoice 2027-0114.pdf', content: [...(await buildPdf({ lines }))] };
+  await page.evaluate((sharedFile) => window.foreduePlatform.incomingShare.shareFiles([sharedFile]), file);
+}
+
 /** Attaches a PDF from Item detail, and waits until the Scanner has closed. */
 export async function attachPdf(page: Page, name: string, bytes: Uint8Array): Promise<void> {
   await pressButton(page, 'Scan');

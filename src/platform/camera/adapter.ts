@@ -1,6 +1,5 @@
 import { Paths } from 'expo-file-system';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import DocumentScanner from 'react-native-document-scanner-plugin';
 
 import { moveNativeFiles } from '@/platform/files/nativePaths';
 
@@ -16,6 +15,7 @@ export function createCameraAdapter(): Camera {
     requestPermission: async () => (await requestCameraPermissionsAsync()).granted,
     hasPermission: async () => (await getCameraPermissionsAsync()).granted,
     async capturePages({ maxPageCount, createPath }) {
+      const { default: DocumentScanner } = await import('react-native-document-scanner-plugin');
       const { scannedImages = [] } = await DocumentScanner.scanDocument({
         maxNumDocuments: maxPageCount,
         croppedImageQuality: CAPTURE_QUALITY_PERCENT,

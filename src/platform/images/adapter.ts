@@ -1,10 +1,11 @@
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import type { ImageRef } from 'expo-image-manipulator';
 
 import { deleteNativePath, getNativeUri, moveNativeFile } from '@/platform/files/nativePaths';
 
 import type { Images } from './types';
 
 async function renderImage(source: string | ImageRef, width?: number): Promise<ImageRef> {
+  const { ImageManipulator } = await import('expo-image-manipulator');
   const context = ImageManipulator.manipulate(source);
   try {
     if (width !== undefined) context.resize({ width });
@@ -17,6 +18,7 @@ async function renderImage(source: string | ImageRef, width?: number): Promise<I
 export function createImagesAdapter(): Images {
   return {
     async resizeJpeg(source, destination, { maxSidePixels, quality }) {
+      const { SaveFormat } = await import('expo-image-manipulator');
       // A decoded page takes about 50 MB of native memory, so each is released without waiting for the collector.
       const original = await renderImage(getNativeUri(source));
       let resized: ImageRef | undefined;

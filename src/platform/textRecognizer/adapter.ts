@@ -1,6 +1,3 @@
-import { extractText } from 'expo-pdf-text-extract';
-import { extractTextFromImage } from 'expo-text-extractor';
-
 import { getNativeUri } from '@/platform/files/nativePaths';
 
 import type { TextRecognizer } from './types';
@@ -8,10 +5,14 @@ import type { TextRecognizer } from './types';
 export function createTextRecognizerAdapter(): TextRecognizer {
   return {
     async recognizeLines(imagePath) {
+      const { extractTextFromImage } = await import('expo-text-extractor');
       // iOS returns lines; Android returns blocks of several lines.
       const texts = await extractTextFromImage(getNativeUri(imagePath));
       return texts.flatMap((text) => text.split('\n'));
     },
-    extractPdfLines: async (pdfPath) => (await extractText(getNativeUri(pdfPath))).split(/\r?\n/),
+    async extractPdfLines(pdfPath) {
+      const { extractText } = await import('expo-pdf-text-extract');
+      return (await extractText(getNativeUri(pdfPath))).split(/\r?\n/);
+    },
   };
 }
