@@ -13,6 +13,8 @@ import { useTheme } from '@/theme';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
 
+const NEW_PROFILE_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'GettingStarted' }] };
+
 export function RootNavigator(): ReactElement | null {
   const { session } = useAppServices();
   const status = useStore(session.store, (state) => state.status);
@@ -30,8 +32,9 @@ export function RootNavigator(): ReactElement | null {
 /** Keyed by user, so that no cached query, screen, dialog or snackbar outlives the session that it belongs to. */
 function SessionScope({ children }: { children: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
-  const { logger } = useAppServices().platform;
-  const [queryClient] = useState(() => createQueryClient(logger));
+  const { platform, session } = useAppServices();
+  const isNewProfile = useStore(session.store, (state) => state.isNewProfile);
+  const [queryClient] = useState(() => createQueryClient(platform.logger));
   const navigationTheme: NavigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -39,7 +42,11 @@ function SessionScope({ children }: { children: ReactNode }): ReactElement {
   };
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <NavigationContainer
+        theme={navigationTheme}
+        initialState={isNewProfile ? NEW_PROFILE_STATE : undefined}
+        documentTitle={{ enabled: false }}
+      >
         <AppLockGate>
           <SnackbarProvider>
             <SheetProvider>{children}</SheetProvider>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ListRow, SwitchRow, useSheets, useSnackbar } from '@/components/design-system';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAppLockSetting } from '@/hooks/account/useAppLock';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useCurrentUser, useHasAccount } from '@/hooks/account/useCurrentUser';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -15,6 +15,7 @@ import { useCodeSheet } from './useCodeSheet';
 export function SecuritySettingsRows(): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
+  if (!useHasAccount()) return <AppLockRow />;
 
   return (
     <>

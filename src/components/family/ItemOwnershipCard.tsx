@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DetailRow, ListCard, ListRow, useSheets, useSnackbar } from '@/components/design-system';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import type { Item } from '@/domain/item';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useUserId } from '@/hooks/account/useCurrentUser';
 import { useFamily } from '@/hooks/family/useFamily';
 import { usePrivateCopy } from '@/hooks/family/usePrivateCopy';
 import { useAction } from '@/hooks/useAction';
@@ -12,11 +12,11 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 /** Shows whose a family item is, and offers a private copy. A private item needs neither. */
 export function ItemOwnershipCard({ item }: { item: Item }): ReactElement | null {
   const { t } = useLocalizer();
-  const user = useCurrentUser();
+  const userId = useUserId();
   const { getMemberName } = useFamily();
   if (item.visibility === 'private') return null;
 
-  const ownerName = item.ownerId === user.id ? t('common.you') : getMemberName(item.ownerId);
+  const ownerName = item.ownerId === userId ? t('common.you') : getMemberName(item.ownerId);
 
   return (
     <ListCard>

@@ -141,8 +141,9 @@ export function migrateReleasedItem(
   const item = { ...DEFAULT_ITEM_FIELDS, ...releasedFields };
   const priceEntries = changeHistory.filter((entry) => entry.field === 'price');
   // Cancelling stored the current due date as the anchor, which was no payment.
+  const isCancelled = item.cancelled || (isAutoRenewing(item) && item.lastPaymentDate !== null);
   const isCancellation = (entry: ReleasedHistoryEntry): boolean =>
-    item.cancelled && Date.parse(entry.changedAt) === Date.parse(cancelledAt);
+    isCancelled && Date.parse(entry.changedAt) === Date.parse(cancelledAt);
   const dateEntries = changeHistory.filter((entry) => entry.field === 'date' && !isCancellation(entry));
   return {
     ...item,

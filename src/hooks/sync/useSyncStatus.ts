@@ -4,8 +4,6 @@ import { useUserServices } from '@/context/ServicesContext';
 import type { SyncEngine, SyncStatus } from '@/services/sync/types';
 
 export interface SyncStatusView extends SyncStatus {
-  /** While true, an empty list of items does not yet mean an empty account. */
-  isFirstSyncRunning: boolean;
   synchronize(): ReturnType<SyncEngine['synchronize']>;
 }
 
@@ -14,7 +12,6 @@ export function useSyncStatus(): SyncStatusView {
   const status = useStore(sync.store);
   return {
     ...status,
-    isFirstSyncRunning: !status.hasAllItems && status.phase === 'syncing' && !status.isOffline,
     synchronize: () => sync.synchronize('manual'),
   };
 }

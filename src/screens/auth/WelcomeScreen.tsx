@@ -3,8 +3,10 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '@/components/account/Logo';
-import { Banner, Button, Column, Row, Text } from '@/components/design-system';
+import { Banner, Button, Column, Row, Text, useSnackbar } from '@/components/design-system';
 import { useSignOutReason } from '@/hooks/account/useAuth';
+import { useLocalProfile } from '@/hooks/sync/useLocalProfile';
+import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 import { createStyles, spacing } from '@/theme';
@@ -19,6 +21,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { height } = useWindowDimensions();
   const { t } = useLocalizer();
   const signOutReason = useSignOutReason();
+  const localStart = useAction(useLocalProfile().openLocalProfile, useSnackbar());
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -41,6 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       <Column gap="sm" style={styles.actions}>
         <Button label={t('account.signUp.action')} onPress={() => navigation.navigate('SignUp')} />
         <Button variant="secondary" label={t('account.signIn.action')} onPress={() => navigation.navigate('SignIn')} />
+        <Button variant="text" label={t('sync.local.start')} loading={localStart.isPending} onPress={localStart.run} />
       </Column>
     </View>
   );

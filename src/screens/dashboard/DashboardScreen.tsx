@@ -29,6 +29,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
   const { data: items, isError, refetch } = useItems();
   const today = useToday();
   const hour = useLocalHour();
+  const date = formatDate(today, 'weekdayDayMonth');
   const [firstName] = user?.displayName.trim().split(/\s+/) ?? [];
 
   function renderContent(): ReactElement {
@@ -49,7 +50,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
       title={t(`dashboard.${firstName ? 'greeting' : 'anonymousGreeting'}.${getDayPeriod(hour)}`, {
         name: firstName ?? '',
       })}
-      subtitle={formatDate(today, 'weekdayDayMonth')}
+      subtitle={user ? date : `${date} · ${t('sync.local.title')}`}
       scrollResetKey={route.params?.scrollResetKey}
       onRefresh={synchronize}
       trailing={
@@ -61,7 +62,7 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
       }
     >
       <SyncBanners />
-      <AccountBanners />
+      {user && <AccountBanners />}
       <FamilyBanners />
       <NotificationPermissionBanner />
       <ReminderFailureBanner />

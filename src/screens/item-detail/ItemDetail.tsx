@@ -9,6 +9,7 @@ import { TasksSection } from '@/components/household/TasksSection';
 import { WalletCard } from '@/components/household/WalletCard';
 import { ContractCard } from '@/components/planning/ContractCard';
 import { ItemReminderCard } from '@/components/reminders/ItemReminderCard';
+import { PendingPrivacyBanner } from '@/components/sync/PendingPrivacyBanner';
 import type { Item } from '@/domain/item';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -41,6 +42,7 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
           message={t('items.detail.notSyncedMessage')}
         />
       )}
+      <PendingPrivacyBanner itemId={item.id} />
       {isDocument ? <WalletCard item={item} /> : <ItemHeader item={item} />}
       <SubjectLinks item={item} />
       <ActionTiles>

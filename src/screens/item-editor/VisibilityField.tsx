@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FieldRow, useSheets } from '@/components/design-system';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
+import { useHasAccount, useUserId } from '@/hooks/account/useCurrentUser';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -13,13 +13,14 @@ export function VisibilityField({
   values,
   onChange,
   ownerId,
-}: ItemFormProps & { ownerId: string | null }): ReactElement {
+}: ItemFormProps & { ownerId: string | null }): ReactElement | null {
   const navigation = useNavigation();
   const { t } = useLocalizer();
   const { choose, confirm } = useSheets();
   const { groupId } = useFamily();
-  const user = useCurrentUser();
-  const isOwner = ownerId === null || ownerId === user.id;
+  const hasAccount = useHasAccount();
+  const userId = useUserId();
+  const isOwner = ownerId === null || ownerId === userId;
 
   async function offerInvitation(): Promise<void> {
     const isConfirmed = await confirm({
@@ -57,6 +58,7 @@ export function VisibilityField({
     else onChange({ visibility, groupId });
   }
 
+  if (!hasAccount) return null;
   return (
     <FieldRow
       label={t('common.fields.visibility')}

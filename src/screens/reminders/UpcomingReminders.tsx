@@ -6,6 +6,7 @@ import { Button, Card, EmptyState, ListCard, ListRow, LoadingState, Section, Tex
 import { CategoryTile } from '@/components/items/CategoryTile';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import { describeDay } from '@/components/reminders/describeDay';
+import { IncompleteItemsNotice } from '@/components/sync/IncompleteItemsNotice';
 import { useUpcomingReminders } from '@/hooks/reminders/useUpcomingReminders';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
@@ -19,12 +20,13 @@ export function UpcomingReminders(): ReactElement | null {
   const openItem = useOpenItem();
   const today = useToday();
   const { days, hasMore, hasFailed } = useUpcomingReminders();
-  const { isFirstSyncRunning } = useSyncStatus();
+  const { hasAllItems } = useSyncStatus();
 
   if (days === null || days.length === 0) {
     // An empty list would be misleading beside the screen's failure banner.
     if (hasFailed) return null;
-    if (days === null || isFirstSyncRunning) return <LoadingState />;
+    if (days === null) return <LoadingState />;
+    if (!hasAllItems) return <IncompleteItemsNotice isEmpty />;
     return (
       <Card>
         <EmptyState

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, Screen } from '@/components/design-system';
+import { useHasAccount } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { DataErasureRow } from './DataErasureRow';
 import { TopicCard } from './TopicCard';
 
 const TOPICS = [
@@ -16,8 +18,12 @@ const TOPICS = [
 
 export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useLocalizer();
+  const hasAccount = useHasAccount();
   return (
     <Screen title={t('settings.privacy.title')}>
+      {!hasAccount && (
+        <TopicCard icon="cellphone-lock" tint="blue" title={t('sync.local.title')} text={t('sync.local.privacy')} />
+      )}
       {TOPICS.map(({ key, icon, tint }) => (
         <TopicCard
           key={key}
@@ -34,12 +40,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
           title={t('settings.privacy.exportData')}
           onPress={() => navigation.navigate('Export')}
         />
-        <ListRow
-          destructive
-          icon="account-remove-outline"
-          title={t('settings.deleteAccount')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <DataErasureRow />
       </ListCard>
     </Screen>
   );

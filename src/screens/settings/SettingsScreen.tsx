@@ -4,13 +4,18 @@ import type { ReactElement } from 'react';
 import { SecuritySettingsRows } from '@/components/account/SecuritySettingsRows';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { CurrencySheet } from '@/components/CurrencySheet';
-import { ListCard, ListRow, Section, TabScreen, useSheets } from '@/components/design-system';
+import { ListCard, ListRow, Section, TabScreen, useSheets, useSnackbar } from '@/components/design-system';
+import { useHasAccount } from '@/hooks/account/useCurrentUser';
 import { useDeletedItems } from '@/hooks/items/useItems';
 import { useAppVersion } from '@/hooks/settings/useAppVersion';
+import { useLogSharing } from '@/hooks/settings/useLogSharing';
+import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
+import { DataErasureRow } from './DataErasureRow';
+import { LocalProfileCard } from './LocalProfileCard';
 import { ProfileCard } from './ProfileCard';
 import { useSettingsUpdate } from './useSettingsUpdate';
 
@@ -21,6 +26,8 @@ export function SettingsScreen(): ReactElement {
   const updateSettings = useSettingsUpdate();
   const appVersion = useAppVersion();
   const deletedItemCount = useDeletedItems().data?.length ?? 0;
+  const hasAccount = useHasAccount();
+  const logSharing = useAction(useLogSharing(), useSnackbar());
   const { openSheet } = useSheets();
 
   async function chooseCurrency(): Promise<void> {
@@ -30,15 +37,17 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <TabScreen title={t('common.tabs.settings')}>
-      <ProfileCard />
+      {hasAccount ? <ProfileCard /> : <LocalProfileCard />}
       <Section title={t('settings.sections.household')}>
         <ListCard>
-          <ListRow
-            icon="account-group-outline"
-            tint="blue"
-            title={t('settings.family')}
-            onPress={() => navigate('Family')}
-          />
+          {hasAccount && (
+            <ListRow
+              icon="account-group-outline"
+              tint="blue"
+              title={t('settings.family')}
+              onPress={() => navigate('Family')}
+            />
+          )}
           <ListRow
             icon="bell-outline"
             tint="amber"
@@ -118,14 +127,15 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigate('About')}
           />
           <ListRow
-            destructive
-            icon="account-remove-outline"
-            title={t('settings.deleteAccount')}
-            onPress={() => navigate('DeleteAccount')}
+            icon="file-document-outline"
+            title={t('settings.log.title')}
+            subtitle={t('settings.log.hint')}
+            onPress={logSharing.run}
           />
+          <DataErasureRow />
         </ListCard>
       </Section>
-      <SignOutButton />
+      {hasAccount && <SignOutButton />}
     </TabScreen>
   );
 }

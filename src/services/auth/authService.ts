@@ -32,7 +32,7 @@ export function createAuthService({ platform, api: { sdk }, settings, session }:
     async signUp(fields) {
       const locale = settings.getLocalizer().language;
       const { data } = await sdk.signUp({ body: { ...fields, ...deviceFields, locale } });
-      await session.startSession(data);
+      await session.startSession(data, { isNewAccount: true });
     },
     async signIn(fields) {
       const locale = settings.getLocalizer().language;

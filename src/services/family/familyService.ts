@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '@/api/client';
 import type { FamilyResponse } from '@/api/generated';
 import { type FamilyNotice, listFamilyNotices, updateFormerMemberIds } from '@/domain/family/group';
-import type { Platform } from '@/platform/types';
 
+import type { JsonStore } from '../storage/jsonStore';
 import { isLocalChangeOnly } from '../sync/triggers';
 import type { SyncEngine, SyncTaskContext } from '../sync/types';
 import type { SessionService } from '../types';
@@ -35,7 +35,7 @@ export interface FamilyService extends SessionService {
 
 interface Dependencies {
   userId: string;
-  platform: Pick<Platform, 'keyValueStore'>;
+  jsonStore: JsonStore;
   api: Pick<ApiClient, 'sdk'>;
   sync: Pick<SyncEngine, 'addTask' | 'addRecoveryTask' | 'synchronize'>;
 }
@@ -50,8 +50,7 @@ const INITIAL_STATE: FamilyState = {
   formerMemberIds: [],
 };
 
-export function createFamilyService({ userId, platform, api: { sdk }, sync }: Dependencies): FamilyService {
-  const { keyValueStore } = platform;
+export function createFamilyService({ userId, jsonStore, api: { sdk }, sync }: Dependencies): FamilyService {
   const storageKey = `family:${userId}`;
   const store = createStore<FamilyState>(() => INITIAL_STATE);
   // Keeps a slow refresh from overwriting the result of a later action.
@@ -64,7 +63,7 @@ export function createFamilyService({ userId, platform, api: { sdk }, sync }: De
     const isStopped = removeSyncTasks.length === 0;
     if (isStopped || json === JSON.stringify(store.getState())) return;
     store.setState(state);
-    await keyValueStore.setItem(storageKey, json);
+    await jsonStore.write(storageKey, state);
   }
 
   function saveFamily(family: FamilyResponse, newNotices: FamilyNotice[] = []): Promise<void> {
@@ -110,8 +109,7 @@ export function createFamilyService({ userId, platform, api: { sdk }, sync }: De
   return {
     store,
     async start() {
-      const json = await keyValueStore.getItem(storageKey);
-      if (json !== null) store.setState(JSON.parse(json));
+      store.setState((await jsonStore.read<FamilyState>(storageKey)) ?? INITIAL_STATE);
       removeSyncTasks = [
         sync.addTask(async ({ triggers, signal }) => {
           if (!isLocalChangeOnly(triggers)) await refreshFamily(signal);
@@ -124,7 +122,7 @@ export function createFamilyService({ userId, platform, api: { sdk }, sync }: De
       removeSyncTasks = [];
     },
     async clearData(scope) {
-      if (scope !== 'none') await keyValueStore.removeItem(storageKey);
+      if (scope !== 'none') await jsonStore.remove(storageKey);
     },
 
     inviteMember: (email) => applyRequest(() => sdk.createInvite({ body: { email } })),

@@ -8,6 +8,7 @@ import { createTemporaryPath } from './temporaryFiles';
 export const FILE_TYPES = {
   pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
   csv: { mimeType: 'text/csv', uti: 'public.comma-separated-values-text' },
+  txt: { mimeType: 'text/plain', uti: 'public.plain-text' },
   zip: { mimeType: 'application/zip', uti: 'public.zip-archive' },
   ics: { mimeType: 'text/calendar', uti: 'com.apple.ical.ics' },
 } as const;

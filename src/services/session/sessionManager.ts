@@ -38,6 +38,8 @@ export interface SessionState<Services = unknown> {
   /** Null in the local profile, whose `status` is `signedIn` too. */
   user: User | null;
   userServices: Services | null;
+  /** The account or the local profile was created for this session, and has nothing to download or to move. */
+  isNewProfile: boolean;
   /** Why the previous session of this process ended, while `status` is `signedOut`. */
   signOutReason: SignOutReason | null;
   /** The cause of `failed`. */
@@ -48,7 +50,7 @@ export interface SessionManager {
   /** Opens the stored session without using the network. Does nothing while one is open, and never rejects. */
   restore(): Promise<void>;
   /** Stores the credentials that the server issued and opens their session. An open local profile becomes movable. */
-  startSession(credentials: Credentials): Promise<void>;
+  startSession(credentials: Credentials, options?: { isNewAccount: boolean }): Promise<void>;
   /** Opens the profile that has no account. */
   startLocalSession(): Promise<void>;
   /**
@@ -70,10 +72,17 @@ interface Dependencies<Services> {
   openUserSession(userId: string): Promise<UserSession<Services>>;
 }
 
+interface OpenOptions {
+  /** The user has just entered the account's password. */
+  isAuthenticated?: boolean;
+  isCreated?: boolean;
+}
+
 const INITIAL_STATE: SessionState<never> = {
   status: 'loading',
   user: null,
   userServices: null,
+  isNewProfile: false,
   signOutReason: null,
   error: null,
 };
@@ -108,8 +117,12 @@ export function createSessionManager<Services>(
     }
   }
 
-  async function openProfile(credentials: Credentials | null, isAuthenticated: boolean): Promise<void> {
+  async function openProfile(
+    credentials: Credentials | null,
+    { isAuthenticated, isCreated = false }: OpenOptions,
+  ): Promise<void> {
     const userId = credentials?.user.id ?? LOCAL_USER_ID;
+    const isNewProfile = isCreated && Object.keys(await storage.loadMovableProfiles()).length === 0;
     // An erasure that failed again must not run later and take this session's unsent work.
     await storage.setPendingErasure(userId, undefined);
     await storage.setMovableProfile(userId, undefined);
@@ -118,16 +131,20 @@ export function createSessionManager<Services>(
     api.setToken(credentials?.token ?? null);
     userSession = await openUserSession(userId);
     await userSession.start();
-    replaceState({ status: 'signedIn', user: credentials?.user ?? null, userServices: userSession.services });
+    replaceState({
+      status: 'signedIn',
+      user: credentials?.user ?? null,
+      userServices: userSession.services,
+      isNewProfile,
+    });
   }
 
-  /** `isAuthenticated` means that the user has just entered the account's password. */
-  async function openStoredSession({ isAuthenticated = false } = {}): Promise<void> {
+  async function openStoredSession(options: OpenOptions = {}): Promise<void> {
     if (userSession) return;
     try {
       await finishPendingErasures().catch(logCleanupFailure);
       const credentials = await storage.loadCredentials();
-      if (credentials || (await storage.isLocalProfileActive())) return await openProfile(credentials, isAuthenticated);
+      if (credentials || (await storage.isLocalProfileActive())) return await openProfile(credentials, options);
       const signOutReason = storage.isUserCorrupt() ? 'sessionCorrupt' : store.getState().signOutReason;
       replaceState({ status: 'signedOut', signOutReason });
     } catch (error) {
@@ -138,13 +155,13 @@ export function createSessionManager<Services>(
     }
   }
 
-  async function startSession(credentials: Credentials): Promise<void> {
+  async function startSession(credentials: Credentials, isCreated: boolean): Promise<void> {
     if (await storage.isLocalProfileActive()) await storage.setMovableProfile(LOCAL_USER_ID, { requiredEmail: null });
     await storage.saveCredentials(credentials);
     await storage.setLocalProfileActive(false).catch(logCleanupFailure);
     if (userSession) replaceState({ status: 'loading' });
     await closeUserSession('none').catch(logCleanupFailure);
-    await openStoredSession({ isAuthenticated: true });
+    await openStoredSession({ isAuthenticated: true, isCreated });
   }
 
   /** After these two reasons the user can return with another user id. A verified address identifies them. */
@@ -179,12 +196,13 @@ export function createSessionManager<Services>(
   return {
     store,
     restore: () => mutex.runExclusive(() => openStoredSession()),
-    startSession: (credentials) => mutex.runExclusive(() => startSession(credentials)),
+    startSession: (credentials, options) =>
+      mutex.runExclusive(() => startSession(credentials, options?.isNewAccount ?? false)),
     startLocalSession: () =>
       mutex.runExclusive(async () => {
         if (userSession) return;
         await storage.setLocalProfileActive(true);
-        await openStoredSession();
+        await openStoredSession({ isCreated: true });
       }),
     endSession: (reason, revokeToken) =>
       mutex.runExclusive(async () => {
