@@ -4,6 +4,7 @@ export type StatementErrorCode =
 export interface StatementErrorDetails {
   rowNumber?: number;
   value?: string;
+  fileName?: string;
 }
 
 export const MAX_TRANSACTION_COUNT = 50_000;
