@@ -74,10 +74,10 @@ function listTerms(words: Word[]): Term[] {
   return terms;
 }
 
-function formatName(words: Word[]): string {
-  const formatWord = ({ text }: Word): string =>
-    text.length > MAX_ACRONYM_LENGTH && text === text.toUpperCase() ? text[0] + text.slice(1).toLowerCase() : text;
-  return words.map(formatWord).join(' ');
+/** Capitalizes what the bank wrote in capitals, except for what may be an acronym. */
+function formatWord({ text, term }: Word): string {
+  const isAcronym = text.length <= MAX_ACRONYM_LENGTH && !term;
+  return text === text.toUpperCase() && !isAcronym ? text[0] + text.slice(1).toLowerCase() : text;
 }
 
 /** Returns a function that identifies a transaction's payee. It caches, so use one for a whole analysis. */
@@ -132,7 +132,7 @@ export function createPayeeParser(): (text: PayeeText) => Payee {
     return {
       key: key.slice(0, MAX_KEY_LENGTH),
       groupKey: service ? `service:${service.id}` : (keyWords[0]?.normalized ?? key),
-      name: service?.name ?? (formatName(keyWords) || descriptor.trim()).slice(0, MAX_NAME_LENGTH),
+      name: service?.name ?? (keyWords.map(formatWord).join(' ') || descriptor.trim()).slice(0, MAX_NAME_LENGTH),
       service,
       category: service?.category ?? termCategory ?? null,
       traits,

@@ -5,7 +5,7 @@ import type { ProgressCallback } from '@/domain/import/files/progress';
 import { listSymbolCurrencies } from '@/domain/import/vocabulary/currencySymbols';
 
 import { forEachWithProgress } from '../progress';
-import { CARD_REPAYMENT_PATTERN } from '../vocabulary/cellTerms';
+import { CARD_REPAYMENT_PATTERN, INCOME_PATTERN } from '../vocabulary/cellTerms';
 import type { Direction, StatementConventions, StatementQuestion, StatementRecord, StatementSource } from './types';
 
 const DATE_SAMPLE_SIZE = 100;
@@ -29,6 +29,7 @@ interface Evidence {
   unsignedRecords: StatementRecord[];
   markedDirections: Set<Direction>;
   hasCardRepayment: boolean;
+  hasUnsignedIncome: boolean;
 }
 
 async function collectEvidence(records: StatementRecord[], onProgress: ProgressCallback): Promise<Evidence> {
@@ -40,6 +41,7 @@ async function collectEvidence(records: StatementRecord[], onProgress: ProgressC
     unsignedRecords: [],
     markedDirections: new Set(),
     hasCardRepayment: false,
+    hasUnsignedIncome: false,
   };
   await forEachWithProgress(records, onProgress, (record) => {
     const { number, symbol, isNegative } = record.amount;
@@ -52,15 +54,17 @@ async function collectEvidence(records: StatementRecord[], onProgress: ProgressC
     if (record.direction) evidence.markedDirections.add(record.direction);
     else if (isNegative) evidence.negativeCount += 1;
     else evidence.unsignedRecords.push(record);
-    evidence.hasCardRepayment ||= isNegative && CARD_REPAYMENT_PATTERN.test(record.descriptor);
+    if (record.direction) return;
+    if (isNegative) evidence.hasCardRepayment ||= CARD_REPAYMENT_PATTERN.test(record.descriptor);
+    else evidence.hasUnsignedIncome ||= INCOME_PATTERN.test(record.descriptor);
   });
   return evidence;
 }
 
 /** A household pays more often than it is paid, so mostly positive amounts need further evidence or a question. */
 function inferPositiveDirection(evidence: Evidence): Direction | undefined {
-  const { negativeCount, unsignedRecords, markedDirections, hasCardRepayment } = evidence;
-  if (unsignedRecords.length <= negativeCount) return 'in';
+  const { negativeCount, unsignedRecords, markedDirections, hasCardRepayment, hasUnsignedIncome } = evidence;
+  if (unsignedRecords.length <= negativeCount || (negativeCount > 0 && hasUnsignedIncome)) return 'in';
   if (negativeCount === 0 && markedDirections.size === 1) return markedDirections.has('in') ? 'out' : 'in';
   return hasCardRepayment ? 'out' : undefined;
 }

@@ -93,9 +93,10 @@ function selectColumns(columns: Column[], ...roles: ColumnRole[]): Column[] {
 }
 
 function findAmountsByHeader(columns: Column[]): Column[] {
-  const isUsable = (column: Column): boolean =>
-    !column.values.some((text) => /\d/.test(text)) ? column.values.every((text) => text.length === 1) : true;
-  const amount = selectColumns(columns, 'amount').find((column) => holdsMostly(column, isAmountText));
+  // A column that is empty in the sample can be filled further down; one of dashes has no digits either.
+  const isUsable = ({ values }: Column): boolean => values.some((text) => /\d/.test(text)) || values.every((text) => text.length === 1);
+  const candidates = selectColumns(columns, 'amount');
+  const amount = candidates.find((column) => holdsMostly(column, isAmountText)) ?? candidates.find(isUsable);
   const [debit, credit] = (['debit', 'credit'] as const).map((role) => selectColumns(columns, role).find(isUsable));
   const isSigned = amount?.values.some((text) => splitAmount(text)?.isNegative);
   if (debit && credit && !isSigned) return [debit, credit];
@@ -148,7 +149,7 @@ export function findTableLayout(rows: string[][]): TableLayout | null {
   const columns = listColumns(headers, sample);
 
   const dateColumns = (headerIndex === -1 ? columns : selectColumns(columns, 'date')).filter((column) =>
-    headerIndex === -1 ? holdsMostly(column, isDateText) : column.values.some(isDateText),
+    headerIndex === -1 ? holdsMostly(column, isDateText) : sample.length === 0 || column.values.some(isDateText),
   );
   const moneyColumns = headerIndex === -1 ? listMoneyColumns(columns) : [];
   const amounts = headerIndex === -1 ? findAmountsByValue(moneyColumns, sample.length) : findAmountsByHeader(columns);

@@ -1,13 +1,13 @@
 // What a statement shows to be different from a running item: its schedule and its price.
 import { isDueDateKey } from '@/domain/charges';
-import { addDays, getDaysBetween, getLaterDate } from '@/domain/dates';
+import { addDays, getDaysBetween, getLaterDate, getMonth } from '@/domain/dates';
 import type { IsoDate, Item } from '@/domain/item';
 import { buildEditPatch, buildPricePatch } from '@/domain/itemChanges';
 import type { ItemPatch } from '@/domain/itemPatch';
 import { findPriceChangeDate, getPrice } from '@/domain/prices';
 import { findIndexFrom, getDateAtIndex, getRecurrence, isAutoRenewing } from '@/domain/recurrence';
 
-import { CADENCES } from '../detection/cadences';
+import { CADENCES, MONTHLY } from '../detection/cadences';
 import { getGraceDays } from '../detection/confidence';
 import { MAX_SHIFT_DAYS } from '../detection/dueDates';
 import { getPriceFields, getSchedule, listChargeKeys } from '../seriesFields';
@@ -64,9 +64,11 @@ export function findScheduleCorrection(
     ...(!isCycleChanged && { cycle: item.cycle, cycleInterval: item.cycleInterval }),
     nextDate: skipRecordedCycles(item, observed, halfCycleDays),
   };
-  // From its first debit on, the statement replaces the charges that the old schedule would give.
-  const patch = buildEditPatch(item, { ...schedule, dateEstimated: false }, addDays(debits[0]!.date, -halfCycleDays));
-  return { difference: { type: 'scheduleChanged', schedule }, patch, dueDates: listChargeKeys(chain) };
+  const dueDates = listChargeKeys(chain);
+  // From the cycle of its first debit on, the statement replaces the charges that the old schedule would give.
+  const cutoffDate = cadence === MONTHLY ? `${getMonth(dueDates[0]!)}-01` : addDays(dueDates[0]!, -halfCycleDays);
+  const patch = buildEditPatch(item, { ...schedule, dateEstimated: false }, cutoffDate);
+  return { difference: { type: 'scheduleChanged', schedule }, patch, dueDates };
 }
 
 /** An item that was only typed in has no history that the statement's could contradict. */

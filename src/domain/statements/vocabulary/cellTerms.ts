@@ -21,3 +21,5 @@ export const findRowKind = createTermLookup<'summary' | 'unsettled'>({
 
 /** The text of the transaction that pays off a card. */
 export const CARD_REPAYMENT_PATTERN = /thank you|payment received|autopay|online payment|zahlung erhalten|ausgleich/i;
+
+export const INCOME_PATTERN = /salary|payroll|gehalt|\blohn|mzda|wynagrodzenie|salaire|n[oó]mina|工资/i;
