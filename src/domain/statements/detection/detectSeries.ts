@@ -14,8 +14,9 @@ export async function detectSeries(groups: Debit[][], onProgress: ProgressCallba
   const chains: Chain[] = [];
   for (const [index, debits] of groups.entries()) {
     if (debits.length < 2) continue;
-    await onProgress((0.8 * index) / groups.length);
-    chains.push(...findPayeeChains(debits));
+    const pause = (): Promise<void> => onProgress((0.8 * index) / groups.length);
+    await pause();
+    chains.push(...(await findPayeeChains(debits, pause)));
   }
 
   const series: Series[] = [];
@@ -26,13 +27,14 @@ export async function detectSeries(groups: Debit[][], onProgress: ProgressCallba
 
   const explainedPayees = new Set(series.flatMap(({ debits }) => debits.map((debit) => debit.payee.key)));
   const medianAmountMinor = getMedian(groups.flatMap((debits) => debits.map((debit) => debit.amountMinor)));
-  await forEachWithProgress(groups, scaleProgress(onProgress, 0.9, 1), (debits) => {
+  for (const [index, debits] of groups.entries()) {
+    await onProgress(0.9 + (0.1 * index) / groups.length);
     const payeePools = groupBy(debits, ({ payee }) => (payee.service ? '' : payee.key));
     for (const pool of payeePools.values()) {
       const isExplained = pool.some((debit) => explainedPayees.has(debit.payee.key));
       const single = isExplained ? null : findSingleCharge(pool, medianAmountMinor);
       if (single) series.push(single);
     }
-  });
+  }
   return series;
 }

@@ -18,6 +18,9 @@ const MAX_CONTINUATION_DEVIATION_DAYS = 4;
 /** A mandate's first collection often falls between two billing days. */
 const FIRST_COLLECTION_GAP_DAYS = { min: 7, max: 55 };
 
+/** Awaited between bounded pieces of work, because one payee can have thousands of debits. */
+type Pause = () => Promise<void>;
+
 function isDense(debits: Debit[]): boolean {
   const monthCount = 1 + (debits.at(-1)!.day - debits[0]!.day) / MONTHLY.meanDays;
   return debits.length > MAX_DEBITS_PER_MONTH * monthCount;
@@ -48,12 +51,13 @@ function getMinCoveredCount(pool: Debit[], isSameAmountPool: boolean): number {
 }
 
 /** Returns chains that together explain most of `pool`, or none. */
-function findCoveringChains(pool: Debit[], isSameAmountPool: boolean): Chain[] {
+async function findCoveringChains(pool: Debit[], isSameAmountPool: boolean, pause: Pause): Promise<Chain[]> {
   if (pool.length < 2 || isDense(pool)) return [];
   const minCount = getMinCoveredCount(pool, isSameAmountPool);
   const chains: Chain[] = [];
   let remaining = pool;
   while (chains.length < MAX_CHAINS_PER_POOL) {
+    await pause();
     const best = findBestChain(remaining);
     if (!best) break;
     const chain = { cadence: best.cadence, debits: best.debits, isIsolated: !isSameAmountPool };
@@ -102,19 +106,13 @@ function joinConsecutiveChains(chains: Chain[]): Chain[] {
 }
 
 /** Appends unchained debits to the contract that they continue, such as the first charge at a new price. */
-function appendLatestDebits(chains: Chain[], debits: Debit[]): Chain[] {
-  const others = new Set(listOtherDebits(debits, chains));
-  return chains.map((chain) => {
-    if (!isHintedContract(chain.debits)) return chain;
-    const extended = { ...chain, debits: [...chain.debits] };
-    for (const debit of others) {
-      if (!canContinue(extended, debit, chain.isIsolated)) continue;
-      others.delete(debit);
-      extended.debits.push(debit);
-      if (!isCollectedByMandate([debit])) break;
-    }
-    return extended;
-  });
+function appendLatestDebits(chain: Chain, others: Set<Debit>): void {
+  for (const debit of others) {
+    if (debit.day <= getLatestDebit(chain).day || !canContinue(chain, debit, chain.isIsolated)) continue;
+    others.delete(debit);
+    chain.debits = [...chain.debits, debit];
+    if (!isCollectedByMandate([debit])) return;
+  }
 }
 
 function hasMainKey({ debits }: Chain): boolean {
@@ -122,19 +120,27 @@ function hasMainKey({ debits }: Chain): boolean {
 }
 
 /** Tries the payee as a whole, then each spelling, then each amount among extra purchases. */
-export function findPayeeChains(debits: Debit[]): Chain[] {
-  if (debits.length < 2) return [];
-  const wholeChains = findCoveringChains(debits, false);
+export async function findPayeeChains(debits: Debit[], pause: Pause): Promise<Chain[]> {
+  const wholeChains = await findCoveringChains(debits, false, pause);
   const keyPools = [...groupBy(debits, (debit) => debit.payee.key).values()];
   // As many spellings as chains, such as "Energy Ltd" and "Energy Gas", name one contract each.
   const hasKeyPerChain = keyPools.length > 1 && keyPools.length === wholeChains.length && wholeChains.every(hasMainKey);
   const chains = hasKeyPerChain ? [] : wholeChains;
   const chainedKeys = new Set(chains.flatMap((chain) => chain.debits.map((debit) => debit.payee.key)));
   for (const pool of keyPools.filter(([debit]) => !chainedKeys.has(debit!.payee.key))) {
-    const keyChains = keyPools.length > 1 ? findCoveringChains(pool, false) : [];
+    const keyChains = keyPools.length > 1 ? await findCoveringChains(pool, false, pause) : [];
     chains.push(...(keyChains.length > 0 ? keyChains : findNewMandate(pool)));
   }
+  await pause();
   const amountPools = groupBy(listOtherDebits(debits, chains), (debit) => debit.amountMinor);
-  for (const pool of amountPools.values()) chains.push(...findCoveringChains(pool, true));
-  return appendLatestDebits(joinConsecutiveChains(chains), debits);
+  for (const pool of amountPools.values()) chains.push(...(await findCoveringChains(pool, true, pause)));
+
+  const joinedChains = joinConsecutiveChains(chains);
+  const hintedChains = joinedChains.filter((chain) => isHintedContract(chain.debits));
+  const others = new Set(hintedChains.length > 0 ? listOtherDebits(debits, joinedChains) : []);
+  for (const chain of hintedChains) {
+    await pause();
+    appendLatestDebits(chain, others);
+  }
+  return joinedChains;
 }

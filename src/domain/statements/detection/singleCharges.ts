@@ -12,6 +12,7 @@ const SUBSCRIPTION_CATEGORIES: readonly Category[] = ['streaming', 'music', 'new
 const ANNUAL_CATEGORIES: readonly Category[] = ['insurance', 'vehicle_insurance', 'vehicle_tax', 'membership'];
 /** A year's subscription costs at least this multiple of the statement's median debit. */
 const MIN_YEARLY_AMOUNT_FACTOR = 2;
+const MAX_DEBIT_COUNT = 50;
 
 function rateSingleCharge(debit: Debit, medianAmountMinor: number): Pick<Series, 'cadence' | 'status'> | null {
   const { service, category, traits } = debit.payee;
@@ -32,7 +33,7 @@ function rateSingleCharge(debit: Debit, medianAmountMinor: number): Pick<Series,
 
 /** Proposes the largest recent debit of a payee that has few debits and no chain. */
 export function findSingleCharge(debits: Debit[], medianAmountMinor: number): Series | null {
-  const recentDebits = debits.filter((debit) => !isOverdue(debit, YEARLY.meanDays));
+  const recentDebits = debits.slice(-MAX_DEBIT_COUNT).filter((debit) => !isOverdue(debit, YEARLY.meanDays));
   const [largest, secondLargest] = recentDebits.sort((first, second) => second.amountMinor - first.amountMinor);
   if (!largest || isNeverContract([largest]) || largest.payee.traits.has('savings')) return null;
   // Similar amounts beside it are purchases. Much smaller ones, such as film rentals, can accompany a subscription.
