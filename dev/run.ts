@@ -1,23 +1,26 @@
 // `npm run dev`: the API with a demo household, the SMTP sink, Metro for a phone and the browser preview.
 import { spawn, type ChildProcess } from 'node:child_process';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import axios from 'axios';
 
 import { DEMO_LOGINS, seedHousehold } from './demo/household';
+import { buildDemoStatement } from './demo/statement';
 import { API_PORT, METRO_PORT, PREVIEW_PORT } from './developmentPorts';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl, queryDatabase } from './server/database';
 import { createMailbox } from './server/mailbox';
 import { startMailSink } from './server/mailSink';
 import { findFreePort, LOOPBACK_HOST } from './server/ports';
+import { getDateFromToday } from './server/relativeDates';
 import { createSeeder } from './server/seeder';
 import { buildServerEnvironment, runServerCommand, startApiProcess, stopProcess } from './server/serverProcess';
 import { waitUntil } from './server/waitUntil';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const ATTACHMENT_DIRECTORY = path.join(PROJECT_DIRECTORY, '.cache', 'attachments');
+const DEMO_STATEMENT_PATH = path.join(PROJECT_DIRECTORY, '.cache', 'demo-statement.csv');
 // Constant, so that sessions survive a restart.
 const JWT_SECRET = 'development-only-secret-0123456789abcdef';
 
@@ -107,6 +110,7 @@ async function startMetro(name: string, port: number, expoArguments: string[], e
 async function startAll(): Promise<void> {
   await assertPortsAreFree();
   await startBackend();
+  await writeFile(DEMO_STATEMENT_PATH, buildDemoStatement(getDateFromToday(0)));
   const lanHost = getLanHost();
   const apiUrl = `http://${lanHost}:${API_PORT}`;
   await Promise.all([
@@ -123,6 +127,7 @@ Foredue is running. Ctrl-C stops it.
   Development build  http://${lanHost}:${METRO_PORT}
   API                ${apiUrl}
   Test logins        ${owner.email} or ${member.email}, password ${owner.password}
+  Demo statement     ${DEMO_STATEMENT_PATH}
 
 Mail that the server sends is printed here.
 `);

@@ -58,7 +58,7 @@ export const DEMO_CONTRACT_COUNT = RUNNING_CONTRACTS.length;
 
 function listContractRows(contract: DemoContract, endDate: IsoDate): Row[] {
   const { payee, type, billingDay, amount, reference = '', monthsPerCycle = 1, previousAmount = amount } = contract;
-  const firstOffset = contract.endedMonthsAgo ?? (monthsPerCycle === 12 ? billingDay % 7 + 2 : 0);
+  const firstOffset = contract.endedMonthsAgo ?? (monthsPerCycle === 12 ? (billingDay % 7) + 2 : 0);
   const dates = Array.from({ length: 12 / monthsPerCycle + 1 }, (_, index) => {
     const dueDate = addMonths(endDate, -firstOffset - index * monthsPerCycle, billingDay);
     return type === 'Card payment' ? dueDate : addDays(dueDate, [1, 0, 0, 0, 0, 0, 2][getDayOfWeek(dueDate)]!);
@@ -83,7 +83,9 @@ function listEverydayRows(endDate: IsoDate): Row[] {
 /** Returns a CSV statement with `DEMO_CONTRACT_COUNT` running contracts among purchases, income and savings. */
 export function buildDemoStatement(today: IsoDate): string {
   const endDate = addDays(today, -1);
-  const contractRows = [...RUNNING_CONTRACTS, ...OTHER_SERIES].flatMap((contract) => listContractRows(contract, endDate));
+  const contractRows = [...RUNNING_CONTRACTS, ...OTHER_SERIES].flatMap((contract) =>
+    listContractRows(contract, endDate),
+  );
   const lines = [...contractRows, ...listEverydayRows(endDate)]
     .sort(([first], [second]) => compareDates(second, first))
     .map(([date, payee, reference, type, amount]) => [date, payee, reference, type, amount.toFixed(2)].join());

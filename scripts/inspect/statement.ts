@@ -1,17 +1,23 @@
+import { MAX_DATE } from '@/domain/dates';
 import { ImportError } from '@/domain/import/errors';
 import { listEncodingPreviews } from '@/domain/import/files/textDecoding';
 import { getPrice } from '@/domain/prices';
 import { analyzeAccounts, analyzeStatements, checkTransactionCount } from '@/domain/statements/analysis';
-import { getDefaultAnswers } from '@/domain/statements/readers/answers';
 import { readStatementFile } from '@/domain/statements/readers/statementFile';
-import type { StatementSource } from '@/domain/statements/readers/types';
+import type { StatementConventions, StatementQuestion, StatementSource } from '@/domain/statements/readers/types';
 import { EMPTY_MEMORY } from '@/domain/statements/reconciliation/memory';
 import { reconcileStatement } from '@/domain/statements/reconciliation/reconcile';
-import { MAX_DATE } from '@/domain/dates';
 
-import { INSPECTION_CURRENCY, type Inspector } from './types';
+import { addFirstAnswer } from './firstAnswers';
+import type { Inspector } from './types';
 
 async function ignoreProgress(): Promise<void> {}
+
+function addFirstStatementAnswer(answers: StatementConventions, question: StatementQuestion): StatementConventions {
+  return question.type === 'positiveDirection'
+    ? { ...answers, positiveDirection: 'out' }
+    : addFirstAnswer(answers, question);
+}
 
 async function readSources(bytes: Uint8Array): Promise<StatementSource[]> {
   try {
@@ -29,7 +35,7 @@ export const inspectStatement: Inspector = async (bytes, today) => {
   const sources = await readSources(bytes);
   checkTransactionCount(sources);
   const accounts = await analyzeAccounts(sources, ignoreProgress);
-  const answers = accounts.map(({ questions }) => getDefaultAnswers(questions, INSPECTION_CURRENCY));
+  const answers = accounts.map(({ questions }) => questions.reduce(addFirstStatementAnswer, {}));
   const analysis = await analyzeStatements(accounts, answers, ignoreProgress);
   for (const question of accounts.flatMap(({ questions }) => questions)) console.warn(`question: ${question.type}`);
   for (const { rowNumber, value } of analysis.unreadRows) console.warn(`unread row ${rowNumber}: ${value}`);

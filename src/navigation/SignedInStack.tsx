@@ -94,6 +94,10 @@ export function SignedInStack(): ReactElement {
           getComponent={() => require('@/screens/settings/LanguageScreen').LanguageScreen}
         />
         <Stack.Screen name="Import" getComponent={() => require('@/screens/import-export/ImportScreen').ImportScreen} />
+        <Stack.Screen
+          name="Statement"
+          getComponent={() => require('@/screens/statement/StatementScreen').StatementScreen}
+        />
         <Stack.Screen name="Export" getComponent={() => require('@/screens/import-export/ExportScreen').ExportScreen} />
         <Stack.Screen
           name="RecentlyDeleted"

@@ -53,7 +53,9 @@ export function getReviewOutcome(findings: Finding[], choices: FindingChoices): 
   const isDismissed = (finding: Finding): boolean =>
     choices[finding.id] === 'dismissed' ||
     (choices[finding.id] === 'skipped' && finding.isPreselected && finding.type !== 'confirmed');
-  const updatedIds = accepted.flatMap((finding) => (finding.type !== 'new' && hasChanges(finding) ? [finding.item.id] : []));
+  const updatedIds = accepted.flatMap((finding) =>
+    finding.type !== 'new' && hasChanges(finding) ? [finding.item.id] : [],
+  );
   return {
     accepted,
     dismissed: findings.filter(isDismissed),
@@ -72,7 +74,9 @@ export function summarizeFindings(
   const payments = new Map(
     findings.flatMap((finding) => {
       if (finding.type === 'new') return finding.status === 'confident' ? [[finding.id, finding.fields] as const] : [];
-      return stoppedIds.has(finding.item.id) ? [] : [[finding.item.id, applyItemPatch(finding.item, finding.patch)] as const];
+      return stoppedIds.has(finding.item.id)
+        ? []
+        : [[finding.item.id, applyItemPatch(finding.item, finding.patch)] as const];
     }),
   );
   return { paymentCount: payments.size, totals: calculateTotals([...payments.values()], today, defaultCurrency) };

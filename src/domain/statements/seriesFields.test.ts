@@ -37,7 +37,11 @@ test('gives each month one charge when weekends and holidays moved the debits', 
 test('counts a debit that slipped into the next month in the month in which it fell due', async () => {
   const fields = await buildFields(listDebits(['2026-08-31', '2026-09-30', '2026-11-02', '2026-11-30', '2026-12-31']));
 
-  expect(fields.charges['2026-10-31']).toMatchObject({ paidDate: '2026-11-02', amountMinor: 85_000, source: 'statement' });
+  expect(fields.charges['2026-10-31']).toMatchObject({
+    paidDate: '2026-11-02',
+    amountMinor: 85_000,
+    source: 'statement',
+  });
   expect(fields).toMatchObject({ billingDay: 31, nextDate: '2027-01-31' });
 });
 

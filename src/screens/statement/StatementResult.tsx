@@ -50,7 +50,8 @@ export function StatementResult({ flow, step }: { flow: StatementFlow; step: Res
   const outcome = getReviewOutcome(findings, choices);
   const periodText = t('statements.result.period', { count, from: formatDate(period.from), to: formatDate(period.to) });
   const amount = totals.map((total) => formatMoney(total.monthlyMinor, total.currency)).join(' + ');
-  const title = paymentCount > 0 ? t('statements.result.title', { count: paymentCount }) : t('statements.result.noneTitle');
+  const title =
+    paymentCount > 0 ? t('statements.result.title', { count: paymentCount }) : t('statements.result.noneTitle');
 
   function setChoice(finding: Finding, choice: FindingChoice): void {
     setChoices((previous) => ({ ...previous, [finding.id]: choice }));
@@ -109,7 +110,10 @@ export function StatementResult({ flow, step }: { flow: StatementFlow; step: Res
         </>
       }
     >
-      <StatementHeading title={title} message={amount ? t('statements.result.summary', { amount, count }) : periodText} />
+      <StatementHeading
+        title={title}
+        message={amount ? t('statements.result.summary', { amount, count }) : periodText}
+      />
       {unreadBanner}
       <FindingSections
         findings={findings.filter((finding) => choices[finding.id] !== 'dismissed')}

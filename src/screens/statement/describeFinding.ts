@@ -31,12 +31,15 @@ export function describeFinding(finding: Finding, localizer: Localizer): RowText
     }
     case 'confirmed': {
       const count = finding.chargeCount;
-      return { subtitle: count > 0 ? t('statements.result.chargesToConfirm', { count }) : t('statements.result.upToDate') };
+      return {
+        subtitle: count > 0 ? t('statements.result.chargesToConfirm', { count }) : t('statements.result.upToDate'),
+      };
     }
     case 'priceChanged': {
       const { previousAmountMinor, amountMinor, currency } = finding;
       const label = t('statements.row.newPrice', { amount: formatMoney(amountMinor, currency) });
-      if (previousAmountMinor === null) return { subtitle: t('statements.row.noPrice'), badge: { label, tint: 'blue' } };
+      if (previousAmountMinor === null)
+        return { subtitle: t('statements.row.noPrice'), badge: { label, tint: 'blue' } };
       const isRise = amountMinor > previousAmountMinor;
       return {
         subtitle: t('statements.row.previousPrice', { amount: formatMoney(previousAmountMinor, currency) }),
@@ -45,7 +48,10 @@ export function describeFinding(finding: Finding, localizer: Localizer): RowText
     }
     case 'scheduleChanged': {
       const { cycle, cycleInterval, nextDate } = finding.schedule;
-      const values = { cycle: describeCycle(t, cycle ?? 'one_time', cycleInterval), date: formatDate(nextDate, 'dayMonth') };
+      const values = {
+        cycle: describeCycle(t, cycle ?? 'one_time', cycleInterval),
+        date: formatDate(nextDate, 'dayMonth'),
+      };
       return {
         subtitle: t('statements.row.schedule', values),
         badge: { label: t('statements.row.newSchedule'), tint: 'blue', icon: 'calendar-outline' },

@@ -12,6 +12,7 @@ import { createReminderService, type ReminderService } from '../reminders/remind
 import { createScanService, type ScanService } from '../scans/createScanService';
 import { createSettingsSync } from '../settings/settingsSync';
 import type { SharedServices } from '../sharedServices';
+import { createStatementService, type StatementService } from '../statements/statementService';
 import { createLocalSyncEngine } from '../sync/localSyncEngine';
 import { createSyncEngine } from '../sync/syncEngine';
 import type { SyncEngine } from '../sync/types';
@@ -35,6 +36,7 @@ export interface UserServices {
   scans: ScanService;
   importer: ImportService;
   exporter: ExportService;
+  statements: StatementService;
 }
 
 /** Opens the user's database and builds their services, without starting them. */
@@ -57,6 +59,7 @@ export async function createUserServices(
   const scans = createScanService(common);
   const importer = createImportService({ ...common, items, attachments });
   const exporter = createExportService({ ...common, items, attachments });
+  const statements = createStatementService({ ...common, items });
 
   return createUserSession({
     services: {
@@ -73,9 +76,10 @@ export async function createUserServices(
       scans,
       importer,
       exporter,
+      statements,
     },
     // The sync engine starts last and stops first, so that each of its runs includes every other service's task.
-    sessionServices: [settingsSync, family, reminders, attachments, profileMove, sync],
+    sessionServices: [settingsSync, family, reminders, attachments, profileMove, statements, sync],
     database,
   });
 }

@@ -13,6 +13,7 @@ import type { AttachmentEditor, ItemCopy } from '../attachments/types';
 import { createItemService } from '../items/itemService';
 import { getSettingValues, pickChosenSettings } from '../settings/storedSettings';
 import type { SharedServices } from '../sharedServices';
+import { copyStatementMemory } from '../statements/statementMemory';
 import type { SessionService } from '../types';
 import { LOCAL_USER_ID } from './localProfile';
 import { createSessionStorage, type MovableProfile } from './sessionStorage';
@@ -102,6 +103,7 @@ export function createProfileMoveService(dependencies: Dependencies): ProfileMov
     store.setState({ isMoving: true });
     try {
       await copySettings(sourceUserId, await copyItems(sourceUserId, moveId));
+      await copyStatementMemory(dependencies.jsonStore, sourceUserId, userId);
       await eraseProfile(sourceUserId);
       await refreshOffer();
     } finally {

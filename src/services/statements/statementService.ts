@@ -8,8 +8,8 @@ import type { StatementAnalysis } from '@/domain/statements/analysis';
 import { MAX_STATEMENT_FILE_COUNT, StatementError } from '@/domain/statements/errors';
 import type { AccountAnalysis } from '@/domain/statements/readers/conventions';
 import type { StatementConventions, StatementSource } from '@/domain/statements/readers/types';
-import { EMPTY_MEMORY, updateMemory } from '@/domain/statements/reconciliation/memory';
-import type { Finding, ReconciliationContext, StatementMemory } from '@/domain/statements/reconciliation/types';
+import { updateMemory } from '@/domain/statements/reconciliation/memory';
+import type { Finding, ReconciliationContext } from '@/domain/statements/reconciliation/types';
 import type { PickedFile } from '@/platform/filePicker/types';
 import type { Platform } from '@/platform/types';
 
@@ -17,10 +17,11 @@ import { createProgressCallback, type ProgressOptions } from '../import/progress
 import { ItemError } from '../items/ItemError';
 import type { ItemService, ItemUpdate } from '../items/types';
 import type { JsonStore } from '../storage/jsonStore';
+import type { SessionService } from '../types';
+import { createStatementMemoryStore } from './statementMemory';
 
 export type ReadResult =
-  | { type: 'accounts'; accounts: AccountAnalysis[] }
-  | { type: 'unknownEncoding'; previews: EncodingPreview[] };
+  { type: 'accounts'; accounts: AccountAnalysis[] } | { type: 'unknownEncoding'; previews: EncodingPreview[] };
 
 export interface StatementReceipt {
   createdCount: number;
@@ -29,7 +30,7 @@ export interface StatementReceipt {
 }
 
 /** The first three methods write nothing, and reject with `StatementError` or `ImportError`. */
-export interface StatementService {
+export interface StatementService extends SessionService {
   /** `encoding` applies to the files that are not UTF-8. */
   readFiles(files: PickedFile[], encoding: TextEncoding | undefined, options?: ProgressOptions): Promise<ReadResult>;
   /** `answers` has one entry per account. */
@@ -49,14 +50,9 @@ export interface StatementService {
 
 interface Dependencies {
   userId: string;
-  hasAccount: boolean;
   platform: Pick<Platform, 'files'>;
-  jsonStore: Pick<JsonStore, 'read' | 'write'>;
+  jsonStore: JsonStore;
   items: Pick<ItemService, 'listItems' | 'updateItemsById'>;
-}
-
-export function getStatementMemoryKey(userId: string): string {
-  return `statements:${userId}`;
 }
 
 function isWrongEncoding(error: unknown): boolean {
@@ -79,9 +75,8 @@ function collectPatches(findings: Finding[]): Map<string, ItemPatch> {
 }
 
 export function createStatementService(dependencies: Dependencies): StatementService {
-  const { userId, hasAccount, platform, jsonStore, items } = dependencies;
-  const memoryKey = getStatementMemoryKey(userId);
-  const readMemory = async (): Promise<StatementMemory> => (await jsonStore.read(memoryKey)) ?? EMPTY_MEMORY;
+  const { userId, platform, jsonStore, items } = dependencies;
+  const memoryStore = createStatementMemoryStore(jsonStore, userId);
 
   async function readFile(
     file: PickedFile,
@@ -139,9 +134,9 @@ export function createStatementService(dependencies: Dependencies): StatementSer
   }
 
   const applyFindings: StatementService['applyFindings'] = async (accepted, dismissed) => {
-    const previousMemory = await readMemory();
+    const previousMemory = await memoryStore.read();
     // The memory comes first: a retry after its failure would otherwise create the items again.
-    await jsonStore.write(memoryKey, updateMemory(previousMemory, accepted, dismissed));
+    await memoryStore.write(updateMemory(previousMemory, accepted, dismissed));
     const undoUpdates = new Map<string, ItemUpdate>();
     const createdItems = await saveItems(accepted, undoUpdates);
     return {
@@ -150,7 +145,7 @@ export function createStatementService(dependencies: Dependencies): StatementSer
       async undo() {
         const deletions = createdItems.map(({ id }): [string, ItemUpdate] => [id, { deleted: true }]);
         await items.updateItemsById(new Map([...deletions, ...undoUpdates]));
-        await jsonStore.write(memoryKey, previousMemory);
+        await memoryStore.write(previousMemory);
       },
     };
   };
@@ -163,10 +158,15 @@ export function createStatementService(dependencies: Dependencies): StatementSer
     },
     async listFindings(analysis, context, options) {
       const { reconcileStatement } = await import('@/domain/statements/reconciliation/reconcile');
-      const [currentItems, memory] = await Promise.all([items.listItems(), readMemory()]);
-      const fullContext = { ...context, memory, userId: hasAccount ? userId : null };
+      const [currentItems, memory] = await Promise.all([items.listItems(), memoryStore.read()]);
+      const fullContext = { ...context, memory, userId };
       return reconcileStatement(analysis, currentItems, fullContext, createProgressCallback(options));
     },
     applyFindings,
+    async start() {},
+    async stop() {},
+    async clearData(scope) {
+      if (scope !== 'none') await memoryStore.erase();
+    },
   };
 }

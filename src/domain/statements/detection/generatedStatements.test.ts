@@ -11,7 +11,13 @@ test.each(Object.keys(HOUSEHOLDS) as HouseholdName[])(
     const totals = { found: 0, missed: 0, false: 0 };
     for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
       const endDate = addDays('2027-01-10', -3 * seed);
-      const score = await scoreDetection({ household, seed, endDate, monthCount: 12, purchaseFactor: 2 ** ((seed % 3) - 1) });
+      const score = await scoreDetection({
+        household,
+        seed,
+        endDate,
+        monthCount: 12,
+        purchaseFactor: 2 ** ((seed % 3) - 1),
+      });
       totals.found += score.runningCount - score.missedTexts.length;
       totals.missed += score.missedTexts.length;
       totals.false += score.falseTexts.length;

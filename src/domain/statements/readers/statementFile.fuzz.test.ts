@@ -19,9 +19,28 @@ const SAMPLES = {
 
 const insertion = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 4 }),
-  fc.constantFrom('"', ',', ';', '\n', '<', '>', '</', '&', '-', '9999', '0', 'constructor', '__proto__', '<Ntry>', '<STMTTRN>'),
+  fc.constantFrom(
+    '"',
+    ',',
+    ';',
+    '\n',
+    '<',
+    '>',
+    '</',
+    '&',
+    '-',
+    '9999',
+    '0',
+    'constructor',
+    '__proto__',
+    '<Ntry>',
+    '<STMTTRN>',
+  ),
 );
-const edits = fc.array(fc.record({ position: fc.nat(), length: fc.nat(12), insertion }), { minLength: 1, maxLength: 5 });
+const edits = fc.array(fc.record({ position: fc.nat(), length: fc.nat(12), insertion }), {
+  minLength: 1,
+  maxLength: 5,
+});
 
 /** A file is refused with a known error, or gives items that can be stored. */
 async function checkFile(file: string | Uint8Array): Promise<void> {

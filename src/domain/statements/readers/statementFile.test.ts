@@ -5,7 +5,9 @@ import { analyzeFiles, listTransactions, readAccounts } from '../testing/readSta
 
 async function describeTransactions(file: string | string[] | Uint8Array): Promise<string[]> {
   const transactions = await listTransactions(Array.isArray(file) ? file.join('\n') : file);
-  return transactions.map(({ date, amountMinor, currency, descriptor }) => `${date} ${amountMinor} ${currency} ${descriptor}`);
+  return transactions.map(
+    ({ date, amountMinor, currency, descriptor }) => `${date} ${amountMinor} ${currency} ${descriptor}`,
+  );
 }
 
 async function listQuestionTypes(...files: string[]): Promise<string[]> {
@@ -16,25 +18,43 @@ describe('tables', () => {
   test.each([
     ['one signed amount', 'Date,Payee,Amount', '2027-01-13,Gym,-1200.50', '2027-01-14,Job,900'],
     ['debit and credit columns', 'Date,Details,Paid in,Paid out', '13/01/2027,Gym,,"1,200.50"', '14/01/2027,Job,900,'],
-    ['zeros in the unused column', 'Date,Details,Debit,Credit', '13 Jan 2027,Gym,1200.50,0.00', '14 Jan 2027,Job,0,900'],
+    [
+      'zeros in the unused column',
+      'Date,Details,Debit,Credit',
+      '13 Jan 2027,Gym,1200.50,0.00',
+      '14 Jan 2027,Job,0,900',
+    ],
     ['a direction flag', 'Buchungstag;Text;Umsatz;S/H', '13.01.27;Gym;1.200,50;S', '14.01.27;Job;900,00;H'],
     ['DR and CR marks', 'Date,Narration,Amount', '13-01-2027,Gym,1200.50 Dr', '14-01-2027,Job,900.00 Cr'],
     ['parentheses', 'Posted Date,Description,Amount', '01/13/2027,Gym,(1200.50)', '01/14/2027,Job,900.00'],
-    ['Chinese headers', '交易时间,交易对方,收/支,金额', '2027-01-13 09:30:00,Gym,支出,1200.50', '2027-01-14 10:00:00,Job,收入,900'],
+    [
+      'Chinese headers',
+      '交易时间,交易对方,收/支,金额',
+      '2027-01-13 09:30:00,Gym,支出,1200.50',
+      '2027-01-14 10:00:00,Job,收入,900',
+    ],
     ['no header', '', '13.01.2027;Gym;-1200,50;4000,00', '14.01.2027;Job;900,00;4900,00'],
   ])('reads %s', async (_, ...lines) => {
     expect(await describeTransactions(lines)).toEqual(['2027-01-13 -120050 EUR Gym', '2027-01-14 90000 EUR Job']);
   });
 
   test("reads a card's positive amounts as charges when it lists a repayment", async () => {
-    const lines = ['Date,Description,Amount (USD)', '01/13/2027,Gym,30', '01/14/2027,Shop,5', '01/15/2027,Payment - thank you,-35'];
+    const lines = [
+      'Date,Description,Amount (USD)',
+      '01/13/2027,Gym,30',
+      '01/14/2027,Shop,5',
+      '01/15/2027,Payment - thank you,-35',
+    ];
 
     expect(await listQuestionTypes(lines.join('\n'))).toEqual([]);
     expect((await describeTransactions(lines))[0]).toBe('2027-01-13 -3000 USD Gym');
   });
 
   test("takes the booked amount and the account's currency, not the original ones", async () => {
-    const lines = ['Date,Name,Original amount,Original currency,Amount,Currency', '2027-01-13,App,-10.00,USD,-231.40,CZK'];
+    const lines = [
+      'Date,Name,Original amount,Original currency,Amount,Currency',
+      '2027-01-13,App,-10.00,USD,-231.40,CZK',
+    ];
 
     expect(await describeTransactions(lines)).toEqual(['2027-01-13 -23140 CZK App']);
   });
@@ -53,7 +73,13 @@ describe('tables', () => {
 
   test('leaves out balances, pending payments and a repeated header', async () => {
     const header = 'Date,Payee,Amount,Status';
-    const lines = [header, '2027-01-01,Opening balance,500,', '2027-01-13,Gym,-30,', header, '2027-01-14,Shop,-5,Pending'];
+    const lines = [
+      header,
+      '2027-01-01,Opening balance,500,',
+      '2027-01-13,Gym,-30,',
+      header,
+      '2027-01-14,Shop,-5,Pending',
+    ];
 
     expect(await describeTransactions(lines)).toEqual(['2027-01-13 -3000 EUR Gym']);
   });
@@ -121,13 +147,23 @@ describe('CAMT', () => {
   test('reads the creditor, the purpose and the mandate of a debit', async () => {
     const elements = '<Refs><MndtId>M1</MndtId></Refs><RmtInf><Ustrd>Miete</Ustrd><Ustrd>Januar</Ustrd></RmtInf>';
 
-    expect(await listTransactions(buildCamt(buildCamtEntry('2027-01-04', '850.00', buildCamtDetails('Meier', elements))))).toEqual([
-      { date: '2027-01-04', amountMinor: -85_000, currency: 'EUR', descriptor: 'Meier', details: 'Miete Januar', typeText: 'mandate' },
+    expect(
+      await listTransactions(buildCamt(buildCamtEntry('2027-01-04', '850.00', buildCamtDetails('Meier', elements)))),
+    ).toEqual([
+      {
+        date: '2027-01-04',
+        amountMinor: -85_000,
+        currency: 'EUR',
+        descriptor: 'Meier',
+        details: 'Miete Januar',
+        typeText: 'mandate',
+      },
     ]);
   });
 
   test('splits a batch into its transactions', async () => {
-    const details = buildCamtDetails('Gym', '<Amt Ccy="EUR">30</Amt>') + buildCamtDetails('Club', '<Amt Ccy="EUR">5</Amt>');
+    const details =
+      buildCamtDetails('Gym', '<Amt Ccy="EUR">30</Amt>') + buildCamtDetails('Club', '<Amt Ccy="EUR">5</Amt>');
 
     expect(await describeTransactions(buildCamt(buildCamtEntry('2027-01-04', '35', details)))).toEqual([
       '2027-01-04 -3000 EUR Gym',

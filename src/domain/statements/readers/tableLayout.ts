@@ -94,7 +94,8 @@ function selectColumns(columns: Column[], ...roles: ColumnRole[]): Column[] {
 
 function findAmountsByHeader(columns: Column[]): Column[] {
   // A column that is empty in the sample can be filled further down; one of dashes has no digits either.
-  const isUsable = ({ values }: Column): boolean => values.some((text) => /\d/.test(text)) || values.every((text) => text.length === 1);
+  const isUsable = ({ values }: Column): boolean =>
+    values.some((text) => /\d/.test(text)) || values.every((text) => text.length === 1);
   const candidates = selectColumns(columns, 'amount');
   const amount = candidates.find((column) => holdsMostly(column, isAmountText)) ?? candidates.find(isUsable);
   const [debit, credit] = (['debit', 'credit'] as const).map((role) => selectColumns(columns, role).find(isUsable));

@@ -20,17 +20,21 @@ function keepNewestKeys(keys: string[]): string[] {
   return [...new Set(keys)].slice(-MAX_KEY_COUNT);
 }
 
+export function mergeMemories(older: StatementMemory, newer: StatementMemory): StatementMemory {
+  return {
+    dismissalKeys: keepNewestKeys([...older.dismissalKeys, ...newer.dismissalKeys]),
+    accountPayeeKeys: keepNewestKeys([...older.accountPayeeKeys, ...newer.accountPayeeKeys]),
+  };
+}
+
 export function updateMemory(memory: StatementMemory, accepted: Finding[], dismissed: Finding[]): StatementMemory {
   const acceptedKeys = new Set(accepted.map((finding) => finding.dismissalKey));
   const debits = accepted.flatMap((finding) => finding.debits.slice(-1));
-  return {
-    dismissalKeys: keepNewestKeys([
-      ...memory.dismissalKeys.filter((key) => !acceptedKeys.has(key)),
-      ...dismissed.map((finding) => finding.dismissalKey),
-    ]),
-    accountPayeeKeys: keepNewestKeys([
-      ...memory.accountPayeeKeys,
-      ...debits.map(({ account, payee }) => getAccountPayeeKey(account, payee.key)),
-    ]),
-  };
+  return mergeMemories(
+    { ...memory, dismissalKeys: memory.dismissalKeys.filter((key) => !acceptedKeys.has(key)) },
+    {
+      dismissalKeys: dismissed.map((finding) => finding.dismissalKey),
+      accountPayeeKeys: debits.map(({ account, payee }) => getAccountPayeeKey(account, payee.key)),
+    },
+  );
 }

@@ -36,7 +36,10 @@ async function listTypes(...parameters: Parameters<typeof listFindings>): Promis
 /** Returns `item` after every finding about it was accepted. */
 async function applyStatement(payments: Payment[], item: Item): Promise<Item> {
   const findings = await listFindings(payments, [item]);
-  return findings.reduce((result, finding) => (finding.type === 'new' ? result : applyItemPatch(result, finding.patch)), item);
+  return findings.reduce(
+    (result, finding) => (finding.type === 'new' ? result : applyItemPatch(result, finding.patch)),
+    item,
+  );
 }
 
 async function importItem(file: string) {
@@ -53,7 +56,9 @@ describe('matching', () => {
   test('finds nothing to change in a statement that was imported before', async () => {
     const { item } = await importItem(buildStatement(NETFLIX_PAYMENTS));
 
-    expect(await listFindings(NETFLIX_PAYMENTS, [item])).toMatchObject([{ type: 'confirmed', chargeCount: 0, patch: {} }]);
+    expect(await listFindings(NETFLIX_PAYMENTS, [item])).toMatchObject([
+      { type: 'confirmed', chargeCount: 0, patch: {} },
+    ]);
   });
 
   test('recognizes a renamed item by its stored descriptor', async () => {
@@ -66,9 +71,17 @@ describe('matching', () => {
   });
 
   test('recognizes an item under another name by its amount and day', async () => {
-    const rent = buildItem({ name: 'Flat', category: 'rent', amountMinor: 85_000, autoRenew: true, nextDate: '2027-02-01' });
+    const rent = buildItem({
+      name: 'Flat',
+      category: 'rent',
+      amountMinor: 85_000,
+      autoRenew: true,
+      nextDate: '2027-02-01',
+    });
 
-    expect(await listTypes(listMonthlyPayments('J MEIER', '2027-01-01', [850, 850, 850]), [rent])).toEqual(['confirmed']);
+    expect(await listTypes(listMonthlyPayments('J MEIER', '2027-01-01', [850, 850, 850]), [rent])).toEqual([
+      'confirmed',
+    ]);
   });
 
   test('does not take another service with the same price and day for an item', async () => {
@@ -97,13 +110,18 @@ describe('charges', () => {
   test('records a moved debit under its due date', async () => {
     const item = await applyStatement([['2027-01-05', 'NETFLIX.COM', 10]], buildNetflix());
 
-    expect(Object.entries(item.charges)).toMatchObject([['2027-01-03', { paidDate: '2027-01-05', source: 'statement' }]]);
+    expect(Object.entries(item.charges)).toMatchObject([
+      ['2027-01-03', { paidDate: '2027-01-05', source: 'statement' }],
+    ]);
   });
 
   test('replaces the charge that the user recorded for the same cycle', async () => {
     const charges = { '2027-01-01': buildCharge({ amountMinor: 1000, currency: 'EUR' }) };
 
-    const item = await applyStatement([['2027-01-03', 'NETFLIX', 10]], buildNetflix({ nextDate: '2027-02-03', charges }));
+    const item = await applyStatement(
+      [['2027-01-03', 'NETFLIX', 10]],
+      buildNetflix({ nextDate: '2027-02-03', charges }),
+    );
 
     expect(listChargeDates(item)).toEqual(['2027-01-01', '2027-02-03']);
   });

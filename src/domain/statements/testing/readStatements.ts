@@ -1,5 +1,4 @@
 import { analyzeAccounts, analyzeStatements, readTransactions, type StatementAnalysis } from '../analysis';
-import { getDefaultAnswers } from '../readers/answers';
 import type { AccountAnalysis } from '../readers/conventions';
 import { readStatementFile } from '../readers/statementFile';
 import type { StatementConventions } from '../readers/types';
@@ -18,8 +17,12 @@ export async function readAccounts(...files: FileContent[]): Promise<AccountAnal
   return analyzeAccounts(sources, ignoreProgress);
 }
 
-function listDefaultAnswers(accounts: AccountAnalysis[]): StatementConventions[] {
-  return accounts.map(({ questions }) => getDefaultAnswers(questions, 'EUR'));
+/** Where a file leaves it open, amounts are charges in EUR. */
+export function listDefaultAnswers(accounts: AccountAnalysis[]): StatementConventions[] {
+  return accounts.map(({ conventions }) => ({
+    currenciesBySymbol: { '': 'EUR' },
+    positiveDirection: conventions.positiveDirection ?? 'out',
+  }));
 }
 
 export async function listTransactions(file: FileContent): Promise<Transaction[]> {

@@ -12,6 +12,7 @@ import planning from './planning.json';
 import reminders from './reminders.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
+import statements from './statements.json';
 import sync from './sync.json';
 import transfer from './transfer.json';
 
@@ -30,6 +31,7 @@ export const en = {
   reminders,
   scanner,
   settings,
+  statements,
   sync,
   transfer,
 };
