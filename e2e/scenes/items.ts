@@ -12,10 +12,10 @@ scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
 
   await openTab(page, 'Items');
   await capture(phone, 'items-list', { isMainScreen: true });
-  await swipeLeft(page.getByRole('button', { name: /^Film streaming, / }));
+  await swipeLeft(page.getByRole('button', { name: /^Netflix, / }));
   await capture(phone, 'items-swiped');
   await pressButton(page, 'Filters');
-  await page.getByRole('dialog').getByRole('checkbox', { name: 'Document' }).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Family' }).click();
   await capture(phone, 'items-filter-sheet');
   await closeSheet(page);
   await capture(phone, 'items-filtered');

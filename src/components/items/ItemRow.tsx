@@ -29,15 +29,27 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
   const localizer = useLocalizer();
   const { t } = localizer;
   const { getMemberName } = useFamily();
-  const { attention, dateText, badge: stateBadge, amount, cycle } = describeItemRow(localizer, item, today);
+  const {
+    attention,
+    dateText,
+    contractText,
+    badge: stateBadge,
+    amount,
+    cycle,
+  } = describeItemRow(localizer, item, today);
   const isShared = item.visibility === 'family';
   const rejectionBadge: BadgeProps = { label: t('items.badge.notSynced'), tint: 'red', icon: 'cloud-alert-outline' };
   const badge = item.syncState === 'rejected' ? rejectionBadge : stateBadge;
-  const details = new Set([
-    (subjectKind !== 'vehicle' && item.vehiclePlate) || (subjectKind !== 'person' && item.holderName),
-    attention?.reason === 'task' ? describeOpenTask(t, item) : dateText,
-    attention && isShared && item.responsibleUserId && getMemberName(item.responsibleUserId),
-  ]);
+  const plate = subjectKind !== 'vehicle' && item.vehiclePlate;
+  const holder = subjectKind !== 'person' && item.holderName;
+  const responsibleName = attention && isShared && item.responsibleUserId && getMemberName(item.responsibleUserId);
+  const stateText = attention?.reason === 'task' ? describeOpenTask(t, item) : dateText;
+
+  /** Returns at most two facts, so that the subtitle stays on one line. Two names side by side would be ambiguous. */
+  function listDetails(): (string | null | false)[] {
+    if (plate) return [plate, (attention?.reason !== 'task' && responsibleName) || stateText];
+    return holder ? [holder, stateText] : [contractText ?? stateText, responsibleName];
+  }
 
   return (
     <CompactRow
@@ -52,7 +64,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
         </View>
       }
       title={item.name}
-      subtitle={[...details].filter(Boolean).join(' · ')}
+      subtitle={listDetails().filter(Boolean).join(' · ')}
       value={amount}
       caption={amount && !badge ? cycle : undefined}
       badge={badge}

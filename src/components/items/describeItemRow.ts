@@ -19,6 +19,8 @@ export interface ItemRowDescription {
   attention: Attention | null;
   /** The date that matters most, in words; null for an item that has ended. */
   dateText: string | null;
+  /** The next date with what ends the contract, for a row that has room for both. */
+  contractText: string | null;
   badge: BadgeProps | undefined;
   amount: string | undefined;
   cycle: string | undefined;
@@ -82,8 +84,6 @@ function describeDate(localizer: Localizer, item: Item, today: IsoDate, attentio
   if (neverExpires(item)) return t('household.row.neverExpires');
   const date = getOutstandingDate(item, today);
   if (date === null) return getPauseEndDate(item, today) === MAX_DATE ? null : t('items.badge.noMorePayments');
-  const contractEnd = attention ? null : describeContractEnd(localizer, item, today);
-  if (contractEnd) return `${formatDate(date).date} · ${contractEnd}`;
   return t(`household.row.${getDateTextKey(item, date, today, attention)}`, formatDate(date));
 }
 
@@ -101,11 +101,14 @@ export function describeOpenTask(t: Translate, item: Item): string | null {
 export function describeItemRow(localizer: Localizer, item: Item, today: IsoDate): ItemRowDescription {
   const { t, formatMoney } = localizer;
   const attention = findAttention(item, today);
-  const price = getPrice(item, getOutstandingDate(item, today) ?? today);
+  const dueDate = getOutstandingDate(item, today);
+  const contractEnd = dueDate && !attention && describeContractEnd(localizer, item, today);
+  const price = getPrice(item, dueDate ?? today);
   const cycle = getRecurringCycle(item);
   return {
     attention,
     dateText: describeDate(localizer, item, today, attention),
+    contractText: contractEnd ? `${formatRowDate(localizer, dueDate, today)} · ${contractEnd}` : null,
     badge: attention ? describeAttentionBadge(t, item, attention, today) : describeStateBadge(t, item, today),
     amount: price ? `${item.amountVaries ? '≈ ' : ''}${formatMoney(price.amountMinor, price.currency)}` : undefined,
     cycle: cycle ? describeCycle(t, cycle, item.cycleInterval) : undefined,

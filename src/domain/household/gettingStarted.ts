@@ -37,7 +37,7 @@ export type PriceRow = z.infer<typeof priceRowSchema>;
 export type PriceFormValues = z.infer<typeof priceFormSchema>;
 
 export function getSuggestionKey({ serviceId, category, name }: ItemSuggestion): string {
-  return serviceId ?? `${category}:${name}`;
+  return serviceId ?? (category === 'other' ? `other:${name}` : category);
 }
 
 /** Lists the region's first `serviceCount` services, or the matches of `text`, followed by the general categories. */

@@ -70,11 +70,11 @@ export function PriceCard({
     <Card style={{ padding: spacing.md, gap: spacing.xs }}>
       <Row wrap gap="sm">
         <ItemMark item={suggestion} size={36} />
-        <Text variant="bodyBold" style={{ flexGrow: 1, flexBasis: 96 }}>
+        <Text variant="bodyBold" style={{ flexGrow: 1, flexBasis: 64 }}>
           {name}
         </Text>
         <Chip
-          icon="autorenew"
+          icon="chevron-down"
           label={cycleName}
           accessibilityLabel={t('household.start.fieldOf', { name, field: cycleName })}
           onPress={chooseCycle}

@@ -47,10 +47,18 @@ export function StarterPricesScreen({ navigation, route }: ScreenProps<'StarterP
     else Keyboard.dismiss();
   }
 
+  function focusFirstInvalidInput(): void {
+    const invalidFlags = rows.flatMap((row) => {
+      const fieldNames = listInvalidFields(row, currency, locale);
+      return [fieldNames.includes('amountText'), fieldNames.includes('dayText')];
+    });
+    focusInputFrom(invalidFlags.indexOf(true));
+  }
+
   const form = useForm<PriceFormValues>({
     schema: createPriceFormSchema(locale),
     defaultValues: { currency: useSettings().defaultCurrency, rows: suggestions.map(buildPriceRow) },
-    onInvalid: () => focusInputFrom(2 * rows.findIndex((row) => listInvalidFields(row, currency, locale).length > 0)),
+    onInvalid: focusFirstInvalidInput,
     async onSubmit(values) {
       await createItems(buildItems(values));
       haptics.confirmAction();

@@ -1,5 +1,5 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Column,
@@ -32,6 +32,9 @@ import { NoItemsFound } from './NoItemsFound';
 import { SelectionActions, SelectionButtons } from './SelectionActions';
 import { useSelection } from './useSelection';
 
+/** Below this width, three outlined buttons do not fit beside the title. */
+const MIN_OUTLINED_HEADER_WIDTH = 360;
+
 export function ItemsScreen({ route }: TabScreenProps<'Items'>): ReactElement {
   const { t } = useLocalizer();
   const { data: items, isError, refetch } = useItems();
@@ -55,6 +58,7 @@ function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Pa
   const { t } = useLocalizer();
   const today = useToday();
   const { openSheet } = useSheets();
+  const isNarrow = useWindowDimensions().width < MIN_OUTLINED_HEADER_WIDTH;
   // Null while the search field is closed.
   const [query, setQuery] = useState<string | null>(null);
   const [filter, setFilter] = useState(EMPTY_FILTER);
@@ -76,7 +80,7 @@ function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Pa
   );
   const results = useMemo(() => filterItems(matches, filter), [matches, filter]);
   const selection = useSelection(results);
-  const isNarrowed = hasCriteria(filter) || deferredQuery.trim() !== '';
+  const isFiltered = hasCriteria(filter) || deferredQuery.trim() !== '';
 
   function openFilters(): void {
     void openSheet((close) => (
@@ -96,19 +100,22 @@ function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Pa
     setFilter(EMPTY_FILTER);
   }
 
+  const buttonVariant = isNarrow ? 'plain' : 'outlined';
   const buttons = (
-    <Row gap="sm">
+    <Row gap={isNarrow ? undefined : 'sm'}>
       <IconButton
+        variant={buttonVariant}
         icon={query === null ? 'magnify' : 'magnify-close'}
         label={t(query === null ? 'household.list.search' : 'household.list.closeSearch')}
         onPress={() => setQuery(query === null ? '' : null)}
       />
       <IconButton
-        icon="checkbox-multiple-marked-circle-outline"
+        variant={buttonVariant}
+        icon="checkbox-marked-circle-outline"
         label={t('household.selection.start')}
         onPress={selection.startSelecting}
       />
-      <IconButton icon="tune-variant" label={t('items.list.filters')} onPress={openFilters} />
+      <IconButton variant={buttonVariant} icon="tune-variant" label={t('items.list.filters')} onPress={openFilters} />
     </Row>
   );
 
@@ -123,19 +130,22 @@ function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Pa
     >
       <Column gap="sm" style={styles.padded}>
         <IncompleteItemsNotice isEmpty={false} />
-        {selection.isSelecting && <SelectionActions selection={selection} />}
         {query !== null && (
           <SearchField autoFocus label={t('household.list.searchHint')} value={query} onChangeText={setQuery} />
         )}
-        <SegmentedControl
-          label={t('common.fields.kind')}
-          options={[
-            { value: null, label: t('items.list.all') },
-            ...ITEM_KINDS.map((kind) => ({ value: kind, label: t(`household.list.kinds.${kind}`) })),
-          ]}
-          value={filter.kind}
-          onChange={(kind) => setFilter({ ...filter, kind })}
-        />
+        {selection.isSelecting ? (
+          <SelectionActions selection={selection} />
+        ) : (
+          <SegmentedControl
+            label={t('common.fields.kind')}
+            options={[
+              { value: null, label: t('items.list.all') },
+              ...ITEM_KINDS.map((kind) => ({ value: kind, label: t(`household.list.kinds.${kind}`) })),
+            ]}
+            value={filter.kind}
+            onChange={(kind) => setFilter({ ...filter, kind })}
+          />
+        )}
         <FilterChips filter={filter} onChange={setFilter} />
       </Column>
       {results.length > 0 ? (
@@ -144,11 +154,11 @@ function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Pa
           kind={filter.kind}
           sortOrder={sortOrder}
           selection={selection}
-          header={isNarrowed ? null : <HouseholdChips kind={filter.kind} />}
+          header={isFiltered || selection.isSelecting ? null : <HouseholdChips kind={filter.kind} />}
           scrollResetKey={JSON.stringify([filter, deferredQuery, sortOrder])}
         />
       ) : (
-        <NoItemsFound emptyKind={isNarrowed ? null : filter.kind} onShowAll={clearCriteria} />
+        <NoItemsFound emptyKind={isFiltered ? null : filter.kind} onShowAll={clearCriteria} />
       )}
     </TabScreen>
   );

@@ -37,18 +37,11 @@ export function SelectionActions({ selection }: { selection: Selection }): React
   return (
     <ActionTiles>
       {group && (
-        <>
-          <ActionTile
-            icon="account-multiple-outline"
-            label={t('common.share')}
-            onPress={() => runCommand(commands.shareItems)}
-          />
-          <ActionTile
-            icon="lock-outline"
-            label={t('household.selection.makePrivate')}
-            onPress={() => runCommand(commands.unshareItems)}
-          />
-        </>
+        <ActionTile
+          icon="account-multiple-outline"
+          label={t('common.share')}
+          onPress={() => runCommand(commands.shareItems)}
+        />
       )}
       <ActionTile
         icon="pencil-outline"

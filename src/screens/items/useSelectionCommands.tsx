@@ -13,7 +13,7 @@ import { CATEGORY_STYLES } from '@/theme';
 /** Rejects when the save fails. */
 export type SelectionCommand = (items: Item[]) => Promise<void>;
 
-type SelectionCommands = Record<'shareItems' | 'unshareItems' | 'changeField' | 'deleteItems', SelectionCommand>;
+type SelectionCommands = Record<'shareItems' | 'changeField' | 'deleteItems', SelectionCommand>;
 
 function acceptsCategory({ kind }: Item, category: Category): boolean {
   return CATEGORIES_BY_KIND[kind].some((entry) => entry === category);
@@ -89,18 +89,17 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
   }
 
   async function changeField(items: Item[]): Promise<void> {
-    const responsibleOption = {
-      value: changeResponsible,
-      title: t('household.tasks.responsible'),
-      icon: 'account-outline',
-    } as const;
+    const familyOptions = [
+      { value: changeResponsible, title: t('household.tasks.responsible'), icon: 'account-outline' },
+      { value: unshareItems, title: t('household.selection.makePrivate'), icon: 'lock-outline' },
+    ] as const;
     const command = await choose<SelectionCommand>({
       title: t('household.selection.change'),
       subtitle: describeCount(items),
       options: [
         { value: changePaymentMethod, title: t('common.fields.paymentMethod'), icon: 'credit-card-outline' },
         { value: changeCategory, title: t('common.fields.category'), icon: 'shape-outline' },
-        ...(groupId === null ? [] : [responsibleOption]),
+        ...(groupId === null ? [] : familyOptions),
       ],
     });
     await command?.(items);
@@ -116,5 +115,5 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
     if (isConfirmed) await savePatch(items, { deleted: true }, 'deleted');
   }
 
-  return { shareItems, unshareItems, changeField, deleteItems };
+  return { shareItems, changeField, deleteItems };
 }
