@@ -1,7 +1,12 @@
 import { buildPaymentPatch, buildSkipPatch } from '@/domain/chargePatches';
 import { addDays, addMonths } from '@/domain/dates';
 import type { Item } from '@/domain/item';
-import { buildCancellationPatch, buildPausePatch, buildReactivationPatch, buildResumePatch } from '@/domain/itemChanges';
+import {
+  buildCancellationPatch,
+  buildPausePatch,
+  buildReactivationPatch,
+  buildResumePatch,
+} from '@/domain/itemChanges';
 import { buildFormPatch } from '@/domain/itemForm/formPatch';
 import { selectCycle, selectNextDate } from '@/domain/itemForm/selections';
 import { createItemForm, type ItemFormChanges, type ItemFormValues } from '@/domain/itemForm/values';
@@ -20,7 +25,10 @@ export interface ActionInput {
 /** Applies a user's action to the ledger, and returns the same action for the app, or null where it is not offered. */
 type PaymentAction = (input: ActionInput) => ((item: Item) => ItemPatch) | null;
 
-function buildEditorUpdate(today: string, select: (values: ItemFormValues) => ItemFormChanges): (item: Item) => ItemPatch {
+function buildEditorUpdate(
+  today: string,
+  select: (values: ItemFormValues) => ItemFormChanges,
+): (item: Item) => ItemPatch {
   return (item) => {
     const initialValues = createItemForm(item, { today, defaultCurrency: 'EUR', locale: 'en' });
     const values = { ...initialValues, ...select(initialValues) };

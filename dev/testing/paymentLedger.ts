@@ -31,7 +31,9 @@ export function getLedgerPrice(ledger: Ledger, date: string): number {
 }
 
 export function addLedgerPrice(ledger: Ledger, from: string, amountMinor: number): void {
-  ledger.prices = [...ledger.prices, { from, amountMinor }].sort((first, second) => first.from.localeCompare(second.from));
+  ledger.prices = [...ledger.prices, { from, amountMinor }].sort((first, second) =>
+    first.from.localeCompare(second.from),
+  );
 }
 
 export function advanceLedger(ledger: Ledger, today: string): void {

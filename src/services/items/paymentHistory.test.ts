@@ -63,7 +63,9 @@ function readAppFigures(items, today) {
 
 function readLedgerFigures(ledgers, today) {
   const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
-  const paidByMonth = listMonthsUntil(today).map((month) => sumValues(ledgers.map((ledger) => sumPaidInMonth(ledger, month))));
+  const paidByMonth = listMonthsUntil(today).map((month) =>
+    sumValues(ledgers.map((ledger) => sumPaidInMonth(ledger, month))),
+  );
   const leftToPay = sumValues(ledgers.map((ledger) => sumLeftToPay(ledger, getMonth(today))));
   return {
     paidByMonth,
@@ -109,5 +111,9 @@ async function simulateHousehold(steps) {
 test('three years of actions on two phones give the figures of an independent ledger', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { minLength: 90, maxLength: 90 });
 
-  await fc.assert(fc.asyncProperty(stepsArbitrary, simulateHousehold), { seed: SEED, numRuns: RUN_COUNT, endOnFailure: true });
+  await fc.assert(fc.asyncProperty(stepsArbitrary, simulateHousehold), {
+    seed: SEED,
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  });
 });
