@@ -39,7 +39,7 @@ function fillDisk(platform) {
 
 test.each([
   ['Items', 'February'],
-  ['Calendar', 'Trip check'],
+  ['Calendar', 'February'],
   ['Settings', 'Sign out'],
 ])('the %s tab renders', async (tabName, expectedText) => {
   await renderApp();
@@ -73,7 +73,7 @@ describe('the editor', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText('Due in 7 days', {}, TIMEOUT)).toBeOnTheScreen();
+    expect(await screen.findByText('Renews in 7 days', {}, TIMEOUT)).toBeOnTheScreen();
   });
 
   test('creates one item after a double tap on Save', async () => {
@@ -85,7 +85,7 @@ describe('the editor', () => {
       saveButton.props.onClick({ nativeEvent: {} });
       saveButton.props.onClick({ nativeEvent: {} });
     });
-    await screen.findAllByText('Due in 7 days', {}, TIMEOUT);
+    await screen.findAllByText('Renews in 7 days', {}, TIMEOUT);
 
     expect((await items.listItems()).map(({ name }) => name)).toEqual(['Gym', 'Rent']);
   });
@@ -155,13 +155,13 @@ describe('the detail screen', () => {
     const { platform } = await renderApp();
     await pressControl(/^Gym, €39.00, Monthly/);
     await pressControl('Mark renewed');
-    await enterText('Price from now on', '42');
+    await enterText('Amount paid', '42');
     fillDisk(platform);
 
     await pressControl('Mark renewed');
 
     expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Price from now on')).toHaveDisplayValue('42');
+    expect(screen.getByLabelText('Amount paid')).toHaveDisplayValue('42');
   });
 
   test('names no next date after the renewal of a last payment', async () => {

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { isDueDateKey, listSettledCharges } from '../charges';
 import type { IsoDate, ItemFields } from '../item';
-import { CONTENT_LIMITS } from '../../api/generated/constants.gen';
+import { CONTENT_LIMITS } from '../limits';
 import { parseAmount } from '../money';
 import { isRecurring } from '../recurrence';
 import { containsCardNumber } from '../subjects';
