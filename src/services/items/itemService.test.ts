@@ -136,6 +136,24 @@ test("refuses to change the visibility of another member's item", async () => {
   });
 });
 
+test('a computed update sees the edit that was saved just before it', async () => {
+  const { phone, item } = await createSyncFixture();
+  const appendText = () => phone.items.updateItem(item.id, ({ notes }) => ({ notes: `${notes}x` }));
+
+  await Promise.all([appendText(), appendText()]);
+
+  expect(await phone.items.getItem(item.id)).toMatchObject({ notes: 'xx' });
+});
+
+test('updates by id and their new items are saved together or not at all', async () => {
+  const { phone, item } = await createSyncFixture();
+  const shareWithoutGroup = new Map([[item.id, { visibility: 'family' } as const]]);
+
+  await expect(phone.items.updateItemsById(shareWithoutGroup, [buildItem({ name: 'Gym' })])).rejects.toThrow('groupId');
+
+  expect(await listItemNames(await phone.restart())).toEqual(['Rent']);
+});
+
 test('refuses to update an item that is not on the phone', async () => {
   const { phone } = await createSyncFixture();
 

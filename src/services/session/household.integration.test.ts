@@ -2,7 +2,7 @@
 import { type Account, createSeeder, type Seeder } from '../../../dev/server/seeder';
 import { startServer, type TestServer } from '../../../dev/server/startServer';
 import { waitUntil } from '../../../dev/server/waitUntil';
-import { buildPdf } from '../../../dev/testing/buildPdf';
+import { attachPdf } from '../../../dev/testing/attachPdf';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
 
 let server: TestServer;
@@ -13,17 +13,6 @@ let ownerPhone: TestDevice;
 let memberPhone: TestDevice;
 /** The owner's shared passport, with one PDF named "Front" that both phones hold. */
 let itemId: string;
-
-async function attachPdf({ platform, userServices }: TestDevice, name: string): Promise<void> {
-  const bytes = await buildPdf();
-  await platform.files.write('cache/scan.pdf', bytes);
-  await userServices.attachments.addAttachment(itemId, {
-    path: 'cache/scan.pdf',
-    name,
-    pageCount: 1,
-    sizeBytes: bytes.length,
-  });
-}
 
 /** Each phone syncs twice, so that its uploads come back in a pull. */
 async function synchronizePhones(...phones: TestDevice[]): Promise<void> {
@@ -57,7 +46,7 @@ beforeEach(async () => {
   [itemId = ''] = await seeder.createItems(owner, [{ name: 'Passport', category: 'passport', visibility: 'family' }]);
   ownerPhone = await createTestDevice({ server, account: owner });
   memberPhone = await createTestDevice({ server, account: member });
-  await attachPdf(ownerPhone, 'Front');
+  await attachPdf(ownerPhone, itemId, 'Front');
   await synchronizePhones(ownerPhone, memberPhone);
   expect(memberPhone.platform.files.listAllPaths()).toHaveLength(1);
 });
@@ -67,7 +56,7 @@ afterEach(() => Promise.all([ownerPhone.close(), memberPhone.close()]));
 test("an item made private offline takes its PDFs and reminders from a member's phone", async () => {
   ownerPhone.platform.network.setConnected(false);
   await ownerPhone.userServices.items.updateItem(itemId, { visibility: 'private', notes: 'secret' });
-  await attachPdf(ownerPhone, 'Back');
+  await attachPdf(ownerPhone, itemId, 'Back');
 
   ownerPhone.platform.network.setConnected(true);
   await synchronizePhones(ownerPhone, memberPhone);
@@ -109,7 +98,7 @@ describe('a revoked phone with an unsent edit and scan', () => {
   beforeEach(async () => {
     ownerPhone.platform.network.setConnected(false);
     await ownerPhone.userServices.items.updateItem(itemId, { notes: 'In the safe' });
-    await attachPdf(ownerPhone, 'Back');
+    await attachPdf(ownerPhone, itemId, 'Back');
     await revokeOwnerPhone();
   });
 

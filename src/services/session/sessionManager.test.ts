@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@/api/generated';
 import { buildItem } from '@/domain/testing/buildItem';
 
 import { createInMemoryServer, type InMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
@@ -21,7 +22,7 @@ async function createSyncedAndUnsentItems(): Promise<void> {
   await device.userServices.items.createItem(buildItem({ name: 'Gym' }));
 }
 
-async function reconnectWithRefusal(code: 'session_expired' | 'session_revoked'): Promise<void> {
+async function reconnectWithRefusal(code: ErrorCode): Promise<void> {
   server.refuseToken(code);
   device.platform.network.setConnected(true);
   await device.userServices.sync.synchronize();

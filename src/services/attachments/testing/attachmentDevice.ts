@@ -1,8 +1,7 @@
 import type { FilePath } from '@/platform/files/types';
-import { createTemporaryPath } from '@/services/files/temporaryFiles';
 
 import { createFakePlatform, type FakePlatform } from '../../../../dev/fakes/createFakePlatform';
-import { buildPdf } from '../../../../dev/testing/buildPdf';
+import { attachPdf } from '../../../../dev/testing/attachPdf';
 import { createSyncDevice, synchronizeInOrder, type SyncDevice } from '../../../../dev/testing/createSyncDevice';
 import { getTransport, type ReachableServer, type TestAccount } from '../../../../dev/testing/transport';
 import { createAttachmentService } from '../createAttachmentService';
@@ -30,11 +29,8 @@ async function addAttachmentService(device: SyncDevice, platform: FakePlatform):
     attachments,
     items: device.items,
     sync: device.sync,
-    async attachPdf(itemId, name = 'Scan') {
-      const content = await buildPdf({ pageCount: 2 });
-      const path = createTemporaryPath(platform);
-      await platform.files.write(path, content);
-      await attachments.addAttachment(itemId, { path, name, pageCount: 2, sizeBytes: content.length });
+    async attachPdf(itemId, name) {
+      await attachPdf({ platform, userServices: { attachments } }, itemId, name);
       return (await attachments.listAttachments(itemId)).at(-1)!;
     },
     async synchronize() {
