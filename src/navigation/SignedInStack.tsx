@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { IncomingShareHost } from '@/components/attachments/IncomingShareHost';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
+import { useHasAccount } from '@/hooks/account/useCurrentUser';
 import { useItemQuerySync } from '@/hooks/items/useItems';
 
+import { renderAuthScreens } from './authScreens';
 import type { StackParamList } from './routes';
 import { Tabs } from './Tabs';
 
@@ -15,6 +17,7 @@ const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bott
 
 /** No screen has `getId`: with it `navigate` reorders the stack, which the native stack does not support. */
 export function SignedInStack(): ReactElement {
+  const hasAccount = useHasAccount();
   useItemQuerySync();
   return (
     <>
@@ -105,6 +108,7 @@ export function SignedInStack(): ReactElement {
         />
         <Stack.Screen name="Privacy" getComponent={() => require('@/screens/settings/PrivacyScreen').PrivacyScreen} />
         <Stack.Screen name="About" getComponent={() => require('@/screens/settings/AboutScreen').AboutScreen} />
+        {!hasAccount && renderAuthScreens(Stack)}
       </Stack.Navigator>
       <ReminderHost />
       <IncomingShareHost />
