@@ -36,7 +36,7 @@ type Reply = [status: number, body: unknown, headers?: Record<string, string>];
 
 const CLOSE_CODE_NORMAL = 1000;
 const CLOSE_CODE_UNAUTHORIZED = 4401;
-const NO_FAMILY: FamilyResponse = { group: null, receivedInvites: [] };
+const NO_FAMILY: FamilyResponse = { group: null, receivedInvites: [], handovers: [] };
 
 function buildUser(): UserResponse {
   return {
@@ -50,6 +50,8 @@ function buildUser(): UserResponse {
     defaultCurrency: 'EUR',
     notifyHour: 9,
     mutedItemIds: [],
+    defaultVisibility: 'private',
+    postalAddress: null,
     twoFactorEnabled: false,
     createdAt: '2027-01-01T00:00:00Z',
     deletionRequestedAt: null,

@@ -4,9 +4,11 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from foredue.account.router import router as account_router
 from foredue.api_version import API_VERSION
 from foredue.attachments.router import router as attachments_router
 from foredue.auth.router import router as auth_router
+from foredue.deletion_page.router import router as deletion_page_router
 from foredue.error_handlers import add_error_handlers
 from foredue.errors import ErrorResponse
 from foredue.events.router import router as events_router
@@ -14,7 +16,6 @@ from foredue.family.router import router as family_router
 from foredue.health.router import router as health_router
 from foredue.items.router import router as items_router
 from foredue.sync.router import router as sync_router
-from foredue.users.router import router as users_router
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -33,11 +34,12 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     add_error_handlers(app)
     app.include_router(auth_router)
-    app.include_router(users_router)
+    app.include_router(account_router)
     app.include_router(family_router)
     app.include_router(sync_router)
     app.include_router(items_router)
     app.include_router(events_router)
     app.include_router(attachments_router)
+    app.include_router(deletion_page_router)
     app.include_router(health_router)
     return app

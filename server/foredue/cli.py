@@ -15,7 +15,7 @@ from foredue.api import create_api
 from foredue.config import DatabaseSettings, Settings
 from foredue.database import create_engine, create_session_factory
 from foredue.migrations.runner import migrate_database
-from foredue.sync.epoch import rotate_epoch
+from foredue.restore import secure_restored_database
 
 # The only large message is the token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -26,7 +26,7 @@ def build_parser() -> argparse.ArgumentParser:
     commands = parser.add_subparsers(dest="command", required=True)
     commands.add_parser("migrate", help="bring the database to the current schema")
     commands.add_parser("openapi", help="print the OpenAPI document")
-    commands.add_parser("rotate-epoch", help="make every phone sync again after a restore")
+    commands.add_parser("rotate-epoch", help="after a restore, end every session and family")
     serve = commands.add_parser("serve", help="serve the API")
     serve.add_argument("--host", default="127.0.0.1")
     serve.add_argument("--port", type=int, default=8000)
@@ -62,7 +62,7 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
 async def commit_new_epoch(settings: DatabaseSettings) -> None:
     engine = create_engine(settings)
     async with create_session_factory(engine).begin() as db:
-        await rotate_epoch(db)
+        await secure_restored_database(db)
     await engine.dispose()
 
 

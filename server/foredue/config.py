@@ -44,7 +44,9 @@ class Settings(DatabaseSettings):
     rate_limit_sign_in_per_ip: PositiveInt = 60
     rate_limit_sign_up_per_ip: PositiveInt = 10
     rate_limit_password_reset_per_ip: PositiveInt = 20
-    rate_limit_passwords_per_account: PositiveInt = 10
+    rate_limit_passwords_per_requester: PositiveInt = 10
+    rate_limit_passwords_per_account: PositiveInt = 100
+    rate_limit_codes_per_requester: PositiveInt = 10
     rate_limit_codes_per_account: PositiveInt = 10
     rate_limit_invites_per_account: PositiveInt = 20
 

@@ -27,8 +27,13 @@ class ErrorCode(StrEnum):
     INVALID_TOKEN = "invalid_token"
     SESSION_EXPIRED = "session_expired"
     SESSION_REVOKED = "session_revoked"
+    SERVER_RESTORED = "server_restored"
+    DELETION_REQUESTED = "deletion_requested"
+    ACCOUNT_ERASED = "account_erased"
     SESSION_NOT_FOUND = "session_not_found"
     EMAIL_TAKEN = "email_taken"
+    EMAIL_MISSING = "email_missing"
+    PASSWORD_RESET_REQUIRED = "password_reset_required"
     INVALID_CREDENTIALS = "invalid_credentials"
     WRONG_PASSWORD = "wrong_password"
     WRONG_CODE = "wrong_code"
@@ -46,6 +51,8 @@ class ErrorCode(StrEnum):
     ALREADY_MEMBER = "already_member"
     INVITE_NOT_FOUND = "invite_not_found"
     MEMBER_NOT_FOUND = "member_not_found"
+    HANDOVER_NOT_FOUND = "handover_not_found"
+    ITEM_NOT_SHARED = "item_not_shared"
 
     INVALID_CHANGE = "invalid_change"
     ITEM_NOT_FOUND = "item_not_found"
@@ -94,3 +101,8 @@ def describe_validation_error(error: Mapping[str, Any]) -> str:
     location = ".".join(str(part)[:80] for part in error["loc"])
     is_number = isinstance(error["input"], int | float) and error["type"] != "string_type"
     return f"{location}: {error['msg']}" + (f", got {error['input']}" if is_number else "")
+
+
+def build_session_error(code: ErrorCode) -> ApiError:
+    message = code.replace("_", " ")
+    return ApiError(401, code, message, headers={"WWW-Authenticate": "Bearer"})

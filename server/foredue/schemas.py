@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Annotated
 
-from email_validator import validate_email
+from email_validator import EmailNotValidError, validate_email
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -43,11 +43,16 @@ class DevicePlatform(StrEnum):
     ANDROID = "android"
 
 
+class Visibility(StrEnum):
+    PRIVATE = "private"
+    FAMILY = "family"
+
+
 def normalize_email(value: str) -> str:
     address = validate_email(value.strip(), check_deliverability=False, allow_smtputf8=False)
     # Some mail servers decode an RFC 2047 encoded word, and would deliver to another address.
     if "=?" in address.local_part:
-        raise ValueError("the part before the @-sign must not contain '=?'")
+        raise EmailNotValidError("the part before the @-sign must not contain '=?'")
     return f"{address.ascii_local_part}@{address.ascii_domain}".lower()
 
 

@@ -70,13 +70,18 @@ def run_job(api, app, settings):
 
 
 @pytest.fixture
-def guest(api):
-    return api.create_guest()
+def anonymous_client(api):
+    return api.create_anonymous_client()
 
 
 @pytest.fixture
 async def user(api):
     return await api.sign_up()
+
+
+@pytest.fixture
+async def verified_user(api):
+    return await api.sign_up_verified()
 
 
 @pytest.fixture

@@ -58,7 +58,7 @@ async def scenario(api, owner):
         "unverified_invitee": await api.sign_up(),
         "stranger": await api.sign_up_verified(),
         "revoked_session": revoked_session,
-        "no_token": api.create_guest(),
+        "no_token": api.create_anonymous_client(),
     }
     invitees = ("pending_invitee", "unverified_invitee")
     return Scenario(clients, {r: await owner.create_invite(clients[r].email) for r in invitees})
@@ -243,6 +243,56 @@ class TestFamilyAccess:
         assert outcomes == expect_outcomes("invite_not_found", **{invitee: invitee_outcome})
 
 
+class TestHandoverAccess:
+    @pytest.fixture
+    async def offer_ids(self, scenario):
+        item_id = await scenario.create_item("family")
+        clients = scenario.clients
+        return await clients["item_owner"].offer_handover(clients["member"], item_id)
+
+    async def test_offer_an_item(self, scenario, owner):
+        recipient = await owner.add_member()
+        body = {"recipientId": recipient.id, "itemIds": [await scenario.create_item("family")]}
+
+        outcomes = await scenario.collect_outcomes(
+            lambda client: client.post("/family/handovers", **body, includesGroup=False)
+        )
+
+        expected = expect_for_readers("family", "not_item_owner", "group_not_found")
+        assert outcomes == expected | {"item_owner": "ok"}
+
+    async def test_offer_the_group(self, scenario):
+        body = {"recipientId": scenario.clients["member"].id, "itemIds": [], "includesGroup": True}
+
+        outcomes = await scenario.collect_outcomes(lambda c: c.post("/family/handovers", **body))
+
+        assert outcomes == TestFamilyAccess.owner_only
+
+    async def test_see_an_offer(self, scenario, offer_ids):
+        families = {role: await scenario.clients[role].get("/family") for role in SIGNED_IN}
+
+        outcomes = {role: offer_ids[0] in family.text for role, family in families.items()}
+        assert outcomes == expect_outcomes(False, item_owner=True, member=True)
+
+    @pytest.mark.parametrize(
+        ("action", "allowed_role", "skipped_role"),
+        [
+            ("accept", "member", None),
+            ("cancel", "member", "item_owner"),
+            ("cancel", "item_owner", "member"),
+        ],
+    )
+    async def test_answer_an_offer(self, scenario, offer_ids, action, allowed_role, skipped_role):
+        refused_roles = [role for role in SIGNED_IN if role not in (allowed_role, skipped_role)]
+
+        outcomes = await scenario.collect_outcomes(
+            lambda client: client.post(f"/family/handovers/{action}", ids=offer_ids),
+            [*refused_roles, allowed_role],
+        )
+
+        assert outcomes == dict.fromkeys(refused_roles, "handover_not_found") | {allowed_role: "ok"}
+
+
 class TestAccountAccess:
     async def test_revoke_session(self, api, scenario):
         phone = await api.sign_in(scenario.clients["item_owner"].email)
@@ -252,11 +302,13 @@ class TestAccountAccess:
 
         assert outcomes == expect_outcomes("session_not_found", item_owner="ok")
 
-    @pytest.mark.parametrize("path", ["/users/me/email-verification", "/users/me/two-factor"])
-    async def test_confirm_code(self, scenario, mailbox, path):
+    @pytest.mark.parametrize("action", ["email-verification", "two-factor", "email-change"])
+    async def test_confirm_code(self, scenario, mailbox, action):
         item_owner = scenario.clients["item_owner"]
-        challenge = read_json(await item_owner.post(path))
-        code = await mailbox.take_code(item_owner.email)
+        path = f"/users/me/{action}"
+        email = generate_email() if action == "email-change" else item_owner.email
+        challenge = read_json(await item_owner.post(path, email=email, password=PASSWORD))
+        code = await mailbox.take_code(email)
 
         outcomes = await scenario.collect_outcomes(
             lambda client: client.post(f"{path}/confirm", **challenge, code=code), SIGNED_IN[::-1]
@@ -279,6 +331,7 @@ class TestAccountAccess:
             ("PUT", "/users/me/push-token", {"token": "abc", "platform": "ios"}),
             ("POST", "/users/me/password", {"currentPassword": PASSWORD, "newPassword": "x" * 10}),
             ("POST", "/users/me/email-verification", None),
+            ("POST", "/users/me/email-change", {"email": "new@example.com", "password": PASSWORD}),
             ("POST", "/users/me/two-factor", None),
             ("POST", "/users/me/two-factor/disable", {"password": PASSWORD}),
             ("POST", "/users/me/deletion-request", {"password": PASSWORD}),

@@ -7,16 +7,16 @@ from tests.support.changes import build_creation
 JSON_HEADERS = {"Content-Type": "application/json"}
 
 
-async def test_health_reports_ok(guest):
-    assert read_json(await guest.get("/health")) == {"status": "ok"}
+async def test_health_reports_ok(anonymous_client):
+    assert read_json(await anonymous_client.get("/health")) == {"status": "ok"}
 
 
-async def test_unknown_path_has_a_code(guest):
-    assert read_error(await guest.get("/missing")) == (404, "not_found")
+async def test_unknown_path_has_a_code(anonymous_client):
+    assert read_error(await anonymous_client.get("/missing")) == (404, "not_found")
 
 
-async def test_wrong_method_has_a_code(guest):
-    assert read_error(await guest.delete("/health")) == (405, "method_not_allowed")
+async def test_wrong_method_has_a_code(anonymous_client):
+    assert read_error(await anonymous_client.delete("/health")) == (405, "method_not_allowed")
 
 
 @pytest.mark.parametrize(
@@ -32,39 +32,45 @@ async def test_wrong_method_has_a_code(guest):
     ],
     ids=["empty", "truncated", "array", "not UTF-8", "deep", "surrogate", "NaN"],
 )
-async def test_malformed_json_has_a_code(guest, content):
-    response = await guest.request("POST", "/auth/sign-in", content=content, headers=JSON_HEADERS)
+async def test_malformed_json_has_a_code(anonymous_client, content):
+    response = await anonymous_client.request(
+        "POST", "/auth/sign-in", content=content, headers=JSON_HEADERS
+    )
 
     assert (response.is_client_error, response.json()["code"]) == (True, "invalid_request")
 
 
-async def test_oversized_body_has_a_code(guest):
-    response = await guest.post("/auth/sign-in", email="x" * 1024 * 1024)
+async def test_oversized_body_has_a_code(anonymous_client):
+    response = await anonymous_client.post("/auth/sign-in", email="x" * 1024 * 1024)
 
     assert read_error(response) == (413, "request_too_large")
 
 
-async def test_oversized_body_without_a_length_has_a_code(guest):
+async def test_oversized_body_without_a_length_has_a_code(anonymous_client):
     async def generate_chunks():
         for _ in range(17):
             yield b" " * 64 * 1024
 
-    response = await guest.request(
+    response = await anonymous_client.request(
         "POST", "/auth/sign-in", content=generate_chunks(), headers=JSON_HEADERS
     )
 
     assert read_error(response) == (413, "request_too_large")
 
 
-async def test_allowed_origin_can_read_the_date_and_count_headers(guest):
-    response = await guest.get("/health", headers={"Origin": "https://preview.example.com"})
+async def test_allowed_origin_can_read_the_date_and_count_headers(anonymous_client):
+    response = await anonymous_client.get(
+        "/health", headers={"Origin": "https://preview.example.com"}
+    )
 
     assert response.headers["Access-Control-Allow-Origin"] == "https://preview.example.com"
     assert response.headers["Access-Control-Expose-Headers"] == "Date, Retry-After, X-Total-Count"
 
 
-async def test_other_origins_are_not_allowed(guest):
-    response = await guest.get("/health", headers={"Origin": "https://other.example.com"})
+async def test_other_origins_are_not_allowed(anonymous_client):
+    response = await anonymous_client.get(
+        "/health", headers={"Origin": "https://other.example.com"}
+    )
 
     assert "Access-Control-Allow-Origin" not in response.headers
 

@@ -1,3 +1,4 @@
+import { replaceDevanagariDigits } from './digits';
 import { CURRENCY_RECORDS } from './currencies';
 import { MAX_AMOUNT_MINOR } from './limits';
 
@@ -8,7 +9,6 @@ export interface Money {
 
 const DIGITS_BY_CURRENCY = new Map(CURRENCY_RECORDS.map(({ code, digits }) => [code, digits]));
 const DEFAULT_CURRENCY_DIGITS = 2;
-const DEVANAGARI_ZERO_CODE_POINT = 0x966;
 
 /** Groups of three digits (1,234,567) or Indian groups (12,34,567), with the same separator throughout. */
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,' ])(?:\d{3}\1)*\d{3}$|^[1-9]\d?,(?:\d{2},)+\d{3}$/;
@@ -51,11 +51,7 @@ export function formatAmountText(amountMinor: number, currency: string, locale: 
 
 /** Maps full-width and Devanagari digits, no-break spaces and typographic apostrophes to ASCII. */
 function normalizeAmountText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO_CODE_POINT))
-    .replace(/’/g, "'")
-    .trim();
+  return replaceDevanagariDigits(text.normalize('NFKC')).replace(/’/g, "'").trim();
 }
 
 /** Returns the index of the decimal separator in `text`, or -1 when every separator groups thousands. */

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ChallengeResponse } from '@/api/generated';
 import type { TextEncoding } from '@/domain/import/files/textEncodings';
 import type { ItemFields, ItemKind } from '@/domain/item';
 import type { ItemFilter } from '@/domain/itemFilter';
@@ -22,7 +23,7 @@ export type StackParamList = {
   Welcome: undefined;
   SignIn: { email?: string } | undefined;
   SignUp: undefined;
-  TwoFactor: { challengeId: string; email: string };
+  TwoFactor: { challenge: ChallengeResponse; email: string };
   ForgotPassword: { email?: string } | undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -27,3 +27,12 @@ class DeletedAttachment(SQLModel, table=True):
 
     item_id: UUID = Field(foreign_key="item.id", ondelete="CASCADE", primary_key=True)
     key: UUID = Field(primary_key=True)
+
+
+class StaleItemDirectory(SQLModel, table=True):
+    """A handed-over item's directory under its previous owner, until a job deletes it."""
+
+    __tablename__ = "stale_item_directory"
+
+    owner_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", primary_key=True)
+    item_id: UUID = Field(primary_key=True)

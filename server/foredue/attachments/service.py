@@ -8,17 +8,17 @@ from uuid import UUID
 import aiofiles.os
 from sqlalchemy import func
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.attachments import storage
 from foredue.attachments.models import Attachment, DeletedAttachment
 from foredue.config import Settings
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.locks import LockedGroup, lock_group_members
 from foredue.items.access import is_readable_by
 from foredue.items.models import Item
 from foredue.items.revisions import publish_item_changes
+from foredue.users.locks import LockedGroup, lock_group_members
 
 MAX_ATTACHMENTS_PER_ITEM = 20
 
@@ -83,21 +83,23 @@ async def authorize_upload(
 
 
 async def check_limits(db: AsyncSession, settings: Settings, item: Item, size_bytes: int) -> None:
-    """A file counts towards the quota of the item's owner, whoever uploads it."""
-    result = await db.exec(
-        select(
-            func.count().filter(col(Attachment.item_id) == item.id),
-            func.coalesce(func.sum(Attachment.size_bytes), 0),
-        )
-        .select_from(Attachment)
-        .join(Item)
-        .where(Item.owner_id == item.owner_id)
-    )
-    attachment_count, used_bytes = result.one()
-    if attachment_count >= MAX_ATTACHMENTS_PER_ITEM:
+    result = await db.exec(select(func.count()).where(Attachment.item_id == item.id))
+    if result.one() >= MAX_ATTACHMENTS_PER_ITEM:
         message = f"an item holds at most {MAX_ATTACHMENTS_PER_ITEM} attachments"
         raise ApiError(409, ErrorCode.ATTACHMENT_LIMIT_REACHED, message)
-    if used_bytes + size_bytes > settings.attachment_quota_bytes:
+    await check_storage_quota(db, settings, item.owner_id, size_bytes)
+
+
+async def check_storage_quota(
+    db: AsyncSession, settings: Settings, owner_id: UUID, added_bytes: int
+) -> None:
+    """A file counts towards the quota of the item's owner, whoever uploads it."""
+    result = await db.exec(
+        select(func.coalesce(func.sum(Attachment.size_bytes), 0))
+        .join(Item)
+        .where(Item.owner_id == owner_id)
+    )
+    if result.one() + added_bytes > settings.attachment_quota_bytes:
         message = f"a user's attachments total at most {settings.attachment_quota_bytes} bytes"
         raise ApiError(409, ErrorCode.STORAGE_QUOTA_EXCEEDED, message)
 

@@ -1,30 +1,43 @@
-"""Mailed one-time codes: one mechanism for 2FA, address verification and password reset."""
+"""Mailed one-time codes: issuing, checking and consuming them. `delivery` sends them."""
 
 import hmac
 import math
 import secrets
+from collections.abc import Collection
+from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from fastapi import BackgroundTasks
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from foredue.auth.context import AuthContext
 from foredue.auth.models import Challenge, ChallengePurpose
 from foredue.auth.schemas import ChallengeResponse, CodeConfirmation, Device
 from foredue.config import Settings
 from foredue.database import get_current_time
 from foredue.digests import compute_digest
 from foredue.errors import ApiError, ErrorCode
-from foredue.mail.smtp import try_send_mail
 from foredue.mail.templates import Mail, render_mail
 from foredue.rate_limits import service as rate_limits
 from foredue.users.models import User
+from foredue.users.service import lock_user
 
 CODE_LIFETIME = timedelta(minutes=10)
 # A challenge outlives its code, so that a new code can be requested.
 CHALLENGE_RETENTION = timedelta(hours=1)
 MAX_ATTEMPTS = 5
+SHORT_CODE_LENGTH = 6
+# Past an address's daily limit, codes become too long to guess. A refusal would let anyone who
+# knows the address lock its owner out.
+LONG_CODE_LENGTH = 12
+
+
+@dataclass(frozen=True)
+class IssuedCode:
+    challenge: Challenge
+    # None if the challenge has no user, or if its earlier code is still valid.
+    mail: Mail | None
 
 
 def build_challenge(
@@ -33,110 +46,156 @@ def build_challenge(
     *,
     email: str,
     user_id: UUID | None,
+    client_address: str | None = None,
     device: Device | None = None,
 ) -> Challenge:
+    """Pass `client_address` for a requester without a session, who then limits only themselves."""
+    requester = (email, client_address) if client_address else (user_id,)
     return Challenge(
         user_id=user_id,
         purpose=purpose,
-        rate_limit_key=compute_digest(settings, "code", purpose, email),
+        email=email if user_id else None,
+        requester_key=compute_digest(settings, "code_requester", purpose, *requester),
+        recipient_key=compute_digest(settings, "code_recipient", purpose, email),
         **(device or Device()).model_dump(include=set(Device.model_fields)),
     )
 
 
-async def issue_code(db: AsyncSession, settings: Settings, challenge: Challenge) -> Mail | None:
-    """Commit a new code and return its mail, or None if the challenge has no user."""
+async def reuse_or_issue_code(
+    db: AsyncSession, settings: Settings, challenge: Challenge
+) -> IssuedCode:
+    """Repeating a request leaves the code that is already in the mailbox valid."""
+    result = await db.exec(
+        select(Challenge).where(
+            Challenge.requester_key == challenge.requester_key,
+            Challenge.recipient_key == challenge.recipient_key,
+            Challenge.user_id == challenge.user_id,
+            Challenge.device_name == challenge.device_name,
+            Challenge.attempts < MAX_ATTEMPTS,
+            # Leaves the user at least half of the lifetime to enter the code.
+            Challenge.sent_at > get_current_time() - CODE_LIFETIME / 2,
+        )
+    )
+    if pending_challenge := result.first():
+        return IssuedCode(pending_challenge, mail=None)
+    return await issue_code(db, settings, challenge)
+
+
+async def issue_code(db: AsyncSession, settings: Settings, challenge: Challenge) -> IssuedCode:
     limit = rate_limits.RateLimit(
-        challenge.rate_limit_key, settings.rate_limit_codes_per_account, rate_limits.DAY
+        challenge.requester_key, settings.rate_limit_codes_per_requester, rate_limits.HOUR
     )
     await rate_limits.count_request(db, limit)
-    code = f"{secrets.randbelow(10**6):06d}"
+    usage = await rate_limits.increment_request_count(db, challenge.recipient_key, rate_limits.DAY)
+    is_short = usage.request_count <= settings.rate_limit_codes_per_account
+    challenge.code_length = SHORT_CODE_LENGTH if is_short else LONG_CODE_LENGTH
+    code = str(secrets.randbelow(10**challenge.code_length)).zfill(challenge.code_length)
     challenge.code_hash = compute_digest(settings, challenge.id, code)
     challenge.attempts = 0
     challenge.sent_at = get_current_time()
     db.add(challenge)
+
     user = (await db.exec(select(User).where(User.id == challenge.user_id))).first()
-    # A slow SMTP server must not hold a database connection.
-    await db.commit()
-    if user is None:
-        return None
-    return render_mail(challenge.purpose, user.email, user.locale, code=code)
+    if user is None or challenge.email is None:
+        return IssuedCode(challenge, mail=None)
+    template_name = get_template_name(challenge.purpose, user)
+    return IssuedCode(
+        challenge, render_mail(template_name, challenge.email, user.locale, code=code)
+    )
 
 
-async def send_code(
-    db: AsyncSession, settings: Settings, challenge: Challenge
-) -> ChallengeResponse:
-    """Mail a new code directly: the queue would hold it in clear."""
-    mail = await issue_code(db, settings, challenge)
-    if mail is not None and not await try_send_mail(settings, mail):
-        await rate_limits.refund_request(db, challenge.rate_limit_key)
-        await db.commit()
-        raise ApiError(503, ErrorCode.MAIL_UNAVAILABLE, "the SMTP server did not accept the mail")
-    return ChallengeResponse(challenge_id=challenge.id)
+def get_template_name(purpose: ChallengePurpose, user: User) -> str:
+    match purpose:
+        case ChallengePurpose.THROTTLED_SIGN_IN:
+            return "sign_in"
+        case ChallengePurpose.CHANGE_EMAIL:
+            return "verify_email"
+        case ChallengePurpose.RESET_PASSWORD if not user.email_verified:
+            return "claim_email"
+        case _:
+            return purpose
 
 
-async def send_code_after_response(
-    db: AsyncSession, settings: Settings, challenge: Challenge, background_tasks: BackgroundTasks
-) -> ChallengeResponse:
-    """Like `send_code`, but neither the timing nor an SMTP failure reveals that a user exists."""
-    mail = await issue_code(db, settings, challenge)
-    if mail is not None:
-        background_tasks.add_task(try_send_mail, settings, mail)
-    return ChallengeResponse(challenge_id=challenge.id)
-
-
-async def resend_code(
-    db: AsyncSession, settings: Settings, challenge_id: UUID, background_tasks: BackgroundTasks
-) -> ChallengeResponse:
+async def reissue_code(db: AsyncSession, settings: Settings, challenge_id: UUID) -> IssuedCode:
     challenge = await lock_challenge(db, challenge_id)
-    elapsed_seconds = (get_current_time() - challenge.sent_at).total_seconds()
-    remaining_seconds = math.ceil(settings.code_resend_interval_seconds - elapsed_seconds)
-    if remaining_seconds > 0:
+    if remaining_seconds := get_resend_delay(settings, challenge):
         raise ApiError(
             429,
             ErrorCode.RESEND_TOO_SOON,
             f"a new code can be requested in {remaining_seconds} s",
             headers={"Retry-After": str(remaining_seconds)},
         )
-    if challenge.purpose == ChallengePurpose.RESET_PASSWORD:
-        return await send_code_after_response(db, settings, challenge, background_tasks)
-    return await send_code(db, settings, challenge)
+    return await issue_code(db, settings, challenge)
 
 
-async def consume_code(
-    db: AsyncSession,
-    settings: Settings,
-    purpose: ChallengePurpose,
+async def discard_unsent_code(db: AsyncSession, challenge: Challenge) -> None:
+    """Expire the code, so that it is not reused, and take it out of the rate limits."""
+    await db.exec(
+        update(Challenge)
+        .where(col(Challenge.id) == challenge.id)
+        .values(sent_at=get_current_time() - CODE_LIFETIME)
+    )
+    await rate_limits.decrement_request_count(db, challenge.requester_key)
+    await rate_limits.decrement_request_count(db, challenge.recipient_key)
+
+
+def get_resend_delay(settings: Settings, challenge: Challenge) -> int:
+    elapsed_seconds = (get_current_time() - challenge.sent_at).total_seconds()
+    return max(0, math.ceil(settings.code_resend_interval_seconds - elapsed_seconds))
+
+
+def build_challenge_response(settings: Settings, challenge: Challenge) -> ChallengeResponse:
+    return ChallengeResponse(
+        challenge_id=challenge.id,
+        code_length=challenge.code_length,
+        resend_after_seconds=get_resend_delay(settings, challenge),
+    )
+
+
+@dataclass(frozen=True)
+class SolvedChallenge:
+    challenge: Challenge
+    user_id: UUID
+    email: str
+
+
+async def verify_code(
+    context: AuthContext,
+    purposes: Collection[ChallengePurpose],
     confirmation: CodeConfirmation,
     *,
     user_id: UUID | None = None,
-) -> tuple[User, Device]:
-    """Delete the challenge if the code is right, and return its user and device.
-
-    The row lock serializes parallel guesses. A signed-in route passes its caller as `user_id`.
-    """
-    challenge = await lock_challenge(db, confirmation.challenge_id)
-    if challenge.purpose != purpose or user_id not in (None, challenge.user_id):
-        raise build_not_found_error(challenge.id)
-    if challenge.attempts >= MAX_ATTEMPTS:
-        raise build_attempts_error()
-    if get_current_time() - challenge.sent_at > CODE_LIFETIME:
-        raise ApiError(410, ErrorCode.CODE_EXPIRED, f"code is older than {CODE_LIFETIME}")
-
-    code_hash = compute_digest(settings, challenge.id, confirmation.code)
-    if not hmac.compare_digest(code_hash, challenge.code_hash) or challenge.user_id is None:
-        challenge.attempts += 1
-        # The error rolls the transaction back, and the attempt must count.
-        await db.commit()
+) -> SolvedChallenge:
+    """Count a wrong code and raise. A signed-in route passes its caller as `user_id`."""
+    async with context.session_factory.begin() as db:
+        # The row lock serializes parallel guesses.
+        challenge = await lock_challenge(db, confirmation.challenge_id)
+        if challenge.purpose not in purposes or user_id not in (None, challenge.user_id):
+            raise build_not_found_error(challenge.id)
         if challenge.attempts >= MAX_ATTEMPTS:
             raise build_attempts_error()
-        raise ApiError(400, ErrorCode.WRONG_CODE, "code is wrong")
+        if get_current_time() - challenge.sent_at > CODE_LIFETIME:
+            raise ApiError(410, ErrorCode.CODE_EXPIRED, f"code is older than {CODE_LIFETIME}")
 
-    await db.delete(challenge)
-    await rate_limits.reset_window(db, challenge.rate_limit_key)
-    user = await db.get_one(User, challenge.user_id)
-    # A right code proves access to the mailbox, whatever its purpose.
-    user.email_verified = True
-    return user, Device.model_validate(challenge)
+        code_hash = compute_digest(context.settings, challenge.id, confirmation.code)
+        is_correct = hmac.compare_digest(code_hash, challenge.code_hash)
+        if is_correct and challenge.user_id and challenge.email:
+            return SolvedChallenge(challenge, challenge.user_id, challenge.email)
+        challenge.attempts += 1
+    if challenge.attempts >= MAX_ATTEMPTS:
+        raise build_attempts_error()
+    raise ApiError(400, ErrorCode.WRONG_CODE, "code is wrong")
+
+
+async def consume_challenge(db: AsyncSession, solved: SolvedChallenge) -> User:
+    """Delete the challenge and return its user, locked. Only one of parallel requests succeeds."""
+    user = await lock_user(db, solved.user_id)
+    if solved.challenge.purpose != ChallengePurpose.CHANGE_EMAIL and user.email != solved.email:
+        raise build_not_found_error(solved.challenge.id)
+    await db.delete(await lock_challenge(db, solved.challenge.id))
+    await rate_limits.reset_window(db, solved.challenge.requester_key)
+    await rate_limits.reset_window(db, solved.challenge.recipient_key)
+    return user
 
 
 async def lock_challenge(db: AsyncSession, challenge_id: UUID) -> Challenge:

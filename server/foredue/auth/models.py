@@ -22,23 +22,38 @@ class UserSession(SQLModel, table=True):
     revoked_at: datetime | None = None
 
 
+class ErasedAccount(SQLModel, table=True):
+    """Tells an erased account, whose phones erase their data, from one that a restore lost."""
+
+    __tablename__ = "erased_account"
+
+    user_id_digest: str = Field(primary_key=True)
+
+
 class ChallengePurpose(StrEnum):
     SIGN_IN = "sign_in"
+    THROTTLED_SIGN_IN = "throttled_sign_in"
     ENABLE_TWO_FACTOR = "enable_two_factor"
     VERIFY_EMAIL = "verify_email"
+    CHANGE_EMAIL = "change_email"
     RESET_PASSWORD = "reset_password"
+    DELETE_ACCOUNT = "delete_account"
 
 
 class Challenge(SQLModel, table=True):
-    """A mailed code. A password reset for an unknown address has no `user_id`."""
+    """A mailed code. A decoy, as for an unknown address, has no `user_id` and no `email`."""
 
     __tablename__ = "challenge"
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID | None = Field(foreign_key="app_user.id", ondelete="CASCADE", index=True)
     purpose: ChallengePurpose = Field(sa_type=build_enum_type(ChallengePurpose, "purpose"))
-    rate_limit_key: str
+    email: str | None
+    # The keys of the rate limit windows that count this challenge's codes.
+    requester_key: str = Field(index=True)
+    recipient_key: str
     code_hash: str = ""
+    code_length: int = 0
     attempts: int = 0
     sent_at: datetime = Field(default_factory=get_current_time)
     device_name: str | None

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from foredue.schemas import DevicePlatform, Email, Language, Name, Schema, ShortText
 from foredue.users.schemas import NewPassword, Password, UserResponse
@@ -33,9 +33,11 @@ class SessionResponse(Schema):
 
 
 class ChallengeResponse(Schema):
-    """A 6-digit code was mailed. It lasts 10 minutes and allows 5 attempts."""
+    """A mailed code lasts 10 minutes and allows 5 attempts. A repeated request may reuse it."""
 
     challenge_id: UUID
+    code_length: int = Field(description="6, or 12 after many codes for one address in a day.")
+    resend_after_seconds: int
 
 
 class ResendRequest(Schema):
@@ -44,7 +46,7 @@ class ResendRequest(Schema):
 
 class CodeConfirmation(Schema):
     challenge_id: UUID
-    code: Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]
+    code: Annotated[str, StringConstraints(pattern=r"^[0-9]{6,12}$")]
 
 
 class PasswordResetRequest(Schema):

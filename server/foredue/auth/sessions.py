@@ -1,35 +1,33 @@
 """Sessions, and the JWTs that name them."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, bindparam, true
+from sqlalchemy import ColumnElement, Select, bindparam, func, true
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.auth.models import UserSession
+from foredue.auth.models import ErasedAccount, UserSession
 from foredue.auth.schemas import Device, SessionResponse
 from foredue.config import Settings
-from foredue.database import get_current_time
-from foredue.errors import ApiError, ErrorCode
+from foredue.database import SessionFactory, get_current_time
+from foredue.digests import compute_digest
+from foredue.epoch import SyncEpoch, get_epoch
+from foredue.errors import ApiError, ErrorCode, build_session_error
 from foredue.events.publisher import publish_revocation
-from foredue.sync.epoch import get_epoch
-from foredue.sync.models import SyncEpoch
 from foredue.users.models import PushToken, User
 from foredue.users.schemas import DeviceSession, UserResponse
+from foredue.users.service import get_user
 
 SESSION_LIFETIME = timedelta(days=90)
 LAST_USE_PRECISION = timedelta(minutes=5)
+# For each user, and separately for revoked and live sessions. The least recently used go first.
+MAX_SESSION_COUNT = 100
 JWT_ALGORITHM = "HS256"
-
-SELECT_SESSION = (
-    select(col(SyncEpoch.value), col(UserSession.last_used_at), col(UserSession.revoked_at))
-    .select_from(SyncEpoch)
-    .outerjoin(UserSession, col(UserSession.id) == bindparam("session_id"))
-)
 
 
 class TokenClaims(NamedTuple):
@@ -45,11 +43,6 @@ class Caller:
     epoch: str
 
 
-def build_session_error(code: ErrorCode) -> ApiError:
-    message = code.replace("_", " ")
-    return ApiError(401, code, message, headers={"WWW-Authenticate": "Bearer"})
-
-
 def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
 
@@ -59,9 +52,20 @@ async def create_session(
 ) -> SessionResponse:
     session = UserSession(user_id=user.id, device_name=device.device_name, platform=device.platform)
     db.add(session)
+    await delete_excess_sessions(db, user.id)
     claims = {"sub": str(user.id), "sid": str(session.id), "epoch": await get_epoch(db)}
     token = jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
     return SessionResponse(token=token, user=UserResponse.model_validate(user))
+
+
+async def delete_excess_sessions(db: AsyncSession, user_id: UUID) -> None:
+    rank = func.row_number().over(
+        partition_by=col(UserSession.revoked_at).is_(None),
+        order_by=col(UserSession.last_used_at).desc(),
+    )
+    ranked = select(UserSession.id, rank.label("rank")).where(UserSession.user_id == user_id).cte()
+    excess_ids = select(ranked.c.id).where(ranked.c.rank > MAX_SESSION_COUNT)
+    await db.exec(delete(UserSession).where(col(UserSession.id).in_(excess_ids)))
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
@@ -72,32 +76,64 @@ def decode_token(settings: Settings, token: str) -> TokenClaims:
     return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["epoch"])
 
 
-async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -> Caller:
-    """Return the caller and extend the session's life, or raise 401."""
-    user_id, session_id, token_epoch = decode_token(settings, token)
-    connection = await db.connection()
-    result = await connection.execute(SELECT_SESSION, {"session_id": session_id})
-    epoch, last_used_at, revoked_at = result.one()
-    if last_used_at is None:
-        # `session_revoked` makes a phone erase its items. An account that is missing after a
-        # restore from backup was not erased, and the phone may hold the only copy.
-        is_erased = token_epoch == epoch and await db.get(User, user_id) is None
-        raise build_session_error(
-            ErrorCode.SESSION_REVOKED if is_erased else ErrorCode.SESSION_EXPIRED
-        )
-    if revoked_at is not None:
-        raise build_session_error(ErrorCode.SESSION_REVOKED)
+async def authenticate_token(
+    session_factory: SessionFactory, settings: Settings, token: str
+) -> Caller:
+    """Return the caller and extend the session's life, or raise 401.
 
-    now = get_current_time()
-    if now - last_used_at > SESSION_LIFETIME:
-        raise build_session_error(ErrorCode.SESSION_EXPIRED)
-    if now - last_used_at > LAST_USE_PRECISION:
-        await db.exec(
-            update(UserSession).where(col(UserSession.id) == session_id).values(last_used_at=now)
-        )
-        # Release the row lock before the route takes its own locks.
-        await db.commit()
-    return Caller(user_id, session_id, epoch)
+    The transaction is its own, so that the extension holds no lock while the route runs.
+    """
+    claims = decode_token(settings, token)
+    async with session_factory.begin() as db:
+        connection = await db.connection()
+        result = await connection.execute(select_session(), {"session_id": claims.session_id})
+        epoch, last_used_at, revoked_at = result.one()
+        if last_used_at is None:
+            raise build_session_error(await explain_missing_session(db, settings, claims, epoch))
+        if revoked_at is not None:
+            raise build_session_error(await explain_revocation(db, claims.user_id))
+
+        now = get_current_time()
+        if now - last_used_at > SESSION_LIFETIME:
+            raise build_session_error(ErrorCode.SESSION_EXPIRED)
+        if now - last_used_at > LAST_USE_PRECISION:
+            is_this_session = col(UserSession.id) == claims.session_id
+            await db.exec(update(UserSession).where(is_this_session).values(last_used_at=now))
+    return Caller(claims.user_id, claims.session_id, epoch)
+
+
+@cache
+def select_session() -> Select[str, datetime, datetime | None]:
+    """Always one row: the epoch, with nulls if `session_id` does not exist."""
+    return (
+        select(col(SyncEpoch.value), col(UserSession.last_used_at), col(UserSession.revoked_at))
+        .select_from(SyncEpoch)
+        .outerjoin(UserSession, col(UserSession.id) == bindparam("session_id"))
+    )
+
+
+async def explain_missing_session(
+    db: AsyncSession, settings: Settings, claims: TokenClaims, epoch: str
+) -> ErrorCode:
+    """Only a recorded erasure makes a phone erase its data, which may be the last copy."""
+    if await db.get(ErasedAccount, compute_erasure_digest(settings, claims.user_id)):
+        return ErrorCode.ACCOUNT_ERASED
+    if claims.epoch_at_issue != epoch:
+        return ErrorCode.SERVER_RESTORED
+    return ErrorCode.SESSION_EXPIRED
+
+
+async def explain_revocation(db: AsyncSession, user_id: UUID) -> ErrorCode:
+    user = await get_user(db, user_id)
+    return ErrorCode.DELETION_REQUESTED if user.deletion_requested_at else ErrorCode.SESSION_REVOKED
+
+
+def compute_erasure_digest(settings: Settings, user_id: UUID) -> str:
+    return compute_digest(settings, "erased_account", user_id)
+
+
+def record_erasure(db: AsyncSession, settings: Settings, user_id: UUID) -> None:
+    db.add(ErasedAccount(user_id_digest=compute_erasure_digest(settings, user_id)))
 
 
 async def list_sessions(db: AsyncSession, caller: Caller) -> list[DeviceSession]:

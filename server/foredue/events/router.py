@@ -10,8 +10,8 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
-from foredue.auth.sessions import authenticate_token, build_session_error, decode_token
-from foredue.errors import ApiError, ErrorCode
+from foredue.auth.sessions import authenticate_token, decode_token
+from foredue.errors import ApiError, ErrorCode, build_session_error
 from foredue.events.hub import Subscription
 
 router = APIRouter()
@@ -74,8 +74,8 @@ async def receive_token(websocket: WebSocket) -> str:
 
 
 async def check_session(websocket: WebSocket, token: str) -> None:
-    async with websocket.app.state.session_factory() as db:
-        await authenticate_token(db, websocket.app.state.settings, token)
+    state = websocket.app.state
+    await authenticate_token(state.session_factory, state.settings, token)
 
 
 async def answer_pings(websocket: WebSocket) -> None:

@@ -3,18 +3,18 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import ColumnElement, and_, func
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.errors import ApiError, ErrorCode
 from foredue.events.publisher import publish_change
-from foredue.family.locks import LockedGroup, lock_group_members
-from foredue.family.models import FamilyGroup, Membership, MembershipStatus
+from foredue.family.models import FamilyGroup, Handover, Membership, MembershipStatus
 from foredue.items.models import Item
 from foredue.items.revisions import increment_revisions
-from foredue.items.schemas import Visibility
 from foredue.mail.queue import queue_notice
+from foredue.schemas import Visibility
+from foredue.users.locks import LockedGroup, lock_group_members
 from foredue.users.models import User
 from foredue.users.service import get_user
 
@@ -32,11 +32,19 @@ async def get_owned_group(db: AsyncSession, locked_group: LockedGroup) -> Family
     return group
 
 
+def require_other_member(locked_group: LockedGroup, member_id: UUID) -> None:
+    if member_id not in locked_group.member_ids - {locked_group.user_id}:
+        raise ApiError(404, ErrorCode.MEMBER_NOT_FOUND, f"user {member_id} is not another member")
+
+
 async def publish_group_change(db: AsyncSession, group_id: UUID) -> None:
     """Notify the members and invitees. Call it while their memberships still exist."""
     user_ids = await db.exec(
         select(User.id)
-        .join(Membership, col(Membership.invited_email) == User.email)
+        .join(
+            Membership,
+            (col(Membership.user_id) == User.id) | (col(Membership.invited_email) == User.email),
+        )
         .where(Membership.group_id == group_id, Membership.status != MembershipStatus.REMOVED)
     )
     await publish_change(db, user_ids.all())
@@ -63,8 +71,7 @@ async def leave_locked_group(db: AsyncSession, locked_group: LockedGroup) -> Non
 async def remove_member(db: AsyncSession, user_id: UUID, member_id: UUID) -> None:
     locked_group = await lock_group_members(db, user_id)
     group = await get_owned_group(db, locked_group)
-    if member_id not in locked_group.member_ids - {user_id}:
-        raise ApiError(404, ErrorCode.MEMBER_NOT_FOUND, f"user {member_id} is not another member")
+    require_other_member(locked_group, member_id)
     await end_membership(db, locked_group, group.id, member_id)
     await queue_notices(db, "you_were_removed", user_id, [member_id])
     await queue_notices(db, "member_left", member_id, locked_group.member_ids - {user_id})
@@ -80,7 +87,7 @@ async def end_membership(
     db: AsyncSession, locked_group: LockedGroup, group_id: UUID, member_id: UUID
 ) -> None:
     await publish_group_change(db, group_id)
-    await withdraw_items(db, locked_group, group_id, [member_id])
+    await unshare_items(db, locked_group, group_id, [member_id])
     remaining_ids = await db.exec(select(Item.id).where(Item.group_id == group_id))
     await increment_revisions(db, {member_id: remaining_ids.all()})
     await db.exec(
@@ -88,22 +95,30 @@ async def end_membership(
         .where(col(Membership.group_id) == group_id, col(Membership.user_id) == member_id)
         .values(status=MembershipStatus.REMOVED)
     )
+    is_party = (col(Handover.sender_id) == member_id) | (col(Handover.recipient_id) == member_id)
+    await db.exec(delete(Handover).where(is_party))
 
 
 async def dissolve_group(db: AsyncSession, locked_group: LockedGroup, group_id: UUID) -> None:
     await publish_group_change(db, group_id)
-    await withdraw_items(db, locked_group, group_id, locked_group.member_ids)
+    await unshare_items(db, locked_group, group_id, locked_group.member_ids)
     await db.exec(delete(FamilyGroup).where(col(FamilyGroup.id) == group_id))
     await queue_notices(db, "group_deleted", locked_group.user_id, locked_group.member_ids)
 
 
-async def withdraw_items(
+async def unshare_items(
     db: AsyncSession, locked_group: LockedGroup, group_id: UUID, owner_ids: Collection[UUID]
 ) -> None:
     """Return the family items of `owner_ids` to their owners as private items."""
+    is_affected = and_(col(Item.group_id) == group_id, col(Item.owner_id).in_(owner_ids))
+    item_ids = await unshare_matching_items(db, is_affected)
+    await increment_revisions(db, dict.fromkeys(locked_group.member_ids, item_ids))
+
+
+async def unshare_matching_items(db: AsyncSession, condition: ColumnElement[bool]) -> list[UUID]:
     result = await db.exec(
         update(Item)
-        .where(col(Item.group_id) == group_id, col(Item.owner_id).in_(owner_ids))
+        .where(condition)
         # The new id outdates any share that a phone still has queued.
         .values(
             visibility=Visibility.PRIVATE,
@@ -112,7 +127,7 @@ async def withdraw_items(
         )
         .returning(col(Item.id))
     )
-    await increment_revisions(db, dict.fromkeys(locked_group.member_ids, result.scalars().all()))
+    return list(result.scalars())
 
 
 async def queue_notices(

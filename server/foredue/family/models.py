@@ -29,6 +29,7 @@ class Membership(SQLModel, table=True):
     __tablename__ = "membership"
     __table_args__ = (
         CheckConstraint("(status = 'invited') = (user_id IS NULL)", name="user_id"),
+        CheckConstraint("(status = 'invited') = (invited_email IS NOT NULL)", name="invited_email"),
         Index(
             "uq_membership_active_user_id",
             "user_id",
@@ -44,5 +45,19 @@ class Membership(SQLModel, table=True):
     )
     role: MemberRole = Field(sa_type=build_enum_type(MemberRole, "role"))
     status: MembershipStatus = Field(sa_type=build_enum_type(MembershipStatus, "status"))
-    invited_email: str = Field(index=True)
+    invited_email: str | None = Field(default=None, index=True)
     invited_at: datetime = Field(default_factory=get_current_time)
+
+
+class Handover(SQLModel, table=True):
+    """An offer of one shared item or, without `item_id`, of the group."""
+
+    __tablename__ = "handover"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    group_id: UUID = Field(foreign_key="family_group.id", ondelete="CASCADE", index=True)
+    sender_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", index=True)
+    recipient_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", index=True)
+    item_id: UUID | None = Field(foreign_key="item.id", ondelete="CASCADE", unique=True)
+    # The item's, at the time of the offer.
+    visibility_change_id: UUID | None

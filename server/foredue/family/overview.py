@@ -9,11 +9,13 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.database import get_current_time
+from foredue.family.handovers import list_handovers
 from foredue.family.models import FamilyGroup, Membership, MembershipStatus
 from foredue.family.schemas import (
     FamilyGroupResponse,
     FamilyMember,
     FamilyResponse,
+    HandoverResponse,
     PendingInvite,
     ReceivedInvite,
 )
@@ -40,6 +42,10 @@ async def get_family(db: AsyncSession, user_id: UUID) -> FamilyResponse:
     return FamilyResponse(
         group=await find_group(db, user_id),
         received_invites=await list_received_invites(db, await get_user(db, user_id)),
+        handovers=[
+            HandoverResponse.model_validate(handover)
+            for handover in await list_handovers(db, user_id)
+        ],
     )
 
 
@@ -72,7 +78,7 @@ async def find_group(db: AsyncSession, user_id: UUID) -> FamilyGroupResponse | N
             expires_at=membership.invited_at + INVITE_LIFETIME,
         )
         for _, membership, _ in rows
-        if membership.status == MembershipStatus.INVITED
+        if membership.invited_email is not None
     ]
     return FamilyGroupResponse(**group.model_dump(), members=members, invites=invites)
 

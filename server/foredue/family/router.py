@@ -7,8 +7,8 @@ from fastapi import APIRouter, Path
 
 from foredue.auth.dependencies import CurrentCaller
 from foredue.dependencies import AppSettings, Database
-from foredue.family import invites, members, overview
-from foredue.family.schemas import FamilyResponse, InviteRequest
+from foredue.family import handovers, invites, members, overview
+from foredue.family.schemas import FamilyResponse, HandoverRequest, HandoverSelection, InviteRequest
 
 router = APIRouter(prefix="/family", tags=["family"])
 
@@ -64,7 +64,10 @@ async def revoke_invite(invite_id: InviteId, db: Database, caller: CurrentCaller
 
 @router.post("/invites/{inviteId}/accept")
 async def accept_invite(invite_id: InviteId, db: Database, caller: CurrentCaller) -> FamilyResponse:
-    """Errors: `invite_not_found`, `email_not_verified`, `already_in_group`."""
+    """Deletes a group that holds only the caller.
+
+    Errors: `invite_not_found`, `email_not_verified`, `already_in_group`.
+    """
     await invites.accept_invite(db, caller.user_id, invite_id)
     return await overview.get_family(db, caller.user_id)
 
@@ -75,4 +78,38 @@ async def decline_invite(
 ) -> FamilyResponse:
     """Errors: `invite_not_found`."""
     await invites.decline_invite(db, caller.user_id, invite_id)
+    return await overview.get_family(db, caller.user_id)
+
+
+@router.post("/handovers")
+async def offer_handover(
+    body: HandoverRequest, db: Database, settings: AppSettings, caller: CurrentCaller
+) -> FamilyResponse:
+    """An offer ends when either member leaves, or when its item becomes private.
+
+    Errors: `group_not_found`, `not_group_owner`, `member_not_found`, `item_not_found`,
+    `not_item_owner`, `item_not_shared`.
+    """
+    await handovers.offer_handover(db, settings, caller.user_id, body)
+    return await overview.get_family(db, caller.user_id)
+
+
+@router.post("/handovers/accept")
+async def accept_handovers(
+    body: HandoverSelection, db: Database, settings: AppSettings, caller: CurrentCaller
+) -> FamilyResponse:
+    """Skips offers that have ended, unless all have.
+
+    Errors: `handover_not_found`, `item_limit_reached`, `storage_quota_exceeded`.
+    """
+    await handovers.accept_handovers(db, settings, caller.user_id, body.ids)
+    return await overview.get_family(db, caller.user_id)
+
+
+@router.post("/handovers/cancel")
+async def cancel_handovers(
+    body: HandoverSelection, db: Database, caller: CurrentCaller
+) -> FamilyResponse:
+    """The sender withdraws, or the recipient declines. Errors: `handover_not_found`."""
+    await handovers.cancel_handovers(db, caller.user_id, body.ids)
     return await overview.get_family(db, caller.user_id)

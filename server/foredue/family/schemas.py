@@ -1,9 +1,12 @@
 from enum import StrEnum
+from typing import Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from foredue.schemas import DisplayedEmail, Email, Schema, Timestamp
+
+MAX_HANDOVER_COUNT = 20_000
 
 
 class MemberRole(StrEnum):
@@ -14,7 +17,7 @@ class MemberRole(StrEnum):
 class FamilyMember(Schema):
     user_id: UUID
     display_name: str
-    email: DisplayedEmail
+    email: DisplayedEmail | None
     role: MemberRole
 
 
@@ -47,10 +50,36 @@ class ReceivedInvite(Schema):
     expires_at: Timestamp
 
 
+class HandoverResponse(Schema):
+    """An open offer that the caller made or received."""
+
+    id: UUID
+    sender_id: UUID
+    recipient_id: UUID
+    item_id: UUID | None = Field(description="Null if the group itself is offered.")
+
+
 class FamilyResponse(Schema):
     group: FamilyGroupResponse | None
     received_invites: list[ReceivedInvite]
+    handovers: list[HandoverResponse]
 
 
 class InviteRequest(Schema):
     email: Email
+
+
+class HandoverRequest(Schema):
+    recipient_id: UUID
+    item_ids: list[UUID] = Field(max_length=MAX_HANDOVER_COUNT)
+    includes_group: bool
+
+    @model_validator(mode="after")
+    def reject_empty_offer(self) -> Self:
+        if not self.item_ids and not self.includes_group:
+            raise ValueError("itemIds must not be empty unless includesGroup is true")
+        return self
+
+
+class HandoverSelection(Schema):
+    ids: list[UUID] = Field(max_length=MAX_HANDOVER_COUNT)

@@ -6,10 +6,10 @@ from sqlalchemy import ColumnElement, Text, and_, cast
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.family.locks import lock_group_members
 from foredue.items.models import Item, ItemRevision
 from foredue.items.revisions import publish_item_changes
 from foredue.items.schemas import Content
+from foredue.users.locks import lock_group_members
 
 USER_ID_KEYS = {"responsibleUserId", "recordedBy", "completedBy"}
 

@@ -16,7 +16,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from foredue.database import build_enum_type
-from foredue.items.schemas import Visibility
+from foredue.schemas import Visibility
 
 SIZE_EXPRESSION = "octet_length(content::text) + octet_length(field_timestamps::text)"
 

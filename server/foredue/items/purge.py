@@ -11,11 +11,11 @@ from foredue.attachments import storage
 from foredue.config import Settings
 from foredue.database import get_current_time
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.locks import LockedGroup, lock_group_members
 from foredue.items.access import is_readable_by
 from foredue.items.models import Item
 from foredue.items.revisions import publish_item_changes
 from foredue.rate_limits.service import DAY, RateLimit, count_request
+from foredue.users.locks import LockedGroup, lock_group_members
 
 PURGE_DELAY = timedelta(days=30)
 # Each erased item leaves a row in `item_revision`.

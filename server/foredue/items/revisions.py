@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.database import dump_json, execute_sql
 from foredue.events.publisher import publish_change
-from foredue.family.locks import LockedGroup
+from foredue.users.locks import LockedGroup
 
 
 async def increment_revisions(

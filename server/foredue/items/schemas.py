@@ -1,6 +1,5 @@
 """The item's wire formats, derived from `ItemContent`."""
 
-from enum import StrEnum
 from typing import Annotated, Any, get_args, get_origin
 from uuid import UUID
 
@@ -10,7 +9,7 @@ from typing_extensions import TypedDict
 
 from foredue.attachments.schemas import AttachmentResponse
 from foredue.items.content import ItemContent
-from foredue.schemas import Timestamp
+from foredue.schemas import Timestamp, Visibility
 
 # JSON values by their camelCase keys.
 Content = dict[str, Any]
@@ -25,11 +24,6 @@ MAX_KEY_COUNT_BY_MAP: dict[str, int] = {
     for name, field in CONTENT_FIELDS.items()
     if get_origin(field.annotation) is dict
 }
-
-
-class Visibility(StrEnum):
-    PRIVATE = "private"
-    FAMILY = "family"
 
 
 class ItemResponse(ItemContent):

@@ -10,6 +10,8 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from foredue.account.deletion import erase_due_accounts, request_deletion_of_unreachable_accounts
+from foredue.attachments.relocation import delete_stale_directories
 from foredue.attachments.storage import delete_abandoned_uploads
 from foredue.auth.challenges import delete_expired_challenges
 from foredue.auth.sessions import delete_expired_sessions
@@ -21,7 +23,6 @@ from foredue.items.purge import purge_deleted_items
 from foredue.mail.queue import send_queued_mail
 from foredue.rate_limits.service import delete_expired_windows
 from foredue.sync.push import delete_oldest_applied_changes
-from foredue.users.deletion import erase_due_accounts
 
 logger = logging.getLogger(__name__)
 
@@ -32,6 +33,7 @@ async def delete_expired_records(db: AsyncSession, settings: Settings) -> None:
     await delete_expired_challenges(db)
     await delete_expired_invites(db)
     await delete_expired_sessions(db)
+    await request_deletion_of_unreachable_accounts(db)
     await delete_expired_windows(db)
     await db.commit()
     await delete_abandoned_uploads(settings)
@@ -41,6 +43,7 @@ async def remove_due_data(db: AsyncSession, settings: Settings) -> None:
     """One job, so that a purge never waits for the lock of a user who is being erased."""
     await erase_due_accounts(db, settings)
     await purge_deleted_items(db, settings)
+    await delete_stale_directories(db, settings)
     await delete_oldest_applied_changes(db)
     await db.commit()
 

@@ -34,12 +34,17 @@ def queue_mail(
 ) -> None:
     # Collapsing whitespace stops a display name from forging paragraphs.
     name = " ".join(actor.display_name.split())
-    mail = render_mail(template_name, address, language, name=name, email=format_email(actor.email))
+    mail = render_mail(
+        template_name, address, language, name=name, email=format_email(actor.email or "")
+    )
     db.add(QueuedMail(actor_id=actor.id, **asdict(mail)))
 
 
 def queue_notice(db: AsyncSession, template_name: str, *, actor: User, recipient: User) -> None:
-    queue_mail(db, template_name, actor=actor, address=recipient.email, language=recipient.locale)
+    if recipient.email is not None:
+        queue_mail(
+            db, template_name, actor=actor, address=recipient.email, language=recipient.locale
+        )
 
 
 async def send_queued_mail(db: AsyncSession, settings: Settings) -> None:

@@ -2,7 +2,8 @@ from alembic import context
 from sqlalchemy import NullPool, create_engine, func, select
 from sqlmodel import SQLModel
 
-import foredue.api  # noqa: F401  Importing the routes registers every table.
+import foredue.api  # Importing the routes registers every table that the ORM queries.
+import foredue.sync.models  # noqa: F401
 from foredue.config import DatabaseSettings
 from foredue.database import build_driver_url
 

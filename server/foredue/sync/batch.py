@@ -8,11 +8,11 @@ from uuid import UUID
 from pydantic_core import to_json
 
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.locks import LockedGroup
 from foredue.items.quota import ItemUsage, check_item_quota
 from foredue.items.schemas import MAX_KEY_COUNT_BY_MAP
 from foredue.sync.merge import ItemRow, build_invalid_change, merge_change
 from foredue.sync.schemas import Change, ChangeResult, MalformedChange
+from foredue.users.locks import LockedGroup
 
 
 @dataclass

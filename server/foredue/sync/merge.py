@@ -6,7 +6,6 @@ from typing import Any
 from uuid import UUID
 
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.locks import LockedGroup
 from foredue.items.content import CATEGORIES_BY_KIND, OTHER_CATEGORY, ChargeSource, ItemKind
 from foredue.items.schemas import (
     CONTENT_DEFAULTS,
@@ -14,9 +13,10 @@ from foredue.items.schemas import (
     MAX_KEY_COUNT_BY_MAP,
     REQUIRED_FIELD_NAMES,
     Content,
-    Visibility,
 )
+from foredue.schemas import Visibility
 from foredue.sync.schemas import Change
+from foredue.users.locks import LockedGroup
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MILLISECOND = timedelta(milliseconds=1)

@@ -12,11 +12,3 @@ class AppliedChange(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", primary_key=True)
     change_id: UUID = Field(primary_key=True)
     applied_at: datetime
-
-
-class SyncEpoch(SQLModel, table=True):
-    """A single row. Replacing its value invalidates every cursor."""
-
-    __tablename__ = "sync_epoch"
-
-    value: str = Field(primary_key=True)

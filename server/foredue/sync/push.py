@@ -8,13 +8,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.database import dump_json, execute_sql, get_current_time
 from foredue.errors import ApiError, ErrorCode
-from foredue.family.locks import LockedGroup, lock_group_members
 from foredue.items.access import build_read_condition
 from foredue.items.quota import get_usage_by_owner
 from foredue.items.revisions import increment_revisions
 from foredue.sync.batch import PushBatch, can_exceed_quota
 from foredue.sync.merge import ItemRow
 from foredue.sync.schemas import Change, ChangeResult, MalformedChange
+from foredue.users.locks import LockedGroup, lock_group_members
 
 MAX_APPLIED_CHANGE_COUNT = 50_000
 COLUMN_NAMES = [column.name for column in fields(ItemRow)]

@@ -5,7 +5,7 @@ from sqlalchemy import ARRAY, CheckConstraint, Uuid
 from sqlmodel import Field, SQLModel
 
 from foredue.database import build_enum_type, get_current_time
-from foredue.schemas import DevicePlatform, Language
+from foredue.schemas import DevicePlatform, Language, Visibility
 from foredue.users.schemas import Theme
 
 
@@ -14,9 +14,11 @@ class User(SQLModel, table=True):
     __table_args__ = (CheckConstraint("notify_hour BETWEEN 0 AND 23", name="notify_hour"),)
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    email: str = Field(unique=True)
+    # Null once the owner of the mailbox has claimed an address that this account never verified.
+    email: str | None = Field(unique=True)
     email_verified: bool = False
-    password_hash: str
+    # Null after a restore from a backup, until the password is reset.
+    password_hash: str | None
     display_name: str
     locale: Language = Field(sa_type=build_enum_type(Language, "locale"))
     language_override: Language | None = Field(
@@ -26,6 +28,10 @@ class User(SQLModel, table=True):
     default_currency: str | None = None
     notify_hour: int = 9
     muted_item_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    default_visibility: Visibility = Field(
+        default=Visibility.PRIVATE, sa_type=build_enum_type(Visibility, "default_visibility")
+    )
+    postal_address: str | None = None
     two_factor_enabled: bool = False
     created_at: datetime = Field(default_factory=get_current_time)
     deletion_requested_at: datetime | None = None

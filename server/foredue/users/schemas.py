@@ -11,10 +11,12 @@ from foredue.schemas import (
     CurrencyCode,
     DevicePlatform,
     DisplayedEmail,
+    Email,
     Language,
     Name,
     Schema,
     Timestamp,
+    Visibility,
 )
 
 NewPassword = Annotated[str, StringConstraints(min_length=10, max_length=256)]
@@ -29,7 +31,9 @@ class Theme(StrEnum):
 
 class UserResponse(Schema):
     id: UUID
-    email: DisplayedEmail
+    email: DisplayedEmail | None = Field(
+        description="Null if the mailbox's owner claimed the unverified address."
+    )
     email_verified: bool
     display_name: str
     locale: Language = Field(description="The language of mail to this user.")
@@ -38,6 +42,8 @@ class UserResponse(Schema):
     default_currency: str | None
     notify_hour: int
     muted_item_ids: list[UUID]
+    default_visibility: Visibility
+    postal_address: str | None
     two_factor_enabled: bool
     created_at: Timestamp
     deletion_requested_at: Timestamp | None
@@ -54,10 +60,16 @@ class UserUpdate(TypedDict, total=False):
     default_currency: CurrencyCode | None
     notify_hour: Annotated[StrictInt, Field(ge=0, le=23)]
     muted_item_ids: Annotated[list[UUID], Field(max_length=10_000)]
+    default_visibility: Visibility
+    postal_address: Annotated[str, StringConstraints(max_length=500, pattern=WITHOUT_NUL)] | None
 
 
 class PasswordConfirmation(Schema):
     password: Password
+
+
+class EmailChangeRequest(PasswordConfirmation):
+    email: Email
 
 
 class PasswordChangeRequest(Schema):

@@ -80,6 +80,23 @@ async def test_deleted_expired_session_is_not_reported_as_revoked(user, age_sess
     assert read_error(await user.get("/users/me")) == (401, "session_expired")
 
 
+async def test_only_the_newest_revoked_sessions_are_kept(api, user, run_sql, monkeypatch):
+    monkeypatch.setattr("foredue.auth.sessions.MAX_SESSION_COUNT", 2)
+    for _ in range(5):
+        await (await api.sign_in(user.email)).post("/auth/sign-out")
+
+    await api.sign_in(user.email)
+
+    query = "SELECT count(*), count(revoked_at) FROM user_session WHERE user_id = %s"
+    assert run_sql(query, [user.id]) == [(4, 2)]
+
+
+async def test_session_that_an_unrotated_restore_lost_keeps_its_data(user, run_sql):
+    run_sql("DELETE FROM app_user WHERE id = %s", [user.id])
+
+    assert read_error(await user.get("/users/me")) == (401, "session_expired")
+
+
 async def test_token_signed_with_another_secret_is_refused(user):
     claims = jwt.decode(user.token, options={"verify_signature": False})
     user.token = jwt.encode(claims, jwt.Key.load("another secret " * 3, "HS256"), "HS256")

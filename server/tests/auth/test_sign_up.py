@@ -25,22 +25,28 @@ async def test_sign_up_returns_a_working_session_with_default_settings(api):
         "defaultCurrency": None,
         "notifyHour": 9,
         "mutedItemIds": [],
+        "defaultVisibility": "private",
+        "postalAddress": None,
         "twoFactorEnabled": False,
         "createdAt": profile["createdAt"],
         "deletionRequestedAt": None,
     }
 
 
-async def test_address_is_taken_whatever_its_case_and_spaces(guest, user):
-    response = await guest.post("/auth/sign-up", **build_body(email=f" {user.email.upper()} "))
+async def test_address_is_taken_whatever_its_case_and_spaces(anonymous_client, user):
+    response = await anonymous_client.post(
+        "/auth/sign-up", **build_body(email=f" {user.email.upper()} ")
+    )
 
     assert read_error(response) == (409, "email_taken")
 
 
-async def test_parallel_sign_ups_create_one_account(guest):
+async def test_parallel_sign_ups_create_one_account(anonymous_client):
     body = build_body()
 
-    responses = await asyncio.gather(*(guest.post("/auth/sign-up", **body) for _ in range(3)))
+    responses = await asyncio.gather(
+        *(anonymous_client.post("/auth/sign-up", **body) for _ in range(3))
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
@@ -58,15 +64,15 @@ async def test_parallel_sign_ups_create_one_account(guest):
         {"locale": "xx"},
     ],
 )
-async def test_invalid_field_is_named_in_the_error(guest, fields):
-    response = await guest.post("/auth/sign-up", **build_body(**fields))
+async def test_invalid_field_is_named_in_the_error(anonymous_client, fields):
+    response = await anonymous_client.post("/auth/sign-up", **build_body(**fields))
 
     assert read_error(response) == (422, "invalid_request")
     assert response.json()["message"].startswith(f"body.{next(iter(fields))}: ")
 
 
-async def test_error_does_not_echo_the_password(guest):
-    response = await guest.post("/auth/sign-up", **build_body(password="hunter2"))
+async def test_error_does_not_echo_the_password(anonymous_client):
+    response = await anonymous_client.post("/auth/sign-up", **build_body(password="hunter2"))
 
     assert "hunter2" not in response.text
 

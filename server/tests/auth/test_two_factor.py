@@ -10,28 +10,30 @@ from tests.support.databases import dump_tables
 
 
 class SignInChallenge:
-    def __init__(self, guest, challenge_id, code):
-        self.guest = guest
+    def __init__(self, anonymous_client, challenge_id, code):
+        self.anonymous_client = anonymous_client
         self.id = challenge_id
         self.code = code
         self.wrong_code = f"{(int(code) + 1) % 10**6:06d}"
 
     async def verify_code(self, code):
-        return await self.guest.post("/auth/2fa/verify", challengeId=self.id, code=code)
+        return await self.anonymous_client.post("/auth/2fa/verify", challengeId=self.id, code=code)
 
     async def exhaust_attempts(self):
         return [read_error(await self.verify_code(self.wrong_code)) for _ in range(5)]
 
     async def resend_code(self):
-        return await self.guest.post("/auth/2fa/resend", challengeId=self.id)
+        return await self.anonymous_client.post("/auth/2fa/resend", challengeId=self.id)
 
 
 @pytest.fixture
-async def challenge(api, guest, user, mailbox):
+async def challenge(api, anonymous_client, user, mailbox):
     await user.confirm_code("/users/me/two-factor")
     body = read_json(await api.try_sign_in(user.email, deviceName="Pixel 9"))
-    assert list(body) == ["challengeId"]
-    return SignInChallenge(guest, body["challengeId"], await mailbox.take_code(user.email))
+    assert "token" not in body
+    return SignInChallenge(
+        anonymous_client, body["challengeId"], await mailbox.take_code(user.email)
+    )
 
 
 async def test_turning_on_needs_the_code(user):
@@ -111,7 +113,7 @@ async def test_resend_invalidates_the_previous_code(challenge, age_challenge):
     assert read_error(await challenge.verify_code(challenge.code)) == (400, "wrong_code")
 
 
-async def test_resending_stops_at_ten_codes_a_day(challenge, age_challenge):
+async def test_resending_stops_at_ten_codes_an_hour(challenge, age_challenge):
     statuses = []
     for _ in range(10):
         age_challenge(challenge.id, 60)
@@ -120,18 +122,18 @@ async def test_resending_stops_at_ten_codes_a_day(challenge, age_challenge):
     assert statuses == [200] * 9 + [429]
 
 
-async def test_challenge_is_valid_only_for_its_purpose(guest, user, mailbox):
+async def test_challenge_is_valid_only_for_its_purpose(anonymous_client, user):
     challenge = read_json(await user.post("/users/me/email-verification"))
-    code = await mailbox.take_code(user.email)
+    code = user.sign_up_code
 
-    response = await guest.post("/auth/2fa/verify", **challenge, code=code)
+    response = await anonymous_client.post("/auth/2fa/verify", **challenge, code=code)
 
     assert read_error(response) == (410, "challenge_not_found")
 
 
-async def test_challenge_is_valid_only_for_its_user(owner, user, mailbox):
+async def test_challenge_is_valid_only_for_its_user(owner, user):
     challenge = read_json(await user.post("/users/me/email-verification"))
-    code = await mailbox.take_code(user.email)
+    code = user.sign_up_code
 
     response = await owner.post("/users/me/email-verification/confirm", **challenge, code=code)
 

@@ -77,6 +77,16 @@ async def test_member_of_one_group_cannot_join_another(member, user):
     assert read_error(response) == (409, "already_in_group")
 
 
+async def test_family_of_one_is_deleted_when_its_owner_joins_another(owner, verified_user):
+    await verified_user.create_invite(generate_email())
+    item_id = await verified_user.create_family_item()
+
+    await owner.add_member(verified_user)
+
+    assert (await verified_user.get_family())["group"]["ownerId"] == owner.id
+    assert (await verified_user.get_item(item_id))["visibility"] == "private"
+
+
 async def test_address_cannot_be_invited_twice(owner):
     await owner.create_invite("guest@example.com")
 
@@ -118,7 +128,7 @@ async def test_job_deletes_only_expired_invites(owner, expire_invite, run_job, r
     await run_job(delete_expired_records)
 
     rows = run_sql("SELECT invited_email FROM membership WHERE group_id = %s", [owner.group_id])
-    assert {email for (email,) in rows} == {owner.email, "pending@example.com"}
+    assert {email for (email,) in rows} == {None, "pending@example.com"}
 
 
 async def test_declined_invite_disappears_for_the_owner(owner, user):

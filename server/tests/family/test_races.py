@@ -4,7 +4,7 @@ from uuid import UUID
 
 import pytest
 
-from foredue.family.locks import lock_group_members
+from foredue.users.locks import lock_group_members
 from tests.support.api import generate_email, read_error
 from tests.support.changes import build_change, build_creation, build_share
 from tests.support.locks import hold_lock, hold_user_lock

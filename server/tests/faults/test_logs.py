@@ -2,12 +2,18 @@ from tests.support.api import PASSWORD, read_json
 from tests.support.changes import build_creation
 
 
-async def test_log_holds_no_password_token_code_address_or_content(server, api, guest, mailbox):
+async def test_log_holds_no_password_token_code_address_or_content(
+    server, api, anonymous_client, mailbox
+):
     content = "Confidential"
     user = await api.sign_up(displayName=content, deviceName=content)
     await api.try_sign_in(user.email, f"{PASSWORD} mistyped")
-    await guest.post("/auth/sign-up", email=user.email, password=PASSWORD, displayName="")
-    await guest.post("/auth/sign-up", email=user.email, password=PASSWORD, displayName=content)
+    await anonymous_client.post(
+        "/auth/sign-up", email=user.email, password=PASSWORD, displayName=""
+    )
+    await anonymous_client.post(
+        "/auth/sign-up", email=user.email, password=PASSWORD, displayName=content
+    )
     challenge = read_json(await user.post("/users/me/two-factor"))
     code = await mailbox.take_code(user.email)
     await user.post("/users/me/two-factor/confirm", **challenge, code=code)

@@ -23,11 +23,15 @@ async def test_sign_in_under_2fa_reports_the_outage(api, user, mailbox):
 async def test_codes_that_were_not_sent_do_not_use_up_the_limit(user, mailbox):
     with mailbox.pause():
         for _ in range(10):
-            await user.post("/users/me/email-verification")
+            await user.post("/users/me/two-factor")
 
-    assert (await user.verify_email())["emailVerified"] is True
+    assert (await user.confirm_code("/users/me/two-factor"))["twoFactorEnabled"] is True
 
 
-async def test_password_reset_does_not_reveal_an_account_by_failing(guest, user, mailbox):
+async def test_password_reset_does_not_reveal_an_account_by_failing(
+    anonymous_client, user, mailbox
+):
     with mailbox.pause():
-        assert (await guest.post("/auth/password-reset", email=user.email)).status_code == 200
+        assert (
+            await anonymous_client.post("/auth/password-reset", email=user.email)
+        ).status_code == 200

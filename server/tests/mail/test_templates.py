@@ -34,9 +34,9 @@ def test_catalogue_repeats_no_english_text(language):
 async def test_code_is_mailed_in_the_users_language(api, mailbox):
     user = await api.sign_up(locale="zh")
 
-    await user.post("/users/me/email-verification")
+    await api.create_anonymous_client().post("/auth/password-reset", email=user.email)
 
-    assert (await mailbox.wait_for_message(user.email))["Subject"] == "验证你的电子邮箱"
+    assert (await mailbox.wait_for_message(user.email))["Subject"] == "重置你的 Foredue 密码"
 
 
 async def test_invite_uses_the_invitees_language(api, owner, mailbox):

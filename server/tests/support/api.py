@@ -9,6 +9,7 @@ from urllib.parse import quote
 from websockets.asyncio.client import connect
 
 from foredue.api_version import API_VERSION, API_VERSION_HEADER
+from foredue.schemas import normalize_email
 from foredue.sync.schemas import PullResponse
 from tests.support.changes import build_change, build_creation, build_share, generate_id
 
@@ -44,6 +45,7 @@ class Client:
         self.id = session["user"]["id"] if session else None
         self.email = session["user"]["email"] if session else None
         self.group_id = None
+        self.sign_up_code = None
 
     async def request(self, method, path, *, headers=None, **options):
         all_headers = {"X-Forwarded-For": self.address, API_VERSION_HEADER: API_VERSION}
@@ -127,7 +129,9 @@ class Client:
         return read_json(await self.post(f"{path}/confirm", **challenge, code=code))
 
     async def verify_email(self):
-        return await self.confirm_code("/users/me/email-verification")
+        path = "/users/me/email-verification"
+        challenge = read_json(await self.post(path))
+        return read_json(await self.post(f"{path}/confirm", **challenge, code=self.sign_up_code))
 
     async def get_family(self):
         return read_json(await self.get("/family"))
@@ -143,6 +147,12 @@ class Client:
         read_json(await member.post(f"/family/invites/{invite_id}/accept"))
         member.group_id = self.group_id
         return member
+
+    async def offer_handover(self, recipient, *item_ids, includes_group=False):
+        """Return the ids of the user's open offers."""
+        body = {"recipientId": recipient.id, "itemIds": item_ids, "includesGroup": includes_group}
+        family = read_json(await self.post("/family/handovers", **body))
+        return [handover["id"] for handover in family["handovers"]]
 
     @asynccontextmanager
     async def connect_events(self):
@@ -165,12 +175,16 @@ class Api:
         self.http = http
         self.mailbox = mailbox
 
-    def create_guest(self):
+    def create_anonymous_client(self):
         return Client(self)
 
     async def sign_up(self, **fields):
         body = {"email": generate_email(), "password": PASSWORD, "displayName": "Alex", **fields}
-        return Client(self, read_json(await self.create_guest().post("/auth/sign-up", **body)))
+        response = await self.create_anonymous_client().post("/auth/sign-up", **body)
+        client = Client(self, read_json(response))
+        if self.mailbox:
+            client.sign_up_code = await self.mailbox.take_code(normalize_email(client.email))
+        return client
 
     async def sign_up_verified(self, **fields):
         client = await self.sign_up(**fields)
@@ -178,8 +192,16 @@ class Api:
         return client
 
     async def try_sign_in(self, email, password=PASSWORD, **fields):
-        guest = self.create_guest()
-        return await guest.post("/auth/sign-in", email=email, password=password, **fields)
+        anonymous_client = self.create_anonymous_client()
+        return await anonymous_client.post(
+            "/auth/sign-in", email=email, password=password, **fields
+        )
 
     async def sign_in(self, email, password=PASSWORD, **fields):
         return Client(self, read_json(await self.try_sign_in(email, password, **fields)))
+
+    async def reset_password(self, email, password=PASSWORD):
+        client = self.create_anonymous_client()
+        challenge = read_json(await client.post("/auth/password-reset", email=email))
+        body = {**challenge, "code": await self.mailbox.take_code(email), "newPassword": password}
+        return Client(self, read_json(await client.post("/auth/password-reset/confirm", **body)))

@@ -56,7 +56,7 @@ class ServerProcess:
         async def is_healthy():
             assert self.process.poll() is None, self.log_path.read_text()
             try:
-                return (await self.api.create_guest().get("/health")).is_success
+                return (await self.api.create_anonymous_client().get("/health")).is_success
             except httpx.TransportError:
                 return False
 

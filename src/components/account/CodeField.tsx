@@ -17,7 +17,8 @@ export function CodeField({ entry }: { entry: CodeEntry }): ReactElement {
       <CodeInput
         // Mounting again returns the focus after a resend.
         key={String(isInvalidated)}
-        label={t('account.code.label')}
+        label={t('account.code.label', { length: entry.codeLength })}
+        length={entry.codeLength}
         value={entry.code}
         onChangeText={entry.changeCode}
         isInvalid={!!errorMessage}

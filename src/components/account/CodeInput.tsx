@@ -1,12 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Row, Text } from '@/components/design-system';
-import { CODE_LENGTH } from '@/domain/account/code';
+import { Column, Row, Text } from '@/components/design-system';
 import { createStyles, radii } from '@/theme';
+
+const BOXES_PER_ROW = 6;
 
 interface CodeInputProps {
   label: string;
+  /** A multiple of six. */
+  length: number;
   value: string;
   onChangeText: (text: string) => void;
   isInvalid: boolean;
@@ -14,34 +17,42 @@ interface CodeInputProps {
 }
 
 /** One transparent input lies over the boxes, so that paste, autofill and screen readers meet a single field. */
-export function CodeInput({ label, value, onChangeText, isInvalid, isDisabled }: CodeInputProps): ReactElement {
+export function CodeInput({ label, length, value, onChangeText, isInvalid, isDisabled }: CodeInputProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused && !isDisabled ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  const activeIndex = isFocused && !isDisabled ? Math.min(value.length, length - 1) : null;
+
+  const renderBox = (index: number): ReactElement => (
+    <View
+      key={index}
+      style={[
+        styles.box,
+        isInvalid && styles.invalidBox,
+        index === activeIndex && styles.activeBox,
+        isDisabled && styles.disabledBox,
+      ]}
+    >
+      {index === activeIndex && !value[index] ? (
+        <View style={styles.caret} />
+      ) : (
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {value[index]}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <View>
-      <Row aria-hidden gap="sm">
-        {Array.from({ length: CODE_LENGTH }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.box,
-              isInvalid && styles.invalidBox,
-              index === activeIndex && styles.activeBox,
-              isDisabled && styles.disabledBox,
-            ]}
-          >
-            {index === activeIndex && !value[index] ? (
-              <View style={styles.caret} />
-            ) : (
-              <Text variant="heading" maxFontSizeMultiplier={1.4}>
-                {value[index]}
-              </Text>
+      <Column aria-hidden gap="sm">
+        {Array.from({ length: length / BOXES_PER_ROW }, (_, rowIndex) => (
+          <Row key={rowIndex} gap="sm">
+            {Array.from({ length: BOXES_PER_ROW }, (__, columnIndex) =>
+              renderBox(rowIndex * BOXES_PER_ROW + columnIndex),
             )}
-          </View>
+          </Row>
         ))}
-      </Row>
+      </Column>
       <TextInput
         aria-label={label}
         value={value}

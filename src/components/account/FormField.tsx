@@ -13,6 +13,7 @@ const INPUT_PROPS = {
   displayName: { autoCapitalize: 'words', autoComplete: 'given-name' },
   // iOS offers a saved password only beside a field whose content type is `username`.
   email: { ...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'email', textContentType: 'username' },
+  newEmail: { ...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'email' },
   otherEmail: { ...VERBATIM_INPUT, inputMode: 'email', autoComplete: 'off' },
   password: PASSWORD_INPUT,
   currentPassword: PASSWORD_INPUT,

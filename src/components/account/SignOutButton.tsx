@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, useSheets, useSnackbar } from '@/components/design-system';
 import { useAccount } from '@/hooks/account/useAccount';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { UnsentWork } from '@/services/account/accountService';
@@ -11,10 +12,20 @@ import { UnsentWorkList } from './UnsentWorkList';
 export function SignOutButton(): ReactElement {
   const { t } = useLocalizer();
   const account = useAccount();
+  const { email } = useCurrentUser();
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
   function confirmSignOut(unsentWork: UnsentWork | null): Promise<boolean> {
+    if (email === null) {
+      return confirm({
+        title: t('account.signOut.title'),
+        message: t('account.signOut.missingEmailMessage'),
+        confirmLabel: t('account.signOut.confirmUnsent'),
+        cancelLabel: t('account.signOut.stay'),
+        destructive: true,
+      });
+    }
     if (!unsentWork) {
       return confirm({
         title: t('account.signOut.title'),

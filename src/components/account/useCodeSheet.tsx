@@ -1,13 +1,14 @@
-import type { CodeConfirmation } from '@/api/generated';
+import type { ChallengeResponse, CodeConfirmation } from '@/api/generated';
 import { useSheets, useSnackbar } from '@/components/design-system';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useAction } from '@/hooks/useAction';
 
 import { CodeSheet } from './CodeSheet';
 
 interface CodeSheetOptions {
   title: string;
-  /** Sends the code and resolves to the challenge id. */
-  requestCode(): Promise<string>;
+  /** Mails a code to the user's address, unless one is still valid. */
+  requestCode(): Promise<ChallengeResponse>;
   onSubmit(confirmation: CodeConfirmation): Promise<void>;
 }
 
@@ -19,10 +20,13 @@ interface CodeSheetFlow {
 
 export function useCodeSheet({ title, requestCode, onSubmit }: CodeSheetOptions): CodeSheetFlow {
   const showSnackbar = useSnackbar();
+  const { email } = useCurrentUser();
   const { openSheet } = useSheets();
   const sending = useAction(async () => {
-    const challengeId = await requestCode();
-    void openSheet((close) => <CodeSheet title={title} challengeId={challengeId} onSubmit={onSubmit} close={close} />);
+    const challenge = await requestCode();
+    void openSheet((close) => (
+      <CodeSheet title={title} challenge={challenge} email={email ?? ''} onSubmit={onSubmit} close={close} />
+    ));
   }, showSnackbar);
 
   return { open: sending.run, isSending: sending.isPending };

@@ -1,38 +1,34 @@
 import type { ReactElement } from 'react';
 
 import type { ReceivedInvite } from '@/api/generated';
-import { useCodeSheet } from '@/components/account/useCodeSheet';
+import { useEmailVerification } from '@/components/account/useEmailVerification';
 import { Banner, Text, useSheets, useSnackbar } from '@/components/design-system';
 import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
-import { useAccount } from '@/hooks/account/useAccount';
-import { useCurrentUser } from '@/hooks/account/useCurrentUser';
-import { useFamilyActions } from '@/hooks/family/useFamily';
+import { useFamily, useFamilyActions } from '@/hooks/family/useFamily';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 export function InviteBanner({ invite }: { invite: ReceivedInvite }): ReactElement {
   const { id, inviterName, inviterEmail, inviterEmailVerified } = invite;
   const { t } = useLocalizer();
-  const { emailVerified } = useCurrentUser();
-  const account = useAccount();
+  const { group } = useFamily();
+  const verification = useEmailVerification();
   const family = useFamilyActions();
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
+  const confirmGroupDeletion = (): Promise<boolean> =>
+    confirm({
+      title: t('family.received.replaceTitle'),
+      message: t('family.received.replaceMessage'),
+      confirmLabel: t('family.received.replaceConfirm'),
+    });
+
   const acceptance = useAction(async () => {
+    if (group?.members.length === 1 && !(await confirmGroupDeletion())) return;
     await family.acceptInvite(id);
     showSnackbar({ message: t('family.received.accepted') });
   }, showSnackbar);
-
-  const verification = useCodeSheet({
-    title: t('account.verification.title'),
-    requestCode: account.requestEmailVerification,
-    async onSubmit(confirmation) {
-      await account.confirmEmailVerification(confirmation);
-      // Not awaited: the code is used up, so a failure from here on belongs to the banner and not to the sheet.
-      acceptance.run();
-    },
-  });
 
   const refusal = useAction(async () => {
     const isConfirmed = await confirm({
@@ -57,7 +53,10 @@ export function InviteBanner({ invite }: { invite: ReceivedInvite }): ReactEleme
           : t('family.received.anonymousMessage')
       }
       actions={[
-        { label: t('family.received.accept'), onPress: emailVerified ? acceptance.run : verification.open, disabled },
+        // The server names the inviter only to a verified address, and nobody joins without seeing the name.
+        inviterName === null
+          ? { label: t('family.received.reveal'), onPress: verification.open, disabled }
+          : { label: t('family.received.accept'), onPress: acceptance.run, disabled },
         { label: t('family.received.decline'), onPress: refusal.run, disabled },
       ]}
     >

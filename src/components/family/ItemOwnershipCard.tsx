@@ -4,12 +4,15 @@ import { DetailRow, ListCard, ListRow, useSheets, useSnackbar } from '@/componen
 import { useOpenItem } from '@/components/items/useOpenItem';
 import type { Item } from '@/domain/item';
 import { useUserId } from '@/hooks/account/useCurrentUser';
-import { useFamily } from '@/hooks/family/useFamily';
-import { usePrivateCopy } from '@/hooks/family/usePrivateCopy';
+import { useFamily, useHandoverOffers, useOtherMembers } from '@/hooks/family/useFamily';
+import { useCopiedItemIds, usePrivateCopy } from '@/hooks/family/usePrivateCopy';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-/** Shows whose a family item is, and offers a private copy. A private item needs neither. */
+import { HandoverSheet } from './HandoverSheet';
+import { SentOfferRow } from './SentOfferRow';
+
+/** Shows whose a family item is, and offers to hand it over or to copy it. A private item has no card. */
 export function ItemOwnershipCard({ item }: { item: Item }): ReactElement | null {
   const { t } = useLocalizer();
   const userId = useUserId();
@@ -26,14 +29,35 @@ export function ItemOwnershipCard({ item }: { item: Item }): ReactElement | null
         label={t('family.ownership.label')}
         value={ownerName ?? t('family.ownership.unknownOwner')}
       />
+      {item.ownerId === userId && <HandoverRow item={item} />}
       <PrivateCopyRow item={item} />
     </ListCard>
+  );
+}
+
+function HandoverRow({ item }: { item: Item }): ReactElement | null {
+  const { t } = useLocalizer();
+  const { openSheet } = useSheets();
+  const recipients = useOtherMembers();
+  const [offer] = useHandoverOffers('sent', item.id);
+  if (offer) return <SentOfferRow offer={offer} />;
+  if (recipients.length === 0) return null;
+
+  return (
+    <ListRow
+      icon="account-arrow-right-outline"
+      tint="violet"
+      title={t('family.handover.action')}
+      subtitle={t('family.handover.itemHint')}
+      onPress={() => openSheet((close) => <HandoverSheet item={item} close={close} />)}
+    />
   );
 }
 
 function PrivateCopyRow({ item }: { item: Item }): ReactElement {
   const { t } = useLocalizer();
   const createPrivateCopy = usePrivateCopy();
+  const hintKey = useCopiedItemIds().has(item.id) ? 'family.ownership.alreadyCopied' : 'family.ownership.keepCopyHint';
   const openItem = useOpenItem();
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
@@ -49,6 +73,7 @@ function PrivateCopyRow({ item }: { item: Item }): ReactElement {
   async function confirmCopy(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('family.ownership.confirmTitle'),
+      subtitle: item.name,
       message: t('family.ownership.confirmMessage'),
       confirmLabel: t('family.ownership.confirm'),
     });
@@ -60,7 +85,7 @@ function PrivateCopyRow({ item }: { item: Item }): ReactElement {
       icon="content-copy"
       tint="coral"
       title={t('family.ownership.keepCopy')}
-      subtitle={t(copying.isPending ? 'family.ownership.copying' : 'family.ownership.keepCopyHint')}
+      subtitle={t(copying.isPending ? 'family.ownership.copying' : hintKey)}
       disabled={copying.isPending}
       onPress={confirmCopy}
     />

@@ -44,3 +44,4 @@ export const displayNameSchema = z.object({ displayName });
 export const passwordSchema = z.object({ password });
 export const newPasswordSchema = z.object({ newPassword });
 export const passwordChangeSchema = z.object({ currentPassword: password, newPassword });
+export const emailChangeSchema = z.object({ newEmail: email, password });

@@ -3,6 +3,7 @@ import { getMonthRange, isIsoDate } from '@/domain/dates';
 import type { IsoDate } from '@/domain/item';
 import { normalizeSearchText } from '@/domain/text';
 
+import { replaceDevanagariDigits } from '../digits';
 import { MONTH_BY_NAME } from './months';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
@@ -18,7 +19,6 @@ const TWO_DIGIT_YEAR_PIVOT = 70;
 /** Other apps write year 1 or 1899 for "no date". */
 const SUPPORTED_YEAR_PATTERN = /^(?:19|2\d)\d\d$/;
 const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
-const DEVANAGARI_ZERO = 0x966;
 
 const NUMBER = String.raw`(\d\d?)`;
 const FULL_YEAR = String.raw`((?:19|2\d)\d\d)`;
@@ -33,9 +33,7 @@ export function normalizeDateText(text: string): string {
   // `normalize` is a call into the operating system on Hermes, and most cells of a large file are ASCII.
   const foldedText = PRINTABLE_ASCII_PATTERN.test(text)
     ? text.toLowerCase()
-    : normalizeSearchText(text)
-        .replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
-        .replace(/[\u2010-\u2015\u2212]/g, '-');
+    : replaceDevanagariDigits(normalizeSearchText(text)).replace(/[\u2010-\u2015\u2212]/g, '-');
   return foldedText.replace(/\s+/g, ' ').trim();
 }
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { hasApiErrorCode } from '@/api/ApiError';
-import type { CodeConfirmation } from '@/api/generated';
-import { CODE_LENGTH, CODE_RESEND_INTERVAL_SECONDS, extractCodeDigits } from '@/domain/account/code';
+import type { ChallengeResponse, CodeConfirmation } from '@/api/generated';
+import { extractCodeDigits } from '@/domain/account/code';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { useAction } from '../useAction';
@@ -12,7 +12,7 @@ import { useCountdown } from './useCountdown';
 const INVALIDATED_CODE_ERRORS = ['code_attempts_exceeded', 'code_expired', 'challenge_not_found'];
 
 interface CodeEntryOptions {
-  challengeId: string;
+  challenge: ChallengeResponse;
   onSubmit(confirmation: CodeConfirmation): Promise<unknown>;
   /** Called instead of submitting when the last digit is typed. */
   onComplete?(): void;
@@ -20,6 +20,7 @@ interface CodeEntryOptions {
 
 export interface CodeEntry {
   code: string;
+  codeLength: number;
   changeCode(text: string): void;
   submit(): void;
   isSubmitting: boolean;
@@ -33,10 +34,12 @@ export interface CodeEntry {
 }
 
 /** The state of one e-mailed code, from the moment it was sent. */
-export function useCodeEntry({ challengeId, onSubmit, onComplete }: CodeEntryOptions): CodeEntry {
+export function useCodeEntry({ challenge, onSubmit, onComplete }: CodeEntryOptions): CodeEntry {
+  const { challengeId } = challenge;
   const { t } = useLocalizer();
   const auth = useAuth();
-  const countdown = useCountdown(CODE_RESEND_INTERVAL_SECONDS);
+  const countdown = useCountdown(challenge.resendAfterSeconds);
+  const [codeLength, setCodeLength] = useState(challenge.codeLength);
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isInvalidated, setIsInvalidated] = useState(false);
@@ -55,31 +58,33 @@ export function useCodeEntry({ challengeId, onSubmit, onComplete }: CodeEntryOpt
   const resending = useAction(
     async () => {
       setIsResent(false);
-      await auth.resendCode(challengeId);
+      const resentChallenge = await auth.resendCode(challengeId);
+      setCodeLength(resentChallenge.codeLength);
       setIsResent(true);
       setCode('');
       setIsInvalidated(false);
       setErrorMessage(undefined);
-      countdown.restart();
+      countdown.restart(resentChallenge.resendAfterSeconds);
     },
     ({ message }) => setErrorMessage(message),
   );
 
   function submitCode(submittedCode: string): void {
     if (submission.isPending || isInvalidated) return;
-    const isComplete = submittedCode.length === CODE_LENGTH;
-    setErrorMessage(isComplete ? undefined : t('account.code.incomplete'));
+    const isComplete = submittedCode.length === codeLength;
+    setErrorMessage(isComplete ? undefined : t('account.code.incomplete', { length: codeLength }));
     if (isComplete) submission.run(submittedCode);
   }
 
   return {
     code,
+    codeLength,
     changeCode(text) {
-      const digits = extractCodeDigits(text);
+      const digits = extractCodeDigits(text, codeLength);
       if (digits === code) return;
       setCode(digits);
       setErrorMessage(undefined);
-      if (digits.length < CODE_LENGTH) return;
+      if (digits.length < codeLength) return;
       if (onComplete) onComplete();
       else submitCode(digits);
     },

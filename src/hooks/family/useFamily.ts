@@ -2,8 +2,10 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useUserServices } from '@/context/ServicesContext';
-import { findMemberName } from '@/domain/family/group';
-import type { FamilyService, FamilyState } from '@/services/family/familyService';
+import { findMemberName, type GroupMember } from '@/domain/family/group';
+import { type HandoverOffer, listHandoverOffers } from '@/domain/family/handovers';
+import type { FamilyService } from '@/services/family/familyService';
+import type { FamilyState } from '@/services/family/familyState';
 
 export interface Family extends FamilyState {
   groupId: string | null;
@@ -23,4 +25,16 @@ export function useFamily(): Family {
 
 export function useFamilyActions(): FamilyService {
   return useUserServices().family;
+}
+
+export function useOtherMembers(): GroupMember[] {
+  const { userId } = useUserServices();
+  return useFamily().group?.members.filter((member) => member.userId !== userId) ?? [];
+}
+
+/** With `itemId`, only the offer of that item. */
+export function useHandoverOffers(direction: 'sent' | 'received', itemId?: string): HandoverOffer[] {
+  const { userId } = useUserServices();
+  const handovers = useFamily().handovers.filter((handover) => itemId === undefined || handover.itemId === itemId);
+  return listHandoverOffers(handovers, userId, direction);
 }

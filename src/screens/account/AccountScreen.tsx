@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { AccountBanners } from '@/components/account/AccountBanners';
 import { SecuritySettingsRows } from '@/components/account/SecuritySettingsRows';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { useCodeSheet } from '@/components/account/useCodeSheet';
+import { useEmailChange } from '@/components/account/useEmailChange';
 import {
   Avatar,
   Badge,
-  Banner,
   Button,
   Card,
   Column,
@@ -17,9 +16,7 @@ import {
   Section,
   Text,
   useSheets,
-  useSnackbar,
 } from '@/components/design-system';
-import { useAccount } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,17 +26,8 @@ import { DisplayNameSheet } from './DisplayNameSheet';
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useLocalizer();
   const user = useCurrentUser();
-  const account = useAccount();
-  const showSnackbar = useSnackbar();
   const { openSheet } = useSheets();
-  const verification = useCodeSheet({
-    title: t('account.verification.title'),
-    requestCode: account.requestEmailVerification,
-    async onSubmit(confirmation) {
-      await account.confirmEmailVerification(confirmation);
-      showSnackbar({ message: t('account.verification.done') });
-    },
-  });
+  const changeEmail = useEmailChange();
 
   return (
     <Screen title={t('account.profile.title')}>
@@ -52,7 +40,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
               {user.displayName}
             </Text>
             <Text selectable color="muted" align="center">
-              {user.email}
+              {user.email ?? t('account.email.none')}
             </Text>
           </Column>
           {user.emailVerified && (
@@ -67,19 +55,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           onPress={() => openSheet((close) => <DisplayNameSheet close={close} />)}
         />
       </Card>
-      {!user.emailVerified && (
-        <Banner
-          icon="email-alert-outline"
-          tint="amber"
-          title={t('account.verification.title')}
-          message={t('account.verification.message')}
-          actions={[
-            { label: t('account.reset.sendCode'), onPress: verification.open, disabled: verification.isSending },
-          ]}
-        />
-      )}
       <Section title={t('account.profile.security')}>
         <ListCard>
+          <ListRow icon="email-outline" tint="coral" title={t('account.email.change')} onPress={changeEmail} />
           <SecuritySettingsRows />
         </ListCard>
       </Section>

@@ -6,12 +6,14 @@ import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { passwordChangeSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
+import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useLocalizer();
   const account = useAccount();
+  const { emailVerified } = useCurrentUser();
   const showSnackbar = useSnackbar();
   const form = useAccountForm({
     schema: passwordChangeSchema,
@@ -32,7 +34,12 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       footer={<SubmitButton form={form} label={t('account.password.title')} />}
     >
       <Text color="body">{t('account.password.message')}</Text>
-      <FormField form={form} name="currentPassword" nextName="newPassword" hint={t('account.password.forgotten')} />
+      <FormField
+        form={form}
+        name="currentPassword"
+        nextName="newPassword"
+        hint={t(emailVerified ? 'account.password.forgotten' : 'account.password.forgottenUnverified')}
+      />
       <FormField form={form} name="newPassword" />
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormField } from '@/components/account/FormField';
 import { UnsentWorkList } from '@/components/account/UnsentWorkList';
 import { Button, ListCard, ListRow, Screen, Section, SubmitButton, Text, useSheets } from '@/components/design-system';
+import { HandoverSection } from '@/components/family/HandoverSection';
 import { passwordSchema } from '@/domain/account/forms';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
@@ -66,6 +67,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           />
         </ListCard>
       </Section>
+      <HandoverSection isLeaving />
       <Button
         variant="secondary"
         icon="tray-arrow-up"

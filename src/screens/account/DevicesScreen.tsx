@@ -74,16 +74,25 @@ function DeviceSections({ devices, onChange }: DeviceSectionsProps): ReactElemen
 }
 
 function DeviceRow({ device, onChange }: { device: DeviceSession; onChange: () => Promise<unknown> }): ReactElement {
-  const { t, formatDate } = useLocalizer();
+  const { t, formatDate, formatTime } = useLocalizer();
   const account = useAccount();
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
   const name = device.deviceName || t('account.devices.unknown');
-  const date = formatDate(toIsoDate(new Date(device.isCurrent ? device.createdAt : device.lastUsedAt)));
+  const describeTime = (timestamp: string): { date: string; time: string } => {
+    const time = new Date(timestamp);
+    return { date: formatDate(toIsoDate(time)), time: formatTime(time.getHours(), time.getMinutes()) };
+  };
+  // The time of the sign-in tells two phones of one model apart.
+  const signInText = t('account.devices.signedInAt', describeTime(device.createdAt));
+  const subtitle = device.isCurrent
+    ? signInText
+    : `${signInText}\n${t('account.devices.lastUsedAt', describeTime(device.lastUsedAt))}`;
 
   const signOut = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('account.devices.confirmTitle', { name }),
+      subtitle: signInText,
       message: t('account.devices.confirmMessage'),
       confirmLabel: t('account.devices.confirm'),
       destructive: true,
@@ -99,7 +108,7 @@ function DeviceRow({ device, onChange }: { device: DeviceSession; onChange: () =
       icon="cellphone"
       tint={device.isCurrent ? 'green' : 'blue'}
       title={name}
-      subtitle={t(device.isCurrent ? 'account.devices.signedInOn' : 'account.devices.lastUsedOn', { date })}
+      subtitle={subtitle}
       accessory={
         !device.isCurrent && (
           <IconButton

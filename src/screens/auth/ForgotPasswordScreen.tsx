@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import type { ChallengeResponse } from '@/api/generated';
 import { CodeField } from '@/components/account/CodeField';
 import { FormField } from '@/components/account/FormField';
 import { Button, SubmitButton } from '@/components/design-system';
@@ -10,27 +12,27 @@ import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps, StackNavigation } from '@/navigation/routes';
 
 import { AuthScreen } from './AuthScreen';
 
-interface ResetChallenge {
-  challengeId: string;
+interface PendingReset {
+  challenge: ChallengeResponse;
   email: string;
 }
 
 export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useLocalizer();
   const auth = useAuth();
-  const [challenge, setChallenge] = useState<ResetChallenge | null>(null);
+  const [pendingReset, setPendingReset] = useState<PendingReset | null>(null);
   const form = useAccountForm({
     schema: emailSchema,
     defaultValues: { email: route.params?.email ?? '' },
     errorFields: { invalid_request: 'email' },
-    onSubmit: async ({ email }) => setChallenge({ email, challengeId: await auth.requestPasswordReset(email) }),
+    onSubmit: async ({ email }) => setPendingReset({ email, challenge: await auth.requestPasswordReset(email) }),
   });
 
-  if (challenge) return <NewPasswordStep {...challenge} />;
+  if (pendingReset) return <NewPasswordStep {...pendingReset} />;
 
   return (
     <AuthScreen
@@ -43,7 +45,8 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>): 
   );
 }
 
-function NewPasswordStep({ challengeId, email }: ResetChallenge): ReactElement {
+function NewPasswordStep({ challenge, email }: PendingReset): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
   const { t } = useLocalizer();
   const auth = useAuth();
   const form = useAccountForm({
@@ -52,11 +55,16 @@ function NewPasswordStep({ challengeId, email }: ResetChallenge): ReactElement {
     onSubmit: async (): Promise<void> => entry.submit(),
   });
   const entry = useCodeEntry({
-    challengeId,
-    onSubmit: (confirmation) => auth.resetPassword({ ...confirmation, ...form.values }),
+    challenge,
+    async onSubmit(confirmation): Promise<void> {
+      const signInChallenge = await auth.resetPassword({ ...confirmation, ...form.values, email });
+      if (!signInChallenge) return;
+      allowExit();
+      navigation.replace('TwoFactor', { challenge: signInChallenge, email });
+    },
     onComplete: () => form.setFocus('newPassword'),
   });
-  useDiscardConfirmation(form.isDirty || entry.code !== '');
+  const { allowExit } = useDiscardConfirmation(form.isDirty || entry.code !== '');
 
   return (
     <AuthScreen

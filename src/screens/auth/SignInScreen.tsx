@@ -16,10 +16,10 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
   const form = useAccountForm({
     schema: signInSchema,
     defaultValues: { email: route.params?.email ?? '', password: '' },
-    errorFields: { invalid_credentials: 'password', invalid_request: 'email' },
+    errorFields: { invalid_credentials: 'password', password_reset_required: 'password', invalid_request: 'email' },
     async onSubmit(values) {
-      const challengeId = await auth.signIn(values);
-      if (challengeId) navigation.navigate('TwoFactor', { challengeId, email: values.email });
+      const challenge = await auth.signIn(values);
+      if (challenge) navigation.navigate('TwoFactor', { challenge, email: values.email });
     },
   });
 

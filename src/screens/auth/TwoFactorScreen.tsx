@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CodeConfirmButton, CodeField } from '@/components/account/CodeField';
+import { Text } from '@/components/design-system';
 import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
@@ -10,10 +11,10 @@ import type { ScreenProps } from '@/navigation/routes';
 import { AuthScreen } from './AuthScreen';
 
 export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactElement {
-  const { challengeId, email } = route.params;
+  const { challenge, email } = route.params;
   const { t } = useLocalizer();
   const auth = useAuth();
-  const entry = useCodeEntry({ challengeId, onSubmit: auth.verifySignInCode });
+  const entry = useCodeEntry({ challenge, onSubmit: auth.verifySignInCode });
 
   return (
     <AuthScreen
@@ -22,6 +23,9 @@ export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactEleme
       footer={<CodeConfirmButton entry={entry} />}
     >
       <CodeField entry={entry} />
+      <Text variant="small" color="muted" align="center">
+        {t('account.code.signInHint')}
+      </Text>
     </AuthScreen>
   );
 }

@@ -22,6 +22,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const { t } = useLocalizer();
   const signOutReason = useSignOutReason();
   const localStart = useAction(useLocalProfile().openLocalProfile, useSnackbar());
+  const resetAction = { label: t('account.reset.title'), onPress: () => navigation.navigate('ForgotPassword') };
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -31,7 +32,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           <Text variant="heading">{t('common.appName')}</Text>
         </Row>
         {signOutReason && signOutReason !== 'signedOut' && (
-          <Banner icon="information-outline" tint="amber" message={t(`account.signOutReasons.${signOutReason}`)} />
+          <Banner
+            icon="information-outline"
+            tint="amber"
+            message={t(`account.signOutReasons.${signOutReason}`)}
+            actions={signOutReason === 'serverRestored' ? [resetAction] : []}
+          />
         )}
         <WelcomeIllustration />
         <Column gap="sm" style={styles.pitch}>

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { UnsentWorkList } from '@/components/account/UnsentWorkList';
 import {
   Button,
   ErrorBanner,
@@ -7,13 +8,15 @@ import {
   LoadingState,
   Sheet,
   type SheetProps,
+  useSheets,
   useSnackbar,
 } from '@/components/design-system';
+import { HandoverSection } from '@/components/family/HandoverSection';
 import { getDepartureLosses, type GroupMember } from '@/domain/family/group';
-import type { Item } from '@/domain/item';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useFamilyActions } from '@/hooks/family/useFamily';
-import { usePrivateCopy } from '@/hooks/family/usePrivateCopy';
+import { useCopiedItemIds, usePrivateCopy } from '@/hooks/family/usePrivateCopy';
 import { useItems } from '@/hooks/items/useItems';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -32,19 +35,30 @@ export function DepartureSheet({ departure, close }: DepartureSheetProps): React
   const user = useCurrentUser();
   const family = useFamilyActions();
   const itemsQuery = useItems();
-  const createPrivateCopy = usePrivateCopy();
+  const account = useAccount();
+  const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
-  const [copiedItemIds, setCopiedItemIds] = useState<string[]>([]);
+  const copiedItemIds = useCopiedItemIds();
   const member = departure.type === 'remove' ? departure.member : null;
   const name = member?.displayName ?? '';
   const losses = itemsQuery.data && getDepartureLosses(itemsQuery.data, member?.userId ?? user.id);
 
-  const copying = useAction(async (item: Item) => {
-    await createPrivateCopy(item);
-    setCopiedItemIds((itemIds) => [...itemIds, item.id]);
-  });
+  const copying = useAction(usePrivateCopy());
+
+  async function confirmUnsentWork(): Promise<boolean> {
+    const unsentWork = await account.sendUnsentWork();
+    if (!unsentWork) return true;
+    return confirm({
+      title: t('account.signOut.unsentTitle'),
+      message: t('family.departure.unsentMessage'),
+      content: <UnsentWorkList {...unsentWork} />,
+      confirmLabel: t('family.departure.unsentConfirm'),
+      destructive: true,
+    });
+  }
 
   const confirmation = useAction(async () => {
+    if (!(await confirmUnsentWork())) return;
     if (member) await family.removeMember(member.userId);
     else if (departure.type === 'delete') await family.deleteGroup();
     else await family.leaveGroup();
@@ -73,6 +87,7 @@ export function DepartureSheet({ departure, close }: DepartureSheetProps): React
       {itemsQuery.isError && <LoadErrorState onRetry={itemsQuery.refetch} />}
       {losses && (
         <>
+          <HandoverSection isLeaving={!member} removedMember={member ?? undefined} />
           <LostItemSection
             title={t(member ? 'family.departure.familyLoses' : 'family.departure.youLose')}
             items={member ? losses.lostByGroup : losses.lostByUser}

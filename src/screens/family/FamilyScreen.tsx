@@ -11,6 +11,7 @@ import {
   useSheets,
 } from '@/components/design-system';
 import { FamilyBanners } from '@/components/family/FamilyBanners';
+import { HandoverSection } from '@/components/family/HandoverSection';
 import { isGroupFull } from '@/domain/family/group';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -63,6 +64,7 @@ export function FamilyScreen(): ReactElement {
             onRemove={isOwner ? (member) => confirmDeparture({ type: 'remove', member }) : undefined}
           />
           {group.invites.length > 0 && <PendingInviteSection invites={group.invites} canRevoke={isOwner} />}
+          <HandoverSection />
           <ListCard>
             <ListRow
               destructive

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { FamilyGroupResponse } from '@/api/generated';
 import { Avatar, Column, GradientCard, Icon, Row, Text } from '@/components/design-system';
-import { countUsedSeats } from '@/domain/family/group';
+import { countMembersAndInvites } from '@/domain/family/group';
 import { MAX_FAMILY_MEMBER_COUNT } from '@/domain/limits';
 import { useItems } from '@/hooks/items/useItems';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -11,16 +11,16 @@ import { createStyles } from '@/theme';
 
 import { getMemberTint } from './memberTints';
 
-// Six seats fit a 320-point screen.
-const SEAT_SIZE = 36;
+// Six circles fit a 320-point screen.
+const CIRCLE_SIZE = 36;
 
-/** The number of shared items, and one circle for each member, invite and free seat. */
+/** The number of shared items, and one circle for each member, invite and unused slot. */
 export function FamilySummaryCard({ group }: { group: FamilyGroupResponse }): ReactElement {
   const styles = useStyles();
   const { t, formatNumber } = useLocalizer();
   const { data: items } = useItems();
   const sharedItemCount = items?.filter((item) => item.visibility === 'family').length;
-  const usedSeatCount = countUsedSeats(group);
+  const otherPersonCount = countMembersAndInvites(group);
 
   return (
     <GradientCard>
@@ -37,20 +37,20 @@ export function FamilySummaryCard({ group }: { group: FamilyGroupResponse }): Re
       <Column gap="sm">
         <Row aria-hidden gap="xs">
           {group.members.map((member, index) => (
-            <Avatar key={member.userId} name={member.displayName} tint={getMemberTint(index)} size={SEAT_SIZE} />
+            <Avatar key={member.userId} name={member.displayName} tint={getMemberTint(index)} size={CIRCLE_SIZE} />
           ))}
           {group.invites.map((invite) => (
-            <View key={invite.id} style={[styles.seat, styles.invitedSeat]}>
+            <View key={invite.id} style={[styles.circle, styles.invite]}>
               <Icon name="email-outline" size={18} color="onGradient" />
             </View>
           ))}
-          {Array.from({ length: MAX_FAMILY_MEMBER_COUNT - usedSeatCount }, (_, index) => (
-            <View key={index} style={[styles.seat, styles.freeSeat]} />
+          {Array.from({ length: MAX_FAMILY_MEMBER_COUNT - otherPersonCount }, (_, index) => (
+            <View key={index} style={[styles.circle, styles.unusedSlot]} />
           ))}
         </Row>
         <Text variant="small" color="onGradientMuted">
           {t('family.summary.seats', {
-            used: formatNumber(usedSeatCount + 1),
+            used: formatNumber(otherPersonCount + 1),
             total: formatNumber(MAX_FAMILY_MEMBER_COUNT + 1),
           })}
         </Text>
@@ -60,13 +60,13 @@ export function FamilySummaryCard({ group }: { group: FamilyGroupResponse }): Re
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  seat: {
-    width: SEAT_SIZE,
-    height: SEAT_SIZE,
-    borderRadius: SEAT_SIZE / 2,
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    borderRadius: CIRCLE_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  invitedSeat: { backgroundColor: colors.gradientPanel },
-  freeSeat: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.onGradientMuted, opacity: 0.5 },
+  invite: { backgroundColor: colors.gradientPanel },
+  unusedSlot: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.onGradientMuted, opacity: 0.5 },
 }));

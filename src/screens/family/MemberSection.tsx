@@ -42,7 +42,7 @@ export function MemberSection({ members, onRemove }: MemberSectionProps): ReactE
                   {role === 'owner' && <Badge tint="amber" icon="crown-outline" label={t('family.members.owner')} />}
                 </Row>
                 <Text variant="small" color="muted">
-                  {allowEmailWrap(email)}
+                  {email && allowEmailWrap(email)}
                 </Text>
               </Column>
             </RowFrame>

@@ -16,16 +16,24 @@ export interface TokenRevoker {
 }
 
 interface Dependencies {
-  platform: Pick<Platform, 'secureStore' | 'network' | 'appState'>;
+  platform: Pick<Platform, 'secureStore' | 'network' | 'appState' | 'logger'>;
   api: Pick<ApiClient, 'sdk' | 'getToken'>;
 }
 
 export function createTokenRevoker({ platform, api }: Dependencies): TokenRevoker {
-  const { secureStore, network, appState } = platform;
+  const { secureStore, network, appState, logger } = platform;
   const mutex = new Mutex();
 
   async function loadQueuedTokens(): Promise<string[]> {
-    return JSON.parse((await secureStore.getItem(STORAGE_KEY)) ?? '[]');
+    const json = await secureStore.getItem(STORAGE_KEY);
+    try {
+      return JSON.parse(json ?? '[]');
+    } catch (error) {
+      // The sessions of a truncated list expire by themselves.
+      logger.logError('auth.token_queue_corrupt', error);
+      await secureStore.removeItem(STORAGE_KEY);
+      return [];
+    }
   }
 
   function saveQueuedTokens(tokens: string[]): Promise<void> {
@@ -40,12 +48,14 @@ export function createTokenRevoker({ platform, api }: Dependencies): TokenRevoke
       await api.sdk.signOut({ auth: token, timeout: REQUEST_TIMEOUT_MS });
       return true;
     } catch (error) {
-      return error instanceof ApiError && error.status === 401;
+      if (error instanceof ApiError && error.status === 401) return true;
+      logger.logError('auth.token_revocation_failed', error);
+      return false;
     }
   }
 
   function runQueueOperation(operation: () => Promise<void>): Promise<void> {
-    return mutex.runExclusive(operation).catch((error: unknown) => console.error('Token revocation failed', error));
+    return mutex.runExclusive(operation).catch((error: unknown) => logger.logError('auth.token_queue_failed', error));
   }
 
   function revokeQueuedTokens(): Promise<void> {

@@ -53,7 +53,7 @@ export async function createUserServices(
   const family = createFamilyService({ ...common, sync });
   const reminders = createReminderService({ ...common, items, sync, family });
   const attachments = createAttachmentService({ ...common, items, sync });
-  const account = createAccountService({ ...common, sync, attachments });
+  const account = createAccountService({ ...common, items, sync, attachments });
   const settingsSync = createSettingsSync({ ...common, sync, account });
   const profileMove = createProfileMoveService({ ...common, attachments });
   const scans = createScanService(common);

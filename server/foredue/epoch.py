@@ -1,9 +1,15 @@
 import secrets
 
-from sqlmodel import select, update
+from sqlmodel import Field, SQLModel, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.sync.models import SyncEpoch
+
+class SyncEpoch(SQLModel, table=True):
+    """A single row. Replacing its value invalidates every cursor."""
+
+    __tablename__ = "sync_epoch"
+
+    value: str = Field(primary_key=True)
 
 
 async def get_epoch(db: AsyncSession) -> str:

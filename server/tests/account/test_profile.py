@@ -12,6 +12,8 @@ async def test_settings_reach_the_users_other_phone(api, user):
         "theme": "dark",
         "defaultCurrency": "CZK",
         "notifyHour": 0,
+        "defaultVisibility": "family",
+        "postalAddress": "Dlouhá 1\n110 00 Praha",
         "mutedItemIds": [generate_id()],
     }
     await user.patch("/users/me", **settings)

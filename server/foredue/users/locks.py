@@ -9,9 +9,8 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from foredue.auth.sessions import build_session_error
 from foredue.database import execute_sql
-from foredue.errors import ErrorCode
+from foredue.errors import ErrorCode, build_session_error
 
 
 @dataclass(frozen=True)

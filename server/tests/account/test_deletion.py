@@ -43,8 +43,8 @@ async def test_request_revokes_every_session(api, user):
 
     await request_deletion(user)
 
-    assert read_error(await user.get("/users/me")) == (401, "session_revoked")
-    assert read_error(await other_phone.get("/users/me")) == (401, "session_revoked")
+    assert read_error(await user.get("/users/me")) == (401, "deletion_requested")
+    assert read_error(await other_phone.get("/users/me")) == (401, "deletion_requested")
 
 
 async def test_request_takes_the_users_items_out_of_the_group(owner, member):
@@ -93,6 +93,17 @@ async def test_withdrawal_during_the_job_erases_nothing(
     assert (await api.sign_in(user.email)).id == user.id
 
 
+async def test_repeated_request_starts_the_14_days_again(api, user, age_request, run_job):
+    await request_deletion(user)
+    age_request(user, 13)
+    await request_deletion(await api.sign_in(user.email))
+    age_request(user, 13)
+
+    await run_job(remove_due_data)
+
+    assert (await api.sign_in(user.email)).id == user.id
+
+
 async def test_account_survives_13_days(api, user, age_request, run_job):
     await request_deletion(user)
     age_request(user, 13)
@@ -103,7 +114,7 @@ async def test_account_survives_13_days(api, user, age_request, run_job):
 
 
 async def test_no_table_holds_the_id_address_or_content_after_erasure(
-    api, owner, guest, erase_user, database_url
+    api, owner, anonymous_client, erase_user, database_url
 ):
     marker = f"marker-{generate_id()}"
     user = await owner.add_member(await api.sign_up_verified(displayName=marker))
@@ -113,7 +124,7 @@ async def test_no_table_holds_the_id_address_or_content_after_erasure(
     await user.update_item(await owner.create_family_item(), amountMinor=2)
     await user.request("PUT", "/users/me/push-token", json={"token": marker, "platform": "ios"})
     await (await api.sign_up()).create_invite(user.email)
-    await guest.post("/auth/password-reset", email=user.email)
+    await anonymous_client.post("/auth/password-reset", email=user.email)
 
     await erase_user(user)
 
@@ -158,7 +169,7 @@ async def test_erasure_keeps_others_charges_without_the_author(owner, member, er
     )
 
 
-async def test_token_of_an_erased_account_counts_as_revoked(user, erase_user):
+async def test_token_of_an_erased_account_says_so(user, erase_user):
     await erase_user(user)
 
-    assert read_error(await user.get("/sync/pull")) == (401, "session_revoked")
+    assert read_error(await user.get("/sync/pull")) == (401, "account_erased")

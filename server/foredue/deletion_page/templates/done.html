@@ -1,0 +1,2 @@
+<h1>$done_title</h1>
+<p>$done</p>

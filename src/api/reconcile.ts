@@ -1,0 +1,30 @@
+import { ApiError } from './ApiError';
+
+/** The limit of a request that checks an outcome, after the request itself may have taken 30 s to fail. */
+export const RECONCILIATION_TIMEOUT_MS = 10_000;
+
+/** Whether the server may have handled the request although its answer never arrived. */
+export function isResponseLost(error: ApiError): boolean {
+  return error.status === null || error.code === 'server_error';
+}
+
+/**
+ * Sends a request that may take effect without the phone hearing of it. After a failure, `findResult` asks the server
+ * and resolves to the result if this or an earlier attempt took effect, else to null.
+ */
+export async function sendAndReconcile<Result>(
+  send: () => Promise<Result>,
+  findResult: (error: ApiError) => Promise<Result | null>,
+): Promise<Result> {
+  try {
+    return await send();
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const result = await findResult(error).catch((cause: unknown) => {
+      // The user needs the reason for which their own request failed.
+      throw Object.assign(error, { cause });
+    });
+    if (result === null) throw error;
+    return result;
+  }
+}
