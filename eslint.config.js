@@ -122,7 +122,9 @@ function listLayerRestrictions(directory, layerIndex) {
         allowTypeImports: true,
         message: 'Screens and components reach services through hooks.',
       },
-      { regex: '^react-native$', importNames: ['Alert'], message: 'Use a sheet from the design system.' },
+      { regex: '^react-native$', importNames: ['Alert', 'Modal'], message: 'Use useSheets from the design system.' },
+      { regex: '^@tanstack/react-query$', importNames: ['useMutation'], message: 'Use useAction.' },
+      { regex: '^react-hook-form$', importNames: ['useForm'], message: 'Use useForm from src/hooks/.' },
     );
   }
   if (directory === 'domain') {

@@ -6,7 +6,7 @@ const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const ENTRY_POINT = 'index.ts';
 
 /** The libraries for PDFs, ZIP files, tables, XML, text encodings, calendar files and scanning. */
-export const DEFERRED_PACKAGES = [
+const DEFERRED_PACKAGES = [
   '@cantoo/pdf-lib',
   '@exodus/bytes',
   'expo-image-manipulator',
@@ -23,10 +23,14 @@ export const DEFERRED_PACKAGES = [
 ];
 /** Every screen except those that launch can show. */
 const DEFERRED_SCREEN_PATTERN = /^src\/screens\/(?!dashboard\/|failure\/)/;
+/** The app's own readers of scans and statements, and its writer of calendar files. */
+const DEFERRED_SOURCE_PATTERN =
+  /^src\/(domain\/(scanning\/reading|statements\/(readers|detection))\/|.*\/calendarFile\.ts$)/;
 
 export function isDeferredModule(modulePath: string): boolean {
   return (
     DEFERRED_SCREEN_PATTERN.test(modulePath) ||
+    DEFERRED_SOURCE_PATTERN.test(modulePath) ||
     DEFERRED_PACKAGES.some((name) => modulePath === name || modulePath.startsWith(`${name}/`))
   );
 }

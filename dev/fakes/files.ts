@@ -1,4 +1,3 @@
-import { encodeToBase64 } from '@cantoo/pdf-lib';
 import { isAxiosError, type AxiosResponse } from 'axios';
 import { strFromU8, strToU8 } from 'fflate';
 
@@ -106,7 +105,7 @@ export function createFakeFiles({ network }: FakeFilesOptions, storage = createM
     exists,
     getSize: async (path) => (await readBytes(path)).length,
     readText: async (path) => strFromU8(await readBytes(path)),
-    readBase64: async (path) => encodeToBase64(await readBytes(path)),
+    readBase64: async (path) => btoa(strFromU8(await readBytes(path), true)),
     readBytes,
     readChunk: async (path, offset, length) => (await readBytes(path)).slice(offset, offset + length),
     write,

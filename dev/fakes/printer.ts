@@ -1,5 +1,3 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
-
 import type { Files } from '@/platform/files/types';
 import type { Printer } from '@/platform/printer/types';
 
@@ -30,6 +28,7 @@ export function createFakePrinter({ files }: { files: Files }): FakePrinter {
       if (fault === 'hang' || (html.length * 4) / 3 > MAX_DATA_URL_LENGTH) return new Promise(() => undefined);
       if (fault === 'failure') throw new Error('An error occurred while writing the PDF data');
 
+      const { PDFDocument } = await import('@cantoo/pdf-lib');
       const pdf = await PDFDocument.create();
       const base64Images = html.split('src="data:image/jpeg;base64,').slice(fault === 'missingPage' ? 2 : 1);
       for (const text of base64Images) {

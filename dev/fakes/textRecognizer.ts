@@ -2,7 +2,6 @@ import type { Files } from '@/platform/files/types';
 import type { TextRecognizer } from '@/platform/textRecognizer/types';
 
 import { readPageText } from './pageImages';
-import { readPdfLines } from './pdfText';
 
 export interface FakeTextRecognizer extends TextRecognizer {
   /** False imitates an Android phone that has not downloaded the recognition model. */
@@ -17,7 +16,7 @@ export function createFakeTextRecognizer({ files }: { files: Files }): FakeTextR
       if (!recognizer.isAvailable) throw new Error('Waiting for the text optional module to be downloaded');
       return readPageText(await files.readBytes(imagePath));
     },
-    extractPdfLines: async (pdfPath) => readPdfLines(await files.readBytes(pdfPath)),
+    extractPdfLines: async (pdfPath) => (await import('./pdfText')).readPdfLines(await files.readBytes(pdfPath)),
   };
   return recognizer;
 }

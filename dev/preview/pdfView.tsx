@@ -1,9 +1,7 @@
-import { PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import type { PdfThumbnailProps, PdfViewProps } from '@/platform/pdfView/types';
 
-import { listDrawnLines } from '../fakes/pdfText';
 import { createFakePdfView, type FakePdfView } from '../fakes/pdfView';
 import { renderPage } from './camera';
 
@@ -14,6 +12,8 @@ function BrowserPdfView({ uri, backgroundColor }: PdfViewProps): ReactElement {
 
 /** Returns the first page's photograph, or else a drawing of its text. */
 async function renderFirstPage(uri: string): Promise<Uint8Array> {
+  const { PDFDocument, PDFName, PDFRawStream } = await import('@cantoo/pdf-lib');
+  const { listDrawnLines } = await import('../fakes/pdfText');
   const page = (await PDFDocument.load(await (await fetch(uri)).arrayBuffer())).getPage(0);
   const image = page.doc.context.lookup(page.node.normalizedEntries().XObject.values()[0]);
   const isJpeg = image instanceof PDFRawStream && image.dict.get(PDFName.of('Filter')) === PDFName.of('DCTDecode');

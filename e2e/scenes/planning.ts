@@ -8,14 +8,6 @@ scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
   await openTab(page, 'Calendar');
   await capture(phone, 'calendar-month', { isMainScreen: true });
 
-  await pressButton(page, 'Next month');
-  await page
-    .getByRole('radio', { name: /Last day to cancel/ })
-    .first()
-    .click();
-  await pressButton(page, 'Show list');
-  await capture(phone, 'calendar-deadline-and-list');
-
   await pressButton(page, 'Trip check');
   await capture(phone, 'trip-blank');
 

@@ -25,25 +25,25 @@ export async function applyTextScale(page: Page, textScale: number): Promise<voi
   await waitForStableLayout(page);
   await page.evaluate(
     ({ scale, styleElementId }) => {
-      const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')].map(
-        (element, index) => {
-          let elementScale = scale;
-          const [, ownFiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-          for (let fiber: Fiber | null = ownFiber; fiber; fiber = fiber.return) {
-            const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-            if (allowFontScaling === false || maxFontSizeMultiplier) {
-              elementScale = allowFontScaling === false ? 1 : Math.min(scale, maxFontSizeMultiplier ?? scale);
-              break;
-            }
+      const rules = [
+        ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] > span, input, textarea'),
+      ].map((element, index) => {
+        let elementScale = scale;
+        const [, ownFiber] = Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
+        for (let fiber: Fiber | null = ownFiber; fiber; fiber = fiber.return) {
+          const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+          if (allowFontScaling === false || maxFontSizeMultiplier) {
+            elementScale = allowFontScaling === false ? 1 : Math.min(scale, maxFontSizeMultiplier ?? scale);
+            break;
           }
-          const { fontSize, lineHeight } = getComputedStyle(element);
-          element.dataset.textIndex = String(index);
-          return `[data-text-index="${index}"] {
+        }
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        element.dataset.textIndex = String(index);
+        return `[data-text-index="${index}"] {
           font-size: calc(${fontSize} * ${elementScale}) !important;
           line-height: calc(${lineHeight} * ${elementScale}) !important;
         }`;
-        },
-      );
+      });
       const style = Object.assign(document.createElement('style'), { id: styleElementId, textContent: rules.join('') });
       document.head.append(style);
     },

@@ -9,7 +9,7 @@ import {
   listChargesToPay,
   listPaidCharges,
   listYearMonths,
-  sumCharges,
+  sumItemCharges,
 } from './spending';
 import { calculateTotals, type CurrencyTotal } from './totals';
 
@@ -35,7 +35,7 @@ export function calculateDashboardTotals(
   const buildZeroTotal = (currency: string): CurrencyTotal => ({ currency, monthlyMinor: 0, yearlyMinor: 0 });
   const addLeftToPay = (total: CurrencyTotal): DashboardTotal => {
     const chargesToPay = chargesByCurrency.get(total.currency) ?? [];
-    return { ...total, chargesToPay, leftToPayMinor: sumCharges(chargesToPay) };
+    return { ...total, chargesToPay, leftToPayMinor: sumItemCharges(chargesToPay) };
   };
 
   const recurringTotals = calculateTotals(items, today, defaultCurrency).map(addLeftToPay);
@@ -56,5 +56,5 @@ export function calculateMonthlyTrend(items: readonly Item[], today: IsoDate, to
   const firstMonth = getPastYearStart(today);
   const paidCharges = filterByCurrency(listPaidCharges(items, today, getYearRange(firstMonth)), total.currency);
   const chargesByMonth = groupBy(paidCharges.concat(total.chargesToPay), ({ month }) => month);
-  return listYearMonths(firstMonth).map((month) => sumCharges(chargesByMonth.get(month) ?? []));
+  return listYearMonths(firstMonth).map((month) => sumItemCharges(chargesByMonth.get(month) ?? []));
 }

@@ -67,7 +67,7 @@ export function filterByCurrency(charges: readonly ItemCharge[], currency: strin
 }
 
 /** The charges must share one currency. */
-export function sumCharges(charges: readonly ItemCharge[]): number {
+export function sumItemCharges(charges: readonly ItemCharge[]): number {
   let totalMinor = 0;
   for (const { amount } of charges) totalMinor += amount.amountMinor;
   return totalMinor;
@@ -87,7 +87,7 @@ export function sumByItem(charges: readonly ItemCharge[]): ItemChargeSum[] {
     [...groupBy(charges, ({ item }) => item)].map(([item, itemCharges]) => ({
       item,
       charges: itemCharges,
-      amountMinor: sumCharges(itemCharges),
+      amountMinor: sumItemCharges(itemCharges),
     })),
   );
 }

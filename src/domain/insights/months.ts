@@ -2,7 +2,7 @@ import { isDueDateKey } from '../charges';
 import type { IsoMonth } from '../dates';
 import { groupBy } from '../groupBy';
 import { getBillingMonths, repeatsAtLeastMonthly } from '../recurrence';
-import { type ItemAmount, type ItemCharge, listYearMonths, sortByAmount, sumByItem, sumCharges } from '../spending';
+import { type ItemAmount, type ItemCharge, listYearMonths, sortByAmount, sumByItem, sumItemCharges } from '../spending';
 
 export interface MonthSpending {
   month: IsoMonth;
@@ -30,8 +30,8 @@ export function sumByMonth(charges: readonly ItemCharge[], firstMonth: IsoMonth)
   const chargesByMonth = groupBy(charges, ({ month }) => month);
   return listYearMonths(firstMonth).map((month) => {
     const monthCharges = chargesByMonth.get(month) ?? [];
-    const irregularMinor = sumCharges(monthCharges.filter(isIrregular));
-    return { month, amountMinor: sumCharges(monthCharges), irregularMinor, charges: monthCharges };
+    const irregularMinor = sumItemCharges(monthCharges.filter(isIrregular));
+    return { month, amountMinor: sumItemCharges(monthCharges), irregularMinor, charges: monthCharges };
   });
 }
 

@@ -21,7 +21,7 @@ import {
   listPaidCharges,
   sortByAmount,
   sumAmounts,
-  sumCharges,
+  sumItemCharges,
 } from '../spending';
 
 /** `amountMinor` is the item's change. */
@@ -84,8 +84,8 @@ export function compareWithPreviousYear(
   const rows = items
     .map((item): ItemChange => {
       const previousCharges = listPaidCharges([item], today, { from, to: getPreviousYearEnd(item, today) });
-      const previousMinor = sumCharges(filterByCurrency(previousCharges, currency));
-      const currentMinor = sumCharges(chargesByItem.get(item) ?? []);
+      const previousMinor = sumItemCharges(filterByCurrency(previousCharges, currency));
+      const currentMinor = sumItemCharges(chargesByItem.get(item) ?? []);
       return { item, previousMinor, currentMinor, amountMinor: currentMinor - previousMinor };
     })
     .filter(({ amountMinor }) => amountMinor !== 0);

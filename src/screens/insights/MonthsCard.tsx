@@ -39,7 +39,9 @@ export function MonthsCard({ insights, onSelectMonth }: MonthsCardProps): ReactE
                 style={styles.listRow}
               >
                 <Text variant="smallMedium">{title}</Text>
-                <Text variant="smallBold">{amount}</Text>
+                <Text variant="smallBold" style={styles.amount}>
+                  {amount}
+                </Text>
               </Touchable>
             );
           })}
@@ -106,9 +108,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  amount: { marginLeft: 'auto' },
   swatch: { width: 10, height: 10, borderRadius: 5 },
   footer: { columnGap: spacing.sm },
   toggle: { marginLeft: 'auto', paddingHorizontal: 0 },
