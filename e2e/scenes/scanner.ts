@@ -159,6 +159,7 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('');
   await pressButton(page, 'Save');
   await capture(phone, 'attachments-rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Claim form');
   await closeSheet(page);
 
   await pressButton(page, 'More actions');

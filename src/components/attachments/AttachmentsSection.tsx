@@ -78,7 +78,7 @@ export function AttachmentsSection({ item }: { item: Item }): ReactElement {
     );
   }
 
-  return <Section title={t('scanner.attachments.title')}>{renderContent()}</Section>;
+  return <Section title={t('scanner.attachments.sectionTitle')}>{renderContent()}</Section>;
 }
 
 const useStyles = createStyles(({ colors }) => ({

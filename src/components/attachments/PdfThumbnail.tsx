@@ -2,14 +2,15 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/design-system';
+import { A4_PAGE_SIZE } from '@/domain/scanning/printHtml';
 import type { StagedPdf } from '@/domain/scanning/types';
 import { useAttachmentUri } from '@/hooks/attachments/useAttachmentUri';
 import { useFileUri, usePdfView } from '@/hooks/attachments/usePdfView';
 import type { Attachment } from '@/services/attachments/types';
 import { createStyles, radii, spacing } from '@/theme';
 
-export const THUMBNAIL_ASPECT_RATIO = 0.8;
-const ROW_THUMBNAIL_WIDTH = 44;
+export const THUMBNAIL_ASPECT_RATIO = A4_PAGE_SIZE.width / A4_PAGE_SIZE.height;
+const ROW_THUMBNAIL_WIDTH = 40;
 
 interface PdfThumbnailProps {
   /** Undefined while the PDF is not on this phone. */

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { resolveService } from '@/domain/catalogue/catalogue';
 import { buildRenewalPatch, type RecordContext } from '@/domain/chargePatches';
 import { addMonths, getDayOfMonth, MONTHS_PER_YEAR } from '@/domain/dates';
 import type { IsoDate, ItemFields } from '@/domain/item';
@@ -103,7 +104,7 @@ function proposeCategory({ category, kind }: DocumentReading, item: ItemFields |
 }
 
 function proposeProvider({ service, cycle }: DocumentReading, item: ItemFields | null): Proposal[] {
-  if (!service || item?.serviceId === service.id) return [];
+  if (!service || (item && resolveService(item) === service)) return [];
   const patch = {
     serviceId: service.id,
     providerName: service.name,

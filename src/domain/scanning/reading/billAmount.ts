@@ -34,7 +34,7 @@ const NUMBER_PATTERN = new RegExp(
     String.raw`)([,./]-)?(?![.,]?\d| ?%)`,
   'g',
 );
-const SYMBOL = String.raw`[a-z]{0,2}[$€£¥₹元]|[a-z]{2,4}\.?`;
+const SYMBOL = String.raw`[a-z]{0,2}[$€£¥₹元]|(?:[a-z]{2,4}|रु)\.?`;
 const LEADING_SYMBOL_PATTERN = new RegExp(`(?<![a-z])(${SYMBOL}) ?-?$`);
 const TRAILING_SYMBOL_PATTERN = new RegExp(`^ ?(${SYMBOL})(?![a-z])`);
 const PAGE_SYMBOL_PATTERN = /[$€£¥₹元]|\b(?:eur|usd|gbp|chf|czk|pln|inr|cny|cad|aud|mxn|kc|zl|rs)\b/g;
@@ -101,6 +101,16 @@ function findLargest(values: AmountValue[]): AmountValue | undefined {
   return [...values].sort((first, second) => Number(second.decimalText) - Number(first.decimalText))[0];
 }
 
+/** Reads "34.99 per month" without a label. Of several such prices none is known to be the contract's. */
+function findOnlyRecurringValue(text: string, values: AmountValue[], groups: AmountGroup[]): AmountValue | undefined {
+  const recurringValues = values.filter(
+    (value) =>
+      !groups.some((group) => group.values.includes(value)) &&
+      CYCLE_PATTERNS.some(({ pattern }) => getLineSuffix(text, value.endIndex).trimStart().search(pattern) === 0),
+  );
+  return recurringValues.length === 1 ? recurringValues[0] : undefined;
+}
+
 function selectCurrency(text: string, value: AmountValue, defaultCurrency: string): string {
   const pageCurrencies = (text.match(PAGE_SYMBOL_PATTERN) ?? []).map(listSymbolCurrencies);
   const candidates = value.currencies.length > 0 ? value.currencies : (pageCurrencies[0] ?? [defaultCurrency]);
@@ -116,10 +126,15 @@ function selectCurrency(text: string, value: AmountValue, defaultCurrency: strin
 export function readBillAmount(pageText: string, defaultCurrency: string): BillAmount | null {
   if (CREDIT_NOTE_PATTERN.test(pageText)) return null;
   const text = maskDates(pageText);
-  const groups = groupValues(text, findLabels(text), findAmountValues(text));
+  const values = findAmountValues(text);
+  const groups = groupValues(text, findLabels(text), values);
   const listValues = (role: AmountRole): AmountValue[] =>
     groups.flatMap((group) => selectValue(group, role) ?? []).filter((value) => Number(value.decimalText) > 0);
-  const value = listValues('payable')[0] ?? findLargest(listValues('total')) ?? listValues('price')[0];
+  const value =
+    listValues('payable')[0] ??
+    findLargest(listValues('total')) ??
+    listValues('price')[0] ??
+    findOnlyRecurringValue(text, values, groups);
   if (!value || value.isNegative) return null;
 
   const currency = selectCurrency(text, value, defaultCurrency);

@@ -5,7 +5,7 @@ import { MAX_NOTICE_PERIOD_COUNT } from '@/domain/limits';
 import { compileTerms } from './termPattern';
 import type { NoticePeriod } from './types';
 
-const NUMBER_WORD = '(?:number|no|nr|id|ref(?:erence)?|#)';
+const NUMBER_WORD = '(?:(?:reference )?number|no|nr|id|ref(?:erence)?|#)';
 
 /** Best first: a provider asks for the customer number before the contract's. */
 const NUMBER_LABELS = [
@@ -17,7 +17,7 @@ const NUMBER_LABELS = [
   合同(?:编号|号), 保单号码?, पॉलिसी (?:संख्या|क्रमांक)`,
 ];
 /** One word with a digit, or groups of digits. It must end its line or precede a word, so that no part is proposed. */
-const IDENTIFIER = String.raw`(\d{2,4}(?: \d{2,4}){1,4}|(?=[a-z./-]*\d)[a-z\d][a-z\d./-]{2,28}[a-z\d])(?![a-z\d./-]*\d| \d{2,4}\b(?![./-]))`;
+const IDENTIFIER = String.raw`(\d{1,5}(?: \d{2,8}){1,4}|(?=[a-z./-]*\d)[a-z\d][a-z\d./-]{2,28}[a-z\d])(?![a-z\d./-]*\d| \d{2,}\b(?![./-]))`;
 const NUMBER_PATTERNS = NUMBER_LABELS.map(
   (terms) => new RegExp(String.raw`${compileTerms(terms).source}[ .:#]*\n?${IDENTIFIER}`),
 );

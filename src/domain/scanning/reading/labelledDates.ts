@@ -65,6 +65,8 @@ const DAY_FIRST_PATTERN = compileTerms(DAY_FIRST_TERMS);
 const MONTH_FIRST_PATTERN = compileTerms(MONTH_FIRST_TERMS);
 /** Hindi puts "until" after the date. */
 const TRAILING_UNTIL_PATTERN = /^ ?तक/;
+/** German and Chinese put the verb of a due date after it. */
+const TRAILING_DUE_PATTERN = /^ ?(?:fallig|abgebucht|eingezogen|之?前[缴交付支还])/;
 const HINDI_VALIDITY_PATTERN = /वैध|मान्य/;
 
 function findDateValues(text: string): DateValue[] {
@@ -175,8 +177,10 @@ export function readLabelledDates(text: string, isBill: boolean, { today, dateOr
     return [...new Set(dates)];
   }
 
-  function listRoleReadings(role: DateRole): IsoDate[] {
-    const matches = groups.map((group) => getAlignedValue(group, role)?.first);
+  function listRoleReadings(role: DateRole, trailingLabelValue?: DateValue): IsoDate[] {
+    const matches = [...groups.map((group) => getAlignedValue(group, role)), trailingLabelValue].map(
+      (value) => value?.first,
+    );
     return listReadings([matches.find((match) => match?.hasDay)]);
   }
 
@@ -191,7 +195,10 @@ export function readLabelledDates(text: string, isBill: boolean, { today, dateOr
   const unlabelledRanges = futureUngroupedValues.filter((value) => isLongRange(value, likeliestOrder));
   return {
     expiryDates: listReadings(expiryValues.map((value) => value?.rangeEnd ?? value?.first)),
-    dueDates: listRoleReadings('due'),
+    dueDates: listRoleReadings(
+      'due',
+      values.find((value) => TRAILING_DUE_PATTERN.test(getLineSuffix(text, value.endIndex))),
+    ),
     startDates: listRoleReadings('start'),
     issueDates: listRoleReadings('issue'),
     unlabelledRangeEndDates: listReadings(unlabelledRanges.map((value) => value.rangeEnd)),

@@ -94,8 +94,8 @@ function isAdjacent(text: string, first: Span, second: Span): boolean {
 function isHeader(text: string, label: Span, nextToken: Span | undefined): boolean {
   const suffix = getLineSuffix(text, label.endIndex).slice(0, (nextToken?.startIndex ?? Infinity) - label.endIndex);
   if (isFiller(suffix)) return true;
-  // After a colon stands the label's own value, even if it is not one that is looked for.
-  return suffix.trim().split(' ').length <= MAX_HEADER_SUFFIX_WORD_COUNT && !/\d|^ ?:/.test(suffix);
+  // After a colon stands the label's own value, unless that is another header with a colon.
+  return suffix.trim().split(' ').length <= MAX_HEADER_SUFFIX_WORD_COUNT && !/\d|^ ?:[^:]*$/.test(suffix);
 }
 
 /** Text before a value is a label of its own, unless the header stands in a later column too. */

@@ -13,6 +13,9 @@ describe('a bill', () => {
     ['कुल देय राशि: ₹1,23,456.00|देय तिथि: 05/02/2027', 12_345_600, 'INR'],
     ['Previous balance $80.00|Amount due Due date|$64.20 Feb 5, 2027', 6420, 'USD'],
     ['Amount payable Rs. 499/-|Amount after due date Rs. 599/-|Due date 05-Feb-2027', 49_900, 'INR'],
+    ['Der Beitrag ist am 05.02.2027 fällig.|Bitte zahlen Sie den Betrag von 55,08 €.', 5508, 'EUR'],
+    ['本期电费 156.80元|请于2027年02月05日前缴费', 15_680, 'CNY'],
+    ['Invoice date: Due date: Reference:|01/22/2027 02/05/2027 A17|Total $9.00', 900, 'USD'],
     ['Subtotal|VAT|Total|10.00|2.00|12.00|Due 5 Feb 2027', 1200, 'EUR'],
   ])('has its amount and due date in "%s"', (text, amountMinor, currency) => {
     expect(readText(text)).toMatchObject({
@@ -31,6 +34,7 @@ describe('a bill', () => {
     'Credit note|Total 12.00',
     'Total 12 items',
     'Total VAT 3.00',
+    'Total charges £40.00|New balance £25.10 CR',
     'Total data 12.50 GB',
   ])('has no amount in "%s"', (text) => {
     expect(readText(text).amount).toBeUndefined();
@@ -51,6 +55,7 @@ describe('a bill', () => {
 describe('a contract', () => {
   test.each([
     ['Customer number: 4471 2290', '4471 2290'],
+    ['Account number 8495 44 123 4567890', '8495 44 123 4567890'],
     ['Vertragsnummer 77|Kundennummer: K-20931', 'K-20931'],
     ['Numéro de client|00981234', '00981234'],
     ['Nr umowy: U/2027/0012 z dnia 02.01.2027', 'U/2027/0012'],
@@ -59,6 +64,13 @@ describe('a contract', () => {
     ['Account number 12345678|Sort code 20-00-00', undefined],
   ])('has the customer number of "%s"', (text, expectedNumber) => {
     expect(readText(text).contractNumber).toBe(expectedNumber);
+  });
+
+  test('has the one price that names its cycle', () => {
+    expect(readText('You will pay £34.99 per month')).toMatchObject({
+      amount: { amountMinor: 3499 },
+      cycle: 'monthly',
+    });
   });
 
   test('has a price with its cycle, a term and a notice period', () => {

@@ -9,13 +9,13 @@ export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
   payable: {
     english: `(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay), total (?:due|payable|to pay), (?:please|you) pay, to pay, net payable,
       grand total, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, total (?:amount )?(?:incl?|including)[.]? (?:vat|tax|gst), amount (?:charged|paid),
-      total for this (?:bill|invoice)`,
+      total for this (?:bill|invoice), new balance`,
     translations: `(?:celkem |částka )?k (?:úhradě|platbě|zaplacení)(?: celkem)?, celkem (?:s|vč[.]?|včetně) dph,
-      (?:rechnungs|zahl|end|brutto|gesamt|abbuchungs)betrag(?: brutto)?, zu zahlen(?:der betrag)?, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
-      (?:net |total |montant |somme |reste )?à (?:payer|régler)(?: ttc)?, (?:montant|total|montant total)(?: facture)? ttc, montant (?:dû|prélevé|de (?:la|votre) facture),
+      (?:rechnungs|zahl|end|brutto|gesamt|abbuchungs)betrag(?: brutto)?, zu zahlen(?:der betrag)?, (?:zahlen|überweisen) sie den betrag, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
+      (?:net |total |montant |somme |reste )?à (?:payer|régler|prélever)(?: ttc)?, (?:montant|total|montant total)(?: facture)? ttc, montant (?:dû|prélevé|de (?:la|votre) facture),
       (?:total |importe )?a pagar, importe total, total (?:importe )?factura, importe de la factura,
       (?:razem |kwota |pozostało )?do zapłaty, należność(?: ogółem)?, (?:razem|wartość|kwota) brutto,
-      (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 价税合计, 实付金额, (?:कुल )?देय राशि, कुल देय, बिल राशि`,
+      (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 价税合计, 本期(?:[电水话]费|费用), 实付金额, (?:कुल )?देय राशि, कुल देय, बिल राशि`,
   },
   total: {
     english: 'total(?: amount| charges| price)?',

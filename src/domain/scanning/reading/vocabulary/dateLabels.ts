@@ -37,7 +37,7 @@ export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
     translations: `splatnosti?, splatn[éáý](?: do)?, (?:uhraďte|zaplaťte)${WORDS}do,
       fällig(?:keit(?:sdatum|stag|stermin)?)?(?: bis)?, (?:zahlbar|überweisen|zahlen|zahlung)${WORDS}bis, zahlungs(?:ziel|termin), abbuchung(?:sdatum)?, buchen${WORDS}am,
       date limite de (?:paiement|règlement), (?:payer|régler|payable)${WORDS}avant, (?:date de )?prélèvement, prélevée?(?: à partir)?,
-      fecha (?:límite )?de (?:pago|cargo|cobro), pagar antes del?, se cargará${WORDS}(?:el|del),
+      fecha (?:límite |prevista )?de (?:pago|cargo|cobro), pagar antes del?, se cargará${WORDS}(?:el|del),
       termin (?:płatności|zapłaty), płatn[ey] do, (?:zapłać|zapłacić)${WORDS}do,
       (?:缴费|付款|还款|支付)(?:截止|到期)(?:日期?|时间)?, 最后(?:缴费|付款|还款)日期?, 到期还款日, 缴费期限, 扣款日期,
       देय (?:तिथि|दिनांक), नियत तिथि, (?:भुगतान की )?अंतिम तिथि`,
