@@ -35,13 +35,15 @@ interface SignUpOptions {
   email?: string;
   password?: string;
   displayName?: string;
-  /** Defaults to true. */
+  /** Defaults to true. Otherwise the code that the sign-up mailed stays unread. */
   isEmailVerified?: boolean;
 }
 
 /** Creates test data through the public API, as phones would. */
 export interface Seeder {
   signUp(options?: SignUpOptions): Promise<Account>;
+  /** Resets the password to its current value, as a restored server requires. Updates the session in `account`. */
+  resetPassword(account: Account): Promise<void>;
   /** Invites each member and accepts for them. Sets every account's `groupId` and returns it. */
   createFamily(owner: Account, members: Account[]): Promise<string>;
   /** Returns the new ids. An item defaults to a private one of 10.00 EUR a month, due in 40 days. */
@@ -103,6 +105,17 @@ export function createSeeder({ apiUrl, mailbox }: { apiUrl: string; mailbox: Mai
         await http.post('/users/me/email-verification/confirm', { challengeId: challenge.challengeId, code });
       }
       return { userId: data.user.id, email, password, displayName, token: data.token, groupId: null, http };
+    },
+
+    async resetPassword(account) {
+      const { email, password } = account;
+      const { data: challenge } = await createHttpClient().post<ChallengeResponse>('/auth/password-reset', { email });
+      const { data } = await createHttpClient().post<SessionResponse>('/auth/password-reset/confirm', {
+        challengeId: challenge.challengeId,
+        code: await mailbox.readNextCode(email),
+        newPassword: password,
+      });
+      Object.assign(account, { userId: data.user.id, token: data.token, http: createHttpClient(data.token) });
     },
 
     async createFamily(owner, members) {
