@@ -1,3 +1,4 @@
+import { LinkError } from '@/platform/links/LinkError';
 import type { Links } from '@/platform/links/types';
 
 export interface FakeLinks extends Links {
@@ -11,7 +12,7 @@ export function createFakeLinks(): FakeLinks {
     openedUrls: [],
     unsupportedSchemes: [],
     async openUrl(url) {
-      if (links.unsupportedSchemes.some((scheme) => url.startsWith(scheme))) throw new Error('Unable to open URL');
+      if (links.unsupportedSchemes.some((scheme) => url.startsWith(scheme))) throw new LinkError();
       links.openedUrls.push(url);
     },
   };

@@ -1,4 +1,4 @@
 export interface Links {
-  /** Opens `url` in another app. Rejects when no app handles its scheme. */
+  /** Opens `url` in another app. Rejects with a `LinkError` when no app handles its scheme. */
   openUrl(url: string): Promise<void>;
 }

@@ -56,7 +56,7 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
     await openSheet((close) => (
       <SubjectNameSheet
         kind="paymentMethod"
-        title={t('common.fields.paymentMethod')}
+        title={t('household.selection.setPaymentMethod')}
         subtitle={describeCount(items)}
         onSave={(paymentMethod) => savePatch(items, { paymentMethod })}
         close={close}

@@ -3,6 +3,7 @@ import type { Platform } from '@/platform/types';
 import { createFileExchange, type FileExchangeDependencies } from '@/services/files/fileExchange';
 
 import { PAGE_MARGIN } from './html';
+import { printPdf } from './printPdf';
 
 type Dependencies = FileExchangeDependencies & { platform: Pick<Platform, 'printer'> };
 
@@ -12,6 +13,6 @@ export function sharePrintout(dependencies: Dependencies, name: string, html: st
   return createFileExchange(dependencies).shareFile({
     name,
     extension: 'pdf',
-    writeFile: (destination) => printer.printPdf({ html, pageSize: A4_PAGE_SIZE, margin: PAGE_MARGIN, destination }),
+    writeFile: (destination) => printPdf(printer, { html, pageSize: A4_PAGE_SIZE, margin: PAGE_MARGIN, destination }),
   });
 }

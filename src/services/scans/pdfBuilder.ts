@@ -6,11 +6,11 @@ import type { StagedPdf } from '@/domain/scanning/types';
 import type { FilePath } from '@/platform/files/types';
 import type { Platform } from '@/platform/types';
 import { createTemporaryPath } from '@/services/files/temporaryFiles';
+import { printPdf } from '@/services/printing/printPdf';
 
 import { checkPdfSize } from './pdfInspection';
 import { resolveStreamLengths } from './pdfStreams';
 
-export const PRINT_TIMEOUT_MS = 120_000;
 /** Android's WebView receives the HTML as a data URL, encoded twice, and drops one above 20 MiB: 11 MiB of JPEG. */
 const MAX_BATCH_SIZE_BYTES = 6 * 1024 * 1024;
 /** pdf-lib copies each stream byte by byte, so it yields to the UI after every few objects. */
@@ -50,16 +50,7 @@ async function prepareBatches(
 }
 
 function printPages({ printer }: PdfBuilderPlatform, base64Jpegs: string[], destination: FilePath): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`printPdf timed out after ${PRINT_TIMEOUT_MS} ms`)),
-      PRINT_TIMEOUT_MS,
-    );
-    printer
-      .printPdf({ html: buildPrintHtml(base64Jpegs), pageSize: A4_PAGE_SIZE, destination })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return printPdf(printer, { html: buildPrintHtml(base64Jpegs), pageSize: A4_PAGE_SIZE, destination });
 }
 
 /** Counts from the file, since Android only estimates the count. iOS can add a blank last page. */

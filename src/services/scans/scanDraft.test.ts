@@ -5,7 +5,7 @@ import { BEST_SCAN_QUALITY, SCAN_QUALITY_LEVELS } from '@/domain/scanning/qualit
 import type { FakeCapture } from '../../../dev/fakes/camera';
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { readPageText } from '../../../dev/fakes/pageImages';
-import { PRINT_TIMEOUT_MS } from './pdfBuilder';
+import { PRINT_TIMEOUT_MS } from '../printing/printPdf';
 import { createScanDraft } from './scanDraft';
 
 const BUILD_OPTIONS = { name: 'Scan', quality: BEST_SCAN_QUALITY, onProgress: () => undefined };
