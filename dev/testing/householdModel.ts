@@ -4,7 +4,29 @@ import type { ItemChange } from '@/domain/sync/types';
 interface ModelItem {
   ownerId: string;
   isShared: boolean;
-  writesByField: Map<string, { value: unknown; time: number }>;
+  /** By `field`, or by `field.key` in a map. */
+  writesByPath: Map<string, { value: unknown; time: number }>;
+  deletedBy: string | null;
+}
+
+const MAP_NAMES = ['charges', 'priceChanges', 'pauses', 'tasks'];
+
+const isAssumed = (value: unknown): boolean => (value as { source?: string } | null)?.source === 'assumed';
+
+function recordWrite({ writesByPath }: ModelItem, path: string, value: unknown, time: number): void {
+  const previous = writesByPath.get(path) ?? { value: null, time: 0 };
+  if (isAssumed(value) && previous.value !== null) return;
+  if (time >= previous.time || (value !== null && isAssumed(previous.value))) writesByPath.set(path, { value, time });
+}
+
+function getValues({ writesByPath }: ModelItem): object {
+  const values: Record<string, unknown> = Object.fromEntries(MAP_NAMES.map((name) => [name, {}]));
+  for (const [path, { value }] of writesByPath) {
+    const [name = '', key] = path.split('.');
+    if (key === undefined) values[name] = value;
+    else if (value !== null) Object.assign(values[name] as object, { [key]: value });
+  }
+  return values;
 }
 
 /** What the protocol promises, written without any of the app's or the server's sync code. */
@@ -38,11 +60,16 @@ export function createHouseholdModel(): HouseholdModel {
     recordResult(userId, { id, itemId, changedFields }, result, time) {
       if (result.status === 'rejected' || appliedChangeIds.has(id)) return;
       appliedChangeIds.add(id);
-      const item = items.get(itemId) ?? { ownerId: userId, isShared: false, writesByField: new Map() };
+      const item = items.get(itemId) ?? { ownerId: userId, isShared: false, writesByPath: new Map(), deletedBy: null };
       items.set(itemId, item);
       if (!canRead(userId, item)) throw new Error(`userId=${userId} wrote the unreadable itemId=${itemId}`);
 
       if (changedFields.visibility) {
+        // Making an item private undoes a member's deletion.
+        if (item.isShared && changedFields.visibility === 'private' && ![null, userId].includes(item.deletedBy)) {
+          item.writesByPath.set('deleted', { value: false, time });
+          item.deletedBy = null;
+        }
         item.isShared = changedFields.visibility === 'family';
         if (item.ownerId !== userId || (item.isShared && changedFields.groupId !== groupIds.get(userId))) {
           throw new Error(`userId=${userId} must not apply ${JSON.stringify(changedFields)} to itemId=${itemId}`);
@@ -50,17 +77,19 @@ export function createHouseholdModel(): HouseholdModel {
         return;
       }
       for (const [name, value] of Object.entries(changedFields)) {
-        if (time >= (item.writesByField.get(name)?.time ?? 0)) item.writesByField.set(name, { value, time });
+        if (!MAP_NAMES.includes(name)) recordWrite(item, name, value, time);
+        else for (const [key, entry] of Object.entries(value)) recordWrite(item, `${name}.${key}`, entry, time);
       }
+      item.deletedBy = item.writesByPath.get('deleted')?.value ? (item.deletedBy ?? userId) : null;
     },
     getReadableItems: (userId) =>
       Object.fromEntries(
         [...items]
           .filter(([, item]) => canRead(userId, item))
-          .map(([itemId, { ownerId, isShared, writesByField }]) => {
-            const values = Object.fromEntries([...writesByField].map(([name, { value }]) => [name, value]));
-            return [itemId, { ...values, ownerId, visibility: isShared ? 'family' : 'private' }];
-          }),
+          .map(([itemId, item]) => [
+            itemId,
+            { ...getValues(item), ownerId: item.ownerId, visibility: item.isShared ? 'family' : 'private' },
+          ]),
       ),
   };
 }

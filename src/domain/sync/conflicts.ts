@@ -110,7 +110,9 @@ export function listConflictNotices(
     }),
   );
   const editedPaths = local.deleted ? remotePaths : localPaths;
-  if (!base.deleted && local.deleted !== remote.snapshot.deleted && editedPaths.length > 0) {
+  // The server undoes a member's deletion when it receives the switch to private.
+  const isDeletionUndone = remote.snapshot.visibility === 'family' && local.visibility === 'private' && !local.deleted;
+  if (!base.deleted && !isDeletionUndone && local.deleted !== remote.snapshot.deleted && editedPaths.length > 0) {
     const lostValues = { deleted: false };
     notices.push(buildNotice({ ...item, id: `${base.id}/deleted`, kind: 'deletionConflict', lostValues }));
   }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
 import type { PullResponse, PushResponse } from '@/api/generated';
-import type { Item, ItemFields } from '@/domain/item';
+import { zCharge, zPriceChange, zTask } from '@/api/generated/zod.gen';
+import type { Charge, Item, ItemFields } from '@/domain/item';
+import { applyItemPatch, type ItemPatch } from '@/domain/itemPatch';
 import { pickContentFields } from '@/domain/sync/changedFields';
 import type { ItemChange } from '@/domain/sync/types';
 import { buildItem } from '@/domain/testing/buildItem';
@@ -17,11 +19,26 @@ const SEED = Number(process.env.SYNC_SEED ?? 20_270_110);
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 10);
 const TIMEOUT_PER_RUN_MS = 30_000;
 const HOUR_MS = 3_600_000;
+const TASK_IDS = ['00000000-0000-4000-8000-0000000000b1', '00000000-0000-4000-8000-0000000000b2'];
 
 const deviceIndex = fc.nat(3);
 const itemIndex = fc.nat(20);
 const memberIndex = fc.integer({ min: 1, max: 2 });
-const edit = fc.oneof(
+const dateKey = fc.constantFrom('2027-01-15', '2027-02-15');
+const mapPatch = <Value>(value: fc.Arbitrary<Value>, key: fc.Arbitrary<string> = dateKey) =>
+  fc.dictionary(key, fc.option(value, { freq: 3 }), { minKeys: 1, maxKeys: 2, noNullPrototype: true });
+const charge = fc
+  .record({ amountMinor: fc.nat(), source: fc.constantFrom('user', 'statement', 'assumed') })
+  .map((values): Charge => ({ ...zCharge.parse({ state: 'paid', currency: 'EUR' }), ...values }));
+const priceChange = fc.nat().map((amountMinor) => zPriceChange.parse({ amountMinor, currency: 'EUR' }));
+const task = fc.constantFrom('Call', 'Write').map((title) => zTask.parse({ title, createdDate: '2027-01-10' }));
+const edit = fc.oneof<fc.Arbitrary<ItemPatch>[]>(
+  fc.record({ charges: mapPatch(charge) }),
+  fc.record({ charges: mapPatch(charge), priceChanges: mapPatch(priceChange) }),
+  fc.record({
+    pauses: mapPatch(fc.constantFrom('2027-03-31', '9999-12-31')),
+    tasks: mapPatch(task, fc.constantFrom(...TASK_IDS)),
+  }),
   fc.record({ name: fc.string({ unit: 'grapheme', minLength: 1, maxLength: 6 }) }),
   fc.record({ notes: fc.string() }),
   fc.record({ amountMinor: fc.nat() }),
@@ -152,7 +169,7 @@ async function runStep(world: World, action: Step): Promise<unknown> {
   switch (action.type) {
     case 'create':
       return items.createItem(
-        buildItem({ ...action.edit, ...getVisibilityFields(action.isShared, phone.knownGroupId) }),
+        applyItemPatch(buildItem(getVisibilityFields(action.isShared, phone.knownGroupId)), action.edit),
       );
     case 'edit':
       return items.updateItem(allItems[action.itemIndex % allItems.length]!.id, action.edit);

@@ -13,6 +13,8 @@ export interface AttachmentDevice extends Pick<SyncDevice, 'items' | 'sync'> {
   attachments: AttachmentService;
   /** Adds a PDF to the item and returns it as listed. */
   attachPdf(itemId: string, name?: string): Promise<Attachment>;
+  /** Runs one sync, and waits for the uploads that it starts. */
+  synchronizeOnce(): Promise<void>;
   /** Syncs until what this phone sent has come back, and waits for its downloads. */
   synchronize(): Promise<void>;
   /** Returns `name: status` for each PDF of the item. */
@@ -24,6 +26,12 @@ export interface AttachmentDevice extends Pick<SyncDevice, 'items' | 'sync'> {
 async function addAttachmentService(device: SyncDevice, platform: FakePlatform): Promise<AttachmentDevice> {
   const attachments = createAttachmentService({ ...device, platform });
   await attachments.start();
+
+  async function synchronizeOnce(): Promise<void> {
+    await synchronizeInOrder(device);
+    await attachments.waitForUploads();
+  }
+
   return {
     platform,
     attachments,
@@ -33,12 +41,10 @@ async function addAttachmentService(device: SyncDevice, platform: FakePlatform):
       await attachPdf({ platform, userServices: { attachments } }, itemId, name);
       return (await attachments.listAttachments(itemId)).at(-1)!;
     },
+    synchronizeOnce,
     async synchronize() {
-      await synchronizeInOrder(device);
-      await attachments.waitForUploads();
-      await synchronizeInOrder(device);
-      await attachments.waitForUploads();
-      await synchronizeInOrder(device);
+      // A rename waits for the pull that lists its PDF, and is then pulled itself.
+      for (let runIndex = 0; runIndex < 3; runIndex += 1) await synchronizeOnce();
       await attachments.waitForDownloads();
     },
     listStatuses: async (itemId) =>
