@@ -14,8 +14,16 @@ import { createMailbox } from './server/mailbox';
 import { startMailSink } from './server/mailSink';
 import { findFreePort, LOOPBACK_HOST } from './server/ports';
 import { getDateFromToday } from './server/relativeDates';
+import { publishEvents } from './server/publishEvents';
 import { createSeeder } from './server/seeder';
-import { buildServerEnvironment, runServerCommand, startApiProcess, stopProcess } from './server/serverProcess';
+import {
+  buildServerEnvironment,
+  runServerCommand,
+  runServerScript,
+  type ServerEnvironment,
+  startApiProcess,
+  stopProcess,
+} from './server/serverProcess';
 import { waitUntil } from './server/waitUntil';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -60,7 +68,7 @@ async function assertPortsAreFree(): Promise<void> {
   }
 }
 
-async function startBackend(): Promise<void> {
+async function startBackend(publicUrl: string): Promise<ServerEnvironment> {
   const databaseUrl = getDevelopmentDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await mkdir(ATTACHMENT_DIRECTORY, { recursive: true });
@@ -76,6 +84,7 @@ async function startBackend(): Promise<void> {
     attachmentDirectory: ATTACHMENT_DIRECTORY,
     jwtSecret: JWT_SECRET,
     smtpPort: mailSink.smtpPort,
+    publicUrl,
   });
   await runServerCommand('migrate', environment);
   // A line for each request would scroll the mailed codes out of sight.
@@ -86,8 +95,12 @@ async function startBackend(): Promise<void> {
   const users = await queryDatabase(databaseUrl, 'SELECT 1 FROM app_user LIMIT 1');
   if (users.length === 0) {
     const apiUrl = `http://${LOOPBACK_HOST}:${API_PORT}`;
-    await seedHousehold(createSeeder({ apiUrl, mailbox: createMailbox(mailSink.url) }), DEMO_LOGINS);
+    const seeder = createSeeder({ apiUrl, mailbox: createMailbox(mailSink.url) });
+    const { owner, member } = await seedHousehold(seeder, DEMO_LOGINS);
+    await publishEvents(owner);
+    await publishEvents(member);
   }
+  return environment;
 }
 
 async function startMetro(name: string, port: number, expoArguments: string[], environment: object): Promise<void> {
@@ -109,10 +122,10 @@ async function startMetro(name: string, port: number, expoArguments: string[], e
 
 async function startAll(): Promise<void> {
   await assertPortsAreFree();
-  await startBackend();
   await writeFile(DEMO_STATEMENT_PATH, buildDemoStatement(getDateFromToday(0)));
   const lanHost = getLanHost();
   const apiUrl = `http://${lanHost}:${API_PORT}`;
+  const environment = await startBackend(apiUrl);
   await Promise.all([
     startMetro('Metro', METRO_PORT, ['--dev-client'], { EXPO_PUBLIC_API_URL: apiUrl }),
     startMetro('The preview', PREVIEW_PORT, ['dev', '--web'], {}),
@@ -129,8 +142,9 @@ Foredue is running. Ctrl-C stops it.
   Test logins        ${owner.email} or ${member.email}, password ${owner.password}
   Demo statement     ${DEMO_STATEMENT_PATH}
 
-Mail that the server sends is printed here.
+Mail that the server sends is printed here, starting with ${member.email}'s reminders.
 `);
+  await runServerScript([path.join(__dirname, 'server', 'queue_demo_mail.py'), member.email], environment);
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {

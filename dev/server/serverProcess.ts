@@ -20,6 +20,7 @@ interface ServerResources {
   attachmentDirectory: string;
   jwtSecret: string;
   smtpPort: number;
+  publicUrl: string;
 }
 
 export interface ApiProcessOptions {
@@ -36,6 +37,7 @@ export function buildServerEnvironment(resources: ServerResources): ServerEnviro
     DATABASE_URL: resources.databaseUrl,
     ATTACHMENT_DIRECTORY: resources.attachmentDirectory,
     JWT_SECRET: resources.jwtSecret,
+    PUBLIC_URL: resources.publicUrl,
     SMTP_HOST: LOOPBACK_HOST,
     SMTP_PORT: String(resources.smtpPort),
     SMTP_SECURITY: 'none',
@@ -43,6 +45,8 @@ export function buildServerEnvironment(resources: ServerResources): ServerEnviro
     CORS_ORIGINS: '*',
     // Several test servers share one cluster's connections.
     DATABASE_POOL_SIZE: '4',
+    // Simulated phones sync far more often than real ones.
+    RATE_LIMIT_REQUESTS_PER_ACCOUNT: UNREACHABLE_RATE_LIMIT,
     // Every simulated phone has the same IP address.
     RATE_LIMIT_SIGN_IN_PER_IP: UNREACHABLE_RATE_LIMIT,
     RATE_LIMIT_SIGN_UP_PER_IP: UNREACHABLE_RATE_LIMIT,
@@ -67,6 +71,12 @@ export async function runServerCommand(
 ): Promise<void> {
   const { interpreter, script } = getCommand(virtualEnvironment);
   await promisify(execFile)(interpreter, [script, commandName], { env: { ...process.env, ...environment } });
+}
+
+/** Runs a Python file with the server's packages and configuration. */
+export async function runServerScript(scriptArguments: string[], environment: ServerEnvironment): Promise<void> {
+  const { interpreter } = getCommand(POETRY_VIRTUAL_ENVIRONMENT);
+  await promisify(execFile)(interpreter, scriptArguments, { env: { ...process.env, ...environment } });
 }
 
 /** Starts the API and resolves when it reports healthy. */

@@ -44,11 +44,13 @@ export async function startServer({ environment: overrides, virtualEnvironment, 
   const attachmentDirectory = await mkdtemp(path.join(tmpdir(), 'foredue-attachments-'));
   const mailSink = await startMailSink();
   const jwtSecret = randomBytes(32).toString('hex');
+  const port = await findFreePort();
+  const publicUrl = `http://${LOOPBACK_HOST}:${port}`;
   const environment = {
-    ...buildServerEnvironment({ databaseUrl, attachmentDirectory, jwtSecret, smtpPort: mailSink.smtpPort }),
+    ...buildServerEnvironment({ databaseUrl, attachmentDirectory, jwtSecret, smtpPort: mailSink.smtpPort, publicUrl }),
     ...overrides,
   };
-  const processOptions = { host: LOOPBACK_HOST, port: await findFreePort(), virtualEnvironment, onOutput };
+  const processOptions = { host: LOOPBACK_HOST, port, virtualEnvironment, onOutput };
 
   async function releaseResources(): Promise<void> {
     mailSink.stop();

@@ -13,8 +13,11 @@ from foredue.error_handlers import add_error_handlers
 from foredue.errors import ErrorResponse
 from foredue.events.router import router as events_router
 from foredue.family.router import router as family_router
+from foredue.feed.router import router as feed_router
 from foredue.health.router import router as health_router
+from foredue.item_events.router import router as item_events_router
 from foredue.items.router import router as items_router
+from foredue.reminders.router import router as reminders_router
 from foredue.sync.router import router as sync_router
 
 
@@ -41,5 +44,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.include_router(events_router)
     app.include_router(attachments_router)
     app.include_router(deletion_page_router)
+    app.include_router(item_events_router)
+    app.include_router(reminders_router)
+    app.include_router(feed_router)
     app.include_router(health_router)
     return app

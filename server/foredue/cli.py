@@ -4,6 +4,8 @@ import argparse
 import asyncio
 import copy
 import json
+import logging
+import re
 import sys
 from typing import Any
 
@@ -13,12 +15,13 @@ from sqlalchemy.exc import OperationalError
 
 from foredue.api import create_api
 from foredue.config import DatabaseSettings, Settings
-from foredue.database import create_engine, create_session_factory
+from foredue.database import create_job_engine, create_session_factory
 from foredue.migrations.runner import migrate_database
 from foredue.restore import secure_restored_database
 
 # The only large message is the token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+TOKEN_PATTERN = re.compile(r"(?<=token=)[^&]+")
 
 
 def build_parser() -> argparse.ArgumentParser:
@@ -34,8 +37,19 @@ def build_parser() -> argparse.ArgumentParser:
     return parser
 
 
+def redact_token(record: logging.LogRecord) -> bool:
+    """The feed's address and an unsubscribe link hold a secret in their query."""
+    if isinstance(record.args, tuple):
+        record.args = tuple(
+            TOKEN_PATTERN.sub("[redacted]", value) if isinstance(value, str) else value
+            for value in record.args
+        )
+    return True
+
+
 def build_log_config() -> dict[str, Any]:
     config = copy.deepcopy(uvicorn.config.LOGGING_CONFIG)
+    config["loggers"]["uvicorn.access"]["filters"] = [redact_token]
     config["loggers"]["foredue"] = {"handlers": ["default"], "level": "INFO"}
     # APScheduler warns whenever a slow mail run overlaps the next one, which is expected.
     config["loggers"]["apscheduler"] = {"handlers": ["default"], "level": "ERROR"}
@@ -60,7 +74,7 @@ def serve_api(host: str, port: int, worker_count: int) -> None:
 
 
 async def commit_new_epoch(settings: DatabaseSettings) -> None:
-    engine = create_engine(settings)
+    engine = create_job_engine(settings)
     async with create_session_factory(engine).begin() as db:
         await secure_restored_database(db)
     await engine.dispose()

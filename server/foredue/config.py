@@ -22,12 +22,14 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
-    # Each of the three jobs holds one connection for its lock while it waits for another.
+    # For requests. The jobs have a pool of their own.
     database_pool_size: Annotated[int, Field(ge=4)] = 10
 
 
 class Settings(DatabaseSettings):
     jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    # The address at which users reach the API, for links in mail and for the calendar feed.
+    public_url: Annotated[str, Field(pattern=r"^https?://[!-~]+$")]
     cors_origins: Annotated[list[str], NoDecode] = []
 
     attachment_directory: Path
@@ -41,6 +43,7 @@ class Settings(DatabaseSettings):
     smtp_from: Annotated[MailSender, NoDecode]
 
     code_resend_interval_seconds: NonNegativeInt = 60
+    rate_limit_requests_per_account: PositiveInt = 1200
     rate_limit_sign_in_per_ip: PositiveInt = 60
     rate_limit_sign_up_per_ip: PositiveInt = 10
     rate_limit_password_reset_per_ip: PositiveInt = 20
@@ -56,6 +59,11 @@ class Settings(DatabaseSettings):
         if len(set(secret.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
             raise ValueError("must be random; generate one with `openssl rand -hex 32`")
         return secret
+
+    @field_validator("public_url")
+    @classmethod
+    def remove_trailing_slash(cls, url: str) -> str:
+        return url.rstrip("/")
 
     @field_validator("cors_origins", mode="before")
     @classmethod

@@ -27,16 +27,36 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_request_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """No ping on checkout: after a restart of PostgreSQL, one 503 replaces every connection."""
+    timeouts = {
+        "lock_timeout": "10s",
+        "statement_timeout": "15s",
+        "idle_in_transaction_session_timeout": "60s",
+    }
+    return create_engine(
+        settings, timeouts, pool_size=settings.database_pool_size, max_overflow=0, pool_timeout=5
+    )
+
+
+def create_job_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Each of the four jobs takes two connections while it runs, one of them for its lock."""
+    timeouts = {"lock_timeout": "60s", "statement_timeout": "10min"}
+    return create_engine(settings, timeouts, pool_size=2, max_overflow=6, pool_pre_ping=True)
+
+
+def create_engine(
+    settings: DatabaseSettings, timeouts: dict[str, str], **pool_options: int
+) -> AsyncEngine:
+    # JIT compilation of a pull takes longer than the pull itself.
+    parameters = {"timezone": "UTC", "jit": "off", **timeouts}
+    options = " ".join(f"-c {name}={value}" for name, value in parameters.items())
     return create_async_engine(
         build_driver_url(settings.database_url),
-        pool_size=settings.database_pool_size,
-        max_overflow=0,
-        pool_pre_ping=True,
         hide_parameters=True,
         json_deserializer=from_json,
-        # JIT compilation of a pull takes longer than the pull itself.
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "keepalives_idle": 60, "options": options},
+        **pool_options,
     )
 
 

@@ -11,12 +11,14 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from foredue.api import create_api
 from foredue.attachments.storage import create_directories
-from foredue.body_limit import BodyLimitMiddleware
 from foredue.config import Settings
-from foredue.database import create_engine, create_session_factory
+from foredue.database import create_job_engine, create_request_engine, create_session_factory
 from foredue.events.hub import EventHub
 from foredue.jobs.scheduler import create_scheduler
-from foredue.no_store import NoStoreMiddleware
+from foredue.middleware.account_limits import AccountLimitMiddleware
+from foredue.middleware.body_limits import BodyLimitMiddleware
+from foredue.middleware.no_store import NoStoreMiddleware
+from foredue.middleware.response_timeout import ResponseTimeoutMiddleware
 from foredue.sync.router import TOTAL_COUNT_HEADER
 
 
@@ -24,11 +26,11 @@ from foredue.sync.router import TOTAL_COUNT_HEADER
 async def run_services(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     create_directories(settings)
-    engine = create_engine(settings)
+    engine, job_engine = create_request_engine(settings), create_job_engine(settings)
     app.state.session_factory = create_session_factory(engine)
     app.state.event_hub = EventHub()
     listener = asyncio.create_task(app.state.event_hub.listen_forever(settings.database_url))
-    scheduler = create_scheduler(app.state.session_factory, settings)
+    scheduler = create_scheduler(create_session_factory(job_engine), settings)
     scheduler.start()
     # Otherwise each full garbage collection traverses the imported modules, a pause of 70 ms.
     gc.freeze()
@@ -36,14 +38,18 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
     scheduler.shutdown()
     listener.cancel()
     await engine.dispose()
+    await job_engine.dispose()
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api(run_services)
     app.state.settings = settings or Settings()
+    # From the innermost to the outermost.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponseTimeoutMiddleware)
+    app.add_middleware(AccountLimitMiddleware, settings=app.state.settings)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=5, exclude_content_types=("application/pdf",))
+    app.add_middleware(GZipMiddleware, compresslevel=1, exclude_content_types=("application/pdf",))
     app.add_middleware(
         CORSMiddleware,
         allow_origins=app.state.settings.cors_origins,

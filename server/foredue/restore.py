@@ -15,7 +15,7 @@ from foredue.family.models import FamilyGroup
 from foredue.items.models import Item
 from foredue.mail.models import QueuedMail
 from foredue.mail.queue import queue_notice
-from foredue.users.models import User
+from foredue.users.models import CalendarFeed, User
 
 
 async def secure_restored_database(db: AsyncSession) -> None:
@@ -37,6 +37,7 @@ async def invalidate_credentials(db: AsyncSession) -> None:
     # revoked before the backup stay, so that a lost phone is still told to erase.
     await db.exec(delete(UserSession).where(col(UserSession.revoked_at).is_(None)))
     await db.exec(delete(Challenge))
+    await db.exec(delete(CalendarFeed))
     await db.exec(update(User).values(password_hash=None))
 
 

@@ -30,7 +30,12 @@ def test_server_refuses_to_start_without_a_real_secret(valid_environment, monkey
 
 
 @pytest.mark.parametrize(
-    ("name", "value"), [("DATABASE_URL", "mysql://localhost/foredue"), ("SMTP_FROM", "Foredue")]
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "mysql://localhost/foredue"),
+        ("SMTP_FROM", "Foredue"),
+        ("PUBLIC_URL", "api.example.com"),
+    ],
 )
 def test_invalid_setting_is_named(valid_environment, monkeypatch, name, value):
     monkeypatch.setenv(name, value)

@@ -3,7 +3,7 @@ from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Query, Request
-from fastapi.responses import FileResponse
+from fastapi.responses import StreamingResponse
 from pydantic import BeforeValidator
 
 from foredue.attachments import service
@@ -58,15 +58,16 @@ async def upload_attachment(
 
 @router.get(
     "/{key}",
-    response_class=FileResponse,
+    response_class=StreamingResponse,
     responses={200: {"content": {"application/pdf": {"schema": PDF_SCHEMA}}}},
 )
 async def download_attachment(
     key: UUID, db: Database, settings: AppSettings, caller: CurrentCaller
-) -> FileResponse:
+) -> StreamingResponse:
     """Errors: `attachment_not_found`."""
-    path = await service.get_attachment_path(db, settings, caller.user_id, key)
-    return FileResponse(path, media_type="application/pdf")
+    file = await service.open_attachment(db, settings, caller.user_id, key)
+    headers = {"Content-Length": str(file.size_bytes)}
+    return StreamingResponse(file.chunks, media_type="application/pdf", headers=headers)
 
 
 @router.patch("/{key}")

@@ -2,7 +2,6 @@
 
 from collections.abc import AsyncIterator
 from dataclasses import asdict, dataclass
-from pathlib import Path
 from uuid import UUID
 
 import aiofiles.os
@@ -104,14 +103,14 @@ async def check_storage_quota(
         raise ApiError(409, ErrorCode.STORAGE_QUOTA_EXCEEDED, message)
 
 
-async def get_attachment_path(
+async def open_attachment(
     db: AsyncSession, settings: Settings, user_id: UUID, key: UUID
-) -> Path:
+) -> storage.OpenFile:
     _, item = await get_readable_attachment(db, user_id, key)
-    path = storage.get_file_path(settings, item.owner_id, item.id, key)
-    if not await aiofiles.os.path.exists(path):
-        raise build_not_found_error(key)
-    return path
+    try:
+        return await storage.open_file(storage.get_file_path(settings, item.owner_id, item.id, key))
+    except FileNotFoundError:
+        raise build_not_found_error(key) from None
 
 
 async def rename_attachment(db: AsyncSession, user_id: UUID, key: UUID, name: str) -> Attachment:

@@ -8,6 +8,7 @@ import time
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import aiofiles
@@ -24,6 +25,12 @@ ABANDONED_UPLOAD_SECONDS = 60 * 60
 PDF_SIGNATURE = b"%PDF-"
 # PDF readers accept the signature anywhere in the first kilobyte.
 PDF_HEADER_BYTES = 1024
+DOWNLOAD_CHUNK_BYTES = 256 * 1024
+
+
+class OpenFile(NamedTuple):
+    size_bytes: int
+    chunks: AsyncIterator[bytes]
 
 
 def get_item_directory(settings: Settings, owner_id: UUID, item_id: UUID) -> Path:
@@ -69,6 +76,20 @@ async def write_pdf(path: Path, chunks: AsyncIterator[bytes]) -> int:
         await file.flush()
         await asyncio.to_thread(os.fsync, file.fileno())
     return size_bytes
+
+
+async def open_file(path: Path) -> OpenFile:
+    """An open file stays readable when another request deletes or moves it."""
+    file = await aiofiles.open(path, "rb")
+
+    async def read_chunks() -> AsyncIterator[bytes]:
+        try:
+            while chunk := await file.read(DOWNLOAD_CHUNK_BYTES):
+                yield chunk
+        finally:
+            await file.close()
+
+    return OpenFile(os.fstat(file.fileno()).st_size, read_chunks())
 
 
 async def move_file(source: Path, destination: Path) -> None:

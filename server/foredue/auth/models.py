@@ -20,6 +20,7 @@ class UserSession(SQLModel, table=True):
     created_at: datetime = Field(default_factory=get_current_time)
     last_used_at: datetime = Field(default_factory=get_current_time)
     revoked_at: datetime | None = None
+    notifications_allowed: bool = False
 
 
 class ErasedAccount(SQLModel, table=True):

@@ -1,6 +1,7 @@
 """Sign-up and password reset. The reset of an unverified address also creates an account."""
 
 from sqlalchemy.exc import IntegrityError
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.auth import challenges, delivery, passwords, sessions
@@ -11,7 +12,7 @@ from foredue.auth.sign_in import reset_sign_in_limits
 from foredue.errors import ApiError, ErrorCode
 from foredue.events.publisher import publish_change
 from foredue.schemas import Language
-from foredue.users.models import User
+from foredue.users.models import CalendarFeed, User
 
 
 async def sign_up(context: AuthContext, request: SignUpRequest) -> SessionResponse:
@@ -53,6 +54,8 @@ async def confirm_password_reset(
     user = await challenges.consume_challenge(db, solved)
     if user.email_verified:
         await passwords.replace_password(db, user, password_hash)
+        # Whoever knew the old password may have created the feed.
+        await db.exec(delete(CalendarFeed).where(col(CalendarFeed.user_id) == user.id))
     else:
         await release_unverified_email(db, user)
         user = User(

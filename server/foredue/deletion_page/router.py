@@ -5,7 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError
-from fastapi import APIRouter, Depends, Form, Header
+from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
@@ -14,8 +14,9 @@ from foredue.auth.context import CurrentAuthContext
 from foredue.auth.delivery import request_code_by_email
 from foredue.auth.models import ChallengePurpose
 from foredue.auth.schemas import CodeConfirmation
-from foredue.deletion_page.rendering import Step, render_step, select_language
+from foredue.deletion_page.rendering import Step, render_step
 from foredue.errors import ApiError, ErrorCode
+from foredue.pages.rendering import PageLanguage
 from foredue.schemas import Language, normalize_email
 
 router = APIRouter(prefix="/delete-account", include_in_schema=False)
@@ -31,11 +32,6 @@ RETRY_BY_ERROR_CODE: dict[ErrorCode, tuple[Step, str]] = {
 }
 
 
-async def get_language(accept_language: Annotated[str, Header()] = "") -> Language:
-    return select_language(accept_language)
-
-
-PageLanguage = Annotated[Language, Depends(get_language)]
 FormText = Annotated[str, Form(max_length=320)]
 
 

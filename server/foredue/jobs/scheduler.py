@@ -22,6 +22,7 @@ from foredue.family.invites import delete_expired_invites
 from foredue.items.purge import purge_deleted_items
 from foredue.mail.queue import send_queued_mail
 from foredue.rate_limits.service import delete_expired_windows
+from foredue.reminders.job import send_reminder_mail
 from foredue.sync.push import delete_oldest_applied_changes
 
 logger = logging.getLogger(__name__)
@@ -50,6 +51,7 @@ async def remove_due_data(db: AsyncSession, settings: Settings) -> None:
 
 INTERVAL_BY_JOB: dict[Job, timedelta] = {
     send_queued_mail: timedelta(seconds=2),
+    send_reminder_mail: timedelta(minutes=1),
     delete_expired_records: timedelta(minutes=10),
     remove_due_data: timedelta(hours=1),
 }

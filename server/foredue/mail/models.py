@@ -15,5 +15,6 @@ class QueuedMail(SQLModel, table=True):
     recipient: str
     subject: str
     body: str
+    unsubscribe_url: str | None = None
     attempts: int = 0
     next_attempt_at: datetime = Field(default_factory=get_current_time, index=True)

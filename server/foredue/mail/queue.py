@@ -52,7 +52,7 @@ async def send_queued_mail(db: AsyncSession, settings: Settings) -> None:
     queued_by_delivery: dict[asyncio.Task[bool], QueuedMail] = {}
     while True:
         for queued in await lease_due_mail(db, MAX_PARALLEL_DELIVERIES - len(queued_by_delivery)):
-            mail = Mail(queued.recipient, queued.subject, queued.body)
+            mail = Mail(queued.recipient, queued.subject, queued.body, queued.unsubscribe_url)
             queued_by_delivery[asyncio.create_task(try_send_mail(settings, mail))] = queued
         await db.commit()
         if not queued_by_delivery:

@@ -4,6 +4,7 @@ import logging
 from email.charset import QP, Charset
 from email.header import Header
 from email.message import Message
+from email.policy import compat32
 from email.utils import formataddr, formatdate, make_msgid
 
 import aiosmtplib
@@ -29,8 +30,12 @@ def build_message(sender: MailSender, mail: Mail) -> bytes:
     message["Subject"] = Header(mail.subject, header_name="Subject").encode()
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=sender.address.rpartition("@")[2])
+    if mail.unsubscribe_url:
+        message["List-Unsubscribe"] = f"<{mail.unsubscribe_url}>"
+        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     message.set_payload(mail.body, BODY_CHARSET)
-    return message.as_bytes()
+    # Folding would start a long address on the next line, which some mail clients do not read.
+    return message.as_bytes(policy=compat32.clone(max_line_length=0))
 
 
 async def send_mail(settings: Settings, mail: Mail) -> None:

@@ -13,6 +13,7 @@ class Mail:
     recipient: str
     subject: str
     body: str
+    unsubscribe_url: str | None = None
 
 
 @cache

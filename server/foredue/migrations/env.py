@@ -1,11 +1,16 @@
+from importlib import import_module
+from pathlib import Path
+
 from alembic import context
 from sqlalchemy import NullPool, create_engine, func, select
 from sqlmodel import SQLModel
 
-import foredue.api  # Importing the routes registers every table that the ORM queries.
-import foredue.sync.models  # noqa: F401
 from foredue.config import DatabaseSettings
 from foredue.database import build_driver_url
+
+# Importing a model registers its table.
+for models_path in Path(__file__).parents[1].glob("*/models.py"):
+    import_module(f"foredue.{models_path.parent.name}.models")
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 

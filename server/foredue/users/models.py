@@ -6,7 +6,7 @@ from sqlmodel import Field, SQLModel
 
 from foredue.database import build_enum_type, get_current_time
 from foredue.schemas import DevicePlatform, Language, Visibility
-from foredue.users.schemas import Theme
+from foredue.users.schemas import EmailReminders, Theme
 
 
 class User(SQLModel, table=True):
@@ -32,6 +32,13 @@ class User(SQLModel, table=True):
         default=Visibility.PRIVATE, sa_type=build_enum_type(Visibility, "default_visibility")
     )
     postal_address: str | None = None
+    followed_item_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    email_reminders: EmailReminders = Field(
+        default=EmailReminders.FALLBACK, sa_type=build_enum_type(EmailReminders, "email_reminders")
+    )
+    weekly_summary: bool = False
+    # The IANA name that a phone reported last.
+    time_zone: str = "UTC"
     two_factor_enabled: bool = False
     created_at: datetime = Field(default_factory=get_current_time)
     deletion_requested_at: datetime | None = None
@@ -45,3 +52,17 @@ class PushToken(SQLModel, table=True):
     token: str
     platform: DevicePlatform = Field(sa_type=build_enum_type(DevicePlatform, "platform"))
     updated_at: datetime
+
+
+class CalendarFeed(SQLModel, table=True):
+    """A secret address that grants reading, without a session."""
+
+    __tablename__ = "calendar_feed"
+
+    user_id: UUID = Field(foreign_key="app_user.id", ondelete="CASCADE", primary_key=True)
+    token_hash: str = Field(unique=True)
+    includes_private_items: bool
+    includes_amounts: bool
+    # Part of every SEQUENCE, because the options change the events' text.
+    options_version: int = 0
+    created_at: datetime

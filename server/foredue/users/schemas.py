@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StrictInt, StringConstraints, with_config
+from pydantic import Field, StrictBool, StrictInt, StringConstraints, with_config
 from typing_extensions import TypedDict
 
 from foredue.schemas import (
@@ -29,6 +29,14 @@ class Theme(StrEnum):
     SYSTEM = "system"
 
 
+class EmailReminders(StrEnum):
+    """`fallback` mails only while no phone that allows notifications is in use."""
+
+    FALLBACK = "fallback"
+    ALWAYS = "always"
+    NEVER = "never"
+
+
 class UserResponse(Schema):
     id: UUID
     email: DisplayedEmail | None = Field(
@@ -42,6 +50,11 @@ class UserResponse(Schema):
     default_currency: str | None
     notify_hour: int
     muted_item_ids: list[UUID]
+    followed_item_ids: list[UUID] = Field(
+        description="Items that remind this user although another member is responsible."
+    )
+    email_reminders: EmailReminders
+    weekly_summary: bool
     default_visibility: Visibility
     postal_address: str | None
     two_factor_enabled: bool
@@ -60,6 +73,9 @@ class UserUpdate(TypedDict, total=False):
     default_currency: CurrencyCode | None
     notify_hour: Annotated[StrictInt, Field(ge=0, le=23)]
     muted_item_ids: Annotated[list[UUID], Field(max_length=10_000)]
+    followed_item_ids: Annotated[list[UUID], Field(max_length=10_000)]
+    email_reminders: EmailReminders
+    weekly_summary: StrictBool
     default_visibility: Visibility
     postal_address: Annotated[str, StringConstraints(max_length=500, pattern=WITHOUT_NUL)] | None
 

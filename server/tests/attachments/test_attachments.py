@@ -1,3 +1,4 @@
+from foredue.attachments import storage
 from tests.support.api import PDF, read_error
 
 
@@ -39,6 +40,20 @@ async def test_missing_file_answers_404(user, item_id, list_files):
     list_files(user)[0].unlink()
 
     assert read_error(await user.get(f"/attachments/{key}")) == (404, "attachment_not_found")
+
+
+async def test_download_that_races_a_deletion_is_complete(user, item_id, monkeypatch):
+    key = await user.create_attachment(item_id)
+    open_file = storage.open_file
+
+    async def open_then_delete(path):
+        file = await open_file(path)
+        assert (await user.delete(f"/attachments/{key}")).status_code == 204
+        return file
+
+    monkeypatch.setattr(storage, "open_file", open_then_delete)
+
+    assert (await user.get(f"/attachments/{key}")).content == PDF
 
 
 async def test_new_name_is_in_the_next_pull(user, item_id):

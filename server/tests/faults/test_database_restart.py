@@ -62,3 +62,11 @@ async def test_open_websocket_is_told_to_sync_and_gets_later_events(user, crash_
         await user.create_item()
 
         assert await receive_event_type(websocket) == "changed"
+
+
+async def test_health_answers_while_the_database_is_frozen(cluster, server, anonymous_client):
+    with cluster.freeze():
+        response = await anonymous_client.get("/health", timeout=10)
+
+    assert read_error(response) == (503, "service_unavailable")
+    await server.wait_until_healthy()

@@ -10,6 +10,7 @@ from tests.support.api import PASSWORD, Client, read_error, read_json
 from tests.support.changes import NEW_ITEM_FIELDS
 from tests.support.cluster import run_postgres_program
 from tests.support.databases import run_sql
+from tests.support.feeds import create_feed
 
 
 @dataclass
@@ -22,6 +23,7 @@ class Scenario:
     created_user: Client
     revoked_before_backup: Client
     cursor: str
+    feed_path: str
     unshared_item_id: str
     rescued_item_id: str
     created_item_id: str
@@ -40,6 +42,7 @@ async def scenario(server, api, database_url, tmp_path_factory):
     await revoked_phone.post("/auth/sign-out")
     challenge = read_json(await owner.post("/auth/password-reset", email=owner.email))
     reset_confirmation = {**challenge, "code": await api.mailbox.take_code(owner.email)}
+    feed_path = await create_feed(owner)
     backup_path = tmp_path_factory.mktemp("backup") / "foredue.dump"
     run_postgres_program("pg_dump", "--format=custom", "--file", backup_path, database_url)
 
@@ -52,6 +55,7 @@ async def scenario(server, api, database_url, tmp_path_factory):
         created_user=await api.sign_up(),
         revoked_before_backup=revoked_phone,
         created_item_id=await owner.create_item(),
+        feed_path=feed_path,
         cursor=await owner.get_cursor(),
         unshared_item_id=unshared_item_id,
         rescued_item_id=rescued_item_id,
@@ -140,3 +144,7 @@ async def test_phone_can_send_its_newer_item_again(api, scenario):
     phone = await api.reset_password(scenario.owner.email)
 
     assert await phone.update_item(scenario.created_item_id, **NEW_ITEM_FIELDS) == "applied"
+
+
+async def test_feed_address_of_the_backup_is_dead(scenario, anonymous_client):
+    assert read_error(await anonymous_client.get(scenario.feed_path)) == (404, "not_found")

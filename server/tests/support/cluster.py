@@ -4,8 +4,10 @@ import os
 import shutil
 import subprocess
 import tempfile
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
+
+import psutil
 
 from tests.support.ports import find_free_port
 
@@ -33,6 +35,19 @@ class Cluster:
     def start(self):
         options = f"-p {self.port} -h 127.0.0.1 -k {self.directory}"
         self.run_pg_ctl("start", "-o", options, "-l", self.directory / "server.log")
+
+    @contextmanager
+    def freeze(self):
+        """Suspend the cluster's processes, which keeps their connections open."""
+        pid_text = (self.directory / "postmaster.pid").read_text().splitlines()[0]
+        postmaster = psutil.Process(int(pid_text))
+        with ExitStack() as stack:
+            postmaster.suspend()
+            stack.callback(postmaster.resume)
+            for process in postmaster.children():
+                process.suspend()
+                stack.callback(process.resume)
+            yield
 
     def crash(self):
         """Stop without a checkpoint, so that the next start recovers from the write-ahead log."""

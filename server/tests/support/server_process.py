@@ -19,6 +19,7 @@ def build_environment(database_url, attachment_directory, smtp_port):
         "DATABASE_URL": database_url,
         "DATABASE_POOL_SIZE": "6",
         "JWT_SECRET": secrets.token_hex(32),
+        "PUBLIC_URL": "https://api.example.com",
         "ATTACHMENT_DIRECTORY": str(attachment_directory),
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_port),

@@ -1,4 +1,4 @@
-"""Uploads on a raw connection, so that a test can stop in the middle of the body."""
+"""Requests on a raw connection, so that a test can stop in the middle of the body."""
 
 import asyncio
 import json
@@ -24,7 +24,7 @@ def list_partial_files(attachment_directory):
     return list((attachment_directory / "uploads").iterdir())
 
 
-class RawUpload:
+class RawRequest:
     def __init__(self, reader, writer):
         self.reader = reader
         self.writer = writer
@@ -41,20 +41,22 @@ class RawUpload:
 
 
 @asynccontextmanager
-async def start_upload(client, item_id, key, file_size):
-    """Send the headers of an upload of `file_size` bytes, and none of the file."""
+async def start_request(client, request_line, headers, body_start=b""):
+    """Send a request's headers and `body_start`, and keep the connection open."""
     url = urlsplit(client.api.url)
     reader, writer = await asyncio.open_connection(url.hostname, url.port)
-    headers = {
-        **MULTIPART_HEADERS,
-        "Host": url.netloc,
-        "Authorization": f"Bearer {client.token}",
-        "Content-Length": len(PART_START) + file_size + len(PART_END),
-    }
-    lines = [f"PUT /attachments/{key}?itemId={item_id} HTTP/1.1"]
-    lines += [f"{name}: {value}" for name, value in headers.items()]
-    writer.write("\r\n".join([*lines, "", ""]).encode() + PART_START)
+    headers = {"Host": url.netloc, **headers}
+    if client.token:
+        headers["Authorization"] = f"Bearer {client.token}"
+    lines = [f"{request_line} HTTP/1.1", *(f"{name}: {value}" for name, value in headers.items())]
+    writer.write("\r\n".join([*lines, "", ""]).encode() + body_start)
     try:
-        yield RawUpload(reader, writer)
+        yield RawRequest(reader, writer)
     finally:
         writer.close()
+
+
+def start_upload(client, item_id, key, file_size):
+    """Send the headers of an upload of `file_size` bytes, and none of the file."""
+    headers = MULTIPART_HEADERS | {"Content-Length": len(PART_START) + file_size + len(PART_END)}
+    return start_request(client, f"PUT /attachments/{key}?itemId={item_id}", headers, PART_START)

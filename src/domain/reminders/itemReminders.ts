@@ -1,12 +1,12 @@
 import { listCancellationOptions } from '../cancellation';
 import { addDays, type DateRange, getEarlierDate, getLaterDate } from '../dates';
-import type { IsoDate, Item } from '../item';
+import type { IsoDate, Item, ItemFields } from '../item';
 import { isAutoRenewing, isRecurring } from '../recurrence';
 import { getOutstandingDate, listUnrecordedOccurrences } from '../schedule';
 import { getPendingTrialEndDate } from '../trial';
 import type { Reminder, ReminderEvent, ReminderSubject, Snooze } from './types';
 
-const TRIAL_REMINDER_DAYS = 1;
+export const TRIAL_REMINDER_DAYS = 1;
 
 function buildReminder(item: Item, subject: ReminderSubject, eventDate: IsoDate, daysBefore: number): Reminder {
   return {
@@ -21,7 +21,7 @@ function buildReminder(item: Item, subject: ReminderSubject, eventDate: IsoDate,
   };
 }
 
-function listDueDateOffsets(item: Item): number[] {
+export function listDueDateOffsets(item: ItemFields): number[] {
   const dueDayOffsets = isAutoRenewing(item) ? [] : [0];
   return [...new Set([item.reminderDays, ...item.extraReminderDays, ...dueDayOffsets])];
 }
