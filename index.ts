@@ -3,7 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createNativePlatform } from '@/platform/createNativePlatform';
-import { defineBackgroundSync } from '@/services/reminders/backgroundSync';
+import { defineBackgroundSync } from '@/services/background/backgroundSync';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {

@@ -6,7 +6,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/App';
 import { getAppServices } from '@/services/createAppServices';
-import { defineBackgroundSync } from '@/services/reminders/backgroundSync';
+import { defineBackgroundSync } from '@/services/background/backgroundSync';
 
 import { API_PORT } from './developmentPorts';
 import { createPreviewPlatform } from './preview/createPreviewPlatform';

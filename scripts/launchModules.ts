@@ -14,7 +14,6 @@ const DEFERRED_PACKAGES = [
   'expo-print',
   'expo-text-extractor',
   'fflate',
-  'ical-generator',
   'mrz',
   'papaparse',
   'react-native-document-scanner-plugin',

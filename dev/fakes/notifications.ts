@@ -77,6 +77,10 @@ export function createFakeNotifications(clock: Pick<Clock, 'getTime'>): FakeNoti
       events.emit('delivery');
     },
     listPendingIds: async () => listPending().map(({ id }) => id),
+    async listPresented() {
+      deliverDueRequests();
+      return delivered.filter(({ id }) => !dismissedIds.includes(id));
+    },
     async cancel(id) {
       callCount += 1;
       pending = listPending().filter((request) => request.id !== id);

@@ -7,6 +7,7 @@ export interface FakeSystemSettings extends SystemSettings {
 export function createFakeSystemSettings(): FakeSystemSettings {
   let openCount = 0;
   return {
+    pausesUnusedApps: false,
     async open() {
       openCount += 1;
     },

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { hasEvent, isRenewable } from '@/domain/reminders/itemReminders';
+import { addDays } from '@/domain/dates';
+import { hasEvent, isActionableOn, isRenewable } from '@/domain/reminders/itemReminders';
 import { useReminderActions } from '@/hooks/reminders/useReminderActions';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -15,7 +16,7 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const today = useToday();
-  const { t, formatTime } = useLocalizer();
+  const { t, formatDate, formatTime } = useLocalizer();
   const { notifyHour } = useSettings();
   const { getItem, snooze } = useReminderActions();
   const { markPaid } = useItemCommands();
@@ -28,6 +29,9 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
     if (type === 'markRenewed' && isRenewable(item, event, today)) {
       await markPaid(item);
     } else if (type === 'snooze' && hasEvent(item, event, today)) {
+      if (!isActionableOn(item, event, addDays(today, 1))) {
+        return showSnackbar({ message: t('reminders.result.tooLate', { date: formatDate(event.eventDate) }) });
+      }
       await snooze(event);
       showSnackbar({ message: t('reminders.result.snoozed', { time: formatTime(notifyHour) }) });
     } else if (type !== 'openItem') {

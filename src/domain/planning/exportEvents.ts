@@ -1,8 +1,8 @@
 import { addDays, addMonths, type DateRange, getDayOfMonth, getLaterDate, MONTHS_PER_YEAR } from '../dates';
-import { listItemEvents } from '../events';
+import { type ItemEvent, listItemEvents } from '../events';
 import type { IsoDate, Item } from '../item';
 import type { Money } from '../money';
-import { getRecurrence, type Recurrence } from '../recurrence';
+import { findIndexFrom, getDateAtIndex, getRecurrence, type Recurrence } from '../recurrence';
 import { getOutstandingDate } from '../schedule';
 
 /** An iCalendar rule skips a month that lacks the day, where a payment moves to the month's last day. */
@@ -13,56 +13,76 @@ export interface Series extends Pick<Recurrence, 'unit' | 'step'> {
   count: number;
 }
 
-interface CalendarEntry {
-  item: Item;
-  date: IsoDate;
-  reason: 'due' | 'cancellationDeadline' | 'trialEnd';
-  price: Money | null;
-}
-
-export interface ExportEvent extends CalendarEntry {
+export interface ExportEvent {
   /** Stable across exports, so that a calendar app can update the event instead of doubling it. */
   id: string;
+  date: IsoDate;
+  reason: 'due' | 'cancellationDeadline' | 'trialEnd' | 'termEnd' | 'priceChange';
+  price: Money | null;
   /** Repeats the event from `date`; null for a single date. */
   series: Series | null;
 }
 
-function listOpenEntries(item: Item, range: DateRange): CalendarEntry[] {
-  return listItemEvents(item, range).flatMap((event): CalendarEntry[] => {
-    const entry = { item, date: event.date, price: null };
-    if (event.type === 'charge') return event.charge ? [] : [{ ...entry, reason: 'due', price: event.amount }];
-    if (event.type === 'deadline') return event.isBinding ? [{ ...entry, reason: 'cancellationDeadline' }] : [];
-    if (event.type === 'trialEnd') return [{ ...entry, reason: 'trialEnd' }];
-    return event.type === 'expiry' ? [{ ...entry, reason: 'due' }] : [];
+/** An event that an item has only once keeps its id when its date changes. */
+function toExportEvent(item: Item, event: ItemEvent): ExportEvent | null {
+  const { date } = event;
+  const buildEvent = (reason: ExportEvent['reason'], isUnique: boolean, price: Money | null = null): ExportEvent => ({
+    id: isUnique ? `${item.id}-${reason}` : `${item.id}-${reason}-${date}`,
+    date,
+    reason,
+    price,
+    series: null,
   });
+  switch (event.type) {
+    case 'charge':
+      return event.charge ? null : buildEvent('due', getRecurrence(item) === null, event.amount);
+    case 'expiry':
+      return buildEvent('due', true);
+    case 'deadline':
+      return event.isBinding ? buildEvent('cancellationDeadline', event.endDate === item.termEndDate) : null;
+    case 'trialEnd':
+    case 'termEnd':
+      return buildEvent(event.type, true);
+    case 'priceChange':
+      return buildEvent(event.type, false, event);
+    case 'pauseEnd':
+      return null;
+  }
 }
 
-function toSingleEvent(entry: CalendarEntry): ExportEvent {
-  return { ...entry, id: `${entry.item.id}-${entry.reason}-${entry.date}`, series: null };
-}
-
-/** Merges an item's consecutive due dates into one series wherever a recurrence rule gives exactly those dates. */
-function toDueEvents(item: Item, dueEntries: CalendarEntry[]): ExportEvent[] {
-  const [firstEntry] = dueEntries;
+/** Returns one event for all `charges` if a recurrence rule gives exactly their dates and they have one price. */
+function buildSeriesEvent(item: Item, charges: Extract<ItemEvent, { type: 'charge' }>[]): ExportEvent | null {
+  const [first, last] = [charges[0], charges.at(-1)];
   const recurrence = getRecurrence(item);
-  if (firstEntry === undefined || recurrence === null) return dueEntries.map(toSingleEvent);
-
+  if (!first || !last || !recurrence) return null;
   const { unit, step, dayOfMonth } = recurrence;
+  const count = charges.length;
   const isRegular =
-    unit === 'day' || (dayOfMonth <= MAX_SERIES_DAY_OF_MONTH && dayOfMonth === getDayOfMonth(firstEntry.date));
-  if (!isRegular) return dueEntries.map(toSingleEvent);
-  const count = dueEntries.length;
-  return [{ ...firstEntry, id: `${item.id}-due`, series: count > 1 ? { unit, step, count } : null }];
+    (unit === 'day' || (dayOfMonth <= MAX_SERIES_DAY_OF_MONTH && dayOfMonth === getDayOfMonth(first.date))) &&
+    getDateAtIndex(recurrence, findIndexFrom(recurrence, first.date) + count - 1) === last.date &&
+    charges.every(({ amount }) => amount?.amountMinor === first.amount?.amountMinor);
+  if (!isRegular) return null;
+  const series = count > 1 ? { unit, step, count } : null;
+  return { id: `${item.id}-due`, date: first.date, reason: 'due', price: first.amount, series };
 }
 
-/** Lists the events for another calendar app: the coming year, and each later next date. Monthly deadlines stay out. */
-export function listExportEvents(items: readonly Item[], today: IsoDate): ExportEvent[] {
-  const yearEnd = addDays(addMonths(today, MONTHS_PER_YEAR), -1);
-  return items.flatMap((item) => {
-    const range = { from: today, to: getLaterDate(yearEnd, getOutstandingDate(item, today) ?? yearEnd) };
-    const entries = listOpenEntries(item, range);
-    const dueEntries = entries.filter(({ reason }) => reason === 'due');
-    const otherEntries = entries.filter(({ reason }) => reason !== 'due');
-    return [...toDueEvents(item, dueEntries), ...otherEntries.map(toSingleEvent)];
-  });
+/** The coming year. */
+export function getExportRange(today: IsoDate): DateRange {
+  return { from: today, to: addDays(addMonths(today, MONTHS_PER_YEAR), -1) };
+}
+
+/** Lists an item's events for another calendar app: those in `range`, and later ones up to its next date or term end. */
+export function listExportEvents(item: Item, { from, to }: DateRange): ExportEvent[] {
+  const lastDate = getLaterDate(getOutstandingDate(item, from) ?? to, item.termEndDate ?? to);
+  const events = listItemEvents(item, { from, to: getLaterDate(to, lastDate) });
+  const seriesEvent = buildSeriesEvent(
+    item,
+    events.filter((event) => event.type === 'charge').filter(({ charge }) => charge === null),
+  );
+  const exportEvents = seriesEvent ? [seriesEvent] : [];
+  for (const event of events) {
+    const exportEvent = seriesEvent && event.type === 'charge' ? null : toExportEvent(item, event);
+    if (exportEvent) exportEvents.push(exportEvent);
+  }
+  return exportEvents;
 }

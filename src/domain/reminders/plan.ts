@@ -3,8 +3,8 @@ import { TZDateMini } from '@date-fns/tz/date/mini';
 import { addDays, compareDates, type DateRange, toIsoDate } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { isCancelled } from '../status';
-import { buildSnoozeReminder, hasEvent, listItemReminders } from './itemReminders';
-import { isAwaitingDelivery } from './records';
+import { buildSnoozeReminder, hasEvent, isActionableOn, listItemReminders } from './itemReminders';
+import { hashReminderKey, isAwaitingDelivery } from './records';
 import type { PlannedNotification, Reminder, ReminderRecords, Snooze } from './types';
 
 /** iOS keeps 64 pending requests. */
@@ -16,8 +16,11 @@ const FAR_RANGE_DAYS = 730;
 
 export interface PlanInput {
   items: readonly Item[];
-  settings: { notifyHour: number; mutedItemIds: readonly string[] };
+  notifyHour: number;
+  silencedItemIds: readonly string[];
   records: ReminderRecords;
+  /** Of the reminders that this phone delivered before a sign-out erased their records. */
+  deliveryHashes: ReadonlySet<number>;
   snoozes: readonly Snooze[];
   /** Milliseconds since the epoch. */
   now: number;
@@ -47,35 +50,56 @@ function getFireTime(date: IsoDate, hour: number, timeZone: string): number {
   return new TZDateMini(midnight.getUTCFullYear(), monthIndex, midnight.getUTCDate(), hour, timeZone).getTime();
 }
 
-/** Returns the day on which the reminder fires, or null when it does not. `firstDate` has the next notify hour. */
-function getFireDate(reminder: Reminder, firstDate: IsoDate, { records, now }: PlanInput): IsoDate | null {
-  const record = records.get(reminder.key);
-  if (record !== undefined && (record.sent || isAwaitingDelivery(record, now))) return null;
+interface FirstDay {
+  today: IsoDate;
+  /** The first day whose notify hour is still ahead. */
+  firstDate: IsoDate;
+  /** When today's notification is still to fire although the notify hour or the zone has moved before now. */
+  keptFireTime: number | undefined;
+}
+
+function getFirstDay({ now, timeZone, notifyHour, records }: PlanInput): FirstDay {
+  const today = toIsoDate(new TZDateMini(now, timeZone));
+  if (getFireTime(today, notifyHour, timeZone) > now) return { today, firstDate: today, keptFireTime: undefined };
+  const tomorrow = addDays(today, 1);
+  const endTime = getFireTime(tomorrow, 0, timeZone);
+  const keptRecord = [...records.values()].find(({ sent, fireAt }) => !sent && fireAt > now && fireAt < endTime);
+  return { today, firstDate: tomorrow, keptFireTime: keptRecord?.fireAt };
+}
+
+/** Returns the day on which the reminder fires, or null when it does not. */
+function getFireDate(reminder: Reminder, firstDay: FirstDay, input: PlanInput): IsoDate | null {
+  const { today, firstDate, keptFireTime } = firstDay;
+  const record = input.records.get(reminder.key);
+  if (record !== undefined && (record.sent || isAwaitingDelivery(record, input.now))) return null;
   if (reminder.date >= firstDate) return reminder.date;
+  if (record !== undefined && record.fireAt === keptFireTime) return today;
 
   // An unsent record means that the reminder was scheduled in time, and then the zone or the notify hour changed.
-  if (!reminder.firesLate && record === undefined) return null;
-  // A manual item stays overdue, but nothing can be done about a past charge, deadline or trial.
-  const outlivesEvent = reminder.subject === 'dueDate' && !reminder.isRoutine;
-  return outlivesEvent || firstDate <= reminder.eventDate ? firstDate : null;
+  if (record === undefined && (!reminder.firesLate || input.deliveryHashes.has(hashReminderKey(reminder.key)))) {
+    return null;
+  }
+  // A price that the user enters for today is no news.
+  if (reminder.subject === 'priceRise' && reminder.eventDate === today) return null;
+  return firstDate;
 }
 
 /** Returns the reminders by the day on which they fire, soonest first. */
-function groupReminders(input: PlanInput, range: DateRange, firstDate: IsoDate): [IsoDate, Reminder[]][] {
-  const mutedItemIds = new Set(input.settings.mutedItemIds);
+function groupReminders(input: PlanInput, range: DateRange, firstDay: FirstDay): [IsoDate, Reminder[]][] {
+  const silencedItemIds = new Set(input.silencedItemIds);
   const snoozesByItemId = new Map(input.snoozes.map((snooze) => [snooze.itemId, snooze]));
   const remindersByDate = new Map<IsoDate, Reminder[]>();
 
   function addReminder(reminder: Reminder): void {
-    const date = getFireDate(reminder, firstDate, input);
-    if (date === null || isCancelled(reminder.item, date)) return;
+    const date = getFireDate(reminder, firstDay, input);
+    if (date === null || !isActionableOn(reminder.item, reminder, date) || isCancelled(reminder.item, date)) return;
     const reminders = remindersByDate.get(date);
     if (reminders === undefined) remindersByDate.set(date, [reminder]);
     else reminders.push(reminder);
   }
 
   for (const item of input.items) {
-    if (mutedItemIds.has(item.id)) continue;
+    if (silencedItemIds.has(item.id)) continue;
     getItemReminders(item, range).forEach(addReminder);
     const snooze = snoozesByItemId.get(item.id);
     if (snooze !== undefined && hasEvent(item, snooze, range.from)) addReminder(buildSnoozeReminder(item, snooze));
@@ -85,25 +109,25 @@ function groupReminders(input: PlanInput, range: DateRange, firstDate: IsoDate):
 
 /** Returns the soonest notifications that are still to be delivered, one per day. */
 export function planNotifications(input: PlanInput): PlannedNotification[] {
-  const { now, timeZone, settings } = input;
-  const today = toIsoDate(new TZDateMini(now, timeZone));
-  const firstDate = getFireTime(today, settings.notifyHour, timeZone) > now ? today : addDays(today, 1);
+  const { timeZone, notifyHour } = input;
+  const firstDay = getFirstDay(input);
+  const { today, keptFireTime } = firstDay;
 
   const nearRange = { from: today, to: addDays(today, NEAR_RANGE_DAYS) };
-  let groups = groupReminders(input, nearRange, firstDate);
+  let groups = groupReminders(input, nearRange, firstDay);
   if (groups.filter(([date]) => date <= nearRange.to).length < MAX_NOTIFICATION_COUNT) {
-    groups = groupReminders(input, { from: today, to: addDays(today, FAR_RANGE_DAYS) }, firstDate);
+    groups = groupReminders(input, { from: today, to: addDays(today, FAR_RANGE_DAYS) }, firstDay);
   }
-  return groups.map(([date, reminders]) => ({
-    date,
-    fireAt: getFireTime(date, settings.notifyHour, timeZone),
-    reminders,
-  }));
+  return groups.map(([date, reminders]) =>
+    date === today && keptFireTime !== undefined
+      ? { date, fireAt: keptFireTime, hour: new TZDateMini(keptFireTime, timeZone).getHours(), reminders }
+      : { date, fireAt: getFireTime(date, notifyHour, timeZone), hour: notifyHour, reminders },
+  );
 }
 
 function compareImportance(first: Reminder, second: Reminder): number {
   return (
-    Number(first.isRoutine) - Number(second.isRoutine) ||
+    Number(first.isAutomaticCharge) - Number(second.isAutomaticCharge) ||
     compareDates(first.eventDate, second.eventDate) ||
     (first.key < second.key ? -1 : 1)
   );

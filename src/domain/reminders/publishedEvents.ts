@@ -4,7 +4,7 @@ import type { IsoDate, ItemFields } from '../item';
 import { type Money, toDecimalString } from '../money';
 import { isAutoRenewing } from '../recurrence';
 import { getOutstandingDate } from '../schedule';
-import { listDueDateOffsets, TRIAL_REMINDER_DAYS } from './itemReminders';
+import { listReminderOffsets } from './itemReminders';
 
 const PUBLISHED_MONTH_COUNT = 2 * MONTHS_PER_YEAR;
 /** The feed keeps this many past days, and mail still reports an open charge or an expiry within them. */
@@ -21,21 +21,6 @@ export interface PublishedEvent {
   reminderDates: IsoDate[];
 }
 
-function listReminderOffsets(item: ItemFields, event: ItemEvent): number[] {
-  switch (event.type) {
-    case 'charge':
-      return isAutoRenewing(item) ? [] : listDueDateOffsets(item);
-    case 'expiry':
-      return listDueDateOffsets(item);
-    case 'deadline':
-      return [item.reminderDays];
-    case 'trialEnd':
-      return [TRIAL_REMINDER_DAYS];
-    default:
-      return [];
-  }
-}
-
 function getAmount(event: ItemEvent): Money | null {
   if (event.type === 'charge') return event.amount;
   return event.type === 'priceChange' ? event : null;
@@ -48,14 +33,16 @@ function isOpen(event: ItemEvent): boolean {
 
 function toPublishedEvent(item: ItemFields, event: ItemEvent): PublishedEvent {
   const amount = getAmount(event);
+  const isAutomatic = event.type === 'charge' && isAutoRenewing(item);
+  const offsets = isAutomatic || event.type === 'priceChange' ? [] : listReminderOffsets(item, event);
   return {
     type: event.type,
     date: event.date,
     ...(amount && {
       amount: { value: toDecimalString(amount.amountMinor, amount.currency), currency: amount.currency },
     }),
-    ...(event.type === 'charge' && isAutoRenewing(item) && { isAutomatic: true }),
-    reminderDates: listReminderOffsets(item, event).map((dayCount) => addDays(event.date, -dayCount)),
+    ...(isAutomatic && { isAutomatic }),
+    reminderDates: offsets.map((dayCount) => addDays(event.date, -dayCount)),
   };
 }
 

@@ -1,3 +1,5 @@
+import { str as calculateCrc32 } from 'crc-32';
+
 import { addDays } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { DELETED_ITEM_RETENTION_DAYS } from '../limits';
@@ -8,6 +10,9 @@ import type { PlannedNotification, ReminderRecord, ReminderRecords } from './typ
 /** Android delivers an inexact alarm within an hour of its time. */
 const MAX_DELIVERY_DELAY_MS = 60 * 60 * 1000;
 
+/** A clock that goes back further than this was wrong before, and what it delivered came too early to count. */
+const MAX_CLOCK_SETBACK_MS = 2 * 24 * 60 * 60 * 1000;
+
 export interface RecordChanges {
   savedRecords: ReminderRecord[];
   removedKeys: string[];
@@ -16,6 +21,17 @@ export interface RecordChanges {
 /** The id is derived from the time, so that scheduling a notification again replaces it. */
 export function getNotificationId(fireAt: number): string {
   return `reminder-${fireAt}`;
+}
+
+export function hashReminderKey(key: string): number {
+  return calculateCrc32(key);
+}
+
+/** Lists the records of deliveries that, by the present clock, lie in the future. */
+export function listPrematureKeys(records: ReminderRecords, now: number): string[] {
+  return [...records.values()]
+    .filter(({ sent, fireAt }) => sent && fireAt > now + MAX_CLOCK_SETBACK_MS)
+    .map(({ key }) => key);
 }
 
 /** Returns whether the reminder's time has just passed and the system may still deliver it. */

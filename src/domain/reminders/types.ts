@@ -1,6 +1,6 @@
 import type { IsoDate, Item } from '../item';
 
-export const REMINDER_SUBJECTS = ['dueDate', 'cancellationDeadline', 'trialEnd'] as const;
+export const REMINDER_SUBJECTS = ['dueDate', 'cancellationDeadline', 'trialEnd', 'priceRise'] as const;
 export type ReminderSubject = (typeof REMINDER_SUBJECTS)[number];
 
 /** A date of an item that the user is reminded of. */
@@ -18,8 +18,7 @@ export interface Reminder extends ReminderEvent {
   date: IsoDate;
   /** Whether it fires at the next notify hour when its own time passed before it could be scheduled. */
   firesLate: boolean;
-  /** An automatic charge, which needs no action. */
-  isRoutine: boolean;
+  isAutomaticCharge: boolean;
 }
 
 /** A request for one more reminder of an event, made with "Remind me tomorrow". */
@@ -44,5 +43,7 @@ export interface PlannedNotification {
   date: IsoDate;
   /** Milliseconds since the epoch. */
   fireAt: number;
+  /** The local hour of `fireAt`. */
+  hour: number;
   reminders: Reminder[];
 }

@@ -86,6 +86,10 @@ export function createNotificationsAdapter(): Notifications {
       const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
       return requests.map((request) => request.identifier);
     },
+    async listPresented() {
+      const presented = await ExpoNotifications.getPresentedNotificationsAsync();
+      return presented.map(({ request }) => ({ id: request.identifier, data: request.content.data ?? {} }));
+    },
     cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
     dismiss: (id) => ExpoNotifications.dismissNotificationAsync(id),
     async clearAll() {

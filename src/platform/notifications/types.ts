@@ -42,6 +42,8 @@ export interface Notifications {
   schedule(request: NotificationRequest): Promise<void>;
   show(content: NotificationContent): Promise<void>;
   listPendingIds(): Promise<string[]>;
+  /** Lists the delivered notifications that the system still shows. */
+  listPresented(): Promise<{ id: string; data: Record<string, unknown> }[]>;
   cancel(id: string): Promise<void>;
   /** Removes a delivered notification, which Android leaves in place after an action button. */
   dismiss(id: string): Promise<void>;

@@ -13,7 +13,7 @@ export function createPushAdapter(notifications: Pick<Notifications, 'show'>): P
       if (deviceToken?.type !== 'ios' && deviceToken?.type !== 'android') return null;
       return { token: deviceToken.data, platform: deviceToken.type };
     },
-    send: (userId, title, body) =>
-      notifications.show({ id: `push-${randomUUID()}`, title, body, categoryId: null, data: { userId } }),
+    send: (userId, title, body, data) =>
+      notifications.show({ id: `push-${randomUUID()}`, title, body, categoryId: null, data: { ...data, userId } }),
   };
 }

@@ -6,5 +6,5 @@ export interface PushToken {
 export interface PushGateway {
   /** Registers this device with its platform's push service. Resolves to null where the platform gives no token. */
   registerToken(): Promise<PushToken | null>;
-  send(userId: string, title: string, body: string): Promise<void>;
+  send(userId: string, title: string, body: string, data?: Record<string, string>): Promise<void>;
 }

@@ -93,7 +93,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>): Reac
                 onShowToday={month === getMonth(today) ? undefined : () => showMonth(getMonth(today))}
               />
             )}
-            <CalendarFileCard items={items} today={today} />
+            <CalendarFileCard items={items} />
           </>
         )}
       </>

@@ -20,12 +20,12 @@ export interface LaunchIntentService {
 }
 
 interface Dependencies {
-  platform: Pick<Platform, 'appState' | 'keyValueStore' | 'notifications' | 'quickActions'>;
+  platform: Pick<Platform, 'appState' | 'keyValueStore' | 'notifications' | 'quickActions' | 'logger'>;
   settings: Pick<SettingsService, 'store' | 'getLocalizer'>;
 }
 
 export function createLaunchIntentService({ platform, settings }: Dependencies): LaunchIntentService {
-  const { appState, keyValueStore, notifications, quickActions } = platform;
+  const { appState, keyValueStore, notifications, quickActions, logger } = platform;
   const store = createStore<{ intent: LaunchIntent | null }>(() => ({ intent: null }));
   let handledResponseKeys: string[] = [];
   let titleLocalizer: Localizer | null = null;
@@ -41,11 +41,11 @@ export function createLaunchIntentService({ platform, settings }: Dependencies):
     if (handledResponseKeys.includes(key)) return;
     handledResponseKeys = [...handledResponseKeys, key].slice(-MAX_HANDLED_RESPONSE_COUNT);
     store.setState({ intent: parseNotificationResponse(response) });
-    // Neither step is needed to act on the response, so a failure of either is ignored.
-    void Promise.allSettled([
+    // Neither step is needed to act on the response, so a failure of either is only logged.
+    Promise.all([
       keyValueStore.setItem(HANDLED_RESPONSES_KEY, handledResponseKeys.join('\n')),
       notifications.dismiss(response.notificationId),
-    ]);
+    ]).catch((error: unknown) => logger.logError('launch_intent.cleanup_failed', error));
   }
 
   function updateQuickActionTitles(): void {
@@ -57,7 +57,8 @@ export function createLaunchIntentService({ platform, settings }: Dependencies):
       scanDocument: localizer.t('reminders.quickActions.scanDocument'),
       expiringSoon: localizer.t('reminders.quickActions.expiringSoon'),
     };
-    quickActions.setTitles(titles).catch(() => {
+    quickActions.setTitles(titles).catch((error: unknown) => {
+      logger.logError('quick_actions.update_failed', error);
       // The next return to the foreground tries again.
       titleLocalizer = null;
     });

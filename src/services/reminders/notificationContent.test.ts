@@ -14,7 +14,9 @@ const createTestLocalizer = (tag: string): Localizer =>
 function buildFirstRequest(items: Item[], languageTag = 'en-GB'): NotificationRequest {
   const [notification] = planNotifications({
     items,
-    settings: { notifyHour: 9, mutedItemIds: [] },
+    notifyHour: 9,
+    silencedItemIds: [],
+    deliveryHashes: new Set(),
     records: new Map(),
     snoozes: [],
     now: Date.parse('2027-01-10T12:00Z'),

@@ -1,15 +1,17 @@
 import { z } from 'zod/v3';
 
-import { isIsoDate } from '@/domain/dates';
+import { addDays, isIsoDate } from '@/domain/dates';
+import type { IsoDate } from '@/domain/item';
 import { getQualifiedName } from '@/domain/qualifiedName';
-import { isRenewable } from '@/domain/reminders/itemReminders';
+import { isActionableOn, isRenewable } from '@/domain/reminders/itemReminders';
 import { listDistinctReminders } from '@/domain/reminders/plan';
 import { getNotificationId } from '@/domain/reminders/records';
 import { type PlannedNotification, REMINDER_SUBJECTS, type Reminder } from '@/domain/reminders/types';
 import type { Localizer } from '@/i18n/localizer';
 import type { NotificationConfiguration, NotificationRequest } from '@/platform/notifications/types';
 
-import { describeReminder, formatLines } from './reminderText';
+import { buildListedItemsData, formatLines } from '../notifications/notificationLines';
+import { describeReminder } from './reminderText';
 
 /** The data of a notification about one item. Its actions apply only while the item still has `eventDate`. */
 export const reminderEventSchema = z.object({
@@ -36,6 +38,12 @@ export function buildNotificationConfiguration({ t }: Localizer): NotificationCo
   };
 }
 
+/** On an event's last day, "Remind me tomorrow" is not offered. */
+function selectCategoryId(reminder: Reminder, date: IsoDate): keyof typeof ACTION_IDS_BY_CATEGORY | null {
+  if (isRenewable(reminder.item, reminder, date)) return 'renewableItem';
+  return isActionableOn(reminder.item, reminder, addDays(date, 1)) ? 'item' : null;
+}
+
 export function buildNotificationRequest(notification: PlannedNotification, localizer: Localizer): NotificationRequest {
   const { date, fireAt } = notification;
   const id = getNotificationId(fireAt);
@@ -45,7 +53,7 @@ export function buildNotificationRequest(notification: PlannedNotification, loca
   const [first] = reminders;
   if (first !== undefined && reminders.every((reminder) => reminder.itemId === first.itemId)) {
     const { item, itemId, subject, eventDate } = first;
-    const categoryId: keyof typeof ACTION_IDS_BY_CATEGORY = isRenewable(item, first, date) ? 'renewableItem' : 'item';
+    const categoryId = selectCategoryId(first, date);
     const body = formatLines(reminders, describe, localizer);
     return { id, fireAt, title: getQualifiedName(item), body, categoryId, data: { itemId, subject, eventDate } };
   }
@@ -56,5 +64,6 @@ export function buildNotificationRequest(notification: PlannedNotification, loca
       description: describe(reminder),
     });
   const title = localizer.t('reminders.notification.groupTitle', { count: reminders.length });
-  return { id, fireAt, title, body: formatLines(reminders, formatLine, localizer), categoryId: null, data: {} };
+  const data = buildListedItemsData(reminders.map(({ itemId }) => itemId));
+  return { id, fireAt, title, body: formatLines(reminders, formatLine, localizer), categoryId: null, data };
 }

@@ -1,6 +1,7 @@
 import type { PlannedNotification } from '@/domain/reminders/types';
 import type { Localizer } from '@/i18n/localizer';
-import type { NotificationRequest, Notifications } from '@/platform/notifications/types';
+import type { NotificationRequest } from '@/platform/notifications/types';
+import type { Platform } from '@/platform/types';
 
 import { buildNotificationRequest } from './notificationContent';
 
@@ -25,9 +26,10 @@ function haveSameReminders(first: PlannedNotification, second: PlannedNotificati
   );
 }
 
-export function createNotificationScheduler(
-  notifications: Pick<Notifications, 'schedule' | 'cancel'>,
-): NotificationScheduler {
+export function createNotificationScheduler({
+  notifications,
+  logger,
+}: Pick<Platform, 'notifications' | 'logger'>): NotificationScheduler {
   // Empty on a cold start, so everything is scheduled again: Android lists requests whose alarms a force stop removed.
   let scheduledByFireTime = new Map<number, BuiltRequest>();
 
@@ -55,6 +57,9 @@ export function createNotificationScheduler(
       const results = await Promise.allSettled(
         builtRequests.map(({ request }) => scheduleIfChanged(request, pendingIds)),
       );
+
+      const failure = results.find((result) => result.status === 'rejected');
+      if (failure) logger.logError('reminders.schedule_failed', failure.reason);
 
       const scheduled = builtRequests.filter((_, index) => results[index]?.status === 'fulfilled');
       scheduledByFireTime = new Map(scheduled.map((entry) => [entry.request.fireAt, entry]));

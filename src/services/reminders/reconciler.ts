@@ -5,15 +5,20 @@ import {
   getRecordChanges,
   isAwaitingDelivery,
   listNewlySentRecords,
+  listPrematureKeys,
 } from '@/domain/reminders/records';
+import { listSilencedItemIds } from '@/domain/reminders/responsibility';
 import type { PlannedNotification, Snooze } from '@/domain/reminders/types';
 import type { Localizer } from '@/i18n/localizer';
 import type { NotificationPermission } from '@/platform/notifications/types';
 import type { Platform } from '@/platform/types';
 
+import type { FamilyService } from '../family/familyService';
 import type { ItemService } from '../items/types';
 import type { SettingsService } from '../settings/settingsService';
+import type { JsonStore } from '../storage/jsonStore';
 import type { TodayService } from '../today/todayService';
+import { loadDeliveryHashes, saveDeliveryHashes } from './deliveryHashes';
 import { type DeliveryRecord, loadDeliveryRecord } from './deliveryRecord';
 import { buildNotificationConfiguration } from './notificationContent';
 import { createNotificationScheduler } from './notificationScheduler';
@@ -36,16 +41,21 @@ export interface Reconciler {
 }
 
 export interface ReconcilerDependencies {
-  platform: Pick<Platform, 'notifications' | 'clock'>;
+  userId: string;
+  platform: Pick<Platform, 'notifications' | 'clock' | 'logger'>;
+  jsonStore: Pick<JsonStore, 'read' | 'write'>;
+  family: Pick<FamilyService, 'store'>;
   database: Database;
   items: Pick<ItemService, 'listItems'>;
   settings: Pick<SettingsService, 'store'>;
   today: Pick<TodayService, 'store'>;
 }
 
-export function createReconciler({ platform, database, items, settings, today }: ReconcilerDependencies): Reconciler {
+export function createReconciler(dependencies: ReconcilerDependencies): Reconciler {
+  const { userId, platform, jsonStore, database, items, family, settings, today } = dependencies;
   const { notifications, clock } = platform;
-  const scheduler = createNotificationScheduler(notifications);
+  const scheduler = createNotificationScheduler(platform);
+  let deliveryHashes: Set<number> | null = null;
   let loadedRecord: DeliveryRecord | null = null;
   let configuredLocalizer: Localizer | null = null;
 
@@ -65,6 +75,8 @@ export function createReconciler({ platform, database, items, settings, today }:
   return {
     async reconcile() {
       const { notifyHour, mutedItemIds, localizer } = settings.store.getState();
+      const memberIds = family.store.getState().group?.members.map((member) => member.userId) ?? [];
+      deliveryHashes ??= await loadDeliveryHashes(jsonStore);
       if (localizer !== configuredLocalizer) await notifications.configure(buildNotificationConfiguration(localizer));
       configuredLocalizer = localizer;
 
@@ -75,6 +87,10 @@ export function createReconciler({ platform, database, items, settings, today }:
       // In this order, a request that fires between the two reads counts as awaiting delivery, not as missing.
       const pendingIds = new Set(await notifications.listPendingIds());
       const now = clock.getTime();
+      await deliveryRecord.saveChanges({
+        savedRecords: [],
+        removedKeys: listPrematureKeys(deliveryRecord.records, now),
+      });
       // The system does not say when permission was revoked, so a passed request counts as not shown.
       if (isGranted) await recordDeliveries(pendingIds, now);
       // The scheduler would cancel a request that the system is about to deliver, since it has left the plan.
@@ -84,7 +100,13 @@ export function createReconciler({ platform, database, items, settings, today }:
 
       const planInput: PlanInput = {
         items: currentItems,
-        settings: { notifyHour, mutedItemIds },
+        notifyHour,
+        silencedItemIds: listSilencedItemIds(
+          currentItems,
+          { userId, memberIds },
+          { mutedItemIds, followedItemIds: [] },
+        ),
+        deliveryHashes,
         records: deliveryRecord.records,
         snoozes: deliveryRecord.listSnoozes(),
         now,
@@ -104,6 +126,7 @@ export function createReconciler({ platform, database, items, settings, today }:
       await recordDeliveries(pendingIds, clock.getTime());
       const { records, saveChanges } = await getDeliveryRecord();
       const removedKeys = [...records.values()].filter((record) => !record.sent).map((record) => record.key);
+      await saveDeliveryHashes(jsonStore, records);
       await saveChanges({ savedRecords: [], removedKeys });
     },
   };

@@ -3,7 +3,7 @@ import type { ReminderEvent } from '@/domain/reminders/types';
 
 import { waitUntil } from '../../../dev/server/waitUntil';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
-import { runBackgroundSync } from './backgroundSync';
+import { runBackgroundSync } from '../background/backgroundSync';
 import type { ReminderState } from './reminderService';
 import { buildGymFields, createReminderDevice, type ReminderDevice } from './testing/reminderDevice';
 
@@ -97,6 +97,37 @@ test('does not remind again after the clock is set back', async () => {
   await phone.openAt('2027-01-13T12:00Z');
 
   await phone.openAt('2027-01-12T12:00Z');
+
+  expect(phone.listPendingTimes()).toEqual(['2027-01-20T09:00']);
+});
+
+test('schedules every reminder again after a clock that was years ahead is corrected', async () => {
+  await phone.addItem();
+  await phone.openAt('2030-01-10T12:00Z');
+
+  await phone.openAt('2027-01-10T12:05Z');
+
+  expect(phone.listPendingTimes()).toEqual(['2027-01-13T09:00', '2027-01-20T09:00']);
+});
+
+test("keeps today's reminder when the notify hour moves from the evening to a morning that has passed", async () => {
+  await phone.device.services.settings.update({ notifyHour: 18 });
+  await phone.addItem();
+  await phone.openAt('2027-01-13T12:00Z');
+
+  await phone.device.services.settings.update({ notifyHour: 8 });
+  await phone.waitUntilIdle();
+
+  expect(phone.listPendingTimes()).toEqual(['2027-01-13T18:00', '2027-01-20T08:00']);
+});
+
+test('does not remind again after signing out and in', async () => {
+  await phone.addItem();
+  await phone.openAt('2027-01-15T12:00Z');
+
+  await phone.device.services.session.endSession('signedOut');
+  await phone.device.signIn(phone.server.account);
+  await phone.waitUntilIdle();
 
   expect(phone.listPendingTimes()).toEqual(['2027-01-20T09:00']);
 });

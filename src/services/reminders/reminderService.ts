@@ -7,14 +7,18 @@ import type { Platform } from '@/platform/types';
 
 import type { AppLockService } from '../appLock/appLockService';
 import type { ItemService } from '../items/types';
-import type { SyncEngine, SyncEvents } from '../sync/types';
+import { createSerialRunner } from '../serialRunner';
+import type { SyncEngine } from '../sync/types';
 import type { TodayService } from '../today/todayService';
 import type { SessionService } from '../types';
-import { createFamilyAnnouncer, type FamilyAnnouncerDependencies } from './familyAnnouncer';
-import { createPushRegistration, type PushRegistrationDependencies } from './pushRegistration';
 import { createReconciler, type ReconcilerDependencies, type Reconciliation } from './reconciler';
 
-const HAS_PROMPTED_KEY = 'hasPromptedForNotifications';
+/** Each flag belongs to the phone, whoever is signed in. */
+const STORAGE_KEYS_BY_FLAG = {
+  hasPrompted: 'hasPromptedForNotifications',
+  hasPromptedForPausing: 'hasPromptedForAppPausing',
+} as const;
+type PromptFlag = keyof typeof STORAGE_KEYS_BY_FLAG;
 
 export interface ReminderState {
   /** The last reconciliation that ran to its end; null before the first. */
@@ -23,6 +27,8 @@ export interface ReminderState {
   hasFailed: boolean;
   /** Whether this phone has shown the reason for notifications, which it does once. */
   hasPrompted: boolean;
+  /** Whether it has asked to turn off Android's pausing of unused apps, which it does once. */
+  hasPromptedForPausing: boolean;
 }
 
 export interface ReminderService extends SessionService {
@@ -32,60 +38,53 @@ export interface ReminderService extends SessionService {
   /** Shows the system's prompt while it is available, and otherwise opens the system settings. */
   enableNotifications(): Promise<void>;
   dismissPrompt(): Promise<void>;
+  dismissPausingPrompt(): Promise<void>;
   /** Adds one reminder of `event` tomorrow. */
   snooze(event: ReminderEvent): Promise<void>;
   sendTestNotification(): Promise<void>;
 }
 
-type Dependencies = ReconcilerDependencies &
-  FamilyAnnouncerDependencies &
-  PushRegistrationDependencies & {
-    platform: Pick<Platform, 'backgroundTask' | 'keyValueStore' | 'systemSettings'>;
-    appLock: Pick<AppLockService, 'runWithoutLocking'>;
-    items: Pick<ItemService, 'events'>;
-    today: Pick<TodayService, 'refresh'>;
-    sync: Pick<SyncEngine, 'events' | 'addTask'>;
-  };
+type Dependencies = ReconcilerDependencies & {
+  platform: Pick<Platform, 'appState' | 'keyValueStore' | 'systemSettings'>;
+  appLock: Pick<AppLockService, 'runWithoutLocking'>;
+  items: Pick<ItemService, 'events'>;
+  today: Pick<TodayService, 'refresh'>;
+  sync: Pick<SyncEngine, 'events'>;
+};
 
 export function createReminderService(dependencies: Dependencies): ReminderService {
-  const { platform, appLock, items, settings, sync, today } = dependencies;
+  const { platform, appLock, items, family, settings, sync, today } = dependencies;
   const reconciler = createReconciler(dependencies);
-  const announcer = createFamilyAnnouncer(dependencies);
-  const pushRegistration = createPushRegistration(dependencies);
-  const store = createStore<ReminderState>(() => ({ result: null, hasFailed: false, hasPrompted: false }));
-  const mutex = new Mutex();
-  let queuedRun: Promise<void> | null = null;
+  const store = createStore<ReminderState>(() => ({
+    result: null,
+    hasFailed: false,
+    hasPrompted: false,
+    hasPromptedForPausing: false,
+  }));
+  const reconcilerMutex = new Mutex();
   let unsubscribers: (() => void)[] = [];
   let isRunning = false;
 
-  /** Requests that arrive during a run share the next one. */
-  function reconcile(): Promise<void> {
-    queuedRun ??= mutex.runExclusive(async () => {
-      queuedRun = null;
-      if (!isRunning) return;
-      try {
-        const result = await reconciler.reconcile();
-        store.setState({ result, hasFailed: !result.isComplete });
-      } catch {
-        store.setState({ hasFailed: true });
-      }
-    });
-    return queuedRun;
-  }
-
-  function handleSyncCompleted({ outcome }: SyncEvents['completed']): void {
-    void reconcile();
-    if (outcome === 'synced') void pushRegistration.registerDevice();
-  }
+  const { run: reconcile, waitForIdle } = createSerialRunner(async () => {
+    if (!isRunning) return;
+    try {
+      const result = await reconcilerMutex.runExclusive(reconciler.reconcile);
+      store.setState({ result, hasFailed: !result.isComplete });
+    } catch (error) {
+      platform.logger.logError('reminders.reconcile_failed', error);
+      store.setState({ hasFailed: true });
+    }
+  });
 
   function subscribeToTriggers(): (() => void)[] {
     items.events.on('*', reconcile);
-    sync.events.on('completed', handleSyncCompleted);
+    sync.events.on('completed', reconcile);
     return [
       () => items.events.off('*', reconcile),
-      () => sync.events.off('completed', handleSyncCompleted),
+      () => sync.events.off('completed', reconcile),
       today.store.subscribe(reconcile),
       settings.store.subscribe(reconcile),
+      family.store.subscribe(reconcile),
       platform.notifications.addDeliveryListener(reconcile),
       platform.appState.addListener((status) => {
         if (status === 'active') void reconcile();
@@ -93,32 +92,32 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
     ];
   }
 
-  async function dismissPrompt(): Promise<void> {
-    store.setState({ hasPrompted: true });
-    await platform.keyValueStore.setItem(HAS_PROMPTED_KEY, 'true');
+  async function loadFlag(flag: PromptFlag): Promise<void> {
+    store.setState({ [flag]: (await platform.keyValueStore.getItem(STORAGE_KEYS_BY_FLAG[flag])) !== null });
+  }
+
+  async function setFlag(flag: PromptFlag): Promise<void> {
+    store.setState({ [flag]: true });
+    await platform.keyValueStore.setItem(STORAGE_KEYS_BY_FLAG[flag], 'true');
   }
 
   return {
     store,
     reconcile,
-    dismissPrompt,
+    dismissPrompt: () => setFlag('hasPrompted'),
+    dismissPausingPrompt: () => setFlag('hasPromptedForPausing'),
     async start() {
-      store.setState({ hasPrompted: (await platform.keyValueStore.getItem(HAS_PROMPTED_KEY)) !== null });
+      await Promise.all([loadFlag('hasPrompted'), loadFlag('hasPromptedForPausing')]);
       isRunning = true;
-      unsubscribers = [...subscribeToTriggers(), sync.addTask(announcer.announceChanges)];
+      unsubscribers = subscribeToTriggers();
       void reconcile();
-      // Background sync is opportunistic: a phone that refuses the task still has its reminders.
-      await platform.backgroundTask.register().catch(() => undefined);
     },
     async stop() {
       isRunning = false;
       unsubscribers.forEach((unsubscribe) => unsubscribe());
-      await mutex.waitForUnlock();
+      await waitForIdle();
     },
-    async clearData() {
-      await reconciler.cancelAll();
-      await platform.backgroundTask.unregister();
-    },
+    clearData: reconciler.cancelAll,
     async enableNotifications() {
       if ((await platform.notifications.getPermission()) === 'denied') return platform.systemSettings.open();
       // Android's prompt sends the app to the background.
@@ -129,11 +128,11 @@ export function createReminderService(dependencies: Dependencies): ReminderServi
       // A response can arrive before the foreground event that refreshes the date.
       today.refresh();
       const date = addDays(today.store.getState().today, 1);
-      await mutex.runExclusive(() => reconciler.saveSnooze({ ...event, date }));
+      await reconcilerMutex.runExclusive(() => reconciler.saveSnooze({ ...event, date }));
       await reconcile();
     },
     sendTestNotification() {
-      const { t } = settings.getLocalizer();
+      const { t } = settings.store.getState().localizer;
       return platform.notifications.show({
         id: `test-${platform.clock.getTime()}`,
         title: t('reminders.notification.testTitle'),

@@ -5,8 +5,6 @@ import { isAutoRenewing } from '@/domain/recurrence';
 import type { TranslationKey } from '@/i18n/catalogues';
 import type { Localizer } from '@/i18n/localizer';
 
-const MAX_LISTED_LINE_COUNT = 4;
-
 function getEventMessageKey({ item, subject, eventDate }: Reminder, fireDate: IsoDate): TranslationKey {
   if (subject !== 'dueDate') return `reminders.event.${subject}`;
   const isPast = eventDate < fireDate;
@@ -21,12 +19,4 @@ export function describeReminder(reminder: Reminder, fireDate: IsoDate, localize
   const event = localizer.t(getEventMessageKey(reminder, fireDate), { date });
   const price = getPrice(reminder.item, reminder.eventDate);
   return price === null ? event : `${event} · ${localizer.formatMoney(price.amountMinor, price.currency)}`;
-}
-
-/** Returns a line for each of the first entries, and then the number of the others. */
-export function formatLines<Entry>(entries: Entry[], formatLine: (entry: Entry) => string, { t }: Localizer): string {
-  const lines = entries.slice(0, MAX_LISTED_LINE_COUNT).map(formatLine);
-  const omittedCount = entries.length - lines.length;
-  if (omittedCount > 0) lines.push(t('reminders.notification.more', { count: omittedCount }));
-  return lines.join('\n');
 }

@@ -3,7 +3,7 @@ import { type Account, createSeeder, type Seeder } from '../../../dev/server/see
 import { startServer } from '../../../dev/server/startServer';
 import { waitUntil } from '../../../dev/server/waitUntil';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
-import { runBackgroundSync } from './backgroundSync';
+import { runBackgroundSync } from '../background/backgroundSync';
 
 const FAMILY_GYM = { name: 'City Gym', category: 'gym', visibility: 'family' } as const;
 

@@ -1,10 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import fc from 'fast-check';
 
-import { listBindingDeadlines } from '@/domain/cancellation';
+import { listCancellationOptions } from '@/domain/cancellation';
+import { buildPaymentPatch, buildRenewalPatch } from '@/domain/chargePatches';
 import { addDays, toIsoDate } from '@/domain/dates';
 import type { IsoDate, Item, ItemFields } from '@/domain/item';
-import { getRenewalChanges } from '@/domain/itemChanges';
 import { getNotificationId } from '@/domain/reminders/records';
 import { isAutoRenewing } from '@/domain/recurrence';
 import { getOutstandingDate, listOccurrences } from '@/domain/schedule';
@@ -72,7 +72,9 @@ function listExpectedKeys(item: Item, date: IsoDate): string[] {
     ...extraOffsets
       .filter((days) => addDays(date, days) === outstandingDate)
       .map((days) => `dueDate/${outstandingDate}/${days}`),
-    ...listBindingDeadlines(item, range).map((deadline) => `cancellationDeadline/${deadline}/${item.reminderDays}`),
+    ...listCancellationOptions(item, range)
+      .filter(({ isBinding }) => isBinding)
+      .map(({ deadline }) => `cancellationDeadline/${deadline}/${item.reminderDays}`),
     ...(item.trialEndDate === addDays(date, 1) ? [`trialEnd/${item.trialEndDate}/1`] : []),
   ].map((key) => `${item.id}/${key}`);
 }
@@ -86,9 +88,15 @@ async function renewDueItems({ device }: ReminderDevice): Promise<void> {
   const { items } = device.userServices;
   const { today } = device.services.today.store.getState();
   for (const item of await items.listItems()) {
-    if (item.autoRenew || item.cancelled || item.nextDate > today) continue;
-    const input = item.kind === 'document' ? { nextDate: addDays(today, 200) } : {};
-    await items.updateItem(item.id, getRenewalChanges(item, today, input));
+    const dueDate = getOutstandingDate(item, today);
+    if (item.autoRenew || dueDate === null || dueDate > today) continue;
+    const context = { today, userId: null };
+    await items.updateItem(
+      item.id,
+      item.kind === 'document'
+        ? buildRenewalPatch(item, { nextDate: addDays(today, 200) }, context)
+        : buildPaymentPatch(item, [dueDate], context),
+    );
   }
 }
 

@@ -3,11 +3,13 @@ import { type Database, openDatabase } from '@/database/database';
 import { type AccountService, createAccountService } from '../account/accountService';
 import { createAttachmentService } from '../attachments/createAttachmentService';
 import type { AttachmentService } from '../attachments/types';
+import { createBackgroundTaskRegistration } from '../background/backgroundTaskRegistration';
 import { createExportService, type ExportService } from '../export/exportService';
 import { createFamilyService, type FamilyService } from '../family/familyService';
 import { createImportService, type ImportService } from '../import/importService';
 import { createItemService } from '../items/itemService';
 import type { ItemService } from '../items/types';
+import { createNotificationService } from '../notifications/notificationService';
 import { createReminderService, type ReminderService } from '../reminders/reminderService';
 import { createScanService, type ScanService } from '../scans/createScanService';
 import { createSettingsSync } from '../settings/settingsSync';
@@ -52,6 +54,7 @@ export async function createUserServices(
   const sync = (hasAccount ? createSyncEngine : createLocalSyncEngine)({ ...common, items });
   const family = createFamilyService({ ...common, sync });
   const reminders = createReminderService({ ...common, items, sync, family });
+  const notifications = createNotificationService({ ...common, items, sync, family });
   const attachments = createAttachmentService({ ...common, items, sync });
   const account = createAccountService({ ...common, items, sync, attachments });
   const settingsSync = createSettingsSync({ ...common, sync, account });
@@ -79,7 +82,17 @@ export async function createUserServices(
       statements,
     },
     // The sync engine starts last and stops first, so that each of its runs includes every other service's task.
-    sessionServices: [settingsSync, family, reminders, attachments, profileMove, statements, sync],
+    sessionServices: [
+      settingsSync,
+      family,
+      reminders,
+      notifications,
+      createBackgroundTaskRegistration(common),
+      attachments,
+      profileMove,
+      statements,
+      sync,
+    ],
     database,
   });
 }

@@ -5,14 +5,14 @@ import type { Platform } from '@/platform/types';
 import type { FamilyService } from '../family/familyService';
 import type { ItemService } from '../items/types';
 import type { SettingsService } from '../settings/settingsService';
-import { formatLines } from './reminderText';
+import { buildListedItemsData, formatLines } from './notificationLines';
 
-export interface FamilyAnnouncer {
+export interface FamilyNotifier {
   /** Notifies the user of new invites and newly shared items, unless the app is on screen. Calls must not overlap. */
-  announceChanges(): Promise<void>;
+  notifyOfChanges(): Promise<void>;
 }
 
-export interface FamilyAnnouncerDependencies {
+export interface FamilyNotifierDependencies {
   userId: string;
   platform: Pick<Platform, 'appState' | 'push'>;
   database: Database;
@@ -21,12 +21,12 @@ export interface FamilyAnnouncerDependencies {
   settings: Pick<SettingsService, 'getLocalizer'>;
 }
 
-export function createFamilyAnnouncer(dependencies: FamilyAnnouncerDependencies): FamilyAnnouncer {
+export function createFamilyNotifier(dependencies: FamilyNotifierDependencies): FamilyNotifier {
   const { userId, platform, database, items, family, settings } = dependencies;
   let loadedIds: Set<string> | null = null;
 
   return {
-    async announceChanges() {
+    async notifyOfChanges() {
       const knownIds = (loadedIds ??= new Set(await database.read(selectKnownFamilyIds)));
       const newItems = (await items.listItems()).filter((item) => item.ownerId !== userId && !knownIds.has(item.id));
       const newInvites = family.store.getState().receivedInvites.filter((invite) => !knownIds.has(invite.id));
@@ -45,7 +45,12 @@ export function createFamilyAnnouncer(dependencies: FamilyAnnouncerDependencies)
       }
       if (newItems.length > 0) {
         const body = formatLines(newItems, (item) => item.name, localizer);
-        await platform.push.send(userId, t('reminders.family.sharedTitle', { count: newItems.length }), body);
+        await platform.push.send(
+          userId,
+          t('reminders.family.sharedTitle', { count: newItems.length }),
+          body,
+          buildListedItemsData(newItems.map(({ id }) => id)),
+        );
       }
     },
   };

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api/client';
 
+import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { createFakePush } from '../../../dev/fakes/push';
 import { createPushRegistration, type PushRegistration } from './pushRegistration';
 
@@ -13,7 +14,10 @@ beforeEach(() => {
   registerPushToken.mockReset();
   sessionToken = 'first-session';
   const sdk = { registerPushToken } as unknown as ApiClient['sdk'];
-  registration = createPushRegistration({ platform: { push }, api: { sdk, getToken: () => sessionToken } });
+  registration = createPushRegistration({
+    platform: { push, logger: createFakePlatform().logger },
+    api: { sdk, getToken: () => sessionToken },
+  });
 });
 
 test('sends the token once per launch', async () => {

@@ -7,7 +7,7 @@ export interface PushRegistration {
 }
 
 export interface PushRegistrationDependencies {
-  platform: Pick<Platform, 'push'>;
+  platform: Pick<Platform, 'push' | 'logger'>;
   api: Pick<ApiClient, 'sdk' | 'getToken'>;
 }
 
@@ -23,7 +23,8 @@ export function createPushRegistration({ platform, api }: PushRegistrationDepend
 
   return {
     registerDevice() {
-      registration ??= sendToken().catch(() => {
+      registration ??= sendToken().catch((error: unknown) => {
+        platform.logger.logError('push.registration_failed', error);
         registration = null;
       });
       return registration;
