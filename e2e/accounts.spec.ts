@@ -128,3 +128,26 @@ test('hides an open sheet behind the app lock, and brings back what was typed', 
   await pressButton(page, 'Unlock');
   await expect(page.getByLabel('Your name', { exact: true })).toHaveValue('Eva Nováková');
 });
+
+test('asks for a correct address after the owner of a mistyped one has reset the password', async ({
+  openPhone,
+  seeder,
+  mailbox,
+}) => {
+  const account = await seeder.signUp({ isEmailVerified: false });
+  await mailbox.readNextCode(account.email);
+  await seeder.createItems(account, [{ name: 'Rent' }]);
+  const { page } = await openPhone({ account });
+  const correctEmail = `correct.${account.email}`;
+  await seeder.resetPassword(account);
+
+  await pressButton(page, 'Add address');
+  await fillField(page, 'New e-mail', correctEmail);
+  await fillField(page, 'Password', account.password);
+  await pressButton(page, 'Send code');
+  await fillField(page, '6-digit code', await mailbox.readNextCode(correctEmail));
+
+  await expect(page.getByText('E-mail changed')).toBeVisible();
+  await openTab(page, 'Items');
+  await expect(page.getByRole('button', { name: /^Rent,/ })).toBeVisible();
+});

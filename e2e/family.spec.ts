@@ -48,7 +48,7 @@ test("shows another member's change without any action on this phone", async ({ 
   await expect(page.getByRole('button', { name: /^Flat rent,/ })).toBeVisible();
 });
 
-test('lets an unverified invitee join with an e-mailed code', async ({ openPhone, seeder, mailbox }) => {
+test('shows an unverified invitee who invites them before they join', async ({ openPhone, seeder, mailbox }) => {
   const owner = await seeder.signUp({ isEmailVerified: false });
   const invitee = await seeder.signUp({ displayName: 'Tomas', isEmailVerified: false });
   const [{ page: ownerPage }, { page }] = await Promise.all([
@@ -62,8 +62,10 @@ test('lets an unverified invitee join with an e-mailed code', async ({ openPhone
   await expect(page.getByText(/The sender hasn't verified/)).toBeVisible();
 
   await expect(page.getByText("You're invited to a family")).toBeVisible();
-  await pressButton(page, 'Accept');
+  await pressButton(page, 'See who it is');
   await fillField(page, '6-digit code', await mailbox.readNextCode(invitee.email));
+  await expect(page.getByText('Eva invited you to their family')).toBeVisible();
+  await pressButton(page, 'Accept');
 
   await expect(page.getByText("You've joined the family")).toBeVisible();
   await expect(ownerPage.getByRole('button', { name: 'Remove Tomas' })).toBeVisible();
@@ -86,4 +88,34 @@ test('lets a leaving member keep a private copy of an item that they lose', asyn
   await openTab(page, 'Items');
 
   await expect(page.getByRole('button', { name: /^(Passport|Rent),/ })).toHaveText([/Passport/]);
+});
+
+test("lets the partner keep the children's passports when the owner deletes her account", async ({
+  openPhone,
+  seeder,
+}) => {
+  const [owner, member] = await Promise.all([seeder.signUp(), seeder.signUp({ displayName: 'Tomas' })]);
+  await seeder.createFamily(owner, [member]);
+  await seeder.createItems(owner, [
+    { name: 'Passport', category: 'passport', holderName: 'Anna', visibility: 'family' },
+  ]);
+  const [{ page: ownerPage }, { page }] = await Promise.all([
+    openPhone({ account: owner }),
+    openPhone({ account: member }),
+  ]);
+  await pressButton(ownerPage, 'Your account');
+  await pressButton(ownerPage, 'Delete account');
+  await pressButton(ownerPage, /^Hand over first/);
+  await pressButton(ownerPage, 'Offer to Tomas');
+  await pressButton(page, 'Review');
+  await pressButton(page, 'Take over');
+  await expect(page.getByText("You're the owner now")).toBeVisible();
+
+  await fillField(ownerPage, 'Password', owner.password);
+  await pressButton(ownerPage, 'Delete my account');
+  await pressButton(ownerPage, 'Delete account');
+
+  await expect(page.getByText(/^Eva is no longer in your family/)).toBeVisible();
+  await openTab(page, 'Items');
+  await expect(page.getByRole('button', { name: /^Passport,/ })).toBeVisible();
 });

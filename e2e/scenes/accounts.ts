@@ -38,6 +38,7 @@ scene('signing in', async ({ openPhone, seeder, mailbox, capture }) => {
 
 scene('account and security', async ({ openPhone, seeder, mailbox, capture }) => {
   const account = await seeder.signUp({ isEmailVerified: false });
+  await mailbox.readNextCode(account.email);
   await account.http.post('/auth/sign-in', { email: account.email, password: account.password, deviceName: 'Pixel 9' });
   const phone = await openPhone({ account });
   const { page } = phone;
@@ -104,9 +105,31 @@ scene('leaving', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'account-deletion-unsent');
   await phone.setOffline(false);
   await pressButton(page, 'Delete account');
-  await expect(page.getByText(/erased in 14 days. To keep it/)).toBeVisible();
+  await expect(page.getByText(/14 days after your request/)).toBeVisible();
   await capture(phone, 'auth-welcome-after-deletion');
 
   await phone.signIn(owner);
   await capture(phone, 'account-deletion-pending');
+});
+
+scene('e-mail address', async ({ openPhone, seeder, mailbox, apiUrl, capture }) => {
+  const account = await seeder.signUp({ isEmailVerified: false });
+  await mailbox.readNextCode(account.email);
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await capture(phone, 'account-unverified-banner');
+
+  await seeder.resetPassword(account);
+  await expect(page.getByRole('button', { name: 'Add address' })).toBeVisible();
+  await capture(phone, 'account-missing-email');
+  await pressButton(page, 'Add address');
+  await capture(phone, 'account-change-email');
+
+  const json = { challengeId: account.userId, codeLength: 12, resendAfterSeconds: 60 };
+  await page.route(`${apiUrl}/users/me/email-change`, (route) => route.fulfill({ json }));
+  await fillField(page, 'New e-mail', 'eva@example.com');
+  await fillField(page, 'Password', account.password);
+  await pressButton(page, 'Send code');
+  await fillField(page, '12-digit code', '48213907');
+  await capture(phone, 'account-long-code');
 });

@@ -84,3 +84,22 @@ scene('family member', async ({ openPhone, seeder, apiUrl, capture }) => {
   await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
   await capture(phone, 'family-notice');
 });
+
+scene('handing over', async ({ openPhone, seeder, capture }) => {
+  const { owner, member } = await seedHousehold(seeder);
+  const phone = await openPhone({ account: owner });
+  const { page } = phone;
+  await openFamily(page);
+  await pressButton(page, 'Leave and delete family');
+  await pressButton(page, /^Hand over first/);
+  await capture(phone, 'family-handover');
+  await pressButton(page, 'Offer to Tomas');
+  await expect(page.getByRole('dialog').getByText('Waiting for Tomas')).toBeVisible();
+  await capture(phone, 'family-handover-pending');
+
+  const memberPhone = await openPhone({ account: member });
+  await expect(memberPhone.page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await capture(memberPhone, 'family-handover-banner');
+  await pressButton(memberPhone.page, 'Review');
+  await capture(memberPhone, 'family-handover-review');
+});

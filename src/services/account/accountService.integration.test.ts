@@ -1,5 +1,7 @@
+import type { ChallengeResponse } from '@/api/generated';
 import { buildItem } from '@/domain/testing/buildItem';
 
+import { createNetworkError } from '../../../dev/fakes/network';
 import { type Account, createSeeder, type Seeder } from '../../../dev/server/seeder';
 import { startServer } from '../../../dev/server/startServer';
 import { waitUntil } from '../../../dev/server/waitUntil';
@@ -13,13 +15,13 @@ let device: TestDevice;
 
 const getSessionState = (): SessionState => device.services.session.store.getState();
 
-async function signInAgain(): Promise<string | null> {
+async function signInAgain(): Promise<ChallengeResponse | null> {
   await device.userServices.account.signOut();
   return device.services.auth.signIn(account);
 }
 
 async function enableTwoFactor(): Promise<void> {
-  const challengeId = await device.userServices.account.requestTwoFactor();
+  const { challengeId } = await device.userServices.account.requestTwoFactor();
   const code = await server.mailbox.readNextCode(account.email);
   await device.userServices.account.confirmTwoFactor({ challengeId, code });
 }
@@ -32,7 +34,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 beforeEach(async () => {
-  account = await seeder.signUp({ isEmailVerified: false });
+  account = await seeder.signUp();
   device = await createTestDevice({ server });
 });
 
@@ -52,16 +54,23 @@ describe('signed out', () => {
   });
 
   test('signs in by resetting the password', async () => {
-    const challengeId = await device.services.auth.requestPasswordReset(account.email);
+    const { challengeId } = await device.services.auth.requestPasswordReset(account.email);
     const code = await server.mailbox.readNextCode(account.email);
 
-    await device.services.auth.resetPassword({ challengeId, code, newPassword: 'a new long password' });
+    await device.services.auth.resetPassword({
+      challengeId,
+      code,
+      email: account.email,
+      newPassword: 'a new long password',
+    });
 
     expect(getSessionState().user?.id).toBe(account.userId);
   });
 
   test('does not ask for the app lock after the password', async () => {
+    await device.signIn(account);
     await device.services.appLock.setEnabled(true);
+    await device.services.session.endSession('expired');
     await device.restart();
 
     await device.services.auth.signIn(account);
@@ -105,14 +114,30 @@ describe('signed in', () => {
     expect(network.requests.filter((request) => request.endsWith('/users/me'))).toEqual(['GET /users/me']);
   });
 
-  test('verifies the address with a code', async () => {
-    const challengeId = await device.userServices.account.requestEmailVerification();
-    const code = await server.mailbox.readNextCode(account.email);
+  test('changes the address with the code mailed to the new one', async () => {
+    const email = `new.${account.email}`;
+    const { challengeId } = await device.userServices.account.requestEmailChange({ email, password: account.password });
 
-    await device.userServices.account.confirmEmailVerification({ challengeId, code });
+    await device.userServices.account.confirmEmailChange(
+      { challengeId, code: await server.mailbox.readNextCode(email) },
+      email,
+    );
 
-    expect(getSessionState().user?.emailVerified).toBe(true);
+    expect(getSessionState().user?.email).toBe(email);
   });
+
+  test('reports unsent work within seconds when the connection stalls', async () => {
+    device.platform.network.interceptNextRequest(
+      '/sync/push',
+      (_send, request) =>
+        new Promise((_resolve, reject) =>
+          request.signal?.addEventListener?.('abort', () => reject(createNetworkError(request))),
+        ),
+    );
+    await device.userServices.items.createItem(buildItem({ name: 'Rent' }));
+
+    expect(await device.userServices.account.sendUnsentWork()).toEqual({ changeCount: 1, pdfCount: 0 });
+  }, 20_000);
 
   test('stays signed out under 2FA until the code is entered', async () => {
     await enableTwoFactor();
@@ -124,7 +149,7 @@ describe('signed in', () => {
 
   test('signs in with a resent code', async () => {
     await enableTwoFactor();
-    const challengeId = (await signInAgain())!;
+    const { challengeId } = (await signInAgain())!;
     await server.mailbox.readNextCode(account.email);
     await device.services.auth.resendCode(challengeId);
 
@@ -214,6 +239,88 @@ describe('signed in', () => {
 
     await device.userServices.sync.synchronize();
     expect(getSessionState().user?.deletionRequestedAt).toBeNull();
+    expect(await device.userServices.items.listItems()).toMatchObject([{ name: 'Rent' }]);
+  });
+});
+
+describe('after a lost response', () => {
+  const newPassword = 'a new long password';
+
+  test('a sign-up signs in', async () => {
+    device.platform.network.loseNextResponse('/auth/sign-up');
+
+    await device.services.auth.signUp({ displayName: 'Jan', email: `new.${account.email}`, password: newPassword });
+
+    expect(getSessionState().user?.displayName).toBe('Jan');
+  });
+
+  test('a reset signs in', async () => {
+    const { email } = account;
+    const { challengeId } = await device.services.auth.requestPasswordReset(email);
+    device.platform.network.loseNextResponse('/auth/password-reset/confirm');
+
+    await device.services.auth.resetPassword({
+      challengeId,
+      code: await server.mailbox.readNextCode(email),
+      email,
+      newPassword,
+    });
+
+    expect(getSessionState().user?.id).toBe(account.userId);
+  });
+
+  test('a change of password succeeds', async () => {
+    await device.signIn(account);
+    device.platform.network.loseNextResponse('/users/me/password');
+
+    const change = device.userServices.account.changePassword({ currentPassword: account.password, newPassword });
+
+    await expect(change).resolves.toBeUndefined();
+  });
+
+  test('2FA is reported as on', async () => {
+    await device.signIn(account);
+    device.platform.network.loseNextResponse('/users/me/two-factor/confirm');
+
+    await enableTwoFactor();
+
+    expect(getSessionState().user?.twoFactorEnabled).toBe(true);
+  });
+
+  test('a deletion request signs out', async () => {
+    await device.signIn(account);
+    device.platform.network.loseNextResponse('/users/me/deletion-request');
+
+    await device.userServices.account.requestDeletion(account.password);
+
+    expect(getSessionState().signOutReason).toBe('deletionRequested');
+  });
+});
+
+describe('with an unverified address', () => {
+  let signUpCode: string;
+
+  beforeEach(async () => {
+    account = await seeder.signUp({ isEmailVerified: false });
+    signUpCode = await server.mailbox.readNextCode(account.email);
+    await seeder.createItems(account, [{ name: 'Rent' }]);
+    await device.signIn(account);
+  });
+
+  test('verifies it with the code of the sign-up', async () => {
+    const { challengeId } = await device.userServices.account.requestEmailVerification();
+
+    await device.userServices.account.confirmEmailVerification({ challengeId, code: signUpCode });
+
+    expect(getSessionState().user?.emailVerified).toBe(true);
+  });
+
+  test("keeps its items and loses the address when the mailbox's owner resets the password", async () => {
+    await seeder.resetPassword(account);
+
+    await device.userServices.sync.synchronize();
+
+    expect(getSessionState().user?.email).toBeNull();
     expect(await device.userServices.items.listItems()).toMatchObject([{ name: 'Rent' }]);
   });
 });
