@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { openItem, openTab, pressButton } from './support/actions';
+import { openItem, openTab, pressButton, searchItems } from './support/actions';
 
 const OFFLINE_MESSAGE = "You're offline. Changes will sync later.";
 
@@ -34,7 +34,7 @@ async function deleteItem(page: Page, name: string): Promise<void> {
 
 async function expectListedItems(page: Page, names: string[]): Promise<void> {
   await openTab(page, 'Items');
-  await page.getByRole('searchbox').clear();
+  await searchItems(page, '');
   await expect(page.getByRole('button', { name: /€/ })).toHaveCount(names.length);
   for (const name of names) await expect(page.getByRole('button', { name: `${name},` })).toBeVisible();
 }

@@ -1,13 +1,25 @@
 import { type ReactElement, useState } from 'react';
 
 import { addDays, addMonths, DAYS_PER_WEEK, MONTHS_PER_YEAR } from '@/domain/dates';
+import { parseDate } from '@/domain/dateText/dateText';
 import type { IsoDate } from '@/domain/item';
 import { useDatePicker } from '@/hooks/useDatePicker';
 import { useToday } from '@/hooks/useToday';
+import { getDateOrder } from '@/i18n/getDateOrder';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useTheme } from '@/theme';
 
-import { Button, Chip, ChipGroup, Column, FieldRow, Sheet, type SheetProps, useSheets } from './design-system';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Column,
+  FieldRow,
+  Sheet,
+  type SheetProps,
+  TextField,
+  useSheets,
+} from './design-system';
 
 interface DateFieldProps {
   label: string;
@@ -41,6 +53,7 @@ export function DateField(props: DateFieldProps): ReactElement {
             title={label}
             initialDate={initialDate}
             presets={presets}
+            startsTyping={value === null}
             isClearable={!!clearDate}
             close={close}
           />
@@ -61,18 +74,34 @@ export function DateField(props: DateFieldProps): ReactElement {
   );
 }
 
+const EXAMPLE_DATE_TEXTS = { dayFirst: '31/12/2031', monthFirst: '12/31/2031' };
+
 interface DateSheetProps extends Pick<DateFieldProps, 'presets'>, SheetProps<IsoDate | 'clear'> {
   title: string;
   initialDate: IsoDate;
+  /** Focuses the text field of `years`: a document's date is printed on it, and is many calendar pages away. */
+  startsTyping: boolean;
   isClearable: boolean;
 }
 
-function DateSheet({ title, initialDate, presets, isClearable, close }: DateSheetProps): ReactElement {
-  const { t, locale } = useLocalizer();
+function DateSheet({ title, initialDate, presets, startsTyping, isClearable, close }: DateSheetProps): ReactElement {
+  const localizer = useLocalizer();
+  const { t, locale, formatDate } = localizer;
   const { colors } = useTheme();
   const datePicker = useDatePicker();
   const today = useToday();
   const [date, setDate] = useState(initialDate);
+  const [text, setText] = useState('');
+  const [showsTextError, setShowsTextError] = useState(false);
+  const dateOrder = getDateOrder(localizer);
+  const isTyping = text.trim() !== '';
+  const typedDate = isTyping ? parseDate(text, dateOrder) : null;
+  const example = EXAMPLE_DATE_TEXTS[dateOrder];
+
+  function submitDate(): void {
+    if (isTyping && typedDate === null) setShowsTextError(true);
+    else close(typedDate ?? date);
+  }
 
   const buildYearPreset = (count: number): { label: string; date: IsoDate } => ({
     label: t('common.date.inYears', { count }),
@@ -97,12 +126,27 @@ function DateSheet({ title, initialDate, presets, isClearable, close }: DateShee
           ))}
         </ChipGroup>
       )}
-      {datePicker.presentation === 'inline' && (
+      {presets === 'years' && (
+        <TextField
+          label={t('household.typedDate.label')}
+          placeholder={example}
+          autoFocus={startsTyping}
+          autoCorrect={false}
+          keyboardType="numbers-and-punctuation"
+          returnKeyType="done"
+          value={text}
+          hint={typedDate ? formatDate(typedDate, 'long') : undefined}
+          error={showsTextError && isTyping && !typedDate ? t('household.typedDate.invalid', { example }) : undefined}
+          onChangeText={setText}
+          onSubmitEditing={isTyping ? submitDate : undefined}
+        />
+      )}
+      {datePicker.presentation === 'inline' && !isTyping && (
         <datePicker.Calendar value={date} onChange={setDate} locale={locale} accentColor={colors.primary} />
       )}
       <Column gap="xs">
-        {datePicker.presentation === 'inline' ? (
-          <Button label={t('common.done')} onPress={() => close(date)} />
+        {datePicker.presentation === 'inline' || isTyping ? (
+          <Button label={t('common.done')} onPress={submitDate} />
         ) : (
           <Button
             label={t('common.date.choose')}

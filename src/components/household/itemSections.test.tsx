@@ -86,6 +86,17 @@ describe('the cancellation letter', () => {
     expect(app.platform.printer.getLastHtml()).toMatch(/Eva<br>Linden Street 4.*City Gym<br>Lake Road 12.*KD-204/);
   });
 
+  test("keeps the sender's address for the next letter", async () => {
+    const { services } = await openItem({ providerAddress: 'Lake Road 12' });
+    await pressControl('Write cancellation');
+    await enterText('Your postal address', 'Linden Street 4');
+
+    await pressControl('Share as PDF');
+
+    await screen.findByText('Task added: wait for confirmation');
+    expect(services.settings.store.getState().postalAddress).toBe('Linden Street 4');
+  });
+
   test('is not printed without the addresses', async () => {
     const { platform } = await openItem();
     await pressControl('Write cancellation');

@@ -14,6 +14,7 @@ import {
 } from '@/domain/household/gettingStarted';
 import type { ItemFields } from '@/domain/item';
 import { calculateTotals } from '@/domain/totals';
+import { useNewItemVisibility } from '@/hooks/household/useNewItemVisibility';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useForm } from '@/hooks/useForm';
 import { useHaptics } from '@/hooks/useHaptics';
@@ -29,6 +30,7 @@ export function StarterPricesScreen({ navigation, route }: ScreenProps<'StarterP
   const { t, locale, formatMoney } = useLocalizer();
   const today = useToday();
   const { createItems } = useItemWriter();
+  const visibilityFields = useNewItemVisibility();
   const { openSheet } = useSheets();
   const showSnackbar = useSnackbar();
   const haptics = useHaptics();
@@ -38,6 +40,7 @@ export function StarterPricesScreen({ navigation, route }: ScreenProps<'StarterP
   function buildItems({ currency, rows }: PriceFormValues): ItemFields[] {
     return suggestions.map((suggestion, index) => ({
       ...buildStarterItem(suggestion, rows[index] ?? buildPriceRow(suggestion), { currency, locale, today }),
+      ...visibilityFields,
     }));
   }
 

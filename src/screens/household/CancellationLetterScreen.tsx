@@ -31,6 +31,7 @@ import { useCancellationLetter } from '@/hooks/household/usePrintouts';
 import { useTaskPatches } from '@/hooks/household/useTaskPatches';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { type Form, useForm } from '@/hooks/useForm';
+import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -62,16 +63,18 @@ function LetterForm({ item }: { item: Item }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const user = useOptionalUser();
+  const { postalAddress, updateSettings } = useSettings();
   const { updateItem } = useItemWriter();
   const updateItems = useBulkUpdate();
   const { buildAddition } = useTaskPatches();
   const { writeLetter, sendLetter } = useCancellationLetter(item);
   const form = useForm({
     schema: createLetterSchema(today),
-    defaultValues: getLetterDefaults(item, { name: user?.displayName ?? '', address: '' }, today),
+    defaultValues: getLetterDefaults(item, { name: user?.displayName ?? '', address: postalAddress ?? '' }, today),
     describeIssue: (code) => t(`household.letter.${code as LetterErrorCode}`),
     async onSubmit(values) {
       await updateItem(item.id, buildProviderPatch(values));
+      if (values.senderAddress !== '') await updateSettings({ postalAddress: values.senderAddress });
       await sendLetter(values);
       const task = {
         kind: 'cancellation_confirmation',

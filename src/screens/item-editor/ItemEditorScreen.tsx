@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { EmptyState, LoadErrorState, LoadingState, Screen } from '@/components/design-system';
 import type { Item } from '@/domain/item';
+import { useNewItemVisibility } from '@/hooks/household/useNewItemVisibility';
 import { useItem } from '@/hooks/items/useItems';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
@@ -10,10 +11,15 @@ import { ItemEditor } from './ItemEditor';
 
 export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
   const { itemId, kind, initialFields, scan } = route.params ?? {};
+  const visibilityFields = useNewItemVisibility();
   return itemId ? (
     <ExistingItemEditor itemId={itemId} />
   ) : (
-    <ItemEditor item={null} initialFields={{ ...(kind && { kind }), ...initialFields }} scan={scan} />
+    <ItemEditor
+      item={null}
+      initialFields={{ ...visibilityFields, ...(kind && { kind }), ...initialFields }}
+      scan={scan}
+    />
   );
 }
 

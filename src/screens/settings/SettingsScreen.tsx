@@ -15,6 +15,7 @@ import { LANGUAGE_NAMES } from '@/i18n/languages';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { DataErasureRow } from './DataErasureRow';
+import { DefaultVisibilityRow } from './DefaultVisibilityRow';
 import { LocalProfileCard } from './LocalProfileCard';
 import { ProfileCard } from './ProfileCard';
 import { useSettingsUpdate } from './useSettingsUpdate';
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactElement {
               onPress={() => navigate('Family')}
             />
           )}
+          <DefaultVisibilityRow />
           <ListRow
             icon="bell-outline"
             tint="amber"

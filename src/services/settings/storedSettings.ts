@@ -14,6 +14,9 @@ export const userSettingsSchema = z.object({
   defaultCurrency: z.string().nullable(),
   notifyHour: z.number(),
   mutedItemIds: z.array(z.string()),
+  defaultVisibility: z.enum(['private', 'family']),
+  /** The sender's address in the last cancellation letter. */
+  postalAddress: z.string().nullable(),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
 
@@ -27,7 +30,15 @@ const storedSettingsSchema = z.object({
 export type StoredSettings = z.infer<typeof storedSettingsSchema>;
 
 export const DEFAULT_STORED_SETTINGS: StoredSettings = {
-  syncedValues: { theme: 'system', languageOverride: null, defaultCurrency: null, notifyHour: 9, mutedItemIds: [] },
+  syncedValues: {
+    theme: 'system',
+    languageOverride: null,
+    defaultCurrency: null,
+    notifyHour: 9,
+    mutedItemIds: [],
+    defaultVisibility: 'private',
+    postalAddress: null,
+  },
   pendingChanges: {},
   reportedLanguage: null,
 };
