@@ -37,7 +37,6 @@ test('ten services with prices and days take at most 40 taps from the first laun
 
   await expect(page.getByRole('button', { name: /^Monthly total.*€60\.00/ })).toBeVisible();
   expect(await getTapCount()).toBeLessThanOrEqual(40);
-  console.log('TAPS services', await getTapCount());
 });
 
 test('sharing 25 items takes at most 6 taps', async ({ openPhone, seeder }) => {
@@ -59,7 +58,6 @@ test('sharing 25 items takes at most 6 taps', async ({ openPhone, seeder }) => {
 
   await expect(page.getByText('25 items changed')).toBeVisible();
   expect(await getTapCount()).toBeLessThanOrEqual(6);
-  console.log('TAPS share', await getTapCount());
   await ownerPhone.synchronize();
   const memberPhone = await openPhone({ account: member });
   await expect(memberPhone.page.getByRole('button', { name: /^Monthly total.*€250\.00/ })).toBeVisible();
@@ -95,7 +93,6 @@ test('eight passports and identity cards take at most 50 taps, and follow the se
   }
 
   expect(await getTapCount()).toBeLessThanOrEqual(50);
-  console.log('TAPS documents', await getTapCount());
   await pressButton(page, 'Close');
   await openTab(page, 'Items');
   await page.getByRole('radio', { name: 'Documents' }).click();
