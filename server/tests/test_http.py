@@ -1,6 +1,6 @@
 import pytest
 
-from foredue.users import service
+from foredue.account import router
 from tests.support.api import read_error, read_json
 from tests.support.changes import build_creation
 
@@ -80,7 +80,7 @@ async def test_api_responses_are_not_cached(user):
 
 
 async def test_unexpected_error_has_a_code(user, monkeypatch):
-    monkeypatch.setattr(service, "get_user", None)
+    monkeypatch.setattr(router, "get_user", None)
 
     response = await user.get("/users/me", headers={"Connection": "close"})
 
