@@ -16,7 +16,7 @@ from foredue.family.router import router as family_router
 from foredue.feed.router import router as feed_router
 from foredue.health.router import router as health_router
 from foredue.item_events.router import router as item_events_router
-from foredue.items.router import router as items_router
+from foredue.purge.router import router as purge_router
 from foredue.reminders.router import router as reminders_router
 from foredue.sync.router import router as sync_router
 
@@ -40,7 +40,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.include_router(account_router)
     app.include_router(family_router)
     app.include_router(sync_router)
-    app.include_router(items_router)
+    app.include_router(purge_router)
     app.include_router(events_router)
     app.include_router(attachments_router)
     app.include_router(deletion_page_router)

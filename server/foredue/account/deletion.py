@@ -15,7 +15,7 @@ from foredue.auth.passwords import confirm_password
 from foredue.auth.schemas import CodeConfirmation
 from foredue.config import Settings
 from foredue.database import get_current_time
-from foredue.events.publisher import publish_change, publish_revocation
+from foredue.event_publisher import publish_change, publish_revocation
 from foredue.family.members import leave_locked_group
 from foredue.family.models import Membership
 from foredue.items.anonymization import anonymize_items, list_referring_owner_ids

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.auth.sessions import Caller
 from foredue.database import get_current_time
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.users.locks import lock_group_members
 from foredue.users.models import PushToken, User
 from foredue.users.schemas import PushTokenRequest, UserUpdate

@@ -8,7 +8,7 @@ from foredue.auth.models import ChallengePurpose
 from foredue.auth.schemas import ChallengeResponse, CodeConfirmation
 from foredue.auth.sessions import Caller
 from foredue.errors import ErrorCode
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.mail.queue import queue_notice
 from foredue.users.models import User
 from foredue.users.schemas import EmailChangeRequest, PasswordChangeRequest

@@ -8,9 +8,10 @@ from pydantic import BeforeValidator
 
 from foredue.attachments import service
 from foredue.attachments.multipart import read_file_part
-from foredue.attachments.schemas import MAX_PAGE_COUNT, AttachmentRename, AttachmentResponse
+from foredue.attachments.schemas import MAX_PAGE_COUNT, AttachmentRename
 from foredue.auth.dependencies import CurrentCaller
 from foredue.dependencies import AppSettings, Database
+from foredue.items.schemas import AttachmentResponse
 from foredue.schemas import Name
 
 router = APIRouter(prefix="/attachments", tags=["attachments"])

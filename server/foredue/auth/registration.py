@@ -10,7 +10,7 @@ from foredue.auth.models import ChallengePurpose
 from foredue.auth.schemas import PasswordResetConfirmation, SessionResponse, SignUpRequest
 from foredue.auth.sign_in import reset_sign_in_limits
 from foredue.errors import ApiError, ErrorCode
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.schemas import Language
 from foredue.users.models import CalendarFeed, User
 

@@ -18,7 +18,7 @@ from foredue.database import SessionFactory, get_current_time
 from foredue.digests import compute_digest
 from foredue.epoch import SyncEpoch, get_epoch
 from foredue.errors import ApiError, ErrorCode, build_session_error
-from foredue.events.publisher import publish_revocation
+from foredue.event_publisher import publish_revocation
 from foredue.users.models import PushToken, User
 from foredue.users.schemas import DeviceSession, UserResponse
 from foredue.users.service import get_user

@@ -9,7 +9,7 @@ from uuid import UUID
 
 import psycopg
 
-from foredue.events.publisher import CHANGE_CHANNEL, REVOCATION_CHANNEL
+from foredue.event_publisher import CHANGE_CHANNEL, REVOCATION_CHANNEL
 
 logger = logging.getLogger(__name__)
 

@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from foredue.config import Settings
 from foredue.digests import compute_digest
 from foredue.errors import ApiError, ErrorCode
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.family.members import (
     get_group,
     get_owned_group,

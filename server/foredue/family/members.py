@@ -8,7 +8,7 @@ from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.errors import ApiError, ErrorCode
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.family.models import FamilyGroup, Handover, Membership, MembershipStatus
 from foredue.items.models import Item
 from foredue.items.revisions import increment_revisions

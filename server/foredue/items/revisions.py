@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.database import dump_json, execute_sql
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.users.locks import LockedGroup
 
 

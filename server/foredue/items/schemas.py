@@ -7,9 +7,8 @@ from pydantic import ConfigDict, Field, with_config
 from pydantic.fields import FieldInfo
 from typing_extensions import TypedDict
 
-from foredue.attachments.schemas import AttachmentResponse
 from foredue.items.content import ItemContent
-from foredue.schemas import Timestamp, Visibility
+from foredue.schemas import Schema, Timestamp, Visibility
 
 # JSON values by their camelCase keys.
 Content = dict[str, Any]
@@ -24,6 +23,15 @@ MAX_KEY_COUNT_BY_MAP: dict[str, int] = {
     for name, field in CONTENT_FIELDS.items()
     if get_origin(field.annotation) is dict
 }
+
+
+class AttachmentResponse(Schema):
+    key: UUID
+    name: str
+    page_count: int | None = Field(description="Null when encryption hides it.")
+    size_bytes: int
+    created_at: Timestamp
+    uploaded_by: UUID | None = Field(None, description="Null if erased, or from release 1.0.")
 
 
 class ItemResponse(ItemContent):

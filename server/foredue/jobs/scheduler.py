@@ -19,8 +19,8 @@ from foredue.config import Settings
 from foredue.database import SessionFactory, get_current_time
 from foredue.error_handlers import describe_error
 from foredue.family.invites import delete_expired_invites
-from foredue.items.purge import purge_deleted_items
 from foredue.mail.queue import send_queued_mail
+from foredue.purge.service import purge_deleted_items
 from foredue.rate_limits.service import delete_expired_windows
 from foredue.reminders.job import send_reminder_mail
 from foredue.sync.push import delete_oldest_applied_changes

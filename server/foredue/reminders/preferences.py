@@ -12,7 +12,7 @@ from foredue.auth.models import UserSession
 from foredue.auth.sessions import Caller
 from foredue.config import Settings
 from foredue.digests import compute_digest
-from foredue.events.publisher import publish_change
+from foredue.event_publisher import publish_change
 from foredue.reminders.schemas import ReminderDevice
 from foredue.users.models import User
 from foredue.users.schemas import EmailReminders

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path
 
 from foredue.auth.dependencies import CurrentCaller
 from foredue.dependencies import AppSettings, Database
-from foredue.items import purge
+from foredue.purge import service
 
 router = APIRouter(prefix="/items", tags=["items"])
 
@@ -21,4 +21,4 @@ async def erase_item(
 
     Errors: `item_not_found`, `not_item_owner`, `item_not_deleted`.
     """
-    await purge.erase_item(db, settings, caller.user_id, item_id)
+    await service.erase_item(db, settings, caller.user_id, item_id)
