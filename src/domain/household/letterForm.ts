@@ -1,10 +1,10 @@
 import { z } from 'zod/v3';
 
-import { CONTENT_LIMITS } from '../../api/generated/constants.gen';
 import { getEarliestEndDate } from '../cancellation';
 import { resolveService } from '../catalogue/catalogue';
 import type { IsoDate, ItemFields } from '../item';
 import type { ItemPatch } from '../itemPatch';
+import { CONTENT_LIMITS } from '../limits';
 import { getMailUrl } from './providerLinks';
 
 export const LETTER_FORMATS = ['pdf', 'email'] as const;
