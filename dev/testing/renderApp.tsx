@@ -8,7 +8,7 @@ import { type AppServices, getAppServices } from '@/services/createAppServices';
 import type { UserServices } from '@/services/session/createUserServices';
 
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
-import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer';
+import { createInMemoryServer, type InMemoryServer } from '../inMemoryServer/createInMemoryServer';
 import { getTransport } from './transport';
 
 // Metro bundles the TypeScript source, whose gesture callbacks Babel turns into worklets; Jest would load the build.
@@ -27,6 +27,7 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
 export const TIMEOUT = { timeout: 20_000 };
 
 export interface RenderedApp {
+  server: InMemoryServer;
   platform: FakePlatform;
   services: AppServices;
   userServices: UserServices;
@@ -64,7 +65,7 @@ export async function renderApp(
   await userServices.sync.synchronize();
   await render(<App platform={platform} />);
   await screen.findAllByLabelText('Add item', {}, TIMEOUT);
-  return { platform, services, userServices, createdItems };
+  return { server, platform, services, userServices, createdItems };
 }
 
 /** Presses the last control with this label, which is that of the topmost screen. */

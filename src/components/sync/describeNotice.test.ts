@@ -1,11 +1,11 @@
-import type { SyncNotice } from '@/domain/sync/types';
+import { buildNotice, type SyncNotice } from '@/domain/sync/types';
 import { createLocalizer } from '@/i18n/localizer';
 
 import { describeNotice } from './describeNotice';
 
 const localizer = createLocalizer({ language: 'en', locale: 'en-GB', firstWeekday: 1 });
 
-test.each<[Omit<SyncNotice, 'id'>, string, string]>([
+test.each<[Partial<SyncNotice> & Pick<SyncNotice, 'kind'>, string, string]>([
   [
     { kind: 'itemRejected', itemName: 'Gym', code: 'item_limit_reached' },
     '“Gym” is only on this phone',
@@ -26,6 +26,16 @@ test.each<[Omit<SyncNotice, 'id'>, string, string]>([
     "One of your changes wasn't saved",
     'The item was removed or is no longer shared with you.',
   ],
+  [
+    { kind: 'changeDropped', itemName: 'Gym', lostValues: { notes: 'Locker 12' } },
+    "Your change to “Gym” wasn't saved",
+    'The item was removed or is no longer shared with you.\nNotes: Locker 12',
+  ],
+  [
+    { kind: 'itemCorrupt', code: 'unrecoverable' },
+    'An item was damaged on this phone',
+    "It couldn't be read, and there is no other copy. Please add it again.",
+  ],
 ])('describes %j', (notice, title, message) => {
-  expect(describeNotice({ id: 'item-1', ...notice }, localizer)).toEqual({ title, message });
+  expect(describeNotice(buildNotice({ id: 'item-1', ...notice }), localizer)).toEqual({ title, message });
 });
