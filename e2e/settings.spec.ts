@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { DARK_THEME, LIGHT_THEME } from '../src/theme/palettes';
 import { expect, test } from './support';
 import { openTab, pressButton } from './support/actions';
-import { openSettingsRow } from './support/transfer';
+import { openSettingsRow } from './support/importExport';
 
 function toRgb(hexColor: string): string {
   return `rgb(${[1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16)).join(', ')})`;

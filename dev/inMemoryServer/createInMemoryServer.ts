@@ -115,6 +115,9 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
         return [200, user];
       case 'GET /family':
         return [200, NO_FAMILY];
+      case 'GET /item-events/stale':
+        return [200, { itemIds: [], fromDate: new Date(clock.getTime()).toISOString().slice(0, 10) }];
+      case 'PUT /reminders/device':
       case 'PUT /users/me/push-token':
       case 'POST /auth/sign-out':
         return [204, ''];

@@ -18,6 +18,19 @@ scene('reminders of a household', async ({ openPhone, seeder, capture }) => {
 
   await openReminders(page);
   await capture(phone, 'reminders-list');
+  await pressButton(page, 'Will my reminders arrive?');
+  await capture(phone, 'reminders-check');
+  await pressButton(page, /^E-mail reminders/);
+  await capture(phone, 'reminders-email-sheet');
+  await page.getByRole('radio', { name: /^Always/ }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Calendar feed/);
+  await expect(page.getByRole('button', { name: 'Turn on the feed' })).toBeVisible();
+  await capture(phone, 'reminders-feed-off');
+  await pressButton(page, 'Turn on the feed');
+  await expect(page.getByRole('button', { name: 'Copy address' })).toBeVisible();
+  await capture(phone, 'reminders-feed-on');
+  await pressButton(page, 'Back');
   await page.getByRole('button', { name: /^Unmute/ }).scrollIntoViewIfNeeded();
   await capture(phone, 'reminders-muted-list');
   await pressButton(page, /^Notification time/);
@@ -36,7 +49,8 @@ scene('notification permission', async ({ openPhone, seeder, capture }) => {
   const account = await seeder.signUp();
   const phone = await openPhone({
     account,
-    configurePlatform: ({ notifications }) => {
+    configurePlatform: ({ notifications, systemSettings }) => {
+      systemSettings.pausesUnusedApps = true;
       notifications.setPermission('requestable');
       notifications.setPromptResult('denied');
     },
@@ -44,6 +58,9 @@ scene('notification permission', async ({ openPhone, seeder, capture }) => {
   const { page } = phone;
   await openReminders(page);
   await capture(phone, 'reminders-empty');
+  await pressButton(page, 'Will my reminders arrive?');
+  await capture(phone, 'reminders-check-android');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await openTab(page, 'Dashboard');
 

@@ -1,6 +1,6 @@
 import { expect, scene, seedHousehold } from '../support';
 import { openTab, pressButton } from '../support/actions';
-import { openSettingsRow } from '../support/transfer';
+import { openSettingsRow } from '../support/importExport';
 
 const SUBSCREENS = [
   ['Appearance', 'settings-appearance'],

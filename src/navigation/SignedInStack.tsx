@@ -89,6 +89,14 @@ export function SignedInStack(): ReactElement {
           getComponent={() => require('@/screens/reminders/RemindersScreen').RemindersScreen}
         />
         <Stack.Screen
+          name="ReminderCheck"
+          getComponent={() => require('@/screens/reminders/ReminderCheckScreen').ReminderCheckScreen}
+        />
+        <Stack.Screen
+          name="CalendarFeed"
+          getComponent={() => require('@/screens/reminders/CalendarFeedScreen').CalendarFeedScreen}
+        />
+        <Stack.Screen
           name="Appearance"
           getComponent={() => require('@/screens/settings/AppearanceScreen').AppearanceScreen}
         />

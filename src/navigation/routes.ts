@@ -51,6 +51,8 @@ export type StackParamList = {
   DeleteAccount: undefined;
   Family: undefined;
   Reminders: undefined;
+  ReminderCheck: undefined;
+  CalendarFeed: undefined;
   Appearance: undefined;
   Language: undefined;
   /** `files` were shared to the app. The screen takes them over and deletes them. */

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
 import type { Item } from '@/domain/item';
+import { neverExpires } from '@/domain/schedule';
 import { isCancelled } from '@/domain/status';
+import { useItemFollowing } from '@/hooks/reminders/useItemFollowing';
 import { useMutedItems } from '@/hooks/reminders/useMutedItems';
-import { useNextReminderDate } from '@/hooks/reminders/useNextReminderDate';
+import { useNextNotification } from '@/hooks/reminders/useNextNotification';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 import { useReminderState } from '@/hooks/reminders/useReminderState';
 import { useAction } from '@/hooks/useAction';
-import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -17,22 +18,28 @@ import { describeDay } from './describeDay';
 export function ItemReminderCard({ item }: { item: Item }): ReactElement | null {
   const localizer = useLocalizer();
   const { t, formatTime } = localizer;
+  const showSnackbar = useSnackbar();
   const today = useToday();
-  const { notifyHour } = useSettings();
   const { isDeclined } = useNotificationPermission();
-  const nextDate = useNextReminderDate(item);
+  const notification = useNextNotification(item);
   const hasFailed = useReminderState((state) => state.hasFailed);
   const mutedItems = useMutedItems();
+  const { responsibleName, isFollowed, setFollowed } = useItemFollowing(item);
   const isMuted = mutedItems.isMuted(item.id);
-  const setMuted = useAction((value: boolean) => mutedItems.setMuted(item.id, value), useSnackbar());
-  if (item.deleted || isCancelled(item, today)) return null;
+  const muting = useAction((value: boolean) => mutedItems.setMuted(item.id, value), showSnackbar);
+  const following = useAction(async (value: boolean) => {
+    if (isMuted) await mutedItems.setMuted(item.id, false);
+    await setFollowed(value);
+  }, showSnackbar);
+  if (item.deleted || neverExpires(item) || isCancelled(item, today)) return null;
 
   function describeNextReminder(): string {
+    if (responsibleName !== null && !isFollowed) return t('reminders.item.goesTo', { name: responsibleName });
     if (isMuted) return t('reminders.muted');
-    if (nextDate === undefined) return t(hasFailed ? 'reminders.screen.failedTitle' : 'common.loading');
-    if (nextDate === null) return t('reminders.item.none');
-    const date = describeDay(nextDate, today, 'dayMonth', localizer);
-    return t('reminders.item.dateAndTime', { date, time: formatTime(notifyHour) });
+    if (notification === undefined) return t(hasFailed ? 'reminders.screen.failedTitle' : 'common.loading');
+    if (notification === null) return t('reminders.item.none');
+    const date = describeDay(notification.date, today, 'dayMonth', localizer);
+    return t('reminders.item.dateAndTime', { date, time: formatTime(notification.hour) });
   }
 
   return (
@@ -42,13 +49,22 @@ export function ItemReminderCard({ item }: { item: Item }): ReactElement | null 
         label={t(isDeclined ? 'reminders.item.nextInApp' : 'reminders.item.next')}
         value={describeNextReminder()}
       />
-      <SwitchRow
-        icon="bell-off-outline"
-        title={t('reminders.item.mute')}
-        subtitle={item.visibility === 'family' ? t('reminders.item.muteOnlyForYou') : undefined}
-        value={isMuted}
-        onValueChange={setMuted.run}
-      />
+      {responsibleName === null ? (
+        <SwitchRow
+          icon="bell-off-outline"
+          title={t('reminders.item.mute')}
+          subtitle={item.visibility === 'family' ? t('reminders.item.muteOnlyForYou') : undefined}
+          value={isMuted}
+          onValueChange={muting.run}
+        />
+      ) : (
+        <SwitchRow
+          icon="bell-plus-outline"
+          title={t('reminders.item.follow')}
+          value={isFollowed && !isMuted}
+          onValueChange={following.run}
+        />
+      )}
     </ListCard>
   );
 }

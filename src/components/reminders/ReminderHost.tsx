@@ -3,9 +3,10 @@ import { useAction } from '@/hooks/useAction';
 
 import { useSheets, useSnackbar } from '../design-system';
 import { useLaunchIntentHandler } from './useLaunchIntentHandler';
+import { usePausingPrompt } from './usePausingPrompt';
 import { usePermissionPrompt } from './usePermissionPrompt';
 
-/** Acts on launch intents and asks for the notification permission. Render it after the signed-in navigator. */
+/** Acts on launch intents and asks for what reminders need. Render it after the signed-in navigator. */
 export function ReminderHost(): null {
   const intentHandling = useAction(useLaunchIntentHandler(), useSnackbar());
   const { dismissAllSheets } = useSheets();
@@ -15,5 +16,6 @@ export function ReminderHost(): null {
     intentHandling.run(intent);
   });
   usePermissionPrompt();
+  usePausingPrompt();
   return null;
 }

@@ -2,7 +2,7 @@ import type { Item } from '../item';
 import { buildItem } from '../testing/buildItem';
 import { listSilencedItemIds } from './responsibility';
 
-const HOUSEHOLD = { userId: 'eva', memberIds: ['eva', 'tomas'] };
+const HOUSEHOLD = { userId: 'eva', group: { members: [{ userId: 'eva' }, { userId: 'tomas' }] } };
 
 function isSilenced(overrides: Partial<Item>, followedItemIds: string[] = []): boolean {
   const item = buildItem({ id: 'rent', visibility: 'family', ...overrides });

@@ -2,18 +2,17 @@ import type { Item } from '../item';
 
 export interface Household {
   userId: string;
-  /** The members of the user's family; empty without one. */
-  memberIds: readonly string[];
+  group: { members: readonly { userId: string }[] } | null;
 }
 
 /** A responsible person who cannot read the item, because it is private or they have left, counts as none. */
 export function isOthersResponsibility(
   item: Pick<Item, 'visibility' | 'responsibleUserId'>,
-  { userId, memberIds }: Household,
+  { userId, group }: Household,
 ): boolean {
   const { visibility, responsibleUserId } = item;
   if (visibility !== 'family' || responsibleUserId === null || responsibleUserId === userId) return false;
-  return memberIds.includes(responsibleUserId);
+  return group?.members.some((member) => member.userId === responsibleUserId) ?? false;
 }
 
 /** Lists the items of which the user is not reminded: muted ones, and another member's unless the user follows them. */

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button, ListCard, ListRow, Section, useSnackbar } from '@/components/design-system';
-import { CategoryTile } from '@/components/items/CategoryTile';
+import { ItemMark } from '@/components/items/ItemMark';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useItems } from '@/hooks/items/useItems';
 import { useMutedItems } from '@/hooks/reminders/useMutedItems';
 import { useAction } from '@/hooks/useAction';
@@ -18,19 +19,19 @@ export function MutedItems(): ReactElement | null {
   return (
     <Section title={t('reminders.muted')}>
       <ListCard>
-        {mutedItems.map(({ id, name, category }) => (
+        {mutedItems.map((item) => (
           <ListRow
-            key={id}
-            leading={<CategoryTile category={category} size={38} />}
-            title={name}
+            key={item.id}
+            leading={<ItemMark item={item} size={38} />}
+            title={getQualifiedName(item)}
             accessory={
               <Button
                 compact
                 style={{ marginRight: spacing.sm }}
                 variant="secondary"
                 label={t('reminders.screen.unmute')}
-                accessibilityLabel={t('reminders.screen.unmuteItem', { name })}
-                onPress={() => unmute.run(id)}
+                accessibilityLabel={t('reminders.screen.unmuteItem', { name: getQualifiedName(item) })}
+                onPress={() => unmute.run(item.id)}
               />
             }
           />

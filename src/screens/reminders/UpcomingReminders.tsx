@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, EmptyState, ListCard, ListRow, LoadingState, Section, Text } from '@/components/design-system';
-import { CategoryTile } from '@/components/items/CategoryTile';
+import { ItemMark } from '@/components/items/ItemMark';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import { describeDay } from '@/components/reminders/describeDay';
 import { IncompleteItemsNotice } from '@/components/sync/IncompleteItemsNotice';
@@ -55,7 +55,7 @@ export function UpcomingReminders(): ReactElement | null {
             {reminders.map(({ key, item, title, description }) => (
               <ListRow
                 key={key}
-                leading={<CategoryTile category={item.category} size={38} />}
+                leading={<ItemMark item={item} size={38} />}
                 title={title}
                 subtitle={description}
                 onPress={() => openItem(item)}

@@ -9,6 +9,7 @@ export async function runBackgroundSync({ session }: Pick<AppServices, 'session'
   if (userServices === null) return;
   const outcome = await userServices.sync.synchronize('background');
   await userServices.reminders.reconcile();
+  await userServices.serverReminders.waitForIdle();
   await userServices.attachments.waitForUploads();
   if (outcome === 'failed') throw new Error(`Background sync ended with outcome ${outcome}`);
 }

@@ -5,7 +5,7 @@ import { buildItem } from '@/domain/testing/buildItem';
 import { createInMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
 import { buildPdf } from '../../../dev/testing/buildPdf';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
-import { attachPdf, exportArchive } from '../../../dev/testing/transferActions';
+import { attachPdf, exportArchive } from '../../../dev/testing/importExportActions';
 
 let device: TestDevice;
 

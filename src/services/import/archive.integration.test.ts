@@ -5,7 +5,7 @@ import { startServer } from '../../../dev/server/startServer';
 import { buildPdf } from '../../../dev/testing/buildPdf';
 import { synchronizeInOrder } from '../../../dev/testing/createSyncDevice';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
-import { attachPdf, exportArchive, importArchive, readPdfs } from '../../../dev/testing/transferActions';
+import { attachPdf, exportArchive, importArchive, readPdfs } from '../../../dev/testing/importExportActions';
 import type { TestAccount } from '../../../dev/testing/transport';
 
 let server: Awaited<ReturnType<typeof startServer>>;

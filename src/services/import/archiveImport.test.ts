@@ -13,7 +13,7 @@ import { createInMemoryServer } from '../../../dev/inMemoryServer/createInMemory
 import { buildPdf } from '../../../dev/testing/buildPdf';
 import { listItemNames } from '../../../dev/testing/createSyncDevice';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
-import { attachPdf, exportArchive, importArchive, readPdfs } from '../../../dev/testing/transferActions';
+import { attachPdf, exportArchive, importArchive, readPdfs } from '../../../dev/testing/importExportActions';
 
 const STORED_ARCHIVE = Uint8Array.from(readFileSync(path.join(__dirname, 'samples', 'archive-v1.zip')));
 const STORED_PDF_PATH = 'attachments/1 Řidičský průkaz - Scan.pdf';
@@ -111,13 +111,23 @@ describe('an archive', () => {
   });
 
   test('of version 1 has its price history turned into steps', async () => {
-    const change = { field: 'price', changedAt: '2026-06-01T10:00:00Z', previousAmountMinor: 80000, amountMinor: 85000 };
+    const change = {
+      field: 'price',
+      changedAt: '2026-06-01T10:00:00Z',
+      previousAmountMinor: 80000,
+      amountMinor: 85000,
+    };
     const basis = { previousCurrency: 'EUR', currency: 'EUR', previousCycle: 'monthly', cycle: 'monthly' };
-    const archive = editArchive((_, { items }) => (items[0] = { ...items[0], changeHistory: [{ ...change, ...basis }] }));
+    const archive = editArchive(
+      (_, { items }) => (items[0] = { ...items[0], changeHistory: [{ ...change, ...basis }] }),
+    );
 
     await importArchive(device, archive);
 
-    expect((await listAllItems())[0]).toMatchObject({ amountMinor: 80000, priceChanges: { '2026-06-01': { amountMinor: 85000 } } });
+    expect((await listAllItems())[0]).toMatchObject({
+      amountMinor: 80000,
+      priceChanges: { '2026-06-01': { amountMinor: 85000 } },
+    });
   });
 
   test('restores a PDF that contains ZIP signatures', async () => {

@@ -1,19 +1,15 @@
-import { z } from 'zod/v3';
+import type { z } from 'zod/v3';
 
-import { LETTER_LIMITS } from '@/domain/household/letterForm';
-import { isCurrencyCode } from '@/domain/money';
+import { zUserUpdate } from '@/api/generated/zod.gen';
 
 import { userSettingsSchema } from '../settings/storedSettings';
 
 /** Mutes are archived with their items, whose ids change. A setting that is absent stays as it is. */
 const archivedSettingsSchema = userSettingsSchema
-  .omit({ mutedItemIds: true })
-  .extend({
-    defaultCurrency: z.string().refine(isCurrencyCode),
-    notifyHour: z.number().int().min(0).max(23),
-    postalAddress: z.string().max(LETTER_LIMITS.address).nullable(),
-  })
-  .partial();
+  .omit({ mutedItemIds: true, followedItemIds: true })
+  .partial()
+  // A value that the server refuses would hold up the sync of every setting.
+  .refine((settings) => zUserUpdate.safeParse(settings).success);
 
 export type ArchivedSettings = z.infer<typeof archivedSettingsSchema>;
 

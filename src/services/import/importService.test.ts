@@ -5,7 +5,7 @@ import { buildItem } from '@/domain/testing/buildItem';
 import { createInMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
 import { listItemNames } from '../../../dev/testing/createSyncDevice';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
-import { pickSource } from '../../../dev/testing/transferActions';
+import { pickSource } from '../../../dev/testing/importExportActions';
 import type { ImportReceipt } from './importService';
 
 let device: TestDevice;
@@ -90,7 +90,8 @@ describe('a table', () => {
 
   test('is refused above 20 MB, with its name', async () => {
     await expect(pickSource(device, new Uint8Array(20 * 1024 * 1024 + 1))).rejects.toMatchObject({
-      code: 'fileTooLarge', details: { fileName: 'picked' },
+      code: 'fileTooLarge',
+      details: { fileName: 'picked' },
     });
   });
 });
@@ -98,4 +99,3 @@ describe('a table', () => {
 test('picks no file when the user closes the picker', async () => {
   expect(await device.userServices.importer.pickFiles()).toEqual([]);
 });
-

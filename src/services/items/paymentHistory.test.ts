@@ -2,6 +2,8 @@ import fc from 'fast-check';
 
 import { calculateDashboardTotals } from '@/domain/dashboardTotals';
 import { addDays, getMonth, shiftMonth } from '@/domain/dates';
+import { buildCsvRows } from '@/domain/export/csv';
+import { PAYMENT_COLUMNS } from '@/domain/export/csvText';
 import { calculateInsights } from '@/domain/insights/insights';
 import { buildCalendarMonth } from '@/domain/planning/calendar';
 import { buildItem } from '@/domain/testing/buildItem';
@@ -49,12 +51,20 @@ function listMonthsUntil(today) {
   return months;
 }
 
+function sumExportedPayments(rows, month) {
+  return rows
+    .filter((row) => row.startsWith(month))
+    .reduce((sum, row) => sum + Math.round(Number(row.split(',')[PAYMENT_COLUMNS.indexOf('amount')]) * 100), 0);
+}
+
 function readAppFigures(items, today) {
+  const exportedRows = buildCsvRows('payments', items, today).split('\r\n');
   const insights = calculateInsights(items, today, { period: 'past', currency: 'EUR', defaultCurrency: 'EUR' });
   return {
     paidByMonth: listMonthsUntil(today).map(
       (month) => buildCalendarMonth(items, today, month, 'EUR').totals[0]?.paidMinor ?? 0,
     ),
+    paidByMonthInCsv: listMonthsUntil(today).map((month) => sumExportedPayments(exportedRows, month)),
     leftToPayOnDashboard: calculateDashboardTotals(items, today, 'EUR')[0].leftToPayMinor,
     leftToPayInCalendar: buildCalendarMonth(items, today, getMonth(today), 'EUR').totals[0]?.toPayMinor ?? 0,
     paidInInsights: insights.rows.reduce((sum, row) => sum + row.amountMinor, 0),
@@ -69,6 +79,7 @@ function readLedgerFigures(ledgers, today) {
   const leftToPay = sumValues(ledgers.map((ledger) => sumLeftToPay(ledger, getMonth(today))));
   return {
     paidByMonth,
+    paidByMonthInCsv: paidByMonth,
     leftToPayOnDashboard: leftToPay,
     leftToPayInCalendar: leftToPay,
     paidInInsights: sumValues(paidByMonth.slice(-12)),

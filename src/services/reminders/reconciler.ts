@@ -74,8 +74,8 @@ export function createReconciler(dependencies: ReconcilerDependencies): Reconcil
 
   return {
     async reconcile() {
-      const { notifyHour, mutedItemIds, localizer } = settings.store.getState();
-      const memberIds = family.store.getState().group?.members.map((member) => member.userId) ?? [];
+      const { notifyHour, mutedItemIds, followedItemIds, localizer } = settings.store.getState();
+      const { group } = family.store.getState();
       deliveryHashes ??= await loadDeliveryHashes(jsonStore);
       if (localizer !== configuredLocalizer) await notifications.configure(buildNotificationConfiguration(localizer));
       configuredLocalizer = localizer;
@@ -101,11 +101,7 @@ export function createReconciler(dependencies: ReconcilerDependencies): Reconcil
       const planInput: PlanInput = {
         items: currentItems,
         notifyHour,
-        silencedItemIds: listSilencedItemIds(
-          currentItems,
-          { userId, memberIds },
-          { mutedItemIds, followedItemIds: [] },
-        ),
+        silencedItemIds: listSilencedItemIds(currentItems, { userId, group }, { mutedItemIds, followedItemIds }),
         deliveryHashes,
         records: deliveryRecord.records,
         snoozes: deliveryRecord.listSnoozes(),

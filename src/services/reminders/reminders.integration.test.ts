@@ -92,3 +92,40 @@ describe("a partner's family item", () => {
     expect(memberDevice.platform.notifications.listPending()).toHaveLength(2);
   });
 });
+
+describe('a family item whose owner is responsible', () => {
+  let itemId: string;
+
+  beforeEach(async () => {
+    await seeder.createFamily(owner, [member]);
+    [itemId = ''] = await seeder.createItems(owner, [{ ...FAMILY_GYM, responsibleUserId: owner.userId }]);
+    await runBackgroundSync(memberDevice.services);
+  });
+
+  test('has no reminders for the member', () => {
+    expect(memberDevice.platform.notifications.listPending()).toEqual([]);
+  });
+
+  test('has reminders once the member opts in', async () => {
+    await memberDevice.services.settings.update({ followedItemIds: [itemId] });
+
+    await runBackgroundSync(memberDevice.services);
+
+    expect(memberDevice.platform.notifications.listPending()).toHaveLength(2);
+  });
+});
+
+test('removes a delivered reminder when its item is made private', async () => {
+  const { clock, notifications } = memberDevice.platform;
+  await seeder.createFamily(owner, [member]);
+  const [itemId = ''] = await seeder.createItems(owner, [FAMILY_GYM]);
+  await runBackgroundSync(memberDevice.services);
+  const [reminder] = notifications.listPending();
+  clock.setTime(reminder!.fireAt);
+
+  await seeder.updateItem(owner, itemId, { visibility: 'private', groupId: null });
+  await runBackgroundSync(memberDevice.services);
+
+  await waitUntil('a dismissal', async () => notifications.listDismissedIds().length > 0);
+  expect(notifications.listDismissedIds()).toEqual([reminder!.id]);
+});

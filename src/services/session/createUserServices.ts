@@ -12,6 +12,7 @@ import type { ItemService } from '../items/types';
 import { createNotificationService } from '../notifications/notificationService';
 import { createReminderService, type ReminderService } from '../reminders/reminderService';
 import { createScanService, type ScanService } from '../scans/createScanService';
+import { createServerReminderService, type ServerReminderService } from '../serverReminders/serverReminderService';
 import { createSettingsSync } from '../settings/settingsSync';
 import type { SharedServices } from '../sharedServices';
 import { createStatementService, type StatementService } from '../statements/statementService';
@@ -32,6 +33,7 @@ export interface UserServices {
   sync: SyncEngine;
   family: FamilyService;
   reminders: ReminderService;
+  serverReminders: ServerReminderService;
   attachments: AttachmentService;
   account: AccountService;
   profileMove: ProfileMoveService;
@@ -54,6 +56,7 @@ export async function createUserServices(
   const sync = (hasAccount ? createSyncEngine : createLocalSyncEngine)({ ...common, items });
   const family = createFamilyService({ ...common, sync });
   const reminders = createReminderService({ ...common, items, sync, family });
+  const serverReminders = createServerReminderService({ ...common, items, sync });
   const notifications = createNotificationService({ ...common, items, sync, family });
   const attachments = createAttachmentService({ ...common, items, sync });
   const account = createAccountService({ ...common, items, sync, attachments });
@@ -73,6 +76,7 @@ export async function createUserServices(
       sync,
       family,
       reminders,
+      serverReminders,
       attachments,
       account,
       profileMove,
@@ -86,6 +90,7 @@ export async function createUserServices(
       settingsSync,
       family,
       reminders,
+      serverReminders,
       notifications,
       createBackgroundTaskRegistration(common),
       attachments,

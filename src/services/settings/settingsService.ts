@@ -10,6 +10,7 @@ import type { Locale, LocalePreferences } from '@/platform/locale/types';
 import type { JsonStore } from '../storage/jsonStore';
 import {
   DEFAULT_STORED_SETTINGS,
+  ITEM_ID_LIST_NAMES,
   getSettingValues,
   type StoredSettings,
   parseStoredSettings,
@@ -87,7 +88,9 @@ export function createSettingsService({ platform, jsonStore }: Dependencies): Se
   function publishState(): void {
     const previousState = store.getState();
     const state = deriveState();
-    if (shallow(state.mutedItemIds, previousState.mutedItemIds)) state.mutedItemIds = previousState.mutedItemIds;
+    for (const name of ITEM_ID_LIST_NAMES) {
+      if (shallow(state[name], previousState[name])) state[name] = previousState[name];
+    }
     if (!shallow(state, previousState)) store.setState(state);
     unsentStore.setState({ unsentCount: Object.keys(stored.pendingChanges).length });
   }

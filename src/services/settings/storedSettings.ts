@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod/v3';
 
+import { zEmailReminders } from '@/api/generated/zod.gen';
 import { LANGUAGES } from '@/i18n/languages';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
@@ -14,11 +15,17 @@ export const userSettingsSchema = z.object({
   defaultCurrency: z.string().nullable(),
   notifyHour: z.number(),
   mutedItemIds: z.array(z.string()),
+  /** The items of which the user wants reminders although another member is responsible. */
+  followedItemIds: z.array(z.string()),
+  emailReminders: zEmailReminders,
+  weeklySummary: z.boolean(),
   defaultVisibility: z.enum(['private', 'family']),
   /** The sender's address in the last cancellation letter. */
   postalAddress: z.string().nullable(),
 });
 export type UserSettings = z.infer<typeof userSettingsSchema>;
+
+export const ITEM_ID_LIST_NAMES = ['mutedItemIds', 'followedItemIds'] as const;
 
 const storedSettingsSchema = z.object({
   /** The values that the server last confirmed. */
@@ -36,6 +43,9 @@ export const DEFAULT_STORED_SETTINGS: StoredSettings = {
     defaultCurrency: null,
     notifyHour: 9,
     mutedItemIds: [],
+    followedItemIds: [],
+    emailReminders: 'fallback',
+    weeklySummary: false,
     defaultVisibility: 'private',
     postalAddress: null,
   },
@@ -61,15 +71,17 @@ export function pickChosenSettings(values: UserSettings): Partial<UserSettings> 
   return Object.fromEntries(Object.entries(values).filter(([name, value]) => !isEqual(value, defaults[name])));
 }
 
-/** Takes the server's values and keeps pending changes on top. Mutes merge item by item. */
+/** Takes the server's values and keeps pending changes on top. Lists of ids merge item by item. */
 export function mergeServerValues(stored: StoredSettings, serverValues: UserSettings): StoredSettings {
   const pendingChanges = { ...stored.pendingChanges };
-  if (pendingChanges.mutedItemIds) {
-    const previousIds = new Set(stored.syncedValues.mutedItemIds);
-    const localIds = new Set(pendingChanges.mutedItemIds);
-    const keptIds = serverValues.mutedItemIds.filter((id) => localIds.has(id) || !previousIds.has(id));
-    const addedIds = pendingChanges.mutedItemIds.filter((id) => !previousIds.has(id));
-    pendingChanges.mutedItemIds = [...new Set([...keptIds, ...addedIds])];
+  for (const name of ITEM_ID_LIST_NAMES) {
+    const pendingIds = pendingChanges[name];
+    if (!pendingIds) continue;
+    const previousIds = new Set(stored.syncedValues[name]);
+    const localIds = new Set(pendingIds);
+    const keptIds = serverValues[name].filter((id) => localIds.has(id) || !previousIds.has(id));
+    const addedIds = pendingIds.filter((id) => !previousIds.has(id));
+    pendingChanges[name] = [...new Set([...keptIds, ...addedIds])];
   }
   return { ...stored, syncedValues: serverValues, pendingChanges };
 }

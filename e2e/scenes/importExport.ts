@@ -4,7 +4,7 @@ import { buildWorkbook } from '../../src/domain/import/testing/buildWorkbook';
 import { expect, scene } from '../support';
 import { pressButton } from '../support/actions';
 import { holdDownloads, uploadPdf } from '../support/scanning';
-import { chooseImportFile, openSettingsRow } from '../support/transfer';
+import { chooseImportFile, openSettingsRow } from '../support/importExport';
 
 const SPREADSHEET = [
   'Name;Category;Amount;Cycle;When;Notice period;Holder;Plate',
@@ -57,11 +57,17 @@ scene('import and export', async ({ openPhone, seeder, capture }) => {
   await capture(phone, 'import-error');
 
   await chooseImportFile(page, 'Platby.csv', WINDOWS_1250_BYTES);
-  await page.getByRole('radio', { name: /^Název Částka/ }).first().click();
+  await page
+    .getByRole('radio', { name: /^Název Částka/ })
+    .first()
+    .click();
   await capture(phone, 'import-encoding');
   await pressButton(page, 'Back');
 
-  const sheet = [['Name', 'Due'], ['Rent', '2099-01-01']];
+  const sheet = [
+    ['Name', 'Due'],
+    ['Rent', '2099-01-01'],
+  ];
   await chooseImportFile(page, 'Home.xlsx', [...buildWorkbook({ Bills: sheet, Documents: sheet })]);
   await expect(page.getByText('What would you like to import?')).toBeVisible();
   await capture(phone, 'import-choice');

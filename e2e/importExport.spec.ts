@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 import { openTab, pressButton } from './support/actions';
-import { chooseImportFile, openSettingsRow } from './support/transfer';
+import { chooseImportFile, openSettingsRow } from './support/importExport';
 
 test('acceptance check 10: CSV export of 3 items shares a file with a header and 3 rows', async ({
   openPhone,
