@@ -157,7 +157,7 @@ test('a swipe renews an item by one cycle', async ({ openPhone, seeder }) => {
   await expect(page.getByRole('button', { name: /^Swim, .*In 10 days/ })).toBeVisible();
 });
 
-test('a bar of the chart opens the items of its category', async ({ openPhone, seeder }) => {
+test('a row of the category chart opens the items of its category', async ({ openPhone, seeder }) => {
   const account = await seeder.signUp();
   await seeder.createItems(account, [
     { name: 'Flat', category: 'rent' },
@@ -165,9 +165,9 @@ test('a bar of the chart opens the items of its category', async ({ openPhone, s
   ]);
   const { page } = await openPhone({ account });
 
-  await pressButton(page, 'Rent, €10.00');
+  await pressButton(page, 'Rent, 50%, €10.00');
 
-  await expect(page.getByRole('button', { name: /, Monthly · / })).toHaveText([/Flat/]);
+  await expect(page.getByRole('dialog').getByRole('button', { name: /, Monthly · / })).toHaveText([/Flat/]);
 });
 
 test('a tap on another currency shows its totals', async ({ openPhone, seeder }) => {

@@ -1,5 +1,5 @@
 import { expect, getDateFromToday, scene, seedHousehold } from '../support';
-import { openItem, openTab, pressButton } from '../support/actions';
+import { openTab, pressButton } from '../support/actions';
 import { pickDate } from '../support/pickDate';
 
 scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
@@ -23,14 +23,6 @@ scene('calendar and trip check', async ({ openPhone, seeder, capture }) => {
   await pickDate(page, 'Return', getDateFromToday(44));
   await expect(page.getByText('Documents are missing')).toBeVisible();
   await capture(phone, 'trip-result', { isMainScreen: true });
-
-  await pressButton(page, 'Back');
-  await openItem(page, 'Home internet');
-  await pressButton(page, 'Mark renewed');
-  await page.getByLabel('Price from now on').fill('38.90');
-  await page.getByRole('dialog').getByRole('button', { name: 'Mark renewed' }).click();
-  await page.getByRole('button', { name: 'Write cancellation' }).scrollIntoViewIfNeeded();
-  await capture(phone, 'contract-and-history');
 });
 
 scene('empty and full calendar', async ({ openPhone, seeder, capture }) => {

@@ -78,3 +78,14 @@ test('lists items by date, with tasks last', () => {
 
   expect(listAttentionItems(items, TODAY).map(({ name }) => name)).toEqual(['Overdue', 'Due', 'Task']);
 });
+
+test.each([
+  ['2027-03-24', 1200, null],
+  ['2027-03-25', 1200, 'priceRise'],
+  ['2027-03-25', 900, null],
+  ['2027-04-01', 1200, null],
+])('on %s, a price of %i from 2027-04-01 gives the reason %s', (today, amountMinor, expectedReason) => {
+  const priceChanges = { '2027-04-01': { amountMinor, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } };
+
+  expect(findAttention(buildItem({ autoRenew: true, priceChanges }), today)?.reason ?? null).toBe(expectedReason);
+});

@@ -1,8 +1,10 @@
 import { getCancellationOption } from './cancellation';
 import { compareDates, getDaysBetween } from './dates';
 import type { IsoDate, ItemFields } from './item';
+import { isPriceRise, listPriceSteps } from './prices';
 import { isAutoRenewing } from './recurrence';
 import { getOutstandingDate } from './schedule';
+import { countsInTotals } from './totals';
 import { getPendingTrialEndDate } from './trial';
 
 /** How far ahead the Dashboard looks. An earlier reminder of an item extends it for that item. */
@@ -10,7 +12,7 @@ export const ATTENTION_DAYS = 30;
 
 /** Why an item needs a person. For a `task`, `date` is the day on which the oldest open one was added. */
 export interface Attention {
-  reason: 'overdue' | 'due' | 'expiry' | 'deadline' | 'trialEnd' | 'task';
+  reason: 'overdue' | 'due' | 'expiry' | 'deadline' | 'trialEnd' | 'priceRise' | 'task';
   date: IsoDate;
 }
 
@@ -43,6 +45,13 @@ function findTrialAttention(item: ItemFields, today: IsoDate): Attention | null 
   return date !== null && getDaysBetween(today, date) <= ATTENTION_DAYS ? { reason: 'trialEnd', date } : null;
 }
 
+/** A rise counts from the day of its reminder, whose notification can open the Dashboard. */
+function findPriceRiseAttention(item: ItemFields, today: IsoDate): Attention | null {
+  const date = listPriceSteps(item).find((step) => step.date > today && isPriceRise(step))?.date;
+  if (date === undefined || getDaysBetween(today, date) > item.reminderDays) return null;
+  return countsInTotals(item, date) ? { reason: 'priceRise', date } : null;
+}
+
 /** Returns the most urgent reason for which the item needs a person. An automatic charge alone is none. */
 export function findAttention(item: ItemFields, today: IsoDate): Attention | null {
   if (item.deleted) return null;
@@ -51,6 +60,7 @@ export function findAttention(item: ItemFields, today: IsoDate): Attention | nul
     findTrialAttention(item, today),
     findDeadlineAttention(item, today),
     findDueAttention(item, today),
+    findPriceRiseAttention(item, today),
     ...openTasks.map(({ createdDate }): Attention => ({ reason: 'task', date: createdDate })),
   ];
   return candidates.filter((candidate) => candidate !== null).sort(compareAttention)[0] ?? null;

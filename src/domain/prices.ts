@@ -53,6 +53,10 @@ export function listPriceSteps(item: PriceFields): PriceStep[] {
   return steps;
 }
 
+export function isPriceRise({ amountMinor, previousAmountMinor }: PriceStep): boolean {
+  return previousAmountMinor !== null && amountMinor > previousAmountMinor;
+}
+
 /** Lists every stored change, those of an earlier currency or cycle included, oldest first. */
 export function listPriceChanges(item: Pick<ItemFields, 'priceChanges'>): [IsoDate, PriceChange][] {
   return Object.entries(item.priceChanges).sort(([first], [second]) => compareDates(first, second));

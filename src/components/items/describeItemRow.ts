@@ -80,6 +80,7 @@ function describeDate(localizer: Localizer, item: Item, today: IsoDate, attentio
   const formatDate = (date: IsoDate): { date: string } => ({ date: formatRowDate(localizer, date, today) });
   if (attention?.reason === 'deadline') return t('items.row.cancellationDeadline', formatDate(attention.date));
   if (attention?.reason === 'trialEnd') return t('items.row.trialEnd', formatDate(attention.date));
+  if (attention?.reason === 'priceRise') return t('household.row.priceRise', formatDate(attention.date));
   if (getEndReason(item, today) !== null) return null;
   if (neverExpires(item)) return t('household.row.neverExpires');
   const date = getOutstandingDate(item, today);

@@ -1,6 +1,7 @@
 import { addDays, type DateRange, getEarlierDate, getLaterDate } from '../dates';
 import { type ItemEvent, listItemEvents } from '../events';
 import type { IsoDate, Item, ItemFields } from '../item';
+import { isPriceRise } from '../prices';
 import { isAutoRenewing, isRecurring } from '../recurrence';
 import { getOutstandingDate } from '../schedule';
 import type { Reminder, ReminderEvent, ReminderSubject, Snooze } from './types';
@@ -19,7 +20,7 @@ function getSubject(event: ItemEvent): ReminderSubject | null {
     case 'trialEnd':
       return 'trialEnd';
     case 'priceChange':
-      return event.amountMinor > (event.previousAmountMinor ?? Infinity) ? 'priceRise' : null;
+      return isPriceRise(event) ? 'priceRise' : null;
     default:
       return null;
   }
