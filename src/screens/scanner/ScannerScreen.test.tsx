@@ -88,6 +88,16 @@ test('a file that is shared while signed out is announced and kept', async () =>
   ]);
 });
 
+test('a shared spreadsheet opens in the import', async () => {
+  await shareFile(
+    await renderApp(),
+    'bills.csv',
+    'Name,Amount,Currency,Cycle,Next date\nWater,31.50,EUR,monthly,2027-03-03',
+  );
+
+  expect(await screen.findByText(/Water/, {}, TIMEOUT)).toBeOnTheScreen();
+});
+
 test('a shared PDF that is damaged is refused with its cause', async () => {
   await shareFile(await renderApp(), 'Bill.pdf', '%PDF-1.7\nnoise');
 

@@ -64,7 +64,10 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
     return isConfirmed ? buildPdf(lowerQuality) : null;
   }
 
-  function openEditor(scan: ScanResult): void {
+  function openEditor({ pdf, fields }: ScanResult): void {
+    const needsName = !fields.name && !params?.editorFields?.name;
+    const name = needsName && fields.category && t(`common.categories.${fields.category}`);
+    const scan = { pdf, fields: name ? { ...fields, name } : fields };
     if (params?.editorFields) navigation.popTo('ItemEditor', { scan }, { merge: true });
     else navigation.replace('ItemEditor', { kind: scan.fields.kind ?? 'document', scan });
   }
