@@ -133,6 +133,7 @@ export default function getConfig({ config }: ConfigContext): ExpoConfig {
         },
       ],
       './plugins/withDataExtractionRules',
+      './plugins/withShareExtensionName',
       './plugins/withSingleUseLaunchIntent',
       './plugins/withTextRecognitionModel',
       [

@@ -12,7 +12,10 @@ async function writeDisplayName(config) {
   const plistPath = path.join(config.modRequest.platformProjectRoot, 'expo-sharing-extension/Info.plist');
   await writeFile(plistPath, (await readFile(plistPath, 'utf8')).replace(DISPLAY_NAME_PATTERN, `$1${config.name}`));
   const projectPath = IOSConfig.Paths.getPBXProjectPath(config.modRequest.projectRoot);
-  await writeFile(projectPath, (await readFile(projectPath, 'utf8')).replace(BUILD_SETTING_PATTERN, `$1"${config.name}"`));
+  await writeFile(
+    projectPath,
+    (await readFile(projectPath, 'utf8')).replace(BUILD_SETTING_PATTERN, `$1"${config.name}"`),
+  );
   return config;
 }
 
