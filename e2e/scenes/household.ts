@@ -1,5 +1,5 @@
 import { expect, scene, seedHousehold } from '../support';
-import { openItem, openTab, pressButton } from '../support/actions';
+import { closeSheet, openItem, openTab, pressButton } from '../support/actions';
 
 scene('household pages', async ({ openPhone, seeder, capture }) => {
   const phone = await openPhone({ account: (await seedHousehold(seeder)).owner });
@@ -73,4 +73,9 @@ scene('getting started', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Edit');
   await pressButton(page, 'Change icon');
   await capture(phone, 'mark-sheet');
+  await closeSheet(page);
+  await page.getByRole('radio', { name: 'Document' }).click();
+  await pressButton(page, /^Expiry date/);
+  await page.getByLabel('Type the date').fill('3.5.2031');
+  await capture(phone, 'typed-date-sheet');
 });

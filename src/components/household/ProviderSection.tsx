@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getMailUrl, getPhoneUrl, getProviderWebsite, getWebsiteUrl } from '@/domain/household/providerLinks';
+import {
+  getMailUrl,
+  getPhoneUrl,
+  getProviderWebsite,
+  getWebsiteUrl,
+  shortenWebsite,
+} from '@/domain/household/providerLinks';
 import type { Item } from '@/domain/item';
 import { isRecurring } from '@/domain/recurrence';
 import { getEndReason } from '@/domain/status';
@@ -42,7 +48,7 @@ export function ProviderSection({ item }: { item: Item }): ReactElement | null {
     },
     website && {
       label: t('common.fields.providerWebsite'),
-      value: website.replace(/^https:\/\//, ''),
+      value: shortenWebsite(website),
       link: {
         url: getWebsiteUrl(website),
         icon: 'open-in-new',

@@ -12,6 +12,11 @@ export function getWebsiteUrl(text: string): string | null {
   return address === undefined ? null : `${scheme.toLowerCase()}${address}`;
 }
 
+/** Leaves out the scheme that `getWebsiteUrl` assumes. */
+export function shortenWebsite(text: string): string {
+  return text.replace(/^https:\/\//, '');
+}
+
 /** Returns the item's website, else the catalogue's. */
 export function getProviderWebsite(item: ItemFields): string | null {
   return item.providerWebsite ?? resolveService(item)?.website ?? null;

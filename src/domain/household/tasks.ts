@@ -1,8 +1,9 @@
 import { compareDates, getDaysBetween } from '../dates';
 import type { Category, IsoDate, ItemFields, ItemTask } from '../item';
 import type { ItemPatch } from '../itemPatch';
+import { CONTENT_LIMITS } from '../limits';
 
-export const MAX_TASK_COUNT = 2_000;
+export const MAX_TASK_COUNT = CONTENT_LIMITS.tasks.maxProperties;
 export const MAX_TASK_TITLE_LENGTH = 200;
 
 /** The kinds of task that are added to many items at once. */

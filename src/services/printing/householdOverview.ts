@@ -1,4 +1,5 @@
 import { getCancellationDeadline } from '@/domain/cancellation';
+import { shortenWebsite } from '@/domain/household/providerLinks';
 import { type IsoDate, type Item, ITEM_KINDS, type ItemKind } from '@/domain/item';
 import { getPrice } from '@/domain/prices';
 import { getOutstandingDate, neverExpires } from '@/domain/schedule';
@@ -25,7 +26,7 @@ const STYLE = `
 h1 { margin: 0; font-size: 20pt; }
 h2 { margin: 8mm 0 2mm; font-size: 13pt; color: #B04E35; break-after: avoid; }
 p { margin: 1mm 0; }
-table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 9.5pt; }
+table { width: 100%; border-collapse: collapse; font-size: 9.5pt; }
 tr { break-inside: avoid; }
 th, td { padding: 1.5mm 2mm 1.5mm 0; border-bottom: 0.5pt solid #C8C8C4; text-align: left; vertical-align: top; }
 th, small { font-size: 8.5pt; color: #52524F; }
@@ -54,10 +55,10 @@ function listColumns(kind: ItemKind, { includesNumbers, today }: OverviewRequest
   const contactColumn: TableColumn = {
     title: t('common.fields.providerName'),
     listLines: (item) => [
-      item.providerName,
+      item.providerName !== item.name && item.providerName,
       item.providerPhone,
       item.providerEmail,
-      item.providerWebsite,
+      item.providerWebsite && shortenWebsite(item.providerWebsite),
       item.providerAddress,
     ],
   };
