@@ -177,7 +177,7 @@ function AddressFields({ form }: { form: Form<LetterValues> }): ReactElement {
         <FormTextField
           {...addressProps}
           name="senderAddress"
-          autoComplete="postal-address"
+          autoComplete="street-address"
           label={t('household.letter.senderAddress')}
         />
       </Section>
