@@ -1,5 +1,5 @@
 // Readers for the forms that a cell takes in a hand-kept sheet, beside a plain amount or a whole date.
-import { type DateOrder, parseDate } from '@/domain/dateText/dateText';
+import { type DateOrder, findDates, normalizeDateText, parseDate } from '@/domain/dateText/dateText';
 import type { IsoDate } from '@/domain/item';
 import { normalizeSearchText } from '@/domain/text';
 
@@ -19,8 +19,8 @@ const SERIAL_NUMBER_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 const DAY_PATTERN =
   /^(?:(?:on |every |the |day |am |zum |le |el |dia |每月)+)?(\d\d?)(?:st|nd|rd|th|er|[.°o日号])?(?: (?:of |each |every |the |des |du |de |cada |v )*(?:month|monats|mois|mes|mesici))?$/;
 const APPROXIMATION_PATTERN = /^(?:[~≈]|(?:ca|cca|approx|about|env|aprox|ok)\b\.?)\s*/i;
-/** A cycle follows the last digit, after a slash or a space. */
-const CYCLE_SEPARATOR_PATTERN = /[\s/](?=\D+$)/g;
+/** A cycle follows an amount after a slash or a space, and ends with a word. */
+const CYCLE_SEPARATOR_PATTERN = /[\s/](?=.*\D$)/g;
 
 export interface AmountCell {
   amount: AmountText;
@@ -39,7 +39,7 @@ export function readAmountCell(cell: string): AmountCell | null {
   const text = cell.replace(APPROXIMATION_PATTERN, '');
   const isApproximate = text !== cell;
   const separator = [...text.matchAll(CYCLE_SEPARATOR_PATTERN)].find(
-    ({ index }) => text.length - index > 2 && parseCycle(text.slice(index + 1).trim()),
+    ({ index }) => /\d/.test(text.slice(0, index)) && parseCycle(text.slice(index + 1).trim()),
   );
   const amount = splitAmount(text.slice(0, separator?.index).trim());
   return amount && { amount, cycleText: separator ? text.slice(separator.index + 1).trim() : '', isApproximate };
@@ -68,6 +68,16 @@ export function readDateCell(cell: string, order?: DateOrder): IsoDate | null {
 /** True for a whole date in any order of day and month. A serial number does not count, as it may be an amount. */
 export function isDate(cell: string): boolean {
   return cell.length <= MAX_VALUE_LENGTH && (parseDate(cell) ?? parseDate(cell, 'monthFirst')) !== null;
+}
+
+/** Reads `06/2027` or `Jun 2027` as the month's last day. */
+export function readMonthCell(cell: string): IsoDate | null {
+  const text = normalizeDateText(cell.slice(0, MAX_VALUE_LENGTH));
+  return (
+    findDates(text)
+      .find((match) => !match.hasDay && match.text === text)
+      ?.toDate('dayFirst') ?? null
+  );
 }
 
 /** Reads `3`, `3rd`, `am 3.`, `15th of the month` and `last day`. */

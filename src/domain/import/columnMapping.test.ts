@@ -66,6 +66,9 @@ test.each([
   ['created_at', '2026-01-01', 'appendToNotes'],
   ['Seats booked', '4', 'appendToNotes'],
   ['Xyz', '2027-02-01', 'nextDate'],
+  ['Unnamed: 0', '4', 'appendToNotes'],
+  ['Monthly bill', '40', 'monthlyAmount'],
+  ['Recurring date', '2027-02-01', 'nextDate'],
   ['Xyz', '12.99', 'amount'],
 ])('maps the header %s above the value %s to %s', (header, value, target) => {
   expect(matchColumns(buildTable([header], [value]))).toEqual([target]);
@@ -83,4 +86,17 @@ test('takes the latest of several unlabelled dates for the due date', () => {
   const table = buildTable(['', '', ''], ['Gym', '2024-03-01', '2027-03-01']);
 
   expect(matchColumns(table)).toEqual(['name', 'appendToNotes', 'nextDate']);
+});
+
+test('does not take a second column of due days for amounts', () => {
+  expect(matchColumns(buildTable(['Next due date', 'Due day'], ['2027-02-15', '15']))).toEqual([
+    'nextDate',
+    'billingDay',
+  ]);
+});
+
+test('prefers distinct names to a column that groups them', () => {
+  const table = buildTable(['Item', 'Bills'], ['Home', 'Rent'], ['Home', 'Water'], ['Home', 'Gas']);
+
+  expect(matchColumns(table)).toEqual(['appendToNotes', 'name']);
 });

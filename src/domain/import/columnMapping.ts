@@ -29,6 +29,7 @@ const RECENT_SERIAL_NUMBER_PATTERN = /^4[4-9]\d{3}$/;
 interface Column {
   header: string;
   sample: string[];
+  /** False when its header says nothing that its values bear out, so that only the values can tell. */
   isKnown: boolean;
   candidates: FieldCandidate[];
 }
@@ -36,28 +37,45 @@ interface Column {
 function describeColumn(format: TableFormat, header: string, sample: string[]): Column {
   const exportedField = format === 'foredue' ? IMPORT_FIELDS.find((field) => field === header) : undefined;
   if (exportedField) {
-    return { header, sample, isKnown: true, candidates: [{ field: exportedField, confidence: CONFIDENCE.wholeHeader }] };
+    return {
+      header,
+      sample,
+      isKnown: true,
+      candidates: [{ field: exportedField, confidence: CONFIDENCE.wholeHeader }],
+    };
   }
 
-  const { candidates, isKnown } = interpretHeader(header);
-  const fitting = sample.length > 0 ? candidates.filter(({ field }) => fitsField(sample, field)) : candidates.slice(0, 1);
-  if (fitting.length > 0) return { header, sample, isKnown, candidates: fitting };
+  const { candidates, isExcluded } = interpretHeader(header);
+  const fitting =
+    sample.length > 0 ? candidates.filter(({ field }) => fitsField(sample, field)) : candidates.slice(0, 1);
   // Values that fit nothing stay with a field that the header names outright, so that each is reported.
-  const reportable = candidates.filter(({ confidence }) => confidence === CONFIDENCE.wholeHeader);
-  return { header, sample, isKnown, candidates: reportable };
+  const kept =
+    fitting.length > 0 ? fitting : candidates.filter(({ confidence }) => confidence === CONFIDENCE.wholeHeader);
+  // A column of few distinct values groups the items rather than names them.
+  const isRepetitive = new Set(sample).size * 2 < sample.length;
+  return {
+    header,
+    sample,
+    isKnown: isExcluded || kept.length > 0,
+    candidates: kept.map(({ field, confidence }) => ({
+      field,
+      confidence: field === 'name' && isRepetitive ? CONFIDENCE.values : confidence,
+    })),
+  };
 }
 
 /** Gives each field to its surest column. A column that loses a field can still take its next candidate. */
 function assignCandidates(columns: Column[], mapping: ColumnMapping): void {
   const claims = columns
     .flatMap(({ candidates, sample }, index) =>
-      candidates.map((candidate, rank) => ({ ...candidate, index, rank, isEmpty: sample.length === 0 })),
+      candidates.map((candidate, rank) => ({ ...candidate, index, rank, valueCount: sample.length })),
     )
     .sort(
       (first, second) =>
-        Number(first.isEmpty) - Number(second.isEmpty) ||
+        Math.sign(second.valueCount) - Math.sign(first.valueCount) ||
         second.confidence - first.confidence ||
         first.rank - second.rank ||
+        second.valueCount - first.valueCount ||
         first.index - second.index,
     );
   for (const { field, index } of claims) {
@@ -84,7 +102,9 @@ function assignByValues(columns: Column[], mapping: ColumnMapping): void {
 }
 
 function assignName(columns: Column[], mapping: ColumnMapping): void {
-  const indexes = NAME_SUBSTITUTES.flatMap((target) => [...mapping.keys()].filter((index) => mapping[index] === target));
+  const indexes = NAME_SUBSTITUTES.flatMap((target) =>
+    [...mapping.keys()].filter((index) => mapping[index] === target),
+  );
   const index = indexes.find((candidateIndex) => {
     const { sample = [], isKnown } = columns[candidateIndex] ?? {};
     const isExcluded = isKnown && mapping[candidateIndex] === 'appendToNotes';

@@ -6,11 +6,12 @@ import {
   readCurrencyCell,
   readDateCell,
   readDayOfMonth,
+  readMonthCell,
 } from './cellText';
 import { countCycleMonths, parseCycle } from './cycleText';
 import type { ImportField, ImportTable, TableRow } from './types';
 import { listSymbolCurrencies } from './vocabulary/currencySymbols';
-import { findAnswer, findCategory, findKeyword, findStatus } from './vocabulary/values';
+import { findAnswer, findCategory, findKeyword, findStatus, findWeekday } from './vocabulary/values';
 
 const SAMPLE_SIZE = 40;
 /** Any leap year, so that 29 February counts as a day and month. */
@@ -30,8 +31,9 @@ const isCycle: ValueTest = (cell) => (parseCycle(cell) ?? parseCycle(`1 ${cell}`
 const isPrice: ValueTest = (cell) => isAmount(cell) || findKeyword(cell) === 'varies' || findKeyword(cell) === 'free';
 
 function isDueDate(cell: string): boolean {
-  const isMonth = /^(?:\d\d?[/.-]\d{4}|\d{4}-\d\d)$/.test(cell);
-  return isWholeDate(cell) || isMonth || readDayOfMonth(cell) !== null || isDate(appendYear(cell, LEAP_YEAR) ?? '');
+  const isMonth = (readMonthCell(cell) ?? (/\d/.test(cell) ? null : readMonthCell(`${cell} ${LEAP_YEAR}`))) !== null;
+  const isDay = readDayOfMonth(cell) !== null || findWeekday(cell) !== undefined;
+  return isWholeDate(cell) || isMonth || isDay || isDate(appendYear(cell, LEAP_YEAR) ?? '');
 }
 
 function isLabel(cell: string): boolean {
@@ -59,6 +61,7 @@ const VALUE_TESTS: Partial<Record<ImportField, ValueTest>> = {
   termEndDate: isDateOrYear,
   trialEndDate: isWholeDate,
   finalPaymentDate: isWholeDate,
+  billingDay: (cell) => readDayOfMonth(cell) !== null,
   reminderDays: isInteger,
   paymentMethod: isLabel,
   holderName: isLabel,

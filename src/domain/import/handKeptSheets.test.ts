@@ -15,6 +15,9 @@ describe('a due date', () => {
     ['5-Jan', 'yearly', { nextDate: '2028-01-05' }],
     ['20.6.', 'yearly', { nextDate: '2027-06-20' }],
     ['06/2027', 'yearly', { nextDate: '2027-06-30', dateEstimated: true }],
+    ['Jun 2028', 'yearly', { nextDate: '2028-06-30', dateEstimated: true }],
+    ['March', 'yearly', { nextDate: '2027-03-31', dateEstimated: true }],
+    ['Friday', 'weekly', { nextDate: '2027-01-15', dateEstimated: false }],
     ['46447', 'yearly', { nextDate: '2027-03-01' }],
     ['', 'monthly', { nextDate: '2027-02-11', dateEstimated: true }],
   ])('written "%s" with the cycle "%s" gives %j', async (due, cycle, fields) => {
@@ -24,7 +27,9 @@ describe('a due date', () => {
   test('follows from a start date and a cycle', async () => {
     const { items } = await importText('posten;seit;rhythmus;betrag\nChor;30.08.2023;1/2 jährlich;45 €');
 
-    expect(items).toMatchObject([{ startDate: '2023-08-30', nextDate: '2027-02-28', billingDay: 30, cycleInterval: 6 }]);
+    expect(items).toMatchObject([
+      { startDate: '2023-08-30', nextDate: '2027-02-28', billingDay: 30, cycleInterval: 6 },
+    ]);
   });
 
   test('follows the last payment, even one made today', async () => {
@@ -55,6 +60,7 @@ describe('an amount', () => {
     ['$-', { amountMinor: 0 }],
     ['Varies', { amountMinor: null, amountVaries: true, cycle: 'monthly' }],
     ['~€40', { amountMinor: 4000, amountVaries: true }],
+    ['€240 every 2 years', { amountMinor: 24000, cycle: 'yearly', cycleInterval: 2 }],
     ['RM12.5', { amountMinor: 1250, currency: 'MYR' }],
     ['15 лв', { amountMinor: 1500, currency: 'BGN' }],
   ])('written %s gives %j', async (amount, fields) => {
@@ -138,7 +144,9 @@ describe('a row without a category', () => {
   test("takes a known service's entry", async () => {
     const { items } = await importText('Name,Price,Cycle,Due\nNetflix Premium,€9,monthly,2027-02-01');
 
-    expect(items).toMatchObject([{ name: 'Netflix Premium', serviceId: 'netflix', category: 'streaming', autoRenew: true }]);
+    expect(items).toMatchObject([
+      { name: 'Netflix Premium', serviceId: 'netflix', category: 'streaming', autoRenew: true },
+    ]);
   });
 
   test("takes the category in its name, with that category's defaults", async () => {
@@ -185,4 +193,10 @@ test('reads serial dates and ignores title rows in a table without a header', as
   const { items } = await importText('Our list\nBy,Eva\n4.0,Choir,9.50,EUR,yearly,46419');
 
   expect(items).toMatchObject([{ name: 'Choir', amountMinor: 950, nextDate: '2027-02-01' }]);
+});
+
+test("does not take a card's expiry for evidence of the date order", async () => {
+  const result = await importText('Document,Expiry\nPassport,31/01/2030\nCredit card,12/27');
+
+  expect(result).toMatchObject({ items: [{ nextDate: '2030-01-31' }, { nextDate: '2027-12-31' }], questions: [] });
 });

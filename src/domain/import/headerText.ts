@@ -19,8 +19,8 @@ export interface FieldCandidate {
 export interface HeaderMeaning {
   /** The likeliest first. */
   candidates: FieldCandidate[];
-  /** False when none of its words is known, so that only the column's values can tell. */
-  isKnown: boolean;
+  /** True when it names something that no field holds, such as a balance, whatever its values look like. */
+  isExcluded: boolean;
 }
 
 /** Splits `nextRun`, `abo_name` and `Price (EUR)` alike. */
@@ -60,5 +60,5 @@ export function interpretHeader(header: string): HeaderMeaning {
     ...(wholeHeaderField ? [{ field: wholeHeaderField, confidence: CONFIDENCE.wholeHeader }] : []),
     ...wordFields.map((field) => ({ field: field === 'amount' ? amountField : field, confidence })),
   ];
-  return { candidates, isKnown: rule !== undefined || candidates.length > 0 };
+  return { candidates, isExcluded: rule?.fields.length === 0 };
 }

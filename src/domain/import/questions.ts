@@ -17,7 +17,9 @@ const MAX_CURRENCY_OPTION_COUNT = 4;
 /** A column of noise must not become hundreds of questions. Rows with a further symbol are listed as problems. */
 const MAX_CURRENCY_QUESTION_COUNT = 12;
 const MAX_DATE_TEXT_LENGTH = 60;
-const OTHER_DATE_FIELDS: ImportField[] = [
+const ORDER_DEPENDENT_DATE_PATTERN = /^\d\d?[/-]\d\d?[/-]\d/;
+const DATE_FIELDS: ImportField[] = [
+  'nextDate',
   'startDate',
   'previousDate',
   'termEndDate',
@@ -49,14 +51,14 @@ function listCurrencyQuestions(pricedRows: SheetRow[]): ImportQuestion[] {
     });
 }
 
+/** A day and month without a year count only where no whole date shows the order: 12/27 may be a card's expiry. */
 function listDateTexts(rows: SheetRow[], today: IsoDate): string[] {
-  const year = Number(today.slice(0, 4));
-  return rows
-    .flatMap(({ values }) => [
-      appendYear(values.nextDate, year) ?? values.nextDate,
-      ...OTHER_DATE_FIELDS.map((field) => values[field]),
-    ])
+  const texts = rows
+    .flatMap(({ values }) => DATE_FIELDS.map((field) => values[field]))
     .filter((text) => text !== '' && text.length <= MAX_DATE_TEXT_LENGTH);
+  if (texts.some((text) => ORDER_DEPENDENT_DATE_PATTERN.test(text))) return texts;
+  const year = Number(today.slice(0, 4));
+  return [...texts, ...rows.flatMap(({ values }) => appendYear(values.nextDate, year) ?? [])];
 }
 
 /** Foredue writes three decimals only for a currency that has them; otherwise a spreadsheet app saved the file again. */

@@ -11,7 +11,7 @@ const MAX_NAME_WORD_COUNT = 8;
 
 /** Looks for a category in the name's words, pairs first: "Car insurance Golf" is not plain insurance. */
 function findNameCategory(name: string): Category | undefined {
-  const words = name.split(/[\s(),:]+|['’]s\b/, MAX_NAME_WORD_COUNT).filter(Boolean);
+  const words = name.split(/[\s(),:_]+|['’]s\b/, MAX_NAME_WORD_COUNT).filter(Boolean);
   const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
   // Short words such as "pas" and "don" are too often something else.
   const singleWords = words.filter((word) => word.length > 3 || ['gym', 'gas', 'tax'].includes(word.toLowerCase()));

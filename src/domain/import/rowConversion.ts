@@ -28,8 +28,9 @@ export interface ConversionResult {
   problems: RowProblem[];
 }
 
-/** A sum below the list has a word such as "Total" in its name, and no date. */
+/** A sum below the list is called "Total", or has such a word in its name and no date. */
 export function isTotalRow({ values }: SheetRow): boolean {
+  if (findKeyword(values.name) === 'total') return true;
   return values.nextDate === '' && values.name.split(/[\s:]+/, 4).some((word) => findKeyword(word) === 'total');
 }
 

@@ -1,14 +1,22 @@
-import { addDays, addMonths, getDayOfMonth, getLaterDate, MONTHS_PER_YEAR } from '@/domain/dates';
-import { findDates, normalizeDateText, parseDate } from '@/domain/dateText/dateText';
+import {
+  addDays,
+  addMonths,
+  DAYS_PER_WEEK,
+  getDayOfMonth,
+  getDayOfWeek,
+  getLaterDate,
+  MONTHS_PER_YEAR,
+} from '@/domain/dates';
+import { parseDate } from '@/domain/dateText/dateText';
 import { DEFAULT_ITEM_FIELDS, type IsoDate, type ItemFields } from '@/domain/item';
 import { isRecurring } from '@/domain/recurrence';
 import { getNextDueDate } from '@/domain/schedule';
 
-import { appendYear, readDateCell, readDayOfMonth } from './cellText';
+import { appendYear, readDateCell, readDayOfMonth, readMonthCell } from './cellText';
 import { RowError } from './errors';
 import type { SheetRow } from './rowReader';
 import type { ImportConventions } from './types';
-import { findKeyword } from './vocabulary/values';
+import { findKeyword, findWeekday } from './vocabulary/values';
 
 type DueDate = Pick<ItemFields, 'nextDate'> & Partial<Pick<ItemFields, 'billingDay' | 'dateEstimated' | 'termEndDate'>>;
 
@@ -41,20 +49,30 @@ function getNextDayOfMonth(day: number, today: IsoDate): DueDate {
   return buildDueDate(date >= today ? date : addMonths(today, 1, day), day);
 }
 
-/** Reads a day and month as their next occurrence, and a month and year as that month's last day. */
+function getNextAnniversary(date: IsoDate, today: IsoDate): IsoDate {
+  return date >= today ? date : addMonths(date, MONTHS_PER_YEAR);
+}
+
+/** Reads a day and month or a weekday as its next occurrence, and a month as its last day. */
 function readPartialDate(cell: string, fields: KnownFields, { today, conventions }: DateContext): DueDate | null {
+  const year = Number(today.slice(0, 4));
   // On a document, 12/27 is a month and a year.
-  const completedText = fields.kind === 'document' ? null : appendYear(cell, Number(today.slice(0, 4)));
+  const completedText = fields.kind === 'document' ? null : appendYear(cell, year);
   const date = completedText && parseDate(completedText, conventions.dateOrder);
-  if (date && fields.cycle !== undefined && isRecurring({ ...DEFAULT_ITEM_FIELDS, ...fields })) {
+  if (date && isRecurring({ ...DEFAULT_ITEM_FIELDS, ...fields })) {
     return continueSchedule(fields, date, today);
   }
-  if (date) return { nextDate: date >= today ? date : addMonths(date, MONTHS_PER_YEAR), dateEstimated: true };
+  if (date) return { nextDate: getNextAnniversary(date, today), dateEstimated: true };
 
-  const text = normalizeDateText(cell.slice(0, 40));
-  const month = findDates(text).find((match) => !match.hasDay && match.text === text);
-  const lastDay = month?.toDate('dayFirst');
-  return lastDay ? { nextDate: lastDay, dateEstimated: fields.category !== 'payment_card' } : null;
+  const lastDay = readMonthCell(cell);
+  if (lastDay) return { nextDate: lastDay, dateEstimated: fields.category !== 'payment_card' };
+  const monthEnd = readMonthCell(`${cell} ${year}`);
+  if (monthEnd) return { nextDate: getNextAnniversary(monthEnd, today), dateEstimated: true };
+
+  const weekday = findWeekday(cell);
+  if (weekday === undefined || fields.cycle !== 'weekly') return null;
+  const dayCount = (Number(weekday) - getDayOfWeek(today) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return { nextDate: addDays(today, dayCount), dateEstimated: fields.cycleInterval !== 1 };
 }
 
 /** Derives the date of a row that does not state it, from the best of its other cells. */

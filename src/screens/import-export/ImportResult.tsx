@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Banner, Button, EmptyState, ListCard, ListRow, Screen, useSnackbar } from '@/components/design-system';
 import { ITEM_KINDS } from '@/domain/item';
+import { useHasAccount } from '@/hooks/account/useCurrentUser';
 import type { ResultStep } from '@/hooks/import-export/importSteps';
 import type { ImportFlow } from '@/hooks/import-export/useImportFlow';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -18,6 +19,7 @@ const KIND_STYLES = {
 export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultStep }): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation<StackNavigation>();
+  const hasAccount = useHasAccount();
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
   const { entries, skippedRowCount, remainingSources, receipt } = step;
@@ -30,10 +32,12 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
       backButton="close"
       footer={
         <>
-{remainingSources.length > 0 && <Button label={t('transfer.import.result.importMore')} onPress={() => flow.showRemainingSources(step)} />}
-<Button
-variant={remainingSources.length > 0 ? 'secondary' : 'primary'}
-label={t('transfer.import.result.viewItems')}
+          {remainingSources.length > 0 && (
+            <Button label={t('transfer.import.result.importMore')} onPress={() => flow.showRemainingSources(step)} />
+          )}
+          <Button
+            variant={remainingSources.length > 0 ? 'secondary' : 'primary'}
+            label={t('transfer.import.result.viewItems')}
             onPress={() => navigation.popTo('Tabs', { screen: 'Items' })}
           />
           <Button
@@ -51,7 +55,7 @@ label={t('transfer.import.result.viewItems')}
         icon="check"
         tint="green"
         title={t('transfer.import.result.title', { count: entries.length })}
-        message={t('transfer.import.result.message')}
+        message={t(hasAccount ? 'transfer.import.result.message' : 'sync.local.title')}
       />
       <ListCard>
         {ITEM_KINDS.map((kind) => {
@@ -67,8 +71,16 @@ label={t('transfer.import.result.viewItems')}
             )
           );
         })}
-{updateCount > 0 && <ListRow icon="swap-vertical" tint="green" title={t('transfer.import.result.updated', { count: updateCount })} />}
-{receipt.previousSettings && <ListRow icon="cog-outline" title={t('transfer.import.result.settingsRestored')} />}
+        {updateCount > 0 && (
+          <ListRow
+            icon="swap-vertical"
+            tint="green"
+            title={t('transfer.import.result.updated', { count: updateCount })}
+          />
+        )}
+        {receipt.previousSettings && (
+          <ListRow icon="cog-outline" title={t('transfer.import.result.settingsRestored')} />
+        )}
         {pdfCount > 0 && <ListRow icon="paperclip" tint="violet" title={t('transfer.pdfCount', { count: pdfCount })} />}
         {skippedRowCount > 0 && (
           <ListRow

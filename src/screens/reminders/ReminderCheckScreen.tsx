@@ -105,7 +105,7 @@ export function ReminderCheckScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('reminders.title')}
+      title={t('reminders.check.title')}
       footer={
         <Button
           icon="bell-ring-outline"

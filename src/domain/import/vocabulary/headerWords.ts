@@ -56,7 +56,7 @@ export const HEADER_RULES: HeaderRule[] = [
   {
     pattern: matchWords(String.raw`amount, \bamt\b, price, cost, \bfees?\b, premium, castka, \bcena\b, betrag, preis,
       kosten, beitrag, gebuhr, montant, prix, cout, tarif, importe, precio, cuota, monto, kwota, koszt, oplata, 金额, 价,
-      费用, राशि, कीमत`),
+      费用, राशि, कीमत, (month|year|annual|week)\w* (bill|subscription|expense)s?$`),
     fields: ['amount'],
   },
   { pattern: /\bmethod|paid (with|via|from)|zpusob|zahlungsart|moyen|metod|方式/, fields: ['paymentMethod', 'cycle'] },
@@ -69,11 +69,11 @@ export const HEADER_RULES: HeaderRule[] = [
   {
     pattern: matchWords(String.raw`next, \bdue\b, renew, (bill|billing|payment|charge|pay|debit) (date|day), dalsi,
       pristi, splatn, nachste, fallig, abbuch, prochain, echeance, proxim, vencim, nastepn, termin, 下次, 到期, अगल, देय`),
-    fields: ['nextDate', 'amount', 'cycle'],
+    fields: ['nextDate', 'billingDay', 'amount', 'cycle'],
   },
   {
     pattern: /date|\b(day|when|on|den|tag|wann|jour|dia|data|dzien)\b|datum|fecha|日|तारीख|तिथि/,
-    fields: ['nextDate'],
+    fields: ['nextDate', 'billingDay'],
     isGeneric: true,
   },
   { pattern: /categor|kategor|\b(group|tags?)\b|分类|类别/, fields: ['category'] },
@@ -100,11 +100,15 @@ export const HEADER_RULES: HeaderRule[] = [
   },
   { pattern: /notes?\b|comment|remark|memo|poznamk|bemerk|notiz/, fields: ['notes'] },
   {
-    pattern: matchWords(String.raw`name, title, service, subscription, \b(bills?|expenses?|item|what|app|abo|was)\b,
+    pattern: matchWords(String.raw`name\b, title, service, subscription, \b(bills?|expenses?|item|what|app|abo|was)\b,
       product, document, nazev, bezeichnung, ausgabe, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
-    fields: ['amount', 'name'],
+    fields: ['name'],
   },
-  { pattern: /\bdesc|details|label|popis|beschreibung|\bopis\b|描述|विवरण/, fields: ['name', 'notes'], isGeneric: true },
+  {
+    pattern: /\bdesc|details|label|popis|beschreibung|\bopis\b|描述|विवरण/,
+    fields: ['name', 'notes'],
+    isGeneric: true,
+  },
   {
     pattern: /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|zahlung|summe|wert|pago|valor)\b/,
     fields: ['amount', 'cycle'],
@@ -121,4 +125,4 @@ export const AMOUNT_CYCLE_PATTERNS: [CycleAmountField, RegExp][] = [
 ];
 
 /** Cycles that contain one of the words above and mean another. */
-export const OTHER_CYCLE_PATTERN = /\b(bi|semi|half)|halb|polol|pulroc|polrocz|半|\b\d\d? /;
+export const OTHER_CYCLE_PATTERN = /\b(bi|semi|half) ?(week|month|annu|year)|halb|polol|pulroc|polrocz|半|\b\d\d? /;

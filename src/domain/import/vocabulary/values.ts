@@ -50,7 +50,7 @@ export const findCategory = createTermLookup<Category>({
   visa: `visa, visa or permit, residence permit, vízum, visum, aufenthaltstitel, titre de séjour, visado, wiza, 签证, वीज़ा`,
   certificate: `certificate, birth certificate, rodný list, certifikát, urkunde, geburtsurkunde, certificat, certificado,
     certyfikat, akt urodzenia, 证书, प्रमाणपत्र`,
-  payment_card: `payment card, bank card, debit card, platební karta, zahlungskarte, bankkarte, carte bancaire,
+  payment_card: `payment card, bank card, credit card, debit card, platební karta, zahlungskarte, bankkarte, carte bancaire,
     tarjeta bancaria, karta płatnicza, 银行卡, भुगतान कार्ड`,
   warranty: `warranty, guarantee, záruka, garantie, garantía, gwarancja, 保修, वारंटी`,
   id_card: `id card, identity card, občanský průkaz, občanka, personalausweis, carte d'identité, dni,
@@ -101,4 +101,15 @@ export const findKeyword = createTermLookup<'varies' | 'unknown' | 'free' | 'nev
     salaire, ingreso, ingresos, nómina, sueldo, przychód, pensja, wynagrodzenie, 收入, 工资, आय, वेतन`,
   total: `total, totals, subtotal, sum, celkem, součet, summe, gesamt, insgesamt, gesamtsumme, totaux, suma, razem,
     łącznie, 合计, 总计, कुल`,
+});
+
+/** Gives the day's number as `getDayOfWeek` counts it. */
+export const findWeekday = createTermLookup<`${number}`>({
+  0: 'sunday, sundays, neděle, sonntag, dimanche, domingo, niedziela, 周日, 星期日, रविवार',
+  1: 'monday, mondays, pondělí, montag, lundi, lunes, poniedziałek, 周一, 星期一, सोमवार',
+  2: 'tuesday, tuesdays, úterý, dienstag, mardi, martes, wtorek, 周二, 星期二, मंगलवार',
+  3: 'wednesday, wednesdays, středa, mittwoch, mercredi, miércoles, środa, 周三, 星期三, बुधवार',
+  4: 'thursday, thursdays, čtvrtek, donnerstag, jeudi, jueves, czwartek, 周四, 星期四, गुरुवार',
+  5: 'friday, fridays, pátek, freitag, vendredi, viernes, piątek, 周五, 星期五, शुक्रवार',
+  6: 'saturday, saturdays, sobota, samstag, samedi, sábado, 周六, 星期六, शनिवार',
 });
