@@ -21,14 +21,13 @@ function findReminderDay(page: Page, text: string): Promise<string | undefined> 
   }, text);
 }
 
-/** Opens the editor, enters an automatic payment of 10.00 a month and unfolds the optional fields. */
+/** Opens the editor, enters an automatic payment of 10.00 a month and unfolds the contract's fields. */
 async function fillNewSubscription(page: Page, name: string, nextDate: string): Promise<void> {
   await page.getByRole('button', { name: 'Add item' }).last().click();
   await page.getByLabel('Amount').fill('10');
   await page.getByLabel('Name').fill(name);
   await pickDate(page, 'Next due date', nextDate);
-  await page.getByRole('switch', { name: 'Renews automatically' }).click();
-  await pressButton(page, /^Start date, /);
+  await pressButton(page, /^Contract, /);
 }
 
 /** Saves the editor's item and leaves the detail screen that follows. */

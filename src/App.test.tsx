@@ -20,7 +20,7 @@ async function renderApp(itemOverrides = {}) {
 }
 
 async function openEditor() {
-  await pressControl(/^Gym, /);
+  await pressControl(/^Gym, Due /);
   await pressControl('Edit');
 }
 
@@ -153,7 +153,7 @@ describe('the editor', () => {
 describe('the detail screen', () => {
   test('keeps the new price of a renewal that could not be saved', async () => {
     const { platform } = await renderApp();
-    await pressControl(/^Gym, /);
+    await pressControl(/^Gym, Due /);
     await pressControl('Mark renewed');
     await enterText('Amount paid', '42');
     fillDisk(platform);
@@ -166,7 +166,7 @@ describe('the detail screen', () => {
 
   test('names no next date after the renewal of a last payment', async () => {
     await renderApp({ lastPaymentDate: '2027-02-20' });
-    await pressControl(/^Gym, /);
+    await pressControl(/^Gym, Due /);
     await pressControl('Mark renewed');
 
     await pressControl('Mark renewed');
