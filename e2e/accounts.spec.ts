@@ -28,8 +28,11 @@ test('keeps the sign-up form while offline, and opens the Dashboard on retry', a
   await expect(page.getByRole('alert')).toContainText('Check your connection and try again');
   await phone.setOffline(false);
   await pressButton(page, 'Create account');
+  await expect(page.getByRole('heading', { name: 'What do you pay for?' })).toBeVisible();
+  await pressButton(page, 'Close');
 
   await expectDashboard(page);
+  await expect(page.getByText('Verify your e-mail')).toBeVisible();
 });
 
 test('acceptance check 6: five wrong codes invalidate the code, and a resent one signs in', async ({

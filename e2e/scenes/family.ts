@@ -16,6 +16,7 @@ scene('family owner', async ({ openPhone, seeder, capture }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(phone, 'family-invite');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
 
   await pressButton(page, 'Remove Tomas');
   await page

@@ -72,8 +72,7 @@ async def reuse_or_issue_code(
             Challenge.user_id == challenge.user_id,
             Challenge.device_name == challenge.device_name,
             Challenge.attempts < MAX_ATTEMPTS,
-            # Leaves the user at least half of the lifetime to enter the code.
-            Challenge.sent_at > get_current_time() - CODE_LIFETIME / 2,
+            Challenge.sent_at > get_current_time() - CODE_LIFETIME,
         )
     )
     if pending_challenge := result.first():

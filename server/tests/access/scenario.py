@@ -9,6 +9,14 @@ OUTSIDE_GROUP = ["removed_member", "pending_invitee", "unverified_invitee", "str
 SIGNED_IN = IN_GROUP + OUTSIDE_GROUP
 READERS = {"private": ["item_owner"], "family": IN_GROUP}
 
+COVERED_OPERATION_IDS = set()
+
+
+def covers(*operation_ids):
+    """Name the OpenAPI operations that a test runs for every role."""
+    COVERED_OPERATION_IDS.update(operation_ids)
+    return lambda test: test
+
 
 @dataclass
 class Scenario:

@@ -3,6 +3,7 @@ import pytest
 from tests.access.scenario import (
     OUTSIDE_GROUP,
     SIGNED_IN,
+    covers,
     expect_for_readers,
     expect_outcomes,
 )
@@ -16,6 +17,7 @@ class TestFamilyAccess:
         "group_not_found", item_owner="not_group_owner", member="not_group_owner", group_owner="ok"
     )
 
+    @covers("getFamily")
     async def test_group_details(self, scenario):
         families = {role: await scenario.clients[role].get("/family") for role in SIGNED_IN}
 
@@ -23,6 +25,7 @@ class TestFamilyAccess:
         outcomes = {role: member_email in family.text for role, family in families.items()}
         assert outcomes == expect_for_readers("family", True, False)
 
+    @covers("createInvite")
     async def test_invite_into_the_group(self, scenario, owner):
         outcomes = await scenario.collect_outcomes(
             lambda client: client.post("/family/invites", email=generate_email())
@@ -32,6 +35,7 @@ class TestFamilyAccess:
         assert outcomes == self.owner_only | dict.fromkeys(OUTSIDE_GROUP, "ok")
         assert len((await owner.get_family())["group"]["invites"]) == 3
 
+    @covers("revokeInvite")
     async def test_revoke_invite(self, scenario):
         path = f"/family/invites/{scenario.invite_ids['pending_invitee']}"
 
@@ -39,6 +43,7 @@ class TestFamilyAccess:
 
         assert outcomes == self.owner_only
 
+    @covers("removeMember")
     async def test_remove_member(self, scenario):
         path = f"/family/members/{scenario.clients['member'].id}"
 
@@ -46,11 +51,13 @@ class TestFamilyAccess:
 
         assert outcomes == self.owner_only
 
+    @covers("deleteGroup")
     async def test_delete_group(self, scenario):
         outcomes = await scenario.collect_outcomes(lambda c: c.delete("/family"), self.owner_last)
 
         assert outcomes == self.owner_only
 
+    @covers("leaveGroup")
     async def test_leave_group(self, scenario):
         outcomes = await scenario.collect_outcomes(
             lambda client: client.post("/family/leave"), self.owner_last
@@ -67,6 +74,7 @@ class TestFamilyAccess:
             ("unverified_invitee", "decline", "ok"),
         ],
     )
+    @covers("acceptInvite", "declineInvite")
     async def test_answer_invite(self, scenario, invitee, action, invitee_outcome):
         path = f"/family/invites/{scenario.invite_ids[invitee]}/{action}"
         invitee_last = sorted(SIGNED_IN, key=lambda role: role == invitee)
@@ -83,6 +91,7 @@ class TestHandoverAccess:
         clients = scenario.clients
         return await clients["item_owner"].offer_handover(clients["member"], item_id)
 
+    @covers("offerHandover")
     async def test_offer_an_item(self, scenario, owner):
         recipient = await owner.add_member()
         body = {"recipientId": recipient.id, "itemIds": [await scenario.create_item("family")]}
@@ -115,6 +124,7 @@ class TestHandoverAccess:
             ("cancel", "item_owner", "member"),
         ],
     )
+    @covers("acceptHandovers", "cancelHandovers")
     async def test_answer_an_offer(self, scenario, offer_ids, action, allowed_role, skipped_role):
         refused_roles = [role for role in SIGNED_IN if role not in (allowed_role, skipped_role)]
 
@@ -127,6 +137,7 @@ class TestHandoverAccess:
 
 
 class TestAccountAccess:
+    @covers("revokeSession")
     async def test_revoke_session(self, api, scenario):
         phone = await api.sign_in(scenario.clients["item_owner"].email)
         path = f"/users/me/sessions/{read_json(await phone.get('/users/me/sessions'))[0]['id']}"
@@ -136,6 +147,7 @@ class TestAccountAccess:
         assert outcomes == expect_outcomes("session_not_found", item_owner="ok")
 
     @pytest.mark.parametrize("action", ["email-verification", "two-factor", "email-change"])
+    @covers("confirmEmailVerification", "confirmTwoFactor", "confirmEmailChange")
     async def test_confirm_code(self, scenario, mailbox, action):
         item_owner = scenario.clients["item_owner"]
         path = f"/users/me/{action}"
@@ -149,6 +161,7 @@ class TestAccountAccess:
 
         assert outcomes == expect_outcomes("challenge_not_found", item_owner="ok")
 
+    @covers("getCurrentUser")
     async def test_profile_is_the_callers_own(self, scenario):
         clients = [scenario.clients[role] for role in SIGNED_IN]
 
@@ -171,6 +184,19 @@ class TestAccountAccess:
             ("DELETE", "/users/me/deletion-request", None),
             ("POST", "/auth/sign-out", None),
         ],
+    )
+    @covers(
+        "updateCurrentUser",
+        "listSessions",
+        "registerPushToken",
+        "changePassword",
+        "requestEmailVerification",
+        "requestEmailChange",
+        "requestTwoFactor",
+        "disableTwoFactor",
+        "requestDeletion",
+        "withdrawDeletion",
+        "signOut",
     )
     async def test_own_account_routes_serve_every_role(self, scenario, method, path, body):
         outcomes = await scenario.collect_outcomes(lambda c: c.request(method, path, json=body))

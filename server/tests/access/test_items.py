@@ -3,6 +3,7 @@ import pytest
 from tests.access.scenario import (
     READERS,
     SIGNED_IN,
+    covers,
     expect_for_readers,
     expect_outcomes,
 )
@@ -16,6 +17,7 @@ EXPIRY = build_event("2099-01-01", event_type="expiry")
 
 @pytest.mark.parametrize("visibility", READERS)
 class TestItemAccess:
+    @covers("pullChanges")
     async def test_pull(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)
 
@@ -24,6 +26,7 @@ class TestItemAccess:
         outcomes = {role: item_id in page.text for role, page in pages.items()}
         assert outcomes == expect_for_readers(visibility, True, False)
 
+    @covers("pushChanges")
     async def test_push_of_an_edit(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)
 
@@ -45,6 +48,7 @@ class TestItemAccess:
         expected = expect_for_readers(visibility, "not_item_owner", "item_not_found")
         assert outcomes == expected | {"item_owner": "applied"}
 
+    @covers("eraseItem")
     async def test_erasure(self, scenario, visibility):
         async def send_request(client):
             item_id = await scenario.create_item(visibility, deleted=True)
@@ -55,6 +59,7 @@ class TestItemAccess:
         expected = expect_for_readers(visibility, "not_item_owner", "item_not_found")
         assert outcomes == expected | {"item_owner": "ok"}
 
+    @covers("uploadAttachment")
     async def test_upload(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)
 
@@ -63,6 +68,7 @@ class TestItemAccess:
         assert outcomes == expect_for_readers(visibility, "ok", "item_not_found")
 
     @pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
+    @covers("downloadAttachment", "renameAttachment", "deleteAttachment")
     async def test_stored_attachment(self, scenario, visibility, method):
         item_id = await scenario.create_item(visibility)
 
@@ -90,6 +96,7 @@ class TestItemAccess:
 
 @pytest.mark.parametrize("visibility", READERS)
 class TestEventAccess:
+    @covers("listStaleItems")
     async def test_stale_list(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)
 
@@ -98,6 +105,7 @@ class TestEventAccess:
         outcomes = {role: item_id in response.text for role, response in lists.items()}
         assert outcomes == expect_for_readers(visibility, True, False)
 
+    @covers("publishEvents")
     async def test_publishing(self, scenario, visibility):
         async def is_stored(client):
             item_id = await scenario.create_item(visibility)
@@ -109,6 +117,7 @@ class TestEventAccess:
 
         assert outcomes == expect_for_readers(visibility, True, False)
 
+    @covers("createFeed")
     async def test_feed(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)
         await publish_events(scenario.clients["item_owner"], item_id, EXPIRY)
@@ -122,6 +131,7 @@ class TestEventAccess:
 
 
 class TestReminderSettingsAccess:
+    @covers("getFeed")
     async def test_feed_settings_are_the_callers_own(self, scenario):
         await create_feed(scenario.clients["item_owner"])
 
@@ -130,6 +140,7 @@ class TestReminderSettingsAccess:
         outcomes = {role: response["feed"] is not None for role, response in feeds.items()}
         assert outcomes == expect_outcomes(False, item_owner=True)
 
+    @covers("updateFeed")
     async def test_feed_update(self, scenario):
         await create_feed(scenario.clients["item_owner"])
 
@@ -137,6 +148,7 @@ class TestReminderSettingsAccess:
 
         assert outcomes == expect_outcomes("not_found", item_owner="ok")
 
+    @covers("deleteFeed")
     async def test_feed_deletion_leaves_the_feeds_of_others(self, scenario):
         item_owner = scenario.clients["item_owner"]
         path = await create_feed(item_owner)
@@ -145,5 +157,6 @@ class TestReminderSettingsAccess:
 
         assert (await item_owner.get(path)).status_code == 200
 
+    @covers("updateReminderDevice")
     async def test_device_report_serves_every_role(self, scenario):
         assert await scenario.collect_outcomes(report_device) == expect_outcomes("ok")

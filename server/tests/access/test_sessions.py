@@ -1,6 +1,8 @@
 import pytest
 
 from foredue.api import create_api
+from tests.access import test_accounts, test_items  # noqa: F401  They register their operations.
+from tests.access.scenario import COVERED_OPERATION_IDS
 from tests.support.api import read_error
 from tests.support.changes import generate_id
 from tests.support.events import wait_for_close
@@ -24,6 +26,16 @@ def test_only_these_routes_need_no_session():
         "/auth/password-reset/confirm",
         "/health",
     }
+
+
+def test_matrix_covers_every_route_that_needs_a_session():
+    paths = create_api().openapi()["paths"]
+
+    operation_ids = {
+        paths[path][method.lower()]["operationId"] for method, path in PROTECTED_ROUTES
+    }
+
+    assert operation_ids == COVERED_OPERATION_IDS
 
 
 @pytest.mark.parametrize("role", SESSION_ERRORS)

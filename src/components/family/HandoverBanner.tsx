@@ -9,6 +9,7 @@ import {
   useSheets,
   useSnackbar,
 } from '@/components/design-system';
+import { compareDocumentsFirst } from '@/domain/family/group';
 import type { HandoverOffer } from '@/domain/family/handovers';
 import { useFamily, useFamilyActions } from '@/hooks/family/useFamily';
 import { useItems } from '@/hooks/items/useItems';
@@ -42,7 +43,10 @@ function ReviewSheet({ offer, name, close }: SheetProps & { offer: HandoverOffer
   const family = useFamilyActions();
   const showSnackbar = useSnackbar();
   const offeredIds = new Set(offer.itemIds);
-  const items = useItems().data?.filter(({ id }) => offeredIds.has(id)) ?? [];
+  const items =
+    useItems()
+      .data?.filter(({ id }) => offeredIds.has(id))
+      .sort(compareDocumentsFirst) ?? [];
 
   const answer = useAction(async (outcome: 'accepted' | 'declined') => {
     if (outcome === 'accepted') await family.acceptHandovers(offer.handoverIds);

@@ -84,7 +84,11 @@ export function HandoverSheet({ item, isLeaving = false, removedMember, close }:
           ))}
         </ListCard>
       </Section>
-      {canOfferGroup && <GroupOwnershipCard checked={includesGroup} onPress={() => setIncludesGroup(!includesGroup)} />}
+      {canOfferGroup && (
+        <Section title={t('family.handover.role')}>
+          <GroupOwnershipCard checked={includesGroup} onPress={() => setIncludesGroup(!includesGroup)} />
+        </Section>
+      )}
       {!item && ownItems.length > 0 && (
         <ItemSelection items={ownItems} selectedIds={selectedIds} onChange={setSelectedIds} />
       )}

@@ -60,6 +60,19 @@ test('leaving asks first when an edit could not be sent', async () => {
   expect(app.platform.network.requests).not.toContain('POST /family/leave');
 });
 
+test('an open confirmation stops deleting the family once its hand-over is accepted', async () => {
+  const app = await renderApp();
+  await receiveFamily(app, { group: buildGroup(app.userServices.userId, ['partner']) });
+  await pressControl(/^Settings/);
+  await pressControl(/^Family/);
+  await pressControl('Leave and delete family');
+  await screen.findByText('Delete this family?', {}, TIMEOUT);
+
+  await receiveFamily(app, { group: buildGroup('partner', [app.userServices.userId]) });
+
+  expect(await screen.findByText('Leave this family?', {}, TIMEOUT)).toBeOnTheScreen();
+});
+
 test("the owner's phone offers to invite everyone again after a restore", async () => {
   const { userServices } = await renderApp();
   const dissolvedGroup = { ownerEmail: 'eva@example.com', emails: ['tomas@example.com'] };

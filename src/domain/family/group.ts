@@ -34,7 +34,7 @@ export interface DepartureLosses {
   lostByUser: Item[];
 }
 
-function compareDocumentsFirst(first: Item, second: Item): number {
+export function compareDocumentsFirst(first: Item, second: Item): number {
   return (
     Number(second.kind === 'document') - Number(first.kind === 'document') || first.name.localeCompare(second.name)
   );

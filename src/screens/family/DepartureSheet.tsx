@@ -15,7 +15,7 @@ import { HandoverSection } from '@/components/family/HandoverSection';
 import { getDepartureLosses, type GroupMember } from '@/domain/family/group';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
-import { useFamilyActions } from '@/hooks/family/useFamily';
+import { useFamily, useFamilyActions } from '@/hooks/family/useFamily';
 import { useCopiedItemIds, usePrivateCopy } from '@/hooks/family/usePrivateCopy';
 import { useItems } from '@/hooks/items/useItems';
 import { useAction } from '@/hooks/useAction';
@@ -23,14 +23,13 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { LostItemSection } from './LostItemSection';
 
-export type Departure = { type: 'leave' | 'delete' } | { type: 'remove'; member: GroupMember };
-
 interface DepartureSheetProps extends SheetProps {
-  departure: Departure;
+  /** The member to remove. Without one, the user leaves. */
+  member?: GroupMember;
 }
 
 /** Confirms leaving, deleting the group or removing a member, and lists the items that each side loses. */
-export function DepartureSheet({ departure, close }: DepartureSheetProps): ReactElement {
+export function DepartureSheet({ member, close }: DepartureSheetProps): ReactElement {
   const { t } = useLocalizer();
   const user = useCurrentUser();
   const family = useFamilyActions();
@@ -39,7 +38,9 @@ export function DepartureSheet({ departure, close }: DepartureSheetProps): React
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
   const copiedItemIds = useCopiedItemIds();
-  const member = departure.type === 'remove' ? departure.member : null;
+  // A hand-over of the group can be accepted while this sheet is open.
+  const ownDepartureType = useFamily().isOwner ? 'delete' : 'leave';
+  const departureType = member ? 'remove' : ownDepartureType;
   const name = member?.displayName ?? '';
   const losses = itemsQuery.data && getDepartureLosses(itemsQuery.data, member?.userId ?? user.id);
 
@@ -60,22 +61,22 @@ export function DepartureSheet({ departure, close }: DepartureSheetProps): React
   const confirmation = useAction(async () => {
     if (!(await confirmUnsentWork())) return;
     if (member) await family.removeMember(member.userId);
-    else if (departure.type === 'delete') await family.deleteGroup();
+    else if (departureType === 'delete') await family.deleteGroup();
     else await family.leaveGroup();
     close();
-    showSnackbar({ message: t(`family.departure.${departure.type}.done`) });
+    showSnackbar({ message: t(`family.departure.${departureType}.done`) });
   });
 
   return (
     <Sheet
-      title={t(`family.departure.${departure.type}.title`, { name })}
-      message={t(`family.departure.${departure.type}.message`)}
+      title={t(`family.departure.${departureType}.title`, { name })}
+      message={t(`family.departure.${departureType}.message`)}
       footer={
         <>
           <ErrorBanner message={confirmation.errorMessage ?? copying.errorMessage} />
           <Button
             variant="danger"
-            label={t(`family.departure.${departure.type}.action`)}
+            label={t(`family.departure.${departureType}.action`)}
             disabled={!losses || copying.isPending}
             loading={confirmation.isPending}
             onPress={confirmation.run}
@@ -87,7 +88,7 @@ export function DepartureSheet({ departure, close }: DepartureSheetProps): React
       {itemsQuery.isError && <LoadErrorState onRetry={itemsQuery.refetch} />}
       {losses && (
         <>
-          <HandoverSection isLeaving={!member} removedMember={member ?? undefined} />
+          <HandoverSection isLeaving={!member} removedMember={member} />
           <LostItemSection
             title={t(member ? 'family.departure.familyLoses' : 'family.departure.youLose')}
             items={member ? losses.lostByGroup : losses.lostByUser}

@@ -12,12 +12,12 @@ import {
 } from '@/components/design-system';
 import { FamilyBanners } from '@/components/family/FamilyBanners';
 import { HandoverSection } from '@/components/family/HandoverSection';
-import { isGroupFull } from '@/domain/family/group';
+import { type GroupMember, isGroupFull } from '@/domain/family/group';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { type Departure, DepartureSheet } from './DepartureSheet';
+import { DepartureSheet } from './DepartureSheet';
 import { FamilyIntroduction } from './FamilyIntroduction';
 import { FamilySummaryCard } from './FamilySummaryCard';
 import { InviteSheet } from './InviteSheet';
@@ -31,8 +31,8 @@ export function FamilyScreen(): ReactElement {
   const isFull = isGroupFull(group);
   const ownDepartureType = isOwner ? 'delete' : 'leave';
 
-  function confirmDeparture(departure: Departure): void {
-    void openSheet((close) => <DepartureSheet departure={departure} close={close} />);
+  function confirmDeparture(member?: GroupMember): void {
+    void openSheet((close) => <DepartureSheet member={member} close={close} />);
   }
 
   const footer = isLoaded && (isOwner || !group) && (
@@ -59,10 +59,7 @@ export function FamilyScreen(): ReactElement {
       {group && (
         <>
           <FamilySummaryCard group={group} />
-          <MemberSection
-            members={group.members}
-            onRemove={isOwner ? (member) => confirmDeparture({ type: 'remove', member }) : undefined}
-          />
+          <MemberSection members={group.members} onRemove={isOwner ? confirmDeparture : undefined} />
           {group.invites.length > 0 && <PendingInviteSection invites={group.invites} canRevoke={isOwner} />}
           <HandoverSection />
           <ListCard>
@@ -70,7 +67,7 @@ export function FamilyScreen(): ReactElement {
               destructive
               icon="exit-to-app"
               title={t(`family.departure.${ownDepartureType}.action`)}
-              onPress={() => confirmDeparture({ type: ownDepartureType })}
+              onPress={() => confirmDeparture()}
             />
           </ListCard>
         </>

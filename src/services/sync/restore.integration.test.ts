@@ -51,6 +51,12 @@ async function createItemWithPdf({ phone }: User, name: string, groupId: string 
   return id;
 }
 
+async function offerItem(itemId: string): Promise<string[]> {
+  const { family } = owner.phone.userServices;
+  await family.offerHandover({ recipientId: member.account.userId, itemIds: [itemId], includesGroup: false });
+  return family.store.getState().handovers.map(({ id }) => id);
+}
+
 /** Returns what a new phone of the account receives, as `item: PDF, PDF`. */
 async function listServerContent({ account, phone }: User): Promise<string[]> {
   await synchronizeFully(phone);
@@ -65,6 +71,7 @@ beforeAll(async () => {
   [owner, member, unverifiedUser] = [await createUser(), await createUser(), await createUser(false)];
   const groupId = await seeder.createFamily(owner.account, [member.account]);
   const rentId = await createItemWithPdf(owner, 'Rent', groupId);
+  const passportId = await createItemWithPdf(owner, 'Passport', groupId);
   await createItemWithPdf(unverifiedUser, 'Visa');
 
   await restoreServerAfter(server, async () => {
@@ -73,7 +80,9 @@ beforeAll(async () => {
     await attachments.deleteAttachment((await attachments.listAttachments(rentId))[0]!);
     await attachPdf(owner.phone, rentId, 'Lease');
     await createItemWithPdf(owner, 'Gym', groupId);
-    await synchronizeFully(member.phone);
+    const handoverIds = await offerItem(passportId);
+    await member.phone.userServices.family.acceptHandovers(handoverIds);
+    await synchronizeFully(owner.phone, member.phone);
     laterUser = await createUser();
     await createItemWithPdf(laterUser, 'Loan');
   });
@@ -101,19 +110,19 @@ test('every session ends with the reason that erases nothing', () => {
 });
 
 test("the owner's newer items, edits, PDFs and PDF deletions return to the server", async () => {
-  expect(await listServerContent(owner)).toEqual(['Flat: Lease', 'Gym: Gym scan']);
+  expect(await listServerContent(owner)).toEqual(['Flat: Lease', 'Gym: Gym scan', 'Passport: Passport scan']);
 });
 
 test('a member no longer has the shared items', async () => {
   expect(await listItemNames(member.phone.userServices)).toEqual([]);
 });
 
-test('a member can keep private copies, with their PDFs', async () => {
+test('a member can keep private copies with their PDFs, also of an item that they took over since the backup', async () => {
   const { attachments } = member.phone.userServices;
 
   await attachments.keepLostItems((await attachments.listLostItems()).map(({ id }) => id));
 
-  expect(await listServerContent(member)).toEqual(['Flat: Lease', 'Gym: Gym scan']);
+  expect(await listServerContent(member)).toEqual(['Flat: Lease', 'Gym: Gym scan', 'Passport: Passport scan']);
 });
 
 test.each([
