@@ -27,8 +27,12 @@ async function renameItem(page: Page, name: string, newName: string): Promise<vo
 
 async function deleteItem(page: Page, name: string): Promise<void> {
   await openItem(page, name);
-  await pressButton(page, 'Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'More actions');
+  await page.getByText('Delete', { exact: true }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await page.getByText('Item deleted').waitFor();
 }
 

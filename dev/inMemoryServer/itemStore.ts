@@ -1,7 +1,7 @@
 import type { ChangeResult, ErrorCode, ItemResponse, PullResponse } from '@/api/generated';
 import { zChangedFields } from '@/api/generated/zod.gen';
 import { DEFAULT_ITEM_FIELDS } from '@/domain/item';
-import { applyItemPatch, combinePatches, isMapFieldName } from '@/domain/itemPatch';
+import { applyItemPatch, combinePatches, isMapFieldName, MAP_FIELD_NAMES } from '@/domain/itemPatch';
 import { applyChanges, applyVersionedChanges, buildNewSnapshot, getWriteTime } from '@/domain/sync/applyChanges';
 import { listPatchPaths } from '@/domain/sync/changedFields';
 import { compactSnapshot } from '@/domain/sync/snapshotFormat';
@@ -88,7 +88,16 @@ export function purgeDeletedItems(store: ItemStore): void {
 
 function toItemResponse({ snapshot, timestamps: { initial, byPath } }: VersionedSnapshot): ItemResponse {
   const fieldTimestamps = Object.keys(byPath).length > 0 ? byPath : undefined;
-  return { ...compactSnapshot(snapshot), initialTimestamp: initial, fieldTimestamps } as ItemResponse;
+  // The phone's stored form of a map is not the wire's, so each map that has entries is sent whole.
+  const maps = MAP_FIELD_NAMES.map((name) => [name, snapshot[name]] as const).filter(
+    ([, map]) => Object.keys(map).length > 0,
+  );
+  return {
+    ...compactSnapshot(snapshot),
+    ...Object.fromEntries(maps),
+    initialTimestamp: initial,
+    fieldTimestamps,
+  } as ItemResponse;
 }
 
 export function readPage(

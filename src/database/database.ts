@@ -39,8 +39,10 @@ interface Dependencies {
 }
 
 // secure_delete overwrites deleted rows, so that an item made private or erased does not stay in the file.
+// page_size applies to a new file only. Launch reads every item, and large pages need fewer reads for that.
 const PRAGMAS = `
   PRAGMA busy_timeout = 5000;
+  PRAGMA page_size = 32768;
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Banner, Button, Card, EmptyState, LoadingState } from '@/components/design-system';
+import { Banner, Button, Card, EmptyState, LoadingState, ProgressBar } from '@/components/design-system';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -9,9 +9,20 @@ import { useLocalizer } from '@/i18n/useLocalizer';
  * takes the place of the screen's empty state; otherwise it is a banner above the items.
  */
 export function IncompleteItemsNotice({ isEmpty }: { isEmpty: boolean }): ReactElement | null {
-  const { t } = useLocalizer();
-  const { hasAllItems, phase, errorCode, isOffline, synchronize } = useSyncStatus();
+  const { t, formatNumber } = useLocalizer();
+  const { hasAllItems, phase, errorCode, isOffline, progress, synchronize } = useSyncStatus();
   if (hasAllItems) return null;
+
+  if (progress && !isOffline) {
+    const { completedCount, totalCount } = progress;
+    const title = t('sync.progress.title');
+    const counts = { completed: formatNumber(completedCount), total: formatNumber(totalCount) };
+    return (
+      <Banner icon="cloud-download-outline" tint="blue" title={title} message={t('sync.progress.message', counts)}>
+        <ProgressBar label={title} progress={completedCount / totalCount} tint="blue" />
+      </Banner>
+    );
+  }
 
   const isFirstAttempt = errorCode === null && !isOffline;
   if (!isEmpty) {

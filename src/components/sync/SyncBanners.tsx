@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner, ProgressBar, useSnackbar } from '@/components/design-system';
+import { Banner, useSnackbar } from '@/components/design-system';
 import { useCorruptValue } from '@/hooks/sync/useCorruptValue';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useUploadStatus } from '@/hooks/sync/useUploadStatus';
@@ -32,19 +32,9 @@ export function SyncBanners(): ReactElement {
 }
 
 function ConnectionBanner(): ReactElement | null {
-  const { t, formatNumber } = useLocalizer();
-  const { phase, isOffline, errorCode, hasAllItems, progress, synchronize } = useSyncStatus();
+  const { t } = useLocalizer();
+  const { phase, isOffline, errorCode, hasAllItems, synchronize } = useSyncStatus();
 
-  if (progress && !isOffline) {
-    const { completedCount, totalCount } = progress;
-    const title = t('sync.progress.title');
-    const counts = { completed: formatNumber(completedCount), total: formatNumber(totalCount) };
-    return (
-      <Banner icon="cloud-download-outline" tint="blue" title={title} message={t('sync.progress.message', counts)}>
-        <ProgressBar label={title} progress={completedCount / totalCount} tint="blue" />
-      </Banner>
-    );
-  }
   if (isOffline) return <Banner icon="cloud-off-outline" tint="amber" message={t('sync.offline')} />;
   if (errorCode === null) return null;
   // Until every item has arrived, `IncompleteItemsNotice` has the retry button.
@@ -68,13 +58,13 @@ function UploadFailureBanner(): ReactElement | null {
   const navigation = useNavigation();
   const { failedUpload } = useUploadStatus();
   if (!failedUpload) return null;
-  const { itemId, name, failureCode } = failedUpload;
+  const { itemId, name, state, failureCode } = failedUpload;
   return (
     <Banner
       icon="file-alert-outline"
       tint="amber"
       title={t('sync.status.pdfFailed', { name })}
-      message={describeUploadFailure(localizer, failureCode)}
+      message={state === 'failed' ? describeUploadFailure(localizer, failureCode) : t('sync.failure.upload')}
       actions={[{ label: t('sync.notices.openItem'), onPress: () => navigation.navigate('ItemDetail', { itemId }) }]}
     />
   );

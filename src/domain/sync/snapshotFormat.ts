@@ -40,16 +40,22 @@ export function parsePulledItem(item: JsonObject): VersionedSnapshot {
   return { snapshot, timestamps: { initial: initialTimestamp, byPath: fieldTimestamps } };
 }
 
-function omitDefaults(values: object, defaults: JsonObject): JsonObject {
-  return Object.fromEntries(Object.entries(values).filter(([name, value]) => !isEqual(value, defaults[name])));
+function omitEqualValues(values: JsonObject, base: JsonObject): JsonObject {
+  return Object.fromEntries(Object.entries(values).filter(([name, value]) => !isEqual(value, base[name])));
 }
 
+/**
+ * Returns the stored form: without default values, and with each map entry reduced to what differs from the entry
+ * before it. Consecutive charges are nearly equal, and launch time depends on the stored size.
+ */
 export function compactSnapshot(snapshot: ItemSnapshot): JsonObject {
-  const compact = omitDefaults(snapshot, SNAPSHOT_DEFAULTS);
+  const compact = omitEqualValues({ ...snapshot }, SNAPSHOT_DEFAULTS);
   for (const [name, defaults] of MAP_VALUE_DEFAULTS) {
-    const entries = Object.entries((compact[name] ?? {}) as Record<string, object>);
+    const entries = Object.entries((compact[name] ?? {}) as Record<string, JsonObject>);
     if (entries.length === 0) continue;
-    compact[name] = Object.fromEntries(entries.map(([key, value]) => [key, omitDefaults(value, defaults)]));
+    compact[name] = Object.fromEntries(
+      entries.map(([key, value], index) => [key, omitEqualValues(value, entries[index - 1]?.[1] ?? defaults)]),
+    );
   }
   return compact;
 }
@@ -57,8 +63,9 @@ export function compactSnapshot(snapshot: ItemSnapshot): JsonObject {
 /** The inverse of `compactSnapshot`. It reuses the maps of `compact`, and does not validate: it runs at launch. */
 export function expandSnapshot(compact: JsonObject): ItemSnapshot {
   for (const [name, defaults] of MAP_VALUE_DEFAULTS) {
-    const map = compact[name] as Record<string, object> | undefined;
-    for (const key in map) map[key] = { ...defaults, ...map[key] };
+    const map = compact[name] as Record<string, JsonObject> | undefined;
+    let previousValue = defaults;
+    for (const key in map) previousValue = map[key] = { ...previousValue, ...map[key] };
   }
   return { ...SNAPSHOT_DEFAULTS, ...compact } as ItemSnapshot;
 }

@@ -2,6 +2,7 @@ import type { Emitter } from 'mitt';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Connection } from '@/database/database';
+import type { UploadRow } from '@/database/queries/attachments';
 import type { IsoTimestamp, Item, ItemFields } from '@/domain/item';
 import type { StagedPdf } from '@/domain/scanning/types';
 import type { FilePath } from '@/platform/files/types';
@@ -50,7 +51,7 @@ export interface UploadStatus {
   unsentCount: number;
   isUploading: boolean;
   /** The first PDF that the server refused or could not store. */
-  failedUpload: Pick<Attachment, 'key' | 'itemId' | 'name' | 'failureCode'> | null;
+  failedUpload: Pick<UploadRow, 'itemId' | 'name' | 'state' | 'failureCode'> | null;
 }
 
 export type AttachmentEvents = { changed: undefined };

@@ -85,11 +85,11 @@ export async function createUserServices(
       exporter,
       statements,
     },
-    // The sync engine starts last and stops first, so that each of its runs includes every other service's task.
+    // The sync engine starts after the services that add tasks to it. Reminders read every item, so they start last,
+    // and that read runs while the first screen renders.
     sessionServices: [
       settingsSync,
       family,
-      reminders,
       serverReminders,
       notifications,
       createBackgroundTaskRegistration(common),
@@ -97,6 +97,7 @@ export async function createUserServices(
       profileMove,
       statements,
       sync,
+      reminders,
     ],
     database,
   });
