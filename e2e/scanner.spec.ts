@@ -8,7 +8,7 @@ import { getDateFromToday } from '../dev/server/relativeDates';
 import { buildPdf } from '../dev/testing/buildPdf';
 import { expect, test } from './support';
 import { closeSheet, openItem, pressButton } from './support/actions';
-import { attachPdf, capturePages, listFiles, shareBill } from './support/scanning';
+import { attachPdf, capturePages, holdDownloads, listFiles, shareBill, uploadPdf } from './support/scanning';
 
 const PASSPORT = { name: 'Passport', category: 'passport' } as const;
 
@@ -253,6 +253,31 @@ test('a PDF is renamed, shared with the summary and deleted', async ({ openPhone
   await page.getByRole('dialog', { name: 'Delete this PDF?' }).getByRole('button', { name: 'Delete' }).click();
   await expect(page.getByText('Scan or attach a PDF')).toBeVisible();
   await expect.poll(() => listFiles(page)).toEqual([]);
+});
+
+test('a PDF that must be downloaded shows its progress, and a cancelled share does not open later', async ({
+  openPhone,
+  seeder,
+}) => {
+  const account = await seeder.signUp();
+  const [itemId] = await seeder.createItems(account, [{ name: 'Home insurance', category: 'insurance' }]);
+  await uploadPdf(account, itemId!, 'Policy');
+  const { page } = await openPhone({ account, configurePlatform: (platform) => platform.network.setWifi(false) });
+  await openItem(page, 'Home insurance');
+  const releaseDownloads = await holdDownloads(page);
+  const startShare = async (): Promise<void> => {
+    await pressButton(page, 'Actions for Policy');
+    await pressButton(page, 'Share');
+    await expect(page.getByRole('dialog', { name: 'Downloading the PDF' })).toBeVisible();
+  };
+
+  await startShare();
+  await pressButton(page, 'Cancel');
+  await startShare();
+  await releaseDownloads();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(() => page.evaluate(() => window.foreduePlatform.share.records.length)).toBe(1);
 });
 
 test('Chromium prints portrait and landscape images as exactly 25 pages in order', async ({ page }) => {

@@ -115,6 +115,14 @@ test('the offer to undo a deletion ends with the Scanner', async () => {
   expect(screen.queryByText('Page 2 deleted')).toBeNull();
 });
 
+test('a scan is named by its day and time, so that two of one day differ', async () => {
+  await scanNewPaper(await renderApp(), [{ lines: ['A'] }]);
+
+  await pressControl('Save PDF');
+
+  expect(await screen.findByText(/^Scan .*2027, \d+:00/, {}, TIMEOUT)).toBeOnTheScreen();
+});
+
 test('removing the scan of a new item deletes its file', async () => {
   const app = await renderApp();
   await scanNewPaper(app, [{ lines: ['A'] }]);
