@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { type TextInput, useWindowDimensions } from 'react-native';
 
 import { DateField } from '@/components/DateField';
 import { Card, Chip, Column, ListCard, Row, Text, TextField, useSheets } from '@/components/design-system';
@@ -23,6 +23,8 @@ interface PriceCardProps {
   onNext: (fieldName: 'amountText' | 'dayText') => void;
 }
 
+/** At a text scale of 1. With larger text the two fields stack. */
+const MIN_FIELD_WIDTH = 110;
 const OFFERED_CYCLES = ['weekly', 'monthly', 'quarterly', 'yearly'] as const;
 
 export function PriceCard({
@@ -38,6 +40,7 @@ export function PriceCard({
   const localizer = useLocalizer();
   const { t } = localizer;
   const { choose } = useSheets();
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
   const { name } = suggestion;
   const invalidFields = showsErrors ? listInvalidFields(row, currency, localizer.locale) : [];
   const cycleName = t(`common.cycles.${row.cycle}`);
@@ -80,8 +83,8 @@ export function PriceCard({
           onPress={chooseCycle}
         />
       </Row>
-      <Row gap="sm" align="flex-start">
-        <Column fill>
+      <Row wrap gap="sm" align="flex-start">
+        <Column style={fieldStyle}>
           <TextField
             {...getFieldProps('amountText', t('household.start.price'))}
             ref={amountRef}
@@ -95,7 +98,7 @@ export function PriceCard({
           />
         </Column>
         {row.cycle === 'monthly' && (
-          <Column fill>
+          <Column style={fieldStyle}>
             <TextField
               {...getFieldProps('dayText', t('household.start.day'))}
               ref={dayRef}
