@@ -12,9 +12,10 @@ import {
   TRAITS_BY_TYPE_CODE,
 } from './vocabulary/payeeTerms';
 
-const WORD_SEPARATOR_PATTERN = /[\s.,;:*/\\|_#()[\]"+=<>!?–，（）-]+/;
-/** A word with two digits is a reference, a date or a card number; one with `@` is an address. */
-const REFERENCE_PATTERN = /^\d+$|\d.*\d|@|^x+$/;
+/** The part of an address from `@` on names a bank or a mail provider, so it separates too. */
+const WORD_SEPARATOR_PATTERN = /@\w*|[\s.,;:*/\\|_#()[\]"+=<>!?–，（）-]+/;
+/** A word with two digits is a reference, a date or a card number. */
+const REFERENCE_PATTERN = /^\d+$|\d.*\d|^x+$/;
 const DIGIT_RUN_PATTERN = /\d{2,}/g;
 const MAX_KEY_WORD_COUNT = 4;
 const MAX_KEY_LENGTH = 140;
@@ -80,6 +81,10 @@ function formatWord({ text, term }: Word): string {
   return text === text.toUpperCase() && !isAcronym ? text[0] + text.slice(1).toLowerCase() : text;
 }
 
+export function getServiceGroupKey(serviceId: string): string {
+  return `service:${serviceId}`;
+}
+
 /** Returns a function that identifies a transaction's payee. It caches, so use one for a whole analysis. */
 export function createPayeeParser(): (text: PayeeText) => Payee {
   const termIndex = buildTermIndex();
@@ -107,8 +112,8 @@ export function createPayeeParser(): (text: PayeeText) => Payee {
 
   function parsePayee({ descriptor, details, typeText }: PayeeText): Payee {
     const descriptorWords = splitWords(descriptor);
-    const detailWords = splitWords(details);
-    const terms = [descriptorWords, detailWords, splitWords(typeText)].flatMap(listTerms);
+    const detailLines = details.split('\n').map(splitWords);
+    const terms = [descriptorWords, ...detailLines, splitWords(typeText)].flatMap(listTerms);
     const traits = new Set(terms.flatMap((term) => term.traits));
     const typeTrait = TRAITS_BY_TYPE_CODE[typeText.trim().toLowerCase()];
     if (typeTrait) traits.add(typeTrait);
@@ -116,7 +121,10 @@ export function createPayeeParser(): (text: PayeeText) => Payee {
     // Behind a payment processor, the merchant follows the processor's name or stands in the details.
     const isMerchantWord = (word: Word): boolean => word.isSignificant && !word.term?.traits.includes('processor');
     const ownWords = descriptorWords.filter(isMerchantWord);
-    const fallbackWords = [detailWords.filter(isMerchantWord), descriptorWords.filter((word) => word.isSignificant)];
+    const fallbackWords = [
+      ...detailLines.map((words) => words.filter(isMerchantWord)),
+      descriptorWords.filter((word) => word.isSignificant),
+    ];
     const nameWords = [ownWords, ...fallbackWords].find((words) => words.length > 0) ?? [];
     const keyWords = [...new Map(nameWords.map((word) => [word.normalized, word])).values()].slice(
       0,
@@ -131,7 +139,7 @@ export function createPayeeParser(): (text: PayeeText) => Payee {
     const termCategory = CATEGORY_ORDER.find((category) => terms.some((term) => term.category === category));
     return {
       key: key.slice(0, MAX_KEY_LENGTH),
-      groupKey: service ? `service:${service.id}` : (keyWords[0]?.normalized ?? key),
+      groupKey: service ? getServiceGroupKey(service.id) : (keyWords[0]?.normalized ?? key),
       name: service?.name ?? (keyWords.map(formatWord).join(' ') || descriptor.trim()).slice(0, MAX_NAME_LENGTH),
       service,
       category: service?.category ?? termCategory ?? null,

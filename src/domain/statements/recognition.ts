@@ -48,7 +48,7 @@ export function hasListHeader(layout: TableLayout): boolean {
 /** `rows` are a table's first rows, titles and header included. */
 export function isStatementTable(rows: string[][]): boolean {
   const layout = findTableLayout(rows.slice(0, LAYOUT_ROW_COUNT));
-  if (!layout || hasListHeader(layout)) return false;
+  if (!layout || hasListHeader(layout) || !(layout.hasDates || hasBankHeader(layout))) return false;
   const bodyRows = rows.slice(layout.startIndex, LAYOUT_ROW_COUNT);
   if (getShare(bodyRows, (cells) => cells.some((cell) => !/^[\d\s.,-]*$/.test(cell) && !!parseCycle(cell))) >= 0.5) {
     return false;

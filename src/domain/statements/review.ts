@@ -5,8 +5,8 @@ import { calculateTotals, type CurrencyTotal } from '@/domain/totals';
 
 import type { Finding, ItemFinding, NewFinding } from './reconciliation/types';
 
-/** `dismissed` is an explicit "don't show this again". */
-export type FindingChoice = 'accepted' | 'skipped' | 'dismissed';
+/** `dismissed` is an explicit "don't show this again". `disputed` accepts a charge after a cancellation as an error. */
+export type FindingChoice = 'accepted' | 'disputed' | 'skipped' | 'dismissed';
 export type FindingChoices = Readonly<Record<string, FindingChoice>>;
 
 export interface FindingSections {
@@ -21,6 +21,7 @@ export interface ReviewOutcome {
   accepted: Finding[];
   /** Also what started selected and was deselected. */
   dismissed: Finding[];
+  disputedIds: string[];
   newCount: number;
   updateCount: number;
 }
@@ -48,8 +49,12 @@ export function hasChanges(finding: Finding): boolean {
   return finding.type !== 'confirmed' || finding.chargeCount > 0;
 }
 
+export function isSelected(choice: FindingChoice): boolean {
+  return choice === 'accepted' || choice === 'disputed';
+}
+
 export function getReviewOutcome(findings: Finding[], choices: FindingChoices): ReviewOutcome {
-  const accepted = findings.filter((finding) => getChoice(finding, choices) === 'accepted');
+  const accepted = findings.filter((finding) => isSelected(getChoice(finding, choices)));
   const isDismissed = (finding: Finding): boolean =>
     choices[finding.id] === 'dismissed' ||
     (choices[finding.id] === 'skipped' && finding.isPreselected && finding.type !== 'confirmed');
@@ -59,6 +64,7 @@ export function getReviewOutcome(findings: Finding[], choices: FindingChoices): 
   return {
     accepted,
     dismissed: findings.filter(isDismissed),
+    disputedIds: Object.keys(choices).filter((id) => choices[id] === 'disputed'),
     newCount: accepted.filter(({ type }) => type === 'new').length,
     updateCount: new Set(updatedIds).size,
   };

@@ -9,7 +9,7 @@ export interface Transaction {
   currency: string;
   /** The text that names the other party, as the file has it. */
   descriptor: string;
-  /** The remaining free text, such as a reference or a memo. */
+  /** The remaining free text, such as a reference or a memo, with a line per field. */
   details: string;
   /** The bank's code or name for the type of transaction. */
   typeText: string;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CompactRow, Icon, TickCircle, Touchable } from '@/components/design-system';
 import { ItemMark } from '@/components/items/ItemMark';
 import type { Finding } from '@/domain/statements/reconciliation/types';
-import { type FindingChoice, hasChanges, isAlert } from '@/domain/statements/review';
+import { type FindingChoice, hasChanges, isAlert, isSelected } from '@/domain/statements/review';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { sizes, spacing } from '@/theme';
 
@@ -21,7 +21,7 @@ interface FindingRowProps {
 export function FindingRow({ finding, choice, onChoose, onOpen }: FindingRowProps): ReactElement {
   const localizer = useLocalizer();
   const item = getFindingItem(finding);
-  const isAccepted = choice === 'accepted';
+  const isAccepted = isSelected(choice);
   const hasTick = hasChanges(finding) && (isAccepted || !isAlert(finding));
   const tick = (
     <Touchable

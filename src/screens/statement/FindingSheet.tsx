@@ -7,7 +7,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { describeFinding, getFindingItem } from './describeFinding';
 
-export type FindingCommand = FindingChoice | 'separate' | 'openItem';
+export type FindingCommand = FindingChoice | 'separate';
 
 interface FindingSheetProps extends SheetProps<FindingCommand> {
   finding: Finding;
@@ -19,11 +19,15 @@ const INITIAL_CHARGE_COUNT = 3;
 function FindingButtons({ finding, choice, close }: FindingSheetProps): ReactElement {
   const { t } = useLocalizer();
   if (isAlert(finding)) {
-    const acceptKey = finding.type === 'stopped' ? 'markCancelled' : 'reactivate';
+    const isStopped = finding.type === 'stopped';
     return (
       <>
-        <Button label={t('statements.sheet.openItem')} onPress={() => close('openItem')} />
-        <Button variant="secondary" label={t(`statements.sheet.${acceptKey}`)} onPress={() => close('accepted')} />
+        {!isStopped && <Button label={t('statements.sheet.dispute')} onPress={() => close('disputed')} />}
+        <Button
+          variant={isStopped ? 'primary' : 'secondary'}
+          label={t(`statements.sheet.${isStopped ? 'markCancelled' : 'reactivate'}`)}
+          onPress={() => close('accepted')}
+        />
         <Button variant="text" label={t('statements.sheet.dismiss')} onPress={() => close('dismissed')} />
       </>
     );

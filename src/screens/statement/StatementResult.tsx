@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Banner, Button, EmptyState, Screen, Text, useSheets } from '@/components/design-system';
-import { useOpenItem } from '@/components/items/useOpenItem';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import type { Finding } from '@/domain/statements/reconciliation/types';
 import {
@@ -36,7 +35,6 @@ export function StatementResult({ flow, step }: { flow: StatementFlow; step: Res
   const { defaultCurrency } = useSettings();
   const today = useToday();
   const { openSheet } = useSheets();
-  const openItem = useOpenItem();
   const [choices, setChoices] = useState<FindingChoices>({});
   const { allowExit } = useDiscardConfirmation(Object.keys(choices).length > 0);
   const save = useSaveFindings(allowExit);
@@ -63,10 +61,8 @@ export function StatementResult({ flow, step }: { flow: StatementFlow; step: Res
       <FindingSheet finding={finding} choice={choice} close={close} />
     ));
     if (command === undefined) return;
-    if (command !== 'separate' && command !== 'openItem') setChoice(finding, command);
-    else if (finding.type === 'new') return;
-    else if (command === 'separate') flow.separateItem(step, finding.item.id);
-    else openItem(finding.item);
+    if (command !== 'separate') setChoice(finding, command);
+    else if (finding.type !== 'new') flow.separateItem(step, finding.item.id);
   }
 
   const unreadBanner = unreadRows[0] && (

@@ -121,6 +121,16 @@ test('keeps a cancelled item that is still charged cancelled, unless the user sa
   expect((await app.userServices.items.getItem(app.createdItems[0]!.id))?.cancelled).toBe(true);
 });
 
+test('puts the refund of charges after a cancellation on the Dashboard', async () => {
+  await importStatement(await renderApp([{ ...NETFLIX, cancelled: true, cancellationDate: '2026-11-20' }], TODAY));
+  await pressControl(/^Netflix, .*Still charged/);
+
+  await pressControl('Remind me to get it back');
+  await pressControl('Add 1 and update 1');
+
+  expect(await findText(/Get back €24.00/)).toBeOnTheScreen();
+});
+
 test('asks how a file that is not UTF-8 reads, and then for its currency', async () => {
   const text = 'Datum;Název protiúètu;Èástka\n03.12.2026;Èajovna;-99\n03.01.2027;Èajovna;-99';
   await chooseFiles(

@@ -1,17 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useSnackbar } from '@/components/design-system';
+import { buildNewTaskPatch } from '@/domain/household/tasks';
+import { combinePatches } from '@/domain/itemPatch';
+import type { Finding } from '@/domain/statements/reconciliation/types';
 import type { ReviewOutcome } from '@/domain/statements/review';
 import { useStatementService } from '@/hooks/statements/useStatementService';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useHaptics } from '@/hooks/useHaptics';
+import { useIds } from '@/hooks/useIds';
+import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { StackNavigation } from '@/navigation/routes';
 import type { StatementReceipt } from '@/services/statements/statementService';
 
 /** Saves the review, returns to the Dashboard and offers Undo there. */
 export function useSaveFindings(onSaved: () => void): Action<ReviewOutcome> {
-  const { t } = useLocalizer();
+  const { t, formatMoney } = useLocalizer();
+  const ids = useIds();
+  const today = useToday();
   const navigation = useNavigation<StackNavigation>();
   const statements = useStatementService();
   const showSnackbar = useSnackbar();
@@ -24,8 +31,18 @@ export function useSaveFindings(onSaved: () => void): Action<ReviewOutcome> {
     return t('statements.result.saved', { newCount: createdCount, updateCount: updatedCount });
   }
 
-  return useAction(async ({ accepted, dismissed }: ReviewOutcome) => {
-    const receipt = await statements.applyFindings(accepted, dismissed);
+  /** Leaves the item cancelled, records its charges, and adds the task of getting them back. */
+  function addRefundTask(finding: Finding): Finding {
+    if (finding.type !== 'stillCharged') return finding;
+    const totalMinor = finding.debits.reduce((sum, debit) => sum + debit.amountMinor, 0);
+    const title = t('statements.refundTask', { amount: formatMoney(totalMinor, finding.debits[0]!.currency) });
+    const taskPatch = buildNewTaskPatch(finding.item, ids.createId(), { title, kind: 'custom', createdDate: today });
+    return { ...finding, patch: combinePatches(finding.chargesPatch, taskPatch) };
+  }
+
+  return useAction(async ({ accepted, dismissed, disputedIds }: ReviewOutcome) => {
+    const findings = accepted.map((finding) => (disputedIds.includes(finding.id) ? addRefundTask(finding) : finding));
+    const receipt = await statements.applyFindings(findings, dismissed);
     onSaved();
     navigation.popTo('Tabs', { screen: 'Dashboard' });
     if (receipt.createdCount + receipt.updatedCount === 0) return;

@@ -11,6 +11,8 @@ import { getPunctualShare } from './dueDates';
 /** Among more debits than this, some fit every cadence by chance. */
 const MAX_DEBITS_PER_MONTH = 6;
 const MAX_CHAINS_PER_POOL = 6;
+/** Joining compares a payee's chains with each other, so their number is bounded. */
+const MAX_CHAINS_PER_PAYEE = 100;
 /** The share of a pool's debits that its chains must contain. */
 const MIN_COVERAGE = { mandate: 0.5, sameAmount: 0.65, other: 0.8 };
 const MIN_PUNCTUAL_SHARE = 0.75;
@@ -52,6 +54,7 @@ function getMinCoveredCount(pool: Debit[], isSameAmountPool: boolean): number {
 
 /** Returns chains that together explain most of `pool`, or none. */
 async function findCoveringChains(pool: Debit[], isSameAmountPool: boolean, pause: Pause): Promise<Chain[]> {
+  await pause();
   if (pool.length < 2 || isDense(pool)) return [];
   const minCount = getMinCoveredCount(pool, isSameAmountPool);
   const chains: Chain[] = [];
@@ -135,7 +138,7 @@ export async function findPayeeChains(debits: Debit[], pause: Pause): Promise<Ch
   const amountPools = groupBy(listOtherDebits(debits, chains), (debit) => debit.amountMinor);
   for (const pool of amountPools.values()) chains.push(...(await findCoveringChains(pool, true, pause)));
 
-  const joinedChains = joinConsecutiveChains(chains);
+  const joinedChains = joinConsecutiveChains(chains.slice(0, MAX_CHAINS_PER_PAYEE));
   const hintedChains = joinedChains.filter((chain) => isHintedContract(chain.debits));
   const others = new Set(hintedChains.length > 0 ? listOtherDebits(debits, joinedChains) : []);
   for (const chain of hintedChains) {

@@ -5,6 +5,8 @@ import { countCycles, getDeviationDays } from './cadences';
 import { getLatestDebit, isCollectedByMandate } from './chainMeasures';
 
 const MAX_DEVIATION_DAYS = 4;
+/** Among more contracts at one price, one follows another by chance. */
+const MAX_CANDIDATE_COUNT = 20;
 
 function isRenamed(earlier: Chain, later: Chain): boolean {
   const gapDays = later.debits[0]!.day - getLatestDebit(earlier).day;
@@ -27,6 +29,7 @@ export function joinRenamedChains(chains: Chain[]): Chain[] {
   const results = new Map(chains.map((chain) => [chain, chain]));
   for (const chain of [...chains].sort((first, second) => first.debits[0]!.day - second.debits[0]!.day)) {
     const candidates = chainsByLastPrice.get(getPriceKey(chain.debits[0]!)) ?? [];
+    if (candidates.length > MAX_CANDIDATE_COUNT) continue;
     const earlier = candidates.find((candidate) => results.has(candidate) && isRenamed(candidate, chain));
     if (!earlier) continue;
     results.set(chain, { ...chain, debits: [...results.get(earlier)!.debits, ...chain.debits] });

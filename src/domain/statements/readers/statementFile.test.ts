@@ -71,6 +71,35 @@ describe('tables', () => {
     expect(await describeTransactions(lines)).toEqual(['2027-01-13 -300 EUR Account fee']);
   });
 
+  test('takes the name where the counterparty is an account number', async () => {
+    const lines = ['Date,Counterparty,Name,Amount', '2027-01-13,NL00BANK0123456789,Gym,-3'];
+
+    expect(await describeTransactions(lines)).toEqual(['2027-01-13 -300 EUR Gym']);
+  });
+
+  test("settles a shared symbol by the amount's header", async () => {
+    expect(await describeTransactions(['Date,Payee,Amount (CAD)', '2027-01-13,Gym,-$3'])).toEqual([
+      '2027-01-13 -300 CAD Gym',
+    ]);
+  });
+
+  test.each([
+    [
+      'columns without a header',
+      'Data operacji,Kwota,Opis transakcji,',
+      '2027-01-13,-3,Tytuł: 0017,Nazwa odbiorcy: Gym',
+    ],
+    ['a UPI address', 'Date,Remarks,Amount', '2027-01-13,UPI/4471/Pay/gym@okbank,-3'],
+  ])('finds the payee in %s', async (_, ...lines) => {
+    expect((await analyzeFiles(lines.join('\n'))).groups[0]?.[0]?.payee.key).toBe('gym');
+  });
+
+  test('takes a mandate reference for a direct debit', async () => {
+    const [transaction] = await listTransactions('Buchungstag;Empfänger;Betrag;Mandatsreferenz\n13.01.27;Gym;-3;M1');
+
+    expect(transaction?.typeText).toContain('mandate');
+  });
+
   test('leaves out balances, pending payments and a repeated header', async () => {
     const header = 'Date,Payee,Amount,Status';
     const lines = [
@@ -183,6 +212,7 @@ describe('refusals', () => {
     ['only pending entries', buildCamt(buildCamtEntry('2027-01-04', '35', '', 'PDNG')), 'noTransactions'],
     ['a truncated OFX file', buildOfx(buildOfxTransaction('20270113', '-5', 'Gym')).slice(0, -40), 'damagedFile'],
     ['a truncated CAMT file', buildCamt(entry + entry).slice(0, -120), 'damagedFile'],
+    ['dates that are plain numbers', 'Booking date,Payee,Amount\n46400,Gym,-5', 'unreadableRows'],
     ['mostly unreadable amounts', 'Date,Payee,Debit,Credit\n2027-01-13,A,-5,\n2027-01-14,B,1e5x9,', 'unreadableRows'],
     ['50,001 transactions', `Date,Payee,Amount${'\n2027-01-13,A,-5'.repeat(50_001)}`, 'tooManyTransactions'],
   ])('refuses %s', async (_, file, code) => {

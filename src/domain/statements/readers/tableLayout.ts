@@ -24,11 +24,13 @@ export interface TableLayout {
   startIndex: number;
   columnCount: number;
   date: number;
+  hasDates: boolean;
   /** One signed or flagged amount, or the debit column followed by the credit column. */
   amounts: [signed: number] | [debit: number, credit: number];
   direction: number | undefined;
   currency: number | undefined;
   status: number | undefined;
+  mandate: number | undefined;
   hasBalance: boolean;
   /** A row's descriptor is the first of these cells that is filled; its details are the other `details` cells. */
   descriptors: number[];
@@ -81,8 +83,12 @@ function isTransactionRow(cells: string[]): boolean {
 
 function listColumns(headers: string[], sample: string[][]): Column[] {
   const columnCount = Math.max(headers.length, ...sample.map((cells) => cells.length));
+  // A description can continue in the columns after it, under empty headers.
+  const lastHeaderIndex = headers.findLastIndex(Boolean);
+  const lastRank = findHeaderRank(headers[lastHeaderIndex] ?? '');
+  const trailingRank = HEADER_RULES[lastRank]?.role === 'details' ? lastRank : -1;
   return Array.from({ length: columnCount }, (_, index) => {
-    const rank = findHeaderRank(headers[index] ?? '');
+    const rank = index > lastHeaderIndex ? trailingRank : findHeaderRank(headers[index] ?? '');
     const values = sample.map((cells) => cells[index]?.trim() ?? '').filter(Boolean);
     return { index, role: HEADER_RULES[rank]?.role, rank, values };
   });
@@ -130,12 +136,17 @@ function findTextColumns(columns: Column[]): Pick<TableLayout, 'descriptors' | '
   const unnamed = columns
     .filter((column) => column.role === undefined && hasWords(column) && !holdsMostly(column, isDateText))
     .sort((first, second) => countDistinct(second) - countDistinct(first) || getLength(second) - getLength(first));
-  const payees = selectColumns(columns, columns.some(({ role }) => role === 'payee') ? 'payee' : 'name');
-  const details =
-    payees.length > 0 || columns.some(({ role }) => role === 'details') ? selectColumns(columns, 'details') : unnamed;
+  // A payee column without words holds account numbers.
+  const namedPayees = selectColumns(columns, 'payee');
+  const numberedPayees = namedPayees.filter((column) => column.values.length > 0 && !hasWords(column));
+  const wordPayees = namedPayees.filter((column) => !numberedPayees.includes(column));
+  const payees = wordPayees.length > 0 ? wordPayees : selectColumns(columns, 'name');
+  const namedDetails = selectColumns(columns, 'details');
+  const details = payees.length + namedDetails.length > 0 ? namedDetails : unnamed;
+  const accounts = [...numberedPayees, ...selectColumns(columns, 'counterAccount')];
   const types = selectColumns(columns, 'type');
   return {
-    descriptors: getIndexes([...payees, ...details, ...selectColumns(columns, 'counterAccount'), ...types]),
+    descriptors: getIndexes([...payees, ...details, ...accounts, ...types]),
     details: getIndexes(details),
     types: getIndexes(types),
   };
@@ -149,12 +160,15 @@ export function findTableLayout(rows: string[][]): TableLayout | null {
   const sample = (headerIndex === -1 ? bodyRows.filter(isTransactionRow) : bodyRows).slice(0, SAMPLE_ROW_COUNT);
   const columns = listColumns(headers, sample);
 
-  const dateColumns = (headerIndex === -1 ? columns : selectColumns(columns, 'date')).filter((column) =>
-    headerIndex === -1 ? holdsMostly(column, isDateText) : sample.length === 0 || column.values.some(isDateText),
-  );
+  const namedDateColumns = selectColumns(columns, 'date');
+  const dateColumns =
+    headerIndex === -1
+      ? columns.filter((column) => holdsMostly(column, isDateText))
+      : namedDateColumns.filter((column) => column.values.some(isDateText));
   const moneyColumns = headerIndex === -1 ? listMoneyColumns(columns) : [];
   const amounts = headerIndex === -1 ? findAmountsByValue(moneyColumns, sample.length) : findAmountsByHeader(columns);
-  const [date] = dateColumns;
+  // A named column without a readable date is kept, so that the refusal can show its value.
+  const date = dateColumns[0] ?? namedDateColumns[0];
   const [amount, credit] = amounts;
   if (!date || !amount) return null;
 
@@ -174,9 +188,11 @@ export function findTableLayout(rows: string[][]): TableLayout | null {
     startIndex: headerIndex === -1 ? rows.indexOf(sample[0]!) : headerIndex + 1,
     columnCount: headerIndex === -1 ? Infinity : Math.max(headers.length, getMedian(sample.map((row) => row.length))),
     date: date.index,
+    hasDates: dateColumns.length > 0,
     amounts: credit ? [amount.index, credit.index] : [amount.index],
     direction: direction?.index,
     currency: currency?.index,
+    mandate: selectColumns(columns, 'mandate')[0]?.index,
     status: selectColumns(columns, 'status')[0]?.index,
     hasBalance: selectColumns(columns, 'balance').length > 0 || moneyColumns.length > amounts.length,
     ...findTextColumns(

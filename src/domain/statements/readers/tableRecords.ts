@@ -36,7 +36,7 @@ function joinCells(cells: string[], indexes: number[]): string {
   return indexes
     .map((index) => getCell(cells, index))
     .filter(Boolean)
-    .join(' ');
+    .join('\n');
 }
 
 /** Finds the currency that the amount's header names, or the only one that the rows above the header name. */
@@ -73,6 +73,11 @@ export async function readTableRecords(
   const getRowKind = createCellLookup(findRowKind);
   const getFlag = createCellLookup(findDirection);
   const tableSymbol = findTableSymbol(rows, layout);
+  const [tableCurrency = ''] = listSymbolCurrencies(tableSymbol);
+  // The table's currency also settles a symbol that several currencies share.
+  const getSymbol = createCellLookup((symbol) =>
+    symbol === '' || listSymbolCurrencies(symbol).includes(tableCurrency) ? tableSymbol : symbol,
+  );
   const headerCells = layout.headers.length > 0 ? rows[layout.startIndex - 1]?.cells : undefined;
   const source: StatementSource = {
     accountKey: layout.headers.join() || `${layout.date} ${layout.amounts.join()}`,
@@ -86,7 +91,12 @@ export async function readTableRecords(
     const descriptorIndex = layout.descriptors.find((index) => isFilled(cells[index]));
     const descriptor = getCell(cells, descriptorIndex);
     const isRepeatedHeader = headerCells !== undefined && cells[layout.date] === headerCells[layout.date];
-    const kindCells = [descriptor, getCell(cells, layout.status), /\d/.test(dateText) ? '' : dateText];
+    const kindCells = [
+      descriptor,
+      getCell(cells, layout.status),
+      getCell(cells, layout.direction),
+      /\d/.test(dateText) ? '' : dateText,
+    ];
     if (isRepeatedHeader || kindCells.some(getRowKind)) return;
 
     const money = readAmount(cells, layout, getFlag(getCell(cells, layout.direction)));
@@ -99,7 +109,7 @@ export async function readTableRecords(
     } else if (cells.length > layout.columnCount && cells.slice(layout.columnCount).some(isFilled)) {
       source.unreadRows.push({ rowNumber, value: cells.join() });
     } else if (dateText !== '' || descriptor !== '') {
-      const symbol = getCell(cells, layout.currency) || money.amount.symbol || tableSymbol;
+      const symbol = getCell(cells, layout.currency) || getSymbol(money.amount.symbol) || money.amount.symbol;
       source.records.push({
         rowNumber,
         dateText,
@@ -110,7 +120,7 @@ export async function readTableRecords(
           cells,
           layout.details.filter((index) => index !== descriptorIndex),
         ),
-        typeText: joinCells(cells, layout.types),
+        typeText: `${joinCells(cells, layout.types)}${getCell(cells, layout.mandate) && ' mandate'}`,
       });
     }
     if (source.records.length > MAX_TRANSACTION_COUNT) throw new StatementError('tooManyTransactions');

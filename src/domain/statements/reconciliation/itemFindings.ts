@@ -114,7 +114,12 @@ function findStillCharged(item: Item, debits: KeyedDebit[], context: Reconciliat
   const charges = buildChargesPatch(item, debits, context.userId);
   const runningItem = { ...applyItemPatch(item, charges), cancelled: true };
   const reactivation = buildReactivationPatch(item, getContinuationDate(runningItem, context.today), context.today);
-  return buildFinding(item, { type: 'stillCharged', endDate }, debits, combinePatches(reactivation, charges));
+  return buildFinding(
+    item,
+    { type: 'stillCharged', endDate, chargesPatch: charges },
+    debits,
+    combinePatches(reactivation, charges),
+  );
 }
 
 /** `account` is the one in the statement that is known to pay the item. */

@@ -1,19 +1,22 @@
 // Decides which debits pay which existing item.
 import { resolveService } from '@/domain/catalogue/catalogue';
 import { groupBy } from '@/domain/groupBy';
-import type { ProgressCallback } from '@/domain/import/files/progress';
-import type { Item } from '@/domain/item';
+import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
+import type { Category, Item } from '@/domain/item';
 import { getPrice } from '@/domain/prices';
 import { getEndDate } from '@/domain/schedule';
 
 import { getLatestDebit, isNearAmount } from '../detection/chainMeasures';
 import { MAX_SHIFT_DAYS } from '../detection/dueDates';
-import { createPayeeParser, hasMandate, isSameKey } from '../payees';
+import { createPayeeParser, getServiceGroupKey, hasMandate, isSameKey } from '../payees';
+import { forEachWithProgress } from '../progress';
 import type { Debit, Series } from '../types';
 import { getCycleDays, getDaysOffSchedule, hasCadence } from './itemSchedule';
 import type { ItemMatch } from './types';
 
 const SCORES = { name: 4, sameAmount: 3, nearAmount: 1, cadence: 1, day: 1, category: 1, running: 0.5 };
+/** An item is compared with at most this many of one payee's debits, the latest ones. */
+const MAX_CANDIDATE_COUNT = 200;
 
 interface ItemIdentity {
   item: Item;
@@ -81,20 +84,29 @@ function canMatchDebit({ item }: ItemIdentity, debit: Debit, evidence: Evidence)
 }
 
 /** Indexes `values` by what they can share with an item, so that an item is compared with few of them. */
-function createCandidateLookup<Value>(values: Value[], getDebit: (value: Value) => Debit, byCategory: boolean) {
-  const byWord = groupBy(values, (value) => getFirstWord(getDebit(value).payee.key));
-  const byService = groupBy(values, (value) => getDebit(value).payee.service?.id ?? null);
-  const byAmount = groupBy(values, (value) => getDebit(value).amountMinor);
-  const byCategories = groupBy(byCategory ? values : [], (value) => getDebit(value).payee.category);
-  return ({ item, keys, serviceId }: ItemIdentity): Value[] => {
+async function createCandidateLookup<Value>(
+  values: Value[],
+  getDebit: (value: Value) => Debit,
+  listKeys: (amountMinor: number, category: Category | null) => string[],
+  onProgress: ProgressCallback,
+): Promise<(identity: ItemIdentity) => Value[]> {
+  const valuesByKey = new Map<string, Value[]>();
+  await forEachWithProgress(values, scaleProgress(onProgress, 0, 0), (value) => {
+    const { payee, amountMinor } = getDebit(value);
+    for (const key of [getFirstWord(payee.key), payee.groupKey, ...listKeys(amountMinor, payee.category)]) {
+      const list = valuesByKey.get(key) ?? [];
+      valuesByKey.set(key, list);
+      if (list.at(-1) !== value) list.push(value);
+    }
+  });
+  return ({ item, keys, serviceId }) => {
     const amounts = [item.amountMinor ?? 0, ...Object.values(item.priceChanges).map((step) => step.amountMinor)];
-    const lists = [
-      ...keys.map((key) => byWord.get(getFirstWord(key))),
-      serviceId ? byService.get(serviceId) : [],
-      ...amounts.map((amountMinor) => byAmount.get(amountMinor)),
-      byCategories.get(item.category),
+    const indexKeys = [
+      ...keys.map(getFirstWord),
+      ...(serviceId ? [getServiceGroupKey(serviceId)] : []),
+      ...amounts.flatMap((amountMinor) => listKeys(amountMinor, item.category)),
     ];
-    return [...new Set(lists.flatMap((list) => list ?? []))];
+    return [...new Set(indexKeys.flatMap((key) => valuesByKey.get(key)?.slice(-MAX_CANDIDATE_COUNT) ?? []))];
   };
 }
 
@@ -110,7 +122,12 @@ async function matchSeries(
   allSeries: Series[],
   onProgress: ProgressCallback,
 ): Promise<Map<Item, ItemMatch>> {
-  const listCandidates = createCandidateLookup(allSeries, getLatestDebit, true);
+  const listCandidates = await createCandidateLookup(
+    allSeries,
+    getLatestDebit,
+    (amountMinor, category) => [`amount:${amountMinor}`, `category:${category}`],
+    onProgress,
+  );
   const pairs: { item: Item; series: Series; score: number }[] = [];
   for (const identity of identities) {
     await onProgress(0);
@@ -140,7 +157,12 @@ async function matchDebits(
 ): Promise<ItemMatch[]> {
   const matches = identities.map(({ item }): ItemMatch => ({ item, series: null, debits: [] }));
   if (identities.length === 0) return matches;
-  const listCandidates = createCandidateLookup(debits, (debit) => debit, false);
+  const listCandidates = await createCandidateLookup(
+    debits,
+    (debit) => debit,
+    (amountMinor, category) => [`${category}:${amountMinor}`],
+    onProgress,
+  );
   const pairs: { match: ItemMatch; debit: Debit; score: number }[] = [];
   for (const [index, identity] of identities.entries()) {
     for (const debit of listCandidates(identity)) {

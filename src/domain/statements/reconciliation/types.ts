@@ -32,7 +32,8 @@ export type ItemDifference =
   | { type: 'priceChanged'; previousAmountMinor: number | null; amountMinor: number; currency: string }
   | { type: 'scheduleChanged'; schedule: Pick<ItemFields, 'cycle' | 'cycleInterval'> & { nextDate: IsoDate } }
   | { type: 'stopped'; lastPaidDate: IsoDate }
-  | { type: 'stillCharged'; endDate: IsoDate };
+  /** `chargesPatch` records the charges and leaves the item cancelled. */
+  | { type: 'stillCharged'; endDate: IsoDate; chargesPatch: ItemPatch };
 
 export type ItemFinding = BaseFinding & ItemDifference & { item: Item; patch: ItemPatch };
 

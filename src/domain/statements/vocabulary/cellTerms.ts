@@ -16,10 +16,11 @@ export const findRowKind = createTermLookup<'summary' | 'unsettled'>({
     endsaldo, alter kontostand, neuer kontostand, kontostand, saldo, summe, gesamt, pocatecni zustatek, konecny zustatek,
     celkem, saldo poczatkowe, saldo koncowe, razem, suma, solde, 合计`,
   unsettled: `pending, declined, failed, reverted, cancelled, canceled, denied, vorgemerkt, umsatz vorgemerkt, offen,
-    blokace, blokada, en attente, pendiente, 交易关闭`,
+    blokace, blokada, en attente, pendiente, 交易关闭, 不计收支`,
 });
 
 /** The text of the transaction that pays off a card. */
-export const CARD_REPAYMENT_PATTERN = /thank you|payment received|autopay|online payment|zahlung erhalten|ausgleich/i;
+export const CARD_REPAYMENT_PATTERN =
+  /thank you|payment received|^ach\b|autopay|online payment|zahlung erhalten|ausgleich/i;
 
 export const INCOME_PATTERN = /salary|payroll|gehalt|\blohn|mzda|wynagrodzenie|salaire|n[oó]mina|工资/i;

@@ -13,6 +13,8 @@ export type ColumnRole =
   | 'details'
   | 'counterAccount'
   | 'type'
+  /** Filled only for a direct debit. */
+  | 'mandate'
   | 'status'
   | 'ignored';
 
@@ -22,6 +24,7 @@ function buildPattern(alternatives: string): RegExp {
 
 const RULES: [ColumnRole, string][] = [
   ['balance', 'balance, \\bbal\\b, saldo, zustatek, kontostand, solde, egyenleg, 余额'],
+  ['mandate', 'mandat, gla(e)?ubiger, machtiging'],
   [
     'ignored',
     `original, ursprung, fremdwahrung, foreign, local, puvodni, exchange, kurs, koers, \\bfees?\\b, poplatek, kosten,
@@ -42,22 +45,26 @@ const RULES: [ColumnRole, string][] = [
     `credit(?! ?card), deposit, paid in, money in, inflow, \\bhaben\\b, eingang, gutschrift, uznania, prijem$, abono,
     \\bhaber\\b, ^cr\\b, ^in$, 收入`,
   ],
-  ['currency', '^(?!betrag|amount).*(currency|wa(e)?hrung|\\bmena\\b|waluta|devise|divisa|moneda|munt|devizanem|币种)'],
+  [
+    'currency',
+    '^(?!betrag|amount|kwota|castka|montant|importe|bedrag).*(currency|wa(e)?hrung|\\bmena\\b|waluta|devise|divisa|moneda|munt|devizanem|币种)',
+  ],
   ['amount', 'amount, betrag, bedrag, castka, objem, kwota, montant, import[eo], osszeg, belopp, belop, 金额, राशि'],
-  ['amount', '^umsatz\\b, ^value\\b, ^sum'],
+  ['amount', '^umsatz\\b, ^value\\b, ^sum, ^gross, ^brutto'],
   ['status', '^status$, ^state$, ^stav, 交易状态'],
+  ['payee', 'merchant( name)?$, obchodni misto, nazev obchod, obchodnik'],
   [
     'payee',
-    `payee$, beneficia, merchant, empfa(e)?nger, begu(e)?nstigter, zahlungsbeteiligter, nazev (proti|obchod), protistran,
-    obchodnik, odbiorc[ay]$, kontrahent, naam tegenpartij, handelaar, partner n, (counter|partner).*name, 交易对方,
+    `payee( name)?$, beneficia, ^counter ?party$, empfa(e)?nger, begu(e)?nstigter, zahlungsbeteiligter, nazev proti, protistran,
+    odbiorc[ay]$, kontrahent, naam tegenpartij, handelaar, partner n, (counter|partner).*name, 交易对方,
     对方户名, 商户`,
   ],
-  ['counterAccount', 'protiuc, tegenrekening, counterparty, rachunek docelowy, bankovni spojeni, 对方账号'],
+  ['counterAccount', 'protiuc, tegenrekening, counter ?party, rachunek docelowy, bankovni spojeni, 对方账号'],
   ['name', '^name, ^naam, ^nom\\b, ^nombre, ^nazev, ^nazwa'],
   [
     'details',
     `descri, narration, particulars, remarks, verwendungszweck, beschreibung, omschrijving, \\bopis\\b, popis, libelle,
-    concepto, 商品, विवरण`,
+    concepto, ^label$, 商品, विवरण`,
   ],
   [
     'details',

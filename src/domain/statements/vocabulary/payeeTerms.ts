@@ -94,5 +94,7 @@ export const NOISE_WORDS = `the, to, at, on, of, for, from, by, and, via, ref, r
   rechnung, platba, kartou, nakup, odchozi, uhrada, trvaly, trvala, prikaz, inkaso, dne, castka, przelew, wychodzacy,
   platnosc, transakcja, zakup, przy, uzyciu, karta, karty, polecenie, zaplaty, zlecenie, stale, blik, za, do, na, prlv,
   prelevement, paiement, carte, cb, vir, virement, permanent, recibo, adeudo, compra, pago, tarjeta, transferencia, en,
-  upi, neft, imps, rtgs, nach, ecs, mandate, me, dc, si, bil, onl, inb, mmt, billpay, eur, usd, gbp, czk, pln, inr, jan,
+  upi, neft, imps, rtgs, nach, ecs, mandate, me, dc, si, bil, onl, inb, mmt, billpay,
+  pay, p2m, p2a, yesb, utib, sbin, icic, pytm, kkbk, tytul, lokalizacja, adres, miasto, kraj, rachunek, nazwa, odbiorcy,
+  data, transakcji, wykonania, operacji, eur, usd, gbp, czk, pln, inr, jan,
   feb, mar, apr, may, jun, jul, aug, sep, oct, nov, dec`;
