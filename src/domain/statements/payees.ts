@@ -137,6 +137,8 @@ export function createPayeeParser(): (text: PayeeText) => Payee {
       findServiceInStatementText(ownWords.length > 0 ? descriptor : `${descriptor} ${details}`) ??
       (keyWords.length > 1 ? findServiceInStatementText(key) : null);
     const termCategory = CATEGORY_ORDER.find((category) => terms.some((term) => term.category === category));
+    // "Fidelity life insurance" and a mortgage's repayment are contracts.
+    if (termCategory) traits.delete('savings');
     return {
       key: key.slice(0, MAX_KEY_LENGTH),
       groupKey: service ? getServiceGroupKey(service.id) : (keyWords[0]?.normalized ?? key),

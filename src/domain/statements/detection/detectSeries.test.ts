@@ -156,6 +156,12 @@ describe('a charge seen once', () => {
     expect(await describeSeries([['2027-01-03', 'NETFLIX.COM', 13.99]])).toEqual(['Netflix 1399 monthly×1 doubtful 1']);
   });
 
+  test('is doubtful when it is the first collection of a costly mandate', async () => {
+    expect(await describeSeries([['2027-01-03', 'SKY DIGITAL', 85, 'DD']])).toMatchObject([
+      expect.stringContaining('monthly×1 doubtful'),
+    ]);
+  });
+
   test('is left out when it is small and old', async () => {
     expect(await describeSeries([['2026-04-03', 'NETFLIX.COM', 13.99]])).toEqual([]);
   });

@@ -1,7 +1,6 @@
 import { groupBy } from '@/domain/groupBy';
 import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
 
-import { getMedian } from '../collections';
 import { forEachWithProgress } from '../progress';
 import type { Chain, Debit, Series } from '../types';
 import { getChainStatus } from './confidence';
@@ -26,13 +25,12 @@ export async function detectSeries(groups: Debit[][], onProgress: ProgressCallba
   });
 
   const explainedPayees = new Set(series.flatMap(({ debits }) => debits.map((debit) => debit.payee.key)));
-  const medianAmountMinor = getMedian(groups.flatMap((debits) => debits.map((debit) => debit.amountMinor)));
   for (const [index, debits] of groups.entries()) {
-    await onProgress(0.9 + (0.1 * index) / groups.length);
     const payeePools = groupBy(debits, ({ payee }) => (payee.service ? '' : payee.key));
     for (const pool of payeePools.values()) {
+      await onProgress(0.9 + (0.1 * index) / groups.length);
       const isExplained = pool.some((debit) => explainedPayees.has(debit.payee.key));
-      const single = isExplained ? null : findSingleCharge(pool, medianAmountMinor);
+      const single = isExplained ? null : findSingleCharge(pool);
       if (single) series.push(single);
     }
   }

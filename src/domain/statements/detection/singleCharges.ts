@@ -1,5 +1,6 @@
 // A yearly contract appears once in a year's statement, so only its text and its size can identify it.
 import type { Category } from '@/domain/item';
+import { getCurrencyDigits } from '@/domain/money';
 
 import { hasMandate } from '../payees';
 import type { Debit, Series } from '../types';
@@ -10,14 +11,31 @@ import { isNeverContract, isOverdue } from './confidence';
 const SUBSCRIPTION_CATEGORIES: readonly Category[] = ['streaming', 'music', 'news', 'membership'];
 /** Contracts in these categories are commonly paid once a year. */
 const ANNUAL_CATEGORIES: readonly Category[] = ['insurance', 'vehicle_insurance', 'vehicle_tax', 'membership'];
-/** A year's subscription costs at least this multiple of the statement's median debit. */
-const MIN_YEARLY_AMOUNT_FACTOR = 2;
+/** In major units: more than most subscriptions cost a month, and less than most cost a year. */
+const MIN_YEARLY_PRICES: Record<string, number> = {
+  EUR: 35,
+  GBP: 35,
+  USD: 35,
+  CHF: 40,
+  CAD: 45,
+  AUD: 50,
+  PLN: 120,
+  CZK: 700,
+  INR: 700,
+  CNY: 100,
+  MXN: 600,
+};
 const MAX_DEBIT_COUNT = 50;
 
-function rateSingleCharge(debit: Debit, medianAmountMinor: number): Pick<Series, 'cadence' | 'status'> | null {
+function hasYearlySize({ amountMinor, currency }: Debit, factor: number): boolean {
+  return amountMinor >= factor * (MIN_YEARLY_PRICES[currency] ?? Infinity) * 10 ** getCurrencyDigits(currency);
+}
+
+function rateSingleCharge(debit: Debit): Pick<Series, 'cadence' | 'status'> | null {
   const { service, category, traits } = debit.payee;
-  const isLarge = debit.amountMinor >= MIN_YEARLY_AMOUNT_FACTOR * medianAmountMinor;
   const couldBeMonthly = !isOverdue(debit, MONTHLY.meanDays);
+  // A recent debit can be the first of a costly monthly contract, above all under a new mandate.
+  const isLarge = couldBeMonthly ? hasYearlySize(debit, 2) && !hasMandate(debit.payee) : hasYearlySize(debit, 1);
   const isAnnualCategory = category !== null && ANNUAL_CATEGORIES.includes(category);
   const isContract = service !== null || hasMandate(debit.payee);
 
@@ -31,13 +49,13 @@ function rateSingleCharge(debit: Debit, medianAmountMinor: number): Pick<Series,
   return isLarge || service?.cycle === 'yearly' ? { cadence: YEARLY, status: 'doubtful' } : null;
 }
 
-/** Proposes the largest recent debit of a payee that has few debits and no chain. */
-export function findSingleCharge(debits: Debit[], medianAmountMinor: number): Series | null {
+/** Proposes the largest recent debit of a payee that has no series. */
+export function findSingleCharge(debits: Debit[]): Series | null {
   const recentDebits = debits.slice(-MAX_DEBIT_COUNT).filter((debit) => !isOverdue(debit, YEARLY.meanDays));
   const [largest, secondLargest] = recentDebits.sort((first, second) => second.amountMinor - first.amountMinor);
   if (!largest || isNeverContract([largest]) || largest.payee.traits.has('savings')) return null;
   // Similar amounts beside it are purchases. Much smaller ones, such as film rentals, can accompany a subscription.
   if (secondLargest && 2 * secondLargest.amountMinor > largest.amountMinor) return null;
-  const rating = rateSingleCharge(largest, medianAmountMinor);
+  const rating = rateSingleCharge(largest);
   return rating && { ...rating, debits: [largest], isIsolated: debits.length === 1 };
 }

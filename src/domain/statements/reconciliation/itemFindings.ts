@@ -8,6 +8,7 @@ import { getContinuationDate, getEndDate, listUnrecordedOccurrences } from '@/do
 
 import { isNearAmount } from '../detection/chainMeasures';
 import { getGraceDays } from '../detection/confidence';
+import { MAX_SHIFT_DAYS } from '../detection/dueDates';
 import { buildStatementCharge, listDescriptors } from '../seriesFields';
 import type { Account } from '../types';
 import { assignChargeKeys, type KeyedDebit } from './chargeKeys';
@@ -134,7 +135,11 @@ export function listItemFindings(
   const dueDates = debits.map((debit) => findScheduledDate(item, debit.date) ?? debit.date);
   const keyedDebits = assignChargeKeys(item, debits, dueDates);
   const endDate = getEndDate(item);
-  const isAfterEnd = ({ key, debit }: KeyedDebit): boolean => endDate !== null && key > endDate && debit.date > endDate;
+  // A bank books an automatic charge within days, whatever day the item has. An owed bill can be paid much later.
+  const isAfterEnd = ({ key, debit }: KeyedDebit): boolean =>
+    endDate !== null &&
+    debit.date > endDate &&
+    (key > endDate || (isAutoRenewing(item) && debit.date > addDays(endDate, MAX_SHIFT_DAYS)));
   const lateDebits = keyedDebits.filter(isAfterEnd);
   const dueDebits = keyedDebits.filter((keyedDebit) => !isAfterEnd(keyedDebit));
 

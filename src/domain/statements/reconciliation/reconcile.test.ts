@@ -222,6 +222,12 @@ describe('a cancelled item', () => {
     expect(await listTypes(NETFLIX_PAYMENTS.slice(3), [cancelledItem])).toEqual(['stillCharged']);
   });
 
+  test('is reported although its stored day is wrong', async () => {
+    const item = buildNetflix({ nextDate: '2026-10-24', cancelled: true, cancellationDate: '2026-12-26' });
+
+    expect(await listTypes(NETFLIX_PAYMENTS.slice(3), [item])).toEqual(['stillCharged']);
+  });
+
   test('is not reported for a last charge that was due before the cancellation and booked after it', async () => {
     const item = buildNetflix({ cancelled: true, cancellationDate: '2027-01-03' });
 

@@ -20,7 +20,7 @@ export function repeatAmount(amount: number, count: number): number[] {
   return Array.from({ length: count }, () => amount);
 }
 
-/** Builds a CSV statement in EUR. Three purchases of 12.00 to 14.00 fix its end and its median amount. */
+/** Builds a CSV statement in EUR. Three purchases fix its end. */
 export function buildStatement(payments: Payment[], endDate: IsoDate = STATEMENT_END_DATE): string {
   const purchases = ['Kiosk', 'Florist', 'Cinema'].map((text, index): Payment => [endDate, text, 12 + index]);
   const lines = [...payments, ...purchases].map(([date, text, amount, type = '']) =>
