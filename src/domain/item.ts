@@ -1,7 +1,7 @@
 // The fields, their defaults and their limits are declared in the server's `ItemContent`, and generated from there.
 import type { z } from 'zod/v3';
 
-import { CATEGORIES_BY_KIND, CONTENT_DEFAULTS, type ItemContent } from '@/api/generated/constants.gen';
+import { CATEGORIES_BY_KIND, CONTENT_DEFAULTS, CONTENT_LIMITS, type ItemContent } from '@/api/generated/constants.gen';
 import {
   type zAttachmentResponse,
   zBillingCycle,
@@ -71,6 +71,18 @@ export interface Item extends ItemFields {
   /** `rejected` marks a new item that the server refused; its next save sends it whole. */
   syncState: 'synced' | 'pending' | 'rejected';
 }
+
+type Limits = typeof CONTENT_LIMITS;
+
+/** The fields that hold free text or null. */
+export type OptionalTextFieldName = Exclude<
+  { [Name in keyof Limits]: Limits[Name] extends { maxLength: number } ? Name : never }[keyof Limits],
+  'name' | 'notes'
+>;
+
+export const OPTIONAL_TEXT_FIELD_NAMES = Object.entries(CONTENT_LIMITS)
+  .filter(([name, limits]) => 'maxLength' in limits && name !== 'name' && name !== 'notes')
+  .map(([name]) => name as OptionalTextFieldName);
 
 export const DEFAULT_REMINDER_DAYS = CONTENT_DEFAULTS.reminderDays;
 

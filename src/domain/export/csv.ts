@@ -1,6 +1,6 @@
 import { getChargeState, listSettledCharges } from '@/domain/charges';
 import { MAX_DATE } from '@/domain/dates';
-import type { Cycle, IsoDate, ItemFields } from '@/domain/item';
+import { type Cycle, type IsoDate, type ItemFields, OPTIONAL_TEXT_FIELD_NAMES } from '@/domain/item';
 import { toDecimalString } from '@/domain/money';
 import { listPauses } from '@/domain/pauses';
 import { getPrice, listPriceSteps } from '@/domain/prices';
@@ -62,19 +62,8 @@ const PLAIN_FIELD_NAMES = [
   'trialEndDate',
   'cancellationDate',
   'reminderDays',
-  'paymentMethod',
-  'holderName',
-  'vehiclePlate',
-  'documentNumber',
-  'providerName',
-  'contractNumber',
-  'providerPhone',
-  'providerEmail',
-  'providerWebsite',
-  'providerAddress',
   'responsibleUserId',
-  'serviceId',
-  'mark',
+  ...OPTIONAL_TEXT_FIELD_NAMES,
 ] as const satisfies (keyof ItemFields)[];
 
 /** Prices, pauses and tasks are those still ahead, one per line. The past is in the payments CSV and the archive. */

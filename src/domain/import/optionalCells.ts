@@ -1,6 +1,12 @@
 import { zItemResponse, zTask } from '@/api/generated/zod.gen';
 import { isIsoDate, MAX_DATE, MONTHS_PER_YEAR } from '@/domain/dates';
-import type { ItemFields, ItemTask, PriceChange } from '@/domain/item';
+import {
+  type ItemFields,
+  type ItemTask,
+  type PriceChange,
+  OPTIONAL_TEXT_FIELD_NAMES,
+  type OptionalTextFieldName,
+} from '@/domain/item';
 import { CONTENT_LIMITS, MAX_EXTRA_REMINDER_COUNT, MAX_EXTRA_REMINDER_DAYS, MAX_REMINDER_DAYS } from '@/domain/limits';
 import { parseInteger } from '@/domain/text';
 
@@ -16,22 +22,7 @@ export type CellContext = ImportContext & { conventions: ImportConventions };
 /** Returns the fields that a cell sets, or null when the cell cannot be read. `fields` are those read so far. */
 type CellParser = (text: string, fields: Fields, context: CellContext) => Fields | null;
 
-const TEXT_FIELD_NAMES = [
-  'paymentMethod',
-  'holderName',
-  'vehiclePlate',
-  'documentNumber',
-  'providerName',
-  'contractNumber',
-  'providerPhone',
-  'providerEmail',
-  'providerWebsite',
-  'providerAddress',
-  'serviceId',
-  'mark',
-] as const;
-
-function createTextParser(name: (typeof TEXT_FIELD_NAMES)[number]): CellParser {
+function createTextParser(name: OptionalTextFieldName): CellParser {
   return (text) => (zItemResponse.shape[name].safeParse(text).success ? { [name]: text } : null);
 }
 
@@ -168,7 +159,7 @@ export const OPTIONAL_CELL_PARSERS: [ImportField, CellParser][] = [
     },
   ],
   ['warrantyLength', parseWarrantyLength],
-  ...TEXT_FIELD_NAMES.map((name): [ImportField, CellParser] => [name, createTextParser(name)]),
+  ...OPTIONAL_TEXT_FIELD_NAMES.map((name): [ImportField, CellParser] => [name, createTextParser(name)]),
   ['priceChanges', parsePriceChanges],
   ['pauses', parsePauses],
   ['tasks', parseTasks],

@@ -1,6 +1,6 @@
 import type { DateOrder } from '@/domain/dateText/dateText';
 import type { ArchivedAttachment } from '@/domain/export/archiveManifest';
-import type { Cycle, IsoDate, ItemFields } from '@/domain/item';
+import { type Cycle, type IsoDate, type ItemFields, OPTIONAL_TEXT_FIELD_NAMES } from '@/domain/item';
 import type { ItemPatch } from '@/domain/itemPatch';
 import type { Money } from '@/domain/money';
 
@@ -47,7 +47,7 @@ export const SELECTABLE_FIELDS = [
 ] as const;
 export type SelectableField = (typeof SELECTABLE_FIELDS)[number];
 
-/** Columns that only Foredue's full CSV has. */
+/** The other columns of Foredue's full CSV. Some text fields are selectable too. */
 const FULL_CSV_FIELDS = [
   'extraReminderDays',
   'cancellationDate',
@@ -56,12 +56,11 @@ const FULL_CSV_FIELDS = [
   'priceChanges',
   'pauses',
   'tasks',
-  'serviceId',
-  'mark',
   'statementDescriptors',
+  ...OPTIONAL_TEXT_FIELD_NAMES,
 ] as const;
 
-export const IMPORT_FIELDS = [...SELECTABLE_FIELDS, ...FULL_CSV_FIELDS];
+export const IMPORT_FIELDS = [...new Set([...SELECTABLE_FIELDS, ...FULL_CSV_FIELDS])];
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 /** The columns whose header gives the amount's cycle. A row without a cycle takes the first that it fills. */

@@ -1,4 +1,4 @@
-import { DEFAULT_ITEM_FIELDS, type IsoDate, type ItemFields, type ItemKind } from '../item';
+import { DEFAULT_ITEM_FIELDS, type IsoDate, type ItemFields, type ItemKind, OPTIONAL_TEXT_FIELD_NAMES } from '../item';
 import { getDefaultAutoRenew } from '../itemDefaults';
 import { formatAmountText, parseAmount } from '../money';
 import { getPrice } from '../prices';
@@ -6,18 +6,7 @@ import { getBillingMonths, isRecurring } from '../recurrence';
 import { getAnchorAt, getContinuationDate } from '../schedule';
 
 /** Stored as null when empty, and edited as a string. */
-export const TEXT_FIELD_NAMES = [
-  'vehiclePlate',
-  'documentNumber',
-  'holderName',
-  'paymentMethod',
-  'providerName',
-  'contractNumber',
-  'providerPhone',
-  'providerEmail',
-  'providerWebsite',
-  'providerAddress',
-] as const satisfies (keyof ItemFields)[];
+export const TEXT_FIELD_NAMES = OPTIONAL_TEXT_FIELD_NAMES.filter((name) => name !== 'serviceId' && name !== 'mark');
 export type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
 
 /** Edited in their stored form. */
