@@ -58,7 +58,7 @@ test("a gym contract with 3 months' notice shows its deadline everywhere", async
     await expect(page.getByRole('radio', { name: /\b1 March.*Last day to cancel/ })).toBeVisible();
   });
   await test.step('on Item detail', async () => {
-    await pressButton(page, /^City Gym.*Last day to cancel/);
+    await pressButton(page, /^City Gym.* 1 Mar, Last day to cancel/);
     await expect(page.getByText('1 March 2027', { exact: true })).toBeVisible();
   });
   await test.step('in the letter', async () => {
