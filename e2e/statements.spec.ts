@@ -1,7 +1,7 @@
 import { buildDemoStatement, DEMO_CONTRACT_COUNT } from '../dev/demo/statement';
 import { expect, getDateFromToday, test } from './support';
-import { fillField } from './support/account';
-import { openTab, pressButton } from './support/actions';
+import { signUpAndMoveItems } from './support/account';
+import { pressButton } from './support/actions';
 import { queueStatement } from './support/statements';
 
 const MAX_TAP_COUNT = 10;
@@ -36,14 +36,7 @@ test('takes a new user from a statement to 25 subscriptions in 10 taps, and then
   await expect(page.getByRole('button', { name: /^Netflix, €11\.99 → €13\.99/ })).toBeVisible();
   await pressButton(page, 'Back');
 
-  const account = { email: `${crypto.randomUUID()}@example.com`, password: 'correct horse battery' };
-  await openTab(page, 'Settings');
-  await pressButton(page, 'Create account');
-  await fillField(page, 'Your name', 'Eva');
-  await fillField(page, 'E-mail', account.email);
-  await fillField(page, 'Password', account.password);
-  await pressButton(page, 'Create account');
-  await pressButton(page, 'Move to my account');
+  const account = await signUpAndMoveItems(page);
   await expect(page.getByText('25 items moved to your account')).toBeVisible();
   await phone.synchronize();
 

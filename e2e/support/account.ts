@@ -43,3 +43,16 @@ export async function leaveAndReturn(page: Page): Promise<void> {
   await page.evaluate(() => window.foreduePlatform.appState.setStatus('background'));
   await page.evaluate(() => window.foreduePlatform.appState.setStatus('active'));
 }
+
+/** Signs up from the profile without an account, and accepts the offer to move its items. */
+export async function signUpAndMoveItems(page: Page): Promise<Pick<Account, 'email' | 'password'>> {
+  const account = { email: `${crypto.randomUUID()}@example.com`, password: 'correct horse battery' };
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Create account');
+  await fillField(page, 'Your name', 'Eva');
+  await fillField(page, 'E-mail', account.email);
+  await fillField(page, 'Password', account.password);
+  await pressButton(page, 'Create account');
+  await pressButton(page, 'Move to my account');
+  return account;
+}

@@ -18,7 +18,11 @@ export function createStatementMemoryStore(jsonStore: JsonStore, userId: string)
   };
 }
 
-export async function copyStatementMemory(jsonStore: JsonStore, sourceUserId: string, targetUserId: string): Promise<void> {
+export async function copyStatementMemory(
+  jsonStore: JsonStore,
+  sourceUserId: string,
+  targetUserId: string,
+): Promise<void> {
   const source = await createStatementMemoryStore(jsonStore, sourceUserId).read();
   if (source === EMPTY_MEMORY) return;
   const targetStore = createStatementMemoryStore(jsonStore, targetUserId);

@@ -69,7 +69,10 @@ export const BANK_LAYOUTS: Record<HouseholdName, BankLayout> = {
     formatRow: ({ date, text, amountMinor }) => {
       const day = formatDate(date, '$4/$3/$2');
       const amount = formatAmount(Math.abs(amountMinor), ',', '.');
-      return joinQuoted([day, text, '0000', day, ...(amountMinor < 0 ? [amount, ''] : ['', amount]), '1,00,000.00'], ',');
+      return joinQuoted(
+        [day, text, '0000', day, ...(amountMinor < 0 ? [amount, ''] : ['', amount]), '1,00,000.00'],
+        ',',
+      );
     },
   },
   american: {

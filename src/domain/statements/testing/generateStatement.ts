@@ -62,7 +62,10 @@ export function generateStatement(options: GeneratorOptions): { text: string; co
     const stepDate = random() < 0.3 ? addDays(startDate, getInteger(dayCount)) : endDate;
     const rows: GeneratedRow[] = [];
     for (let index = 0; index * cadence.meanDays <= dayCount; index += 1) {
-      const dueDate = addDays(addMonths(firstDate, index * cadence.monthCount), cadence.monthCount ? 0 : index * cadence.meanDays);
+      const dueDate = addDays(
+        addMonths(firstDate, index * cadence.monthCount),
+        cadence.monthCount ? 0 : index * cadence.meanDays,
+      );
       const delayDays = getInteger((contract.maxDelayDays ?? (contract.method === 'card' ? 1 : 0)) + 1);
       const date = contract.method === 'mandate' ? moveOffWeekend(dueDate) : addDays(dueDate, delayDays);
       const factor = (date > stepDate ? 1.15 : 1) * (1 + random() * (contract.variation ?? 0));
