@@ -44,7 +44,7 @@ export function listLaunchModules(): Map<string, string[]> {
     entryPoints: [ENTRY_POINT],
     bundle: true,
     packages: 'external',
-    loader: { '.png': 'empty' },
+    loader: { '.png': 'empty', '.ttf': 'empty' },
     metafile: true,
     write: false,
   }).metafile;

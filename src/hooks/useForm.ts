@@ -1,9 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type DefaultValues,
   type FieldError,
+  type FieldErrors,
   type FieldValues,
   type Path,
+  type Resolver,
+  set,
   useForm as useHookForm,
   type UseFormReturn,
   useWatch,
@@ -44,6 +46,21 @@ export interface Form<Values extends FieldValues>
   onChange(changes: Partial<Values>): void;
 }
 
+/** `@hookform/resolvers` does the same, but makes Metro bundle a second copy of react-hook-form. */
+function createResolver<Values extends FieldValues>(
+  schema: z.ZodType<unknown, z.ZodTypeDef, Values>,
+): Resolver<Values, unknown, unknown> {
+  return (values) => {
+    const result = schema.safeParse(values);
+    if (result.success) return { values: result.data, errors: {} };
+    const errors: FieldErrors<Values> = {};
+    // In reverse, so that a field keeps its first issue.
+    for (const { path, code, message } of [...result.error.issues].reverse())
+      set(errors, path.join('.') || 'form', { type: code, message });
+    return { values: {}, errors };
+  };
+}
+
 export function useForm<Values extends FieldValues, Output = Values>(
   options: FormOptions<Values, Output>,
 ): Form<Values> {
@@ -54,7 +71,7 @@ export function useForm<Values extends FieldValues, Output = Values>(
     unknown,
     unknown
   >({
-    resolver: zodResolver(schema),
+    resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const values = useWatch({ control }) as Values;

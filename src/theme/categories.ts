@@ -1,10 +1,7 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
 import type { Category } from '@/domain/item';
 
+import type { IconName } from './icons';
 import type { TintName } from './palettes';
-
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
 export const CATEGORY_STYLES: Record<Category, { icon: IconName; tint: TintName }> = {
   streaming: { icon: 'play-box-outline', tint: 'violet' },

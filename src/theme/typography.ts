@@ -1,11 +1,12 @@
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { TextStyle } from 'react-native';
 
+import { IconSet } from './icons';
+
 /** An icon has no size until its font is loaded, so loading that font later would shift the first screen. */
-export const FONT_ASSETS = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, ...MaterialCommunityIcons.font };
+export const FONT_ASSETS = { DMSans_400Regular, DMSans_500Medium, DMSans_700Bold, ...IconSet.font };
 
 export const fontFamilies = {
   regular: 'DMSans_400Regular',

@@ -1,7 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import { type Colors, type IconName, type TintName, useTheme } from '@/theme';
+import { type Colors, type IconName, IconSet, type TintName, useTheme } from '@/theme';
 
 interface IconProps {
   name: IconName;
@@ -14,7 +13,5 @@ interface IconProps {
 /** Decorative: the control or text beside an icon carries its meaning for screen readers. */
 export function Icon({ name, size = 22, color = 'heading', tint }: IconProps): ReactElement {
   const { colors, tints } = useTheme();
-  return (
-    <MaterialCommunityIcons aria-hidden name={name} size={size} color={tint ? tints[tint].foreground : colors[color]} />
-  );
+  return <IconSet aria-hidden name={name} size={size} color={tint ? tints[tint].foreground : colors[color]} />;
 }
