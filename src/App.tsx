@@ -25,7 +25,10 @@ type LaunchState = { status: 'loading' | 'failed' } | { status: 'ready'; service
 async function launchServices(platform: Platform): Promise<AppServices> {
   const services = await getAppServices(platform);
   // A leftover file that cannot be deleted must not keep the app from opening; the next launch tries again.
-  await Promise.allSettled([deleteTemporaryFiles(platform), services.session.restore()]);
+  const cleanup = deleteTemporaryFiles(platform).catch((error) =>
+    platform.logger.logError('app.cleanup_failed', error),
+  );
+  await Promise.all([cleanup, services.session.restore()]);
   return services;
 }
 
@@ -39,7 +42,10 @@ export function App({ platform }: { platform: Platform }): ReactElement | null {
     if (!isLoading) return;
     launchServices(platform).then(
       (services) => setLaunch({ status: 'ready', services }),
-      () => setLaunch({ status: 'failed' }),
+      (error: unknown) => {
+        platform.logger.logError('app.launch_failed', error);
+        setLaunch({ status: 'failed' });
+      },
     );
   }, [platform, isLoading]);
 
@@ -71,6 +77,7 @@ function LaunchedApp({ services }: { services: AppServices }): ReactElement {
     <AppServicesContext value={services}>
       <AppearanceProvider themePreference={theme} localizer={localizer}>
         <ErrorBoundary
+          onError={(error) => services.platform.logger.logError('app.crashed', error)}
           fallbackRender={({ resetErrorBoundary }) => <FailureScreen cause="crash" onRetry={resetErrorBoundary} />}
         >
           <RootNavigator />

@@ -43,10 +43,11 @@ afterEach(async () => {
   }
 });
 
-/** Renders the whole app with React Native's own components, at noon on `today`, for a signed-in user. */
+/** Renders the whole app with React Native's own components, at noon on `today`, with or without an account. */
 export async function renderApp(
   itemFields: (Partial<ItemFields> & Parameters<typeof buildItemFields>[0])[] = [],
   today = '2027-02-10',
+  { hasAccount = true } = {},
 ): Promise<RenderedApp> {
   const server = createInMemoryServer();
   const platform = createFakePlatform(server.apiUrl);
@@ -55,7 +56,14 @@ export async function renderApp(
   const services = await getAppServices(platform);
   runningServices.push(services);
   const { token } = server.account;
-  await services.session.startSession({ token, user: (await services.api.sdk.getCurrentUser({ auth: token })).data });
+  if (hasAccount) {
+    await services.session.startSession({ token, user: (await services.api.sdk.getCurrentUser({ auth: token })).data });
+  } else {
+    await services.session.startLocalSession();
+    // A second launch opens the Dashboard, where the first opens "What do you pay for?".
+    await services.session.suspendSession();
+    await services.session.restore();
+  }
   const { userServices } = services.session.store.getState();
   if (!userServices) throw new Error('session.store has no userServices after sign-in');
   // The permission prompt would cover the screen under test.

@@ -71,6 +71,18 @@ describe('after signing in from the local profile', () => {
     expect(device.services.settings.store.getState()).toMatchObject({ theme: 'dark', mutedItemIds: [rent!.id] });
   });
 
+  test("a chosen currency replaces the account's automatic one", async () => {
+    await device.userServices.account.signOut();
+    await device.services.session.startLocalSession();
+    await device.services.settings.update({ defaultCurrency: 'CZK' });
+    device.platform.network.setConnected(true);
+    await device.signIn(server.account);
+
+    await moveProfile();
+
+    expect(device.services.settings.store.getState().defaultCurrency).toBe('CZK');
+  });
+
   test('a second tap moves nothing twice', async () => {
     await Promise.all([moveProfile(), moveProfile()]);
 

@@ -81,14 +81,13 @@ export function createProfileMoveService(dependencies: Dependencies): ProfileMov
     return (await readMovedIds()) ?? {};
   }
 
-  /** A setting that the user chose in the source applies, unless the account has a choice of its own. */
+  /** The settings that the user chose in the source apply to the account. */
   async function copySettings(sourceUserId: string, movedItemIds: Record<string, string>): Promise<void> {
     const source = getSettingValues(await settings.readUserSettings(sourceUserId));
     const target = getSettingValues(settings.getStored());
     const mutedItemIds = source.mutedItemIds.flatMap((itemId) => movedItemIds[itemId] ?? []);
     await settings.update({
       ...pickChosenSettings(source),
-      ...pickChosenSettings(target),
       mutedItemIds: [...new Set([...target.mutedItemIds, ...mutedItemIds])],
     });
   }
