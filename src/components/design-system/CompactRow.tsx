@@ -33,11 +33,14 @@ export interface CompactRowProps {
 
 /** At the normal text size. */
 const MIN_TITLE_WIDTH = 104;
+/** In a narrower window, an end of two lines would not fit beside the title. At the normal text size. */
+const MIN_TWO_COLUMN_WIDTH = 360;
 
 /** A row of a `ListCard` for an item, a charge or a task. Its end moves below the title when both do not fit. */
 export function CompactRow(props: CompactRowProps): ReactElement {
   const { leading, title, subtitle, value, caption, badge, checked, trailing, accessory, onPress, disabled } = props;
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isEndBelow = !!value && (!!caption || !!badge) && width / fontScale < MIN_TWO_COLUMN_WIDTH;
   return (
     <RowFrame
       role={checked === undefined ? 'button' : 'checkbox'}
@@ -59,7 +62,7 @@ export function CompactRow(props: CompactRowProps): ReactElement {
           )}
         </Column>
         {(!!value || !!caption || badge) && (
-          <Column align="flex-end" style={[styles.end, !!value && styles.amountEnd]}>
+          <Column style={isEndBelow ? styles.endBelow : [styles.end, !!value && styles.amountEnd]}>
             {!!value && <Text variant="bodyBold">{value}</Text>}
             {!!caption && (
               <Text variant="small" color="muted" align="right">
@@ -79,6 +82,7 @@ export function CompactRow(props: CompactRowProps): ReactElement {
 const styles = StyleSheet.create({
   content: { columnGap: spacing.sm, rowGap: spacing.xs },
   titles: { flexGrow: 1, flexShrink: 1 },
-  end: { maxWidth: '100%' },
+  end: { maxWidth: '100%', alignItems: 'flex-end' },
+  endBelow: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   amountEnd: { marginLeft: 'auto' },
 });

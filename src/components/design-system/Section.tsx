@@ -71,6 +71,12 @@ const styles = StyleSheet.create({
   section: { gap: 6 },
   header: { columnGap: spacing.md, alignContent: 'center', minHeight: spacing.xxl, paddingHorizontal: spacing.xs },
   // The negative margin keeps a full-size touch target from making the header taller.
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, marginVertical: -10, justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    marginVertical: -10,
+    justifyContent: 'center',
+  },
   footer: { paddingHorizontal: spacing.xs },
 });
