@@ -36,10 +36,11 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         },
     )
     add_error_handlers(app)
+    # Routes are matched in this order, and most requests are pulls.
+    app.include_router(sync_router)
     app.include_router(auth_router)
     app.include_router(account_router)
     app.include_router(family_router)
-    app.include_router(sync_router)
     app.include_router(purge_router)
     app.include_router(events_router)
     app.include_router(attachments_router)

@@ -2,11 +2,17 @@
 
 from datetime import UTC, datetime
 from enum import StrEnum
+from functools import cache
 from typing import Any
 
 from pydantic_core import from_json, to_json
 from sqlalchemy import URL, CursorResult, Enum, make_url, text
-from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import (
+    AsyncConnection,
+    AsyncEngine,
+    async_sessionmaker,
+    create_async_engine,
+)
 from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -35,7 +41,7 @@ def create_request_engine(settings: DatabaseSettings) -> AsyncEngine:
         "idle_in_transaction_session_timeout": "60s",
     }
     return create_engine(
-        settings, timeouts, pool_size=settings.database_pool_size, max_overflow=0, pool_timeout=5
+        settings, timeouts, pool_size=settings.database_pool_size, max_overflow=0, pool_timeout=15
     )
 
 
@@ -76,12 +82,21 @@ def build_enum_type(enum_class: type[StrEnum], constraint_name: str) -> Any:
     )
 
 
+async def enable_autocommit(db: AsyncSession) -> AsyncConnection:
+    """Save the round trips of BEGIN and COMMIT. Call it before the session's first statement."""
+    return await db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
+# Statements hold no values, so there is a fixed number of them.
+parse_sql = cache(text)
+
+
 async def execute_sql(
     db: AsyncSession, statement: str, **parameters: object
 ) -> CursorResult[*tuple[Any, ...]]:
     """Run SQL text with `:name` parameters in the session's transaction, without a flush."""
     connection = await db.connection()
-    return await connection.execute(text(statement), parameters)
+    return await connection.execute(parse_sql(statement), parameters)
 
 
 def dump_json(value: object) -> str:

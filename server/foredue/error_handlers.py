@@ -52,8 +52,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("Database unavailable: %s", describe_error(error))
-        return build_error_response(503, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
+        return render_api_error(report_database_outage(error))
 
     @app.exception_handler(DBAPIError)
     async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
@@ -63,6 +62,11 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
         return build_error_response(500, ErrorCode.INTERNAL_ERROR, "internal server error")
+
+
+def report_database_outage(error: Exception) -> ApiError:
+    logger.warning("Database unavailable: %s", describe_error(error))
+    return ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
 
 
 def describe_error(error: Exception) -> str:

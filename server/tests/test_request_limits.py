@@ -29,6 +29,24 @@ async def test_push_without_a_valid_token_is_refused_before_its_body(anonymous_c
         assert await request.read_error() == (401, "invalid_token")
 
 
+async def test_push_of_a_revoked_session_is_refused_before_its_body(user):
+    await user.post("/auth/sign-out")
+
+    async with start_push(user, 1000) as request:
+        assert await request.read_error() == (401, "session_revoked")
+
+
+async def test_revoked_session_does_not_use_up_the_rate_limit(api, user, settings, monkeypatch):
+    stolen_phone = await api.sign_in(user.email)
+    await stolen_phone.post("/auth/sign-out")
+    monkeypatch.setattr(settings, "rate_limit_requests_per_account", 3)
+
+    for _ in range(5):
+        await stolen_phone.get("/sync/pull")
+
+    assert await user.list_item_ids() == []
+
+
 async def test_oversized_push_is_refused_before_its_body(user):
     async with start_push(user, 4 * 1024 * 1024 + 1) as request:
         assert await request.read_error() == (413, "request_too_large")

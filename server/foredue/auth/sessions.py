@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, Select, bindparam, func, true
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,7 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from foredue.auth.models import ErasedAccount, UserSession
 from foredue.auth.schemas import Device, SessionResponse
 from foredue.config import Settings
-from foredue.database import SessionFactory, get_current_time
+from foredue.database import SessionFactory, enable_autocommit, get_current_time
 from foredue.digests import compute_digest
 from foredue.epoch import SyncEpoch, get_epoch
 from foredue.errors import ApiError, ErrorCode, build_session_error
@@ -43,8 +44,8 @@ class Caller:
     epoch: str
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
 
 
 async def create_session(
@@ -54,7 +55,7 @@ async def create_session(
     db.add(session)
     await delete_excess_sessions(db, user.id)
     claims = {"sub": str(user.id), "sid": str(session.id), "epoch": await get_epoch(db)}
-    token = jwt.encode(claims, load_signing_key(settings), JWT_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings.jwt_secret), JWT_ALGORITHM)
     return SessionResponse(token=token, user=UserResponse.model_validate(user))
 
 
@@ -69,8 +70,14 @@ async def delete_excess_sessions(db: AsyncSession, user_id: UUID) -> None:
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
+    return verify_token(settings.jwt_secret, token)
+
+
+# Decoding takes a tenth of a short request. The claims hold no expiry, so they never change.
+@lru_cache(maxsize=4096)
+def verify_token(secret: SecretStr, token: str) -> TokenClaims:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(secret), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         raise build_session_error(ErrorCode.INVALID_TOKEN) from None
     return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["epoch"])
@@ -81,11 +88,11 @@ async def authenticate_token(
 ) -> Caller:
     """Return the caller and extend the session's life, or raise 401.
 
-    The transaction is its own, so that the extension holds no lock while the route runs.
+    The connection is its own, so that the extension holds no lock while the route runs.
     """
     claims = decode_token(settings, token)
-    async with session_factory.begin() as db:
-        connection = await db.connection()
+    async with session_factory() as db:
+        connection = await enable_autocommit(db)
         result = await connection.execute(select_session(), {"session_id": claims.session_id})
         epoch, last_used_at, revoked_at = result.one()
         if last_used_at is None:

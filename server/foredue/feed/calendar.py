@@ -43,7 +43,7 @@ def render_events(item: FeedItem, language: Language, with_amounts: bool) -> Ite
     item_id = str(item.id)
     item_lines = f"DTSTAMP:{item.modified_at:%Y%m%dT%H%M%SZ}\r\nSEQUENCE:{item.sequence}\r\n"
     single_types = SINGLE_EVENT_TYPES | (set() if item.has_cycle else {EventType.CHARGE})
-    # Most of an item's events differ only in their dates, and formatting an amount is slow.
+    # Most of an item's events differ only in their dates.
     previous_details, summary_line = None, ""
     for event in item.events:
         event_type, date = event["type"], event["date"]

@@ -3,7 +3,7 @@
 import tomllib
 from datetime import date
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 from importlib.resources import files
 from typing import Any
 
@@ -39,13 +39,15 @@ def describe_event(title: str, event: Event, language: Language, *, with_amount:
     )
     if not with_amount or "amount" not in event:
         return description
-    amount = format_currency(
-        Decimal(event["amount"]["value"]),
-        event["amount"]["currency"],
-        locale=load_locale(language),
-        decimal_quantization=False,
-    )
+    amount = format_amount(event["amount"]["value"], event["amount"]["currency"], language)
     return texts["with_amount"].format(description=description, amount=amount)
+
+
+# Without the cache, formatting takes half of a feed's time.
+@lru_cache(maxsize=20_000)
+def format_amount(value: str, currency: str, language: Language) -> str:
+    locale = load_locale(language)
+    return format_currency(Decimal(value), currency, locale=locale, decimal_quantization=False)
 
 
 def format_event_date(event: Event, language: Language) -> str:

@@ -9,12 +9,14 @@ import math
 import time
 from collections import Counter
 from contextlib import ExitStack
+from http import HTTPStatus
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from starlette.datastructures import Headers
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from foredue.auth.dependencies import get_bearer_token
 from foredue.auth.sessions import decode_token
 from foredue.config import Settings
 from foredue.error_handlers import render_api_error
@@ -40,7 +42,7 @@ class AccountLimitMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        user_id = scope["state"]["token_user_id"] = self.read_user_id(scope)
+        user_id = self.read_user_id(scope)
         if user_id is None:
             await self.app(scope, receive, send)
             return
@@ -58,15 +60,17 @@ class AccountLimitMiddleware:
             # Sending needs no connection, and a phone that stops reading must not block the others.
             async def release_and_send(message: Message) -> None:
                 stack.close()
+                # A revoked token, as on a stolen phone, must not use up its account's limit.
+                if message.get("status") == HTTPStatus.UNAUTHORIZED:
+                    self.request_counts[key] -= 1
                 await send(message)
 
             await self.app(scope, receive, release_and_send)
 
     def read_user_id(self, scope: Scope) -> UUID | None:
         """Check only the token's signature. The route checks its session."""
-        _, _, token = Headers(scope=scope).get("Authorization", "").partition(" ")
         try:
-            return decode_token(self.settings, token).user_id
+            return decode_token(self.settings, get_bearer_token(Request(scope))).user_id
         except ApiError:
             return None
 

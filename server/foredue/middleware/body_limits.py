@@ -3,11 +3,14 @@
 import asyncio
 from typing import NamedTuple
 
-from starlette.datastructures import Headers
+from sqlalchemy.exc import SQLAlchemyError
+from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from foredue.attachments.schemas import MAX_FILE_BYTES
-from foredue.errors import ApiError, ErrorCode, build_session_error
+from foredue.auth.dependencies import authenticate_request
+from foredue.error_handlers import report_database_outage
+from foredue.errors import ApiError, ErrorCode
 
 KIBIBYTE = 1024
 MEBIBYTE = 1024 * KIBIBYTE
@@ -39,9 +42,15 @@ def get_body_limit(method: str, path: str) -> BodyLimit:
     return PUSH_LIMIT if path == "/sync/push" else DEFAULT_LIMIT
 
 
-class BodyLimitMiddleware:
-    """Runs inside `AccountLimitMiddleware`, which sets `token_user_id`."""
+async def authenticate_before_body(request: Request) -> None:
+    try:
+        await authenticate_request(request)
+    except SQLAlchemyError as error:
+        # FastAPI turns any other exception from reading a body into a 400.
+        raise report_database_outage(error) from error
 
+
+class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
@@ -53,7 +62,7 @@ class BodyLimitMiddleware:
 
 class BodyReader:
     def __init__(self, scope: Scope, receive: Receive) -> None:
-        self.scope = scope
+        self.request = Request(scope)
         self.receive = receive
         self.limit = get_body_limit(scope["method"], scope["path"])
         self.deadline = asyncio.get_running_loop().time() + self.limit.max_seconds
@@ -65,9 +74,9 @@ class BodyReader:
         if self.is_complete:
             return await self.receive()
         # FastAPI reads a body before it runs the dependency that authenticates.
-        if self.scope["state"]["token_user_id"] is None and self.limit is not PUBLIC_LIMIT:
-            raise build_session_error(ErrorCode.INVALID_TOKEN)
-        self.check_size(int(Headers(scope=self.scope).get("Content-Length", 0)))
+        if self.limit is not PUBLIC_LIMIT:
+            await authenticate_before_body(self.request)
+        self.check_size(int(self.request.headers.get("Content-Length", 0)))
         message = await self.receive_before_deadline()
         self.received_bytes += len(message.get("body", b""))
         self.check_size(self.received_bytes)

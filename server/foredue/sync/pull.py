@@ -59,20 +59,22 @@ async def select_page(db: AsyncSession, user_id: UUID, since: int) -> tuple[str,
             SELECT revision, item_id, stored.*, row_number() OVER by_revision AS position,
                 sum({MAX_COLUMN_BYTES} + coalesce(stored.size_bytes, 0)
                     + coalesce(octet_length(attachments), 0)) OVER by_revision AS total_bytes
-            FROM item_revision LEFT JOIN LATERAL (
-                SELECT item.*, (
-                    SELECT string_agg(CAST(json_build_object(
+            FROM (
+                SELECT revision, item_id FROM item_revision
+                WHERE user_id = :user_id AND revision > :since
+                ORDER BY revision LIMIT {MAX_PAGE_ENTRY_COUNT}
+            ) AS changed LEFT JOIN LATERAL (
+                SELECT item.*, nullif(array_to_string(ARRAY(
+                    SELECT CAST(json_build_object(
                         'key', key, 'name', name, 'pageCount', page_count, 'sizeBytes', size_bytes,
                         'createdAt', to_char(created_at, {TIMESTAMP_FORMAT}),
                         'uploadedBy', uploaded_by
-                    ) AS text), ',' ORDER BY created_at, key)
-                    FROM attachment WHERE attachment.item_id = item.id
-                ) AS attachments
-                FROM item WHERE id = item_revision.item_id AND {build_read_condition()} LIMIT 1
+                    ) AS text)
+                    FROM attachment WHERE attachment.item_id = item.id ORDER BY created_at, key
+                ), ','), '') AS attachments
+                FROM item WHERE id = changed.item_id AND {build_read_condition()} LIMIT 1
             ) AS stored ON true
-            WHERE user_id = :user_id AND revision > :since
             WINDOW by_revision AS (ORDER BY revision ROWS UNBOUNDED PRECEDING)
-            ORDER BY revision LIMIT {MAX_PAGE_ENTRY_COUNT}
         )
         SELECT
             coalesce(string_agg(concat(
@@ -84,7 +86,7 @@ async def select_page(db: AsyncSession, user_id: UUID, since: int) -> tuple[str,
                 ',"deletedAt":"' || to_char(deleted_at, {TIMESTAMP_FORMAT}) || '"',
                 ',"fieldTimestamps":' || nullif(CAST(field_timestamps AS text), '{{}}'),
                 ',"attachments":[' || attachments || ']',
-                ',', ltrim(CAST(content AS text), '{{')
+                ',', right(CAST(content AS text), -1)
             ), ',') FILTER (WHERE id IS NOT NULL), ''),
             CAST(coalesce(json_agg(item_id) FILTER (WHERE id IS NULL), '[]') AS text),
             coalesce(max(revision), :since),

@@ -3,17 +3,16 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query, Response
 
 from foredue.api_version import check_api_version
-from foredue.auth.dependencies import CurrentCaller, authenticate_request
+from foredue.auth.dependencies import CurrentCaller
+from foredue.database import enable_autocommit
 from foredue.dependencies import Database
 from foredue.sync import pull, push
 from foredue.sync.schemas import PullResponse, PushRequest, PushResponse
 
-# The session is checked first, so that an outdated app still learns that it was revoked.
-router = APIRouter(
-    prefix="/sync",
-    tags=["sync"],
-    dependencies=[Depends(authenticate_request), Depends(check_api_version)],
-)
+router = APIRouter(prefix="/sync", tags=["sync"])
+
+# It follows the caller in each signature, so that an outdated app still learns of a revocation.
+VersionCheck = Annotated[None, Depends(check_api_version)]
 
 TOTAL_COUNT_HEADER = "X-Total-Count"
 TOTAL_COUNT_SCHEMA = {
@@ -23,7 +22,9 @@ TOTAL_COUNT_SCHEMA = {
 
 
 @router.post("/push")
-async def push_changes(body: PushRequest, db: Database, caller: CurrentCaller) -> PushResponse:
+async def push_changes(
+    body: PushRequest, db: Database, caller: CurrentCaller, _: VersionCheck
+) -> PushResponse:
     """Returns one result per change, in order.
 
     Rejection codes: `invalid_change`, `item_not_found`, `item_limit_reached`, `not_item_owner`,
@@ -40,9 +41,11 @@ async def push_changes(body: PushRequest, db: Database, caller: CurrentCaller) -
 async def pull_changes(
     db: Database,
     caller: CurrentCaller,
+    _: VersionCheck,
     since: Annotated[str | None, Query(description="The cursor of the previous page.")] = None,
 ) -> Response:
     """Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`, `update_required` (426)."""
+    await enable_autocommit(db)
     page = await pull.read_page(db, caller.user_id, caller.epoch, since)
     headers = {}
     if since is None:
