@@ -37,7 +37,8 @@ async def test_malformed_message_does_not_block_the_queue(owner, mailbox, run_sq
     await owner.create_invite(email)
 
     assert (await mailbox.wait_for_message(email))["To"] == email
-    run_sql("DELETE FROM queued_mail WHERE recipient = %s", [recipient])
+    # The server shares this event loop, and may hold the row's lock for a retry.
+    await asyncio.to_thread(run_sql, "DELETE FROM queued_mail WHERE recipient = %s", [recipient])
 
 
 async def test_unacknowledged_message_does_not_delay_later_ones(owner, mailbox, slow_address):

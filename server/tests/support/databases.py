@@ -21,7 +21,10 @@ def replace_database_name(url, name):
 
 
 def run_sql(database_url, statement, parameters=None):
-    with psycopg.connect(database_url, autocommit=True) as connection:
+    # This blocks the event loop, so a lock of the in-process server would stay for ever.
+    with psycopg.connect(
+        database_url, autocommit=True, options="-c lock_timeout=60s"
+    ) as connection:
         cursor = connection.execute(statement, parameters)
         return cursor.fetchall() if cursor.description else None
 
