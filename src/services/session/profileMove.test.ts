@@ -173,6 +173,12 @@ describe("an account's data on this phone", () => {
     expect(getOffer()).toBeNull();
   });
 
+  test('is offered after the session of an account without an address expired', async () => {
+    await signInToAnotherAccount('expired', { email: null, emailVerified: false });
+
+    expect(getOffer()).toMatchObject({ itemCount: 2 });
+  });
+
   test('is not offered after its session merely expired', async () => {
     await signInToAnotherAccount('expired', { emailVerified: false });
 

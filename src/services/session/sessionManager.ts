@@ -164,9 +164,11 @@ export function createSessionManager<Services>(
     await openStoredSession({ isAuthenticated: true, isCreated });
   }
 
-  /** After these two reasons the user can return with another user id. A verified address identifies them. */
+  /** After these reasons the user can return with another user id. A verified address identifies them. */
   async function markProfileMovable(user: User, reason: SignOutReason): Promise<void> {
-    if (reason !== 'serverRestored' && reason !== 'movingAccount') return;
+    // An account without an address cannot be signed in to again.
+    const isUnreachable = reason === 'expired' && user.email === null;
+    if (reason !== 'serverRestored' && reason !== 'movingAccount' && !isUnreachable) return;
     await storage.setMovableProfile(user.id, { requiredEmail: user.emailVerified ? user.email : null });
   }
 
