@@ -122,6 +122,7 @@ async function startMetro(name: string, port: number, expoArguments: string[], e
 
 async function startAll(): Promise<void> {
   await assertPortsAreFree();
+  await mkdir(path.dirname(DEMO_STATEMENT_PATH), { recursive: true });
   await writeFile(DEMO_STATEMENT_PATH, buildDemoStatement(getDateFromToday(0)));
   const lanHost = getLanHost();
   const apiUrl = `http://${lanHost}:${API_PORT}`;

@@ -70,8 +70,10 @@ test('acceptance check 4: moved to 3 days ahead, it is expiring and reminded at 
   await expect(page.getByText('Tomorrow at 9:00')).toBeVisible();
   expect(await listPendingTimes(page)).toEqual(['2031-03-11 09:00', '2031-03-13 09:00']);
   await pressButton(page, 'Back');
-  await page.getByRole('checkbox', { name: 'Expiring 1' }).click();
-  await expect(page.getByRole('button', { name: /^City Gym,.*In 3 days/ })).toBeVisible();
+  await pressButton(page, 'Filters');
+  await page.getByRole('checkbox', { name: 'Expiring' }).click();
+  await pressButton(page, /^Show 1/);
+  await expect(page.getByRole('button', { name: /^City Gym,.*3 days left/ })).toBeVisible();
 });
 
 test('"Mark renewed" on a notification moves the date one cycle, and an older notification does not', async ({

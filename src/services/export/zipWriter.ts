@@ -4,7 +4,7 @@ import type { FilePath, Files } from '@/platform/files/types';
 
 /** The checksum runs on the JavaScript thread, so a chunk is small enough to leave time for drawing. */
 const CHUNK_SIZE_BYTES = 256 * 1024;
-const TEXT_CHUNK_LENGTH = 32 * 1024;
+const TEXT_CHUNK_LENGTH = 128 * 1024;
 /** Offsets have 32 bits without the ZIP64 extension, which fflate does not write. */
 const MAX_ZIP_SIZE_BYTES = 2 ** 32 - 1;
 
