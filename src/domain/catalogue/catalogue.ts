@@ -1,7 +1,7 @@
 import { getCategoryKind, type ItemFields } from '../item';
 import { normalizeSearchText } from '../text';
 import { SERVICES } from './data';
-import { findServiceInStatementText } from './textMatching';
+import { findServiceInText } from './textMatching';
 import type { CatalogueService } from './types';
 
 export type { CatalogueService } from './types';
@@ -56,7 +56,7 @@ export function resolveService(
   if (getCategoryKind(item.category) === 'document') return null;
   return (
     findServiceByName(item.name) ??
-    findServiceInStatementText(item.name) ??
+    findServiceInText(item.name) ??
     (item.providerName ? findServiceByName(item.providerName) : null)
   );
 }

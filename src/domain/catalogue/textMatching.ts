@@ -74,14 +74,7 @@ function listMatches(text: string): { service: CatalogueService; wordCount: numb
   return matches;
 }
 
-/** Returns the service of the longest pattern in a payee or description; of equal ones, the first. */
-export function findServiceInStatementText(text: string): CatalogueService | null {
+/** Returns the service of the longest pattern in a payee or a line of a bill; of equal ones, the first. */
+export function findServiceInText(text: string): CatalogueService | null {
   return listMatches(text).sort((left, right) => right.wordCount - left.wordCount)[0]?.service ?? null;
-}
-
-/** Returns the service that a bill mentions most often, since a bill may also advertise others; of equal ones, the first. */
-export function findServiceInBillText(text: string): CatalogueService | null {
-  const mentionCounts = new Map<CatalogueService, number>();
-  for (const { service } of listMatches(text)) mentionCounts.set(service, (mentionCounts.get(service) ?? 0) + 1);
-  return [...mentionCounts].sort(([, left], [, right]) => right - left)[0]?.[0] ?? null;
 }

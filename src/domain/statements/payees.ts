@@ -1,4 +1,4 @@
-import { findServiceInStatementText } from '@/domain/catalogue/textMatching';
+import { findServiceInText } from '@/domain/catalogue/textMatching';
 import type { Category } from '@/domain/item';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { normalizeSearchText } from '@/domain/text';
@@ -134,8 +134,8 @@ export function createPayeeParser(): (text: PayeeText) => Payee {
     const key = keyWords.map((word) => word.normalized).join(' ') || normalizeSearchText(descriptor).trim();
     // `key` lacks the words that can interrupt a service's name, such as a country code.
     const service =
-      findServiceInStatementText(ownWords.length > 0 ? descriptor : `${descriptor} ${details}`) ??
-      (keyWords.length > 1 ? findServiceInStatementText(key) : null);
+      findServiceInText(ownWords.length > 0 ? descriptor : `${descriptor} ${details}`) ??
+      (keyWords.length > 1 ? findServiceInText(key) : null);
     const termCategory = CATEGORY_ORDER.find((category) => terms.some((term) => term.category === category));
     // "Fidelity life insurance" and a mortgage's repayment are contracts.
     if (termCategory) traits.delete('savings');

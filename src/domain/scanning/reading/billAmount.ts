@@ -5,7 +5,13 @@ import { parseAmount, type Money } from '@/domain/money';
 
 import { createLabelFinder, getAlignedValue, getLineSuffix, groupValues, type LabelGroup, type Span } from './labels';
 import { compileTerms } from './termPattern';
-import { AMOUNT_LABEL_TERMS, CREDIT_NOTE_TERMS, CYCLE_TERMS, type AmountRole } from './vocabulary/amountLabels';
+import {
+  AMOUNT_LABEL_TERMS,
+  CREDIT_NOTE_TERMS,
+  CYCLE_TERMS,
+  DOLLAR_COUNTRY_TERMS,
+  type AmountRole,
+} from './vocabulary/amountLabels';
 
 export interface BillAmount {
   amount: Money;
@@ -45,6 +51,10 @@ const MAX_SYMBOL_LENGTH = 7;
 const findLabels = createLabelFinder(AMOUNT_LABEL_TERMS);
 const CREDIT_NOTE_PATTERN = new RegExp(`^${compileTerms(CREDIT_NOTE_TERMS).source}(?!.*\\d[.,]\\d\\d\\b)`, 'm');
 const CYCLE_PATTERNS = CYCLE_TERMS.map(([cycle, terms]) => ({ cycle, pattern: compileTerms(terms) }));
+const DOLLAR_COUNTRY_PATTERNS = DOLLAR_COUNTRY_TERMS.map(([currency, terms]) => ({
+  currency,
+  pattern: compileTerms(terms),
+}));
 
 function matchSymbol(text: string, pattern: RegExp): { length: number; currencies: string[] } | null {
   const [match = '', symbol = ''] = pattern.exec(text) ?? [];
@@ -111,30 +121,42 @@ function findOnlyRecurringValue(text: string, values: AmountValue[], groups: Amo
   return recurringValues.length === 1 ? recurringValues[0] : undefined;
 }
 
+/** A later deduction of the whole total is its payment. Any other leaves a different amount to pay. */
+function isReduced(total: AmountValue, deductions: AmountValue[]): boolean {
+  return deductions.some(
+    ({ startIndex, decimalText }) => startIndex > total.startIndex && decimalText !== total.decimalText,
+  );
+}
+
 function selectCurrency(text: string, value: AmountValue, defaultCurrency: string): string {
   const pageCurrencies = (text.match(PAGE_SYMBOL_PATTERN) ?? []).map(listSymbolCurrencies);
   const candidates = value.currencies.length > 0 ? value.currencies : (pageCurrencies[0] ?? [defaultCurrency]);
   const namedCurrencies = [
     ...pageCurrencies.filter((currencies) => currencies.length === 1).flat(),
     ...(/[\u4e00-\u9fff]/.test(text) && !/[\u3040-\u30ff]/.test(text) ? ['CNY'] : []),
+    ...DOLLAR_COUNTRY_PATTERNS.filter(({ pattern }) => pattern.test(text)).map(({ currency }) => currency),
     defaultCurrency,
   ];
   return namedCurrencies.find((currency) => candidates.includes(currency)) ?? candidates[0] ?? defaultCurrency;
 }
 
-/** Reads the amount to pay, or else a contract's price, or else the total, from normalized text. */
-export function readBillAmount(pageText: string, defaultCurrency: string): BillAmount | null {
+/**
+ * Reads the amount to pay, or else the total, or else a recurring price, from normalized text. With `isContract` the price
+ * comes first, because a contract's totals are sums insured, deposits and whole loans.
+ */
+export function readBillAmount(pageText: string, isContract: boolean, defaultCurrency: string): BillAmount | null {
   if (CREDIT_NOTE_PATTERN.test(pageText)) return null;
   const text = maskDates(pageText);
   const values = findAmountValues(text);
   const groups = groupValues(text, findLabels(text), values);
   const listValues = (role: AmountRole): AmountValue[] =>
     groups.flatMap((group) => selectValue(group, role) ?? []).filter((value) => Number(value.decimalText) > 0);
-  const value =
-    listValues('payable')[0] ??
-    findLargest(listValues('total')) ??
-    listValues('price')[0] ??
-    findOnlyRecurringValue(text, values, groups);
+  const deductions = listValues('deduction');
+  const listFinalValues = (role: AmountRole): AmountValue[] =>
+    listValues(role).filter((total) => !isReduced(total, deductions));
+  const billed = listValues('payable')[0] ?? listFinalValues('gross')[0];
+  const price = listValues('price')[0] ?? findOnlyRecurringValue(text, values, groups);
+  const value = isContract ? (price ?? billed) : (billed ?? findLargest(listFinalValues('total')) ?? price);
   if (!value || value.isNegative) return null;
 
   const currency = selectCurrency(text, value, defaultCurrency);

@@ -6,6 +6,7 @@ import { NUMBER_SUFFIX_TERMS, TITLE_TERMS } from './vocabulary/titles';
 
 /** A title can repeat itself in other languages after a slash. A longer phrase is a sentence that mentions it. */
 const MAX_TITLE_WORD_COUNT = 8;
+const CONTRACT_CATEGORIES: Category[] = ['insurance', 'vehicle_insurance', 'leasing', 'loan', 'rent'];
 
 const TITLE_PATTERNS = TITLE_TERMS.map(([category, terms]) => ({ category, pattern: compileTerms(terms, 'g') }));
 const NUMBER_SUFFIX_PATTERN = new RegExp(`^[ -]?${compileTerms(NUMBER_SUFFIX_TERMS).source}`);
@@ -15,6 +16,11 @@ function isTitle(text: string, match: RegExpExecArray, category: Category): bool
   if (getCategoryKind(category) === 'document' && NUMBER_SUFFIX_PATTERN.test(suffix)) return false;
   const phrase = `${getLinePrefix(text, match.index).split('/').at(-1)}${match[0]}${suffix.split('/')[0]}`;
   return phrase.split(' ').length <= MAX_TITLE_WORD_COUNT;
+}
+
+export function hasContractTitle(text: string): boolean {
+  const category = readCategory(text, true);
+  return category !== undefined && CONTRACT_CATEGORIES.includes(category);
 }
 
 /** Returns the category of the first title in normalized text. A bill that mentions a passport is no passport. */

@@ -6,14 +6,18 @@ import { compileTerms } from './termPattern';
 import type { NoticePeriod } from './types';
 
 const NUMBER_WORD = '(?:(?:reference )?number|no|nr|id|ref(?:erence)?|#)';
+/** An account number beside one of these is the payee's bank account. */
+const BANK_CODE = '(?:sort code|ifsc|routing|bsb|iban|swift)';
+/** Reaches into one adjacent line. */
+const NEARBY_TEXT = String.raw`[^\n]*(?:\n[^\n]*)?`;
 
 /** Best first: a provider asks for the customer number before the contract's. */
 const NUMBER_LABELS = [
-  `(?:customer|client|consumer|subscriber|member(?:ship)?) ${NUMBER_WORD}, (?<!bank )account ${NUMBER_WORD}(?![^\\n]*\\n?[^\\n]*(?:sort code|ifsc|routing)),
-  zákaznické číslo, číslo zákazníka, (?:kunden|mitglieds)-?(?:nummer|nr|konto), kd[.-]*nr, (?:numéro|n[°o]|référence|réf[.]?|identifiant) (?:de |d['’ ])?(?:client|abonné),
+  `(?:customer|client|consumer|subscriber|member(?:ship)?) ${NUMBER_WORD}, (?<!bank )account ${NUMBER_WORD}(?!${NEARBY_TEXT}${BANK_CODE})(?<!${BANK_CODE}${NEARBY_TEXT}),
+  zákaznické číslo, číslo zákazníka, (?:kunden|mitglieds)-?(?:nummer|nr|konto), kd[.-]*nr, (?:numéro|n[°o]|référence|réf[.]?|identifiant) (?:de |d['’ ])?(?:client|abonné|sociétaire|adhérent),
   (?:número|n[.]?[°o]|código) (?:de )?(?:cliente|socio), (?:numer|nr) (?:klienta|abonenta), 客户(?:编号|号码?), 用户(?:编号|号), 户号, (?:ग्राहक|उपभोक्ता|खाता) (?:संख्या|क्रमांक)`,
   `(?:contract|policy|agreement) ${NUMBER_WORD}, číslo (?:pojistné )?smlouvy, (?:vertrags|versicherungs(?:schein)?|policen)-?(?:nummer|nr|konto),
-  (?:numéro|n[°o]|référence) (?:de |du )?(?:contrat|police), (?:contrat|police) n[°o], (?:número|n[.]?[°o]) (?:de )?(?:contrato|póliza), (?:numer|nr) (?:umowy|polisy), (?:umowa|polisa) nr,
+  (?:numéro|n[°o]|référence) (?:de |du )?(?:contrat|police), (?:contrat|police) n[°o], (?:número|n[.]?[°o]|referencia) (?:del? )?(?:contrato|póliza), (?:numer|nr) (?:umowy|polisy), (?:umowa|polisa) nr,
   合同(?:编号|号), 保单号码?, पॉलिसी (?:संख्या|क्रमांक)`,
 ];
 /** One word with a digit, or groups of digits. It must end its line or precede a word, so that no part is proposed. */

@@ -77,6 +77,7 @@ test.each([
   'If your card expires you must tell us within two weeks of that day|01.02.2027',
   'Abrechnungszeitraum vom 01.01.2026 bis 31.12.2026',
   'Expires 03/15',
+  'Batch expiry 30/06/2027',
   '4a. 07.06.2021',
   'Room 4B 14 March 2027',
   'Gültig bis auf Widerruf|12.01.2026',
@@ -86,6 +87,12 @@ test.each([
   'Expiry date: see reverse|01.05.2024',
 ])('reads no expiry from "%s"', (text) => {
   expect(readText(text).expiryDates).toEqual([]);
+});
+
+test('leaves out the expiry of the passport that a residence permit names', () => {
+  expect(readText('Aufenthaltstitel|Pass gültig bis 04.01.2034|Karte gültig bis 11.09.2028').expiryDates).toEqual([
+    '2028-09-11',
+  ]);
 });
 
 describe('the order of day and month', () => {

@@ -1,6 +1,6 @@
 import { addMonths, getDaysBetween } from '@/domain/dates';
 import { findDates, inferDateOrder, type DateMatch, type DateOrder } from '@/domain/dateText/dateText';
-import type { IsoDate } from '@/domain/item';
+import type { Category, IsoDate } from '@/domain/item';
 
 import {
   createLabelFinder,
@@ -19,6 +19,8 @@ import {
   DATE_LABEL_TERMS,
   DAY_FIRST_TERMS,
   MONTH_FIRST_TERMS,
+  PASSPORT_TERMS,
+  PAYMENT_CARD_TERMS,
   RANGE_CONNECTOR_TERMS,
   START_TERMS,
   UNLIMITED_TERMS,
@@ -33,6 +35,14 @@ export interface LabelledDates {
   issueDates: IsoDate[];
   /** The future end of a range of a year or more that has no known label. */
   unlabelledRangeEndDates: IsoDate[];
+}
+
+/** What is known of a paper before its dates are read. It decides the labels that have two meanings. */
+export interface PaperType {
+  category: Category | undefined;
+  hasAmount: boolean;
+  /** True for an amount without a cycle. */
+  isBill: boolean;
 }
 
 /** A date, or a range of two. */
@@ -63,6 +73,8 @@ const START_PATTERN = compileTerms(START_TERMS);
 const SENTENCE_GAP_PATTERN = /^[^\d\n.;]{0,50}$/;
 const DAY_FIRST_PATTERN = compileTerms(DAY_FIRST_TERMS);
 const MONTH_FIRST_PATTERN = compileTerms(MONTH_FIRST_TERMS);
+const PASSPORT_PREFIX_PATTERN = new RegExp(`${compileTerms(PASSPORT_TERMS).source} ?$`);
+const PAYMENT_CARD_PATTERN = compileTerms(PAYMENT_CARD_TERMS);
 /** Hindi puts "until" after the date. */
 const TRAILING_UNTIL_PATTERN = /^ ?तक/;
 /** German and Chinese put the verb of a due date after it. */
@@ -147,11 +159,24 @@ function isLongRange({ first, rangeEnd }: DateValue, order: DateOrder): boolean 
   return !!from && !!to && getDaysBetween(from, to) >= MIN_UNLABELLED_RANGE_DAY_COUNT;
 }
 
-/** Reads the dates of `text`, a page in normalized form. `isBill` decides the labels that have two meanings. */
-export function readLabelledDates(text: string, isBill: boolean, { today, dateOrder }: ReadingContext): LabelledDates {
+function resolveRole(text: string, label: Label<DateRole>, { category, hasAmount, isBill }: PaperType): DateRole {
+  if (label.role === 'maturity') return isBill ? 'due' : 'expiry';
+  if (label.role !== 'expiry') return label.role;
+  const prefix = getLinePrefix(text, label.startIndex);
+  const belongsToOtherDocument =
+    (category === 'visa' && PASSPORT_PREFIX_PATTERN.test(prefix)) || (hasAmount && PAYMENT_CARD_PATTERN.test(prefix));
+  return belongsToOtherDocument ? 'unrelated' : 'expiry';
+}
+
+/** Reads the dates of `text`, a page in normalized form. */
+export function readLabelledDates(
+  text: string,
+  paperType: PaperType,
+  { today, dateOrder }: ReadingContext,
+): LabelledDates {
   const values = findDateValues(text);
   const labels = findLabels(text)
-    .map((label) => (label.role === 'maturity' ? ({ ...label, role: isBill ? 'due' : 'expiry' } as const) : label))
+    .map((label) => ({ ...label, role: resolveRole(text, label, paperType) }))
     .filter(
       (label) => !values.some((value) => label.startIndex >= value.startIndex && label.endIndex <= value.endIndex),
     )
@@ -181,7 +206,10 @@ export function readLabelledDates(text: string, isBill: boolean, { today, dateOr
     const matches = [...groups.map((group) => getAlignedValue(group, role)), trailingLabelValue].map(
       (value) => value?.first,
     );
-    return listReadings([matches.find((match) => match?.hasDay)]);
+    const dayMatches = matches.filter((match) => match?.hasDay);
+    // A payment reminder repeats the missed due date before it sets a new one.
+    const futureMatch = dayMatches.find((match) => role === 'due' && (match?.toDate(likeliestOrder) ?? '') >= today);
+    return listReadings([futureMatch ?? dayMatches[0]]);
   }
 
   const futureUngroupedValues = values.filter(
@@ -189,7 +217,7 @@ export function readLabelledDates(text: string, isBill: boolean, { today, dateOr
   );
   const expiryValues = [
     ...groups.map((group) => selectExpiryValue(text, group, likeliestOrder, today)),
-    ...(isBill ? [] : futureUngroupedValues.filter((value) => followsExpiryLabel(text, labels, value))),
+    ...(paperType.isBill ? [] : futureUngroupedValues.filter((value) => followsExpiryLabel(text, labels, value))),
     ...values.filter((value) => hasTrailingExpiryLabel(text, value)),
   ].filter((value) => value && (value.rangeEnd || !OPEN_RANGE_PATTERN.test(getLineSuffix(text, value.endIndex))));
   const unlabelledRanges = futureUngroupedValues.filter((value) => isLongRange(value, likeliestOrder));

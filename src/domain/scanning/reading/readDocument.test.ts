@@ -30,6 +30,33 @@ describe('a bill', () => {
   });
 
   test.each([
+    ['Gesamtbetrag 1.284,60 EUR|abzüglich geleistete Abschläge 1.200,00 EUR|Nachzahlung 84,60 EUR', 8460],
+    ['Wartość brutto 1 412,30 zł|Nadpłata 100,00 zł|Pozostało do zapłaty: 1 312,30 zł', 131_230],
+    ['Total $100.00|Discount $10.00|Total $90.00', 9000],
+    ['Total $19.47|Payment received $19.47', 1947],
+  ])('has the amount after deductions in "%s"', (text, expectedAmountMinor) => {
+    expect(readText(text).amount?.amountMinor).toBe(expectedAmountMinor);
+  });
+
+  test.each([
+    'Amount payable after due date Rs. 1,312|Amount payable before due date Rs. 1,287',
+    'देय तिथि के बाद देय राशि ₹1,312|कुल देय राशि ₹1,287',
+  ])('has the amount without the late fee in "%s"', (text) => {
+    expect(readText(text).amount?.amountMinor).toBe(128_700);
+  });
+
+  test('takes the currency of "$" from a tax identifier', () => {
+    expect(readText('RFC ABC840315KT6|Total a pagar: $ 549.00', { defaultCurrency: 'USD' }).amount?.currency).toBe(
+      'MXN',
+    );
+  });
+
+  test('takes no end of term from the expiry of a payment card', () => {
+    expect(readText('Total $19.47|Visa ending 4417, expires 09/2029').expiryDates).toEqual([]);
+  });
+
+  test.each([
+    'Total charges £212.40|Payments received £250.00',
     'Amount due -12.00',
     'Credit note|Total 12.00',
     'Total 12 items',
@@ -47,6 +74,20 @@ describe('a bill', () => {
     });
   });
 
+  test('prefers the provider in the letterhead to one that is mentioned more often', () => {
+    expect(readText('Vodafone|Total £35.50|Includes Spotify|Spotify extras').service?.name).toBe('Vodafone');
+  });
+
+  test('has the new due date of a payment reminder', () => {
+    expect(readText('Mahnung|fällig am 16.12.2026|Bitte überweisen Sie bis 20.01.2027').dueDates).toEqual([
+      '2027-01-20',
+    ]);
+  });
+
+  test('takes no provider from a list of social networks', () => {
+    expect(readText('Town Dental|Total €80.00|Find us on YouTube').service).toBeUndefined();
+  });
+
   test('takes no provider from an advertisement', () => {
     expect(readText(`Town Cable|${'Line|'.repeat(10)}Total €13.99|Ask us about Netflix`).service).toBeUndefined();
   });
@@ -61,9 +102,19 @@ describe('a contract', () => {
     ['Nr umowy: U/2027/0012 z dnia 02.01.2027', 'U/2027/0012'],
     ['户号：3100458821', '3100458821'],
     ['Customer number|Invoice date', undefined],
+    ['Sort code 20-00-00 Account number 12345678', undefined],
     ['Account number 12345678|Sort code 20-00-00', undefined],
   ])('has the customer number of "%s"', (text, expectedNumber) => {
     expect(readText(text).contractNumber).toBe(expectedNumber);
+  });
+
+  test.each([
+    ['Travel insurance certificate|Medical expenses up to total £10,000,000|Total premium £64.20', 6420],
+    ['Mietvertrag|Gesamtmiete 1.000,00 €|Kaution Gesamtbetrag 2.460,00 €', 100_000],
+    ['Loan agreement|Total amount payable £9,412.80|48 monthly payments of £196.10', 19_610],
+    ['Pojistná smlouva|Pojistná částka celkem 4 500 000 Kč', undefined],
+  ])('has its price and not its total in "%s"', (text, expectedAmountMinor) => {
+    expect(readText(text).amount?.amountMinor).toBe(expectedAmountMinor);
   });
 
   test('has the one price that names its cycle', () => {
@@ -91,6 +142,7 @@ test.each([
   ['VISA|Passport No. X123|Number of entries MULT', 'visa'],
   ['VISA|4000 1234 5678 9010|VALID THRU 04/29', 'payment_card'],
   ['EUROPEAN HEALTH INSURANCE CARD', 'health_card'],
+  ['Geburtsurkunde', 'certificate'],
   ['MOT test certificate', 'vehicle_inspection'],
   ['Versicherungsschein|Kfz-Haftpflichtversicherung', 'vehicle_insurance'],
   ['Bring your passport to the desk when you come to collect the parcel', undefined],

@@ -1,21 +1,24 @@
 import type { CatalogueService } from '@/domain/catalogue/catalogue';
-import { findServiceInBillText } from '@/domain/catalogue/textMatching';
+import { findServiceInText } from '@/domain/catalogue/textMatching';
 import { addDays, addMonths } from '@/domain/dates';
 import { normalizeDateText } from '@/domain/dateText/dateText';
 import { getCategoryKind } from '@/domain/item';
 
 import { readBillAmount } from './billAmount';
-import { readCategory } from './category';
+import { hasContractTitle, readCategory } from './category';
 import { readContractNumber, readNoticePeriod, readTermMonthCount } from './contractTerms';
 import { readLabelledDates, type LabelledDates } from './labelledDates';
 import { readMachineReadableZone } from './machineReadableZone';
+import { compileTerms } from './termPattern';
 import type { DocumentReading, ReadingContext } from './types';
+import { THIRD_PARTY_TERMS } from './vocabulary/titles';
 
 /** The values stand at the start of a paper. The limit bounds the time that pages of terms and conditions can take. */
 const MAX_TEXT_LENGTH = 12_000;
 const LETTERHEAD_LINE_COUNT = 10;
 /** A numeric date in which the recognizer read a 0 or a 1 as a letter. */
 const MISREAD_DATE_PATTERN = /\b[\dol]{2}([./-])[\dol]{2}\1[\dol]{4}\b/g;
+const THIRD_PARTY_PATTERN = compileTerms(THIRD_PARTY_TERMS);
 
 function normalizePages(pages: string[][]): string {
   return pages
@@ -29,14 +32,11 @@ function normalizePages(pages: string[][]): string {
     .replace(MISREAD_DATE_PATTERN, (date) => date.replaceAll('o', '0').replaceAll('l', '1'));
 }
 
-/** One mention below the letterhead is more often an advertisement or a means of payment. */
+/** The first service in the letterhead is the sender. One mention further down is more often an advertisement. */
 function findProvider(text: string): CatalogueService | undefined {
-  const service = findServiceInBillText(text);
-  if (!service) return undefined;
-  const isMentioned = text.split('\n').map((line) => findServiceInBillText(line) === service);
-  return isMentioned.indexOf(true) < LETTERHEAD_LINE_COUNT || isMentioned.filter(Boolean).length > 1
-    ? service
-    : undefined;
+  const services = text.split('\n').map((line) => (THIRD_PARTY_PATTERN.test(line) ? null : findServiceInText(line)));
+  const repeatedService = services.find((service, index) => service && services.includes(service, index + 1));
+  return services.slice(0, LETTERHEAD_LINE_COUNT).find(Boolean) ?? repeatedService ?? undefined;
 }
 
 function listExpiryDates(text: string, dates: LabelledDates, isBill: boolean): DocumentReading['expiryDates'] {
@@ -55,10 +55,10 @@ export function readDocument(pages: string[][], context: ReadingContext): Docume
   const zones = pages.flatMap((lines) => readMachineReadableZone(lines) ?? []);
   // One zone supplies every value, so that two people's documents in one scan are not mixed.
   const zone = zones.find((fields) => fields.expiryDate) ?? zones[0];
-  const billAmount = zone ? null : readBillAmount(text, context.defaultCurrency);
+  const billAmount = zone ? null : readBillAmount(text, hasContractTitle(text), context.defaultCurrency);
   const isBill = billAmount !== null && billAmount.cycle === undefined;
-  const dates = readLabelledDates(text, isBill, context);
   const category = zone?.category ?? readCategory(text, isBill);
+  const dates = readLabelledDates(text, { category, hasAmount: billAmount !== null, isBill }, context);
   const expiryDates = zone?.expiryDate ? [zone.expiryDate] : listExpiryDates(text, dates, isBill);
 
   if (zone || (category && getCategoryKind(category) === 'document')) {

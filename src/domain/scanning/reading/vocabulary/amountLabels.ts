@@ -2,37 +2,52 @@ import type { Cycle } from '@/domain/item';
 
 import type { LabelTerms } from '../labels';
 
-/** `price` is a contract's recurring price. `unrelated` only keeps its amount from the other labels. */
-export type AmountRole = 'payable' | 'total' | 'price' | 'unrelated';
+/**
+ * `payable` is what is left to pay, and `gross` the bill's own charges with tax. `price` is a contract's recurring price.
+ * `deduction` lowers the totals above it. `unrelated` only keeps its amount from the other labels.
+ */
+export type AmountRole = 'payable' | 'gross' | 'total' | 'price' | 'deduction' | 'unrelated';
 
 export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
   payable: {
-    english: `(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay), total (?:due|payable|to pay), (?:please|you) pay, to pay, net payable,
-      grand total, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, total (?:amount )?(?:incl?|including)[.]? (?:vat|tax|gst), amount (?:charged|paid),
-      total for this (?:bill|invoice), new balance`,
-    translations: `(?:celkem |částka )?k (?:úhradě|platbě|zaplacení)(?: celkem)?, celkem (?:s|vč[.]?|včetně) dph,
-      (?:rechnungs|zahl|end|brutto|gesamt|abbuchungs)betrag(?: brutto)?, zu zahlen(?:der betrag)?, (?:zahlen|überweisen) sie den betrag, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
-      (?:net |total |montant |somme |reste )?à (?:payer|régler|prélever)(?: ttc)?, (?:montant|total|montant total)(?: facture)? ttc, montant (?:dû|prélevé|de (?:la|votre) facture),
-      (?:total |importe )?a pagar, importe total, total (?:importe )?factura, importe de la factura,
-      (?:razem |kwota |pozostało )?do zapłaty, należność(?: ogółem)?, (?:razem|wartość|kwota) brutto,
-      (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 价税合计, 本期(?:[电水话]费|费用), 实付金额, (?:कुल )?देय राशि, कुल देय, बिल राशि`,
+    english: `(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay)(?: (?:by|before|on or before|within) due date)?, total (?:due|payable|to pay), (?:please|you) pay, to pay, net payable,
+      (?:new|outstanding|remaining) balance, amount outstanding`,
+    translations: `(?:celkem |částka |zbývá )?k (?:úhradě|platbě|zaplacení)(?: celkem)?, zbývá uhradit, nedoplatek, doplatek,
+      (?:zahl|rest|abbuchungs|nachzahlungs)betrag, nachzahlung, offener betrag, gesamtforderung, zu zahlen(?:der betrag)?, (?:zahlen|überweisen) sie den betrag,
+      (?:net |total |montant |somme |reste |solde )?à (?:payer|régler|prélever)(?: ttc)?, (?:montant|solde|reste) dû, montant prélevé,
+      (?:total |importe )?a pagar, (?:importe|saldo) pendiente, (?:razem |kwota |pozostało )?do (?:za|do)płaty, niedopłata,
+      (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 实付金额, (?:कुल )?देय राशि, कुल देय`,
+  },
+  gross: {
+    english: `grand total, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, total (?:amount )?(?:incl?|including)[.]? (?:vat|tax|gst), amount (?:charged|paid),
+      total for this (?:bill|invoice)`,
+    translations: `celkem (?:s|vč[.]?|včetně) dph, (?:rechnungs|end|brutto|gesamt)betrag(?: brutto)?, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
+      (?:montant|total|montant total)(?: facture)? ttc, montant de (?:la|votre) facture, importe total, total (?:importe )?factura, importe de la factura,
+      należność(?: ogółem)?, (?:razem|wartość|kwota) brutto, 价税合计, 本期(?:[电水话]费|费用), बिल राशि`,
   },
   total: {
     english: 'total(?: amount| charges| price)?',
     translations: `celkem, celková (?:částka|cena), gesamt(?:summe|preis)?, summe, montant(?: total)?, importe, razem, suma, ogółem, 合计(?:金额)?, 总计, 总金额, कुल(?: राशि)?`,
   },
   price: {
-    english: `(?:monthly|annual|yearly|quarterly|total) (?:fee|price|charge|cost|payment|rent|premium|instalment), premium, rent, membership fee`,
+    english: `(?:monthly|annual|yearly|quarterly|total) (?:fee|price|charge|cost|(?:re)?payments?|rent|premium|instalments?), premium, rent, membership fee`,
     translations: `(?:měsíční|roční|čtvrtletní) (?:platba|paušál|poplatek|cena|splátka|záloha|pojistné|nájemné), pojistné, nájemné,
       (?:monatliche|jährliche)[rs]? (?:beitrag|grundpreis|grundgebühr|preis|abschlag|rate|miete|entgelt), (?:monats|jahres)(?:beitrag|preis|rate|miete|prämie), beitrag, grundgebühr, gesamtmiete,
       (?:cotisation|prime|loyer|abonnement|prix|tarif) (?:mensuel|annuel)(?:le)?(?: ttc)?, mensualité, (?:cuota|prima|renta|precio) (?:mensual|anual|trimestral),
       (?:opłata|składka|rata) (?:miesięczna|roczna), (?:abonament|czynsz)(?: miesięczny)?, składka, 月租金?, 月费, 年费, 保险?费(?:合计)?, मासिक (?:शुल्क|किराया|किस्त), (?:वार्षिक )?प्रीमियम`,
   },
+  deduction: {
+    english: `less[a-z ]{0,30}, payments? (?:received|made), already paid, (?:deposit|advance) paid, credits?(?: applied| balance)?, discount`,
+    translations: `(?:zaplacené|uhrazené) zálohy, (?:již )?uhrazeno, přeplatek, sleva, abz(?:üglich|gl[.]?)[a-z ]{0,30}, (?:geleistete|gezahlte) (?:abschläge|zahlungen), bereits (?:ge|be)zahlt, guthaben, rabatt,
+      (?:acomptes?|mensualités)(?: versée?s?| réglée?s?| prélevée?s?), déjà (?:réglé|payé|prélevé), trop[- ]perçu, remise, pagos? a cuenta, ya pagado, saldo a (?:su )?favor, descuento,
+      nadpłata, (?:wpłacone )?zaliczki, zapłacono, rabat, 已[缴付交](?:金额)?, 预存抵扣, 优惠(?:金额)?, अग्रिम(?: भुगतान)?, छूट`,
+  },
   unrelated: {
-    english: `sub[- ]?total, (?:total )?(?:vat|tax|gst)(?: amount| total)?, net(?: total| amount)?, total (?:net|excl?[.]?|excluding|before|savings|discount|paid|credits)(?: vat| tax)?, discount,
-      (?:previous|last)(?: bill| month)?(?: balance| total| amount)?(?: due)?, minimum (?:amount|payment)(?: due)?, (?:amount )?(?:payable )?after due date, late fee, deposit, excess`,
-    translations: `mezisoučet, (?:celkem )?bez dph, dph(?: celkem)?, základ(?: daně)?, zwischensumme, (?:gesamt|summe|gesamtbetrag|rechnungsbetrag) netto, netto(?:betrag|summe)?, mwst, ust, umsatzsteuer, guthaben,
-      sous[- ]total, (?:total |montant )?(?:ht|tva), base imponible, (?:total |importe )?iva, (?:razem |wartość )?netto, 小计, 税额, 上期(?:应[付缴交还])?(?:金额|余额)?, पिछला बकाया`,
+    english: `sub[- ]?total, (?:total )?(?:vat|tax|gst)(?: amount| total)?, net(?: total| amount)?, total (?:net|excl?[.]?|excluding|before|savings|discount|paid|credits)(?: vat| tax)?,
+      (?:previous|last)(?: bill| month)?(?: balance| total| amount)?(?: due)?, minimum (?:amount|payment)(?: due)?, (?:(?:total )?amount )?(?:payable |due )?after due date, late fee, deposit, excess`,
+    translations: `mezisoučet, (?:celkem )?bez dph, dph(?: celkem)?, základ(?: daně)?, zwischensumme, (?:gesamt|summe|gesamtbetrag|rechnungsbetrag) netto, netto(?:betrag|summe)?, mwst, ust, umsatzsteuer,
+      sous[- ]total, (?:total |montant )?(?:ht|tva), base imponible, (?:total |importe )?iva, (?:razem |wartość )?netto, 小计, 税额, 上期(?:应[付缴交还])?(?:金额|余额)?, पिछला बकाया,
+      (?:देय|नियत) तिथि के (?:बाद|पश्चात)(?: कुल)?(?: देय)?(?: राशि)?`,
   },
 };
 
@@ -51,6 +66,13 @@ export const CYCLE_TERMS: [Cycle, string][] = [
     `annual(?:ly)?, yearly, (?:per|a|/) year, ročn[íě], jährliche?[rs]?, jahres[a-z]+, (?:pro|im|/) jahr, annuel(?:le)?, (?:par|/) an, anual(?:es)?, (?:al|por|/) año,
     roczn(?:[ay]|ie), 每年, /年, 年费, वार्षिक`,
   ],
+];
+
+/** Tax identifiers that name the country of a "$". */
+export const DOLLAR_COUNTRY_TERMS: [currency: string, terms: string][] = [
+  ['MXN', 'rfc, cfdi'],
+  ['AUD', 'abn'],
+  ['CAD', 'hst, qst, tvq'],
 ];
 
 /** A refund is not an amount to pay. */

@@ -33,13 +33,13 @@ export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
   },
   due: {
     english: `due, due date, payment due, pay(?:able)?(?: on or)? (?:by|before), (?:payment|debit|collection) date, next (?:payment|billing|charge)(?: date)?,
-      (?:will be|to be) (?:collected|debited|charged|taken|paid)(?:${WORDS}(?:on|by))?(?: or (?:after|around|about))?, auto pay date, renews, last date (?:of|for) payment`,
+      we(?:['’]ll| will) (?:take|collect)${WORDS}on(?: or (?:after|around|about))?, (?:will be|to be) (?:collected|debited|charged|taken|paid)(?:${WORDS}(?:on|by))?(?: or (?:after|around|about))?, auto pay date, renews, last date (?:of|for) payment`,
     translations: `splatnosti?, splatn[éáý](?: do)?, (?:uhraďte|zaplaťte)${WORDS}do,
       fällig(?:keit(?:sdatum|stag|stermin)?)?(?: bis)?, (?:zahlbar|überweisen|zahlen|zahlung)${WORDS}bis, zahlungs(?:ziel|termin), abbuchung(?:sdatum)?, buchen${WORDS}am,
-      date limite de (?:paiement|règlement), (?:payer|régler|payable)${WORDS}avant, (?:date de )?prélèvement, prélevée?(?: à partir)?,
+      date limite de (?:paiement|règlement), (?:payer|régler|payable)${WORDS}avant, avant(?<=(?:payer|régler)[^\n]*\n?avant), (?:date de )?prélèvement, prélevée?(?: à partir)?,
       fecha (?:límite |prevista )?de (?:pago|cargo|cobro), pagar antes del?, se cargará${WORDS}(?:el|del),
       termin (?:płatności|zapłaty), płatn[ey] do, (?:zapłać|zapłacić)${WORDS}do,
-      (?:缴费|付款|还款|支付)(?:截止|到期)(?:日期?|时间)?, 最后(?:缴费|付款|还款)日期?, 到期还款日, 缴费期限, 扣款日期,
+      (?:缴费|付款|还款|支付)(?:截止|到期)(?:日期?|时间)?, 最[后迟晚](?:缴费|付款|还款)日期?, 到期还款日, 缴费期限, 扣款日期,
       देय (?:तिथि|दिनांक), नियत तिथि, (?:भुगतान की )?अंतिम तिथि`,
   },
   maturity: {
@@ -72,12 +72,18 @@ export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
   },
   unrelated: {
     english: `(?:billing|bill|service|statement|usage|invoice) period, (?:offer|quote|quotation|voucher|coupon|discount|prices?|promotion)${WORDS}(?:until|till|expires|ends|through),
-      (?:previous|old|last)${WORDS}(?:expir(?:y|ed|ation)|due)(?: date)?, earliest`,
-    translations: `(?:zúčtovací|fakturační) období, za období, (?:nabídka|akce)${WORDS}do, (?:abrechnungs|leistungs|verbrauchs)zeitraum, (?:angebot|gutschein|aktion)${WORDS}bis,
-      période (?:de facturation|facturée), offre${WORDS}jusqu['’ ]au, período (?:de facturación|facturado), (?:oferta|promoción|promocja)${WORDS}(?:hasta|do),
+      (?:previous|old|last)${WORDS}(?:expir(?:y|ed|ation)|due)(?: date)?, earliest, (?:batch|lot|vaccine) exp(?:iry|iration|ires)?(?: date)?`,
+    translations: `(?:zúčtovací|fakturační) období, za období, (?:nabídka|akce|sleva)${WORDS}do, (?:abrechnungs|leistungs|verbrauchs)zeitraum, (?:angebot|gutschein|aktion|rabatt)${WORDS}bis,
+      période (?:de facturation|facturée), (?:offre|remise)${WORDS}jusqu['’ ]au, período (?:de facturación|facturado), (?:oferta|promoción|descuento|promocja|rabat)${WORDS}(?:hasta|do),
       okres rozliczeniowy, za okres, 计费周期, 账单周期, 账期, बिल अवधि`,
   },
 };
+
+/** Directly before an expiry label on a visa or permit, these make the date the passport's. */
+export const PASSPORT_TERMS = `passport, pasu?, (?:reise)?pass, passeport, pasaporte, paszportu?, 护照, पासपोर्ट`;
+
+/** Earlier on the line of an expiry label on a bill, these make the date a payment card's. */
+export const PAYMENT_CARD_TERMS = `card, visa, mastercard, amex, kart[aouy]+, (?:kredit)?karte, carte, tarjeta, 卡, कार्ड`;
 
 export const RANGE_CONNECTOR_TERMS = `to, until, till, through, thru, up to, do, až, bis, au, jusqu['’ ]au, al?, hasta, 至, 到, से`;
 
@@ -89,6 +95,6 @@ export const UNLIMITED_TERMS = `never, none, n/a, indefinite(?:ly)?, unlimited, 
 
 /** Marks of countries that write the day first. */
 export const DAY_FIRST_TERMS = `dd[/.-]mm, £, gbp, ₹, inr, rs, dvla, dvsa, mot, nhs, united kingdom, uk, driving licence, india, indian, government of, gstin,
-  ireland, australia, new zealand, european, validity [(](?:nt|tr)[)], [अ-ह]`;
+  ireland, australia, new zealand, european, schengen, validity [(](?:nt|tr)[)], [अ-ह]`;
 
 export const MONTH_FIRST_TERMS = 'mm[/.-]dd';

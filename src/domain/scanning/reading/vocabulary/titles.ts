@@ -9,7 +9,7 @@ export const TITLE_TERMS: [Category, string][] = [
   ['passport', 'passport, cestovní pas, reisepass, passeport, pasaporte, paszport, 护照, पासपोर्ट'],
   [
     'id_card',
-    `(?:identity|identification|id) card, občanský průkaz, personalausweis, identitätskarte, carte (?:nationale )?d['’ ]identité, documento nacional de identidad, dowód osobisty, 身份证, पहचान पत्र, aadhaar, आधार`,
+    `(?:identity|identification|id) card, občanský průkaz, personalausweis, identitätskarte, carte (?:nationale )?d['’ ]identité, documento nacional de identidad, credencial para votar, dowód osobisty, 身份证, पहचान पत्र, aadhaar, आधार`,
   ],
   [
     'visa',
@@ -24,6 +24,11 @@ export const TITLE_TERMS: [Category, string][] = [
   [
     'vaccination_card',
     `vaccination (?:card|certificate|record), certificate of vaccination, očkovací průkaz, impf(?:pass|ausweis), carnet de vaccination, cartilla de vacunación, (?:karta|książeczka) szczepień, 接种证, टीकाकरण (?:कार्ड|प्रमाणपत्र)`,
+  ],
+  [
+    'certificate',
+    `(?:birth|marriage) certificate, certificate of (?:birth|marriage), (?:rodný|oddací) list, (?:geburts|heirats|ehe)urkunde, acte de (?:naissance|mariage),
+    (?:certificado|acta|partida) de (?:nacimiento|matrimonio), aktu? (?:urodzenia|małżeństwa), 出生医学证明, 结婚证, (?:जन्म|विवाह) प्रमाण पत्र`,
   ],
   [
     'vehicle_registration',
@@ -41,11 +46,11 @@ export const TITLE_TERMS: [Category, string][] = [
   [
     'vehicle_inspection',
     `mot (?:test|certificate), vehicle inspection, roadworthiness, pollution under control, certificate of fitness, technick[áé] (?:prohlíd(?:ka|ce)|kontrol[ae]), stk, hauptuntersuchung, contrôle technique,
-    inspección técnica de vehículos, itv, badani[eu] techniczn(?:e|ym), 机动车(?:安全技术)?检验, 检验合格标志`,
+    inspección técnica de vehículos, itv, badani[eu] techniczn(?:e|ym), 机动车(?:安全技术)?检验, 检验合格标志, प्रदूषण नियंत्रण`,
   ],
   [
     'vehicle_insurance',
-    `(?:motor|car|auto|vehicle) insurance, povinné ručení, zelená karta, pojištění vozidla, kfz-(?:haftpflicht)?versicherung, kraftfahrtversicherung, assurance auto(?:mobile)?, seguro de (?:automóvil|coche|auto),
+    `(?:motor|car|auto|vehicle) insurance, insurance (?:identification|id) card, povinné ručení, zelená karta, pojištění vozidla, kfz-(?:haftpflicht)?versicherung(?:sschein)?, kraftfahrtversicherung, assurance auto(?:mobile)?, seguro de (?:automóvil|coche|auto),
     (?:ubezpieczeni[ea]|polisa) oc, 机动车.{0,12}保险, 交强险, वाहन बीमा`,
   ],
   ['vignette', 'vignette, dálniční známk[ay], winieta, viñeta'],
@@ -76,6 +81,11 @@ export const TITLE_TERMS: [Category, string][] = [
   ['internet', `broadband, (?:dsl|glasfaser)(?:-?anschluss|-?vertrag), fibre optique, fibra óptica, światłowód, 宽带`],
   ['gym', 'gym membership, fitnessstudio, salle de sport, gimnasio, siłownia, posilovna, 健身'],
 ];
+
+/** A company on a line with one of these is a social network, an app store, a bank or a means of payment, not the sender. */
+export const THIRD_PARTY_TERMS = `facebook, instagram, twitter, tiktok, app store, (?:follow|find|watch) us, pa(?:y|id) (?:with|via|using), payment method, iban, bic,
+  sledujte nás, způsob (?:platby|úhrady), folgen sie uns, bankverbindung, zahlungsart, (?:suivez|retrouvez)-nous, mode de (?:paiement|règlement),
+  síguenos, forma de pago, obserwuj nas, (?:forma|sposób) płatności, 关注我们, 支付方式, भुगतान विधि`;
 
 /** After a title these make it a reference to another document: "Passport No." on a visa. */
 export const NUMBER_SUFFIX_TERMS = 'no, nr, number, nummer, n°, 号码?, संख्या';
