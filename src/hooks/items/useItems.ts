@@ -11,7 +11,12 @@ const QUERY_OPTIONS = { staleTime: Infinity, structuralSharing: false } as const
 /** Items that are not deleted, in no particular order. */
 export function useItems(): UseQueryResult<Item[]> {
   const { userId, items } = useUserServices();
-  return useQuery({ ...QUERY_OPTIONS, queryKey: ['items', userId, 'list'], queryFn: () => items.listItems() });
+  return useQuery({
+    ...QUERY_OPTIONS,
+    queryKey: ['items', userId, 'list'],
+    queryFn: () => items.listItems(),
+    initialData: items.getLoadedItems,
+  });
 }
 
 /** The data is null for an item that is not on this phone, and a deleted item is returned too. */

@@ -81,11 +81,12 @@ export function createAttachmentService(dependencies: Dependencies): AttachmentS
       uploads.resumeUploads();
       items.events.on('removed', fileCleanup.run);
       repository.events.on('changed', statusRefresh.run);
-      await statusRefresh.run();
+      sync.events.on('completed', statusRefresh.run);
     },
     async stop() {
       items.events.off('removed', fileCleanup.run);
       repository.events.off('changed', statusRefresh.run);
+      sync.events.off('completed', statusRefresh.run);
       await Promise.all([uploads.suspendUploads(), downloads.suspendDownloads()]);
       await Promise.all([fileCleanup.waitForIdle(), statusRefresh.waitForIdle()]);
     },

@@ -5,6 +5,8 @@ import type { Item } from '@/domain/item';
 /** Holds the parsed items, so that a save rereads one row and every other item keeps its object identity. */
 export interface ItemCache {
   getItemsById(): Promise<ReadonlyMap<string, Item>>;
+  /** Returns null until the items have been read. */
+  getLoadedItemsById(): ReadonlyMap<string, Item> | null;
   /** Rereads `itemIds` and returns those that exist, in the same order. */
   refreshItems(itemIds: string[]): Promise<Item[]>;
 }
@@ -18,6 +20,7 @@ export function createItemCache(database: Database): ItemCache {
   return {
     getItemsById: async () =>
       itemsById ?? database.read(async (connection) => (itemsById ??= indexById(await listItems(connection)))),
+    getLoadedItemsById: () => itemsById,
     refreshItems: (itemIds) =>
       database.read(async (connection) => {
         const currentItems = indexById(await listItems(connection, itemIds));

@@ -127,6 +127,10 @@ export function createItemService({ userId, hasAccount, platform, database }: De
   return {
     events,
     listItems: () => filterItems((item) => !item.deleted),
+    getLoadedItems() {
+      const itemsById = cache.getLoadedItemsById();
+      return itemsById ? [...itemsById.values()].filter((item) => !item.deleted) : undefined;
+    },
     async listDeletedItems() {
       const getDeletionTime = (item: Item): number => Date.parse(item.deletedAt ?? item.updatedAt);
       const items = await filterItems((item) => item.deleted);

@@ -22,6 +22,8 @@ export interface ItemService {
   events: Emitter<ItemEvents>;
   /** Items that are not deleted, in no particular order. An unchanged item is the same object in every call. */
   listItems(): Promise<Item[]>;
+  /** What `listItems` would resolve to, or undefined before the first read. */
+  getLoadedItems(): Item[] | undefined;
   /** Deleted items that can still be restored, most recently deleted first. */
   listDeletedItems(): Promise<Item[]>;
   /** Returns deleted items too. */

@@ -61,10 +61,8 @@ export function createReconciler(dependencies: ReconcilerDependencies): Reconcil
 
   async function getDeliveryRecord(): Promise<DeliveryRecord> {
     if (loadedRecord === null) {
-      // The items are read first, because the Dashboard waits for them and the database runs one read at a time.
-      const currentItems = await items.listItems();
       loadedRecord = await loadDeliveryRecord(database);
-      await loadedRecord.deleteObsolete(currentItems, today.store.getState().today);
+      await loadedRecord.deleteObsolete(await items.listItems(), today.store.getState().today);
     }
     return loadedRecord;
   }

@@ -7,6 +7,7 @@ import { createBackgroundTaskRegistration } from '../background/backgroundTaskRe
 import { createExportService, type ExportService } from '../export/exportService';
 import { createFamilyService, type FamilyService } from '../family/familyService';
 import { createImportService, type ImportService } from '../import/importService';
+import { createItemPreload } from '../items/itemPreload';
 import { createItemService } from '../items/itemService';
 import type { ItemService } from '../items/types';
 import { createNotificationService } from '../notifications/notificationService';
@@ -85,9 +86,10 @@ export async function createUserServices(
       exporter,
       statements,
     },
-    // The sync engine starts after the services that add tasks to it. Reminders read every item, so they start last,
-    // and that read runs while the first screen renders.
+    // The sync engine starts after the services that add tasks to it. Reminders start last, so that their work
+    // follows the first frame.
     sessionServices: [
+      createItemPreload({ ...common, items }),
       settingsSync,
       family,
       serverReminders,
