@@ -23,8 +23,7 @@ function compareAttention(first: Attention, second: Attention): number {
 function findDueAttention(item: ItemFields, today: IsoDate): Attention | null {
   const date = getOutstandingDate(item, today);
   if (date === null) return null;
-  // Nobody can renew a warranty that has run out.
-  if (date < today) return item.category === 'warranty' ? null : { reason: 'overdue', date };
+  if (date < today) return { reason: 'overdue', date };
   const leadDays = isAutoRenewing(item)
     ? item.extraReminderDays.filter((dayCount) => dayCount > item.reminderDays)
     : [ATTENTION_DAYS, item.reminderDays, ...item.extraReminderDays];

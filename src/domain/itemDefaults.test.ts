@@ -1,4 +1,5 @@
-import { buildItemFields } from './itemDefaults';
+import { buildCategoryPatch, buildItemFields } from './itemDefaults';
+import { buildDocument } from './testing/buildItem';
 
 const REQUIRED_FIELDS = { name: 'Item', nextDate: '2027-02-15' };
 
@@ -21,4 +22,24 @@ test.each([
 
 test('a given value replaces the default', () => {
   expect(buildItemFields({ ...REQUIRED_FIELDS, cycle: 'monthly', autoRenew: false }).autoRenew).toBe(false);
+});
+
+describe('a change of category', () => {
+  test('brings the reminder of the new category', () => {
+    const item = buildDocument({ category: 'other', extraReminderDays: [] });
+
+    expect(buildCategoryPatch(item, 'passport')).toEqual({ category: 'passport', extraReminderDays: [180] });
+  });
+
+  test('keeps reminders that the user chose', () => {
+    const item = buildDocument({ category: 'other', extraReminderDays: [60] });
+
+    expect(buildCategoryPatch(item, 'passport')).toEqual({ category: 'passport' });
+  });
+
+  test('to a payment card removes the number', () => {
+    const item = buildDocument({ category: 'other', documentNumber: '4000123456789010' });
+
+    expect(buildCategoryPatch(item, 'payment_card').documentNumber).toBeNull();
+  });
 });

@@ -1,4 +1,6 @@
+import { getCardLabelFields } from './cardNumbers';
 import { type Category, DEFAULT_ITEM_FIELDS, getCategoryKind, type ItemFields } from './item';
+import type { ItemPatch } from './itemPatch';
 import { isRecurring } from './recurrence';
 
 /** These renewals need an appointment or take weeks. */
@@ -17,6 +19,23 @@ const MANUAL_CATEGORIES: readonly Category[] = ['vehicle_inspection', 'vehicle_s
 export function getDefaultExtraReminderDays(category: Category): number[] {
   const days = EXTRA_REMINDER_DAYS_BY_CATEGORY[category];
   return days === undefined ? [] : [days];
+}
+
+/** The extra reminders follow the category until the user has chosen their own. */
+export function getCategoryChanges(
+  item: Pick<ItemFields, 'category' | 'extraReminderDays'>,
+  category: Category,
+): Partial<Pick<ItemFields, 'category' | 'extraReminderDays'>> {
+  const hasDefaultReminders = item.extraReminderDays.join() === getDefaultExtraReminderDays(item.category).join();
+  return { category, ...(hasDefaultReminders && { extraReminderDays: getDefaultExtraReminderDays(category) }) };
+}
+
+/** Changes the category of a stored item outside the editor, with the effects that the editor has. */
+export function buildCategoryPatch(item: ItemFields, category: Category): ItemPatch {
+  return {
+    ...getCategoryChanges(item, category),
+    ...(category === 'payment_card' && getCardLabelFields({ ...item, category })),
+  };
 }
 
 export function getDefaultAutoRenew(item: Pick<ItemFields, 'kind' | 'category' | 'cycle'>): boolean {

@@ -18,7 +18,7 @@ function describeRows(items: Item[], options?: Partial<ListOptions>): string[] {
   });
 }
 
-test('by date, groups overdue items, months, undated items and cancelled ones', () => {
+test('by date, groups overdue items, months, undated items and ended ones', () => {
   const items = [
     buildItem({ name: 'Old', cancelled: true }),
     buildDocument({ name: 'Birth certificate', nextDate: null }),
@@ -33,7 +33,7 @@ test('by date, groups overdue items, months, undated items and cancelled ones', 
     'Rent',
     '[noDate]',
     'Birth certificate',
-    '[cancelled]',
+    '[ended]',
     'Old',
   ]);
 });

@@ -10,7 +10,7 @@ export const ITEM_SORT_ORDERS = ['date', 'name', 'cost'] as const;
 export type ItemSortOrder = (typeof ITEM_SORT_ORDERS)[number];
 
 export type ItemGroup =
-  | { type: 'overdue' | 'cancelled' | 'noDate' | 'noCost' | 'all' }
+  | { type: 'overdue' | 'expired' | 'ended' | 'noDate' | 'noCost' | 'all' }
   | { type: 'month'; month: IsoMonth }
   | { type: 'currency'; currency: string }
   /** A null `subject` collects the items without a holder or a plate. */
@@ -39,13 +39,17 @@ interface GroupedItems {
 
 interface SortedEntry {
   item: Item;
-  /** Equal for the entries of one group, which are adjacent. */
+  /** Equal for the entries of one group. */
   groupKey: string;
   group: ItemGroup;
 }
 
 function getDateEntry({ item, status, dueDate }: IndexedItem): SortedEntry {
-  if (status === 'overdue' || status === 'cancelled') return { item, groupKey: status, group: { type: status } };
+  if (status === 'cancelled') return { item, groupKey: 'ended', group: { type: 'ended' } };
+  if (status === 'overdue') {
+    const type = item.kind === 'document' ? 'expired' : 'overdue';
+    return { item, groupKey: type, group: { type } };
+  }
   if (dueDate === MAX_DATE) return { item, groupKey: 'noDate', group: { type: 'noDate' } };
   const month = getMonth(dueDate);
   return { item, groupKey: month, group: { type: 'month', month } };

@@ -25,6 +25,7 @@ import { getTrialEndDate } from './trial';
 export type ScheduleFields = Pick<
   ItemFields,
   | 'kind'
+  | 'category'
   | 'cycle'
   | 'cycleInterval'
   | 'billingDay'
@@ -122,9 +123,14 @@ function getFirstUnpaidDate(item: ScheduleFields): IsoDate | null {
   return date;
 }
 
+/** Unlike other documents, a warranty needs no renewal after its last day. */
+export function isExpiredWarranty({ category, nextDate }: ScheduleFields, today: IsoDate): boolean {
+  return category === 'warranty' && nextDate !== null && nextDate < today;
+}
+
 /** Returns the first unsettled date, which is in the past for an overdue item, or null when nothing more falls due. */
 export function getOutstandingDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
-  if (item.cancelled) return null;
+  if (item.cancelled || isExpiredWarranty(item, today)) return null;
   if (!isAutoRenewing(item)) return getFirstUnpaidDate(item);
   return listUnrecordedOccurrences(item, { from: today, to: MAX_DATE }, 1)[0] ?? null;
 }

@@ -60,3 +60,10 @@ test.each([
 test('a document that never expires is active', () => {
   expect(getItemStatus(buildDocument({ nextDate: null }), '2099-01-01')).toBe('active');
 });
+
+test('a warranty is finished, not overdue, after its last day', () => {
+  const warranty = buildDocument({ category: 'warranty', nextDate: '2027-01-10' });
+
+  expect(getEndReason(warranty, '2027-01-10')).toBeNull();
+  expect(getEndReason(warranty, '2027-01-11')).toBe('finished');
+});

@@ -1,14 +1,15 @@
 import { getDaysBetween } from './dates';
 import type { IsoDate, ItemFields, ItemStatus } from './item';
 import { isOneTimePayment } from './recurrence';
-import { getLastPaymentDate, getOutstandingDate, type ScheduleFields } from './schedule';
+import { getLastPaymentDate, getOutstandingDate, isExpiredWarranty, type ScheduleFields } from './schedule';
 
-/** `cancelled` is the user's decision; `finished` is a paid one-time payment, or a last instalment that has passed. */
+/** `cancelled` is the user's decision; `finished` is a paid one-time payment, a passed last instalment or an expired warranty. */
 export type EndReason = 'cancelled' | 'finished';
 
 /** Returns why the item is over, or null while it runs. An unpaid charge keeps it running past its end. */
 export function getEndReason(item: ScheduleFields, today: IsoDate): EndReason | null {
   if (item.cancelled) return 'cancelled';
+  if (isExpiredWarranty(item, today)) return 'finished';
   const lastPaymentDate = getLastPaymentDate(item);
   const isPastCancellation = item.cancellationDate !== null && item.cancellationDate <= today;
   const isPastLastPayment = lastPaymentDate !== null && lastPaymentDate < today;

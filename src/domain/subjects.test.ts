@@ -28,3 +28,11 @@ test.each(['OMA MULLER', 'OMA MUELLER', 'MUELLER OMA', 'Müller, Oma'])('offers 
 test('offers nobody for another first name', () => {
   expect(findSubjectName(['Oma Müller'], 'OPA MULLER')).toBeNull();
 });
+
+test('offers the person who is known by the first name alone', () => {
+  expect(findSubjectName(['Eva', 'Tomáš'], 'Tomas Novak')).toBe('Tomáš');
+});
+
+test('offers nobody when two people have that first name', () => {
+  expect(findSubjectName(['Tomas', 'Tomas Dvorak'], 'Tomas Novak')).toBeNull();
+});

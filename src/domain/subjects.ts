@@ -31,11 +31,6 @@ export function getSubjectKey(text: string): string {
   return normalizeSearchText(text).replace(/[\s\-\u2010-\u2015]/g, '');
 }
 
-/** A payment method is a label. The shortest card number has 13 digits. */
-export function containsCardNumber(text: string): boolean {
-  return /(?:\d[ -]?){13}/.test(text);
-}
-
 /** Of equally used spellings, one with lower-case letters wins over a scan's capitals. */
 function selectSpelling(spellings: string[]): string {
   const counts = new Map<string, number>();
@@ -74,13 +69,21 @@ function transliterate(name: string): string {
     .replace(/[äöüåø]/g, (letter) => TRANSLITERATIONS[letter] ?? letter);
 }
 
-/** Returns the entry of `names` that `text` spells differently, as a scan does: in capitals, transliterated or surname first. */
+/** Returns the only entry of `names` that is the first name of `fullName`. */
+function findFirstName(names: readonly string[], fullName: string): string | undefined {
+  const key = getSubjectKey(fullName.split(' ')[0] ?? '');
+  const matches = names.filter((name) => getSubjectKey(name.split(' ')[0] ?? '') === key);
+  return matches.length === 1 ? matches.find((name) => getSubjectKey(name) === key) : undefined;
+}
+
+/** Returns the entry of `names` that a scan spells as `text`: in capitals, transliterated, surname first or in full. */
 export function findSubjectName(names: readonly string[], text: string): string | null {
   const key = getSubjectKey(text);
   const unorderedKey = getUnorderedKey(text);
   return (
     names.find((name) => getSubjectKey(name) === key) ??
     names.find((name) => [name, transliterate(name)].map(getUnorderedKey).includes(unorderedKey)) ??
+    findFirstName(names, text) ??
     null
   );
 }

@@ -7,6 +7,7 @@ import { useUserId } from '@/hooks/account/useCurrentUser';
 import { useFamily, useHandoverOffers, useOtherMembers } from '@/hooks/family/useFamily';
 import { useCopiedItemIds, usePrivateCopy } from '@/hooks/family/usePrivateCopy';
 import { useAction } from '@/hooks/useAction';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { HandoverSheet } from './HandoverSheet';
@@ -73,7 +74,7 @@ function PrivateCopyRow({ item }: { item: Item }): ReactElement {
   async function confirmCopy(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('family.ownership.confirmTitle'),
-      subtitle: item.name,
+      subtitle: getQualifiedName(item),
       message: t('family.ownership.confirmMessage'),
       confirmLabel: t('family.ownership.confirm'),
     });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 
+import { containsCardNumber } from '@/domain/cardNumbers';
 import { MAX_TEXT_FIELD_LENGTH } from '@/domain/limits';
-import { containsCardNumber, getSubjectKey, SUBJECT_FIELDS, type SubjectKind } from '@/domain/subjects';
+import { getSubjectKey, SUBJECT_FIELDS, type SubjectKind } from '@/domain/subjects';
 import { useSubjects } from '@/hooks/items/useSubjects';
 import { useForm } from '@/hooks/useForm';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -37,7 +38,7 @@ export function SubjectNameSheet({
         .string()
         .trim()
         .refine((name) => getSubjectKey(name) !== '', t('items.errors.nameRequired'))
-        .refine((name) => !containsCardNumber(name), t('items.errors.cardNumber')),
+        .refine((name) => kind !== 'paymentMethod' || !containsCardNumber(name), t('items.errors.cardNumber')),
     }),
     defaultValues: { name: currentName ?? '' },
     async onSubmit({ name }) {

@@ -6,6 +6,7 @@ import type { Item } from '@/domain/item';
 import { useTaskPatches } from '@/hooks/household/useTaskPatches';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useForm } from '@/hooks/useForm';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { FormSheet, FormTextField, type SheetProps } from '../design-system';
@@ -31,7 +32,12 @@ export function TaskSheet({ item, close }: SheetProps & { item: Item }): ReactEl
   });
 
   return (
-    <FormSheet form={form} title={t('household.tasks.add')} subtitle={item.name} submitLabel={t('common.add')}>
+    <FormSheet
+      form={form}
+      title={t('household.tasks.add')}
+      subtitle={getQualifiedName(item)}
+      submitLabel={t('common.add')}
+    >
       <FormTextField
         form={form}
         name="title"

@@ -6,6 +6,7 @@ import type { Item, ItemTask } from '@/domain/item';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useAction } from '@/hooks/useAction';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import {
@@ -108,7 +109,10 @@ function ResponsibleRow({ item }: { item: Item }): ReactElement {
   // A member who has left is no longer responsible.
   const name = item.responsibleUserId === null ? null : getMemberName(item.responsibleUserId);
   const change = useAction(async () => {
-    const responsibleUserId = await chooseResponsible(item.name, name === null ? null : item.responsibleUserId);
+    const responsibleUserId = await chooseResponsible(
+      getQualifiedName(item),
+      name === null ? null : item.responsibleUserId,
+    );
     if (responsibleUserId !== undefined) await updateItem(item.id, { responsibleUserId });
   }, useSnackbar());
 

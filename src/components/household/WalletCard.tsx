@@ -10,6 +10,7 @@ import { Badge, Column, GradientCard, Icon, Row, Text, Touchable } from '../desi
 import { describeItemRow } from '../items/describeItemRow';
 import { useCopyText } from '../useCopyText';
 import { CardFigure } from './CardFigure';
+import { findCardSubject, useOpenSubject } from './SubjectLinks';
 
 const GRADIENTS_BY_CATEGORY: Partial<Record<Category, GradientName>> = {
   passport: 'burgundy',
@@ -32,9 +33,10 @@ export function WalletCard({ item }: { item: Item }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
   const copyText = useCopyText();
+  const openSubject = useOpenSubject();
   const { badge } = describeItemRow(localizer, item, useToday());
   const { category, documentNumber, nextDate } = item;
-  const subjectName = item.holderName ?? item.vehiclePlate;
+  const subject = findCardSubject(item);
   const numberLabel = t(category === 'warranty' ? 'common.fields.serialNumber' : 'household.wallet.number');
   const expiryText = nextDate === null ? t('household.row.neverExpires') : formatDate(nextDate);
 
@@ -43,16 +45,25 @@ export function WalletCard({ item }: { item: Item }): ReactElement {
       <Row wrap gap="sm" justify="space-between">
         <Row gap="sm" style={styles.title}>
           <Icon name={CATEGORY_STYLES[category].icon} size={28} color="onGradient" />
-          <Text role={subjectName ? 'heading' : undefined} variant="subheading" color="onGradient">
-            {subjectName ? item.name : t(`common.categories.${category}`)}
+          <Text role={subject ? 'heading' : undefined} variant="subheading" color="onGradient">
+            {subject ? item.name : t(`common.categories.${category}`)}
           </Text>
         </Row>
         {badge && <Badge {...badge} />}
       </Row>
-      <Column gap="md">
-        <Text role={subjectName ? undefined : 'heading'} variant="heading" color="onGradient">
-          {subjectName ?? item.name}
-        </Text>
+      <Column gap="xs">
+        {subject ? (
+          <Touchable label={subject.name} onPress={() => openSubject(subject)} style={styles.subject}>
+            <Text variant="heading" color="onGradient" style={styles.title}>
+              {subject.name}
+            </Text>
+            <Icon name="chevron-right" color="onGradientMuted" />
+          </Touchable>
+        ) : (
+          <Text role="heading" variant="heading" color="onGradient">
+            {item.name}
+          </Text>
+        )}
         <Row wrap align="flex-start" style={styles.figures}>
           {!!documentNumber && (
             <Touchable
@@ -128,6 +139,13 @@ const styles = StyleSheet.create({
   smallCard: { flexGrow: 1, minHeight: 102, justifyContent: 'space-between' },
   fill: { flex: 1 },
   title: { flexShrink: 1 },
+  subject: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+  },
   figures: { columnGap: spacing.xxl, rowGap: spacing.sm },
   number: { minHeight: sizes.touchTarget, maxWidth: '100%' },
 });

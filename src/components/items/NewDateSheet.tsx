@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 
+import { isScannable } from '@/domain/cardNumbers';
 import { buildRenewalPatch } from '@/domain/chargePatches';
 import type { IsoDate, Item } from '@/domain/item';
 import { hasDocumentNumber } from '@/domain/itemForm/values';
@@ -10,6 +11,7 @@ import { getPrice } from '@/domain/prices';
 import { getNextDueDate } from '@/domain/schedule';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useForm } from '@/hooks/useForm';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { DateField } from '../DateField';
@@ -60,7 +62,7 @@ export function NewDateSheet({ item, close }: SheetProps & { item: Item }): Reac
     <FormSheet
       form={form}
       title={t('items.detail.markRenewed')}
-      subtitle={item.name}
+      subtitle={getQualifiedName(item)}
       message={t(isDocument ? 'payments.renew.document' : 'payments.renew.askDate')}
       submitLabel={t('items.detail.markRenewed')}
     >
@@ -73,7 +75,7 @@ export function NewDateSheet({ item, close }: SheetProps & { item: Item }): Reac
           onChange={(nextDate) => form.onChange({ nextDate })}
           error={form.errors.nextDate}
         />
-        {item.category !== 'payment_card' && (
+        {isScannable(item) && (
           <SwitchRow
             title={t('payments.renew.scanNext')}
             value={form.values.opensScanner}

@@ -7,6 +7,7 @@ import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
 import { buildMarkRenewedPatch, listPayableDates } from '@/domain/renewal';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useForm } from '@/hooks/useForm';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { DateField } from '../DateField';
@@ -81,7 +82,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
 
   const title = t(isRecurring(item) ? 'items.detail.markRenewed' : 'payments.markPaid');
   return (
-    <FormSheet form={form} title={title} subtitle={item.name} message={getMessage()} submitLabel={title}>
+    <FormSheet form={form} title={title} subtitle={getQualifiedName(item)} message={getMessage()} submitLabel={title}>
       {listedDates.length > 1 && (
         <Section
           title={t('payments.renew.unpaid')}

@@ -6,7 +6,14 @@ import type { IsoDate, Item } from '@/domain/item';
 import { getPauseEndDate, isPaused } from '@/domain/pauses';
 import { getPrice } from '@/domain/prices';
 import { getRecurringCycle, isAutoRenewing } from '@/domain/recurrence';
-import { getEndDate, getOutstandingDate, listOutstandingDates, neverExpires } from '@/domain/schedule';
+import {
+  getEndDate,
+  getNextDueDate,
+  getOutstandingDate,
+  isExpiredWarranty,
+  listOutstandingDates,
+  neverExpires,
+} from '@/domain/schedule';
 import { getEndReason } from '@/domain/status';
 import { isInTrial } from '@/domain/trial';
 import { describeCycle } from '@/i18n/describeCycle';
@@ -52,7 +59,11 @@ export function describeAttentionBadge(
 function describeStateBadge(t: Translate, item: Item, today: IsoDate): BadgeProps | undefined {
   const endReason = getEndReason(item, today);
   if (endReason === 'cancelled') return { label: t('common.statuses.cancelled'), icon: 'cancel' };
-  if (endReason === 'finished') return { label: t('household.row.finished'), icon: 'check' };
+  if (endReason === 'finished') {
+    return item.kind === 'document'
+      ? { label: t('household.row.expired') }
+      : { label: t('household.row.finished'), icon: 'check' };
+  }
   if (isPaused(item, today)) return { label: t('household.row.paused'), icon: 'pause' };
   return isInTrial(item, today) ? { label: t('items.badge.trial'), icon: 'gift-outline' } : undefined;
 }
@@ -81,6 +92,7 @@ function describeDate(localizer: Localizer, item: Item, today: IsoDate, attentio
   if (attention?.reason === 'deadline') return t('items.row.cancellationDeadline', formatDate(attention.date));
   if (attention?.reason === 'trialEnd') return t('items.row.trialEnd', formatDate(attention.date));
   if (attention?.reason === 'priceRise') return t('household.row.priceRise', formatDate(attention.date));
+  if (isExpiredWarranty(item, today)) return t('household.row.expiredOn', formatDate(getNextDueDate(item, today)));
   if (getEndReason(item, today) !== null) return null;
   if (neverExpires(item)) return t('household.row.neverExpires');
   const date = getOutstandingDate(item, today);

@@ -6,6 +6,7 @@ import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useHaptics } from '@/hooks/useHaptics';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ItemUpdate } from '@/services/items/types';
 
@@ -74,10 +75,12 @@ export function useItemCommands(): ItemCommands {
       const dueDate = getOutstandingDate(item, context.today);
       return reportFailure(commitRenewal(item, buildPaymentPatch(item, dueDate === null ? [] : [dueDate], context)));
     },
-    confirmDeletion: ({ name, visibility }) =>
+    confirmDeletion: (item) =>
       confirm({
         title: t('items.delete.title'),
-        message: t(visibility === 'family' ? 'items.delete.familyMessage' : 'items.delete.message', { name }),
+        message: t(item.visibility === 'family' ? 'items.delete.familyMessage' : 'items.delete.message', {
+          name: getQualifiedName(item),
+        }),
         confirmLabel: t('common.delete'),
         destructive: true,
       }),

@@ -44,7 +44,7 @@ test('a checklist counts done and open items, by name', () => {
 });
 
 test("a checklist leaves out the previous card's tasks", () => {
-  const oldTask = buildTask({ ...NEW_CARD, ...COMPLETION, createdDate: '2024-01-01' });
+  const oldTask = buildTask({ ...NEW_CARD, createdDate: '2024-01-01', completedAt: '2024-01-02T10:00:00.000Z' });
   const items = [
     buildItem({ name: 'Old', tasks: { a: oldTask } }),
     buildItem({ name: 'New', tasks: { b: buildTask(NEW_CARD) } }),
@@ -53,11 +53,24 @@ test("a checklist leaves out the previous card's tasks", () => {
   expect(listProgress(items)).toEqual([['New', false]]);
 });
 
+test('a checklist keeps its first items when only those added later are open', () => {
+  const items = [
+    buildItem({ name: 'First', tasks: { a: buildTask({ ...NEW_CARD, ...COMPLETION, createdDate: '2027-01-01' }) } }),
+    buildItem({ name: 'Later', tasks: { b: buildTask({ ...NEW_CARD, createdDate: '2027-01-05' }) } }),
+  ];
+
+  expect(listProgress(items)).toEqual([
+    ['First', true],
+    ['Later', false],
+  ]);
+});
+
 test.each([
   ['2026-12-12', 1],
   ['2026-12-11', 0],
-])('a finished checklist that started on %s has %i entries', (createdDate, expectedCount) => {
-  const item = buildItem({ tasks: { a: buildTask({ ...NEW_CARD, ...COMPLETION, createdDate }) } });
+])('a finished checklist whose last tick was on %s has %i entries', (date, expectedCount) => {
+  const task = buildTask({ ...NEW_CARD, createdDate: '2026-10-01', completedAt: `${date}T10:00:00.000Z` });
+  const item = buildItem({ tasks: { a: task } });
 
   expect(listProgress([item])).toHaveLength(expectedCount);
 });

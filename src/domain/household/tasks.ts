@@ -1,4 +1,4 @@
-import { compareDates, getDaysBetween } from '../dates';
+import { compareDates, getDaysBetween, getLaterDate } from '../dates';
 import type { Category, IsoDate, ItemFields, ItemTask } from '../item';
 import type { ItemPatch } from '../itemPatch';
 import { CONTENT_LIMITS } from '../limits';
@@ -20,7 +20,7 @@ export interface ChecklistEntry<Entry> {
   isDone: boolean;
 }
 
-/** A finished checklist stays on show for this long after its start, so that a wrong tick can be taken back. */
+/** A finished checklist stays on show for this long after its last tick, so that a wrong tick can be taken back. */
 const FINISHED_CHECKLIST_DAYS = 30;
 
 /** The providers and authorities of these categories keep a postal address. */
@@ -96,11 +96,15 @@ export function needsNewAddress(item: Pick<ItemFields, 'category' | 'providerAdd
   return ADDRESS_CATEGORIES.includes(item.category) || item.providerAddress !== null;
 }
 
+/** The day of a task's completion in UTC, or of its creation while it is open. */
+function getLastActivityDate({ completedAt, createdDate }: ItemTask): IsoDate {
+  return getLaterDate(createdDate, completedAt?.slice(0, 10) ?? createdDate);
+}
+
 function findChecklistStartDate(tasks: readonly ItemTask[], today: IsoDate): IsoDate | undefined {
   const listDates = (entries: readonly ItemTask[]): IsoDate[] => entries.map(({ createdDate }) => createdDate).sort();
-  const lastDate = listDates(tasks).at(-1);
-  const isRecent = lastDate !== undefined && getDaysBetween(lastDate, today) <= FINISHED_CHECKLIST_DAYS;
-  return listDates(tasks.filter(isOpenTask))[0] ?? (isRecent ? lastDate : undefined);
+  const isRecent = tasks.some((task) => getDaysBetween(getLastActivityDate(task), today) <= FINISHED_CHECKLIST_DAYS);
+  return listDates(tasks.filter(isOpenTask))[0] ?? (isRecent ? listDates(tasks).at(-1) : undefined);
 }
 
 /** Lists the items of the current checklist of `kind`, by name. Tasks of an earlier card or move do not count. */
@@ -115,7 +119,7 @@ export function listChecklistEntries<Entry extends TaskFields & Pick<ItemFields,
   return items
     .map((item) => {
       const tasks = Object.entries(item.tasks).filter(
-        ([, task]) => task.kind === kind && task.createdDate >= startDate,
+        ([, task]) => task.kind === kind && getLastActivityDate(task) >= startDate,
       );
       return { item, taskIds: tasks.map(([taskId]) => taskId), isDone: !tasks.some(([, task]) => isOpenTask(task)) };
     })

@@ -24,7 +24,7 @@ test.each<[string, Record<string, string>, string]>([
   ['notesTooLong', { Notes: 'n'.repeat(5001) }, ''],
   ['extraCells', { Due: '2027-02-28;surplus' }, 'surplus'],
 ])('lists a row as %s with its number and cell (case %#)', async (cause, cells, value) => {
-  expect((await importRow(cells))).toMatchObject({ items: [], problems: [{ rowNumber: 2, cause, value }] });
+  expect(await importRow(cells)).toMatchObject({ items: [], problems: [{ rowNumber: 2, cause, value }] });
 });
 
 test('lists a row whose unquoted decimal comma has split its amount', async () => {
@@ -35,6 +35,12 @@ test('lists a row whose unquoted decimal comma has split its amount', async () =
 
 test('accepts a row that only ends with a delimiter', async () => {
   expect((await importText('Name,Price,Due\nTV,€9,2027-02-01,')).items).toMatchObject([{ amountMinor: 900 }]);
+});
+
+test('keeps only the last digits of a card number', async () => {
+  expect((await importRow({ 'Payment method': 'Visa 4000123456789010' })).items).toMatchObject([
+    { paymentMethod: 'Visa 9010' },
+  ]);
 });
 
 test('makes an imported item private', async () => {
@@ -62,11 +68,15 @@ test('appends columns without a field to the notes', async () => {
 });
 
 test('files an unknown category under other and keeps its name in the notes', async () => {
-  expect((await importRow({ Name: 'Choir', Category: 'Hobbies' })).items).toMatchObject([{ category: 'other', notes: 'Category: Hobbies' }]);
+  expect((await importRow({ Name: 'Choir', Category: 'Hobbies' })).items).toMatchObject([
+    { category: 'other', notes: 'Category: Hobbies' },
+  ]);
 });
 
 test('reads a category from a column named Type', async () => {
-  expect((await importRow({ Type: 'Leasing' })).items).toMatchObject([{ kind: 'vehicle', category: 'leasing', notes: '' }]);
+  expect((await importRow({ Type: 'Leasing' })).items).toMatchObject([
+    { kind: 'vehicle', category: 'leasing', notes: '' },
+  ]);
 });
 
 test("keeps a document's fee in the notes", async () => {
@@ -95,11 +105,15 @@ test('cancels an item that is not active', async () => {
 });
 
 test('takes reminder days up to 60 as the main reminder', async () => {
-  expect((await importRow({ 'Reminder days': '60' })).items).toMatchObject([{ reminderDays: 60, extraReminderDays: [] }]);
+  expect((await importRow({ 'Reminder days': '60' })).items).toMatchObject([
+    { reminderDays: 60, extraReminderDays: [] },
+  ]);
 });
 
 test('turns reminder days above 60 into an extra reminder', async () => {
-  expect((await importRow({ 'Reminder days': '180' })).items).toMatchObject([{ reminderDays: 7, extraReminderDays: [180] }]);
+  expect((await importRow({ 'Reminder days': '180' })).items).toMatchObject([
+    { reminderDays: 7, extraReminderDays: [180] },
+  ]);
 });
 
 test('ignores a billing day that the next date contradicts', async () => {

@@ -1,4 +1,5 @@
 import { zItemResponse } from '@/api/generated/zod.gen';
+import { getCardLabelFields } from '@/domain/cardNumbers';
 import { getCategoryKind, type ItemFields } from '@/domain/item';
 import { buildItemFields } from '@/domain/itemDefaults';
 
@@ -101,6 +102,7 @@ function convertRow(row: SheetRow, table: ImportTable, mapping: ColumnMapping, c
 
   const fields = buildItemFields({ ...known, name: values.name, ...readDueDate(row, known, { ...context, isExport }) });
   fields.notes = buildNotes(row, table, mapping, ['appendToNotes', ...unreadFields, ...listUnusedFields(row, fields)]);
+  Object.assign(fields, getCardLabelFields(fields));
   const mayBeIncome = context.conventions.areCostsNegative && row.price?.amount.isNegative === false;
   return { rowNumber, fields, unreadValues: unreadFields.map((field) => values[field]), attachments: [], mayBeIncome };
 }

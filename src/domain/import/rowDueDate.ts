@@ -38,8 +38,8 @@ function buildDueDate(nextDate: IsoDate, dayOfMonth: number): DueDate {
 
 /** Returns the first date from `from` on of the schedule that passes through `anchor`. */
 function continueSchedule(fields: KnownFields, anchor: IsoDate, from: IsoDate): DueDate {
-  const { kind, cycle = null, cycleInterval = 1 } = fields;
-  const schedule = { ...DEFAULT_ITEM_FIELDS, kind, cycle, cycleInterval, nextDate: anchor, autoRenew: true };
+  const { kind, category, cycle = null, cycleInterval = 1 } = fields;
+  const schedule = { ...DEFAULT_ITEM_FIELDS, kind, category, cycle, cycleInterval, nextDate: anchor, autoRenew: true };
   const nextDate = getNextDueDate(schedule, from);
   return cycle === 'daily' || cycle === 'weekly' ? { nextDate } : buildDueDate(nextDate, getDayOfMonth(anchor));
 }

@@ -1,11 +1,11 @@
 import { z } from 'zod/v3';
 
+import { containsCardNumber } from '../cardNumbers';
 import { isDueDateKey, listSettledCharges } from '../charges';
 import type { IsoDate, ItemFields } from '../item';
 import { CONTENT_LIMITS } from '../limits';
 import { parseAmount } from '../money';
 import { isRecurring } from '../recurrence';
-import { containsCardNumber } from '../subjects';
 import { getAutoRenew, hasDate, type ItemFormValues, TEXT_FIELD_NAMES, toItemFields } from './values';
 
 export type ItemFormErrorCode =

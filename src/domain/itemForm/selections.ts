@@ -1,16 +1,13 @@
 // What one choice in the editor changes. A proposal never replaces a value that the user has chosen.
 import { addDays, addMonths, getDayOfMonth, MAX_DAY_OF_MONTH } from '../dates';
 import { type Category, type Cycle, getCategoryKind, type IsoDate, type ItemFields, type ItemKind } from '../item';
-import { getDefaultExtraReminderDays } from '../itemDefaults';
+import { getCategoryChanges } from '../itemDefaults';
 import type { ItemSuggestion } from '../suggestions';
 import { DEFAULT_CYCLES, type ItemFormChanges, type ItemFormValues, toFormChanges } from './values';
 
-/** The extra reminders follow the category until the user has chosen their own. */
 function proposeCategory(values: ItemFormValues, category: Category): ItemFormChanges {
-  const hasDefaultReminders = values.extraReminderDays.join() === getDefaultExtraReminderDays(values.category).join();
   return {
-    category,
-    ...(hasDefaultReminders && { extraReminderDays: getDefaultExtraReminderDays(category) }),
+    ...getCategoryChanges(values, category),
     ...(!values.isDateChosen && { neverExpires: category === 'certificate' }),
   };
 }
@@ -57,6 +54,18 @@ export function selectSuggestion(values: ItemFormValues, suggestion: ItemSuggest
 /** `match` is the service or category of the current kind that the typed name mentions. */
 export function selectName(values: ItemFormValues, name: string, match: ItemSuggestion | undefined): ItemFormChanges {
   return values.isCategoryChosen ? { name } : { name, ...proposeCategory(values, match?.category ?? 'other') };
+}
+
+/** In a new item, a name that is emptied or names another service takes back the suggestion that was chosen before. */
+export function selectNewItemName(
+  values: ItemFormValues,
+  name: string,
+  match: ItemSuggestion | undefined,
+): ItemFormChanges {
+  const isOtherService = name === '' || (!!match?.serviceId && match.serviceId !== values.serviceId);
+  if (values.serviceId === null || !isOtherService) return selectName(values, name, match);
+  const resetChanges = { ...proposeService({}), isCategoryChosen: false };
+  return { ...resetChanges, ...selectName({ ...values, ...resetChanges }, name, match) };
 }
 
 /** Confirming the date that is already set keeps a billing day that its month is too short for. */

@@ -7,7 +7,7 @@ import { isCancelled } from '../status';
 import { getSubjectKey, listSubjects } from '../subjects';
 import { normalizeSearchText } from '../text';
 
-const TRAVEL_CATEGORIES: readonly Category[] = [
+export const TRAVEL_CATEGORIES: readonly Category[] = [
   'passport',
   'id_card',
   'visa',

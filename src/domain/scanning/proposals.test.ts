@@ -67,6 +67,20 @@ describe('a document', () => {
     ]);
   });
 
+  test('keeps its old number when it is replaced years before its expiry', () => {
+    const item = buildDocument({ nextDate: '2030-05-01', documentNumber: 'OLD1' });
+
+    expect(combineProposals(listTextProposals(PASSPORT, item)).charges).toMatchObject({
+      '2030-05-01': { documentNumber: 'OLD1' },
+    });
+  });
+
+  test('gets the reminder of the category that it is given', () => {
+    const item = buildDocument({ category: 'other', extraReminderDays: [] });
+
+    expect(combineProposals(listTextProposals(PASSPORT, item)).extraReminderDays).toEqual([180]);
+  });
+
   test('records its old date and number when the scan shows its successor', () => {
     const item = buildDocument({ nextDate: '2027-02-03', documentNumber: 'OLD1' });
 

@@ -4,6 +4,7 @@ import { resolveService } from '@/domain/catalogue/catalogue';
 import { buildRenewalPatch, type RecordContext } from '@/domain/chargePatches';
 import { addMonths, getDayOfMonth, MONTHS_PER_YEAR } from '@/domain/dates';
 import type { IsoDate, ItemFields } from '@/domain/item';
+import { buildCategoryPatch } from '@/domain/itemDefaults';
 import { combinePatches, type ItemPatch } from '@/domain/itemPatch';
 import { MAX_TEXT_FIELD_LENGTH } from '@/domain/limits';
 import { isRecurring } from '@/domain/recurrence';
@@ -61,13 +62,12 @@ function buildNextDatePatch(date: IsoDate): ItemPatch {
   return { nextDate: date, billingDay: getDayOfMonth(date), dateEstimated: false };
 }
 
-function isRenewal({ nextDate, dateEstimated }: ItemFields, expiryDate: IsoDate, today: IsoDate): boolean {
-  return (
-    nextDate !== null &&
-    !dateEstimated &&
-    nextDate <= addMonths(today, MONTHS_PER_YEAR) &&
-    expiryDate >= addMonths(nextDate, MIN_RENEWAL_MONTH_COUNT)
-  );
+/** A new number marks a document that was replaced early, after a loss or a change of name. */
+function isRenewal(item: ItemFields, reading: DocumentReading, expiryDate: IsoDate, today: IsoDate): boolean {
+  const { nextDate, dateEstimated, documentNumber } = item;
+  if (nextDate === null || dateEstimated || expiryDate < addMonths(nextDate, MIN_RENEWAL_MONTH_COUNT)) return false;
+  const hasNewNumber = !!documentNumber && !!reading.documentNumber && reading.documentNumber !== documentNumber;
+  return hasNewNumber || nextDate <= addMonths(today, MONTHS_PER_YEAR);
 }
 
 /** On an item whose date is a charge, "valid until" is the end of its term. */
@@ -84,7 +84,7 @@ function proposeExpiry(reading: DocumentReading, item: ItemFields | null, contex
   }
   return proposeDates('expiryDate', reading.expiryDates, item?.nextDate, (nextDate) => {
     if (!item) return { nextDate };
-    return isRenewal(item, nextDate, context.today)
+    return isRenewal(item, reading, nextDate, context.today)
       ? buildRenewalPatch(item, { nextDate }, context)
       : { nextDate, billingDay: null, dateEstimated: false };
   });
@@ -99,8 +99,9 @@ function proposeDueDate({ dueDates }: DocumentReading, item: ItemFields | null, 
 
 function proposeCategory({ category, kind }: DocumentReading, item: ItemFields | null): Proposal[] {
   if (!category || (item && (item.category !== 'other' || item.kind !== kind))) return [];
+  const patch = item ? buildCategoryPatch(item, category) : { category };
   const replacedValue = item && ({ type: 'category', category: item.category } as const);
-  return [{ name: 'category', value: { type: 'category', category }, replacedValue, patch: { category } }];
+  return [{ name: 'category', value: { type: 'category', category }, replacedValue, patch }];
 }
 
 function proposeProvider({ service, cycle }: DocumentReading, item: ItemFields | null): Proposal[] {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import {
@@ -13,7 +12,7 @@ import {
   Text,
 } from '@/components/design-system';
 import { PersonAvatar } from '@/components/household/PersonAvatar';
-import { SUBJECT_ICONS } from '@/components/household/SubjectLinks';
+import { SUBJECT_ICONS, useOpenSubject } from '@/components/household/SubjectLinks';
 import { LoadedItems } from '@/components/items/LoadedItems';
 import { listAttentionItems } from '@/domain/attention';
 import { listChecklistEntries } from '@/domain/household/tasks';
@@ -85,10 +84,11 @@ function SubjectSection({ kind }: { kind: SubjectKind }): ReactElement {
   );
 }
 
-function SubjectRow({ subject: { kind, key, name, items } }: { subject: Subject<Item> }): ReactElement {
+function SubjectRow({ subject }: { subject: Subject<Item> }): ReactElement {
+  const { kind, name, items } = subject;
   const localizer = useLocalizer();
   const { t } = localizer;
-  const navigation = useNavigation();
+  const openSubject = useOpenSubject();
   const today = useToday();
   const { defaultCurrency } = useSettings();
   const costs = describeMonthlyCosts(localizer, calculateTotals(items, today, defaultCurrency));
@@ -103,10 +103,10 @@ function SubjectRow({ subject: { kind, key, name, items } }: { subject: Subject<
         )
       }
       title={name}
-      subtitle={[t('common.itemCount', { count: items.length }), costs].filter(Boolean).join(' · ')}
+      subtitle={costs || t('common.itemCount', { count: items.length })}
       badge={count > 0 ? { label: t('household.subjects.attentionCount', { count }), tint: 'amber' } : undefined}
       trailing={<Icon name="chevron-right" size={20} color="muted" />}
-      onPress={() => navigation.navigate('Subject', { kind, subjectKey: key })}
+      onPress={() => openSubject(subject)}
     />
   );
 }

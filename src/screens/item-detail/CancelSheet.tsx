@@ -15,6 +15,7 @@ import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
 import { getYearlyCost } from '@/domain/totals';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useForm } from '@/hooks/useForm';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 export function CancelSheet({ item, close }: SheetProps & { item: Item }): ReactElement {
@@ -54,7 +55,7 @@ export function CancelSheet({ item, close }: SheetProps & { item: Item }): React
     <FormSheet
       form={form}
       title={t('items.cancel.title')}
-      subtitle={item.name}
+      subtitle={getQualifiedName(item)}
       message={t(item.kind === 'document' ? 'items.cancel.documentMessage' : 'items.cancel.message')}
       submitLabel={t('items.cancel.title')}
     >

@@ -14,6 +14,7 @@ import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useForm } from '@/hooks/useForm';
 import { useIds } from '@/hooks/useIds';
 import { useSettings } from '@/hooks/useSettings';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 interface ChargeSheetProps extends SheetProps {
@@ -74,7 +75,7 @@ export function ChargeSheet({ item, event, close }: ChargeSheetProps): ReactElem
     <FormSheet
       form={form}
       title={isScheduled ? t('payments.chargeOf', { date: formatDate(event.date) }) : t('payments.extraTitle')}
-      subtitle={item.name}
+      subtitle={getQualifiedName(item)}
       submitLabel={isOpen ? openLabel : t('common.save')}
     >
       <SegmentedControl<Charge['state']>

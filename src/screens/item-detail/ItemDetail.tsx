@@ -10,7 +10,9 @@ import { WalletCard } from '@/components/household/WalletCard';
 import { ContractCard } from '@/components/planning/ContractCard';
 import { ItemReminderCard } from '@/components/reminders/ItemReminderCard';
 import { PendingPrivacyBanner } from '@/components/sync/PendingPrivacyBanner';
+import { isScannable } from '@/domain/cardNumbers';
 import type { Item } from '@/domain/item';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { EarlierDocumentsSection } from './EarlierDocumentsSection';
@@ -29,7 +31,7 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
 
   async function openMenu(): Promise<void> {
     const options = menuActions.map((action) => ({ ...action, title: action.label, value: action }));
-    (await choose({ title: item.name, options }))?.onPress();
+    (await choose({ title: getQualifiedName(item), options }))?.onPress();
   }
 
   return (
@@ -54,7 +56,7 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
       <ContractCard item={item} />
       <PriceSection item={item} />
       <PaymentsSection item={item} />
-      <AttachmentsSection item={item} />
+      {(isScannable(item) || item.attachments.length > 0) && <AttachmentsSection item={item} />}
       <TasksSection item={item} />
       <ProviderSection item={item} />
       {isDocument && <EarlierDocumentsSection item={item} />}

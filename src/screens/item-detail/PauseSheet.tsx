@@ -9,6 +9,7 @@ import type { IsoDate, Item } from '@/domain/item';
 import { buildPausePatch } from '@/domain/itemChanges';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useToday';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 export function PauseSheet({ item, close }: SheetProps & { item: Item }): ReactElement {
@@ -37,7 +38,7 @@ export function PauseSheet({ item, close }: SheetProps & { item: Item }): ReactE
     <FormSheet
       form={form}
       title={t('payments.pause.action')}
-      subtitle={item.name}
+      subtitle={getQualifiedName(item)}
       message={t('payments.pause.message')}
       submitLabel={t('payments.pause.action')}
     >

@@ -10,6 +10,7 @@ import { combinePatches } from '@/domain/itemPatch';
 import { getPrice } from '@/domain/prices';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useToday';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 interface PriceSheetProps extends SheetProps {
@@ -47,7 +48,7 @@ export function PriceSheet({ item, changeDate, close }: PriceSheetProps): ReactE
     <FormSheet
       form={form}
       title={t(change ? 'payments.price.edit' : 'payments.price.add')}
-      subtitle={item.name}
+      subtitle={getQualifiedName(item)}
       message={t('payments.price.hint')}
       submitLabel={t('common.save')}
     >

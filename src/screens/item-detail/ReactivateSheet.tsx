@@ -9,6 +9,7 @@ import { buildReactivationPatch } from '@/domain/itemChanges';
 import { getContinuationDate } from '@/domain/schedule';
 import { useForm } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useToday';
+import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 /** Asks for the date on which a recurring item continues. */
@@ -33,7 +34,7 @@ export function ReactivateSheet({ item, close }: SheetProps & { item: Item }): R
     <FormSheet
       form={form}
       title={t('items.detail.reactivate')}
-      subtitle={item.name}
+      subtitle={getQualifiedName(item)}
       message={t('items.cancel.reactivateMessage')}
       submitLabel={t('items.detail.reactivate')}
     >

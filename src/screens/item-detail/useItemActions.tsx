@@ -5,9 +5,11 @@ import { useShareItem } from '@/components/attachments/useShareItem';
 import { type SheetProps, useSheets } from '@/components/design-system';
 import { RenewSheet } from '@/components/items/RenewSheet';
 import { useItemCommands } from '@/components/items/useItemCommands';
-import type { Category, Item } from '@/domain/item';
+import { isScannable } from '@/domain/cardNumbers';
+import type { Item } from '@/domain/item';
 import { buildReactivationPatch, buildResumePatch } from '@/domain/itemChanges';
 import { findPauseFrom } from '@/domain/pauses';
+import { TRAVEL_CATEGORIES } from '@/domain/planning/tripCheck';
 import { getPrice } from '@/domain/prices';
 import { isOneTimePayment, isRecurring } from '@/domain/recurrence';
 import { needsRenewal } from '@/domain/renewal';
@@ -37,7 +39,6 @@ interface ItemActions {
 }
 
 const TILE_COUNT = 4;
-const TRAVEL_CATEGORIES: readonly Category[] = ['passport', 'id_card', 'driving_licence', 'visa', 'health_card'];
 
 export function useItemActions(item: Item): ItemActions {
   const navigation = useNavigation();
@@ -89,7 +90,7 @@ export function useItemActions(item: Item): ItemActions {
       label: t('common.edit'),
       onPress: () => navigation.navigate('ItemEditor', { itemId: item.id }),
     },
-    {
+    isScannable(item) && {
       icon: 'line-scan',
       label: t('items.detail.scan'),
       onPress: () => navigation.navigate('Scanner', { itemId: item.id }),

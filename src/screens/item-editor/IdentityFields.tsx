@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Chip, ChipGroup, Column, TextField } from '@/components/design-system';
 import type { Category, ItemFields } from '@/domain/item';
-import { selectName, selectSuggestion } from '@/domain/itemForm/selections';
+import { selectName, selectNewItemName, selectSuggestion } from '@/domain/itemForm/selections';
 import { hasDocumentNumber } from '@/domain/itemForm/values';
 import type { SubjectKind } from '@/domain/subjects';
 import { findSuggestionInName, listSuggestions } from '@/domain/suggestions';
@@ -31,11 +31,14 @@ export function IdentityFields({ isNew, ...form }: ItemFormProps & { isNew: bool
   const subjectKind = getMainSubjectKind(values);
   // A name that came from a category is one tap from the kind's other categories.
   const text = name === getCategoryName(category) ? '' : name;
-  const suggestions = isNew
-    ? listSuggestions({ text, kind, regionCode, getCategoryName }).filter(
-        (suggestion) => !values.isCategoryChosen || suggestion.name !== name,
-      )
-    : [];
+  const hasChosenService = values.serviceId !== null && name === values.providerName;
+  const selectTypedName = isNew ? selectNewItemName : selectName;
+  const suggestions =
+    isNew && !hasChosenService
+      ? listSuggestions({ text, kind, regionCode, getCategoryName }).filter(
+          (suggestion) => !values.isCategoryChosen || suggestion.name !== name,
+        )
+      : [];
 
   return (
     <>
@@ -48,7 +51,7 @@ export function IdentityFields({ isNew, ...form }: ItemFormProps & { isNew: bool
           enterKeyHint="done"
           value={name}
           onChangeText={(value) =>
-            onChange(selectName(values, value, findSuggestionInName(value, kind, getCategoryName)))
+            onChange(selectTypedName(values, value, findSuggestionInName(value, kind, getCategoryName)))
           }
           error={errors.name}
           trailing={<MarkButton values={values} onChange={onChange} />}

@@ -52,6 +52,25 @@ test('a warranty gets its expiry from the purchase date and the length', async (
   expect(await saveItem()).toMatchObject({ startDate: '2027-02-10', nextDate: '2029-02-10' });
 });
 
+test('a chosen service does not stay behind when its name is replaced', async () => {
+  const saveItem = await openBlankEditor();
+  await pressControl('Netflix');
+
+  await enterText('Name', 'Spotify');
+  await pressControl("I don't know the date");
+
+  expect(await saveItem()).toMatchObject({ name: 'Spotify', category: 'music', serviceId: null, providerName: null });
+});
+
+test('a payment card is not offered the scanner', async () => {
+  await openBlankEditor();
+  await pressControl('Document');
+
+  await pressControl('Payment card');
+
+  expect(screen.queryByLabelText(/^Scan the document/)).toBeNull();
+});
+
 test('Save and add another keeps the type of document', async () => {
   await openBlankEditor();
   await pressControl('Document');

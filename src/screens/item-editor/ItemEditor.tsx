@@ -7,6 +7,7 @@ import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
 import { Button, ListCard, ListRow, Screen, SubmitButton, useSnackbar } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
+import { isScannable } from '@/domain/cardNumbers';
 import type { Item, ItemFields } from '@/domain/item';
 import { buildItemFields } from '@/domain/itemDefaults';
 import { buildFormPatch, type FormEdit, isPriceReplaced } from '@/domain/itemForm/formPatch';
@@ -111,7 +112,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
   );
   const submission = { ...form, submit: () => submitForm(false), errorMessage: form.errorMessage ?? otherError };
 
-  const scanCard = !item && !scan && (
+  const scanCard = !item && !scan && isScannable(form.values) && (
     <ListCard>
       <ListRow
         icon="line-scan"

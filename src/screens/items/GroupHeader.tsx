@@ -26,8 +26,11 @@ function describeGroup({ t, formatDate }: Localizer, group: Exclude<ItemGroup, S
     case 'noCost':
       return t(`household.list.${group.type}`);
     case 'overdue':
-    case 'cancelled':
-      return t(`common.statuses.${group.type}`);
+      return t('common.statuses.overdue');
+    case 'expired':
+      return t('household.row.expired');
+    case 'ended':
+      return t('household.subjects.ended');
   }
 }
 

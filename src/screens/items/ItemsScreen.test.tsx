@@ -39,6 +39,12 @@ test('an expired passport is a card that reads "Expired"', async () => {
   expect(await screen.findByLabelText('Passport, Anna, Expired 1 Feb, Expired')).toBeOnTheScreen();
 });
 
+test('an expired passport is not listed as overdue', async () => {
+  await openItemsTab();
+
+  expect(screen.queryByText('Overdue')).toBeNull();
+});
+
 test('a search finds a plate typed with a hyphen', async () => {
   await openItemsTab();
 

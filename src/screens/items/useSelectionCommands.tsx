@@ -4,6 +4,7 @@ import { useBulkUpdate } from '@/components/household/useBulkUpdate';
 import { useResponsibleChoice } from '@/components/household/useResponsibleChoice';
 import { getVisibilityFields, listItemsToChangeVisibility } from '@/domain/household/sharing';
 import { CATEGORIES, CATEGORIES_BY_KIND, type Category, type Item } from '@/domain/item';
+import { buildCategoryPatch } from '@/domain/itemDefaults';
 import type { ItemPatch } from '@/domain/itemPatch';
 import { useUserId } from '@/hooks/account/useCurrentUser';
 import { useFamily } from '@/hooks/family/useFamily';
@@ -30,8 +31,12 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
   const chooseResponsible = useResponsibleChoice();
   const describeCount = (items: Item[]): string => t('common.itemCount', { count: items.length });
 
-  async function savePatch(items: Item[], patch: ItemPatch, result: 'changed' | 'deleted' = 'changed'): Promise<void> {
-    await updateItems(items, () => patch, t(`household.selection.${result}`, { count: items.length }));
+  async function saveChanges(
+    items: Item[],
+    getPatch: (item: Item) => ItemPatch,
+    result: 'changed' | 'deleted' = 'changed',
+  ): Promise<void> {
+    await updateItems(items, getPatch, t(`household.selection.${result}`, { count: items.length }));
     onSaved();
   }
 
@@ -43,13 +48,13 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
       message: t('household.selection.shareMessage'),
       confirmLabel: t('common.share'),
     });
-    if (isConfirmed) await savePatch(items, getVisibilityFields('family', groupId));
+    if (isConfirmed) await saveChanges(items, () => getVisibilityFields('family', groupId));
   }
 
   async function unshareItems(selectedItems: Item[]): Promise<void> {
     const items = listItemsToChangeVisibility(selectedItems, 'private', userId);
     if (items.length === 0) return showSnackbar({ message: t('household.selection.notOwner') });
-    await savePatch(items, getVisibilityFields('private', null));
+    await saveChanges(items, () => getVisibilityFields('private', null));
   }
 
   async function changePaymentMethod(items: Item[]): Promise<void> {
@@ -58,7 +63,7 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
         kind="paymentMethod"
         title={t('household.selection.setPaymentMethod')}
         subtitle={describeCount(items)}
-        onSave={(paymentMethod) => savePatch(items, { paymentMethod })}
+        onSave={(paymentMethod) => saveChanges(items, () => ({ paymentMethod }))}
         close={close}
       />
     ));
@@ -74,18 +79,16 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
         ...CATEGORY_STYLES[value],
       })),
     });
-    if (category)
-      await savePatch(
-        items.filter((item) => acceptsCategory(item, category)),
-        { category },
-      );
+    if (!category) return;
+    const matchingItems = items.filter((item) => acceptsCategory(item, category));
+    await saveChanges(matchingItems, (item) => buildCategoryPatch(item, category));
   }
 
   async function changeResponsible(selectedItems: Item[]): Promise<void> {
     const items = selectedItems.filter(({ visibility }) => visibility === 'family');
     if (items.length === 0) return showSnackbar({ message: t('household.selection.onlyShared') });
     const responsibleUserId = await chooseResponsible(describeCount(items));
-    if (responsibleUserId !== undefined) await savePatch(items, { responsibleUserId });
+    if (responsibleUserId !== undefined) await saveChanges(items, () => ({ responsibleUserId }));
   }
 
   async function changeField(items: Item[]): Promise<void> {
@@ -112,7 +115,7 @@ export function useSelectionCommands(onSaved: () => void): SelectionCommands {
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isConfirmed) await savePatch(items, { deleted: true }, 'deleted');
+    if (isConfirmed) await saveChanges(items, () => ({ deleted: true }), 'deleted');
   }
 
   return { shareItems, changeField, deleteItems };
