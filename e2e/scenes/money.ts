@@ -4,7 +4,8 @@ import type { PriceChange } from '@/domain/item';
 import { expect, getDateFromToday, type ItemSeed, scene } from '../support';
 import { closeSheet, openTab, pressButton } from '../support/actions';
 
-const getPastDate = (dayCount: number, monthCount: number): string => addMonths(getDateFromToday(dayCount), -monthCount);
+const getPastDate = (dayCount: number, monthCount: number): string =>
+  addMonths(getDateFromToday(dayCount), -monthCount);
 
 function buildPriceChange(monthsAgo: number, amountMinor: number): Record<string, PriceChange> {
   return { [getPastDate(0, monthsAgo)]: { amountMinor, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } };
@@ -18,17 +19,31 @@ function buildPayment(name: string, category: ItemSeed['category'], amountMinor:
 function listSeeds(): ItemSeed[] {
   return [
     buildPayment('Rent', 'rent', 85_000, -10),
-    { ...buildPayment('Netflix', 'streaming', 1199, 2), priceChanges: { ...buildPriceChange(5, 1399), ...buildPriceChange(-3, 1599) } },
+    {
+      ...buildPayment('Netflix', 'streaming', 1199, 2),
+      priceChanges: { ...buildPriceChange(5, 1399), ...buildPriceChange(-3, 1599) },
+    },
     { ...buildPayment('Vodafone', 'phone', 1999, 5), priceChanges: buildPriceChange(8, 3999) },
     { ...buildPayment('Spotify', 'music', 1799, 13), reimbursementMinor: 600 },
     buildPayment('Car leasing', 'leasing', 21_900, 11),
     buildPayment('Electricity', 'utilities', 9600, 11),
     { ...buildPayment('City Gym', 'gym', 3900, 18), noticePeriodCount: 2, noticePeriodUnit: 'week' },
     { ...buildPayment('Car insurance', 'vehicle_insurance', 61_200, -30), cycle: 'yearly' },
-    { ...buildPayment('Home insurance', 'insurance', 43_000, 60), cycle: 'yearly', noticePeriodCount: 1, noticePeriodUnit: 'week' },
+    {
+      ...buildPayment('Home insurance', 'insurance', 43_000, 60),
+      cycle: 'yearly',
+      noticePeriodCount: 1,
+      noticePeriodUnit: 'week',
+    },
     { ...buildPayment('Dropbox', 'software', 9900, 100), cycle: 'yearly', currency: 'USD' },
     { ...buildPayment('Newspaper', 'news', 2490, -9), cancelled: true, cancellationDate: getPastDate(0, 12) },
-    { name: 'Car inspection', category: 'vehicle_inspection', amountMinor: null, vehiclePlate: '4AB 2291', nextDate: getDateFromToday(-3) },
+    {
+      name: 'Car inspection',
+      category: 'vehicle_inspection',
+      amountMinor: null,
+      vehiclePlate: '4AB 2291',
+      nextDate: getDateFromToday(-3),
+    },
     { name: 'Passport', category: 'passport', holderName: 'Anna', nextDate: getDateFromToday(23) },
   ];
 }
@@ -53,7 +68,10 @@ scene('dashboard, insights and calendar', async ({ openPhone, seeder, capture })
   await pressButton(page, 'Back');
   await openTab(page, 'Calendar');
   await capture(phone, 'calendar-agenda');
-  await page.getByRole('radio', { name: /Last day to cancel/ }).first().click();
+  await page
+    .getByRole('radio', { name: /Last day to cancel/ })
+    .first()
+    .click();
   await capture(phone, 'calendar-day');
 });
 

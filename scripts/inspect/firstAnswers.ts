@@ -18,4 +18,3 @@ export function addFirstAnswer(answers: ImportConventions, question: ImportQuest
       return { ...answers, defaultCycle: CYCLE_OPTIONS[0] };
   }
 }
-

@@ -32,7 +32,10 @@ export const inspectSpreadsheet: Inspector = async (bytes, today) => {
   });
   return {
     items: results.flatMap(({ items }) => items),
-    questions: [...(options[0] ? [{ type: 'encoding', options }] : []), ...results.flatMap(({ questions }) => questions)],
+    questions: [
+      ...(options[0] ? [{ type: 'encoding', options }] : []),
+      ...results.flatMap(({ questions }) => questions),
+    ],
     problems: results.flatMap(({ problems }) => problems),
   };
 };

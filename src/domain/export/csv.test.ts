@@ -22,9 +22,7 @@ function exportRow(item: Item): string | undefined {
 }
 
 test('starts with a byte order mark and the ten columns', () => {
-  expect(buildCsv([])).toBe(
-    '\ufeffname,category,kind,amount,currency,cycle,nextDate,status,visibility,notes\r\n',
-  );
+  expect(buildCsv([])).toBe('\ufeffname,category,kind,amount,currency,cycle,nextDate,status,visibility,notes\r\n');
 });
 
 test('writes a payment with a decimal point and an ISO date', () => {
@@ -146,7 +144,9 @@ describe('the full CSV', () => {
 
 describe('the payments CSV', () => {
   test('lists each past charge at the price of its date', () => {
-    const priceChanges = { '2026-12-01': { amountMinor: 1200, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } } as const;
+    const priceChanges = {
+      '2026-12-01': { amountMinor: 1200, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 },
+    } as const;
     const item = buildItem({ autoRenew: true, nextDate: '2026-11-15', priceChanges });
 
     expect(buildCsvRows('payments', [item], TODAY)).toBe(
@@ -156,9 +156,19 @@ describe('the payments CSV', () => {
   });
 
   test('writes a refund as a negative number, and a formula as text', () => {
-    const refund = { state: 'refunded', amountMinor: 250, currency: 'EUR', paidDate: '2027-01-02', recordedBy: null, source: 'user', documentNumber: null } as const;
+    const refund = {
+      state: 'refunded',
+      amountMinor: 250,
+      currency: 'EUR',
+      paidDate: '2027-01-02',
+      recordedBy: null,
+      source: 'user',
+      documentNumber: null,
+    } as const;
     const item = buildItem({ name: '-1+1', charges: { '00000000-0000-4000-8000-000000000001': refund } });
 
-    expect(buildCsvRows('payments', [item], TODAY)).toBe(`2027-01-02,2027-01-02,"'-1+1",streaming,-2.50,EUR,refunded,user,,,\r\n`);
+    expect(buildCsvRows('payments', [item], TODAY)).toBe(
+      `2027-01-02,2027-01-02,"'-1+1",streaming,-2.50,EUR,refunded,user,,,\r\n`,
+    );
   });
 });

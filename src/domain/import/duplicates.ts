@@ -32,7 +32,11 @@ function pairByKey(
 }
 
 /** Finds the item that the user already has for an entry, at the same price. */
-export function findExistingItems(entries: ImportEntry[], items: readonly Item[], today: IsoDate): Map<ImportEntry, Item> {
+export function findExistingItems(
+  entries: ImportEntry[],
+  items: readonly Item[],
+  today: IsoDate,
+): Map<ImportEntry, Item> {
   return pairByKey(entries, items, (item) => getIdentityKey(item) + JSON.stringify(getPrice(item, today)));
 }
 

@@ -79,7 +79,7 @@ describe('a Wallos CSV export', () => {
     expect(items[0]).toMatchObject({
       name: "Tom & Ann's radio",
       providerWebsite: 'https://example.org/?x=1&y=2',
- notes: 'Duo plan\n2 devices\n\nCategory: Podcasts',
+      notes: 'Duo plan\n2 devices\n\nCategory: Podcasts',
     });
   });
 
@@ -164,7 +164,9 @@ describe('a Wallos database export', () => {
   });
 
   test('keeps further categories in the notes', async () => {
-    expect((await importSubscription({ category_ids: [5, 6] })).items).toMatchObject([{ notes: 'Other Categories: Work' }]);
+    expect((await importSubscription({ category_ids: [5, 6] })).items).toMatchObject([
+      { notes: 'Other Categories: Work' },
+    ]);
   });
 
   test('asks for a currency that the file does not define', async () => {

@@ -34,7 +34,10 @@ function buildItemWithPdf(): object {
 describe('the content decides that a file is', () => {
   test.each([
     ['table', LIST],
-    ['statement', 'Date,Description,Debit,Credit,Balance\n2026-12-01,NETFLIX.COM,9.99,,100.00\n2026-12-02,ACME,,50.00,150.00'],
+    [
+      'statement',
+      'Date,Description,Debit,Credit,Balance\n2026-12-01,NETFLIX.COM,9.99,,100.00\n2026-12-02,ACME,,50.00,150.00',
+    ],
     ['statement', 'OFXHEADER:100\n<OFX></OFX>'],
     ['archive', buildArchive([buildItemWithPdf()])],
     ['unknownEncoding', Uint8Array.from(Buffer.from('Name;Fällig\nMiete;01.02.2027', 'latin1'))],
@@ -44,7 +47,10 @@ describe('the content decides that a file is', () => {
 });
 
 test('offers each sheet of a workbook that has rows', async () => {
-  const rows = [['Name', 'Due'], ['Rent', '2027-02-01']];
+  const rows = [
+    ['Name', 'Due'],
+    ['Rent', '2027-02-01'],
+  ];
 
   expect(await readFile(buildWorkbook({ Bills: rows, Empty: [], Papers: rows }))).toMatchObject([
     { sheetName: 'Bills' },
@@ -62,25 +68,65 @@ test('reads a manifest whose strings contain brackets and span chunks', async ()
 
 describe('a hostile file is refused', () => {
   const sheetPath = 'xl/worksheets/sheet0.xml';
-  const dailyJump = { field: 'date', changedAt: '2027-01-01T00:00:00Z', previousNextDate: '1990-01-01', nextDate: '2027-01-01' };
-  const releasedItem = { kind: 'payment', category: 'other', name: 'A', cycle: 'daily', nextDate: '2027-01-01', updatedAt: dailyJump.changedAt };
+  const dailyJump = {
+    field: 'date',
+    changedAt: '2027-01-01T00:00:00Z',
+    previousNextDate: '1990-01-01',
+    nextDate: '2027-01-01',
+  };
+  const releasedItem = {
+    kind: 'payment',
+    category: 'other',
+    name: 'A',
+    cycle: 'daily',
+    nextDate: '2027-01-01',
+    updatedAt: dailyJump.changedAt,
+  };
   const releasedStart = MANIFEST_START.replace('2', '1');
 
   test.each<[string, string, () => string | Uint8Array]>([
-    ['JSON rows with distinct keys', 'tooManyColumns', () => JSON.stringify(Array.from({ length: 10_000 }, (_, index) => ({ [`key${index}`]: 1 })))],
+    [
+      'JSON rows with distinct keys',
+      'tooManyColumns',
+      () => JSON.stringify(Array.from({ length: 10_000 }, (_, index) => ({ [`key${index}`]: 1 }))),
+    ],
     ['line ends only', 'tableTooLarge', () => '\n'.repeat(MEGABYTE)],
     ['one row of delimiters', 'rowTooLong', () => ','.repeat(2 * MEGABYTE)],
     ['empty JSON objects', 'contentTooLarge', () => `[${'{},'.repeat(MEGABYTE)}{}]`],
-    ['a manifest that expands a thousandfold', 'contentTooLarge', () => zipSync({ 'items.json': strToU8('{},'.repeat(4 * MEGABYTE)) })],
+    [
+      'a manifest that expands a thousandfold',
+      'contentTooLarge',
+      () => zipSync({ 'items.json': strToU8('{},'.repeat(4 * MEGABYTE)) }),
+    ],
     ['a manifest of empty items', 'invalidArchiveItem', () => buildArchive(Array(1000).fill({}))],
     ['an item made of empty objects', 'contentTooLarge', () => buildArchive([{ notes: Array(100_000).fill({}) }], 0)],
     ['one PDF named many times', 'damagedPdf', () => buildArchive(Array(1000).fill(buildItemWithPdf()))],
-    ['a charge whose key is no date', 'invalidArchiveItem', () => buildArchive([{ ...buildCompleteItem(), charges: { x: { state: 'paid' } } }])],
-    ['a history that spans millennia', 'invalidArchiveItem', () => buildArchive([{ ...releasedItem, changeHistory: Array(100).fill(dailyJump) }], 6, releasedStart)],
-    ['histories that expand to endless charges', 'contentTooLarge', () => buildArchive(Array(1000).fill({ ...releasedItem, changeHistory: [dailyJump] }), 6, releasedStart)],
+    [
+      'a charge whose key is no date',
+      'invalidArchiveItem',
+      () => buildArchive([{ ...buildCompleteItem(), charges: { x: { state: 'paid' } } }]),
+    ],
+    [
+      'a history that spans millennia',
+      'invalidArchiveItem',
+      () => buildArchive([{ ...releasedItem, changeHistory: Array(100).fill(dailyJump) }], 6, releasedStart),
+    ],
+    [
+      'histories that expand to endless charges',
+      'contentTooLarge',
+      () => buildArchive(Array(1000).fill({ ...releasedItem, changeHistory: [dailyJump] }), 6, releasedStart),
+    ],
     ['a sheet of nested elements', 'damagedFile', () => buildWorkbook({ A: [] }, { [sheetPath]: '<a>'.repeat(1000) })],
-    ['a sheet that expands a thousandfold', 'contentTooLarge', () => buildWorkbook({ A: [] }, { [sheetPath]: `<a>${'<b/>'.repeat(3 * MEGABYTE)}</a>` })],
-    ['a cell in a far column', 'tooManyColumns', () => buildWorkbook({ A: [] }, { [sheetPath]: '<row><c r="ZZZZZZ1"><v>1</v></c></row>' })],
+    [
+      'a sheet that expands a thousandfold',
+      'contentTooLarge',
+      () => buildWorkbook({ A: [] }, { [sheetPath]: `<a>${'<b/>'.repeat(3 * MEGABYTE)}</a>` }),
+    ],
+    [
+      'a cell in a far column',
+      'tooManyColumns',
+      () => buildWorkbook({ A: [] }, { [sheetPath]: '<row><c r="ZZZZZZ1"><v>1</v></c></row>' }),
+    ],
     ['the export of payments', 'paymentsExport', () => buildCsvHeader('payments')],
   ])('with %s, as %s', async (_description, code, buildFile) => {
     await expect(readFile(buildFile())).rejects.toMatchObject({ code });
@@ -106,17 +152,27 @@ describe('a file with random damage is read or refused with an ImportError', () 
   function damageBytes(original: Uint8Array): fc.Arbitrary<Uint8Array> {
     const offset = fc.noBias(fc.nat(original.length - 1));
     const byte = fc.oneof(fc.nat(255), fc.constantFrom(...strToU8('"\n,;{}[]<>-/.09')));
-    return fc.tuple(fc.array(fc.tuple(offset, byte), { minLength: 1, maxLength: 4 }), fc.option(offset, { freq: 2 })).map(([edits, length]) => {
-      const bytes = original.slice();
-      for (const [index, value] of edits) bytes[index] = value;
-      return bytes.subarray(0, length ?? undefined);
-    });
+    return fc
+      .tuple(fc.array(fc.tuple(offset, byte), { minLength: 1, maxLength: 4 }), fc.option(offset, { freq: 2 }))
+      .map(([edits, length]) => {
+        const bytes = original.slice();
+        for (const [index, value] of edits) bytes[index] = value;
+        return bytes.subarray(0, length ?? undefined);
+      });
   }
 
   test.each([
     ['CSV', strToU8(LIST)],
     ['JSON', strToU8('[{"Name":"Gym","Payment Cycle":"Monthly","Next Payment":"2027-02-01","Price":"€9"}]')],
-    ['workbook', buildWorkbook({ Bills: [['Name', 'Due'], ['Rent', { value: 46419, format: 'm/d/yy' }]] })],
+    [
+      'workbook',
+      buildWorkbook({
+        Bills: [
+          ['Name', 'Due'],
+          ['Rent', { value: 46419, format: 'm/d/yy' }],
+        ],
+      }),
+    ],
     ['compressed archive', buildArchive([buildItemWithPdf()])],
     ['stored archive', buildArchive([buildItemWithPdf()], 0)],
   ])('for a %s', async (_description, original) => {

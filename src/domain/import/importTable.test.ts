@@ -19,11 +19,11 @@ test.each([
   ['unknown headers', 'Our costs\nWhat;How much;When\nRent;850,00;2027-02-01\n'],
   ['no header', 'Rent;850,00;2027-02-01\n'],
 ])('reads the same row from a table with %s', async (_description, text) => {
-  expect((await getCells(text))).toEqual([['Rent', '850,00', '2027-02-01']]);
+  expect(await getCells(text)).toEqual([['Rent', '850,00', '2027-02-01']]);
 });
 
 test('numbers rows as a spreadsheet does', async () => {
-  const { rows } = (await readTableText('Costs\n\nName,Due,Notes\nRent,2027-02-01,"two\nlines"\n\nGym,2027-02-02,\n'));
+  const { rows } = await readTableText('Costs\n\nName,Due,Notes\nRent,2027-02-01,"two\nlines"\n\nGym,2027-02-02,\n');
 
   expect(rows.map((row) => row.rowNumber)).toEqual([4, 6]);
 });
@@ -49,7 +49,10 @@ test('refuses UTF-16 without a byte order mark', async () => {
 });
 
 test('names the row of an unclosed quotation mark', async () => {
-  await expect(readTableText('Name,Due\nRent,2027-02-01\n"Gym,2027-02-02\nTV,2027-02-03')).rejects.toMatchObject({ code: 'unbalancedQuotes', details: { rowNumber: 3 } });
+  await expect(readTableText('Name,Due\nRent,2027-02-01\n"Gym,2027-02-02\nTV,2027-02-03')).rejects.toMatchObject({
+    code: 'unbalancedQuotes',
+    details: { rowNumber: 3 },
+  });
 });
 
 test.each(

@@ -15,27 +15,29 @@ async function listDuplicateRowNumbers(rows: string[], existingItems: Item[]): P
 }
 
 test('marks a payment that the user has, though its date has moved and its case differs', async () => {
-  expect((await listDuplicateRowNumbers(['FILM STREAMING,€10,monthly,2026-11-15,'], [buildItem()]))).toEqual([2]);
+  expect(await listDuplicateRowNumbers(['FILM STREAMING,€10,monthly,2026-11-15,'], [buildItem()])).toEqual([2]);
 });
 
 test('does not mark a payment of the same name at another price', async () => {
-  expect((await listDuplicateRowNumbers(['Film streaming,€12,monthly,2027-02-15,'], [buildItem()]))).toEqual([]);
+  expect(await listDuplicateRowNumbers(['Film streaming,€12,monthly,2027-02-15,'], [buildItem()])).toEqual([]);
 });
 
 test('tells documents of one name apart by their expiry', async () => {
   const rows = ['Passport,,,2031-01-01,passport', 'Passport,,,2027-02-15,passport'];
 
-  expect((await listDuplicateRowNumbers(rows, [buildDocument()]))).toEqual([3]);
+  expect(await listDuplicateRowNumbers(rows, [buildDocument()])).toEqual([3]);
 });
 
 test('marks only as many rows as the user has items', async () => {
   const rows = ['Film streaming,€10,monthly,2027-02-15,', 'Film streaming,€10,monthly,2027-02-20,'];
 
-  expect((await listDuplicateRowNumbers(rows, [buildItem()]))).toEqual([2]);
+  expect(await listDuplicateRowNumbers(rows, [buildItem()])).toEqual([2]);
 });
 
 test("marks a spreadsheet's row that repeats an earlier one", async () => {
-  expect((await listDuplicateRowNumbers(['Gym,€39,monthly,2027-02-15,', 'Gym,€39,monthly,2027-02-15,'], []))).toEqual([3]);
+  expect(await listDuplicateRowNumbers(['Gym,€39,monthly,2027-02-15,', 'Gym,€39,monthly,2027-02-15,'], [])).toEqual([
+    3,
+  ]);
 });
 
 test('tells documents of one name and expiry apart by their holder', async () => {
@@ -52,7 +54,9 @@ test('turns a changed price into a step from today on the existing item', async 
   expect(entries[0]?.update).toEqual({
     itemId: item.id,
     previousPrice: { amountMinor: 1000, currency: 'EUR' },
-    patch: { priceChanges: { '2027-01-11': { amountMinor: 1200, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } } },
+    patch: {
+      priceChanges: { '2027-01-11': { amountMinor: 1200, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } },
+    },
   });
 });
 

@@ -36,5 +36,9 @@ export function buildTablePreview(
 export function buildArchivePreview(entries: ImportEntry[], items: readonly Item[], today: IsoDate): ImportPreview {
   const preview = buildTablePreview({ entries, problems: [] }, 'foredue', items, today);
   const repricedRowNumbers = toRowNumbers(preview.entries.filter(({ update }) => update));
-  return { entries, problems: [], duplicateRowNumbers: new Set([...preview.duplicateRowNumbers, ...repricedRowNumbers]) };
+  return {
+    entries,
+    problems: [],
+    duplicateRowNumbers: new Set([...preview.duplicateRowNumbers, ...repricedRowNumbers]),
+  };
 }

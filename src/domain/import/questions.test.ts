@@ -5,7 +5,9 @@ import type { ImportQuestion } from './types';
 const HEADER = 'Name;Amount;Cycle;Due\n';
 
 test('asks nothing when the file settles everything', async () => {
-  expect((await importText(`${HEADER}Rent;1.150 €;monthly;01/02/2027\nGym;39,90 €;monthly;15/02/2027`)).questions).toEqual([]);
+  expect(
+    (await importText(`${HEADER}Rent;1.150 €;monthly;01/02/2027\nGym;39,90 €;monthly;15/02/2027`)).questions,
+  ).toEqual([]);
 });
 
 test('asks whether the day or the month comes first', async () => {
@@ -25,7 +27,9 @@ test.each([
   ['¥', ['JPY', 'CNY']],
   ['kr', ['SEK', 'NOK', 'DKK', 'ISK']],
 ])('asks once which currency %s is', async (symbol, options) => {
-  const { questions } = (await importText(`${HEADER}TV;${symbol}9;monthly;2027-02-01\nGym;39 ${symbol};monthly;2027-02-01`));
+  const { questions } = await importText(
+    `${HEADER}TV;${symbol}9;monthly;2027-02-01\nGym;39 ${symbol};monthly;2027-02-01`,
+  );
 
   expect(questions).toEqual([{ type: 'currency', symbol, options, example: 'TV' }]);
 });
@@ -49,18 +53,18 @@ test('asks nothing about a total row', async () => {
 });
 
 test('applies every answer to the rows', async () => {
-  const { items } = (await importText(`${HEADER}Rent;$1,150;;01/02/2027`, {
+  const { items } = await importText(`${HEADER}Rent;$1,150;;01/02/2027`, {
     dateOrder: 'monthFirst',
     decimalSeparator: '.',
     currenciesBySymbol: { $: 'FJD' },
     defaultCycle: 'quarterly',
-  }));
+  });
 
   expect(items).toMatchObject([{ amountMinor: 115000, currency: 'FJD', cycle: 'quarterly', nextDate: '2027-01-02' }]);
 });
 
 test('counts only the questions that have an answer as answered', async () => {
-  const { questions } = (await importText(`${HEADER}Rent;$1,150;;01/02/2027\nTV;9;;01/02/2027`));
+  const { questions } = await importText(`${HEADER}Rent;$1,150;;01/02/2027\nTV;9;;01/02/2027`);
   const isOpen = (question: ImportQuestion): boolean =>
     !isAnswered(question, { dateOrder: 'dayFirst', decimalSeparator: '.', currenciesBySymbol: { $: 'USD' } });
 

@@ -82,7 +82,11 @@ export function useImportFlow(onStatements: (files: PickedFile[], encoding?: Tex
     return sources.length === 1 && sources[0] ? [await buildFirstStep(sources[0])] : buildChoiceSteps(sources);
   }
 
-  async function readFiles(files: PickedFile[], readSources: ImportSource[], encoding?: TextEncoding): Promise<ImportStep[]> {
+  async function readFiles(
+    files: PickedFile[],
+    readSources: ImportSource[],
+    encoding?: TextEncoding,
+  ): Promise<ImportStep[]> {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
     try {

@@ -2,8 +2,23 @@ import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, TIMEOUT } from '../../../dev/testing/renderApp';
 
-const RENT = { kind: 'payment', category: 'rent', name: 'Rent', amountMinor: 85_000, currency: 'EUR', cycle: 'monthly', nextDate: '2027-02-01' };
-const GYM = { ...RENT, category: 'gym', name: 'Gym', amountMinor: 3900, nextDate: '2027-02-20', termEndDate: '2027-03-31' };
+const RENT = {
+  kind: 'payment',
+  category: 'rent',
+  name: 'Rent',
+  amountMinor: 85_000,
+  currency: 'EUR',
+  cycle: 'monthly',
+  nextDate: '2027-02-01',
+};
+const GYM = {
+  ...RENT,
+  category: 'gym',
+  name: 'Gym',
+  amountMinor: 3900,
+  nextDate: '2027-02-20',
+  termEndDate: '2027-03-31',
+};
 
 beforeEach(async () => {
   await renderApp([RENT, GYM]);

@@ -3,7 +3,15 @@ import { ScrollView } from 'react-native';
 
 import { pressControl, renderApp, TIMEOUT } from '../../../dev/testing/renderApp';
 
-const MONTHLY = { kind: 'payment', category: 'streaming', name: 'Films', amountMinor: 1000, currency: 'EUR', cycle: 'monthly', nextDate: '2027-02-20' };
+const MONTHLY = {
+  kind: 'payment',
+  category: 'streaming',
+  name: 'Films',
+  amountMinor: 1000,
+  currency: 'EUR',
+  cycle: 'monthly',
+  nextDate: '2027-02-20',
+};
 const YEARLY = { ...MONTHLY, name: 'Sports', amountMinor: 12_000, cycle: 'yearly', nextDate: '2027-06-01' };
 
 function findControl(label) {

@@ -50,7 +50,11 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
 
   async function chooseTarget(columnIndex: number, title: string): Promise<void> {
     const options = TARGETS.map((value) => ({ value, title: getTargetLabel(t, value) }));
-    const target = await choose({ title, options, selectedValue: TARGETS.find((option) => option === mapping[columnIndex]) });
+    const target = await choose({
+      title,
+      options,
+      selectedValue: TARGETS.find((option) => option === mapping[columnIndex]),
+    });
     if (target) setMapping(assignColumn(mapping, columnIndex, target));
   }
 
@@ -76,8 +80,8 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
           const title = step.source.table.headers[index] || t('transfer.import.mapping.column', { number: index + 1 });
           const example = step.source.table.rows.find(({ cells }) => cells[index])?.cells[index];
           // A column that only the full CSV has keeps its own name.
-const selectableTarget = TARGETS.find((option) => option === target);
-const targetLabel = selectableTarget ? getTargetLabel(t, selectableTarget) : title;
+          const selectableTarget = TARGETS.find((option) => option === target);
+          const targetLabel = selectableTarget ? getTargetLabel(t, selectableTarget) : title;
           return (
             <RowFrame key={index} label={`${title}, ${targetLabel}`} onPress={() => void chooseTarget(index, title)}>
               <Column fill gap="xs">

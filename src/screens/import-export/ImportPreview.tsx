@@ -2,7 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Column, ListCard, ListCardSegment, ListRow, Screen, SectionHeader, SwitchRow } from '@/components/design-system';
+import {
+  Button,
+  Column,
+  ListCard,
+  ListCardSegment,
+  ListRow,
+  Screen,
+  SectionHeader,
+  SwitchRow,
+} from '@/components/design-system';
 import { ImportErrorBanner } from '@/components/import/ImportErrorBanner';
 import { LabelledProgress } from '@/components/LabelledProgress';
 import type { ImportEntry, ImportPreview as Preview, RowProblem } from '@/domain/import/types';
@@ -118,10 +127,16 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <ListCard>
-<SourceRow source={source} />
-{restoresSettings !== null && (
-<SwitchRow icon="cog-outline" title={t('transfer.import.preview.restoreSettings')} subtitle={t('transfer.import.preview.settingsHint')} value={restoresSettings} onValueChange={setRestoresSettings} />
-)}
+            <SourceRow source={source} />
+            {restoresSettings !== null && (
+              <SwitchRow
+                icon="cog-outline"
+                title={t('transfer.import.preview.restoreSettings')}
+                subtitle={t('transfer.import.preview.settingsHint')}
+                value={restoresSettings}
+                onValueChange={setRestoresSettings}
+              />
+            )}
             {mappingStep && (
               <ListRow
                 icon="table-edit"
@@ -130,9 +145,14 @@ export function ImportPreview({ flow, step }: { flow: ImportFlow; step: PreviewS
                 onPress={() => flow.editMapping(mappingStep)}
               />
             )}
-{source.type === 'table' && source.table.format === 'spreadsheet' && (
-<ListRow icon="bank-outline" title={t('transfer.import.preview.readAsStatement')} disabled={flow.isBusy} onPress={() => flow.openAsStatements([source])} />
-)}
+            {source.type === 'table' && source.table.format === 'spreadsheet' && (
+              <ListRow
+                icon="bank-outline"
+                title={t('transfer.import.preview.readAsStatement')}
+                disabled={flow.isBusy}
+                onPress={() => flow.openAsStatements([source])}
+              />
+            )}
           </ListCard>
         }
         renderItem={({ item }) => renderElement(item)}

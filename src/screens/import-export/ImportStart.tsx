@@ -20,9 +20,14 @@ export function ImportStart({ flow, hasAllItems }: { flow: ImportFlow; hasAllIte
     <StepScreen
       flow={flow}
       step="start"
-      action={{ icon: 'folder-open-outline', label: t('transfer.import.start.action'), disabled: !hasAllItems, onPress: flow.pickFiles }}
+      action={{
+        icon: 'folder-open-outline',
+        label: t('transfer.import.start.action'),
+        disabled: !hasAllItems,
+        onPress: flow.pickFiles,
+      }}
     >
-<IncompleteItemsNotice isEmpty={false} />
+      <IncompleteItemsNotice isEmpty={false} />
       <Section title={t('transfer.import.start.sources')} footer={t('transfer.import.start.privacy')}>
         <ListCard>
           {SOURCES.map(({ key, icon, tint }) => (

@@ -43,7 +43,9 @@ export function EntryRow({ entry, isSelected, onToggle }: EntryRowProps): ReactE
   const lines = [
     [fields.holderName, fields.vehiclePlate],
     [
-      previousAmount ? t('transfer.import.preview.previousPrice', { amount: previousAmount }) : describeDate(fields, today, localizer),
+      previousAmount
+        ? t('transfer.import.preview.previousPrice', { amount: previousAmount })
+        : describeDate(fields, today, localizer),
       attachments.length > 0 && t('transfer.pdfCount', { count: attachments.length }),
     ],
     [entry.mayBeIncome && t('transfer.import.preview.mayBeIncome')],

@@ -9,7 +9,9 @@ export function SourceRow({ source, onPress }: { source: ImportSource; onPress?:
   const { t } = useLocalizer();
   if (source.type !== 'table') {
     const subtitle = t('transfer.import.formats.archive');
-    return <ListRow icon="folder-zip-outline" tint="violet" title={source.file.name} subtitle={subtitle} onPress={onPress} />;
+    return (
+      <ListRow icon="folder-zip-outline" tint="violet" title={source.file.name} subtitle={subtitle} onPress={onPress} />
+    );
   }
   const { file, sheetName, table } = source;
   const details = [

@@ -8,7 +8,6 @@ import type { ImportFlow } from '@/hooks/import-export/useImportFlow';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { type IconName, spacing } from '@/theme';
 
-
 interface StepScreenProps {
   flow: ImportFlow;
   step: 'start' | 'encoding' | 'choice' | 'mapping' | 'questions';

@@ -7,7 +7,11 @@ import { MAX_ARCHIVE_PDF_SIZE_BYTES } from '@/domain/limits';
 import { getNextDueDate } from '@/domain/schedule';
 import type { Platform } from '@/platform/types';
 import type { Attachment, AttachmentService } from '@/services/attachments/types';
-import { createFileExchange, type FileExchangeDependencies, type ShareFileRequest } from '@/services/files/fileExchange';
+import {
+  createFileExchange,
+  type FileExchangeDependencies,
+  type ShareFileRequest,
+} from '@/services/files/fileExchange';
 import { parseArchivedSettings } from '@/services/import/archiveSettings';
 import { createProgressCallback, type ProgressOptions } from '@/services/import/progress';
 import type { ItemService } from '@/services/items/types';

@@ -83,7 +83,11 @@ export function createImportService(dependencies: Dependencies): ImportService {
   };
 
   /** Every PDF is extracted and checked before the first write, so a damaged one or a full disk changes nothing. */
-  async function createArchivedItems(archive: Archive, entries: ImportEntry[], options: ImportOptions): Promise<Item[]> {
+  async function createArchivedItems(
+    archive: Archive,
+    entries: ImportEntry[],
+    options: ImportOptions,
+  ): Promise<Item[]> {
     const directory = createTemporaryPath(platform);
     try {
       const newItems: NewItemWithPdfs[] = [];
@@ -99,7 +103,11 @@ export function createImportService(dependencies: Dependencies): ImportService {
     }
   }
 
-  async function restoreArchive(archive: Archive, entries: ImportEntry[], options: ImportOptions): Promise<ImportReceipt> {
+  async function restoreArchive(
+    archive: Archive,
+    entries: ImportEntry[],
+    options: ImportOptions,
+  ): Promise<ImportReceipt> {
     const createdItemIds = (await createArchivedItems(archive, entries, options)).map(({ id }) => id);
     const currentSettings = settings.store.getState();
     const restoredSettings = options.restoresSettings ? parseArchivedSettings(archive.settings) : null;
