@@ -1,10 +1,10 @@
 // The patches that record payments and renewals. None of them touches a charge other than its own.
-import { addDays, ALL_DATES, getDayOfMonth } from './dates';
+import { ALL_DATES } from './dates';
 import type { Charge, IsoDate, ItemFields } from './item';
 import type { ItemPatch } from './itemPatch';
 import { getPrice } from './prices';
 import { getDateAtIndex, getRecurrence, isAutoRenewing } from './recurrence';
-import { listUnrecordedOccurrences } from './schedule';
+import { getAnchorAt, listUnrecordedOccurrences, type ScheduleAnchor } from './schedule';
 
 export interface RecordContext {
   today: IsoDate;
@@ -48,11 +48,11 @@ export function buildSkipPatch(item: ItemFields, dueDates: readonly IsoDate[], c
   });
 }
 
-/** Records an automatic item's past occurrences, so that an edit of its schedule cannot change them. */
-export function buildAssumedChargesPatch(item: ItemFields, today: IsoDate): ItemPatch {
+/** Records an automatic item's occurrences up to `to`, so that an edit of its schedule cannot change them. */
+export function buildAssumedChargesPatch(item: ItemFields, to: IsoDate): ItemPatch {
   if (!isAutoRenewing(item)) return {};
-  const dates = listUnrecordedOccurrences({ ...item, deleted: false }, { ...ALL_DATES, to: addDays(today, -1) });
-  const context = { today, userId: null };
+  const dates = listUnrecordedOccurrences({ ...item, deleted: false }, { ...ALL_DATES, to });
+  const context = { today: to, userId: null };
   return dates.length === 0 ? {} : buildPaymentPatch(item, dates, context, { source: 'assumed', paidDate: null });
 }
 
@@ -73,7 +73,8 @@ export function buildRenewalPatch(
 }
 
 /** Returns the anchor one cycle after `date`, for a cycle that is counted from the day of its payment. */
-export function getAnchorAfterPayment(item: ItemFields, date: IsoDate): Pick<ItemFields, 'nextDate' | 'billingDay'> {
-  const recurrence = getRecurrence({ ...item, nextDate: date, billingDay: null });
-  return { nextDate: recurrence && getDateAtIndex(recurrence, 1), billingDay: getDayOfMonth(date) };
+export function getAnchorAfterPayment(item: ItemFields, date: IsoDate): ScheduleAnchor {
+  const restartedItem = { ...item, nextDate: date, billingDay: null };
+  const recurrence = getRecurrence(restartedItem);
+  return getAnchorAt(restartedItem, recurrence && getDateAtIndex(recurrence, 1));
 }

@@ -1,8 +1,9 @@
 import { addDays, compareDates, type DateRange, getEarlierDate, getLaterDate, MIN_DATE } from './dates';
 import type { Charge, IsoDate, ItemFields } from './item';
 import type { Money } from './money';
+import { isPaused } from './pauses';
 import { getPrice } from './prices';
-import { isAutoRenewing, isOneTimePayment, isRecurring } from './recurrence';
+import { isAutoRenewing, isRecurring, isRenewedWithNewDate } from './recurrence';
 import { getLastPaymentDate, listOutstandingDates, listUnrecordedOccurrences, NO_END } from './schedule';
 
 /** One payment of an item: recorded, or derived from its schedule. */
@@ -36,16 +37,21 @@ function toDerivedEvent(item: ItemFields, date: IsoDate): ChargeEvent {
   return { type: 'charge', date, key: date, amount: getPrice(item, date), charge: null };
 }
 
+/** A phone that was offline can assume a charge that another phone had already cancelled or paused. */
+function isWronglyAssumed(item: ItemFields, date: IsoDate, { source }: Charge): boolean {
+  return source === 'assumed' && (date > (item.cancellationDate ?? date) || isPaused(item, date));
+}
+
 function listRecordedEvents(item: ItemFields, { from, to }: DateRange): ChargeEvent[] {
   const { charges } = item;
   // An expiry date that is set again is open again, so the record of its renewal does not count.
-  const openKey = isRecurring(item) || isOneTimePayment(item) ? null : item.nextDate;
+  const openKey = isRenewedWithNewDate(item) ? item.nextDate : null;
   const events: ChargeEvent[] = [];
   for (const key in charges) {
     const date = key.length === ISO_DATE_LENGTH ? key : charges[key]?.paidDate;
     if (!date || date < from || date > to || key === openKey) continue;
     const charge = charges[key] as Charge;
-    if (item.kind === 'document' && charge.amountMinor === null) continue;
+    if ((item.kind === 'document' && charge.amountMinor === null) || isWronglyAssumed(item, date, charge)) continue;
     events.push({ type: 'charge', date, key, amount: getRecordedAmount(charge), charge });
   }
   return events;

@@ -43,3 +43,7 @@ test('lists only the earlier charges of a cancelled item', () => {
 
   expect(describeEvents(item)).toEqual(['2027-03-15 charge']);
 });
+
+test('lists no term end after a scheduled cancellation', () => {
+  expect(describeEvents(buildItem({ termEndDate: '2027-03-31', cancellationDate: '2027-02-15' }))).toEqual([]);
+});

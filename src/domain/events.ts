@@ -24,11 +24,11 @@ function listContractEvents(item: ItemFields, range: DateRange): ItemEvent[] {
   }
   const trialEndDate = getPendingTrialEndDate(item, range.from);
   if (trialEndDate !== null) events.push({ type: 'trialEnd', date: trialEndDate });
-  if (item.termEndDate !== null && getNoticePeriod(item) === null) {
+  const endDate = getEndDate(item) ?? MAX_DATE;
+  if (item.termEndDate !== null && item.termEndDate <= endDate && getNoticePeriod(item) === null) {
     events.push({ type: 'termEnd', date: item.termEndDate });
   }
 
-  const endDate = getEndDate(item) ?? MAX_DATE;
   for (const step of listPriceSteps(item)) {
     if (step.date <= endDate) events.push({ type: 'priceChange', ...step });
   }

@@ -154,6 +154,13 @@ describe('buildReactivationPatch', () => {
     expect(describeCharges(reactivatedItem, '2027-05-31', '2027-05-10')).toEqual(['2027-05-20 1000 EUR upcoming']);
   });
 
+  test('ends the pause during which the item was cancelled', () => {
+    const item = buildItem({ cancelled: true, cancellationDate: '2026-12-01', pauses: { '2026-11-01': MAX_DATE } });
+    const reactivatedItem = applyItemPatch(item, buildReactivationPatch(item, '2027-02-20', TODAY));
+
+    expect(getOutstandingDate(reactivatedItem, TODAY)).toBe('2027-02-20');
+  });
+
   test('removes a scheduled cancellation', () => {
     const item = buildItem({ cancelled: true, cancellationDate: '2027-06-15' });
 
@@ -171,4 +178,13 @@ describe('buildReactivationPatch', () => {
 
     expect(buildReactivationPatch(loan, '2027-07-15', '2027-06-16')).not.toHaveProperty('lastPaymentDate');
   });
+});
+
+test('a charge that another phone assumed after a cancellation or in a pause does not count', () => {
+  const movedItem = editItem(automaticItem, { nextDate: '2027-02-15' });
+
+  expect([
+    describeCharges({ ...movedItem, cancelled: true, cancellationDate: '2026-12-20' }, TODAY),
+    describeCharges({ ...movedItem, pauses: { '2026-12-20': '2027-01-31' } }, TODAY),
+  ]).toEqual([['2026-12-05 4000 EUR paid'], ['2026-12-05 4000 EUR paid']]);
 });

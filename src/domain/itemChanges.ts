@@ -1,11 +1,21 @@
 // The patches that change an item's schedule and price from now on, and leave its past months as they are.
 import { buildAssumedChargesPatch, buildSkipPatch, type RecordContext } from './chargePatches';
-import { addDays, ALL_DATES, type DateRange, getDayOfMonth, getEarlierDate, MAX_DATE } from './dates';
+import { isDueDateKey } from './charges';
+import {
+  addDays,
+  ALL_DATES,
+  type DateRange,
+  getDayOfMonth,
+  getEarlierDate,
+  getMonth,
+  getMonthRange,
+  MAX_DATE,
+} from './dates';
 import type { IsoDate, ItemFields, PriceChange } from './item';
 import { applyItemPatch, combinePatches, type ItemPatch } from './itemPatch';
 import { listPauses } from './pauses';
 import { findPriceChangeDate, getPrice, hasSameBasis, listPriceChanges } from './prices';
-import { isAutoRenewing, isRecurring } from './recurrence';
+import { getDateAtIndex, getRecurrence, isAutoRenewing, isOneTimePayment, isRecurring } from './recurrence';
 import {
   getAnchorAt,
   getContinuationDate,
@@ -41,7 +51,8 @@ function getRequiredAnchor(item: ItemFields, edited: ItemFields, today: IsoDate)
 }
 
 /** A new currency or cycle starts a new series of prices at `amountMinor`; steps of the old one remain as history. */
-function buildNewSeriesPatch(item: ItemFields, edited: ItemFields, changes: ItemPatch, today: IsoDate): ItemPatch {
+function buildNewSeriesPatch(item: ItemFields, changes: ItemPatch, today: IsoDate): ItemPatch {
+  const edited = applyItemPatch(item, changes);
   if (hasSameBasis(item, edited)) return {};
   const staleChanges = listPriceChanges(item).filter(([date, change]) => date > today || hasSameBasis(edited, change));
   return {
@@ -51,21 +62,42 @@ function buildNewSeriesPatch(item: ItemFields, edited: ItemFields, changes: Item
 }
 
 /**
+ * Returns the last day on which an occurrence counts as charged. When a real date replaces an estimate, an occurrence
+ * after the month of the previous real charge is the one that the new date stands for.
+ */
+function getLastChargedDate(item: ItemFields, { nextDate, dateEstimated }: ItemPatch, today: IsoDate): IsoDate {
+  const yesterday = addDays(today, -1);
+  const recurrence = item.dateEstimated && dateEstimated === false && nextDate && getRecurrence({ ...item, nextDate });
+  if (!recurrence) return yesterday;
+  return getEarlierDate(yesterday, getMonthRange(getMonth(getDateAtIndex(recurrence, -1))).to);
+}
+
+/** A one-time payment's record follows its date. Only a move from the past to the future starts another bill. */
+function buildMovedPaymentPatch(item: ItemFields, edited: ItemFields, today: IsoDate): ItemPatch {
+  const [oldDate, newDate] = [item.nextDate, edited.nextDate];
+  if (!isOneTimePayment(item) || !isOneTimePayment(edited) || oldDate === null || newDate === null) return {};
+  const charge = item.charges[oldDate];
+  if (!charge || newDate in item.charges || (oldDate < today && newDate > today)) return {};
+  return { charges: { [oldDate]: null, [newDate]: charge } };
+}
+
+/**
  * Completes `changes` with what keeps the past as it is. Every edit of a schedule, a cycle or a currency goes through
  * this. The anchor is written only if `changes` has it or cannot do without it, so another phone's date survives.
  */
 export function buildEditPatch(item: ItemFields, changes: ItemPatch, today: IsoDate): ItemPatch {
+  const seriesPatch = buildNewSeriesPatch(item, changes, today);
   // A first amount is a correction: it applies to the past too.
   const names = SCHEDULE_FIELD_NAMES.filter((name) => name !== 'currency' || item.currency !== null);
   const isScheduleChanged = names.some(
     (name) => changes[name] !== undefined && String(changes[name]) !== String(item[name]),
   );
-  if (!isScheduleChanged) return changes;
+  if (!isScheduleChanged) return combinePatches(seriesPatch, changes);
 
-  const assumedCharges = buildAssumedChargesPatch(item, today);
+  const assumedCharges = buildAssumedChargesPatch(item, getLastChargedDate(item, changes, today));
   const edited = applyItemPatch(item, combinePatches(assumedCharges, changes));
   const anchor = changes.nextDate === undefined ? getRequiredAnchor(item, edited, today) : {};
-  return combinePatches(assumedCharges, buildNewSeriesPatch(item, edited, changes, today), anchor, changes);
+  return combinePatches(assumedCharges, buildMovedPaymentPatch(item, edited, today), seriesPatch, anchor, changes);
 }
 
 function buildPriceChange(item: ItemFields, amountMinor: number): PriceChange {
@@ -83,6 +115,26 @@ export function buildPricePatch(item: ItemFields, amountMinor: number, date: Iso
 export function buildPriceCorrectionPatch(item: ItemFields, amountMinor: number, date: IsoDate): ItemPatch {
   const changeDate = findPriceChangeDate(item, date);
   return changeDate === null ? { amountMinor } : buildPricePatch(item, amountMinor, changeDate);
+}
+
+/**
+ * Adds to `pricePatch` the new amounts of the automatic charges that a schedule edit recorded at the old price, so that
+ * they follow a correction or a backdated price as unrecorded ones do.
+ */
+export function addRepricedCharges(item: ItemFields, pricePatch: ItemPatch): ItemPatch {
+  const edited = applyItemPatch(item, pricePatch);
+  const charges: ItemFields['charges'] = {};
+  for (const [date, charge] of Object.entries(item.charges)) {
+    if (charge.state !== 'paid' || charge.paidDate !== null || !isDueDateKey(date)) continue;
+    const oldPrice = getPrice(item, date) ?? { amountMinor: null, currency: null };
+    const price = getPrice(edited, date);
+    const hasOldPrice = charge.amountMinor === oldPrice.amountMinor && charge.currency === oldPrice.currency;
+    // An assumed charge could not replace the stored one.
+    if (hasOldPrice && price && price.amountMinor !== charge.amountMinor) {
+      charges[date] = { ...charge, ...price, source: 'user' };
+    }
+  }
+  return Object.keys(charges).length === 0 ? pricePatch : { ...pricePatch, charges };
 }
 
 /** `pause.to` is `MAX_DATE` for a pause that lasts until the user resumes. */
@@ -115,7 +167,7 @@ export function buildScheduledCancellationPatch(lastPaymentDate: IsoDate): ItemP
   return { cancelled: false, cancellationDate: lastPaymentDate };
 }
 
-/** Continues the item from `nextDate`. A last payment that is still ahead, such as a loan's, is kept. */
+/** Continues the item from `nextDate`, and ends its pause. A last payment that is still ahead, such as a loan's, is kept. */
 export function buildReactivationPatch(item: ItemFields, nextDate: IsoDate | null, today: IsoDate): ItemPatch {
   const isLastPaymentPast = nextDate !== null && item.lastPaymentDate !== null && item.lastPaymentDate < nextDate;
   const anchor =
@@ -128,5 +180,5 @@ export function buildReactivationPatch(item: ItemFields, nextDate: IsoDate | nul
     cancellationDate: null,
     ...(isLastPaymentPast && { lastPaymentDate: null }),
   };
-  return buildEditPatch(item, changes, today);
+  return combinePatches(buildEditPatch(item, changes, today), buildResumePatch(item, today));
 }

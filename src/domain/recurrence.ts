@@ -41,9 +41,14 @@ export function isRecurring(item: Pick<ItemFields, 'kind' | 'cycle'>): boolean {
   return getRecurringCycle(item) !== null;
 }
 
-/** Paying it finishes it. A vehicle item or a document without a cycle is renewed with a new date instead. */
+/** Paying it finishes it. */
 export function isOneTimePayment(item: Pick<ItemFields, 'kind' | 'cycle'>): boolean {
   return item.kind === 'payment' && !isRecurring(item);
+}
+
+/** True for a document, and for a vehicle item without a cycle. Its date stays open until a new one replaces it. */
+export function isRenewedWithNewDate(item: Pick<ItemFields, 'kind' | 'cycle'>): boolean {
+  return item.kind !== 'payment' && !isRecurring(item);
 }
 
 /** Returns whether the next date advances by itself. The `autoRenew` flag has no effect without a cycle. */

@@ -1,6 +1,7 @@
+import { buildCharge } from './chargePatches';
 import { applyItemPatch } from './itemPatch';
 import { getPrice } from './prices';
-import { buildMarkRenewedPatch, listPayableDates, needsRenewal } from './renewal';
+import { buildMarkRenewedPatch, canRestartCycle, listPayableDates, needsRenewal } from './renewal';
 import { getOutstandingDate } from './schedule';
 import { buildDocument, buildItem } from './testing/buildItem';
 
@@ -55,4 +56,42 @@ test.each([
   ['a passport before its early reminder', buildDocument({ nextDate: '2028-09-01', extraReminderDays: [180] }), false],
 ])('needsRenewal handles %s', (_name, item, expected) => {
   expect(needsRenewal(item, TODAY)).toBe(expected);
+});
+
+test('a cycle that restarts early records the price of the due date', () => {
+  const priceChanges = { '2027-04-01': { amountMinor: 1200, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } };
+  const item = buildItem({ nextDate: '2027-04-05', priceChanges });
+
+  expect(renewItem(item, { dueDates: ['2027-04-05'], restartsCycle: true }).charges[TODAY].amountMinor).toBe(1200);
+});
+
+test('a restarted cycle is no estimate', () => {
+  const item = buildItem({ nextDate: '2027-03-05', dateEstimated: true });
+
+  expect(renewItem(item, { dueDates: ['2027-03-05'], restartsCycle: true }).dateEstimated).toBe(false);
+});
+
+test('a restarted weekly cycle has no billing day', () => {
+  const item = buildItem({ cycle: 'weekly', nextDate: '2027-03-18' });
+
+  expect(renewItem(item, { dueDates: ['2027-03-18'], restartsCycle: true }).billingDay).toBeNull();
+});
+
+describe('canRestartCycle', () => {
+  const dueDates = listPayableDates(overdueItem, TODAY);
+  const prepaidItem = buildItem({ nextDate: '2027-04-25', charges: { '2027-04-25': buildCharge({}) } });
+
+  test.each([
+    ['every open charge is paid today', true, overdueItem, { dueDates, paidDate: TODAY }],
+    ['a charge stays open', false, overdueItem, { dueDates: dueDates.slice(1), paidDate: TODAY }],
+    ['the new date would precede a ticked charge', false, overdueItem, { dueDates, paidDate: '2027-01-06' }],
+    [
+      'the new date would precede an advance payment',
+      false,
+      prepaidItem,
+      { dueDates: ['2027-05-25'], paidDate: TODAY },
+    ],
+  ])('when %s returns %s', (_name, expected, item, payment) => {
+    expect(canRestartCycle(item, payment, TODAY)).toBe(expected);
+  });
 });

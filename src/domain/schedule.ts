@@ -17,8 +17,8 @@ import {
   getDateAtIndex,
   getRecurrence,
   isAutoRenewing,
-  isOneTimePayment,
   isRecurring,
+  isRenewedWithNewDate,
 } from './recurrence';
 import { getTrialEndDate } from './trial';
 
@@ -111,7 +111,7 @@ export function listUnrecordedOccurrences(
   range: DateRange,
   maxCount: number = Infinity,
 ): IsoDate[] {
-  return collectOccurrences(item, range, maxCount, isRecurring(item) || isOneTimePayment(item) ? item.charges : {});
+  return collectOccurrences(item, range, maxCount, isRenewedWithNewDate(item) ? {} : item.charges);
 }
 
 function getFirstUnpaidDate(item: ScheduleFields): IsoDate | null {

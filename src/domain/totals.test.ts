@@ -101,3 +101,7 @@ test('the yearly cost of a monthly 39.00 is 468.00', () => {
 test('a one-time item has no yearly cost', () => {
   expect(getYearlyCost(buildItem({ cycle: 'one_time' }))).toBeNull();
 });
+
+test('a cancelled item whose last charge is still owed is left out of the totals', () => {
+  expect(calculateTotals([buildItem({ nextDate: '2027-01-15', cancellationDate: TODAY })], TODAY)).toEqual([]);
+});

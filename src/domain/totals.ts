@@ -36,8 +36,10 @@ function getYearlyNumerator(item: CycleFields, amountMinor: number): bigint | nu
   return BigInt(amountMinor) * (monthCount > 0 ? BigInt(monthCount) : CHARGES_PER_YEAR[cycle]);
 }
 
+/** An item past its cancellation date has no running cost, even while its last charge is owed. */
 export function countsInTotals(item: ItemFields, today: IsoDate): boolean {
-  return !item.deleted && !isCancelled(item, today) && !isPaused(item, today);
+  const isPastCancellation = item.cancellationDate !== null && item.cancellationDate <= today;
+  return !item.deleted && !isPastCancellation && !isCancelled(item, today) && !isPaused(item, today);
 }
 
 function divideRoundingHalfUp(numerator: bigint, denominator: bigint): number {

@@ -4,7 +4,7 @@ import { z } from 'zod/v3';
 import type { IsoDate, Item } from '@/domain/item';
 import { getPrice } from '@/domain/prices';
 import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
-import { buildMarkRenewedPatch, listPayableDates } from '@/domain/renewal';
+import { buildMarkRenewedPatch, canRestartCycle, listPayableDates } from '@/domain/renewal';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useForm } from '@/hooks/useForm';
 import { getQualifiedName } from '@/domain/qualifiedName';
@@ -28,35 +28,44 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
   const listedDates = payableDates.slice(0, MAX_LISTED_DATE_COUNT);
   const [firstDate = today] = payableDates;
   const price = getPrice(item, firstDate);
-  const initialAmountText = toAmountText(price, locale);
-  const canRestartCycle = (dueDates: IsoDate[]): boolean =>
-    isRecurring(item) && dueDates.length === payableDates.length;
+
+  /** Empty when the prices of `dueDates` differ; each charge is then recorded at its own. */
+  function getPriceText(dueDates: IsoDate[]): string {
+    const [text = '', ...otherTexts] = new Set(dueDates.map((date) => toAmountText(getPrice(item, date), locale)));
+    return otherTexts.length === 0 ? text : '';
+  }
 
   const form = useForm({
     schema: z.object({
       dueDates: z.array(z.string()).min(1, t('payments.renew.chooseCharge')),
       paidDate: z.string().refine((date) => date <= today, t('payments.errors.dateInFuture')),
-      amount: createAmountSchema(localizer, price?.currency ?? '', price === null),
+      amount: createAmountSchema(localizer, price?.currency ?? '', true),
       isNewPrice: z.boolean(),
       restartsCycle: z.boolean(),
     }),
     defaultValues: {
       dueDates: [firstDate],
       paidDate: today,
-      amount: initialAmountText,
+      amount: getPriceText([firstDate]),
       isNewPrice: false as boolean,
       restartsCycle: false as boolean,
     },
-    async onSubmit({ amount, ...input }) {
-      const amountMinor = amount === price?.amountMinor ? null : amount;
-      const restartsCycle = input.restartsCycle && canRestartCycle(input.dueDates);
-      await commitRenewal(item, (current) =>
-        buildMarkRenewedPatch(current, { ...input, amountMinor, restartsCycle }, context),
-      );
+    async onSubmit({ amount: amountMinor, ...input }) {
+      const isNewPrice =
+        input.isNewPrice && input.dueDates.some((date) => getPrice(item, date)?.amountMinor !== amountMinor);
+      await commitRenewal(item, (current) => {
+        const restartsCycle = input.restartsCycle && canRestartCycle(current, input, today);
+        return buildMarkRenewedPatch(current, { ...input, amountMinor, isNewPrice, restartsCycle }, context);
+      });
       close();
     },
   });
   const { values, errors, onChange } = form;
+  const isAmountEdited = values.amount !== getPriceText(values.dueDates);
+
+  function selectDueDates(dueDates: IsoDate[]): void {
+    onChange({ dueDates, ...(!isAmountEdited && { amount: getPriceText(dueDates) }) });
+  }
 
   function renderChargeRow(date: IsoDate): ReactElement {
     const isChecked = values.dueDates.includes(date);
@@ -68,7 +77,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
         title={formatDate(date)}
         value={datePrice ? formatMoney(datePrice.amountMinor, datePrice.currency) : undefined}
         checked={isChecked}
-        onPress={() => onChange({ dueDates })}
+        onPress={() => selectDueDates(dueDates)}
       />
     );
   }
@@ -86,7 +95,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
       {listedDates.length > 1 && (
         <Section
           title={t('payments.renew.unpaid')}
-          action={{ label: t('payments.renew.tickAll'), onPress: () => onChange({ dueDates: listedDates }) }}
+          action={{ label: t('payments.renew.tickAll'), onPress: () => selectDueDates(listedDates) }}
         >
           <ListCard>{listedDates.map(renderChargeRow)}</ListCard>
           <FieldError message={errors.dueDates} />
@@ -101,7 +110,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
         />
       )}
       <ListCard>
-        {isRecurring(item) && values.amount !== initialAmountText && (
+        {isRecurring(item) && isAmountEdited && (
           <SwitchRow
             title={t('payments.renew.isNewPrice')}
             value={values.isNewPrice}
@@ -114,7 +123,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
           error={errors.paidDate}
           onChange={(paidDate) => onChange({ paidDate })}
         />
-        {canRestartCycle(values.dueDates) && (
+        {canRestartCycle(item, values, today) && (
           <SwitchRow
             title={
               values.paidDate === today

@@ -1,8 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
 import type { IsoDate, ItemFields } from '../item';
-import { buildEditPatch, buildPriceCorrectionPatch, buildPricePatch } from '../itemChanges';
-import { combinePatches, type ItemPatch } from '../itemPatch';
+import { addRepricedCharges, buildEditPatch, buildPriceCorrectionPatch, buildPricePatch } from '../itemChanges';
+import { applyItemPatch, combinePatches, type ItemPatch } from '../itemPatch';
 import { getPrice, hasSameBasis } from '../prices';
 import { isRecurring } from '../recurrence';
 import { type EditableFields, type ItemFormValues, toItemFields } from './values';
@@ -18,6 +18,14 @@ export function isPriceReplaced({ initialValues, values, locale }: FormEdit): bo
   const before = toItemFields(initialValues, locale);
   const after = toItemFields(values, locale);
   return isRecurring(after) && hasSameBasis(before, after) && before.amountMinor !== after.amountMinor;
+}
+
+function buildAmountPatch(item: ItemFields, amountMinor: number, values: ItemFormValues, today: IsoDate): ItemPatch {
+  const { currency, priceDate } = values;
+  if (getPrice(item, today) === null) return buildEditPatch(item, { amountMinor, currency }, today);
+  return priceDate !== null && isRecurring(item)
+    ? buildPricePatch(item, amountMinor, priceDate)
+    : buildPriceCorrectionPatch(item, amountMinor, today);
 }
 
 /**
@@ -38,13 +46,10 @@ export function buildFormPatch(item: ItemFields, edit: FormEdit, today: IsoDate)
 
   if (editedAmountMinor === undefined && hasSameBasis(before, after)) return buildEditPatch(item, changes, today);
   // An amount means nothing without the currency and the cycle that the user saw beside it.
-  if (amountMinor === null || !hasSameBasis(item, after)) {
+  if (amountMinor === null || !hasSameBasis({ ...item, currency: item.currency ?? currency }, after)) {
     return buildEditPatch(item, { ...changes, amountMinor, currency, cycle, cycleInterval }, today);
   }
-  const { priceDate } = edit.values;
-  const pricePatch =
-    priceDate !== null && isRecurring(item) && getPrice(item, today) !== null
-      ? buildPricePatch(item, amountMinor, priceDate)
-      : buildPriceCorrectionPatch(item, amountMinor, today);
-  return combinePatches(buildEditPatch(item, changes, today), pricePatch);
+  const pricePatch = addRepricedCharges(item, buildAmountPatch(item, amountMinor, edit.values, today));
+  // The price goes first, because an edit of the schedule records the past charges at it.
+  return combinePatches(pricePatch, buildEditPatch(applyItemPatch(item, pricePatch), changes, today));
 }

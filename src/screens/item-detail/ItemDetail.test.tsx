@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCharge } from '@/domain/chargePatches';
+
 import { openItemDetail } from '../../../dev/testing/openItemDetail';
 import { enterText, pressControl, TIMEOUT } from '../../../dev/testing/renderApp';
 
@@ -38,6 +40,46 @@ test('Mark renewed records every ticked charge', async () => {
   await pressControl('Mark renewed');
 
   await expectText('Due in 10 days');
+});
+
+describe('overdue charges at two prices', () => {
+  const priceChanges = { '2027-01-01': { amountMinor: 4500, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } };
+  const ITEM = { ...MANUAL_GYM, priceChanges };
+
+  test('are each recorded at their own', async () => {
+    await openItemDetail(ITEM);
+
+    await pressControl('Mark renewed');
+    await pressControl('Tick all');
+    await pressControl('Mark renewed');
+
+    await expectText('€84.00 so far');
+  });
+
+  test('are both recorded at a typed amount that equals the first', async () => {
+    await openItemDetail(ITEM);
+
+    await pressControl('Mark renewed');
+    await pressControl('Tick all');
+    await enterText('Amount of each', '39');
+    await pressControl('Mark renewed');
+
+    await expectText('€78.00 so far');
+  });
+});
+
+test('the open charge of a vehicle item without a cycle asks for the new date', async () => {
+  await openItemDetail({ ...MANUAL_GYM, kind: 'vehicle', category: 'vehicle_service', cycle: 'one_time' });
+
+  await pressControl(/, Overdue/);
+
+  await expectText('Enter the new date.');
+});
+
+test('a skipped one-time payment is not shown as paid', async () => {
+  await openItemDetail({ ...GYM, cycle: 'one_time', charges: { [GYM.nextDate]: buildCharge({ state: 'skipped' }) } });
+
+  expect(screen.queryByText('Paid')).toBeNull();
 });
 
 test('Undo takes a renewal back', async () => {

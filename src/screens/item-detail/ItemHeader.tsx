@@ -31,6 +31,8 @@ function describeStatus({ t, formatDate }: Localizer, item: Item, today: IsoDate
   if (pauseEndDate)
     return { label: t('payments.status.pausedUntil', { date: formatDate(pauseEndDate) }), icon: 'pause' };
   if (dueDate === null) {
+    const isSkipped = isOneTimePayment(item) && item.charges[item.nextDate ?? '']?.state === 'skipped';
+    if (isSkipped) return { label: t('payments.states.skipped'), icon: 'minus-circle-outline' };
     const label = t(isOneTimePayment(item) ? 'payments.states.paid' : 'payments.status.noMorePayments');
     return { label, tint: 'green', icon: 'check' };
   }

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { CompactRow, Icon, ListCard, ListRow, Section, useSheets } from '@/components/design-system';
+import { NewDateSheet } from '@/components/items/NewDateSheet';
 import {
   type ChargeEvent,
   type ChargeState,
@@ -12,6 +13,7 @@ import {
 } from '@/domain/charges';
 import { compareDates, getLaterDate } from '@/domain/dates';
 import type { Item } from '@/domain/item';
+import { isRenewedWithNewDate } from '@/domain/recurrence';
 import { getOutstandingDate } from '@/domain/schedule';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
@@ -62,8 +64,16 @@ export function PaymentsSection({ item }: { item: Item }): ReactElement | null {
     return name ? t('payments.source.member', { date, name }) : t('payments.source.user', { date });
   }
 
-  const openCharge = (event: ChargeEvent | null): void =>
-    void openSheet((close) => <ChargeSheet item={item} event={event} close={close} />);
+  function openCharge(event: ChargeEvent | null): void {
+    const needsNewDate = isRenewedWithNewDate(item) && event?.charge === null;
+    void openSheet((close) =>
+      needsNewDate ? (
+        <NewDateSheet item={item} close={close} />
+      ) : (
+        <ChargeSheet item={item} event={event} close={close} />
+      ),
+    );
+  }
 
   function renderRow(event: ChargeEvent): ReactElement {
     const state = getChargeState(item, event, today);

@@ -6,6 +6,7 @@ import { Button, FormSheet, ListCard, type SheetProps } from '@/components/desig
 import { AmountField, createAmountSchema, toAmountText } from '@/components/items/AmountField';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import type { IsoDate, Item } from '@/domain/item';
+import { addRepricedCharges } from '@/domain/itemChanges';
 import { combinePatches } from '@/domain/itemPatch';
 import { getPrice } from '@/domain/prices';
 import { useForm } from '@/hooks/useForm';
@@ -35,13 +36,15 @@ export function PriceSheet({ item, changeDate, close }: PriceSheetProps): ReactE
     defaultValues: { amount: toAmountText(price, locale), date: changeDate ?? today },
     async onSubmit({ amount, date }) {
       const priceChanges = { [date]: { amountMinor: amount ?? 0, currency, cycle, cycleInterval } };
-      await commitChanges(item, combinePatches(removal, { priceChanges }), t('payments.price.saved'));
+      const patch = combinePatches(removal, { priceChanges });
+      await commitChanges(item, (current) => addRepricedCharges(current, patch), t('payments.price.saved'));
       close();
     },
   });
 
   async function removeChange(): Promise<void> {
-    if (await applyChanges(item, removal, t('payments.price.removed'))) close();
+    if (await applyChanges(item, (current) => addRepricedCharges(current, removal), t('payments.price.removed')))
+      close();
   }
 
   return (
