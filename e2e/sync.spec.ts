@@ -28,7 +28,7 @@ async function renameItem(page: Page, name: string, newName: string): Promise<vo
 async function deleteItem(page: Page, name: string): Promise<void> {
   await openItem(page, name);
   await pressButton(page, 'More actions');
-  await page.getByText('Delete', { exact: true }).click();
+  await pressButton(page, 'Delete');
   await page
     .getByRole('dialog', { name: /^Delete/ })
     .getByRole('button', { name: 'Delete' })
