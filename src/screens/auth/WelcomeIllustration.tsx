@@ -115,7 +115,7 @@ function SampleRow({ category, dayCount, icon, tint, offset, angle }: SampleRowP
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
     flex: 1,
-    minHeight: 180,
+    minHeight: 120,
     alignItems: 'center',
     justifyContent: 'center',
   },
