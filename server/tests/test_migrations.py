@@ -32,6 +32,7 @@ async def migrated(tmp_path_factory):
         run_sql(database_url, RELEASE_DUMP_PATH.read_text())
         # The dump's deleted item must not be old enough for the purge at start-up.
         run_sql(database_url, "UPDATE item SET deleted_at = now() WHERE deleted")
+        run_sql(database_url, "UPDATE item SET auto_renew = true WHERE name = 'Shared twice'")
         migrate_database(database_url)
         environment = build_environment(database_url, directory / "files", find_free_port())
         async with run_server_process(environment, directory / "server.log") as server:
@@ -113,9 +114,13 @@ def test_renewal_of_a_document_is_recorded_under_the_old_date(migrated):
     assert list_charges(migrated.private["Passport"]) == {"2026-01-20": None}
 
 
-@pytest.mark.parametrize("name", ["Corrected", "Undone", "Cancelled"])
+@pytest.mark.parametrize("name", ["Corrected", "Undone"])
 def test_other_date_change_is_no_charge(migrated, name):
     assert migrated.private[name]["charges"] == {}
+
+
+def test_cancelled_automatic_item_keeps_its_earlier_charges(migrated):
+    assert list_charges(migrated.private["Cancelled"]) == {"2026-01-20": 1000, "2026-02-20": 1000}
 
 
 def test_cancellation_date_is_the_day_of_cancelling(migrated):
@@ -154,3 +159,10 @@ def test_price_set_between_two_shares_stays_the_current_price(migrated):
     expected = (1000, {"2026-02-01": 1100, "2026-03-01": 1300})
 
     assert list_prices(migrated.shared["Shared twice"]) == expected
+
+
+def test_automatic_charge_at_a_hidden_price_moves_to_the_private_copy(migrated):
+    item, copy = migrated.shared["Shared twice"], migrated.private["Shared twice"]
+
+    assert (list_charges(item), item["nextDate"]) == ({"2026-01-20": 1000}, "2026-03-20")
+    assert list_charges(copy) == {"2026-02-20": 1100}

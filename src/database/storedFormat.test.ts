@@ -107,9 +107,18 @@ describe('the changes that version 1 queued', () => {
     expect(await listQueuedFields('Rent')).toEqual([expect.objectContaining({ nextDate: '2027-02-05', charges })]);
   });
 
-  test('a cancellation gets its date, and records no charge', async () => {
+  test('a cancellation gets its date, and keeps the automatic charges before it', async () => {
+    const charge = expect.objectContaining({ amountMinor: 1000, source: 'assumed' });
+
     expect(await listQueuedFields('Music')).toEqual([
-      { nextDate: '2027-01-20', billingDay: 20, dateEstimated: false, cancelled: true, cancellationDate: '2027-01-11' },
+      {
+        nextDate: '2027-01-20',
+        billingDay: 20,
+        dateEstimated: false,
+        cancelled: true,
+        cancellationDate: '2027-01-11',
+        charges: { '2026-11-20': charge, '2026-12-20': charge },
+      },
     ]);
   });
 

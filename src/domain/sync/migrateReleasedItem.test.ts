@@ -68,8 +68,10 @@ test('a renewal that was undone gives no charge', () => {
   expect(listChargeKeys({ changeHistory })).toEqual([]);
 });
 
-test('the date that a cancellation stored gives no charge', () => {
-  expect(listChargeKeys({ cancelled: true, changeHistory: [buildDateEntry('2026-12-15', '2027-01-15')] })).toEqual([]);
+test('a cancelled automatic item keeps its earlier charges', () => {
+  const changeHistory = [buildDateEntry('2026-11-15', '2027-01-15')];
+
+  expect(listChargeKeys({ autoRenew: true, cancelled: true, changeHistory })).toEqual(['2026-11-15', '2026-12-15']);
 });
 
 test("a document's renewal is an entry under the old expiry date", () => {

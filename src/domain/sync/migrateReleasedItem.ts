@@ -140,11 +140,8 @@ export function migrateReleasedItem(
 ): ItemFields {
   const item = { ...DEFAULT_ITEM_FIELDS, ...releasedFields };
   const priceEntries = changeHistory.filter((entry) => entry.field === 'price');
-  // Cancelling stored the current due date as the anchor, which was no payment.
-  const isCancelled = item.cancelled || (isAutoRenewing(item) && item.lastPaymentDate !== null);
-  const isCancellation = (entry: ReleasedHistoryEntry): boolean =>
-    isCancelled && Date.parse(entry.changedAt) === Date.parse(cancelledAt);
-  const dateEntries = changeHistory.filter((entry) => entry.field === 'date' && !isCancellation(entry));
+  // Cancelling an automatic item also left a date entry, which passes its charges so far.
+  const dateEntries = changeHistory.filter((entry) => entry.field === 'date');
   return {
     ...item,
     ...convertPrices(item, priceEntries),

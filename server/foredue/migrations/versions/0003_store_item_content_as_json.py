@@ -10,7 +10,7 @@ from collections.abc import Iterator
 from datetime import UTC, date, datetime
 from itertools import count
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid5
 
 import sqlalchemy as sa
 from alembic import op
@@ -120,12 +120,11 @@ def convert_items() -> list[Row]:
     ).all():
         updates = []
         for item, history in rows:
-            shared = [entry for entry in history if item["group_id"] in (None, entry["group_id"])]
-            hidden = [entry for entry in history if entry not in shared]
+            converted, copy = split_item(item, history)
             timestamps = {to_camel(name): time for name, time in item["field_timestamps"].items()}
-            content = build_content(convert_item(item, shared))
+            content = build_content(converted)
             updates.append({"id": item["id"], "content": content, "timestamps": timestamps})
-            if copy := build_private_copy(item, hidden, history):
+            if copy:
                 private_copies.append(copy)
         connection.execute(update_items, {"rows": to_json(updates).decode()})
         first_id = updates[-1]["id"]
@@ -137,19 +136,50 @@ def build_content(item: Row) -> Row:
     return {to_camel(name): item[name] for name in names}
 
 
-def convert_item(item: Row, history: list[Row]) -> Row:
+def split_item(item: Row, history: list[Row]) -> tuple[Row, Row | None]:
+    """Return the converted item, and a private copy if members must not see all of `history`."""
+    shared = [entry for entry in history if item["group_id"] in (None, entry["group_id"])]
+    hidden = [entry for entry in history if entry not in shared]
+    if entry := build_automatic_entry(item, list_price_entries(hidden)):
+        billing_day = item["billing_day"] or date.fromisoformat(item["next_date"]).day
+        item = item | {"next_date": entry["next_date"], "billing_day": billing_day}
+        history, shared = [*history, entry], [*shared, entry]
+    charges = build_charges(item, history, history)
+    # A charge whose amount follows only from a hidden entry would reveal that price.
+    shared_charges = {
+        day: charge
+        for day, charge in build_charges(item, shared, shared).items()
+        if charge == charges.get(day)
+    }
+    hidden_charges = {day: charge for day, charge in charges.items() if day not in shared_charges}
+    copy = build_private_copy(item, hidden, hidden_charges)
+    return convert_item(item, shared, shared_charges), copy
+
+
+def build_automatic_entry(item: Row, price_entries: list[Row]) -> Row | None:
+    """Return a date entry that passes the automatic charges before the last of `price_entries`."""
+    if not (price_entries and item["auto_renew"] and is_recurring(item)) or item["cancelled"]:
+        return None
+    changed_at = price_entries[-1]["changed_at"]
+    occurrences = generate_occurrences(item, date.fromisoformat(item["next_date"]))
+    next_date = next((day for day in occurrences if day >= get_utc_date(changed_at)), None)
+    if next_date in (None, item["next_date"]):
+        return None
+    return {"field": "date", "previous_next_date": item["next_date"], "next_date": next_date}
+
+
+def convert_item(item: Row, history: list[Row], charges: Row) -> Row:
     return {
         **item,
         **convert_notice_period(item["notice_period_count"], item["notice_period_unit"]),
         **convert_prices(item, history),
-        "charges": build_charges(item, history, history),
+        "charges": charges,
         "cancellation_date": get_cancellation_date(item),
     }
 
 
-def build_private_copy(item: Row, hidden: list[Row], history: list[Row]) -> Row | None:
+def build_private_copy(item: Row, hidden: list[Row], charges: Row) -> Row | None:
     """Return an ended item with only the hidden prices and charges, so that none counts twice."""
-    charges = build_charges(item, hidden, history)
     price_entries = list_price_entries(hidden)
     if not charges and not price_entries:
         return None
@@ -158,8 +188,9 @@ def build_private_copy(item: Row, hidden: list[Row], history: list[Row]) -> Row 
         item = item | (last_price or {"amount_minor": None})
     end_date = min(get_utc_date(hidden[-1]["changed_at"]), add_days(item["next_date"], -1))
     end_date = max([end_date, *charges])
-    return convert_item(item, hidden) | {
-        "charges": charges,
+    return convert_item(item, hidden, charges) | {
+        # Migrating a restored backup must give the same id, or phones would send a second copy.
+        "copy_id": uuid5(UUID(hidden[0]["change_id"]), item["id"]),
         "auto_renew": False,
         "cancelled": True,
         "cancellation_date": end_date,
@@ -183,7 +214,7 @@ def insert_private_copy(copy: Row) -> None:
         SELECT user_id, :id, max(revision) + 1
         FROM item_revision WHERE user_id = CAST(:owner_id AS uuid) GROUP BY user_id
     """)
-    copy_id, content = uuid4(), json.dumps(build_content(copy))
+    copy_id, content = copy["copy_id"], json.dumps(build_content(copy))
     connection = op.get_bind()
     connection.execute(insert_item, {"id": copy_id, "content": content, "original_id": copy["id"]})
     connection.execute(insert_revision, {"id": copy_id, "owner_id": copy["owner_id"]})
@@ -250,12 +281,10 @@ def build_step(price: Row) -> Row:
 
 
 def build_charges(item: Row, entries: list[Row], price_history: list[Row]) -> Row:
-    timestamps = item["field_timestamps"]
-    cancellation_times = {timestamps.get("cancelled"), timestamps.get("last_payment_date")}
+    """Cancelling an automatic item also left a date entry, which passes its charges so far."""
     charges = {}
     for entry in entries:
-        timestamp = round(datetime.fromisoformat(entry["changed_at"]).timestamp() * 1000)
-        if entry["field"] != "date" or timestamp in cancellation_times:
+        if entry["field"] != "date":
             continue
         for due_date in list_renewed_dates(item, entry["previous_next_date"], entry["next_date"]):
             charge = {"state": "paid", **get_amount_on_date(item, price_history, due_date)}
