@@ -4,7 +4,6 @@ import pytest
 from websockets.asyncio.client import connect
 
 from foredue.events import router
-from tests.support.api import PASSWORD
 from tests.support.events import drain_notifications, receive_event_type, wait_for_close
 from tests.support.waiting import wait_until
 
@@ -51,7 +50,7 @@ async def test_invitee_is_told_of_an_invite(owner, user):
 
 async def test_revoked_session_is_closed_with_4401(user):
     async with user.subscribe_events() as websocket:
-        await user.post("/users/me/deletion-request", password=PASSWORD)
+        await user.post("/auth/sign-out")
 
         assert await wait_for_close(websocket) == (4401, "session_revoked")
 
