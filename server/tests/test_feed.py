@@ -157,3 +157,10 @@ async def test_address_stops_working(user, anonymous_client, end_access):
     await end_access(user)
 
     assert read_error(await anonymous_client.get(path)) == (404, "not_found")
+
+
+async def test_address_has_a_rate_limit(user, anonymous_client, settings, monkeypatch):
+    path = await create_feed(user)
+    monkeypatch.setattr(settings, "rate_limit_requests_per_account", 1)
+
+    assert 429 in [(await anonymous_client.get(path)).status_code for _ in range(3)]

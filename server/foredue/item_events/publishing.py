@@ -7,12 +7,15 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.database import dump_json, execute_sql, get_current_time
+from foredue.errors import ApiError, ErrorCode
 from foredue.item_events.schemas import MAX_ITEMS_PER_REQUEST, ItemEvents, StaleItemsResponse
 from foredue.items.access import build_read_condition
 from foredue.users.locks import lock_group_members
 
 # A list covers 24 months, so under 12 are left after this.
 MAX_LIST_AGE = timedelta(days=365)
+# As stored, which is compressed.
+MAX_STORED_BYTES = 100 * 1024 * 1024
 
 
 async def list_stale_items(db: AsyncSession, user_id: UUID) -> StaleItemsResponse:
@@ -55,6 +58,7 @@ async def store_event_lists(
     }
     # The lock keeps an edit or an erasure from committing between the check and the write.
     await lock_group_members(db, user_id)
+    await check_event_quota(db, user_id)
     await execute_sql(
         db,
         statement,
@@ -63,3 +67,14 @@ async def store_event_lists(
         event_lists=dump_json(event_lists),
         now=get_current_time(),
     )
+
+
+async def check_event_quota(db: AsyncSession, user_id: UUID) -> None:
+    statement = f"""
+        SELECT coalesce(sum(pg_column_size(events)), 0) FROM item,
+            LATERAL (SELECT events FROM item_event_list WHERE item_id = item.id LIMIT 1) AS list
+        WHERE {build_read_condition()}
+    """
+    if (await execute_sql(db, statement, user_id=user_id)).scalar_one() > MAX_STORED_BYTES:
+        message = f"the events of a user's items total at most {MAX_STORED_BYTES} bytes"
+        raise ApiError(409, ErrorCode.STORAGE_QUOTA_EXCEEDED, message)

@@ -19,7 +19,7 @@ async def list_stale_items(db: Database, caller: CurrentCaller) -> StaleItemsRes
 async def publish_events(body: PublishRequest, db: Database, caller: CurrentCaller) -> None:
     """Replaces the items' events. An item that is unreadable or newer than `cursor` is skipped.
 
-    Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`.
+    Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`, `storage_quota_exceeded`.
     """
     pulled_revision = parse_cursor(body.cursor, caller.epoch)
     await publishing.store_event_lists(db, caller.user_id, pulled_revision, body.items)

@@ -21,13 +21,14 @@ from foredue.auth.sessions import decode_token
 from foredue.config import Settings
 from foredue.error_handlers import render_api_error
 from foredue.errors import ApiError, ErrorCode
+from foredue.feed.service import CALENDAR_PATH
 
 MAX_CONCURRENT_REQUESTS = 3
 QUEUE_TIMEOUT_SECONDS = 20.0
 WINDOW_SECONDS = 60
 
-# A user, and whether the requests are file transfers. Those are counted apart from sync.
-LimitKey = tuple[UUID, bool]
+# A user or a feed's token, and whether the requests are file transfers, which are counted apart.
+LimitKey = tuple[UUID | str, bool]
 
 
 class AccountLimitMiddleware:
@@ -39,15 +40,10 @@ class AccountLimitMiddleware:
         self.window_end = 0.0
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
+        key = self.get_limit_key(Request(scope)) if scope["type"] == "http" else None
+        if key is None:
             await self.app(scope, receive, send)
             return
-        user_id = self.read_user_id(scope)
-        if user_id is None:
-            await self.app(scope, receive, send)
-            return
-
-        key = (user_id, scope["path"].startswith("/attachments/"))
         try:
             self.count_request(key)
             semaphore = await self.acquire_semaphore(key)
@@ -67,12 +63,16 @@ class AccountLimitMiddleware:
 
             await self.app(scope, receive, release_and_send)
 
-    def read_user_id(self, scope: Scope) -> UUID | None:
+    def get_limit_key(self, request: Request) -> LimitKey | None:
         """Check only the token's signature. The route checks its session."""
+        path: str = request.scope["path"]
+        if path == CALENDAR_PATH:
+            return request.query_params.get("token", "")[:64], False
         try:
-            return decode_token(self.settings, get_bearer_token(Request(scope))).user_id
+            user_id = decode_token(self.settings, get_bearer_token(request)).user_id
         except ApiError:
             return None
+        return user_id, path.startswith("/attachments/")
 
     def count_request(self, key: LimitKey) -> None:
         now = time.monotonic()

@@ -1,9 +1,12 @@
 """The dates lie in 2099, so that the server's own job, at the real time, mails none of them."""
 
+from datetime import UTC, datetime
+
 import pytest
 
 from foredue.database import execute_sql
 from foredue.item_events.texts import load_catalogue
+from foredue.reminders import selection
 from foredue.reminders.job import withdraw_undeliverable_mail
 from foredue.schemas import Language
 from tests.support.changes import generate_id
@@ -73,6 +76,27 @@ async def test_mail_lists_at_most_50_reminders(user, run_mail_job):
     await create_item_with_events(user, *events)
 
     assert "More in the app: 3\n" in (await run_mail_job(user, REMINDER_TIME)).body
+
+
+async def test_reminders_past_the_daily_limit_follow_the_next_day(user, run_mail_job, monkeypatch):
+    monkeypatch.setattr(selection, "MAX_ENTRY_COUNT", 1)
+    await create_item_with_events(user, build_event("2099-04-01", 30), RENT)
+
+    assert "March 17" in (await run_mail_job(user, REMINDER_TIME)).body
+    assert "April 1" in (await run_mail_job(user, NEXT_DAY_TIME)).body
+
+
+async def test_server_mails_a_due_reminder_by_itself(server, user, mailbox, run_sql):
+    await user.patch("/users/me", notifyHour=0)
+    await create_item_with_events(user, build_event(datetime.now(UTC).date(), 0), name="Today")
+    server.kill()
+    # The job may have run for this user before the item existed.
+    run_sql("DELETE FROM reminder_run WHERE user_id = %s", [user.id])
+
+    await server.start()
+
+    message = await mailbox.wait_for_message(user.email, "needs your attention")
+    assert "Today: due" in message.get_content()
 
 
 async def test_mail_waits_for_the_hour_in_the_users_zone(user, run_mail_job):

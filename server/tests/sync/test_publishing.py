@@ -1,5 +1,6 @@
 import pytest
 
+from foredue.item_events import publishing
 from tests.support.api import read_error, read_json
 from tests.support.changes import get_time
 from tests.support.item_events import build_event, create_item_with_events, publish_events
@@ -74,3 +75,12 @@ async def test_more_than_1000_events_are_refused(user):
     response = await publish_events(user, await user.create_item(), *[EVENT] * 1001)
 
     assert read_error(response) == (422, "invalid_request")
+
+
+async def test_events_past_the_quota_are_refused(user, monkeypatch):
+    await create_item_with_events(user, EVENT)
+    monkeypatch.setattr(publishing, "MAX_STORED_BYTES", 1)
+
+    response = await publish_events(user, await user.create_item(), EVENT)
+
+    assert read_error(response) == (409, "storage_quota_exceeded")
