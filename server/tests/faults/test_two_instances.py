@@ -58,9 +58,12 @@ async def test_file_uploaded_to_one_instance_downloads_from_the_other(user, swit
     assert (await switch_instance(user).get(f"/attachments/{key}")).content == PDF
 
 
-async def test_rate_limit_counts_both_instances(api, second_api, user):
+async def test_rate_limit_counts_both_instances(user, switch_instance):
+    # The limit is per requester, so both clients have one IP address.
+    clients = [user, switch_instance(user)] * 6
+
     responses = await asyncio.gather(
-        *(instance.try_sign_in(user.email, "wrong") for instance in [api, second_api] * 6)
+        *(client.post("/auth/sign-in", email=user.email, password="wrong") for client in clients)
     )
 
     assert Counter(response.status_code for response in responses) == {403: 10, 429: 2}
