@@ -65,9 +65,6 @@ export function listConflictNotices(
   changes: ItemChange[],
   remote: VersionedSnapshot,
 ): SyncNotice[] {
-  const remoteChange = diffContentFields(base, remote.snapshot);
-  if (remoteChange === null) return [];
-
   const changesByPath = new Map<string, ItemChange>();
   const echoedPaths = new Set<string>();
   for (const change of changes) {
@@ -81,14 +78,18 @@ export function listConflictNotices(
   }
   const local = applyChanges(base, changes);
   const localPaths = listChangedPaths(diffContentFields(base, local));
-  const remotePaths = listChangedPaths(remoteChange).filter((path) => !echoedPaths.has(path));
+  const remotePaths = listChangedPaths(diffContentFields(base, remote.snapshot)).filter(
+    (path) => !echoedPaths.has(path),
+  );
 
   const conflicts = localPaths.flatMap((path): Conflict[] => {
     const change = changesByPath.get(path);
-    if (!change || !remotePaths.includes(path)) return [];
+    if (!change) return [];
+    // A remote write that was undone leaves the value of `base`, but its timestamp still wins.
+    const isLocalLost = Date.parse(change.updatedAt) < getWriteTime(remote.timestamps, path);
+    if (!isLocalLost && !remotePaths.includes(path)) return [];
     const values = [readGroup(local, path), readGroup(remote.snapshot, path)] as const;
     if (values.some(isDerivedValue) || isEqual(getComparableValue(values[0]), getComparableValue(values[1]))) return [];
-    const isLocalLost = Date.parse(change.updatedAt) < getWriteTime(remote.timestamps, path);
     return [{ path, isLocalLost, lostValues: isLocalLost ? values[0] : values[1] }];
   });
 

@@ -4,12 +4,13 @@ import type { Connection } from '@/database/database';
 import { requeueOrphanedUploads, saveSentDeletions } from '@/database/queries/attachments';
 import { listItemRows, saveItemRows } from '@/database/queries/items';
 import { deleteLostSnapshots } from '@/database/queries/lostItems';
-import { groupChangesByItemId, listChanges } from '@/database/queries/outbox';
+import { deleteChanges, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
 import { listConflictNotices } from '@/domain/sync/conflicts';
 import { ITEM_SCHEMA_KEY, parsePulledItem } from '@/domain/sync/snapshotFormat';
 import type { VersionedSnapshot } from '@/domain/sync/types';
+import { listUndoneChanges } from '@/domain/sync/undoneChanges';
 
 import { saveClockOffset } from './clockOffset';
 import type { SyncDependencies } from './dependencies';
@@ -34,6 +35,13 @@ async function saveRemoteEffects(connection: Connection, pulledRows: PulledRow[]
     return changes ? listConflictNotices(row.snapshot, changes, pulled) : [];
   });
   await saveNotices(connection, notices);
+  const undoneChanges = pulledRows.flatMap(({ row, pulled }) =>
+    listUndoneChanges(row.snapshot, changesByItemId.get(row.id) ?? [], pulled.snapshot),
+  );
+  await deleteChanges(
+    connection,
+    undoneChanges.map(({ id }) => id),
+  );
   const deletedAttachments = pulledRows.flatMap(listMissingAttachments);
   await saveSentDeletions(
     connection,
