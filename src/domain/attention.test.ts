@@ -8,6 +8,12 @@ test('an automatic charge tomorrow needs nobody', () => {
   expect(findAttention(buildItem({ autoRenew: true, nextDate: '2027-01-12' }), TODAY)).toBeNull();
 });
 
+test('an automatic charge beyond 30 days is listed once its reminder has fired', () => {
+  const item = buildItem({ autoRenew: true, cycle: 'yearly', nextDate: '2027-03-01', reminderDays: 60 });
+
+  expect(findAttention(item, TODAY)).toEqual({ reason: 'due', date: '2027-03-01' });
+});
+
 test.each([
   ['2027-01-08', { reason: 'overdue', date: '2027-01-08' }],
   ['2027-02-10', { reason: 'due', date: '2027-02-10' }],

@@ -20,12 +20,18 @@ function compareAttention(first: Attention, second: Attention): number {
   return Number(first.reason === 'task') - Number(second.reason === 'task') || compareDates(first.date, second.date);
 }
 
+/** Lists the reminder offsets with which a user asks to be told of an automatic charge early enough to act. */
+export function listEarlyReminderDays({ reminderDays, extraReminderDays }: ItemFields): number[] {
+  const maxRegularDays = Math.min(reminderDays, ATTENTION_DAYS);
+  return [...new Set([reminderDays, ...extraReminderDays])].filter((dayCount) => dayCount > maxRegularDays);
+}
+
 function findDueAttention(item: ItemFields, today: IsoDate): Attention | null {
   const date = getOutstandingDate(item, today);
   if (date === null) return null;
   if (date < today) return { reason: 'overdue', date };
   const leadDays = isAutoRenewing(item)
-    ? item.extraReminderDays.filter((dayCount) => dayCount > item.reminderDays)
+    ? listEarlyReminderDays(item)
     : [ATTENTION_DAYS, item.reminderDays, ...item.extraReminderDays];
   if (getDaysBetween(today, date) > Math.max(...leadDays)) return null;
   return { reason: item.kind === 'document' ? 'expiry' : 'due', date };

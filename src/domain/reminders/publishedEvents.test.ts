@@ -27,6 +27,12 @@ test('gives an automatic charge no reminder', () => {
   expect(event).toMatchObject({ isAutomatic: true, reminderDates: [] });
 });
 
+test('gives an automatic charge its early reminder', () => {
+  const item = buildItem({ cycle: 'yearly', autoRenew: true, nextDate: '2027-06-01', extraReminderDays: [31] });
+
+  expect(listPublishedEvents(item, FROM_DATE)[0]?.reminderDates).toEqual(['2027-05-01']);
+});
+
 test('leaves a recorded charge out', () => {
   const charge = {
     state: 'skipped',

@@ -1,3 +1,4 @@
+import { listEarlyReminderDays } from '../attention';
 import { addDays, addMonths, getLaterDate, MONTHS_PER_YEAR } from '../dates';
 import { type ItemEvent, type ItemEventType, listItemEvents } from '../events';
 import type { IsoDate, ItemFields } from '../item';
@@ -34,7 +35,8 @@ function isOpen(event: ItemEvent): boolean {
 function toPublishedEvent(item: ItemFields, event: ItemEvent): PublishedEvent {
   const amount = getAmount(event);
   const isAutomatic = event.type === 'charge' && isAutoRenewing(item);
-  const offsets = isAutomatic || event.type === 'priceChange' ? [] : listReminderOffsets(item, event);
+  const regularOffsets = event.type === 'priceChange' ? [] : listReminderOffsets(item, event);
+  const offsets = isAutomatic ? listEarlyReminderDays(item) : regularOffsets;
   return {
     type: event.type,
     date: event.date,
