@@ -72,12 +72,13 @@ function getLastChargedDate(item: ItemFields, { nextDate, dateEstimated }: ItemP
   return getEarlierDate(yesterday, getMonthRange(getMonth(getDateAtIndex(recurrence, -1))).to);
 }
 
-/** A one-time payment's record follows its date. Only a move from the past to the future starts another bill. */
+/** A one-time payment's record follows its date. Only a move from a past month to a day ahead is another bill. */
 function buildMovedPaymentPatch(item: ItemFields, edited: ItemFields, today: IsoDate): ItemPatch {
   const [oldDate, newDate] = [item.nextDate, edited.nextDate];
   if (!isOneTimePayment(item) || !isOneTimePayment(edited) || oldDate === null || newDate === null) return {};
   const charge = item.charges[oldDate];
-  if (!charge || newDate in item.charges || (oldDate < today && newDate > today)) return {};
+  const isAnotherBill = getMonth(oldDate) < getMonth(today) && newDate >= today;
+  if (!charge || newDate in item.charges || isAnotherBill) return {};
   return { charges: { [oldDate]: null, [newDate]: charge } };
 }
 

@@ -35,8 +35,8 @@ EntriesByUser = defaultdict[UUID, list[MailEntry]]
 def build_event_rows(json_path_filter: str, *, days_before: int, days_after: int) -> str:
     """Return a subquery of `recipient`'s events, with the columns `item_id`, `title` and `event`.
 
-    The filter can use the dates `$today`, `$first` and `$last`. Muted items are left out, and so
-    are those for which another reader is responsible, unless the recipient follows them.
+    The filter can use the dates `$today`, `$first` and `$last`. An item for which another reader
+    is responsible is left out, unless the recipient follows it.
     """
     responsible_id = "CAST(item.content->>'responsibleUserId' AS uuid)"
     return f"""(
@@ -47,7 +47,7 @@ def build_event_rows(json_path_filter: str, *, days_before: int, days_after: int
                 'first', recipient.local_date - {days_before},
                 'last', recipient.local_date + {days_after}
             )) AS event
-        WHERE app_user.id = recipient.id AND item.id <> ALL (muted_item_ids) AND (
+        WHERE app_user.id = recipient.id AND (
             {responsible_id} IS NULL OR {responsible_id} = recipient.id
             OR item.id = ANY (followed_item_ids)
             OR {build_read_condition(responsible_id)} IS NOT TRUE

@@ -4,6 +4,7 @@ import { applyItemPatch } from '../itemPatch';
 import { getPrice } from '../prices';
 import { buildItem } from '../testing/buildItem';
 import { buildFormPatch } from './formPatch';
+import { createItemFormSchema } from './schema';
 import { selectNextDate } from './selections';
 import { createItemForm } from './values';
 
@@ -77,6 +78,15 @@ describe('a paid one-time bill', () => {
     const prepaidBill = { ...bill, nextDate: '2027-04-20', charges: { '2027-04-20': PAID } };
 
     expect(describeCharges(editItem(prepaidBill, {}, '2027-04-25'))).toEqual(['2027-04-25 1000 paid']);
+  });
+
+  test('needs a next date before it can repeat', () => {
+    const initialValues = createItemForm(bill, { today: TODAY, defaultCurrency: 'EUR', locale: 'en' });
+    const schema = createItemFormSchema({ locale: 'en', today: TODAY, initialValues, item: bill });
+
+    expect(schema.safeParse({ ...initialValues, cycle: 'monthly' }).error?.issues).toMatchObject([
+      { path: ['nextDate'], message: 'datePassed' },
+    ]);
   });
 
   test('keeps its past payment when it gets a date ahead', () => {

@@ -60,7 +60,7 @@ function findNextDateError(values: ItemFormValues, context: ValidationContext): 
   if (nextDate === null) return 'dateRequired';
   if (!isRecurring(values)) return false;
   if (trialEndDate !== null && nextDate < trialEndDate) return 'dateBeforeTrialEnd';
-  if (item === null || nextDate === initialValues.nextDate) return false;
+  if (item === null || (nextDate === initialValues.nextDate && isRecurring(initialValues))) return false;
 
   // An earlier anchor would add charges to months that already have theirs.
   const lastCharge = listSettledCharges(item, today).findLast(({ key }) => isDueDateKey(key));

@@ -25,6 +25,8 @@ export function CancelSheet({ item, close }: SheetProps & { item: Item }): React
   const { commitChanges } = useItemCommands();
   const yearlyMinor = getYearlyCost(item, today);
   const openChargeCount = listChargesOpenAtCancellation(item, today).length;
+  // A later end would add the charges since a cancellation whose last one is still owed.
+  const canSchedule = (item.cancellationDate ?? today) >= today;
 
   const form = useForm({
     schema: z
@@ -67,12 +69,14 @@ export function CancelSheet({ item, close }: SheetProps & { item: Item }): React
             selected={!values.isScheduled}
             onPress={() => onChange({ isScheduled: false })}
           />
-          <ChoiceRow
-            title={t('items.cancel.later')}
-            subtitle={t('items.cancel.laterHint')}
-            selected={values.isScheduled}
-            onPress={() => onChange({ isScheduled: true })}
-          />
+          {canSchedule && (
+            <ChoiceRow
+              title={t('items.cancel.later')}
+              subtitle={t('items.cancel.laterHint')}
+              selected={values.isScheduled}
+              onPress={() => onChange({ isScheduled: true })}
+            />
+          )}
           {values.isScheduled && (
             <DateField
               label={t('common.fields.lastPaymentDate')}
