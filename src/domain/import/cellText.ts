@@ -1,7 +1,9 @@
 // Readers for the forms that a cell takes in a hand-kept sheet, beside a plain amount or a whole date.
+import { MONTHS_PER_YEAR } from '@/domain/dates';
 import { type DateOrder, findDates, normalizeDateText, parseDate } from '@/domain/dateText/dateText';
+import { MONTH_BY_NAME } from '@/domain/dateText/months';
 import type { IsoDate } from '@/domain/item';
-import { normalizeSearchText } from '@/domain/text';
+import { normalizeSearchText, parseInteger } from '@/domain/text';
 
 import { type AmountText, isCurrencySymbol, splitAmount } from './amountText';
 import { parseCycle } from './cycleText';
@@ -16,8 +18,12 @@ const LAST_DAY_OF_MONTH = 31;
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]+|n\/a|null|none)$/i;
 /** The days from 1954 to 2091. */
 const SERIAL_NUMBER_PATTERN = /^[2-6]\d{4}(?:[.,]\d+)?$/;
-const DAY_PATTERN =
-  /^(?:(?:on |every |the |day |am |zum |le |el |dia |每月)+)?(\d\d?)(?:st|nd|rd|th|er|[.°o日号])?(?: (?:of |each |every |the |des |du |de |cada |v )*(?:month|monats|mois|mes|mesici))?$/;
+const DAY_PREFIX = '(?:(?:on|by|around|every|the|day|do|k|am|zum|bis|le|el|dia) |每月|~)*';
+/** Of a range such as `21st-23rd`, the first day counts. */
+const DAY_SUFFIX = String.raw`(?:(?:st|nd|rd|th)(?: ?[-–] ?\d\d?[a-z]{2})?|er|-?go|[.°o日号]| तारीख)?`;
+const MONTH_SUFFIX =
+  '(?: (?:(?:of|each|every|the|des|du|de|cada|v|dne|dnia) )*(?:month|monats|mois|mes|mesici|miesiaca))?';
+const DAY_PATTERN = new RegExp(String.raw`^${DAY_PREFIX}(\d\d?)${DAY_SUFFIX}${MONTH_SUFFIX}$`);
 const APPROXIMATION_PATTERN = /^(?:[~≈]|(?:ca|cca|approx|about|env|aprox|ok)\b\.?)\s*/i;
 /** A cycle follows an amount after a slash or a space, and ends with a word. */
 const CYCLE_SEPARATOR_PATTERN = /[\s/](?=.*\D$)/g;
@@ -78,6 +84,19 @@ export function readMonthCell(cell: string): IsoDate | null {
       .find((match) => !match.hasDay && match.text === text)
       ?.toDate('dayFirst') ?? null
   );
+}
+
+/** Reads `March`, `Sept.` or `3月` as a number from 1 to 12. */
+export function readMonthName(text: string): number | null {
+  const numeral = /^(1[0-2]|[1-9])月$/.exec(text)?.[1];
+  return numeral ? Number(numeral) : (MONTH_BY_NAME.get(normalizeSearchText(text).replace(/\.$/, '')) ?? null);
+}
+
+/** Reads a list of months by name or number, such as `Jan, Jul` or `3 9`. Returns null for any other text. */
+export function readMonthList(cell: string): number[] | null {
+  if (cell.length > 2 * MAX_VALUE_LENGTH) return null;
+  const months = cell.split(/[\s,;&]+/).map((part) => readMonthName(part) ?? parseInteger(part, 1, MONTHS_PER_YEAR));
+  return months.every((month) => month !== null) ? [...new Set(months)] : null;
 }
 
 /** Reads `3`, `3rd`, `am 3.`, `15th of the month` and `last day`. */

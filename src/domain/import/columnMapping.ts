@@ -1,6 +1,7 @@
 import { readDateCell } from './cellText';
 import { fitsField, inferFieldFromValues, listSampleRows, sampleColumn } from './columnValues';
-import { CONFIDENCE, type FieldCandidate, interpretHeader } from './headerText';
+import { CONFIDENCE, type FieldCandidate, interpretHeader, splitHeaderWords } from './headerText';
+import { hasNonZeroAmount, listMonthColumns, type MonthColumn } from './monthColumns';
 import {
   type ColumnMapping,
   type ColumnTarget,
@@ -12,6 +13,7 @@ import {
   type TableFormat,
 } from './types';
 import { toTermKey } from './vocabulary/termLookup';
+import { findKeyword } from './vocabulary/values';
 
 /** Columns that say nothing new: imported items are private, and SubTrackr's schedule names its own interval. */
 const SKIPPED_HEADER_KEYS: Partial<Record<TableFormat, string[]>> = {
@@ -31,6 +33,8 @@ interface Column {
   sample: string[];
   /** False when its header says nothing that its values bear out, so that only the values can tell. */
   isKnown: boolean;
+  /** True when its header names something that no field holds, such as a balance. */
+  isExcluded: boolean;
   candidates: FieldCandidate[];
 }
 
@@ -41,6 +45,7 @@ function describeColumn(format: TableFormat, header: string, sample: string[]): 
       header,
       sample,
       isKnown: true,
+      isExcluded: false,
       candidates: [{ field: exportedField, confidence: CONFIDENCE.wholeHeader }],
     };
   }
@@ -50,13 +55,18 @@ function describeColumn(format: TableFormat, header: string, sample: string[]): 
     sample.length > 0 ? candidates.filter(({ field }) => fitsField(sample, field)) : candidates.slice(0, 1);
   // Values that fit nothing stay with a field that the header names outright, so that each is reported.
   const kept =
-    fitting.length > 0 ? fitting : candidates.filter(({ confidence }) => confidence === CONFIDENCE.wholeHeader);
+    fitting.length > 0
+      ? fitting
+      : candidates
+          .filter(({ confidence }) => confidence === CONFIDENCE.wholeHeader)
+          .map(({ field }) => ({ field, confidence: CONFIDENCE.headerOnly }));
   // A column of few distinct values groups the items rather than names them.
   const isRepetitive = new Set(sample).size * 2 < sample.length;
   return {
     header,
     sample,
     isKnown: isExcluded || kept.length > 0,
+    isExcluded,
     candidates: kept.map(({ field, confidence }) => ({
       field,
       confidence: field === 'name' && isRepetitive ? CONFIDENCE.values : confidence,
@@ -106,13 +116,39 @@ function assignName(columns: Column[], mapping: ColumnMapping): void {
     [...mapping.keys()].filter((index) => mapping[index] === target),
   );
   const index = indexes.find((candidateIndex) => {
-    const { sample = [], isKnown } = columns[candidateIndex] ?? {};
-    const isExcluded = isKnown && mapping[candidateIndex] === 'appendToNotes';
+    const { sample = [], isExcluded } = columns[candidateIndex] ?? {};
     // One account pays many bills, and then it names none of them.
     const isShared = mapping[candidateIndex] === 'paymentMethod' && new Set(sample).size < sample.length;
     return !isExcluded && !isShared && sample.length > 0 && fitsField(sample, 'name');
   });
   if (index !== undefined) mapping[index] = 'name';
+}
+
+/** "Provider" names the items only when no column of distinct labels stands before it. */
+function assignNameBeforeProvider(columns: Column[], mapping: ColumnMapping): void {
+  const nameIndex = mapping.indexOf('name');
+  if (!columns[nameIndex]?.candidates.some(({ field }) => field === 'providerName')) return;
+  const index = columns.findIndex(
+    ({ isKnown, sample }, columnIndex) =>
+      columnIndex < nameIndex &&
+      !isKnown &&
+      sample.length > 0 &&
+      new Set(sample).size === sample.length &&
+      fitsField(sample, 'name'),
+  );
+  if (index === -1 || mapping.includes('providerName')) return;
+  mapping[index] = 'name';
+  mapping[nameIndex] = 'providerName';
+}
+
+/** Amounts per month or per cycle replace a "Total" column. The last month's column stands for all months. */
+function assignAmountsOverTotal(columns: Column[], mapping: ColumnMapping, monthColumns: MonthColumn[]): void {
+  const monthIndex = monthColumns.findLast(({ index }) => columns[index]?.sample.some(hasNonZeroAmount))?.index;
+  if (monthIndex === undefined && !hasAnyField(mapping, CYCLE_AMOUNT_FIELDS)) return;
+  const amountIndex = mapping.indexOf('amount');
+  const isTotal = splitHeaderWords(columns[amountIndex]?.header ?? '').some((word) => findKeyword(word) === 'total');
+  if (isTotal) mapping[amountIndex] = 'appendToNotes';
+  if (monthIndex !== undefined && !mapping.includes('amount')) mapping[monthIndex] = 'amount';
 }
 
 /** In a table without a header, whole numbers after the name are amounts; those before it are ids. */
@@ -147,13 +183,21 @@ function hasAnyField(mapping: ColumnMapping, fields: ImportField[]): boolean {
 /** Maps each column by the words of its header and by its values. A column without a field goes to the notes. */
 export function matchColumns(table: ImportTable): ColumnMapping {
   const rows = listSampleRows(table);
-  const columns = table.headers.map((header, index) => describeColumn(table.format, header, sampleColumn(rows, index)));
+  const monthColumns = listMonthColumns(table);
+  const columns = table.headers.map((header, index): Column => {
+    const sample = sampleColumn(rows, index);
+    return monthColumns.some((column) => column.index === index)
+      ? { header, sample, isKnown: true, isExcluded: true, candidates: [] }
+      : describeColumn(table.format, header, sample);
+  });
   const mapping: ColumnMapping = columns.map(({ header }) =>
     SKIPPED_HEADER_KEYS[table.format]?.includes(toTermKey(header)) ? 'skip' : 'appendToNotes',
   );
   assignCandidates(columns, mapping);
   assignByValues(columns, mapping);
-  if (!mapping.includes('name')) assignName(columns, mapping);
+  assignAmountsOverTotal(columns, mapping, monthColumns);
+  if (mapping.includes('name')) assignNameBeforeProvider(columns, mapping);
+  else assignName(columns, mapping);
   if (!hasAnyField(mapping, AMOUNT_FIELDS)) assignWholeAmounts(columns, mapping);
   if (!hasAnyField(mapping, SCHEDULE_FIELDS)) assignSerialDates(columns, mapping);
   return mapping;

@@ -7,6 +7,7 @@ import {
   readDateCell,
   readDayOfMonth,
   readMonthCell,
+  readMonthList,
 } from './cellText';
 import { countCycleMonths, parseCycle } from './cycleText';
 import type { ImportField, ImportTable, TableRow } from './types';
@@ -62,6 +63,7 @@ const VALUE_TESTS: Partial<Record<ImportField, ValueTest>> = {
   trialEndDate: isWholeDate,
   finalPaymentDate: isWholeDate,
   billingDay: (cell) => readDayOfMonth(cell) !== null,
+  billingMonths: (cell) => readMonthList(cell) !== null,
   reminderDays: isInteger,
   paymentMethod: isLabel,
   holderName: isLabel,
@@ -107,7 +109,9 @@ export function sampleColumn(rows: TableRow[], columnIndex: number): string[] {
 
 export function fitsField(sample: string[], field: ImportField): boolean {
   const test = VALUE_TESTS[field];
-  return !test || isMajority(sample, test);
+  if (!test) return true;
+  // A status column mixes "Paid" and "Due" with the few values that end or pause an item.
+  return field === 'status' ? sample.some(test) : isMajority(sample, test);
 }
 
 export function inferFieldFromValues(sample: string[]): ImportField | undefined {

@@ -12,6 +12,9 @@ describe('parseCycle', () => {
     'co 6 miesięcy',
     '每6个月',
     'हर 6 महीने',
+    '2x jährlich',
+    'twice a year',
+    'every six months',
   ])('reads %s as six months', (text) => {
     expect(parseCycle(text)).toEqual({ cycle: 'monthly', cycleInterval: 6 });
   });
@@ -23,16 +26,29 @@ describe('parseCycle', () => {
     ['Every 2 Years', 'yearly', 2],
     ['fortnightly', 'weekly', 2],
     ['one_time', 'one_time', 1],
+    ['Billed annually', 'yearly', 1],
+    ['连续包月', 'monthly', 1],
+    ['every other week', 'weekly', 2],
+    ['Bimestral', 'monthly', 2],
+    ['raz w roku', 'yearly', 1],
+    ['4 times a year', 'quarterly', 1],
+    ['26/year', 'weekly', 2],
   ])('reads %s as %s × %i', (text, cycle, cycleInterval) => {
     expect(parseCycle(text)).toEqual({ cycle, cycleInterval });
   });
 
-  test.each(['2x jährlich', '2 times a year', 'bimonthly', 'every 0 months', 'every 400 days', '1.5 months', '12'])(
-    'refuses %s',
-    (text) => {
-      expect(parseCycle(text)).toBeNull();
-    },
-  );
+  test.each([
+    '2x monatlich',
+    'twice monthly',
+    '5 times a year',
+    'bimonthly',
+    'every 0 months',
+    'every 400 days',
+    '1.5 months',
+    '12',
+  ])('refuses %s', (text) => {
+    expect(parseCycle(text)).toBeNull();
+  });
 });
 
 describe('parseNoticePeriod', () => {

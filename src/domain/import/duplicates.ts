@@ -12,6 +12,10 @@ function getIdentityKey(item: ItemFields): string {
   return JSON.stringify([names, isRecurring(item) ? [item.cycle, item.cycleInterval] : item.nextDate]);
 }
 
+function isRunningAndPriced(item: ItemFields, today: IsoDate): boolean {
+  return !item.cancelled && getPrice(item, today) !== null;
+}
+
 /** Pairs entries with items of the same key. Each item accounts for one entry, so a second phone plan still arrives. */
 function pairByKey(
   entries: ImportEntry[],
@@ -31,6 +35,19 @@ function pairByKey(
   return pairs;
 }
 
+/** Finds the item for an entry that has no amount, and so cannot change a price. */
+export function findItemsWithoutUpdate(
+  entries: ImportEntry[],
+  items: readonly Item[],
+  today: IsoDate,
+): Map<ImportEntry, Item> {
+  return pairByKey(
+    entries.filter(({ fields }) => getPrice(fields, today) === null),
+    items,
+    getIdentityKey,
+  );
+}
+
 /** Finds the item that the user already has for an entry, at the same price. */
 export function findExistingItems(
   entries: ImportEntry[],
@@ -40,24 +57,32 @@ export function findExistingItems(
   return pairByKey(entries, items, (item) => getIdentityKey(item) + JSON.stringify(getPrice(item, today)));
 }
 
-/** Finds the running item whose price an entry changes. A recurring one gets a step from today. */
+function buildPriceUpdate(item: Item, { amountMinor, currency }: ItemFields, today: IsoDate): PriceUpdate {
+  const previousPrice = getPrice(item, today);
+  const buildPatch = isRecurring(item) ? buildPricePatch : buildPriceCorrectionPatch;
+  const patch = previousPrice ? buildPatch(item, amountMinor ?? 0, today) : { amountMinor, currency };
+  return { itemId: item.id, previousPrice, patch };
+}
+
+/** Finds the running item whose price an entry changes or first states. A recurring one gets a step from today. */
 export function findPriceUpdates(
   entries: ImportEntry[],
   items: readonly Item[],
   today: IsoDate,
 ): Map<ImportEntry, PriceUpdate> {
-  const isRunningAndPriced = (item: ItemFields): boolean => !item.cancelled && getPrice(item, today) !== null;
-  const pairs = pairByKey(
-    entries.filter(({ fields }) => isRunningAndPriced(fields)),
-    items.filter(isRunningAndPriced),
+  const pricedEntries = entries.filter(({ fields }) => isRunningAndPriced(fields, today));
+  const changedPairs = pairByKey(
+    pricedEntries,
+    items.filter((item) => isRunningAndPriced(item, today)),
     (item) => getIdentityKey(item) + item.currency,
   );
+  const firstPricePairs = pairByKey(
+    pricedEntries.filter((entry) => !changedPairs.has(entry)),
+    items.filter((item) => !item.cancelled && getPrice(item, today) === null),
+    getIdentityKey,
+  );
   return new Map(
-    [...pairs].map(([entry, item]) => {
-      const buildPatch = isRecurring(item) ? buildPricePatch : buildPriceCorrectionPatch;
-      const patch = buildPatch(item, entry.fields.amountMinor ?? 0, today);
-      return [entry, { itemId: item.id, previousPrice: getPrice(item, today), patch }];
-    }),
+    [...changedPairs, ...firstPricePairs].map(([entry, item]) => [entry, buildPriceUpdate(item, entry.fields, today)]),
   );
 }
 

@@ -9,7 +9,7 @@ const MAX_HEADER_LENGTH = 80;
 const WORD_SEPARATOR_PATTERN = /[\s_\-–.,:;/()[\]?#*'’]+/;
 
 /** How sure a match of a column to a field is. A higher value wins the field. */
-export const CONFIDENCE = { values: 0, genericWord: 1, word: 2, wholeHeader: 3 } as const;
+export const CONFIDENCE = { values: 0, genericWord: 1, headerOnly: 2, word: 3, wholeHeader: 4 } as const;
 
 export interface FieldCandidate {
   field: ImportField;
@@ -32,6 +32,11 @@ export function splitHeaderWords(header: string): string[] {
   return spacedHeader.split(WORD_SEPARATOR_PATTERN).filter(Boolean);
 }
 
+/** Returns the text that the patterns of `headerWords.ts` match. */
+export function normalizeHeaderWords(header: string): string {
+  return normalizeSearchText(splitHeaderWords(header).join(' '));
+}
+
 /** Returns the currency in "Price (EUR)", "cost_usd" or "€ per month", or the empty string. */
 export function findHeaderSymbol(header: string): string {
   const words = splitHeaderWords(header);
@@ -47,7 +52,7 @@ function findAmountField(words: string): CycleAmountField | 'amount' {
 
 /** Lists the fields that a header can mean, by the whole header and then by its words. */
 export function interpretHeader(header: string): HeaderMeaning {
-  const words = normalizeSearchText(splitHeaderWords(header).join(' '));
+  const words = normalizeHeaderWords(header);
   const wholeHeaderField = findFieldByHeader(header);
   const rule = HEADER_RULES.find(({ pattern }) => pattern.test(words));
   const amountField = findAmountField(words);

@@ -1,5 +1,5 @@
 import { zItemResponse, zTask } from '@/api/generated/zod.gen';
-import { isIsoDate, MAX_DATE, MONTHS_PER_YEAR } from '@/domain/dates';
+import { isIsoDate, MAX_DATE } from '@/domain/dates';
 import {
   type ItemFields,
   type ItemTask,
@@ -11,7 +11,7 @@ import { CONTENT_LIMITS, MAX_EXTRA_REMINDER_COUNT, MAX_EXTRA_REMINDER_DAYS, MAX_
 import { parseInteger } from '@/domain/text';
 
 import { parseImportedAmount, splitAmount } from './amountText';
-import { readDateCell, readDayOfMonth } from './cellText';
+import { readDateCell, readDayOfMonth, readMonthList } from './cellText';
 import { countCycleMonths, parseCycle, parseNoticePeriod } from './cycleText';
 import type { ImportContext, ImportConventions, ImportField } from './types';
 import { findAnswer, findStatus } from './vocabulary/values';
@@ -140,8 +140,8 @@ export const OPTIONAL_CELL_PARSERS: [ImportField, CellParser][] = [
   [
     'billingMonths',
     (text) => {
-      const months = parseIntegers(text, 1, MONTHS_PER_YEAR, MONTHS_PER_YEAR);
-      return months && { billingMonths: months };
+      const billingMonths = readMonthList(text);
+      return billingMonths && { billingMonths };
     },
   ],
   ['noticePeriod', parseNoticePeriod],

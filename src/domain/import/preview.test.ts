@@ -60,6 +60,18 @@ test('turns a changed price into a step from today on the existing item', async 
   });
 });
 
+test('gives an item without an amount the one that its row now has', async () => {
+  const item = buildItem({ amountMinor: null, currency: null });
+
+  const { entries } = await previewRows(['Film streaming,€12,monthly,2027-02-15,'], [item]);
+
+  expect(entries[0]?.update).toMatchObject({ itemId: item.id, patch: { amountMinor: 1200, currency: 'EUR' } });
+});
+
+test('marks a row without an amount whose item has one', async () => {
+  expect(await listDuplicateRowNumbers(['Film streaming,varies,monthly,2027-02-15,'], [buildItem()])).toEqual([2]);
+});
+
 test('adds a second plan at another price when the first is in the sheet too', async () => {
   const rows = ['Film streaming,€12,monthly,2027-02-15,', 'Film streaming,€10,monthly,2027-02-15,'];
 

@@ -1,6 +1,6 @@
 import type { IsoDate, Item } from '@/domain/item';
 
-import { findExistingItems, findPriceUpdates, listRepeatedEntries } from './duplicates';
+import { findExistingItems, findItemsWithoutUpdate, findPriceUpdates, listRepeatedEntries } from './duplicates';
 import type { ConversionResult } from './rowConversion';
 import type { ImportEntry, ImportPreview, TableFormat } from './types';
 
@@ -20,11 +20,14 @@ export function buildTablePreview(
   const duplicateRowNumbers = toRowNumbers([...existingItems.keys(), ...repeatedEntries]);
 
   const matchedItems = new Set(existingItems.values());
-  const updates = findPriceUpdates(
-    entries.filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber)),
-    items.filter((item) => !matchedItems.has(item)),
-    today,
-  );
+  const otherEntries = entries.filter(({ rowNumber }) => !duplicateRowNumbers.has(rowNumber));
+  const otherItems = items.filter((item) => !matchedItems.has(item));
+  const updates = findPriceUpdates(otherEntries, otherItems, today);
+  const updatedIds = new Set(Array.from(updates.values(), ({ itemId }) => itemId));
+  const unchangedItems = otherItems.filter(({ id }) => !updatedIds.has(id));
+  for (const { rowNumber } of findItemsWithoutUpdate(otherEntries, unchangedItems, today).keys()) {
+    duplicateRowNumbers.add(rowNumber);
+  }
   return {
     entries: entries.map((entry) => (updates.has(entry) ? { ...entry, update: updates.get(entry) } : entry)),
     problems,

@@ -5,6 +5,7 @@ import {
   getDayOfMonth,
   getDayOfWeek,
   getLaterDate,
+  getMonthOfYear,
   MONTHS_PER_YEAR,
 } from '@/domain/dates';
 import { parseDate } from '@/domain/dateText/dateText';
@@ -18,7 +19,8 @@ import type { SheetRow } from './rowReader';
 import type { ImportConventions } from './types';
 import { findKeyword, findWeekday } from './vocabulary/values';
 
-type DueDate = Pick<ItemFields, 'nextDate'> & Partial<Pick<ItemFields, 'billingDay' | 'dateEstimated' | 'termEndDate'>>;
+type DueDate = Pick<ItemFields, 'nextDate'> &
+  Partial<Pick<ItemFields, 'billingDay' | 'dateEstimated' | 'termEndDate' | 'billingMonths'>>;
 
 /** The row's other fields, which are read before its due date. */
 type KnownFields = Pick<ItemFields, 'kind' | 'category'> & Partial<ItemFields>;
@@ -47,6 +49,14 @@ function continueSchedule(fields: KnownFields, anchor: IsoDate, from: IsoDate): 
 function getNextDayOfMonth(day: number, today: IsoDate): DueDate {
   const date = addMonths(today, 0, day);
   return buildDueDate(date >= today ? date : addMonths(today, 1, day), day);
+}
+
+function getNextDayInMonths(day: number, months: number[], today: IsoDate): DueDate {
+  const dates = Array.from({ length: MONTHS_PER_YEAR + 1 }, (_, offset) => addMonths(today, offset, day));
+  return buildDueDate(
+    dates.find((date) => date >= today && months.includes(getMonthOfYear(date)))!,
+    day,
+  );
 }
 
 function getNextAnniversary(date: IsoDate, today: IsoDate): IsoDate {
@@ -78,7 +88,7 @@ function readPartialDate(cell: string, fields: KnownFields, { today, conventions
 /** Derives the date of a row that does not state it, from the best of its other cells. */
 function deriveDueDate(row: SheetRow, fields: KnownFields, day: number | null, context: DateContext): DueDate | null {
   const { today, conventions } = context;
-  const { startDate, termEndDate, warrantyMonths, cycle, cycleInterval } = fields;
+  const { startDate, termEndDate, warrantyMonths, cycle, cycleInterval, billingMonths = [] } = fields;
   const previousDate = readDateCell(row.values.previousDate, conventions.dateOrder);
   const anchor = previousDate ?? startDate;
   if (!isRecurring({ ...DEFAULT_ITEM_FIELDS, ...fields })) {
@@ -88,7 +98,15 @@ function deriveDueDate(row: SheetRow, fields: KnownFields, day: number | null, c
     return cycle === 'one_time' && anchor ? { nextDate: anchor } : null;
   }
 
-  if (day !== null && cycle === 'monthly' && cycleInterval === 1) {
+  const isMonthly = cycle === 'monthly' && cycleInterval === 1;
+  if (billingMonths.length > 0) {
+    return {
+      ...getNextDayInMonths(day ?? getDayOfMonth(anchor ?? today), billingMonths, today),
+      dateEstimated: day === null && !anchor,
+      billingMonths: isMonthly ? billingMonths : [],
+    };
+  }
+  if (day !== null && isMonthly) {
     return getNextDayOfMonth(day, getLaterDate(today, startDate ?? today));
   }
   if (anchor) {

@@ -66,6 +66,7 @@ function isIncome({ values, price }: SheetRow, { areCostsNegative }: ImportConve
 /** Throws `RowError` for an amount, currency or cycle that cannot be read. */
 export function readPriceAndCycle(row: SheetRow, conventions: ImportConventions): PriceAndCycle {
   const cell = row.values[row.amountField];
+  if (isIncome(row, conventions)) throw new RowError('income', cell);
   if (!row.price) {
     const keyword = findKeyword(cell);
     const isUnknown = cell === '' || keyword === 'varies' || keyword === 'unknown' || keyword === 'free';
@@ -77,7 +78,6 @@ export function readPriceAndCycle(row: SheetRow, conventions: ImportConventions)
   const currency = readCurrency(row, amount.symbol, conventions);
   const statedAmountMinor = parseImportedAmount(amount.number, currency, conventions.decimalSeparator);
   if (statedAmountMinor === null) throw new RowError('invalidAmount', cell);
-  if (isIncome(row, conventions)) throw new RowError('income', cell);
   const cycle = readCycle(row, conventions);
   const amountMinor = convertToCycle(statedAmountMinor, row, cycle);
   if (amountMinor > MAX_AMOUNT_MINOR) throw new RowError('invalidAmount', cell);

@@ -1,6 +1,7 @@
 import { type AmountCell, isPlaceholder, readAmountCell, readCurrencyCell } from './cellText';
-import { parseCycle } from './cycleText';
-import { findHeaderSymbol, splitHeaderWords } from './headerText';
+import { countCycleMonths, parseCycle } from './cycleText';
+import { findHeaderSymbol, normalizeHeaderWords, splitHeaderWords } from './headerText';
+import { findLatestMonthAmount, listMonthColumns, listPaidMonths } from './monthColumns';
 import {
   type ColumnMapping,
   CYCLE_AMOUNT_FIELDS,
@@ -12,6 +13,8 @@ import {
   type TableRow,
 } from './types';
 import { listSymbolCurrencies } from './vocabulary/currencySymbols';
+import { MONTH_HEADER_PATTERN, PAYMENTS_PER_YEAR_PATTERN } from './vocabulary/headerWords';
+import { findAnswer, findStatus } from './vocabulary/values';
 
 /** A row's text by field. An unmapped field and an empty cell are both the empty string. */
 export type RowValues = Record<ImportField, string>;
@@ -52,6 +55,28 @@ function joinCycle({ cycle, cycleCount }: RowValues, headerUnit: string): string
   return isComplete ? unit : `${cycleCount.replace(/[.,]0+$/, '')} ${unit}`.trim();
 }
 
+function isLongerThanMonth(cycleText: string): boolean {
+  const cycle = parseCycle(cycleText);
+  return cycle !== null && (countCycleMonths(cycle) ?? 0) > 1;
+}
+
+function readCountUnit(header: string): string {
+  if (PAYMENTS_PER_YEAR_PATTERN.test(normalizeHeaderWords(header))) return 'times a year';
+  return splitHeaderWords(header).find((word) => parseCycle(`1 ${word}`)) ?? '';
+}
+
+/** Under a header such as "Cancelled?", any value but a no means that status. */
+function readStatus(cell: string, header: string): string {
+  if (cell === '' || findStatus(header) === undefined) return cell;
+  return findAnswer(cell) === 'no' ? '' : header;
+}
+
+/** Returns the cycle that a heading row such as "Yearly bills" gives the rows below it, or null. */
+function findSectionCycle(cells: string[]): string | null {
+  const [heading, ...otherCells] = cells.filter((cell) => cell !== '');
+  return heading !== undefined && otherCells.length === 0 && parseCycle(heading) ? heading : null;
+}
+
 export function readSheetRows(table: ImportTable, mapping: ColumnMapping): SheetRow[] {
   const getHeader = (field: ImportField): string => table.headers[mapping.indexOf(field)] ?? '';
   const columns = IMPORT_FIELDS.map((field) => ({ field, index: mapping.indexOf(field) })).filter(
@@ -60,9 +85,21 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
   const headerSymbols = new Map(
     (['amount', ...CYCLE_AMOUNT_FIELDS] as const).map((field) => [field, findHeaderSymbol(getHeader(field))]),
   );
-  const headerUnit = splitHeaderWords(getHeader('cycleCount')).find((word) => parseCycle(`1 ${word}`)) ?? '';
+  const headerUnit = readCountUnit(getHeader('cycleCount'));
+  const monthColumns = listMonthColumns(table).filter(
+    ({ index }) => mapping[index] !== 'skip' && table.rows.some(({ cells }) => cells[index]),
+  );
+  const hasMonthAmounts = monthColumns.some(({ index }) => mapping[index] === 'amount');
+  const hasMonthHeader = MONTH_HEADER_PATTERN.test(normalizeHeaderWords(getHeader('billingMonths')));
+  let sectionCycle = '';
 
-  return table.rows.map(({ rowNumber, cells }) => {
+  return table.rows.flatMap(({ rowNumber, cells }) => {
+    const headingCycle = findSectionCycle(cells);
+    if (headingCycle !== null) {
+      sectionCycle = headingCycle;
+      return [];
+    }
+
     const values = { ...EMPTY_VALUES };
     for (const { field, index } of columns) {
       const cell = cells[index] ?? '';
@@ -70,10 +107,20 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
       values[field] = !isText && isPlaceholder(cell) ? '' : cell;
     }
     if (table.format !== 'foredue') values.name = values.name.replace(/\s+/g, ' ');
+    values.status = readStatus(values.status, getHeader('status'));
+    if (hasMonthAmounts) values.amount = findLatestMonthAmount(cells, monthColumns);
+    const isByMonth = monthColumns.length > 0 && values.cycle === '' && values.cycleCount === '';
+    if (isByMonth && selectAmountField(values) === 'amount') {
+      values.cycle = 'monthly';
+      values.billingMonths ||= listPaidMonths(cells, monthColumns).join(' ');
+    }
 
     const amountField = selectAmountField(values);
     const price = readAmountCell(values[amountField]);
     const columnCycle = amountField === 'amount' ? '' : CYCLES_BY_AMOUNT_FIELD[amountField];
+    const cycleText = joinCycle(values, headerUnit) || price?.cycleText || columnCycle || sectionCycle;
+    // Beside a monthly bill, "Month" is the month of the budget.
+    if (hasMonthHeader && !isLongerThanMonth(cycleText)) values.billingMonths = '';
     return {
       rowNumber,
       cells,
@@ -81,7 +128,7 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
       amountField,
       price,
       statedSymbol: values.currency === '' ? (headerSymbols.get(amountField) ?? '') : readCurrencyCell(values.currency),
-      cycleText: joinCycle(values, headerUnit) || price?.cycleText || columnCycle,
+      cycleText,
     };
   });
 }

@@ -22,6 +22,8 @@ const MAX_KEY_LENGTH = 140;
 /** Banks put the payee and the purpose first. The limit bounds the time that one transaction takes. */
 const MAX_TEXT_LENGTH = 200;
 const MAX_ACRONYM_LENGTH = 3;
+/** Three letters around a vowel, as in PET, are a word. */
+const SHORT_WORD_PATTERN = /^.[AEIOU].$/;
 
 interface Term {
   traits: Trait[];
@@ -76,8 +78,8 @@ function listTerms(words: Word[]): Term[] {
 }
 
 /** Capitalizes what the bank wrote in capitals, except for what may be an acronym. */
-function formatWord({ text, term }: Word): string {
-  const isAcronym = text.length <= MAX_ACRONYM_LENGTH && !term;
+function formatWord({ text, term }: Word, index: number): string {
+  const isAcronym = text.length <= MAX_ACRONYM_LENGTH && !term && (index === 0 || !SHORT_WORD_PATTERN.test(text));
   return text === text.toUpperCase() && !isAcronym ? text[0] + text.slice(1).toLowerCase() : text;
 }
 

@@ -4,8 +4,8 @@ import { parseCycle } from '@/domain/import/cycleText';
 import type { TextEncoding } from '@/domain/import/files/textEncodings';
 
 import { getShare } from './collections';
-import { findTableLayout, LAYOUT_ROW_COUNT, type TableLayout } from './readers/tableLayout';
-import { BANK_HEADER_PATTERN, LIST_HEADER_PATTERN } from './vocabulary/headerPatterns';
+import { findTableLayout, LAYOUT_ROW_COUNT, normalizeHeader, type TableLayout } from './readers/tableLayout';
+import { BANK_HEADER_PATTERN, LIST_HEADER_PATTERN, SCHEDULE_HEADER_PATTERN } from './vocabulary/headerPatterns';
 
 const MARKUP_HEAD_SIZE_BYTES = 4096;
 const OFX_PATTERN = /OFXHEADER|<OFX>/i;
@@ -45,6 +45,16 @@ export function hasListHeader(layout: TableLayout): boolean {
   return !hasBankHeader(layout) && layout.headers.some((header) => LIST_HEADER_PATTERN.test(header));
 }
 
+/** A list of debts has balances, and one with a column per cycle has two amounts; both name a schedule. */
+function isListWithBankColumns(rows: string[][], layout: TableLayout, payeeCount: number): boolean {
+  const headers = (rows[layout.startIndex - 1] ?? []).map(normalizeHeader);
+  return (
+    payeeCount > MAX_DISTINCT_PAYEE_SHARE * (rows.length - layout.startIndex) &&
+    headers.some((header) => SCHEDULE_HEADER_PATTERN.test(header)) &&
+    !headers.some((header) => BANK_HEADER_PATTERN.test(header))
+  );
+}
+
 /** `rows` are a table's first rows, titles and header included. */
 export function isStatementTable(rows: string[][]): boolean {
   const layout = findTableLayout(rows.slice(0, LAYOUT_ROW_COUNT));
@@ -54,6 +64,7 @@ export function isStatementTable(rows: string[][]): boolean {
     return false;
   }
   const payees = new Set(bodyRows.map((cells) => layout.descriptors.map((index) => cells[index]).find(Boolean)));
+  if (isListWithBankColumns(rows.slice(0, LAYOUT_ROW_COUNT), layout, payees.size)) return false;
   return (
     hasBankHeader(layout) ||
     layout.direction !== undefined ||

@@ -1,4 +1,5 @@
 import { getMedian } from './collections';
+import { YEARLY } from './detection/cadences';
 import { getFixedShare } from './detection/chainMeasures';
 import type { Debit } from './types';
 
@@ -27,9 +28,21 @@ function listRepeatedPrices(amounts: number[]): ObservedPrice[] {
   return prices;
 }
 
+function isChargedYearly(debits: Debit[]): boolean {
+  return debits.length > 1 && debits.at(-1)!.day - debits.at(-2)!.day >= YEARLY.meanDays - YEARLY.toleranceDays;
+}
+
+/** A yearly premium changes with each renewal, so each amount is a price. */
+function listYearlyPrices(amounts: number[]): ObservedPrice[] {
+  return amounts.flatMap((amountMinor, startIndex) =>
+    amountMinor === amounts[startIndex - 1] ? [] : { amountMinor, startIndex },
+  );
+}
+
 export function getPriceHistory(debits: Debit[]): PriceHistory {
   const amounts = debits.map((debit) => debit.amountMinor);
   const typicalAmounts = amounts.slice(-TYPICAL_CHARGE_COUNT);
+  if (isChargedYearly(debits)) return { prices: listYearlyPrices(amounts), amountVaries: false };
   const isSettled = amounts.length < TYPICAL_CHARGE_COUNT || new Set(typicalAmounts).size === 1;
   if (!isSettled && getFixedShare(debits.slice(-RECENT_CHARGE_COUNT)) < 0.5) {
     return { prices: [{ amountMinor: getMedian(typicalAmounts), startIndex: 0 }], amountVaries: true };

@@ -15,8 +15,16 @@ function matchWords(words: string): RegExp {
   return new RegExp(words.trim().split(/,\s+/).join('|'));
 }
 
+/** Heads a column of counts such as 12 for monthly and 4 for quarterly. */
+export const PAYMENTS_PER_YEAR_PATTERN =
+  /\b(times|payments|frequency|plateb|anzahl|zahlungen|fois|paiements|veces|pagos|razy)\b.*\b(year|rok|roku|jahr|an|ano)$/;
+
+export const MONTH_HEADER_PATTERN = /^(month|mesic|monat|mois|mes|miesiac|月份|महीना)$/;
+
 /** The first rule that matches applies, so a qualifier stands before the word that it qualifies. */
 export const HEADER_RULES: HeaderRule[] = [
+  { pattern: PAYMENTS_PER_YEAR_PATTERN, fields: ['cycleCount', 'amount'] },
+  { pattern: /^status\b/, fields: ['status', 'active'] },
   { pattern: /notice|vypovedni|kundigungsfrist|preavis|wypowiedz/, fields: ['noticePeriod'] },
   { pattern: /(remind|alert|notif).*days|days.*(remind|alert|notif)/, fields: ['reminderDays'] },
   {
@@ -51,7 +59,10 @@ export const HEADER_RULES: HeaderRule[] = [
     fields: ['startDate'],
   },
   { pattern: /expir|valid|platnost|ablauf|gultig|caduc|wazn|有效期|समाप्ति/, fields: ['nextDate', 'termEndDate'] },
-  { pattern: /\bends?\b|until|konec|ende\b|\bbis\b|\bfin\b|hasta|koniec|结束/, fields: ['termEndDate'] },
+  {
+    pattern: /\bends?\b|until|konec|\b(vertrags|laufzeit|abo)?ende\b|\bbis\b|\bfin\b|hasta|koniec|结束/,
+    fields: ['termEndDate'],
+  },
   { pattern: /currenc|\bmena\b|wahrung|devise|moneda|waluta|币|मुद्रा/, fields: ['currency'] },
   {
     pattern: matchWords(String.raw`amount, \bamt\b, price, cost, \bfees?\b, premium, castka, \bcena\b, betrag, preis,
@@ -76,6 +87,7 @@ export const HEADER_RULES: HeaderRule[] = [
     fields: ['nextDate', 'billingDay'],
     isGeneric: true,
   },
+  { pattern: MONTH_HEADER_PATTERN, fields: ['amount', 'billingMonths'] },
   { pattern: /categor|kategor|\b(group|tags?)\b|分类|类别/, fields: ['category'] },
   { pattern: /\b(account|card|bank|ucet|konto|compte|cuenta)\b/, fields: ['paymentMethod'], isGeneric: true },
   {
@@ -101,7 +113,7 @@ export const HEADER_RULES: HeaderRule[] = [
   { pattern: /notes?\b|comment|remark|memo|poznamk|bemerk|notiz/, fields: ['notes'] },
   {
     pattern: matchWords(String.raw`name\b, title, service, subscription, \b(bills?|expenses?|item|what|app|abo|was)\b,
-      product, document, nazev, bezeichnung, ausgabe, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
+      product, document, nazev, vydaj, bezeichnung, ausgabe, posten, position, depense, wydat, rachunek, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
     fields: ['name'],
   },
   {
@@ -110,7 +122,8 @@ export const HEADER_RULES: HeaderRule[] = [
     isGeneric: true,
   },
   {
-    pattern: /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|zahlung|summe|wert|pago|valor)\b/,
+    pattern:
+      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|zahlung|summe|wert|pago|valor)\b|budget|planned|actual|estimate/,
     fields: ['amount', 'cycle'],
     isGeneric: true,
   },

@@ -20,7 +20,7 @@ export const findCategory = createTermLookup<Category>({
   taxes: `tax, taxes, taxes and fees, daň, daně, daně a poplatky, steuer, steuern, steuern und gebühren, impôt, impôts,
     impuesto, impuestos, podatek, podatki, 税, 税费, टैक्स`,
   membership: `membership, memberships, club, členství, mitgliedschaft, mitgliedschaften, verein, adhésion, adhésions,
-    membresía, membresías, członkostwo, członkostwa, 会员, 会费`,
+    membresía, membresías, członkostwo, członkostwa, 会员, 会费, सदस्यता`,
   donation: `donation, donations, charity, charity & donations, dar, dary, spende, spenden, don, dons, donación,
     donaciones, darowizna, darowizny, 捐款, 捐赠, दान`,
   software: `software, saas, cloud, cloud services, cloud storage, hosting, productivity, technology, logiciel, logiciels, oprogramowanie, 软件, सॉफ़्टवेयर`,

@@ -1,8 +1,8 @@
 import { getDaysBetween } from '@/domain/dates';
 
-import { getShare } from '../collections';
+import { getMedian, getShare } from '../collections';
 import type { Chain, Debit, SeriesStatus, Trait } from '../types';
-import { getDeviationDays } from './cadences';
+import { countCycles, getDeviationDays } from './cadences';
 import {
   getLatestDebit,
   getMissedShare,
@@ -22,6 +22,7 @@ const MAX_PAIR_DEVIATION_DAYS = 3.5;
 /** A price converted from another currency moves by up to this share between two charges. */
 const MAX_EXCHANGE_RATE_CHANGE = 0.04;
 const MIN_UNHINTED_COUNTS = { weekly: 8, amongPurchases: 5, varying: 5, fixed: 3 };
+const MAX_MEDIAN_DRIFT_DAYS = 3.5;
 const MAX_GRACE_DAYS = 12;
 const MIN_INSTALMENT_COUNT = 8;
 const MAX_INSTALMENT_BREAK_DAYS = 92;
@@ -57,6 +58,15 @@ function isExactPair({ cadence, debits }: Chain): boolean {
   return isOneCycle && getDeviationDays(cadence, gapDays) <= MAX_PAIR_DEVIATION_DAYS * Math.sqrt(cadence.monthCount);
 }
 
+/** A contract returns to its billing day; visits every five weeks move away from it. */
+function isDrifting({ cadence, debits }: Chain): boolean {
+  const offsets = debits.slice(1).map((debit, index) => {
+    const gapDays = debit.day - debits[index]!.day;
+    return gapDays - countCycles(cadence, gapDays) * cadence.meanDays;
+  });
+  return offsets.length > 2 && Math.abs(getMedian(offsets)) > MAX_MEDIAN_DRIFT_DAYS * Math.sqrt(cadence.monthCount);
+}
+
 function rateHintedChain(chain: Chain): Confidence {
   const { cadence, debits, isIsolated } = chain;
   const isRegular = getMissedShare(chain) <= MAX_MISSED_SHARE;
@@ -84,9 +94,12 @@ function rateUnhintedChain(chain: Chain): Confidence {
   }
   if (cadence.monthCount === 0) {
     if (isRetail || !isIsolated) return 'none';
-    return debits.length >= MIN_UNHINTED_COUNTS.weekly && missedShare <= 0.1 ? 'confident' : 'doubtful';
+    // The same card payment each week is more often a habit, such as a Friday takeaway.
+    const isHabit = cadence.cycleInterval === 1 && hasTrait(debits, 'card');
+    return debits.length >= MIN_UNHINTED_COUNTS.weekly && missedShare <= 0.1 && !isHabit ? 'confident' : 'doubtful';
   }
   const isRegular = missedShare <= MAX_MISSED_SHARE;
+  if (isFixed && isIsolated && !isRetail && isDrifting(chain)) return 'doubtful';
   if (isFixed && isIsolated && !isRetail && missedShare === 0) return 'confident';
   if (getPunctualShare(chain) < MIN_PUNCTUAL_SHARE) {
     if (!isFixed || !isIsolated || isRetail) return 'none';

@@ -44,6 +44,39 @@ describe('contracts', () => {
     expect(await describeSeries(payments)).toEqual(['ELM Mutual 1936 monthly×1 confident 2']);
   });
 
+  test('prices a yearly premium that rises each year at its last charge', async () => {
+    const payments = listSpacedPayments('HERITAGE TRUST', '2026-05-09', 365, [84, 91, 98]);
+
+    expect(await describeSeries(payments.map(([date, text, amount]) => [date, text, amount, 'DD']))).toEqual([
+      'Heritage Trust 9800 yearly×1 confident 3',
+    ]);
+  });
+
+  test("finds a rising yearly premium beside the provider's monthly one", async () => {
+    const payments: Payment[] = [
+      ...listMonthlyPayments('ELM MUTUAL', '2027-01-04', repeatAmount(52, 24), 'DD'),
+      ['2025-03-04', 'ELM MUTUAL', 168.9, 'DD'],
+      ['2026-03-04', 'ELM MUTUAL', 172.15, 'DD'],
+    ];
+
+    expect(await describeSeries(payments)).toContain('ELM Mutual 17215 yearly×1 confident 2');
+  });
+
+  test('finds a switch from a monthly to a yearly plan', async () => {
+    const payments = listMonthlyPayments('DISNEY PLUS', '2026-09-04', [9, 9, 9, 9, 90]);
+
+    expect(await describeSeries(payments)).toEqual([
+      'Disney+ 900 monthly×1 ended 4',
+      'Disney+ 9000 yearly×1 confident 1',
+    ]);
+  });
+
+  test('is not sure of visits every five weeks', async () => {
+    const payments = listSpacedPayments('TONYS BARBERS', '2027-01-02', 35, repeatAmount(14, 10));
+
+    expect(await describeSeries(payments)).toEqual(['Tonys Barbers 1400 monthly×1 doubtful 10']);
+  });
+
   test('prices a varying bill at the median of its last three charges', async () => {
     const payments = listMonthlyPayments('HILL TELECOM', '2026-12-16', [18, 31, 17, 40, 22, 19], 'DD');
 

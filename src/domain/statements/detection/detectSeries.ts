@@ -6,7 +6,7 @@ import type { Chain, Debit, Series } from '../types';
 import { getChainStatus } from './confidence';
 import { findPayeeChains } from './payeeChains';
 import { joinRenamedChains } from './renamedPayees';
-import { findSingleCharge } from './singleCharges';
+import { findSingleCharge, findYearlyChargeAmongSeries, splitAtPlanSwitch } from './singleCharges';
 
 /** Finds the recurring payments in `groups`, each of which holds one payee's debits, oldest first. */
 export async function detectSeries(groups: Debit[][], onProgress: ProgressCallback): Promise<Series[]> {
@@ -21,16 +21,16 @@ export async function detectSeries(groups: Debit[][], onProgress: ProgressCallba
   const series: Series[] = [];
   await forEachWithProgress(joinRenamedChains(chains), scaleProgress(onProgress, 0.8, 0.9), (chain) => {
     const status = getChainStatus(chain);
-    if (status) series.push({ ...chain, status });
+    if (status) series.push(...splitAtPlanSwitch({ ...chain, status }));
   });
 
-  const explainedPayees = new Set(series.flatMap(({ debits }) => debits.map((debit) => debit.payee.key)));
+  const explainedDebits = new Set(series.flatMap(({ debits }) => debits));
+  const isExplained = (debit: Debit): boolean => explainedDebits.has(debit);
   for (const [index, debits] of groups.entries()) {
     const payeePools = groupBy(debits, ({ payee }) => (payee.service ? '' : payee.key));
     for (const pool of payeePools.values()) {
       await onProgress(0.9 + (0.1 * index) / groups.length);
-      const isExplained = pool.some((debit) => explainedPayees.has(debit.payee.key));
-      const single = isExplained ? null : findSingleCharge(pool);
+      const single = pool.some(isExplained) ? findYearlyChargeAmongSeries(pool, isExplained) : findSingleCharge(pool);
       if (single) series.push(single);
     }
   }

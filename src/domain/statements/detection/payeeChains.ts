@@ -4,7 +4,7 @@ import { groupBy } from '@/domain/groupBy';
 import { isSamePayee } from '../payees';
 import type { Chain, Debit } from '../types';
 import { findBestChain } from './bestChain';
-import { countCycles, getDeviationDays, MONTHLY } from './cadences';
+import { countCycles, getDeviationDays, MONTHLY, YEARLY } from './cadences';
 import { getLatestDebit, hasFixedAmount, isCollectedByMandate, isHintedContract, isNearAmount } from './chainMeasures';
 import { getPunctualShare } from './dueDates';
 
@@ -37,7 +37,10 @@ function listOtherDebits(debits: Debit[], chains: Pick<Chain, 'debits'>[]): Debi
 /** Where a pool has several chains, each needs evidence beyond its gaps. */
 function canShareProvider(chain: Chain, pool: Debit[]): boolean {
   const { debits } = chain;
-  if (isCollectedByMandate(debits)) return debits.length > 2 || chain.cadence === MONTHLY || hasFixedAmount(debits);
+  if (isCollectedByMandate(debits)) {
+    const isRenewal = chain.cadence === YEARLY && isNearAmount(debits[0]!.amountMinor, debits[1]!.amountMinor);
+    return debits.length > 2 || chain.cadence === MONTHLY || isRenewal || hasFixedAmount(debits);
+  }
   const amounts = new Set(debits.map((debit) => debit.amountMinor));
   const sameAmountCount = pool.filter((debit) => amounts.has(debit.amountMinor)).length;
   const hasOwnPrice = hasFixedAmount(debits) && debits.length >= MIN_COVERAGE.sameAmount * sameAmountCount;

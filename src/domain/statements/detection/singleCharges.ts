@@ -5,6 +5,7 @@ import { getCurrencyDigits } from '@/domain/money';
 import { hasMandate } from '../payees';
 import type { Debit, Series } from '../types';
 import { MONTHLY, YEARLY } from './cadences';
+import { getLatestDebit } from './chainMeasures';
 import { isNeverContract, isOverdue } from './confidence';
 
 /** Services in these categories sell little but subscriptions. */
@@ -26,6 +27,8 @@ const MIN_YEARLY_PRICES: Record<string, number> = {
   MXN: 600,
 };
 const MAX_DEBIT_COUNT = 50;
+/** A yearly plan costs at least this many monthly charges. */
+const MIN_YEARLY_PLAN_FACTOR = 6;
 
 function hasYearlySize({ amountMinor, currency }: Debit, factor: number): boolean {
   return amountMinor >= factor * (MIN_YEARLY_PRICES[currency] ?? Infinity) * 10 ** getCurrencyDigits(currency);
@@ -58,4 +61,28 @@ export function findSingleCharge(debits: Debit[]): Series | null {
   if (secondLargest && 2 * secondLargest.amountMinor > largest.amountMinor) return null;
   const rating = rateSingleCharge(largest);
   return rating && { ...rating, debits: [largest], isIsolated: debits.length === 1 };
+}
+
+function isYearlyPlanPrice(debit: Debit, previous: Debit): boolean {
+  const isLarge = debit.amountMinor >= MIN_YEARLY_PLAN_FACTOR * previous.amountMinor;
+  return debit.payee.service !== null && debit.day > previous.day && isLarge;
+}
+
+/** Splits a series whose last debit is the first of a yearly plan into the ended series and that plan. */
+export function splitAtPlanSwitch(series: Series): Series[] {
+  const [earlierDebits, latest] = [series.debits.slice(0, -1), getLatestDebit(series)];
+  const isSwitch =
+    series.cadence === MONTHLY && earlierDebits.length > 1 && isYearlyPlanPrice(latest, earlierDebits.at(-1)!);
+  const yearlyPlan = isSwitch ? findSingleCharge([latest]) : null;
+  return yearlyPlan?.status === 'confident'
+    ? [{ ...series, debits: earlierDebits, status: 'ended' }, yearlyPlan]
+    : [series];
+}
+
+/** Proposes a debit outside the payee's series: one that its text calls yearly, or the first of a yearly plan. */
+export function findYearlyChargeAmongSeries(debits: Debit[], isInSeries: (debit: Debit) => boolean): Series | null {
+  const lastSeriesDebit = debits.findLast(isInSeries)!;
+  const isYearly = (debit: Debit): boolean =>
+    debit.payee.traits.has('annual') || isYearlyPlanPrice(debit, lastSeriesDebit);
+  return findSingleCharge(debits.filter((debit) => !isInSeries(debit) && isYearly(debit)));
 }

@@ -59,7 +59,7 @@ function holdsMostly({ values }: Column, test: (text: string) => boolean): boole
   return getShare(values, test) >= 0.6;
 }
 
-function normalizeHeader(cell: string): string {
+export function normalizeHeader(cell: string): string {
   const words = cell.slice(0, MAX_HEADER_LENGTH).replace(/([a-z])([A-Z])/g, '$1 $2');
   return normalizeSearchText(words)
     .replace(/[\s_#"]+/g, ' ')

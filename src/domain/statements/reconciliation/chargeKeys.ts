@@ -4,7 +4,7 @@ import type { IsoDate, ItemFields } from '@/domain/item';
 
 import { findMaximum } from '../collections';
 import type { Debit } from '../types';
-import { getDueWindow } from './itemSchedule';
+import { getDueWindow, isSamePaymentDate } from './itemSchedule';
 
 export interface KeyedDebit {
   debit: Debit;
@@ -29,11 +29,12 @@ export function assignChargeKeys(item: ItemFields, debits: Debit[], dueDates: Is
     const recordedKey = keysByPayment.get(debit.date);
     if (recordedKey) return { debit, key: recordedKey, isRecorded: true };
     const dueDate = dueDates[index]!;
-    const { from, to } = getDueWindow(item, debit.date);
+    const { from, to } = getDueWindow(item, dueDate);
     const candidates = openKeys.filter((key) => key >= from && key <= to && !usedKeys.has(key));
     const key = findMaximum(candidates, (candidate) => -Math.abs(getDaysBetween(candidate, dueDate))) ?? dueDate;
-    // Another export of the same account can date one payment differently.
-    const isRecorded = usedKeys.has(key) && item.charges[key]?.amountMinor === debit.amountMinor;
+    const { amountMinor, paidDate } = item.charges[key] ?? {};
+    const isRecorded =
+      usedKeys.has(key) && amountMinor === debit.amountMinor && isSamePaymentDate(paidDate ?? key, debit.date);
     const freeKey = usedKeys.has(key) && !isRecorded ? debit.date : key;
     usedKeys.add(freeKey);
     return { debit, key: freeKey, isRecorded };

@@ -13,7 +13,7 @@ import { buildStatementCharge, listDescriptors } from '../seriesFields';
 import type { Account } from '../types';
 import { assignChargeKeys, type KeyedDebit } from './chargeKeys';
 import { findPriceCorrection, findScheduleCorrection, isCurrentEvidence } from './corrections';
-import { findScheduledDate, getCycleDays, getLastConfirmedDate } from './itemSchedule';
+import { findScheduledDate, getCycleDays, getLastConfirmedDate, listSettledDates } from './itemSchedule';
 import type { ItemDifference, ItemFinding, ItemMatch, ReconciliationContext } from './types';
 
 function getDismissalKey(item: Item, difference: ItemDifference, debits: KeyedDebit[]): string {
@@ -132,7 +132,10 @@ export function listItemFindings(
   const { item } = match;
   if (!isRecurring(item) && !isOneTimePayment(item)) return [];
   const debits = match.debits.filter((debit) => findScheduledDate(item, debit.date) !== null);
-  const dueDates = debits.map((debit) => findScheduledDate(item, debit.date) ?? debit.date);
+  const dueDates = listSettledDates(
+    item,
+    debits.map(({ date }) => date),
+  );
   const keyedDebits = assignChargeKeys(item, debits, dueDates);
   const endDate = getEndDate(item);
   // A bank books an automatic charge within days, whatever day the item has. An owed bill can be paid much later.

@@ -134,6 +134,23 @@ describe('charges', () => {
     expect(getOutstandingDate(item, TODAY)).toBe('2027-01-15');
   });
 
+  test('marks a manual bill that is always paid ten days early', async () => {
+    const bill = buildItem({ name: 'Riverside Water', nextDate: '2026-11-15' });
+
+    const item = await applyStatement(listMonthlyPayments('RIVERSIDE WATER', '2027-01-05', [10, 10, 10]), bill);
+
+    expect(Object.keys(item.charges)).toEqual(['2026-11-15', '2026-12-15', '2027-01-15']);
+  });
+
+  test('marks an early payment whose previous date an earlier statement has settled', async () => {
+    const bill = buildItem({ name: 'Riverside Water', nextDate: '2026-12-15' });
+    const paidBill = await applyStatement([['2026-12-14', 'RIVERSIDE WATER', 10]], bill);
+
+    const item = await applyStatement([['2027-01-05', 'RIVERSIDE WATER', 10]], paidBill);
+
+    expect(getOutstandingDate(item, TODAY)).toBe('2027-02-15');
+  });
+
   test('marks a one-time bill paid', async () => {
     const bill = buildItem({ name: 'Dentist Novak', cycle: 'one_time', nextDate: '2027-01-08' });
 

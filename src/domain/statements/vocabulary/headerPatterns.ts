@@ -76,11 +76,15 @@ const RULES: [ColumnRole, string][] = [
 /** The first rule that matches decides. Among columns of one role, an earlier rule ranks higher. */
 export const HEADER_RULES = RULES.map(([role, alternatives]) => ({ role, pattern: buildPattern(alternatives) }));
 
-/** Headers that only a list of subscriptions or documents has. */
-export const LIST_HEADER_PATTERN = buildPattern(
-  `cycle, frequen, interval, renew, next, \\bdue\\b, expir, start, since, turnus, rhythmus, zahlweise, beginn, \\bseit\\b, fallig, ablauf, splatnost, cetnost,
-  czestotliwosc, echeance, vencimiento, 周期, 到期`,
-);
+const SCHEDULE_HEADERS = `cycle, frequen, interval, renew, next, \\bdue\\b, expir, monthly, yearly, annual, turnus,
+  rhythmus, zahlweise, fallig, ablauf, nachste, monatlich, jahrlich, cetnost, mesicne, rocne, czestotliwosc, echeance,
+  vencimiento, 周期, 到期`;
+
+/** Headers that name a payment's schedule. */
+export const SCHEDULE_HEADER_PATTERN = buildPattern(SCHEDULE_HEADERS);
+
+/** Headers of a list of subscriptions or documents. The added words occur in some banks' headers too. */
+export const LIST_HEADER_PATTERN = buildPattern(`${SCHEDULE_HEADERS}, start, since, beginn, \\bseit\\b, splatnost`);
 
 /** Headers that a list of subscriptions does not have. */
 export const BANK_HEADER_PATTERN = buildPattern(

@@ -88,7 +88,7 @@ export const NOISE_WORDS = `the, to, at, on, of, for, from, by, and, via, ref, r
   pvt, gmbh, ag, kg, mbh, se, ug, sa, sarl, sas, sca, bv, ab, sro, as, sp, oo, et, cie, europe, payment, payments, pymt,
   pymts, pmt, pmts, purchase, purch, debit, dr, credit, card, visa, mastercard, checkcard, pos, ach, ppd, ccd, dd, ddr,
   sto, direct, standing, order, recurring, automatic, autopay, preauthorized, authorized, electronic, withdrawal,
-  online, contactless, transfer, faster, outgoing, sepa, lastschrift, folgelastschrift, erstlastschrift,
+  online, contactless, transfer, xfer, inst, faster, outgoing, sepa, lastschrift, folgelastschrift, erstlastschrift,
   basislastschrift, dauerauftrag, uberweisung, kartenzahlung, zahlung, einzug, empfanger, zahlungsempfanger,
   auftraggeber, buchungstext, verwendungszweck, eref, mref, cred, svwz, iban, bic, ihr, ihre, einkauf, bei, vom, fur,
   rechnung, platba, kartou, nakup, odchozi, uhrada, trvaly, trvala, prikaz, inkaso, dne, castka, przelew, wychodzacy,

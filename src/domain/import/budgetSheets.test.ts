@@ -1,0 +1,84 @@
+import { importText } from './testing/importText';
+
+// The import runs on 2027-01-11.
+
+describe('a column per month', () => {
+  const HEADER = 'Expense,Jan,Feb,Mar,Apr,May,Jun,Jul,Aug,Sep,Oct,Nov,Dec,Total';
+
+  test('gives the latest amount, not the total', async () => {
+    const { items } = await importText(`${HEADER}\nRent,${'€900,'.repeat(6)}${'€950,'.repeat(6)}€11100`);
+
+    expect(items).toMatchObject([{ amountMinor: 95_000, cycle: 'monthly', billingMonths: [] }]);
+  });
+
+  test('gives the months in which a row is paid', async () => {
+    const { items } = await importText(`${HEADER}\nRent,${'€900,'.repeat(12)}\nWater,,,€60,,,,,,€60,,,,€120`);
+
+    expect(items[1]).toMatchObject({ amountMinor: 6000, billingMonths: [3, 9], nextDate: '2027-03-11' });
+  });
+
+  test('gives no months when it is a checklist that has just begun', async () => {
+    const { items } = await importText('Bill,Cost,Jan,Feb,Mar\nRent,€900,x,x,\nWater,€60,x,,');
+
+    expect(items[1]).toMatchObject({ amountMinor: 6000, cycle: 'monthly', billingMonths: [] });
+  });
+});
+
+describe('a "Month" column', () => {
+  test("completes a yearly payment's day", async () => {
+    const { items } = await importText('Bill,Cost,Cycle,Month,Day\nClub,€90,yearly,April,8');
+
+    expect(items).toMatchObject([{ nextDate: '2027-04-08', dateEstimated: false, billingMonths: [] }]);
+  });
+
+  test('does not restrict a monthly payment', async () => {
+    const { items } = await importText('Bill,Cost,Month,Day\nRent,€900,April,8');
+
+    expect(items).toMatchObject([{ nextDate: '2027-02-08', billingMonths: [] }]);
+  });
+});
+
+test('prefers a monthly amount to a total', async () => {
+  const { items } = await importText('Bill,Monthly,Total,Day\nGym,€30,€360,1');
+
+  expect(items).toMatchObject([{ amountMinor: 3000, cycle: 'monthly' }]);
+});
+
+test('takes the cycle from the heading of a section', async () => {
+  const result = await importText('Name,Cost\nMonthly bills,\nGym,€30\nYEARLY,\nClub,€65');
+
+  expect(result).toMatchObject({ items: [{ cycle: 'monthly' }, { cycle: 'yearly' }], problems: [], questions: [] });
+});
+
+test('takes the cycle from a count of payments per year', async () => {
+  const { items } = await importText('Name,Cost,Payments per year\nWater,€90,4\nRent,€900,12');
+
+  expect(items).toMatchObject([{ cycle: 'quarterly' }, { cycle: 'monthly' }]);
+});
+
+test.each([
+  ['Cancelled?', 'No', 'Yes'],
+  ['Status as of last week', 'Paid for May', 'Canceled'],
+])('reads a cancellation under "%s"', async (header, runningCell, cancelledCell) => {
+  const rows = [`Rent,€9,1,${runningCell}`, `Gym,€9,2,${runningCell}`, `Club,€9,3,${cancelledCell}`];
+
+  const { items } = await importText([`Name,Cost,Due,${header}`, ...rows].join('\n'));
+
+  expect(items.map(({ cancelled }) => cancelled)).toEqual([false, false, true]);
+});
+
+test('names the items by the labels before a provider column', async () => {
+  const { items } = await importText('Wofür;Anbieter;Betrag;Tag\nStrom;Stadtwerke;87 €;15');
+
+  expect(items).toMatchObject([{ name: 'Strom', providerName: 'Stadtwerke' }]);
+});
+
+test('takes the amounts from the one of two amount headers that has numbers', async () => {
+  const { items } = await importText('Opłata;Kwota;Dzień\nCzynsz;820,00 zł;10');
+
+  expect(items).toMatchObject([{ name: 'Czynsz', amountMinor: 82_000 }]);
+});
+
+test.each(['by the 21st', '21st-23rd', 'do 21.', '21-go'])('reads "%s" as a day of the month', async (cell) => {
+  expect((await importText(`Name;Cost;Due\nRent;€9;${cell}`)).items).toMatchObject([{ nextDate: '2027-01-21' }]);
+});
