@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { FirstItemState } from '@/components/items/FirstItemState';
 import { listAttentionItems } from '@/domain/attention';
@@ -22,7 +22,8 @@ interface DashboardContentProps {
 
 /** Memoized, so that a change of the sync status does not render it again. */
 export const DashboardContent = memo(function DashboardContent(props: DashboardContentProps): ReactElement {
-  const { items, today, hasAllItems } = props;
+  // The Dashboard stays mounted under every screen. Its totals must not delay the paint of a save made there.
+  const { items, today, hasAllItems } = useDeferredValue(props);
   const navigation = useNavigation();
   const { defaultCurrency } = useSettings();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
