@@ -73,6 +73,12 @@ test('names the items by the labels before a provider column', async () => {
   expect(items).toMatchObject([{ name: 'Strom', providerName: 'Stadtwerke' }]);
 });
 
+test('does not name the items by a column of interest rates', async () => {
+  const { items } = await importText('APR,Company,Amount,Day\n4.5%,Elm Bank,€240,21');
+
+  expect(items).toMatchObject([{ name: 'Elm Bank' }]);
+});
+
 test('takes the amounts from the one of two amount headers that has numbers', async () => {
   const { items } = await importText('Opłata;Kwota;Dzień\nCzynsz;820,00 zł;10');
 

@@ -127,12 +127,13 @@ function assignName(columns: Column[], mapping: ColumnMapping): void {
 /** "Provider" names the items only when no column of distinct labels stands before it. */
 function assignNameBeforeProvider(columns: Column[], mapping: ColumnMapping): void {
   const nameIndex = mapping.indexOf('name');
-  if (!columns[nameIndex]?.candidates.some(({ field }) => field === 'providerName')) return;
+  const provider = columns[nameIndex];
+  if (!provider?.candidates.some(({ field }) => field === 'providerName')) return;
   const index = columns.findIndex(
     ({ isKnown, sample }, columnIndex) =>
       columnIndex < nameIndex &&
       !isKnown &&
-      sample.length > 0 &&
+      sample.length >= provider.sample.length &&
       new Set(sample).size === sample.length &&
       fitsField(sample, 'name'),
   );

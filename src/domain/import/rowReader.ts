@@ -67,7 +67,7 @@ function readCountUnit(header: string): string {
 
 /** Under a header such as "Cancelled?", any value but a no means that status. */
 function readStatus(cell: string, header: string): string {
-  if (cell === '' || findStatus(header) === undefined) return cell;
+  if (cell === '' || !findStatus(header) || findStatus(cell)) return cell;
   return findAnswer(cell) === 'no' ? '' : header;
 }
 

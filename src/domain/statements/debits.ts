@@ -42,6 +42,19 @@ function removeReversedDebits(entries: Debit[]): Debit[] {
   return debits.reverse().filter(isKept).reverse();
 }
 
+/** Moves the entries whose text was cut before the catalogue could match it to the service with the uncut text. */
+function moveCutTextsToServices(entriesByGroup: Map<string, Debit[]>): void {
+  for (const serviceEntries of [...entriesByGroup.values()].filter(([entry]) => entry?.payee.service)) {
+    const { payee, currency } = serviceEntries.at(-1)!;
+    const wordGroupKey = `${currency} ${payee.key.split(' ', 1)[0]}`;
+    const isCutText = ({ payee: { key } }: Debit): boolean => key.includes(' ') && payee.key.startsWith(key);
+    const entries = groupBy(entriesByGroup.get(wordGroupKey) ?? [], isCutText);
+    if (!entries.has(true)) continue;
+    for (const entry of entries.get(true)!) serviceEntries.push({ ...entry, payee });
+    entriesByGroup.set(wordGroupKey, entries.get(false) ?? []);
+  }
+}
+
 /** Merges `statements`, which each hold at least one transaction, and groups their debits by payee. */
 export async function collectDebits(statements: Statement[], onProgress: ProgressCallback): Promise<DebitSummary> {
   const parsePayee = createPayeeParser();
@@ -81,6 +94,7 @@ export async function collectDebits(statements: Statement[], onProgress: Progres
     extendPeriod(period, account.period.to);
   }
 
+  moveCutTextsToServices(entriesByGroup);
   const groups: Debit[][] = [];
   await forEachWithProgress([...entriesByGroup.values()], scaleProgress(onProgress, 1, 1), (entries) => {
     const debits = removeReversedDebits(entries.sort((first, second) => first.day - second.day));

@@ -177,9 +177,11 @@ export function isSamePayee(first: Payee, second: Payee): boolean {
 }
 
 /** A direct debit or standing order. German shops also collect card payments as direct debits. */
-export function hasMandate({ traits, service }: Payee): boolean {
+export function hasMandate({ traits, service, category }: Payee): boolean {
   if (!traits.has('mandate')) return false;
-  return service !== null || !(traits.has('card') || traits.has('retail') || traits.has('processor'));
+  // Supermarkets sell insurance and phone plans too.
+  const isShop = traits.has('retail') && category === null;
+  return service !== null || !(traits.has('card') || isShop || traits.has('processor'));
 }
 
 /** Returns whether the text alone suggests a contract. */

@@ -99,10 +99,11 @@ function rateUnhintedChain(chain: Chain): Confidence {
     return debits.length >= MIN_UNHINTED_COUNTS.weekly && missedShare <= 0.1 && !isHabit ? 'confident' : 'doubtful';
   }
   const isRegular = missedShare <= MAX_MISSED_SHARE;
-  if (isFixed && isIsolated && !isRetail && isDrifting(chain)) return 'doubtful';
-  if (isFixed && isIsolated && !isRetail && missedShare === 0) return 'confident';
+  const isSteady = (isFixed || hasStablePrice(debits)) && isIsolated && !isRetail;
+  if (isSteady && isDrifting(chain)) return 'doubtful';
+  if (isSteady && isFixed && missedShare === 0) return 'confident';
   if (getPunctualShare(chain) < MIN_PUNCTUAL_SHARE) {
-    if (!isFixed || !isIsolated || isRetail) return 'none';
+    if (!isSteady) return 'none';
     return isRegular && debits.length >= MIN_UNHINTED_COUNTS.varying ? 'confident' : 'doubtful';
   }
   if (!isIsolated || isRetail) {

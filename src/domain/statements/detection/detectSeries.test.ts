@@ -71,6 +71,27 @@ describe('contracts', () => {
     ]);
   });
 
+  test("finds a new direct debit for a supermarket's insurance", async () => {
+    const payments = listMonthlyPayments('ASDA PET INSURANCE', '2027-01-04', [21, 19], 'DD');
+
+    expect(await describeSeries(payments)).toEqual(['Asda Pet Insurance 1900 monthly×1 confident 2']);
+  });
+
+  test('finds a price in another currency that is booked up to three days late', async () => {
+    const days = ['08-12', '09-09', '10-12', '11-09', '12-11'];
+    const payments = days.map((day, index): Payment => [`2026-${day}`, 'CLOUDNOOK', 8 + index / 10]);
+
+    expect(await describeSeries(payments)).toEqual(['Cloudnook 830 monthly×1 confident 5']);
+  });
+
+  test("joins a known service's text to the same text cut short", async () => {
+    const payments = listMonthlyPayments('GOOGLE STORAGE', '2027-01-04', repeatAmount(2, 8)).map(
+      ([date, text, amount], index): Payment => [date, index % 3 === 0 ? text : 'GOOGLE STOR', amount],
+    );
+
+    expect(await describeSeries(payments)).toEqual(['Google One 200 monthly×1 confident 8']);
+  });
+
   test('is not sure of visits every five weeks', async () => {
     const payments = listSpacedPayments('TONYS BARBERS', '2027-01-02', 35, repeatAmount(14, 10));
 
