@@ -13,6 +13,13 @@ from tests.support.ports import find_free_port
 from tests.support.server_process import build_environment, run_server_process
 
 RELEASE_DUMP_PATH = Path(__file__).parent / "samples" / "release_1_0.sql"
+CHANGE_AUTOMATIC_ITEM_TO_DAILY = """
+    UPDATE item SET cycle = 'daily', amount_minor = 50 WHERE name = 'Automatic';
+    INSERT INTO public.history_entry
+    SELECT 1000, id, NULL, gen_random_uuid(), '2026-02-15 10:00Z', owner_id, 'price',
+        1000, 50, 'EUR', 'EUR', 'monthly', 'daily', 1, 1, NULL, NULL
+    FROM item WHERE name = 'Automatic'
+"""
 
 
 def test_migrations_produce_the_schema_of_the_models(database_url, capsys):
@@ -33,6 +40,7 @@ async def migrated(tmp_path_factory):
         # The dump's deleted item must not be old enough for the purge at start-up.
         run_sql(database_url, "UPDATE item SET deleted_at = now() WHERE deleted")
         run_sql(database_url, "UPDATE item SET auto_renew = true WHERE name = 'Shared twice'")
+        run_sql(database_url, CHANGE_AUTOMATIC_ITEM_TO_DAILY)
         migrate_database(database_url)
         environment = build_environment(database_url, directory / "files", find_free_port())
         async with run_server_process(environment, directory / "server.log") as server:
@@ -108,6 +116,10 @@ def test_manual_renewal_keeps_its_author_and_day(migrated):
 
 def test_renewal_of_an_automatic_item_is_assumed(migrated):
     assert migrated.private["Automatic"]["charges"]["2026-01-20"]["source"] == "assumed"
+
+
+def test_renewal_keeps_the_cycle_of_its_time(migrated):
+    assert list_charges(migrated.private["Automatic"]) == {"2026-01-20": 1000}
 
 
 def test_renewal_of_a_document_is_recorded_under_the_old_date(migrated):

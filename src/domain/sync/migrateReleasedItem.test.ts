@@ -52,6 +52,15 @@ test('a renewal becomes paid charges at the price of their dates', () => {
   });
 });
 
+test('a yearly renewal stays one charge after a change to monthly', () => {
+  const changeHistory = [
+    buildDateEntry('2026-01-15', '2027-01-15'),
+    { ...buildPriceEntry('2026-12-20', 12_000), previousCycle: 'yearly' } as const,
+  ];
+
+  expect(listChargeKeys({ changeHistory })).toEqual(['2026-01-15']);
+});
+
 test("an automatic item's renewal is assumed", () => {
   const item = buildReleasedItem({ autoRenew: true, changeHistory: [buildDateEntry('2026-12-15', '2027-01-15')] });
 

@@ -99,6 +99,17 @@ function listRenewedDates(item: ItemFields, { previousNextDate, nextDate }: Rele
   ).filter((date) => date <= lastDate && date > (item.trialEndDate ?? ''));
 }
 
+/** Returns `item` with the cycle that it had just before `entry`. */
+function withCycleBefore(
+  item: ItemFields,
+  entry: ReleasedHistoryEntry,
+  priceEntries: ReleasedHistoryEntry[],
+): ItemFields {
+  const laterEntry = priceEntries.find(({ changedAt }) => Date.parse(changedAt) >= Date.parse(entry.changedAt));
+  if (laterEntry === undefined) return item;
+  return { ...item, cycle: laterEntry.previousCycle ?? null, cycleInterval: laterEntry.previousCycleInterval ?? 1 };
+}
+
 function convertRenewals(
   item: ItemFields,
   dateEntries: ReleasedHistoryEntry[],
@@ -106,7 +117,7 @@ function convertRenewals(
 ): ItemFields['charges'] {
   const isAssumed = isAutoRenewing(item);
   const charges = dateEntries.flatMap((entry) =>
-    listRenewedDates(item, entry).map((date): [IsoDate, Charge] => {
+    listRenewedDates(withCycleBefore(item, entry, priceEntries), entry).map((date): [IsoDate, Charge] => {
       const laterEntry = priceEntries.find(({ changedAt }) => getUtcDate(changedAt) > date);
       const price = item.kind === 'document' ? null : laterEntry ? getPreviousPrice(laterEntry) : toPrice(item);
       const charge: Charge = {

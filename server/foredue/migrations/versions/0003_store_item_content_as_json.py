@@ -165,7 +165,12 @@ def build_automatic_entry(item: Row, price_entries: list[Row]) -> Row | None:
     next_date = next((day for day in occurrences if day >= get_utc_date(changed_at)), None)
     if next_date in (None, item["next_date"]):
         return None
-    return {"field": "date", "previous_next_date": item["next_date"], "next_date": next_date}
+    return {
+        "field": "date",
+        "changed_at": datetime.now(UTC).isoformat(),
+        "previous_next_date": item["next_date"],
+        "next_date": next_date,
+    }
 
 
 def convert_item(item: Row, history: list[Row], charges: Row) -> Row:
@@ -286,7 +291,9 @@ def build_charges(item: Row, entries: list[Row], price_history: list[Row]) -> Ro
     for entry in entries:
         if entry["field"] != "date":
             continue
-        for due_date in list_renewed_dates(item, entry["previous_next_date"], entry["next_date"]):
+        schedule = item | get_cycle_before(entry, price_history)
+        due_dates = list_renewed_dates(schedule, entry["previous_next_date"], entry["next_date"])
+        for due_date in due_dates:
             charge = {"state": "paid", **get_amount_on_date(item, price_history, due_date)}
             if item["auto_renew"] and is_recurring(item):
                 charge["source"] = "assumed"
@@ -295,6 +302,15 @@ def build_charges(item: Row, entries: list[Row], price_history: list[Row]) -> Ro
                 charge["recordedBy"] = entry["user_id"]
             charges[due_date] = {name: value for name, value in charge.items() if value is not None}
     return dict(sorted(charges.items())[-MAX_CHARGE_COUNT:])
+
+
+def get_cycle_before(entry: Row, history: list[Row]) -> Row:
+    """Return the cycle columns as they were just before `entry`, or none if they still apply."""
+    changed_at = datetime.fromisoformat(entry["changed_at"])
+    for price_entry in list_price_entries(history):
+        if datetime.fromisoformat(price_entry["changed_at"]) >= changed_at:
+            return {name: price_entry[f"previous_{name}"] for name in ("cycle", "cycle_interval")}
+    return {}
 
 
 def get_amount_on_date(item: Row, history: list[Row], due_date: str) -> Row:
