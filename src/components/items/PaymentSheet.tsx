@@ -5,6 +5,7 @@ import type { IsoDate, Item } from '@/domain/item';
 import { getPrice } from '@/domain/prices';
 import { isAutoRenewing, isRecurring } from '@/domain/recurrence';
 import { buildMarkRenewedPatch, canRestartCycle, listPayableDates } from '@/domain/renewal';
+import { getEndDate, getRenewedDate } from '@/domain/schedule';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useForm } from '@/hooks/useForm';
 import { getQualifiedName } from '@/domain/qualifiedName';
@@ -84,9 +85,12 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
 
   function getMessage(): string {
     if (listedDates.length > 1) return t('payments.renew.several');
-    return t(isAutoRenewing(item) ? 'payments.renew.automatic' : 'payments.renew.single', {
-      date: formatDate(firstDate),
-    });
+    const date = formatDate(firstDate);
+    if (isAutoRenewing(item)) return t('payments.renew.automatic', { date });
+    const nextDate = values.restartsCycle ? null : getRenewedDate(item, today);
+    return nextDate === null || nextDate > (getEndDate(item) ?? nextDate)
+      ? t('payments.renew.single', { date })
+      : t('payments.renew.singleWithNext', { date, nextDate: formatDate(nextDate) });
   }
 
   const title = t(isRecurring(item) ? 'items.detail.markRenewed' : 'payments.markPaid');

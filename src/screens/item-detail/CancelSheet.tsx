@@ -23,7 +23,8 @@ export function CancelSheet({ item, close }: SheetProps & { item: Item }): React
   const context = useRecordContext();
   const { today } = context;
   const { commitChanges } = useItemCommands();
-  const yearlyMinor = getYearlyCost(item, today);
+  // An item with a last payment ends anyway, so cancelling does not save a yearly cost.
+  const yearlyMinor = item.lastPaymentDate === null ? getYearlyCost(item, today) : null;
   const openChargeCount = listChargesOpenAtCancellation(item, today).length;
   // A later end would add the charges since a cancellation whose last one is still owed.
   const canSchedule = (item.cancellationDate ?? today) >= today;

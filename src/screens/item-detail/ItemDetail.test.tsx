@@ -42,6 +42,14 @@ test('Mark renewed records every ticked charge', async () => {
   await expectText('Due in 10 days');
 });
 
+test('Mark renewed names the date that follows a single charge', async () => {
+  await openItemDetail({ ...MANUAL_GYM, nextDate: '2027-02-15' });
+
+  await pressControl('Mark renewed');
+
+  await expectText(/The next one is due on .*Mar.*2027/);
+});
+
 describe('overdue charges at two prices', () => {
   const priceChanges = { '2027-01-01': { amountMinor: 4500, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } };
   const ITEM = { ...MANUAL_GYM, priceChanges };

@@ -24,6 +24,7 @@ export function PriceSection({ item }: { item: Item }): ReactElement | null {
   async function editPriceChange(): Promise<void> {
     const changeDate = await choose<IsoDate | null>({
       title: t('payments.price.history'),
+      subtitle: item.name,
       options: [
         ...(price ? [{ value: null, title: t('payments.price.add'), icon: 'plus', tint: 'coral' } as const] : []),
         ...[...changes].reverse().map(([date, { amountMinor, currency, cycle, cycleInterval }]) => ({

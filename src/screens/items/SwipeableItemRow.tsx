@@ -25,7 +25,8 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: ItemRowPro
 
   function handleRenew(): void {
     swipeableRef.current?.close();
-    if (!isRecurring(item) || isAutoRenewing(item)) void openSheet((close) => <RenewSheet item={item} close={close} />);
+    const needsInput = !isRecurring(item) || isAutoRenewing(item) || item.amountVaries;
+    if (needsInput) void openSheet((close) => <RenewSheet item={item} close={close} />);
     else void markPaid(item);
   }
 
