@@ -6,10 +6,22 @@ import { getSubjectKey } from '@/domain/subjects';
 
 import type { ImportEntry, PriceUpdate } from './types';
 
+type KeyReader = (item: ItemFields) => string;
+
 /** A recurring item's date moves with each renewal, so it does not tell two items apart. */
 function getIdentityKey(item: ItemFields): string {
-  const names = [item.name, item.holderName, item.vehiclePlate].map((text) => getSubjectKey(text ?? ''));
-  return JSON.stringify([names, isRecurring(item) ? [item.cycle, item.cycleInterval] : item.nextDate]);
+  return JSON.stringify([
+    getSubjectKey(item.name),
+    isRecurring(item) ? [item.cycle, item.cycleInterval] : item.nextDate,
+  ]);
+}
+
+function getSubjectsKey({ holderName, vehiclePlate }: ItemFields): string {
+  return JSON.stringify([holderName, vehiclePlate].map((text) => getSubjectKey(text ?? '')));
+}
+
+function hasSubject({ holderName, vehiclePlate }: ItemFields): boolean {
+  return holderName !== null || vehiclePlate !== null;
 }
 
 function isRunningAndPriced(item: ItemFields, today: IsoDate): boolean {
@@ -17,11 +29,7 @@ function isRunningAndPriced(item: ItemFields, today: IsoDate): boolean {
 }
 
 /** Pairs entries with items of the same key. Each item accounts for one entry, so a second phone plan still arrives. */
-function pairByKey(
-  entries: ImportEntry[],
-  items: readonly Item[],
-  getKey: (item: ItemFields) => string,
-): Map<ImportEntry, Item> {
+function pairByExactKey(entries: ImportEntry[], items: readonly Item[], getKey: KeyReader): Map<ImportEntry, Item> {
   const itemsByKey = new Map<string, Item[]>();
   for (const item of entries.length > 0 ? items : []) {
     const key = getKey(item);
@@ -33,6 +41,15 @@ function pairByKey(
     if (item) pairs.set(entry, item);
   }
   return pairs;
+}
+
+/** Pairs by key, holder and plate. An entry that states neither, as in the short CSV, takes any that is left. */
+function pairByKey(entries: ImportEntry[], items: readonly Item[], getKey: KeyReader): Map<ImportEntry, Item> {
+  const pairs = pairByExactKey(entries, items, (item) => getKey(item) + getSubjectsKey(item));
+  const pairedItems = new Set(pairs.values());
+  const otherEntries = entries.filter((entry) => !pairs.has(entry) && !hasSubject(entry.fields));
+  const otherItems = items.filter((item) => !pairedItems.has(item) && hasSubject(item));
+  return new Map([...pairs, ...pairByExactKey(otherEntries, otherItems, getKey)]);
 }
 
 /** Finds the item for an entry that has no amount, and so cannot change a price. */

@@ -46,6 +46,12 @@ test('tells documents of one name and expiry apart by their holder', async () =>
   expect(await listDuplicateRowNumbers(rows, [buildDocument({ holderName: 'Ben' })])).toEqual([3]);
 });
 
+test('marks a row without a holder whose item has one', async () => {
+  expect(await listDuplicateRowNumbers(['Passport,,,2027-02-15,,'], [buildDocument({ holderName: 'Ben' })])).toEqual([
+    2,
+  ]);
+});
+
 test('turns a changed price into a step from today on the existing item', async () => {
   const item = buildItem();
 

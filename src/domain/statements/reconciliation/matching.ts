@@ -1,5 +1,6 @@
 // Decides which debits pay which existing item.
 import { resolveService } from '@/domain/catalogue/catalogue';
+import { MIN_DATE } from '@/domain/dates';
 import { groupBy } from '@/domain/groupBy';
 import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
 import type { Category, Item } from '@/domain/item';
@@ -23,6 +24,8 @@ interface ItemIdentity {
   /** Payee keys: the stored ones, and those of the item's name and provider. */
   keys: string[];
   serviceId: string | undefined;
+  /** The item's own, or for `other` the one that its name suggests. */
+  category: Category;
 }
 
 interface Evidence {
@@ -39,7 +42,11 @@ function getFirstWord(key: string): string {
   return key.split(' ', 1)[0]!;
 }
 
-function compareDebit({ item, keys, serviceId }: ItemIdentity, debit: Debit, series: Series | null): Evidence {
+function compareDebit(
+  { item, keys, serviceId, category }: ItemIdentity,
+  debit: Debit,
+  series: Series | null,
+): Evidence {
   const { payee } = debit;
   const price = getPrice(item, debit.date);
   const amounts = (series?.debits ?? [debit]).map((other) => other.amountMinor);
@@ -50,7 +57,7 @@ function compareDebit({ item, keys, serviceId }: ItemIdentity, debit: Debit, ser
     sameAmount: isComparable && amounts.includes(price.amountMinor),
     nearAmount: isComparable && isNearAmount(price.amountMinor, debit.amountMinor),
     day: getDaysOffSchedule(item, debit.date) <= MAX_SHIFT_DAYS,
-    category: item.category === payee.category,
+    category: category === payee.category,
     running: !item.cancelled,
     cadence: series !== null && hasCadence(item, series.cadence),
   };
@@ -67,16 +74,24 @@ function getScore(evidence: Evidence): number {
 function canMatchSeries({ item, serviceId }: ItemIdentity, series: Series, evidence: Evidence): boolean {
   if (evidence.name) return true;
   const { service } = getLatestDebit(series).payee;
-  if (!evidence.cadence || item.cancelled) return false;
-  if (item.statementDescriptors.length > 0) return evidence.sameAmount && evidence.day && !(serviceId && service);
-  if (serviceId) return evidence.sameAmount && evidence.day && (service === null || service.category === 'software');
-  return evidence.sameAmount ? evidence.day || evidence.category : evidence.nearAmount && evidence.category;
+  // A series that began after the item's end is its successor.
+  if (!evidence.cadence || (item.cancelled && series.debits[0]!.date > (getEndDate(item) ?? MIN_DATE))) return false;
+  const isSamePayment = evidence.sameAmount && evidence.day;
+  if (item.statementDescriptors.length > 0) return isSamePayment && !(serviceId && service);
+  if (serviceId) return isSamePayment && (service === null || service.category === 'software');
+  if (item.cancelled) return isSamePayment;
+  if (item.amountMinor === null) return evidence.category && (evidence.day || item.dateEstimated);
+  if (evidence.sameAmount) return evidence.day || evidence.category || (item.dateEstimated && service === null);
+  return evidence.nearAmount && evidence.category;
 }
 
 /** A single debit can be an extra purchase, so it needs more than the payee's name. */
 function canMatchDebit({ item }: ItemIdentity, debit: Debit, evidence: Evidence): boolean {
   if (getDaysOffSchedule(item, debit.date) === Infinity) return false;
-  if (!evidence.name) return evidence.sameAmount && evidence.category && !item.cancelled;
+  if (!evidence.name) {
+    const isExpectedCollection = evidence.day && hasMandate(debit.payee) && item.statementDescriptors.length === 0;
+    return evidence.sameAmount && (evidence.category || isExpectedCollection) && !item.cancelled;
+  }
   if (evidence.sameAmount || hasMandate(debit.payee)) return true;
   const isAmountOpen = item.amountVaries || getPrice(item, debit.date)?.currency !== debit.currency;
   const isDateOpen = item.dateEstimated || !item.autoRenew;
@@ -99,12 +114,12 @@ async function createCandidateLookup<Value>(
       if (list.at(-1) !== value) list.push(value);
     }
   });
-  return ({ item, keys, serviceId }) => {
+  return ({ item, keys, serviceId, category }) => {
     const amounts = [item.amountMinor ?? 0, ...Object.values(item.priceChanges).map((step) => step.amountMinor)];
     const indexKeys = [
       ...keys.map(getFirstWord),
       ...(serviceId ? [getServiceGroupKey(serviceId)] : []),
-      ...amounts.flatMap((amountMinor) => listKeys(amountMinor, item.category)),
+      ...amounts.flatMap((amountMinor) => listKeys(amountMinor, category)),
     ];
     return [...new Set(indexKeys.flatMap((key) => valuesByKey.get(key)?.slice(-MAX_CANDIDATE_COUNT) ?? []))];
   };
@@ -160,7 +175,7 @@ async function matchDebits(
   const listCandidates = await createCandidateLookup(
     debits,
     (debit) => debit,
-    (amountMinor, category) => [`${category}:${amountMinor}`],
+    (amountMinor) => [`amount:${amountMinor}`],
     onProgress,
   );
   const pairs: { match: ItemMatch; debit: Debit; score: number }[] = [];
@@ -197,8 +212,13 @@ export async function matchItems(
   for (const item of items) {
     await onProgress(0);
     const names = [item.name, item.providerName].filter((name) => name !== null);
-    const nameKeys = names.map((descriptor) => parsePayee({ descriptor, details: '', typeText: '' }).key);
-    identities.push({ item, keys: [...item.statementDescriptors, ...nameKeys], serviceId: resolveService(item)?.id });
+    const payees = names.map((descriptor) => parsePayee({ descriptor, details: '', typeText: '' }));
+    identities.push({
+      item,
+      keys: [...item.statementDescriptors, ...payees.map(({ key }) => key)],
+      serviceId: resolveService(item)?.id,
+      category: item.category === 'other' ? (payees[0]?.category ?? 'other') : item.category,
+    });
   }
 
   const chains = series.filter(({ debits }) => debits.length > 1);

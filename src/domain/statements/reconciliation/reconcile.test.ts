@@ -52,6 +52,35 @@ function listChargeDates(item: Item): string[] {
   return listChargeEvents(item, { from: '2026-01-01', to: '2027-02-28' }).map(({ date }) => date);
 }
 
+describe('an item whose name is not in the statement', () => {
+  const payments = listMonthlyPayments('NORTHWIND ENERGY', '2027-01-03', repeatAmount(10, 4), 'DD');
+  const bill = buildItem({ name: 'Flat', category: 'other', autoRenew: true, nextDate: '2026-10-03' });
+
+  test.each<[string, Partial<Item>, string]>([
+    ['its amount, while its date is an estimate', { nextDate: '2027-01-20', dateEstimated: true }, 'scheduleChanged'],
+    ['the category of its name and a near amount', { name: 'Electricity', amountMinor: 900 }, 'priceChanged'],
+    ['its category and day, without an amount', { category: 'utilities', amountMinor: null }, 'priceChanged'],
+  ])('is matched by %s', async (_, fields, type) => {
+    expect(await listTypes(payments, [{ ...bill, ...fields }])).toEqual([type]);
+  });
+
+  test('is reported when its amount is still charged on its day after a cancellation', async () => {
+    const cancelledBill = { ...bill, cancelled: true, cancellationDate: '2026-11-10' };
+
+    expect(await listTypes(payments, [cancelledBill])).toContain('stillCharged');
+  });
+
+  test('is not matched to payments that began after its cancellation', async () => {
+    const cancelledBill = { ...bill, nextDate: '2026-05-03', cancelled: true, cancellationDate: '2026-08-10' };
+
+    expect(await listTypes(payments, [cancelledBill])).toEqual(['new']);
+  });
+
+  test('is matched to a single direct debit of its amount on its day', async () => {
+    expect(await listTypes(payments.slice(0, 1), [{ ...bill, cycle: 'yearly' }])).toEqual(['confirmed']);
+  });
+});
+
 describe('matching', () => {
   test('finds nothing to change in a statement that was imported before', async () => {
     const { item } = await importItem(buildStatement(NETFLIX_PAYMENTS));
