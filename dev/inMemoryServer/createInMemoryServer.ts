@@ -75,7 +75,11 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
   let apiVersion: string = API_VERSION;
   let refusalCode: ErrorCode | null = null;
 
-  function handlePush(changes: ItemChange[]): Reply {
+  function handlePush(changes: ItemChange[], cursor: string | null): Reply {
+    const pulledRevision = cursor === null ? Infinity : Number(cursor.split('.')[1]);
+    if (changes.some(({ itemId }) => (store.records[itemId]?.revision ?? 0) > pulledRevision)) {
+      return [409, { code: 'pull_required' }];
+    }
     const results = changes.map((change) => pushChange(store, user.id, change, clock.getTime()));
     subscribers.forEach((handlers) => handlers.onMessage('{"type":"changed"}'));
     return [200, { results }];
@@ -105,7 +109,7 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
     }
     switch (`${request.method?.toUpperCase()} ${url.pathname}`) {
       case 'POST /sync/push':
-        return handlePush(JSON.parse(request.data).changes);
+        return handlePush(JSON.parse(request.data).changes, url.searchParams.get('since'));
       case 'GET /sync/pull':
         return handlePull(url.searchParams.get('since'));
       case 'GET /users/me':

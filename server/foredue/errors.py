@@ -62,6 +62,7 @@ class ErrorCode(StrEnum):
     SHARE_OUTDATED = "share_outdated"
     INVALID_CURSOR = "invalid_cursor"
     CURSOR_EPOCH_MISMATCH = "cursor_epoch_mismatch"
+    PULL_REQUIRED = "pull_required"
 
     ATTACHMENT_NOT_FOUND = "attachment_not_found"
     ATTACHMENT_DELETED = "attachment_deleted"

@@ -23,7 +23,7 @@ class PushBatch:
     readable_items: dict[UUID, ItemRow] = field(default_factory=dict)
     # Items that exist, or that the sender could read before a purge.
     used_item_ids: set[UUID] = field(default_factory=set)
-    item_ids_with_revision: set[UUID] = field(default_factory=set)
+    revision_by_item: dict[UUID, int] = field(default_factory=dict)
     applied_change_ids: set[UUID] = field(default_factory=set)
     # Loaded only if a change can exceed a quota.
     usage_by_owner: dict[UUID, ItemUsage] = field(default_factory=dict)
@@ -35,7 +35,7 @@ class PushBatch:
 
     def apply_change(self, change: Change | MalformedChange) -> ChangeResult:
         # Whatever the result, the sender's next pull must bring the winning values.
-        if change.item_id and change.item_id in self.item_ids_with_revision:
+        if change.item_id and change.item_id in self.revision_by_item:
             self.item_ids_by_reader[self.locked_group.user_id].add(change.item_id)
         try:
             if isinstance(change, MalformedChange):

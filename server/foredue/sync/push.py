@@ -22,9 +22,17 @@ COLUMN_LIST = ", ".join(COLUMN_NAMES)
 
 
 async def push_changes(
-    db: AsyncSession, user_id: UUID, changes: Sequence[Change | MalformedChange]
+    db: AsyncSession,
+    user_id: UUID,
+    changes: Sequence[Change | MalformedChange],
+    pulled_revision: int | None,
 ) -> list[ChangeResult]:
     batch = await load_batch(db, await lock_group_members(db, user_id), changes)
+    # The phone can report a conflict only with a write that it has pulled.
+    latest_revision = max(batch.revision_by_item.values(), default=0)
+    if pulled_revision is not None and latest_revision > pulled_revision:
+        message = f"since has revision {pulled_revision}, but a pushed item has {latest_revision}"
+        raise ApiError(409, ErrorCode.PULL_REQUIRED, message)
     results = [batch.apply_change(change) for change in changes]
     if batch.changed_items:
         await upsert_items(db, batch.changed_items.values())
@@ -39,7 +47,8 @@ async def load_batch(
     # LIMIT keeps the lookup per change. As a join, its cached plan could scan a large account.
     statement = f"""
         SELECT input.item_id, input.change_id, stored.*,
-            (SELECT true FROM item_revision WHERE user_id = :user_id AND item_id = input.item_id),
+            (SELECT revision FROM item_revision
+                WHERE user_id = :user_id AND item_id = input.item_id),
             (SELECT true FROM applied_change
                 WHERE user_id = :user_id AND change_id = input.change_id)
         FROM json_to_recordset(CAST(:input AS json)) AS input (item_id uuid, change_id uuid)
@@ -55,13 +64,13 @@ async def load_batch(
     ]
     rows = await execute_sql(db, statement, user_id=locked_group.user_id, input=dump_json(ids))
     batch = PushBatch(locked_group, get_current_time())
-    for item_id, change_id, is_readable, *columns, has_revision, is_applied in rows:
+    for item_id, change_id, is_readable, *columns, revision, is_applied in rows:
         if is_readable:
             batch.readable_items[item_id] = ItemRow(*columns)
-        if is_readable is not None or has_revision:
+        if is_readable is not None or revision is not None:
             batch.used_item_ids.add(item_id)
-        if has_revision:
-            batch.item_ids_with_revision.add(item_id)
+        if revision is not None:
+            batch.revision_by_item[item_id] = revision
         if is_applied:
             batch.applied_change_ids.add(change_id)
     if any(

@@ -23,14 +23,23 @@ TOTAL_COUNT_SCHEMA = {
 
 @router.post("/push")
 async def push_changes(
-    body: PushRequest, db: Database, caller: CurrentCaller, _: VersionCheck
+    body: PushRequest,
+    db: Database,
+    caller: CurrentCaller,
+    _: VersionCheck,
+    since: Annotated[
+        str | None,
+        Query(description="A pull's cursor. Nothing applies if a pushed item changed after it."),
+    ] = None,
 ) -> PushResponse:
     """Returns one result per change, in order.
 
     Rejection codes: `invalid_change`, `item_not_found`, `item_limit_reached`, `not_item_owner`,
-    `share_outdated`, `storage_quota_exceeded`. Errors: `update_required` (426).
+    `share_outdated`, `storage_quota_exceeded`. Errors: `pull_required` (409), `update_required`
+    (426), and those of a pull's cursor.
     """
-    return PushResponse(results=await push.push_changes(db, caller.user_id, body.changes))
+    revision = None if since is None else pull.parse_cursor(since, caller.epoch)
+    return PushResponse(results=await push.push_changes(db, caller.user_id, body.changes, revision))
 
 
 @router.get(

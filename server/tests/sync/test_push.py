@@ -263,3 +263,25 @@ async def test_push_refuses_501_changes(user):
 
     assert read_error(response) == (422, "invalid_request")
     assert "500" in response.json()["message"]
+
+
+async def test_push_applies_nothing_if_its_item_changed_after_the_cursor(user):
+    item_id = await user.create_item()
+    cursor = await user.get_cursor()
+    await user.update_item(item_id, notes="Unseen")
+
+    changes = [build_change(item_id, notes="Later")]
+    response = await user.post(f"/sync/push?since={cursor}", changes=changes)
+
+    assert read_error(response) == (409, "pull_required")
+    assert (await user.get_item(item_id))["notes"] == "Unseen"
+
+
+async def test_push_applies_if_only_another_item_changed_after_the_cursor(user):
+    item_id = await user.create_item()
+    cursor = await user.get_cursor()
+    await user.create_item()
+
+    await user.post(f"/sync/push?since={cursor}", changes=[build_change(item_id, notes="Later")])
+
+    assert (await user.get_item(item_id))["notes"] == "Later"

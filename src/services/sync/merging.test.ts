@@ -24,6 +24,19 @@ test('an edit made during a push is sent too', async () => {
   expect(server.listItems()).toMatchObject([{ notes: 'second' }]);
 });
 
+test("another phone's edit that arrives between a pull and a push is reported as a conflict", async () => {
+  const fixture = await createSyncFixture();
+  const { phone, otherPhone, item } = fixture;
+  await otherPhone.items.updateItem(item.id, { notes: 'Theirs' });
+  setTime(fixture, '2027-01-10T13:00:00Z');
+  await phone.items.updateItem(item.id, { notes: 'Mine' });
+  phone.platform.network.interceptNextRequest('/sync/push', (send) => synchronizeInOrder(otherPhone).then(send));
+
+  await synchronizeInOrder(phone);
+
+  expect(phone.sync.store.getState().notices).toMatchObject([{ lostValues: { notes: 'Theirs' } }]);
+});
+
 test('an edit made during a pull stays on top of the pulled item', async () => {
   const { phone, otherPhone, item } = await createSyncFixture();
   await otherPhone.items.updateItem(item.id, { name: 'Flat' });

@@ -1,8 +1,10 @@
+import { hasApiErrorCode } from '@/api/ApiError';
 import type { ChangeResult } from '@/api/generated';
 import type { Connection } from '@/database/database';
 import { listItemRows, saveItemRows, type ItemRow } from '@/database/queries/items';
 import { deleteChanges, groupChangesByItemId, listChanges, listOldestChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
+import { getSyncState } from '@/database/queries/syncState';
 import { combinePatches } from '@/domain/itemPatch';
 import { applyChanges, applyVersionedChanges } from '@/domain/sync/applyChanges';
 import { buildNotice, type ItemChange, type SyncNotice } from '@/domain/sync/types';
@@ -96,14 +98,15 @@ async function saveResults(connection: Connection, changes: ItemChange[], reject
 }
 
 /** Pushes the oldest queued changes and saves the results. Returns false if the outbox was empty. */
-export async function pushBatch(
+async function pushBatch(
   { platform, api, database, items }: SyncDependencies,
   signal: AbortSignal,
+  since?: string,
 ): Promise<boolean> {
   const changes = takeBatch(await database.read((connection) => listOldestChanges(connection, MAX_PUSH_CHANGE_COUNT)));
   if (changes.length === 0) return false;
 
-  const { data } = await api.sdk.pushChanges({ body: { changes }, signal });
+  const { data } = await api.sdk.pushChanges({ body: { changes }, query: { since }, signal });
   // A captive portal can answer 200 too. Without this check the same batch would be sent in an endless loop.
   if (changes.some((change, index) => data.results[index]?.id !== change.id)) {
     throw new Error(`results must answer the ${changes.length} pushed changes in order`);
@@ -115,5 +118,25 @@ export async function pushBatch(
   }
   await database.write((connection) => saveResults(connection, changes, rejections));
   await items.publishSyncedItems([...new Set(changes.map((change) => change.itemId))], []);
+  return true;
+}
+
+/** Pushes the outbox, unless an item in its first batch changed since the last pull. Returns whether a pull is due. */
+export async function pushOutbox(
+  dependencies: SyncDependencies,
+  signal: AbortSignal,
+  onBatchSent: () => Promise<void>,
+): Promise<boolean> {
+  const { cursor } = await dependencies.database.read(getSyncState);
+  try {
+    if (!(await pushBatch(dependencies, signal, cursor ?? undefined))) return false;
+  } catch (error) {
+    if (hasApiErrorCode(error, 'pull_required')) return true;
+    throw error;
+  }
+  // The first batch has moved its items past `cursor`, so the later ones go without it.
+  do {
+    await onBatchSent();
+  } while (await pushBatch(dependencies, signal));
   return true;
 }

@@ -4,7 +4,7 @@ import { updateSyncState } from '@/database/queries/syncState';
 
 import type { SyncDependencies } from './dependencies';
 import { pullChanges, type PullOptions } from './pull';
-import { pushBatch } from './push';
+import { pushOutbox } from './push';
 import { readStoredStatus } from './syncStatus';
 import type { SyncStatus, SyncTask, SyncTaskContext } from './types';
 
@@ -19,7 +19,6 @@ export async function synchronizeItems(
 ): Promise<void> {
   const { database, platform } = dependencies;
   const refreshStatus = async (): Promise<void> => store.setState(await database.read(readStoredStatus));
-  let hasPushed: boolean;
   do {
     await pullChanges(dependencies, {
       signal,
@@ -27,12 +26,7 @@ export async function synchronizeItems(
       onProgress: (progress) => store.setState({ progress }),
     });
     store.setState({ ...(await database.read(readStoredStatus)), isOffline: false, progress: null });
-    hasPushed = false;
-    while (await pushBatch(dependencies, signal)) {
-      hasPushed = true;
-      await refreshStatus();
-    }
-  } while (hasPushed);
+  } while (await pushOutbox(dependencies, signal, refreshStatus));
 
   const lastSyncedAt = new Date(platform.clock.getTime()).toISOString();
   await database.write((connection) => updateSyncState(connection, { lastSyncedAt }));
