@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { Banner, useSnackbar } from '@/components/design-system';
 import type { SyncNotice, SyncNoticeKind } from '@/domain/sync/types';
+import { useFamily } from '@/hooks/family/useFamily';
+import { useItem } from '@/hooks/items/useItems';
 import { useSyncNoticeActions } from '@/hooks/sync/useSyncNoticeActions';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { IconName, TintName } from '@/theme';
@@ -21,12 +23,17 @@ function getAppearance({ kind }: SyncNotice): { icon: IconName; tint: TintName }
 
 /** Shows one notice at a time, because one refused import can leave hundreds. */
 export function SyncNoticeBanner({ notices }: { notices: SyncNotice[] }): ReactElement | null {
+  const [notice] = notices;
+  return notice ? <NoticeBanner notice={notice} notices={notices} /> : null;
+}
+
+function NoticeBanner({ notice, notices }: { notice: SyncNotice; notices: SyncNotice[] }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatNumber } = localizer;
   const navigation = useNavigation();
   const { dismissNotices, resendItem, restoreLostValues } = useSyncNoticeActions(useSnackbar());
-  const [notice] = notices;
-  if (!notice) return null;
+  const { group } = useFamily();
+  const { data: item } = useItem(notice.itemId ?? '');
 
   const { kind, itemId, code } = notice;
   const actions = [
@@ -46,7 +53,7 @@ export function SyncNoticeBanner({ notices }: { notices: SyncNotice[] }): ReactE
 
   return (
     <Banner
-      {...describeNotice(notice, localizer)}
+      {...describeNotice(notice, localizer, { currency: item?.currency ?? null, group })}
       {...getAppearance(notice)}
       actions={actions}
       onDismiss={() => dismissNotices([notice.id])}

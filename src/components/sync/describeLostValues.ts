@@ -1,8 +1,11 @@
+import { getService } from '@/domain/catalogue/catalogue';
+import { findMemberName, type Group } from '@/domain/family/group';
 import type { Charge, Cycle, IsoDate, ItemTask, PriceChange } from '@/domain/item';
 import { isIsoDate, MAX_DATE } from '@/domain/dates';
 import type { ContentPatch } from '@/domain/sync/types';
 import type { TranslationKey } from '@/i18n/catalogues';
 import { describeCycle } from '@/i18n/describeCycle';
+import { describeBillingMonths, describeMonthCount } from '@/i18n/describeMonths';
 import englishCommon from '@/i18n/locales/en/common.json';
 import type { Localizer } from '@/i18n/localizer';
 
@@ -13,6 +16,13 @@ const MAX_TEXT_LENGTH = 300;
 const GROUPED_FIELD_NAMES = ['kind', 'currency', 'cycle'];
 
 type Line = [label: string, value: string];
+
+/** What gives a stored value its meaning. */
+export interface ValueContext {
+  /** The item's currency; null when it has none, or has left the phone. */
+  currency: string | null;
+  group: Group | null;
+}
 
 interface Price {
   amountMinor?: number | null;
@@ -52,11 +62,13 @@ function describeTask({ t }: Localizer, task: ItemTask | null): Line {
   return [t(task?.completedAt ? 'sync.values.completedTask' : 'sync.values.task'), task?.title ?? t('common.notSet')];
 }
 
-function describeValue({ t, formatDate, formatNumber }: Localizer, name: string, value: unknown): string {
+function describeValue(localizer: Localizer, name: string, value: unknown): string {
+  const { t, formatDate, formatNumber } = localizer;
   if (value === null || String(value) === '') return t('common.notSet');
   if (typeof value === 'boolean') return t(value ? 'sync.values.yes' : 'sync.values.no');
   if (typeof value === 'number') return formatNumber(value);
-  const text = Array.isArray(value) ? value.join(', ') : String(value);
+  if (name === 'billingMonths') return describeBillingMonths(localizer, value as number[]);
+  const text = String(value);
   if (name === 'category') return t(`common.categories.${text}` as TranslationKey);
   if (name.endsWith('Date')) return formatDate(text);
   const characters = [...text];
@@ -84,8 +96,35 @@ function listGroupLines(localizer: Localizer, values: ContentPatch): (Line | fal
   ];
 }
 
-/** Returns one "label: value" line per value. A field without a label in `common.fields` gives no line. */
-export function describeLostValues(localizer: Localizer, values: ContentPatch): string[] {
+function describeMark({ t }: Localizer, mark: string | null): string {
+  if (mark === 'monogram' || mark === 'category') return t(`household.mark.${mark}`);
+  return (mark && getService(mark)?.name) ?? t('household.mark.automatic');
+}
+
+/** Describes the fields whose label is not `common.fields.<name>`. */
+function listOtherFieldLines(localizer: Localizer, values: ContentPatch, context: ValueContext): (Line | false)[] {
+  const { t } = localizer;
+  const { reimbursementMinor, responsibleUserId, warrantyMonths, amountVaries, mark = values.serviceId } = values;
+  return [
+    reimbursementMinor !== undefined && [
+      t('common.fields.reimbursement'),
+      describePrice(localizer, { amountMinor: reimbursementMinor, currency: values.currency ?? context.currency }),
+    ],
+    responsibleUserId !== undefined && [
+      t('household.tasks.responsible'),
+      (responsibleUserId && findMemberName(context.group, responsibleUserId)) ?? t('common.notSet'),
+    ],
+    warrantyMonths !== undefined && [
+      t('common.fields.warrantyLength'),
+      warrantyMonths === null ? t('common.notSet') : describeMonthCount(t, warrantyMonths),
+    ],
+    amountVaries !== undefined && [t('payments.amountVaries'), describeValue(localizer, 'amountVaries', amountVaries)],
+    mark !== undefined && [t('household.mark.title'), describeMark(localizer, mark)],
+  ];
+}
+
+/** Returns one "label: value" line per value that a user can set. */
+export function describeLostValues(localizer: Localizer, values: ContentPatch, context: ValueContext): string[] {
   const { t } = localizer;
   const fieldLines = Object.entries(values)
     .filter(([name]) => name in englishCommon.fields && !GROUPED_FIELD_NAMES.includes(name) && name !== 'visibility')
@@ -96,6 +135,7 @@ export function describeLostValues(localizer: Localizer, values: ContentPatch): 
   const lines = [
     ...fieldLines,
     ...listGroupLines(localizer, values).filter((line) => line !== false),
+    ...listOtherFieldLines(localizer, values, context).filter((line) => line !== false),
     ...Object.entries(values.priceChanges ?? {}).map(([date, change]) => describePriceChange(localizer, date, change)),
     ...Object.entries(values.charges ?? {})
       .filter(([, charge]) => charge?.source !== 'assumed')

@@ -37,5 +37,8 @@ test.each<[Partial<SyncNotice> & Pick<SyncNotice, 'kind'>, string, string]>([
     "It couldn't be read, and there is no other copy. Please add it again.",
   ],
 ])('describes %j', (notice, title, message) => {
-  expect(describeNotice(buildNotice({ id: 'item-1', ...notice }), localizer)).toEqual({ title, message });
+  expect(describeNotice(buildNotice({ id: 'item-1', ...notice }), localizer, { currency: null, group: null })).toEqual({
+    title,
+    message,
+  });
 });

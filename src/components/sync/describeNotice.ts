@@ -2,7 +2,7 @@ import { MAX_OWNED_ITEM_COUNT } from '@/domain/limits';
 import type { SyncNotice } from '@/domain/sync/types';
 import type { Localizer } from '@/i18n/localizer';
 
-import { describeLostValues } from './describeLostValues';
+import { describeLostValues, type ValueContext } from './describeLostValues';
 
 function getTitle({ kind, itemName: name, code }: SyncNotice, { t }: Localizer): string {
   if (kind === 'serverRestored') return t('sync.notices.serverRestored');
@@ -40,7 +40,11 @@ function getReason({ kind, code }: SyncNotice, localizer: Localizer): string {
 }
 
 /** Says which item is affected and why, followed by the values that were lost. */
-export function describeNotice(notice: SyncNotice, localizer: Localizer): { title: string; message: string } {
-  const lines = [getReason(notice, localizer), ...describeLostValues(localizer, notice.lostValues ?? {})];
+export function describeNotice(
+  notice: SyncNotice,
+  localizer: Localizer,
+  context: ValueContext,
+): { title: string; message: string } {
+  const lines = [getReason(notice, localizer), ...describeLostValues(localizer, notice.lostValues ?? {}, context)];
   return { title: getTitle(notice, localizer), message: lines.join('\n') };
 }
