@@ -75,6 +75,12 @@ export const lostItems = sqliteTable('lost_items', {
   snapshot: snapshotColumn('snapshot').notNull(),
 });
 
+/** The user's items that were erased, so that one which a restored server returns is deleted again. */
+export const erasedItems = sqliteTable('erased_items', {
+  id: text('id').primaryKey(),
+  updatedAt: text('updated_at').notNull(),
+});
+
 /** The text of stored values that were not valid JSON. Nothing reads it; it is kept for a manual rescue. */
 export const corruptValues = sqliteTable('corrupt_values', {
   tableName: text('table_name').notNull(),

@@ -109,6 +109,10 @@ export function createFamilyService({ userId, platform, jsonStore, today, api, s
     return mutex.runExclusive(async () => {
       const { data } = await sdk.getFamily({ signal });
       await saveFamily(data, listFamilyNotices(store.getState().group, data.group, { userId, today: getToday() }));
+      // Another phone of the owner may have invited everyone again.
+      if (store.getState().dissolvedGroup?.emails.every((email) => hasInvitedOrJoined(data, email))) {
+        await dismissDissolvedGroup();
+      }
     });
   }
 

@@ -62,7 +62,7 @@ export async function createUserServices(
   const attachments = createAttachmentService({ ...common, items, sync });
   const account = createAccountService({ ...common, items, sync, attachments });
   const settingsSync = createSettingsSync({ ...common, sync, account });
-  const profileMove = createProfileMoveService({ ...common, attachments });
+  const profileMove = createProfileMoveService({ ...common, items, attachments });
   const scans = createScanService(common);
   const importer = createImportService({ ...common, items, attachments });
   const exporter = createExportService({ ...common, items, attachments });

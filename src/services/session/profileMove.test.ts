@@ -89,6 +89,14 @@ describe('after signing in from the local profile', () => {
     expect(await listItemNames(device.userServices)).toEqual(['Gym', 'Rent']);
   });
 
+  test('an item that another phone has moved is not added again', async () => {
+    await device.userServices.items.createItem(buildItem({ name: 'Gym' }));
+
+    await moveProfile();
+
+    expect(await listItemNames(device.userServices)).toEqual(['Gym', 'Rent']);
+  });
+
   test('the source is gone after the next launch', async () => {
     await moveProfile();
 

@@ -1,16 +1,21 @@
 // Moves the items and PDFs of another profile on this phone into the signed-in account. The steps are: record the
 // consent, copy everything in one transaction, and erase the source. Each can be repeated, so `start` resumes a move.
 import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Database, openDatabase } from '@/database/database';
 import { listMovedItemIds, saveMovedItemIds } from '@/database/queries/movedItems';
+import { groupBy } from '@/domain/groupBy';
+import type { Item } from '@/domain/item';
+import { pickContentFields } from '@/domain/sync/changedFields';
 import { buildPrivateCopyFields } from '@/domain/sync/privateCopy';
 
 import { createAttachmentRepository } from '../attachments/attachmentRepository';
 import { listLostItems } from '../attachments/lostItems';
 import type { AttachmentEditor, ItemCopy } from '../attachments/types';
 import { createItemService } from '../items/itemService';
+import type { ItemService } from '../items/types';
 import { getSettingValues, pickChosenSettings } from '../settings/storedSettings';
 import type { SharedServices } from '../sharedServices';
 import { copyStatementMemory } from '../statements/statementMemory';
@@ -41,11 +46,21 @@ interface Dependencies extends Pick<SharedServices, 'platform' | 'jsonStore' | '
   userId: string;
   hasAccount: boolean;
   database: Database;
+  items: Pick<ItemService, 'listItems' | 'listDeletedItems'>;
   attachments: Pick<AttachmentEditor, 'createItemCopies'>;
 }
 
+function includesCopy(item: Item, { fields, pdfs }: ItemCopy): boolean {
+  return (
+    isEqual(pickContentFields(item), pickContentFields(fields)) &&
+    pdfs.every((pdf) =>
+      item.attachments.some(({ name, sizeBytes }) => name === pdf.name && sizeBytes === pdf.sizeBytes),
+    )
+  );
+}
+
 export function createProfileMoveService(dependencies: Dependencies): ProfileMoveService {
-  const { userId, hasAccount, platform, database, settings, appLock, attachments } = dependencies;
+  const { userId, hasAccount, platform, database, settings, appLock, items, attachments } = dependencies;
   const storage = createSessionStorage(dependencies);
   const store = createStore<ProfileMoveState>(() => ({ offer: null, isMoving: false }));
   const mutex = new Mutex();
@@ -56,9 +71,9 @@ export function createProfileMoveService(dependencies: Dependencies): ProfileMov
     const source = { ...profile, database: await openDatabase(profile) };
     try {
       const repository = createAttachmentRepository({ ...source, items: createItemService(source) });
-      const items = await repository.listAllItems();
-      const pdfs = await repository.listStoredPdfs(await repository.listAttachments(items));
-      const copies = items.map((item) => ({
+      const sourceItems = await repository.listAllItems();
+      const pdfs = await repository.listStoredPdfs(await repository.listAttachments(sourceItems));
+      const copies = sourceItems.map((item) => ({
         id: item.id,
         fields: buildPrivateCopyFields(item, { sourceUserId, targetUserId: userId }),
         pdfs: pdfs.filter(({ itemId }) => itemId === item.id),
@@ -69,11 +84,21 @@ export function createProfileMoveService(dependencies: Dependencies): ProfileMov
     }
   }
 
+  /** Another phone of the same user may have moved the same items already. */
+  async function filterMissingCopies<Copy extends ItemCopy>(copies: Copy[]): Promise<Copy[]> {
+    const accountItems = [...(await items.listItems()), ...(await items.listDeletedItems())];
+    const itemsByName = groupBy(
+      accountItems.filter(({ ownerId }) => ownerId === userId),
+      ({ name }) => name,
+    );
+    return copies.filter((copy) => !itemsByName.get(copy.fields.name)?.some((item) => includesCopy(item, copy)));
+  }
+
   /** Returns the new item ids by the old ones. The ids change because the server may still hold the old ones. */
   async function copyItems(sourceUserId: string, moveId: string): Promise<Record<string, string>> {
     const readMovedIds = () => database.read((connection) => listMovedItemIds(connection, moveId));
     if ((await readMovedIds()) === null) {
-      const copies = await readProfile(sourceUserId);
+      const copies = await filterMissingCopies(await readProfile(sourceUserId));
       await attachments.createItemCopies(copies, (connection, itemIds) =>
         saveMovedItemIds(connection, moveId, Object.fromEntries(copies.map(({ id }, index) => [id, itemIds[index]!]))),
       );

@@ -123,6 +123,14 @@ describe('a 401', () => {
     expect(getSessionState()).toMatchObject({ status: 'signedOut', signOutReason: 'expired', user: null });
   });
 
+  test('after a restore of the server keeps its reason across a restart', async () => {
+    await reconnectWithRefusal('server_restored');
+
+    await device.restart();
+
+    expect(getSessionState().signOutReason).toBe('serverRestored');
+  });
+
   test('cancels the reminders', async () => {
     await device.userServices.sync.synchronize();
     expect(device.platform.notifications.listPending()).not.toEqual([]);

@@ -40,7 +40,7 @@ export interface SessionState<Services = unknown> {
   userServices: Services | null;
   /** The account or the local profile was created for this session, and has nothing to download or to move. */
   isNewProfile: boolean;
-  /** Why the previous session of this process ended, while `status` is `signedOut`. */
+  /** Why the previous session ended, while `status` is `signedOut`. `serverRestored` outlives the process. */
   signOutReason: SignOutReason | null;
   /** The cause of `failed`. */
   error: unknown;
@@ -139,14 +139,19 @@ export function createSessionManager<Services>(
     });
   }
 
+  async function getSignOutReason(): Promise<SignOutReason | null> {
+    if (storage.isUserCorrupt()) return 'sessionCorrupt';
+    // A background sync may have ended the session, and the user must learn that their data is still here.
+    return (await storage.isServerRestored()) ? 'serverRestored' : store.getState().signOutReason;
+  }
+
   async function openStoredSession(options: OpenOptions = {}): Promise<void> {
     if (userSession) return;
     try {
       await finishPendingErasures().catch(logCleanupFailure);
       const credentials = await storage.loadCredentials();
       if (credentials || (await storage.isLocalProfileActive())) return await openProfile(credentials, options);
-      const signOutReason = storage.isUserCorrupt() ? 'sessionCorrupt' : store.getState().signOutReason;
-      replaceState({ status: 'signedOut', signOutReason });
+      replaceState({ status: 'signedOut', signOutReason: await getSignOutReason() });
     } catch (error) {
       platform.logger.logError('session.open_failed', error);
       api.setToken(null);
@@ -180,6 +185,7 @@ export function createSessionManager<Services>(
     api.setToken(null);
     if (user) await markProfileMovable(user, reason).catch(logCleanupFailure);
     await storage.setPendingErasure(userId, scope).catch(logCleanupFailure);
+    await storage.setServerRestored(reason === 'serverRestored').catch(logCleanupFailure);
     replaceState({ status: 'signedOut', signOutReason: reason });
     await appLock.selectUser(null);
     await Promise.all([storage.removeCredentials(), storage.setLocalProfileActive(false)]).catch(logCleanupFailure);

@@ -9,6 +9,7 @@ const USER_KEY = 'sessionUser';
 const LOCAL_PROFILE_KEY = 'isLocalProfileActive';
 const PENDING_ERASURES_KEY = 'pendingErasures';
 const MOVABLE_PROFILES_KEY = 'movableProfiles';
+const SERVER_RESTORED_KEY = 'isServerRestored';
 
 export type User = UserResponse;
 
@@ -36,6 +37,9 @@ export interface SessionStorage {
   removeCredentials(): Promise<void>;
   isLocalProfileActive(): Promise<boolean>;
   setLocalProfileActive(isActive: boolean): Promise<void>;
+  /** Whether a restore of the server ended the last session. */
+  isServerRestored(): Promise<boolean>;
+  setServerRestored(isRestored: boolean): Promise<void>;
   /** The erasures that were requested and have not finished. */
   loadPendingErasures(): Promise<Record<string, ErasureScope>>;
   setPendingErasure(userId: string, scope: ErasureScope | undefined): Promise<void>;
@@ -56,6 +60,10 @@ export function createSessionStorage({ platform: { secureStore }, jsonStore }: D
     // Either removal alone signs the user out, so one that fails must not prevent the other.
     await Promise.all([jsonStore.remove(USER_KEY), secureStore.removeItem(TOKEN_KEY)]);
   }
+
+  const readFlag = async (key: string): Promise<boolean> => (await jsonStore.read(key)) === true;
+  const writeFlag = (key: string, isSet: boolean): Promise<void> =>
+    isSet ? jsonStore.write(key, true) : jsonStore.remove(key);
 
   async function loadRecord<Value>(key: string): Promise<Record<string, Value>> {
     return (await jsonStore.read<Record<string, Value>>(key)) ?? {};
@@ -84,9 +92,10 @@ export function createSessionStorage({ platform: { secureStore }, jsonStore }: D
     },
     saveUser,
     removeCredentials,
-    isLocalProfileActive: async () => (await jsonStore.read(LOCAL_PROFILE_KEY)) === true,
-    setLocalProfileActive: (isActive) =>
-      isActive ? jsonStore.write(LOCAL_PROFILE_KEY, true) : jsonStore.remove(LOCAL_PROFILE_KEY),
+    isLocalProfileActive: () => readFlag(LOCAL_PROFILE_KEY),
+    setLocalProfileActive: (isActive) => writeFlag(LOCAL_PROFILE_KEY, isActive),
+    isServerRestored: () => readFlag(SERVER_RESTORED_KEY),
+    setServerRestored: (isRestored) => writeFlag(SERVER_RESTORED_KEY, isRestored),
     loadPendingErasures: () => loadRecord(PENDING_ERASURES_KEY),
     setPendingErasure: (userId, scope) => setRecordEntry(PENDING_ERASURES_KEY, userId, scope),
     loadMovableProfiles: () => loadRecord(MOVABLE_PROFILES_KEY),

@@ -14,7 +14,14 @@ import { listUndoneChanges } from '@/domain/sync/undoneChanges';
 
 import { saveClockOffset } from './clockOffset';
 import type { SyncDependencies } from './dependencies';
-import { beginRecovery, listMissingAttachments, queueLostChanges, queueMissingItems, type PulledRow } from './recovery';
+import {
+  beginRecovery,
+  listMissingAttachments,
+  queueLostChanges,
+  queueLostErasures,
+  queueMissingItems,
+  type PulledRow,
+} from './recovery';
 import { removeItems } from './removeItems';
 import type { SyncProgress } from './types';
 
@@ -63,6 +70,7 @@ async function savePulledItems(
 
   await queueLostChanges(dependencies, connection, unverifiedRows);
   await saveRemoteEffects(connection, otherRows);
+  await queueLostErasures(dependencies, connection, itemIds);
   await saveItemRows(
     connection,
     pulledItems.map((pulled) => ({ id: pulled.snapshot.id, state: 'stored', ...pulled })),

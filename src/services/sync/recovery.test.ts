@@ -47,6 +47,20 @@ test('a deletion made after the backup returns to the server', async () => {
   expect(server.listItems()).toMatchObject([{ deleted: true }]);
 });
 
+test('an item that was erased after the backup is deleted again', async () => {
+  const fixture = await createSyncFixture();
+  const { server, phone, item } = fixture;
+  await restoreAfter(fixture, async () => {
+    await phone.items.updateItem(item.id, { deleted: true });
+    await synchronizeInOrder(phone);
+    server.purgeDeletedItems();
+  });
+
+  await synchronizeInOrder(phone);
+
+  expect(server.listItems()).toMatchObject([{ deleted: true }]);
+});
+
 test('a phone that missed an edit does not undo it', async () => {
   const fixture = await createSyncFixture();
   const { phone, otherPhone, item } = fixture;

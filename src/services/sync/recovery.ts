@@ -2,6 +2,7 @@
 // so it continues after a restart.
 import type { Connection } from '@/database/database';
 import { buildUploadRow, insertUploads, requeueDeletions, type UploadRow } from '@/database/queries/attachments';
+import { deleteErasedItems, listErasedItems } from '@/database/queries/erasedItems';
 import { type ItemRow, listItemRows, markStoredItemsUnverified, saveItemRows } from '@/database/queries/items';
 import { appendChanges, deleteChangesOfItems, listChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
@@ -70,6 +71,22 @@ export async function queueLostChanges(
     connection,
     pulledRows.flatMap(({ pulled }) => pulled.snapshot.attachments.map(({ key }) => key)),
   );
+}
+
+/** Queues the deletion of each of `pulledIds` that was erased after the backup. */
+export async function queueLostErasures(
+  dependencies: SyncDependencies,
+  connection: Connection,
+  pulledIds: string[],
+): Promise<void> {
+  const erasedItems = await listErasedItems(connection, pulledIds);
+  if (erasedItems.length === 0) return;
+  await queueBeforePendingChanges(
+    dependencies,
+    connection,
+    erasedItems.map(({ id, updatedAt }) => [id, [{ updatedAt, changedFields: { deleted: true } }]]),
+  );
+  await deleteErasedItems(connection, pulledIds);
 }
 
 /** After the last page, queues the user's own items that the server lacks, as private. Other owners send theirs. */

@@ -6,6 +6,7 @@ import {
   orphanUploads,
   type UploadRow,
 } from '@/database/queries/attachments';
+import { saveErasedItems } from '@/database/queries/erasedItems';
 import { deleteItemRows, listItemRows, listItems } from '@/database/queries/items';
 import { saveLostSnapshots } from '@/database/queries/lostItems';
 import { deleteChangesOfItems, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
@@ -40,7 +41,7 @@ export async function removeItems(connection: Connection, userId: string, itemId
   const unverifiedIds = new Set(listIds(await listItemRows(connection, { itemIds, state: 'unverified' })));
   const liveItems = items.filter((item) => !item.deleted);
   const lostItems = liveItems.filter((item) => unverifiedIds.has(item.id));
-  const unsharedItems = liveItems.filter((item) => !unverifiedIds.has(item.id));
+  const deletedItems = items.filter((item) => item.deleted);
   const uploads = liveItems.flatMap((item): UploadRow[] =>
     item.attachments
       .filter(({ uploadedBy }) => unverifiedIds.has(item.id) || (uploadedBy === userId && item.ownerId !== userId))
@@ -53,10 +54,14 @@ export async function removeItems(connection: Connection, userId: string, itemId
   );
   await orphanUploads(connection, listIds(liveItems));
   await insertUploads(connection, uploads);
-  await deleteUploadsOfItems(connection, listIds(items.filter((item) => item.deleted)));
+  await deleteUploadsOfItems(connection, listIds(deletedItems));
+  await saveErasedItems(
+    connection,
+    deletedItems.filter((item) => item.ownerId === userId),
+  );
   // A conflict's notice holds another member's value, which leaves with the item.
   await deleteNoticesOfItems(connection, listIds(items));
-  await saveNotices(connection, await listDroppedChangeNotices(connection, unsharedItems));
+  await saveNotices(connection, await listDroppedChangeNotices(connection, liveItems));
   await deleteItemRows(connection, listIds(items));
   await deleteChangesOfItems(connection, listIds(items));
   return items;
