@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column, Row, Text } from '../design-system';
 
 interface CardFigureProps {
-  label: string;
+  /** Null for a value that explains itself. */
+  label: string | null;
   value: string;
   variant?: 'subheading' | 'heading';
   trailing?: ReactNode;
@@ -13,9 +14,11 @@ interface CardFigureProps {
 export function CardFigure({ label, value, variant = 'subheading', trailing }: CardFigureProps): ReactElement {
   return (
     <Column style={{ maxWidth: '100%' }}>
-      <Text variant="overline" color="onGradientMuted">
-        {label}
-      </Text>
+      {label !== null && (
+        <Text variant="overline" color="onGradientMuted">
+          {label}
+        </Text>
+      )}
       <Row gap="sm">
         <Text variant={variant} color="onGradient">
           {value}

@@ -51,7 +51,7 @@ export function WalletCard({ item }: { item: Item }): ReactElement {
         </Row>
         {badge && <Badge {...badge} />}
       </Row>
-      <Column gap="xs">
+      <Column gap={subject ? 'xs' : 'md'}>
         {subject ? (
           <Touchable label={subject.name} onPress={() => openSubject(subject)} style={styles.subject}>
             <Text variant="heading" color="onGradient" style={styles.title}>
@@ -64,7 +64,7 @@ export function WalletCard({ item }: { item: Item }): ReactElement {
             {item.name}
           </Text>
         )}
-        <Row wrap align="flex-start" style={styles.figures}>
+        <Row wrap align="flex-end" style={styles.figures}>
           {!!documentNumber && (
             <Touchable
               label={t('household.copy.label', { name: `${numberLabel} ${documentNumber}` })}
@@ -79,7 +79,7 @@ export function WalletCard({ item }: { item: Item }): ReactElement {
             </Touchable>
           )}
           <CardFigure
-            label={t('household.wallet.expires')}
+            label={nextDate === null ? null : t('household.wallet.expires')}
             value={item.dateEstimated ? t('household.row.estimated', { date: expiryText }) : expiryText}
           />
         </Row>
@@ -147,5 +147,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   figures: { columnGap: spacing.xxl, rowGap: spacing.sm },
-  number: { minHeight: sizes.touchTarget, maxWidth: '100%' },
+  number: { minHeight: sizes.touchTarget, justifyContent: 'flex-end', maxWidth: '100%' },
 });

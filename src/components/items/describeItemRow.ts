@@ -33,9 +33,9 @@ export interface ItemRowDescription {
   cycle: string | undefined;
 }
 
-/** Leaves out the year when it is the current one. */
+/** Leaves out the year when it is the current one. Its spaces are non-breaking, so a row wraps before the date. */
 export function formatRowDate({ formatDate }: Localizer, date: IsoDate, today: IsoDate): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium').replaceAll(' ', '\u00a0');
 }
 
 export function describeAttentionBadge(

@@ -111,7 +111,6 @@ export function useItemActions(item: Item): ItemActions {
         onPress: reactivateItem,
       },
     !mainAction && getOutstandingDate(item, today) !== null && renew,
-    endReason === null && !isRunningCycle && cancel,
     isRunningCycle &&
       getPrice(item, today) !== null && {
         icon: 'trending-up',
@@ -125,6 +124,7 @@ export function useItemActions(item: Item): ItemActions {
     tileActions: actions.slice(0, TILE_COUNT),
     menuActions: [
       ...actions.slice(TILE_COUNT),
+      ...(endReason === null && !isRunningCycle ? [cancel] : []),
       { icon: 'trash-can-outline', label: t('common.delete'), destructive: true, onPress: handleDelete },
     ],
   };

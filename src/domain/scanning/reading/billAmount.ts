@@ -9,7 +9,7 @@ import {
   AMOUNT_LABEL_TERMS,
   CREDIT_NOTE_TERMS,
   CYCLE_TERMS,
-  DOLLAR_COUNTRY_TERMS,
+  TAX_TERMS,
   type AmountRole,
 } from './vocabulary/amountLabels';
 
@@ -51,7 +51,7 @@ const MAX_SYMBOL_LENGTH = 7;
 const findLabels = createLabelFinder(AMOUNT_LABEL_TERMS);
 const CREDIT_NOTE_PATTERN = new RegExp(`^${compileTerms(CREDIT_NOTE_TERMS).source}(?!.*\\d[.,]\\d\\d\\b)`, 'm');
 const CYCLE_PATTERNS = CYCLE_TERMS.map(([cycle, terms]) => ({ cycle, pattern: compileTerms(terms) }));
-const DOLLAR_COUNTRY_PATTERNS = DOLLAR_COUNTRY_TERMS.map(([currency, terms]) => ({
+const TAX_PATTERNS = TAX_TERMS.map(([currency, terms]) => ({
   currency,
   pattern: compileTerms(terms),
 }));
@@ -130,11 +130,12 @@ function isReduced(total: AmountValue, deductions: AmountValue[]): boolean {
 
 function selectCurrency(text: string, value: AmountValue, defaultCurrency: string): string {
   const pageCurrencies = (text.match(PAGE_SYMBOL_PATTERN) ?? []).map(listSymbolCurrencies);
-  const candidates = value.currencies.length > 0 ? value.currencies : (pageCurrencies[0] ?? [defaultCurrency]);
+  const taxCurrencies = TAX_PATTERNS.filter(({ pattern }) => pattern.test(text)).map(({ currency }) => currency);
+  const candidates = value.currencies.length > 0 ? value.currencies : (pageCurrencies[0] ?? taxCurrencies);
   const namedCurrencies = [
     ...pageCurrencies.filter((currencies) => currencies.length === 1).flat(),
     ...(/[\u4e00-\u9fff]/.test(text) && !/[\u3040-\u30ff]/.test(text) ? ['CNY'] : []),
-    ...DOLLAR_COUNTRY_PATTERNS.filter(({ pattern }) => pattern.test(text)).map(({ currency }) => currency),
+    ...taxCurrencies,
     defaultCurrency,
   ];
   return namedCurrencies.find((currency) => candidates.includes(currency)) ?? candidates[0] ?? defaultCurrency;
@@ -142,7 +143,7 @@ function selectCurrency(text: string, value: AmountValue, defaultCurrency: strin
 
 /**
  * Reads the amount to pay, or else the total, or else a recurring price, from normalized text. With `isContract` the price
- * comes first, because a contract's totals are sums insured, deposits and whole loans.
+ * precedes the total, because a contract's totals are sums insured, deposits and whole loans.
  */
 export function readBillAmount(pageText: string, isContract: boolean, defaultCurrency: string): BillAmount | null {
   if (CREDIT_NOTE_PATTERN.test(pageText)) return null;
@@ -154,9 +155,11 @@ export function readBillAmount(pageText: string, isContract: boolean, defaultCur
   const deductions = listValues('deduction');
   const listFinalValues = (role: AmountRole): AmountValue[] =>
     listValues(role).filter((total) => !isReduced(total, deductions));
-  const billed = listValues('payable')[0] ?? listFinalValues('gross')[0];
+  const [gross] = listFinalValues('gross');
   const price = listValues('price')[0] ?? findOnlyRecurringValue(text, values, groups);
-  const value = isContract ? (price ?? billed) : (billed ?? findLargest(listFinalValues('total')) ?? price);
+  const value =
+    listValues('payable')[0] ??
+    (isContract ? (price ?? gross) : (gross ?? findLargest(listFinalValues('total')) ?? price));
   if (!value || value.isNegative) return null;
 
   const currency = selectCurrency(text, value, defaultCurrency);

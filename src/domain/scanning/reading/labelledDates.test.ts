@@ -109,6 +109,7 @@ describe('the order of day and month', () => {
     ['DOB 19/05/1984|EXP 02/03/2032', '2032-03-02'],
     ['Expiry (MM/DD/YYYY) 02/03/2032', '2032-02-03'],
     ['Caducidad 02/03/2032', '2032-03-02'],
+    ['PERMISO DE CONDUCCIÓN|4b. 02-03-2032', '2032-03-02'],
     ['Union of India|Valid till 02/03/2032', '2032-03-02'],
   ])('follows from the page in "%s"', (text, expectedDate) => {
     expect(readText(text).expiryDates).toEqual([expectedDate]);

@@ -51,6 +51,10 @@ describe('a bill', () => {
     );
   });
 
+  test('takes the currency of a page without a symbol from the name of its tax', () => {
+    expect(readText('Total TTC 19.99', { defaultCurrency: 'USD' }).amount?.currency).toBe('EUR');
+  });
+
   test('takes no end of term from the expiry of a payment card', () => {
     expect(readText('Total $19.47|Visa ending 4417, expires 09/2029').expiryDates).toEqual([]);
   });
@@ -115,6 +119,10 @@ describe('a contract', () => {
     ['Pojistná smlouva|Pojistná částka celkem 4 500 000 Kč', undefined],
   ])('has its price and not its total in "%s"', (text, expectedAmountMinor) => {
     expect(readText(text).amount?.amountMinor).toBe(expectedAmountMinor);
+  });
+
+  test('has the instalment that is due before its yearly price', () => {
+    expect(readText('Car insurance|Annual premium £480.00|Amount due £42.50').amount?.amountMinor).toBe(4250);
   });
 
   test('has the one price that names its cycle', () => {

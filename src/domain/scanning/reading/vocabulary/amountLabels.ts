@@ -10,7 +10,7 @@ export type AmountRole = 'payable' | 'gross' | 'total' | 'price' | 'deduction' |
 
 export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
   payable: {
-    english: `(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay)(?: (?:by|before|on or before|within) due date)?, total (?:due|payable|to pay), (?:please|you) pay, to pay, net payable,
+    english: `(?!total amount payable)(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay)(?: (?:by|before|on or before|within) due date)?, total (?:due|payable|to pay), (?:please|you) pay, to pay, net payable,
       (?:new|outstanding|remaining) balance, amount outstanding`,
     translations: `(?:celkem |částka |zbývá )?k (?:úhradě|platbě|zaplacení)(?: celkem)?, zbývá uhradit, nedoplatek, doplatek,
       (?:zahl|rest|abbuchungs|nachzahlungs)betrag, nachzahlung, offener betrag, gesamtforderung, zu zahlen(?:der betrag)?, (?:zahlen|überweisen) sie den betrag,
@@ -19,7 +19,7 @@ export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
       (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 实付金额, (?:कुल )?देय राशि, कुल देय`,
   },
   gross: {
-    english: `grand total, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, total (?:amount )?(?:incl?|including)[.]? (?:vat|tax|gst), amount (?:charged|paid),
+    english: `grand total, total amount (?:re)?payable(?: (?:by|before) due date)?, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, total (?:amount )?(?:incl?|including)[.]? (?:vat|tax|gst), amount (?:charged|paid),
       total for this (?:bill|invoice)`,
     translations: `celkem (?:s|vč[.]?|včetně) dph, (?:rechnungs|end|brutto|gesamt)betrag(?: brutto)?, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
       (?:montant|total|montant total)(?: facture)? ttc, montant de (?:la|votre) facture, importe total, total (?:importe )?factura, importe de la factura,
@@ -68,11 +68,14 @@ export const CYCLE_TERMS: [Cycle, string][] = [
   ],
 ];
 
-/** Tax identifiers that name the country of a "$". */
-export const DOLLAR_COUNTRY_TERMS: [currency: string, terms: string][] = [
+/** Names of taxes and tax numbers. They settle the currency of a "$", or of a page without a symbol. */
+export const TAX_TERMS: [currency: string, terms: string][] = [
   ['MXN', 'rfc, cfdi'],
   ['AUD', 'abn'],
   ['CAD', 'hst, qst, tvq'],
+  ['EUR', 'ttc, mwst'],
+  ['CZK', 'dph'],
+  ['INR', 'gstin'],
 ];
 
 /** A refund is not an amount to pay. */

@@ -95,6 +95,7 @@ export const UNLIMITED_TERMS = `never, none, n/a, indefinite(?:ly)?, unlimited, 
 
 /** Marks of countries that write the day first. */
 export const DAY_FIRST_TERMS = `dd[/.-]mm, £, gbp, ₹, inr, rs, dvla, dvsa, mot, nhs, united kingdom, uk, driving licence, india, indian, government of, gstin,
-  ireland, australia, new zealand, european, schengen, validity [(](?:nt|tr)[)], [अ-ह]`;
+  ireland, australia, new zealand, european, schengen, global health insurance, ghic,
+  fue?hrerschein, permis de conduire, permiso de conducción, řidičský průkaz, prawo jazdy, validity [(](?:nt|tr)[)], [अ-ह]`;
 
 export const MONTH_FIRST_TERMS = 'mm[/.-]dd';
