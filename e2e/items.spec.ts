@@ -132,7 +132,7 @@ test('an item deleted by a swipe returns with Undo', async ({ openPhone, seeder 
   await seeder.createItems(account, [{ name: 'Gym', category: 'gym' }]);
   const { page } = await openPhone({ account });
   await openTab(page, 'Items');
-  const row = page.getByRole('button', { name: /^Gym, €10\.00, Monthly/ });
+  const row = page.getByRole('button', { name: /^Gym, .*€10\.00/ });
 
   await swipeLeft(row);
   await page.getByText('Delete', { exact: true }).click();
@@ -154,7 +154,7 @@ test('a swipe renews an item by one cycle', async ({ openPhone, seeder }) => {
   await swipeLeft(page.getByRole('button', { name: /^Swim, / }));
   await page.getByText('Renew', { exact: true }).click();
 
-  await expect(page.getByRole('button', { name: /^Swim, .*In 10 days/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Swim, .*10 days left/ })).toBeVisible();
 });
 
 test('a row of the category chart opens the items of its category', async ({ openPhone, seeder }) => {
