@@ -44,6 +44,12 @@ test('prefers a monthly amount to a total', async () => {
   expect(items).toMatchObject([{ amountMinor: 3000, cycle: 'monthly' }]);
 });
 
+test("does not take a contract's length for its cycle", async () => {
+  const { items } = await importText('Vertrag;Kosten pro Monat;Laufzeit\nHandy;39,95 €;24 Monate');
+
+  expect(items).toMatchObject([{ amountMinor: 3995, cycle: 'monthly', cycleInterval: 1 }]);
+});
+
 test('takes the cycle from the heading of a section', async () => {
   const result = await importText('Name,Cost\nMonthly bills,\nGym,€30\nYEARLY,\nClub,€65');
 

@@ -21,6 +21,7 @@ test.each([
   ['distinct names and no signs', 'Name;Amount;Date\nGym;30;2027-02-03\nRent;850;2027-02-01'],
   ['balances and due dates', 'Account;Balance;Amount;Due date\nCar loan;9000;300;2027-02-03\nCard;400;50;2027-02-09'],
   ['an amount column per cycle', 'What;Monthly;Yearly;Renews\nGym;30.00;;2027-02-03\nClub;;80.00;2027-06-01'],
+  ['a column of bills', 'Date;Bill;Amount\n2027-02-03;Gym;-30'],
   ['no amounts', 'Name;Date;Holder\nPassport;2031-02-03;Anna'],
 ])('takes a table with %s for a list', (_, text) => {
   expect(isStatementTable(splitTable(text))).toBe(false);

@@ -6,9 +6,11 @@ import type { ImportEntry, RowProblem } from '@/domain/import/types';
 import type { IsoDate, ItemFields } from '@/domain/item';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/limits';
 import { getPrice } from '@/domain/prices';
+import { getBillingMonths } from '@/domain/recurrence';
 import { getContinuationDate } from '@/domain/schedule';
 import { useToday } from '@/hooks/useToday';
 import { describeCycle } from '@/i18n/describeCycle';
+import { describeBillingMonths } from '@/i18n/describeMonths';
 import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -48,6 +50,7 @@ export function EntryRow({ entry, isSelected, onToggle }: EntryRowProps): ReactE
         : describeDate(fields, today, localizer),
       attachments.length > 0 && t('transfer.pdfCount', { count: attachments.length }),
     ],
+    [describeBillingMonths(localizer, getBillingMonths(fields))],
     [entry.mayBeIncome && t('transfer.import.preview.mayBeIncome')],
     ...unreadValues.map((value) => [t('transfer.import.preview.keptInNotes', { value: shortenText(value) })]),
   ].map((parts) => parts.filter(Boolean).join(' · '));

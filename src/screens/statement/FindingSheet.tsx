@@ -16,6 +16,11 @@ interface FindingSheetProps extends SheetProps<FindingCommand> {
 
 const INITIAL_CHARGE_COUNT = 3;
 
+function SeparateButton({ close }: SheetProps<FindingCommand>): ReactElement {
+  const { t } = useLocalizer();
+  return <Button variant="text" label={t('statements.sheet.separate')} onPress={() => close('separate')} />;
+}
+
 function FindingButtons({ finding, choice, close }: FindingSheetProps): ReactElement {
   const { t } = useLocalizer();
   if (isAlert(finding)) {
@@ -40,9 +45,7 @@ function FindingButtons({ finding, choice, close }: FindingSheetProps): ReactEle
         ) : (
           <Button label={t('statements.sheet.include')} onPress={() => close('accepted')} />
         ))}
-      {finding.type !== 'new' && (
-        <Button variant="text" label={t('statements.sheet.separate')} onPress={() => close('separate')} />
-      )}
+      {finding.type !== 'new' && <SeparateButton close={close} />}
     </>
   );
 }
@@ -77,6 +80,7 @@ export function FindingSheet(props: FindingSheetProps): ReactElement {
           />
         </Section>
       )}
+      {finding.type === 'stillCharged' && <SeparateButton close={props.close} />}
     </Sheet>
   );
 }

@@ -121,6 +121,15 @@ test('keeps a cancelled item that is still charged cancelled, unless the user sa
   expect((await app.userServices.items.getItem(app.createdItems[0]!.id))?.cancelled).toBe(true);
 });
 
+test('proposes charges after a cancellation as new when the user says that they are another payment', async () => {
+  await importStatement(await renderApp([{ ...NETFLIX, cancelled: true, cancellationDate: '2026-11-20' }], TODAY));
+  await pressControl(/^Netflix, .*Still charged/);
+
+  await pressControl('This is a different payment');
+
+  expect(await findText('New · 2')).toBeOnTheScreen();
+});
+
 test('puts the refund of charges after a cancellation on the Dashboard', async () => {
   await importStatement(await renderApp([{ ...NETFLIX, cancelled: true, cancellationDate: '2026-11-20' }], TODAY));
   await pressControl(/^Netflix, .*Still charged/);

@@ -63,6 +63,12 @@ export const HEADER_RULES: HeaderRule[] = [
     pattern: /\bends?\b|until|konec|\b(vertrags|laufzeit|abo)?ende\b|\bbis\b|\bfin\b|hasta|koniec|结束/,
     fields: ['termEndDate'],
   },
+  // A contract's length reads like a cycle.
+  {
+    pattern:
+      /commitment|(contract|minimum|min) (length|term|period)|zavazek|laufzeit|engagement|permanencia|zobowiaz|合约期/,
+    fields: [],
+  },
   { pattern: /currenc|\bmena\b|wahrung|devise|moneda|waluta|币|मुद्रा/, fields: ['currency'] },
   {
     pattern: matchWords(String.raw`amount, \bamt\b, price, cost, \bfees?\b, premium, castka, \bcena\b, betrag, preis,
@@ -83,7 +89,7 @@ export const HEADER_RULES: HeaderRule[] = [
     fields: ['nextDate', 'billingDay', 'amount', 'cycle'],
   },
   {
-    pattern: /date|\b(day|when|on|den|tag|wann|jour|dia|data|dzien)\b|datum|fecha|日|तारीख|तिथि/,
+    pattern: /date|\b(day|when|on|den|kdy|tag|wann|jour|quand|dia|cuando|data|dzien|kiedy)\b|datum|fecha|日|तारीख|तिथि/,
     fields: ['nextDate', 'billingDay'],
     isGeneric: true,
   },
@@ -123,7 +129,7 @@ export const HEADER_RULES: HeaderRule[] = [
   },
   {
     pattern:
-      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|zahlung|summe|wert|pago|valor)\b|budget|planned|actual|estimate/,
+      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|kolik|zahlung|summe|wert|pago|valor)\b|budget|planned|actual|estimate/,
     fields: ['amount', 'cycle'],
     isGeneric: true,
   },

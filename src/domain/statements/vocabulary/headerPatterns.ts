@@ -84,7 +84,9 @@ const SCHEDULE_HEADERS = `cycle, frequen, interval, renew, next, \\bdue\\b, expi
 export const SCHEDULE_HEADER_PATTERN = buildPattern(SCHEDULE_HEADERS);
 
 /** Headers of a list of subscriptions or documents. The added words occur in some banks' headers too. */
-export const LIST_HEADER_PATTERN = buildPattern(`${SCHEDULE_HEADERS}, start, since, beginn, \\bseit\\b, splatnost`);
+export const LIST_HEADER_PATTERN =
+  buildPattern(`${SCHEDULE_HEADERS}, ^(bills?|subscriptions?|abo|abonnement)$, start, since,
+  beginn, \\bseit\\b, splatnost`);
 
 /** Headers that a list of subscriptions does not have. */
 export const BANK_HEADER_PATTERN = buildPattern(
