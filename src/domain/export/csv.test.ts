@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { containsCardNumber } from '@/domain/cardNumbers';
 import { addDays } from '@/domain/dates';
 import { importText } from '@/domain/import/testing/importText';
 import { CATEGORIES_BY_KIND, CYCLES, type Item, type ItemFields, ITEM_KINDS } from '@/domain/item';
@@ -91,6 +92,8 @@ describe('export followed by import', () => {
         notes: textArbitrary,
       }),
     )
+    // A stored payment card never holds a card number, which two adjacent dates resemble.
+    .filter(({ category, name, notes }) => category !== 'payment_card' || ![name, notes].some(containsCardNumber))
     .map(buildItem);
   const itemsArbitrary = fc.array(itemArbitrary, { minLength: 1, maxLength: 8 });
 
