@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button, useSheets, useSnackbar } from '@/components/design-system';
+import { Banner, Button, useSheets, useSnackbar } from '@/components/design-system';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useCurrentUser } from '@/hooks/account/useCurrentUser';
 import { useAction } from '@/hooks/useAction';
@@ -12,7 +13,7 @@ import { UnsentWorkList } from './UnsentWorkList';
 export function SignOutButton(): ReactElement {
   const { t } = useLocalizer();
   const account = useAccount();
-  const { email } = useCurrentUser();
+  const { email, emailVerified } = useCurrentUser();
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
 
@@ -26,17 +27,31 @@ export function SignOutButton(): ReactElement {
         destructive: true,
       });
     }
+    // Once this phone's copy is erased, a forgotten password would lose an unverified account.
+    const warning = !emailVerified && (
+      <Banner
+        icon="email-alert-outline"
+        tint="amber"
+        message={t('account.verification.message', { email: allowEmailWrap(email) })}
+      />
+    );
     if (!unsentWork) {
       return confirm({
         title: t('account.signOut.title'),
         message: t('account.signOut.message'),
+        content: warning,
         confirmLabel: t('account.signOut.action'),
       });
     }
     return confirm({
       title: t('account.signOut.unsentTitle'),
       message: t('account.signOut.unsentMessage'),
-      content: <UnsentWorkList {...unsentWork} />,
+      content: (
+        <>
+          <UnsentWorkList {...unsentWork} />
+          {warning}
+        </>
+      ),
       confirmLabel: t('account.signOut.confirmUnsent'),
       cancelLabel: t('account.signOut.stay'),
       destructive: true,
