@@ -12,11 +12,12 @@ export function ProfileCard(): ReactElement {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { displayName, email } = useCurrentUser();
+  const emailText = email ?? t('account.email.none');
 
   return (
     <ListCard>
       <RowFrame
-        label={`${t('settings.account')}, ${displayName}, ${email}`}
+        label={`${t('settings.account')}, ${displayName}, ${emailText}`}
         onPress={() => navigation.navigate('Account')}
       >
         <Avatar name={displayName} size={AVATAR_SIZE} />
@@ -25,7 +26,7 @@ export function ProfileCard(): ReactElement {
             {displayName}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1} ellipsizeMode="middle">
-            {email}
+            {emailText}
           </Text>
         </Column>
         <Icon name="chevron-right" size={20} color="muted" />
