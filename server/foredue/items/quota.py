@@ -5,11 +5,10 @@ from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from foredue.database import execute_sql
 from foredue.errors import ApiError, ErrorCode
-from foredue.items.models import Item
 
 MAX_LIVE_ITEM_COUNT = 10_000
 MAX_STORED_ITEM_COUNT = 20_000
@@ -26,16 +25,11 @@ class ItemUsage(NamedTuple):
 async def get_usage_by_owner(
     db: AsyncSession, owner_ids: Collection[UUID]
 ) -> defaultdict[UUID, ItemUsage]:
-    rows = await db.exec(
-        select(
-            col(Item.owner_id),
-            func.count().filter(col(Item.deleted_at).is_(None)),
-            func.count(),
-            func.sum(Item.size_bytes),
-        )
-        .where(col(Item.owner_id).in_(owner_ids))
-        .group_by(col(Item.owner_id))
-    )
+    statement = """
+        SELECT owner_id, count(*) FILTER (WHERE deleted_at IS NULL), count(*), sum(size_bytes)
+        FROM item WHERE owner_id = ANY(:owner_ids) GROUP BY owner_id
+    """
+    rows = await execute_sql(db, statement, owner_ids=list(owner_ids))
     return defaultdict(ItemUsage, {owner_id: ItemUsage(*usage) for owner_id, *usage in rows})
 
 
