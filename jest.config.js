@@ -26,8 +26,9 @@ module.exports = {
       ...sharedConfig,
       displayName: 'android',
       preset: 'jest-expo/android',
-      // Domain code imports no platform module, so a second run would execute the same code.
-      testPathIgnorePatterns: [INTEGRATION_TEST_PATTERN, '<rootDir>/src/domain/'],
+      // Only components and adapters import React Native, so a second run of the rest would execute the same code.
+      testMatch: ['**/*.test.tsx', '**/src/platform/**/*.test.ts'],
+      testPathIgnorePatterns: [INTEGRATION_TEST_PATTERN],
     },
     {
       ...sharedConfig,
