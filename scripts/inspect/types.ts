@@ -1,7 +1,6 @@
 import type { IsoDate } from '@/domain/item';
 
-/** Open questions take the answer that a user with these settings is offered first. */
-export const INSPECTION_LOCALE = 'en-US';
+/** Open questions take the answer that a user with this currency is offered first. */
 export const INSPECTION_CURRENCY = 'USD';
 
 /** Reads a file with the app's own code and returns the value to print as JSON. */
