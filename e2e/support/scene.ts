@@ -1,7 +1,7 @@
 import path from 'node:path';
 
+import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
-import axe from 'axe-core';
 
 import { test } from './fixtures';
 import { listClippedTexts, measureScrollOverflow, waitForStableLayout } from './layout';
@@ -33,12 +33,11 @@ interface SceneFixtures {
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  // Evaluating axe's source costs more than an analysis, so each page does it once.
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const violations = await page.evaluate(async () => {
-    const pageAxe = (window as unknown as { axe: typeof axe }).axe;
-    return (await pageAxe.run({ resultTypes: ['violations'] })).violations;
-  });
+  const { violations } = await new AxeBuilder({ page })
+    // The preview has no frames, and this mode saves opening a second page for each analysis.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
