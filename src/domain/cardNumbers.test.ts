@@ -21,12 +21,16 @@ test('a payment card keeps its number in no field', () => {
     category: 'payment_card',
     name: `Visa ${number}`,
     notes: number,
+    holderName: `Eva ${number}`,
+    contractNumber: number,
     documentNumber: number,
   });
 
   expect(getCardLabelFields(card)).toEqual({
     name: 'Visa 9010',
     notes: '9010',
+    holderName: 'Eva 9010',
+    contractNumber: '9010',
     paymentMethod: 'Visa 9010',
     documentNumber: null,
   });

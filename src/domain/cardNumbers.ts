@@ -1,7 +1,10 @@
 // A payment method is a label, and a payment card a label with an expiry. Neither stores a card's number.
 import type { ItemFields } from './item';
 
-type CardFields = Pick<ItemFields, 'category' | 'name' | 'notes' | 'paymentMethod' | 'documentNumber'>;
+type CardFields = Pick<
+  ItemFields,
+  'category' | 'name' | 'notes' | 'holderName' | 'contractNumber' | 'paymentMethod' | 'documentNumber'
+>;
 
 /** The shortest card number has 13 digits. */
 const CARD_NUMBER_PATTERN = /\d(?:[ -]?\d){12,}/g;
@@ -20,7 +23,14 @@ export function getCardLabelFields(item: CardFields): Partial<CardFields> {
   const paymentMethod = item.paymentMethod && shortenCardNumbers(item.paymentMethod);
   if (item.category !== 'payment_card') return { paymentMethod };
   const name = shortenCardNumbers(item.name);
-  return { name, notes: shortenCardNumbers(item.notes), paymentMethod: paymentMethod ?? name, documentNumber: null };
+  return {
+    name,
+    notes: shortenCardNumbers(item.notes),
+    holderName: item.holderName && shortenCardNumbers(item.holderName),
+    contractNumber: item.contractNumber && shortenCardNumbers(item.contractNumber),
+    paymentMethod: paymentMethod ?? name,
+    documentNumber: null,
+  };
 }
 
 /** A picture of a payment card shows its number. */

@@ -36,7 +36,8 @@ function findTextErrors(values: ItemFormValues, { locale }: ValidationContext): 
   const errors: FieldErrors = {};
   for (const name of ['name', 'notes', ...TEXT_FIELD_NAMES] as const) {
     const text = fields[name] ?? '';
-    const describesCard = values.category === 'payment_card' && ['name', 'notes'].includes(name);
+    const describesCard =
+      values.category === 'payment_card' && ['name', 'notes', 'holderName', 'contractNumber'].includes(name);
     const { maxLength } = CONTENT_LIMITS[name];
     if ([...text].length > maxLength) errors[name] = `textTooLong:${maxLength}`;
     else if ((describesCard || name === 'paymentMethod') && containsCardNumber(text)) errors[name] = 'cardNumber';

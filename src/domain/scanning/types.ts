@@ -15,7 +15,8 @@ export interface StagedPdf {
 }
 
 export interface ScanResult {
-  pdf: StagedPdf;
+  /** Null for a payment card, whose picture is not stored. */
+  pdf: StagedPdf | null;
   /** The recognized values that the user confirmed. */
   fields: Partial<ItemFields>;
 }

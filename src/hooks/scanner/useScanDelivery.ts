@@ -9,9 +9,9 @@ import { useToday } from '@/hooks/useToday';
 /** `attached`: the PDF is on the item. `staged`: it still needs an item. `abandoned`: the Scanner closed first. */
 export type DeliveryOutcome = 'attached' | 'staged' | 'abandoned';
 
-type DeliverScan = (pdf: StagedPdf, itemId: string | undefined, patch: ItemPatch) => Promise<DeliveryOutcome>;
+type DeliverScan = (pdf: StagedPdf | null, itemId: string | undefined, patch: ItemPatch) => Promise<DeliveryOutcome>;
 
-/** Returns a function that attaches a finished PDF to an item and applies the accepted values. */
+/** Returns a function that applies the accepted values to an item and attaches `pdf`, unless it is null. */
 export function useScanDelivery(): DeliverScan {
   const { items, attachments, scans } = useUserServices();
   const today = useToday();
@@ -32,10 +32,10 @@ export function useScanDelivery(): DeliverScan {
       if (!isMounted.current || !item) return 'abandoned';
       // The update goes first because repeating it after a failure changes nothing.
       await items.updateItem(item.id, (currentItem) => buildEditPatch(currentItem, patch, today));
-      await attachments.addAttachment(item.id, pdf);
+      if (pdf) await attachments.addAttachment(item.id, pdf);
       return 'attached';
     } finally {
-      await scans.discardPdf(pdf);
+      if (pdf) await scans.discardPdf(pdf);
     }
   };
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { PaymentCardBanner } from '@/components/attachments/PaymentCardBanner';
 import { StagedPdfCard } from '@/components/attachments/StagedPdfCard';
 import { Button, ListCard, ListRow, Screen, SubmitButton, useSnackbar } from '@/components/design-system';
 import { useItemCommands } from '@/components/items/useItemCommands';
@@ -45,7 +46,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
   const form = useItemForm({ item, initialFields, onSubmit: saveItem, onInvalid: revealErrors });
   const { createItem, updateItem } = useItemWriter();
   const { confirmDeletion, deleteItem } = useItemCommands();
-  const { attachToItem } = useStagedPdf(scan?.pdf);
+  const { attachToItem } = useStagedPdf(scan?.pdf ?? undefined);
   const { allowExit } = useDiscardConfirmation(form.isDirty || scan !== undefined);
   const showSnackbar = useSnackbar();
   const haptics = useHaptics();
@@ -73,7 +74,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
   async function saveItem(edit: FormEdit): Promise<void> {
     Keyboard.dismiss();
     const savedItem = await storeItem(edit);
-    await attachToItem(savedItem.id);
+    if (isScannable(savedItem)) await attachToItem(savedItem.id);
     haptics.confirmAction();
     allowExit();
     if (item) return navigation.goBack();
@@ -112,7 +113,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
   );
   const submission = { ...form, submit: () => submitForm(false), errorMessage: form.errorMessage ?? otherError };
 
-  const scanCard = !item && !scan && isScannable(form.values) && (
+  const scanCard = !item && !scan?.pdf && isScannable(form.values) && (
     <ListCard>
       <ListRow
         icon="line-scan"
@@ -139,7 +140,8 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
       }
     >
       <KindField {...form} />
-      {scan && <StagedPdfCard pdf={scan.pdf} onRedo={openScanner} />}
+      {scan?.pdf &&
+        (isScannable(form.values) ? <StagedPdfCard pdf={scan.pdf} onRedo={openScanner} /> : <PaymentCardBanner />)}
       {isDocument && scanCard}
       {!isDocument && <PriceFields {...form} />}
       {item && isPriceReplaced(form) && <PriceChangeFields {...form} />}

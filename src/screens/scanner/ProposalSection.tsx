@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Banner, Column, ListCard, Row, RowFrame, Section, Text, TickCircle } from '@/components/design-system';
-import { isScannable } from '@/domain/cardNumbers';
 import { hasAlternatives } from '@/domain/scanning/proposals';
 import type { Proposal } from '@/domain/scanning/types';
 import type { ProposalSelection } from '@/hooks/scanner/useProposals';
@@ -63,9 +62,6 @@ export function ProposalSection({ scan, selection }: ProposalSectionProps): Reac
 
   return (
     <>
-      {!isScannable(scan.reading ?? {}) && (
-        <Banner icon="credit-card-outline" tint="amber" message={t('scanner.proposal.paymentCard')} />
-      )}
       {proposals.length > 0 && (
         <Section title={t('scanner.proposal.title')} footer={t('scanner.proposal.hint')}>
           {hasQuestion && <Banner icon="help-circle-outline" tint="blue" message={t('scanner.proposal.question')} />}

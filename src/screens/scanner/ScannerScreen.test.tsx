@@ -16,6 +16,7 @@ const PLAN = {
   amountMinor: 3999,
   currency: 'EUR',
 } as const;
+const CARD_PAGE = { lines: ['VISA', '4000 1234 5678 9010', 'VALID THRU 04/29'] };
 const BILL_LINES = ['Vodafone', 'Amount due €44.99', 'Due date 16 February 2027'];
 
 async function shareFile({ platform }: RenderedApp, name: string, content: string | Uint8Array): Promise<void> {
@@ -134,4 +135,62 @@ test('removing the scan of a new item deletes its file', async () => {
   await pressControl('Remove');
 
   await waitFor(() => expect(app.platform.files.listAllPaths()).toEqual([]), TIMEOUT);
+});
+
+describe('a payment card', () => {
+  async function expectCardWithoutPdf({ userServices, platform }: RenderedApp): Promise<void> {
+    await pressControl('Save');
+    await screen.findByLabelText('Edit', {}, TIMEOUT);
+    expect(await userServices.items.listItems()).toMatchObject([{ category: 'payment_card', nextDate: '2029-04-30' }]);
+    await waitFor(() => expect(platform.files.listAllPaths()).toEqual([]), TIMEOUT);
+  }
+
+  test('is saved with its expiry and without its picture', async () => {
+    const app = await renderApp();
+    await scanNewPaper(app, [CARD_PAGE]);
+
+    await pressControl('Continue without a PDF');
+
+    await expectCardWithoutPdf(app);
+  });
+
+  test('is not saved as a PDF when Save is pressed before its text is recognized', async () => {
+    const app = await renderApp();
+    let resolveLines = (_lines: string[]): void => undefined;
+    jest
+      .spyOn(app.platform.textRecognizer, 'recognizeLines')
+      .mockReturnValue(new Promise((resolve) => (resolveLines = resolve)));
+    await scanNewPaper(app, [CARD_PAGE]);
+    await pressControl('Save PDF');
+
+    await act(() => resolveLines(CARD_PAGE.lines));
+
+    expect(await screen.findByLabelText('Continue without a PDF', {}, TIMEOUT)).toBeOnTheScreen();
+    expect(app.platform.printer.getLastHtml()).toBeUndefined();
+  });
+
+  test('loses its staged scan when the category is chosen in the editor', async () => {
+    const app = await renderApp();
+    await scanNewPaper(app, [{ lines: ['Valid until 30 April 2029'] }]);
+    await screen.findByLabelText(/^Expiry date/, {}, TIMEOUT);
+    await pressControl('Save PDF');
+    await enterText('Name', 'Bank');
+
+    await pressControl(/^Category/);
+    await pressControl('Payment card');
+
+    await expectCardWithoutPdf(app);
+  });
+
+  test('takes no shared PDF', async () => {
+    const app = await renderApp([{ name: 'Visa 9010', category: 'payment_card', nextDate: '2029-04-30' }]);
+    await shareFile(app, 'Front.pdf', await buildPdf());
+    await pressControl('Choose another item');
+    await pressControl(/^Visa 9010/);
+
+    await pressControl('Continue without a PDF');
+
+    await screen.findByLabelText('Edit', {}, TIMEOUT);
+    await waitFor(() => expect(app.platform.files.listAllPaths()).toEqual([]), TIMEOUT);
+  });
 });

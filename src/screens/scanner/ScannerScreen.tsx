@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
+import { PaymentCardBanner } from '@/components/attachments/PaymentCardBanner';
 import { StagedPdfRow } from '@/components/attachments/StagedPdfRow';
 import { Button, Column, EmptyState, IconButton, LoadingState, Screen } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
+import { isScannable } from '@/domain/cardNumbers';
 import { MAX_ATTACHMENTS_PER_ITEM } from '@/domain/limits';
 import { useAttachments } from '@/hooks/attachments/useAttachments';
 import { useProposals } from '@/hooks/scanner/useProposals';
@@ -37,6 +39,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   const sources = useScanSources(scan, sharedFiles, savePdfWithoutProposals);
   const [deletion, setDeletion] = useState<PageDeletion | null>(null);
   const targetItemId = target.item?.id ?? itemId;
+  const keepsPdf = isScannable(scan.reading ?? {}) && isScannable(target.item ?? {});
   const isBusy = saving.isSaving || sources.pendingSource !== undefined;
   const isDenied = scan.captureOutcome === 'permissionDenied';
   const title = t(sharedFiles ? 'scanner.target.screenTitle' : 'scanner.title');
@@ -44,7 +47,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   /** A picked PDF needs no review when there is nothing to decide. */
   function savePdfWithoutProposals(): void {
     if (sharedFiles || selection.listReadingProposals(draft.store.getState().reading).length > 0) return;
-    saving.saveScan({ itemId: targetItemId, acceptedProposals: [] });
+    saving.saveScan({ itemId: targetItemId, acceptedProposals: [], keepsPdf: true });
   }
 
   function clearMessages(): void {
@@ -66,14 +69,16 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
 
   function saveScan(): void {
     clearMessages();
-    saving.saveScan({ itemId: targetItemId, acceptedProposals: selection.acceptedProposals });
+    saving.saveScan({ itemId: targetItemId, acceptedProposals: selection.acceptedProposals, keepsPdf });
   }
 
   function renderMainAction(): ReactElement {
     if (saving.isSaving && !pdf)
       return <SavingProgress preparedPageCount={saving.preparedPageCount} pageCount={pages.length} />;
-    if (hasContent)
-      return <Button label={t('scanner.savePdf')} loading={saving.isSaving} disabled={isBusy} onPress={saveScan} />;
+    if (hasContent) {
+      const label = t(keepsPdf ? 'scanner.savePdf' : 'scanner.continueWithoutPdf');
+      return <Button label={label} loading={saving.isSaving} disabled={isBusy} onPress={saveScan} />;
+    }
     if (isDenied) return <Button label={t('common.openSettings')} onPress={scan.openSystemSettings} />;
     return (
       <Button
@@ -139,6 +144,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
         <Column gap="lg" style={{ pointerEvents: saving.isSaving ? 'none' : 'auto' }}>
           {pdf && <StagedPdfRow pdf={pdf} accessory={removeButton} />}
           {sharedFiles && <TargetSection target={target} />}
+          {!keepsPdf && <PaymentCardBanner />}
           <ProposalSection scan={scan} selection={selection} />
           {!pdf && <PageReview scan={scan} onAdd={capturePages} onDelete={deletePage} />}
           {!pdf && sourceButtons}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSheets, useSnackbar } from '@/components/design-system';
+import { isScannable } from '@/domain/cardNumbers';
 import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
 import { PdfError } from '@/domain/scanning/PdfError';
 import { combineProposals, toNewItemFields } from '@/domain/scanning/proposals';
@@ -20,6 +21,8 @@ interface SaveRequest {
   /** Undefined for a new item. */
   itemId: string | undefined;
   acceptedProposals: Proposal[];
+  /** False saves only `acceptedProposals`. */
+  keepsPdf: boolean;
 }
 
 interface ScanSaving {
@@ -72,10 +75,19 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
     else navigation.replace('ItemEditor', { kind: scan.fields.kind ?? 'document', scan });
   }
 
-  async function saveScan({ itemId, acceptedProposals }: SaveRequest): Promise<void> {
+  /** Waits for text recognition if the first page has no text yet. */
+  async function detectPaymentCard(): Promise<boolean> {
+    const { pages, reading } = draft.store.getState();
+    if (reading === null || pages[0]?.textLines === null) await draft.readText();
+    return !isScannable(draft.store.getState().reading ?? {});
+  }
+
+  async function saveScan({ itemId, acceptedProposals, keepsPdf }: SaveRequest): Promise<void> {
     const { reading } = draft.store.getState();
-    const pdf = await buildPdf(BEST_SCAN_QUALITY);
-    if (!pdf) return;
+    // The Scanner stays open, and now shows the card's banner and proposals.
+    if (keepsPdf && (await detectPaymentCard())) return;
+    const pdf = keepsPdf ? await buildPdf(BEST_SCAN_QUALITY) : null;
+    if (keepsPdf && !pdf) return;
     const outcome = await deliverScan(pdf, itemId, combineProposals(acceptedProposals));
     if (outcome === 'abandoned') return;
     allowExit();
@@ -84,7 +96,7 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
       return openEditor({ pdf, fields: reading ? toNewItemFields(reading, acceptedProposals) : {} });
     if (params?.sharedFiles && itemId) navigation.replace('ItemDetail', { itemId });
     else navigation.goBack();
-    showSnackbar({ message: t('scanner.attachments.attached') });
+    if (pdf) showSnackbar({ message: t('scanner.attachments.attached') });
   }
 
   function describeFailure(error: Error): string {
