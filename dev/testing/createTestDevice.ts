@@ -2,6 +2,7 @@ import { createAppServices, type AppServices } from '@/services/createAppService
 import type { UserServices } from '@/services/session/createUserServices';
 
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { synchronizeInOrder } from './createSyncDevice';
 import { getTransport, type ReachableServer, type TestAccount } from './transport';
 
 /** A whole phone without its screens: the app's real services on the fake platform. Close it after the test. */
@@ -63,4 +64,14 @@ export async function createTestDevice({ server, account, configurePlatform }: T
   };
   if (account) await device.signIn(account);
   return device;
+}
+
+/** PDFs transfer beside a sync run, so each device waits for its uploads, pulls them back and waits for its downloads. */
+export async function synchronizeWithPdfs(...devices: TestDevice[]): Promise<void> {
+  for (const { userServices } of devices) {
+    await synchronizeInOrder(userServices);
+    await userServices.attachments.waitForUploads();
+    await synchronizeInOrder(userServices);
+    await userServices.attachments.waitForDownloads();
+  }
 }

@@ -3,7 +3,7 @@ import type { Item } from '@/domain/item';
 import { type Account, createSeeder, type Seeder } from '../../../dev/server/seeder';
 import { startServer } from '../../../dev/server/startServer';
 import { buildPdf } from '../../../dev/testing/buildPdf';
-import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
+import { createTestDevice, synchronizeWithPdfs, type TestDevice } from '../../../dev/testing/createTestDevice';
 import { restoreServerAfter } from '../../../dev/testing/serverBackup';
 import type { FamilyState } from './familyState';
 import { createPrivateCopy } from './privateCopy';
@@ -225,7 +225,7 @@ describe('a group', () => {
       await ownerDevice.platform.files.write('cache/scan.pdf', pdfBytes);
       const pdf = { path: 'cache/scan.pdf', name: 'Policy', pageCount: 1, sizeBytes: pdfBytes.length } as const;
       await ownerDevice.userServices.attachments.addAttachment(itemId, pdf);
-      await ownerDevice.userServices.sync.synchronize();
+      await synchronizeWithPdfs(ownerDevice);
       item = (await refreshItems(memberDevice))[0]!;
     });
 
@@ -234,6 +234,7 @@ describe('a group', () => {
       const copy = await createPrivateCopy(memberDevice.userServices, item);
 
       await family.leaveGroup();
+      await synchronizeWithPdfs(memberDevice);
 
       expect(await refreshItems(memberDevice)).toMatchObject([
         { id: copy.id, ownerId: member.userId, visibility: 'private', attachments: [{ name: 'Policy' }] },

@@ -3,7 +3,7 @@ import { type Account, createSeeder, type Seeder } from '../../../dev/server/see
 import { startServer, type TestServer } from '../../../dev/server/startServer';
 import { waitUntil } from '../../../dev/server/waitUntil';
 import { attachPdf } from '../../../dev/testing/attachPdf';
-import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
+import { createTestDevice, synchronizeWithPdfs, type TestDevice } from '../../../dev/testing/createTestDevice';
 
 let server: TestServer;
 let seeder: Seeder;
@@ -13,16 +13,6 @@ let ownerPhone: TestDevice;
 let memberPhone: TestDevice;
 /** The owner's shared passport, with one PDF named "Front" that both phones hold. */
 let itemId: string;
-
-/** Each phone syncs twice, so that its uploads come back in a pull. */
-async function synchronizePhones(...phones: TestDevice[]): Promise<void> {
-  for (const { userServices } of phones) {
-    await userServices.sync.synchronize();
-    await userServices.attachments.waitForUploads();
-    await userServices.sync.synchronize();
-    await userServices.attachments.waitForDownloads();
-  }
-}
 
 async function revokeOwnerPhone(): Promise<void> {
   await owner.http.post('/auth/sign-out');
@@ -47,7 +37,7 @@ beforeEach(async () => {
   ownerPhone = await createTestDevice({ server, account: owner });
   memberPhone = await createTestDevice({ server, account: member });
   await attachPdf(ownerPhone, itemId, 'Front');
-  await synchronizePhones(ownerPhone, memberPhone);
+  await synchronizeWithPdfs(ownerPhone, memberPhone);
   expect(memberPhone.platform.files.listAllPaths()).toHaveLength(1);
 });
 
@@ -59,7 +49,7 @@ test("an item made private offline takes its PDFs and reminders from a member's 
   await attachPdf(ownerPhone, itemId, 'Back');
 
   ownerPhone.platform.network.setConnected(true);
-  await synchronizePhones(ownerPhone, memberPhone);
+  await synchronizeWithPdfs(ownerPhone, memberPhone);
 
   await memberPhone.userServices.reminders.reconcile();
   expect(await memberPhone.userServices.items.listItems()).toEqual([]);
@@ -71,7 +61,7 @@ test('a member who leaves and rejoins gets the shared item and its PDF again', a
   await memberPhone.userServices.family.leaveGroup();
   await seeder.createFamily(owner, [member]);
 
-  await synchronizePhones(memberPhone);
+  await synchronizeWithPdfs(memberPhone);
 
   expect(await memberPhone.userServices.attachments.listAttachments(itemId)).toMatchObject([{ isOnDevice: true }]);
 });
@@ -79,7 +69,7 @@ test('a member who leaves and rejoins gets the shared item and its PDF again', a
 test("a deletion request takes the user's items and PDFs from both phones", async () => {
   await ownerPhone.userServices.account.requestDeletion(owner.password);
 
-  await synchronizePhones(memberPhone);
+  await synchronizeWithPdfs(memberPhone);
 
   expect(ownerPhone.platform.files.listAllPaths()).toEqual([]);
   expect(memberPhone.platform.files.listAllPaths()).toEqual([]);
@@ -109,7 +99,7 @@ describe('a revoked phone with an unsent edit and scan', () => {
   test('sends neither for the next user', async () => {
     await ownerPhone.services.auth.signIn(member);
 
-    await synchronizePhones(ownerPhone);
+    await synchronizeWithPdfs(ownerPhone);
 
     expect(await ownerPhone.userServices.items.listItems()).toMatchObject([
       { notes: '', attachments: [{ name: 'Front' }] },
@@ -121,7 +111,7 @@ describe('a revoked phone with an unsent edit and scan', () => {
     await ownerPhone.userServices.account.signOut();
     await ownerPhone.services.auth.signIn(owner);
 
-    await synchronizePhones(ownerPhone, memberPhone);
+    await synchronizeWithPdfs(ownerPhone, memberPhone);
 
     expect(await memberPhone.userServices.items.listItems()).toMatchObject([
       { notes: 'In the safe', attachments: [{ name: 'Front' }, { name: 'Back' }] },

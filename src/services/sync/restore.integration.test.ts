@@ -4,8 +4,7 @@ import { buildItem } from '@/domain/testing/buildItem';
 import { type Account, createSeeder, type Seeder } from '../../../dev/server/seeder';
 import { startServer, type TestServer } from '../../../dev/server/startServer';
 import { attachPdf } from '../../../dev/testing/attachPdf';
-import { listItemNames, synchronizeInOrder } from '../../../dev/testing/createSyncDevice';
-import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
+import { createTestDevice, synchronizeWithPdfs, type TestDevice } from '../../../dev/testing/createTestDevice';
 import { restoreServerAfter } from '../../../dev/testing/serverBackup';
 
 interface User {
@@ -33,21 +32,11 @@ async function createUser(isEmailVerified = true): Promise<User> {
   return { account, phone: await openPhone(account) };
 }
 
-/** Sends the items and the PDFs, and downloads the PDFs. */
-async function synchronizeFully(...devices: TestDevice[]): Promise<void> {
-  for (const { userServices } of devices) {
-    await synchronizeInOrder(userServices);
-    await userServices.attachments.waitForUploads();
-    await synchronizeInOrder(userServices);
-    await userServices.attachments.waitForDownloads();
-  }
-}
-
 async function createItemWithPdf({ phone }: User, name: string, groupId: string | null = null): Promise<string> {
   const fields = buildItem({ name, groupId, visibility: groupId ? 'family' : 'private' });
   const { id } = await phone.userServices.items.createItem(fields);
   await attachPdf(phone, id, `${name} scan`);
-  await synchronizeFully(phone);
+  await synchronizeWithPdfs(phone);
   return id;
 }
 
@@ -59,7 +48,7 @@ async function offerItem(itemId: string): Promise<string[]> {
 
 /** Returns what a new phone of the account receives, as `item: PDF, PDF`. */
 async function listServerContent({ account, phone }: User): Promise<string[]> {
-  await synchronizeFully(phone);
+  await synchronizeWithPdfs(phone);
   const items = await (await openPhone(account)).userServices.items.listItems();
   return items.map(({ name, attachments }) => `${name}: ${attachments.map((pdf) => pdf.name).join(', ')}`).sort();
 }
@@ -82,7 +71,7 @@ beforeAll(async () => {
     await createItemWithPdf(owner, 'Gym', groupId);
     const handoverIds = await offerItem(passportId);
     await member.phone.userServices.family.acceptHandovers(handoverIds);
-    await synchronizeFully(owner.phone, member.phone);
+    await synchronizeWithPdfs(owner.phone, member.phone);
     laterUser = await createUser();
     await createItemWithPdf(laterUser, 'Loan');
   });
