@@ -50,13 +50,19 @@ export function findScheduledDate(item: ItemFields, date: IsoDate): IsoDate | nu
   return findDateInWindow(item, date, getDueWindow(item, date)) ?? findLatePaidDate(item, date);
 }
 
+/** Before its anchor an item has no charges, so a payment that is off its schedule there keeps its own date. */
+function getNearestDueDate(item: ItemFields, paidDate: IsoDate): IsoDate {
+  const dueDate = findScheduledDate(item, paidDate) ?? paidDate;
+  return dueDate < (item.nextDate ?? dueDate) && !isSamePaymentDate(dueDate, paidDate) ? paidDate : dueDate;
+}
+
 /** Returns the due date that each payment settles. A manual bill's previous date goes first while it is unpaid. */
 export function listSettledDates(item: ItemFields, paidDates: IsoDate[]): IsoDate[] {
   const dueDates: IsoDate[] = [];
   for (const paidDate of paidDates) {
     const lateDate = isAutoRenewing(item) ? null : findLatePaidDate(item, paidDate);
     const isLate = lateDate !== null && lateDate !== dueDates.at(-1) && isUnpaidUntil(item, lateDate, paidDate);
-    dueDates.push(isLate ? lateDate : (findScheduledDate(item, paidDate) ?? paidDate));
+    dueDates.push(isLate ? lateDate : getNearestDueDate(item, paidDate));
   }
   return dueDates;
 }

@@ -144,6 +144,19 @@ describe('charges', () => {
     ]);
   });
 
+  test.each<[string, Partial<Item>]>([
+    ['cycle', { cycle: 'yearly', nextDate: '2028-01-11' }],
+    ['day', { nextDate: '2027-01-25' }],
+  ])('keeps the debits of an old statement in their months when the item has a wrong %s', async (_, fields) => {
+    const payments = listMonthlyPayments('NETFLIX.COM', '2026-09-03', repeatAmount(10, 3));
+
+    const findings = await listFindings(buildStatement(payments, '2026-09-10'), [buildNetflix(fields)]);
+
+    expect(findings).toMatchObject([
+      { type: 'confirmed', patch: { charges: { '2026-07-03': {}, '2026-08-03': {}, '2026-09-03': {} } } },
+    ]);
+  });
+
   test('replaces the charge that the user recorded for the same cycle', async () => {
     const charges = { '2027-01-01': buildCharge({ amountMinor: 1000, currency: 'EUR' }) };
 
