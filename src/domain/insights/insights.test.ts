@@ -62,7 +62,7 @@ describe('the comparison with the year before', () => {
     const items = [buildSubscription({ priceChanges: buildPriceChanges('2026-11-01', 1200) }), buildSubscription()];
 
     expect(getInsights(items).comparison).toMatchObject({
-      firstMonth: '2026-02',
+      firstDate: '2026-02-01',
       changeMinor: 600,
       rows: [{ previousMinor: 12_000, currentMinor: 12_600 }],
     });
@@ -74,9 +74,21 @@ describe('the comparison with the year before', () => {
 
   test('covers only the months that have records in both years', () => {
     expect(getInsights([buildSubscription({ nextDate: '2025-10-05' })]).comparison).toMatchObject({
-      firstMonth: '2026-10',
+      firstDate: '2026-10-05',
       changeMinor: 0,
     });
+  });
+
+  test('leaves out the days before the first record in its month', () => {
+    const items = [buildSubscription({ nextDate: '2025-10-20' }), buildSubscription({ nextDate: '2025-11-01' })];
+
+    expect(getInsights(items).comparison).toMatchObject({ firstDate: '2026-10-20', changeMinor: 0 });
+  });
+
+  test('is absent after a statement of exactly one year', () => {
+    const items = [buildSubscription({ nextDate: '2026-01-13' }), buildSubscription({ nextDate: '2026-02-01' })];
+
+    expect(getInsights(items).comparison).toBeNull();
   });
 
   test('is absent with under 13 months of records', () => {

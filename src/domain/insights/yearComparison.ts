@@ -31,8 +31,8 @@ export interface ItemChange extends ItemAmount {
 }
 
 export interface YearComparison {
-  /** The first month that has records a year earlier. The comparison runs from it to the current month. */
-  firstMonth: IsoMonth;
+  /** The first day that has records a year earlier. The comparison runs from it to the current month. */
+  firstDate: IsoDate;
   changeMinor: number;
   rows: ItemChange[];
 }
@@ -66,18 +66,22 @@ interface ComparisonInput {
   firstRecordMonth: IsoMonth;
 }
 
-/** Compares with the same months a year earlier. Returns null when none of those has records. */
+/** Compares with the same period a year earlier. Returns null when none of it has records. */
 export function compareWithPreviousYear(
   items: readonly Item[],
   today: IsoDate,
   { charges, currency, firstRecordMonth }: ComparisonInput,
 ): YearComparison | null {
-  const firstComparableMonth = shiftMonth(firstRecordMonth, MONTHS_PER_YEAR);
-  if (firstComparableMonth > getMonth(today)) return null;
-  const firstMonth = getLaterDate(firstComparableMonth, getPastYearStart(today));
-  const from = getMonthRange(shiftMonth(firstMonth, -MONTHS_PER_YEAR)).from;
+  // Records can start in the middle of a month, as those of a year's bank statement do.
+  const firstRecordDate = filterByCurrency(listPaidCharges(items, today, getMonthRange(firstRecordMonth)), currency)
+    .map(({ event }) => event.date)
+    .reduce(getEarlierDate);
+  const firstComparableDate = addMonths(firstRecordDate, MONTHS_PER_YEAR);
+  if (firstComparableDate > today) return null;
+  const firstDate = getLaterDate(firstComparableDate, getMonthRange(getPastYearStart(today)).from);
+  const from = getMonthRange(shiftMonth(getMonth(firstDate), -MONTHS_PER_YEAR)).from;
   const chargesByItem = groupBy(
-    charges.filter(({ month }) => month >= firstMonth),
+    charges.filter(({ event }) => event.date >= firstDate),
     ({ item }) => item,
   );
 
@@ -89,5 +93,5 @@ export function compareWithPreviousYear(
       return { item, previousMinor, currentMinor, amountMinor: currentMinor - previousMinor };
     })
     .filter(({ amountMinor }) => amountMinor !== 0);
-  return { firstMonth, changeMinor: sumAmounts(rows), rows: sortByAmount(rows) };
+  return { firstDate, changeMinor: sumAmounts(rows), rows: sortByAmount(rows) };
 }

@@ -21,13 +21,14 @@ interface PeriodTotalProps {
 function describeComparison(
   localizer: Localizer,
   insights: Insights,
-  { firstMonth, changeMinor }: YearComparison,
+  { firstDate, changeMinor }: YearComparison,
 ): string {
   const { t, formatDate, formatMoney } = localizer;
   const direction = changeMinor === 0 ? 'same' : changeMinor > 0 ? 'more' : 'less';
-  return t(`insights.comparison.${firstMonth === insights.firstMonth ? 'wholeYear' : 'partOfYear'}.${direction}`, {
+  const isWholeYear = firstDate === getMonthRange(insights.firstMonth).from;
+  return t(`insights.comparison.${isWholeYear ? 'wholeYear' : 'partOfYear'}.${direction}`, {
     amount: formatMoney(Math.abs(changeMinor), insights.currency),
-    date: formatDate(getMonthRange(firstMonth).from),
+    date: formatDate(firstDate),
   });
 }
 

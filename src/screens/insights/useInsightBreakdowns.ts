@@ -1,7 +1,7 @@
 import { describeCharges } from '@/components/spending/describeCharges';
 import { useBreakdown } from '@/components/spending/useBreakdown';
 import type { CategoryAmount } from '@/domain/categoryCosts';
-import type { IsoMonth } from '@/domain/dates';
+import { getMonth, type IsoMonth } from '@/domain/dates';
 import type { InsightPeriod, Insights } from '@/domain/insights/insights';
 import type { MonthSpending } from '@/domain/insights/months';
 import type { YearComparison } from '@/domain/insights/yearComparison';
@@ -60,7 +60,7 @@ export function useInsightBreakdowns(insights: Insights, period: InsightPeriod):
     showComparison: (comparison) =>
       showBreakdown({
         title: t('insights.comparison.title'),
-        subtitle: describeMonthsFrom(comparison.firstMonth),
+        subtitle: describeMonthsFrom(getMonth(comparison.firstDate)),
         currency,
         rows: comparison.rows,
         describeRow: (row) => describeAmountChange(localizer, row.previousMinor, row.currentMinor, currency),
