@@ -4,6 +4,7 @@ import { z } from 'zod/v3';
 import { DateField } from '@/components/DateField';
 import { Button, FormSheet, ListCard, SegmentedControl, type SheetProps } from '@/components/design-system';
 import { AmountField, createAmountSchema, toAmountText } from '@/components/items/AmountField';
+import { describeAmountError } from '@/components/items/describeAmountError';
 import { useItemCommands } from '@/components/items/useItemCommands';
 import { buildCharge } from '@/domain/chargePatches';
 import { type ChargeEvent, getChargeState, isDueDateKey, isSettled } from '@/domain/charges';
@@ -38,7 +39,10 @@ export function ChargeSheet({ item, event, close }: ChargeSheetProps): ReactElem
   const form = useForm({
     schema: z.object({
       state: z.custom<Charge['state']>(),
-      amount: createAmountSchema(localizer, currency, isScheduled),
+      amount: createAmountSchema(localizer, currency, isScheduled).refine(
+        (amountMinor) => isScheduled || amountMinor !== 0,
+        describeAmountError(localizer, currency),
+      ),
       paidDate: z.string().refine((date) => date <= today, t('payments.errors.dateInFuture')),
     }),
     defaultValues: {

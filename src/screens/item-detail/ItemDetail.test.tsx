@@ -203,3 +203,13 @@ test("a document's cancel sheet speaks of no provider", async () => {
 
   await expectText(/^For a document that you no longer need/);
 });
+
+test('refuses an extra charge of zero', async () => {
+  await openItemDetail(GYM);
+  await pressControl('Add a charge or refund');
+  await enterText('Amount', '0');
+
+  await pressControl('Save');
+
+  await expectText(/^Enter an amount/);
+});
