@@ -24,7 +24,7 @@ const NUMBER = String.raw`(\d\d?)`;
 const FULL_YEAR = String.raw`((?:19|2\d)\d\d)`;
 const YEAR = String.raw`(\d{4}|\d\d)`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er|o)?`;
-const WORD_SEPARATOR = String.raw`[ ,./-]{0,3}(?:(?:of|del?) )?`;
+const WORD_SEPARATOR = String.raw`[ ,./-]{0,3}(?:(?:(?:day )?of|del?) )?`;
 // A passport repeats the month in a second language: "FEB/FÉV".
 const MONTH_NAME = String.raw`(${[...MONTH_BY_NAME.keys()].join('|')})(?![a-z])(?:\.? ?/ ?[a-z]{3,5})?`;
 

@@ -2,13 +2,17 @@ import { getCategoryKind, type Category } from '@/domain/item';
 
 import { getLinePrefix, getLineSuffix } from './labels';
 import { compileTerms } from './termPattern';
-import { NUMBER_SUFFIX_TERMS, TITLE_TERMS } from './vocabulary/titles';
+import { CONTRACT_TERMS, NUMBER_SUFFIX_TERMS, TITLE_TERMS } from './vocabulary/titles';
 
 /** A title can repeat itself in other languages after a slash. A longer phrase is a sentence that mentions it. */
 const MAX_TITLE_WORD_COUNT = 8;
 const CONTRACT_CATEGORIES: Category[] = ['insurance', 'vehicle_insurance', 'leasing', 'loan', 'rent'];
 
 const TITLE_PATTERNS = TITLE_TERMS.map(([category, terms]) => ({ category, pattern: compileTerms(terms, 'g') }));
+/** In the first two lines, and without a number, since a bill names its contract too. */
+const CONTRACT_HEADING_PATTERN = new RegExp(
+  `^(?:.*\\n)?[^\\d\\n]*${compileTerms(CONTRACT_TERMS).source}[^\\d\\n:]*\\n`,
+);
 const NUMBER_SUFFIX_PATTERN = new RegExp(`^[ -]?${compileTerms(NUMBER_SUFFIX_TERMS).source}`);
 
 function isTitle(text: string, match: RegExpExecArray, category: Category): boolean {
@@ -20,7 +24,7 @@ function isTitle(text: string, match: RegExpExecArray, category: Category): bool
 
 export function hasContractTitle(text: string): boolean {
   const category = readCategory(text, true);
-  return category !== undefined && CONTRACT_CATEGORIES.includes(category);
+  return CONTRACT_HEADING_PATTERN.test(text) || (category !== undefined && CONTRACT_CATEGORIES.includes(category));
 }
 
 /** Returns the category of the first title in normalized text. A bill that mentions a passport is no passport. */

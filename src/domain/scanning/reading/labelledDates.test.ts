@@ -115,3 +115,26 @@ describe('the order of day and month', () => {
     expect(readText(text).expiryDates).toEqual([expectedDate]);
   });
 });
+
+test.each([
+  ['a two-digit year of birth in its column', '4a.|4b.|12.08.64|24.11.20|23.11.35', '2035-11-23'],
+  ['letters for digits', 'Expiry date l3 0ct 2O3O', '2030-10-13'],
+  ['digits for letters in the label', 'Expirat1on 13.10.2030', '2030-10-13'],
+  ['a comma for a point', 'Gültig bis 13,10.2030', '2030-10-13'],
+  ['the value above its label', '22 JAN 2022|Date of issue|22 JAN 2032|Date of expiration', '2032-01-22'],
+  ['a replaced expiry', 'Expiry date 7 Dec 2026|Expiry date 7 Dec 2027', '2027-12-07'],
+  ['a start and a number of years', '机动车驾驶证|有效起始日期 2024-03-27|有效期限 6年', '2030-03-27'],
+])('reads the expiry with %s', (_, text, expectedDate) => {
+  expect(readText(text).expiryDates).toEqual([expectedDate]);
+});
+
+test.each(['Expiry 2?.11.2035', 'Expiry 2? Nov 2035', 'Expiry ?3.11.2035', 'Expiry 23.11.20?5', 'Expiry 2035-11-2G'])(
+  'reads no expiry from the rest of the damaged date in "%s"',
+  (text) => {
+    expect(readText(text).expiryDates).toEqual([]);
+  },
+);
+
+test('takes no distant date for an expiry label that has a value of its own', () => {
+  expect(readText('Expiry date: see overleaf|Appointment|15 August 2027').expiryDates).toEqual([]);
+});

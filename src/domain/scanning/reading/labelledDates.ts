@@ -13,6 +13,7 @@ import {
   type LabelGroup,
   type Span,
 } from './labels';
+import { isDateFragment } from './recognitionErrors';
 import { compileTerms } from './termPattern';
 import type { ReadingContext } from './types';
 import {
@@ -33,8 +34,8 @@ export interface LabelledDates {
   dueDates: IsoDate[];
   startDates: IsoDate[];
   issueDates: IsoDate[];
-  /** The future end of a range of a year or more that has no known label. */
-  unlabelledRangeEndDates: IsoDate[];
+  /** The future end of a range of a year or more that has no known label, or else a date apart from its expiry label. */
+  unlabelledEndDates: IsoDate[];
 }
 
 /** What is known of a paper before its dates are read. It decides the labels that have two meanings. */
@@ -59,13 +60,17 @@ const MAX_PAST_MONTH_COUNT = 20 * 12;
 /** "03/15" is more often a day than a month that lies years back. */
 const MAX_PAST_MONTH_COUNT_WITHOUT_DAY = 3 * 12;
 const MAX_FUTURE_MONTH_COUNT = 45 * 12;
+/** Few papers are valid for longer, so a later two-digit year is a year of birth in the last century. */
+const MAX_FUTURE_MONTH_COUNT_WITH_SHORT_YEAR = 16 * 12;
 const MAX_RANGE_GAP_LENGTH = 50;
+/** A nearer date without a label may as well be a start. */
+const MIN_DETACHED_EXPIRY_MONTH_COUNT = 3;
 const MIN_UNLABELLED_RANGE_DAY_COUNT = 360;
 
 const findLabels = createLabelFinder(DATE_LABEL_TERMS);
 const RANGE_CONNECTOR_PATTERN = new RegExp(`[-~]|${compileTerms(RANGE_CONNECTOR_TERMS).source}`, 'g');
 const OPEN_RANGE_PATTERN = new RegExp(
-  `^ ?(?:(?:${RANGE_CONNECTOR_PATTERN.source}) ?(?:$|\\d|${compileTerms(UNLIMITED_TERMS).source})|onwards|起|से)`,
+  `^ ?(?:(?:${RANGE_CONNECTOR_PATTERN.source}) ?(?:$|\\S?\\d|${compileTerms(UNLIMITED_TERMS).source})|onwards|起|से)`,
 );
 const UNLIMITED_PATTERN = compileTerms(UNLIMITED_TERMS, 'g');
 const START_PATTERN = compileTerms(START_TERMS);
@@ -78,12 +83,14 @@ const PAYMENT_CARD_PATTERN = compileTerms(PAYMENT_CARD_TERMS);
 /** Hindi puts "until" after the date. */
 const TRAILING_UNTIL_PATTERN = /^ ?तक/;
 /** German and Chinese put the verb of a due date after it. */
-const TRAILING_DUE_PATTERN = /^ ?(?:fallig|abgebucht|eingezogen|之?前[缴交付支还])/;
+const TRAILING_DUE_PATTERN = /^ ?(?:fallig|(?:von ihrem [a-z]*konto )?(?:abgebucht|eingezogen)|之?前[缴交付支还])/;
+/** Without its diacritics, the Polish "płatne do" (payable by) is the Czech "platné do" (valid until). */
+const POLISH_CURRENCY_PATTERN = compileTerms('zł, pln');
 const HINDI_VALIDITY_PATTERN = /वैध|मान्य/;
 
 function findDateValues(text: string): DateValue[] {
   const values: DateValue[] = [];
-  for (const match of findDates(text)) {
+  for (const match of findDates(text).filter((date) => !isDateFragment(text, date))) {
     const previous = values.at(-1);
     const gap = previous?.rangeEnd === null ? text.slice(previous.endIndex, match.startIndex) : '';
     const remainder = gap.replace(RANGE_CONNECTOR_PATTERN, '');
@@ -115,6 +122,10 @@ function getEndDate({ first, rangeEnd }: DateValue, order: DateOrder): IsoDate {
   return (rangeEnd ?? first).toDate(order) ?? '';
 }
 
+function getMaxDate(match: DateMatch, today: IsoDate): IsoDate {
+  return addMonths(today, /\d{4}/.test(match.text) ? MAX_FUTURE_MONTH_COUNT : MAX_FUTURE_MONTH_COUNT_WITH_SHORT_YEAR);
+}
+
 function selectExpiryValue(text: string, group: DateGroup, order: DateOrder, today: IsoDate): DateValue | undefined {
   const { roles, values } = group;
   if (roles.includes('unrelated')) return getAlignedValue(group, 'expiry');
@@ -125,19 +136,24 @@ function selectExpiryValue(text: string, group: DateGroup, order: DateOrder, tod
   if (roles.includes('due') || roles.includes('maturity')) return getAlignedValue(group, 'expiry');
 
   // The other columns hold earlier dates, so the latest is the expiry however the recognizer ordered them.
-  const latest = values.reduce((first, second) =>
-    getEndDate(second, order) > getEndDate(first, order) ? second : first,
-  );
+  const [latest] = values
+    .filter((value) => getEndDate(value, order) <= getMaxDate(value.first, today))
+    .sort((first, second) => getEndDate(second, order).localeCompare(getEndDate(first, order)));
+  if (!latest) return undefined;
   const isComplete = values.length >= roles.filter((role) => role !== 'period').length;
   if (getEndDate(latest, order) > today) return isComplete || !roles.includes('start') ? latest : undefined;
   // A past date may as well be a day of issue, so it must stand directly under its label.
   const isDirect = roles.length > 1 || isFiller(text.slice(group.labels.at(-1)?.endIndex, values[0]?.startIndex));
-  return isComplete && isDirect ? latest : undefined;
+  const hasEveryValue = [true, false].every(
+    (isEnglish) =>
+      group.labels.filter((label) => label.isEnglish === isEnglish && label.role === 'past').length < values.length,
+  );
+  return isComplete && isDirect && hasEveryValue ? latest : undefined;
 }
 
 function isPlausible(match: DateMatch, date: IsoDate, today: IsoDate): boolean {
   const pastMonthCount = match.hasDay ? MAX_PAST_MONTH_COUNT : MAX_PAST_MONTH_COUNT_WITHOUT_DAY;
-  return date >= addMonths(today, -pastMonthCount) && date <= addMonths(today, MAX_FUTURE_MONTH_COUNT);
+  return date >= addMonths(today, -pastMonthCount) && date <= getMaxDate(match, today);
 }
 
 /** Reads a sentence: "The next inspection must be carried out by 7 January 2029". */
@@ -159,9 +175,19 @@ function isLongRange({ first, rangeEnd }: DateValue, order: DateOrder): boolean 
   return !!from && !!to && getDaysBetween(from, to) >= MIN_UNLABELLED_RANGE_DAY_COUNT;
 }
 
+/** Where lines are out of order, the only future date is the expiry, unless a label or its own line says otherwise. */
+function findDetachedExpiry(text: string, futureValues: DateValue[], groups: DateGroup[]): DateValue | undefined {
+  const [value, ...otherValues] = futureValues;
+  if (!value?.first.hasDay || value.rangeEnd || otherValues.length > 0) return undefined;
+  const roles = groups.find((group) => group.values.includes(value))?.roles ?? [];
+  const isAlone = isFiller(getLinePrefix(text, value.startIndex) + getLineSuffix(text, value.endIndex));
+  return isAlone && roles.every((role) => role === 'past') ? value : undefined;
+}
+
 function resolveRole(text: string, label: Label<DateRole>, { category, hasAmount, isBill }: PaperType): DateRole {
   if (label.role === 'maturity') return isBill ? 'due' : 'expiry';
   if (label.role !== 'expiry') return label.role;
+  if (text.startsWith('platn', label.startIndex) && POLISH_CURRENCY_PATTERN.test(text)) return 'due';
   const prefix = getLinePrefix(text, label.startIndex);
   const belongsToOtherDocument =
     (category === 'visa' && PASSPORT_PREFIX_PATTERN.test(prefix)) || (hasAmount && PAYMENT_CARD_PATTERN.test(prefix));
@@ -212,23 +238,32 @@ export function readLabelledDates(
     return listReadings([futureMatch ?? dayMatches[0]]);
   }
 
-  const futureUngroupedValues = values.filter(
-    (value) => getEndDate(value, likeliestOrder) >= today && !groups.some((group) => group.values.includes(value)),
-  );
+  const futureValues = values.filter((value) => getEndDate(value, likeliestOrder) >= today);
+  const futureUngroupedValues = futureValues.filter((value) => !groups.some((group) => group.values.includes(value)));
   const expiryValues = [
     ...groups.map((group) => selectExpiryValue(text, group, likeliestOrder, today)),
     ...(paperType.isBill ? [] : futureUngroupedValues.filter((value) => followsExpiryLabel(text, labels, value))),
     ...values.filter((value) => hasTrailingExpiryLabel(text, value)),
   ].filter((value) => value && (value.rangeEnd || !OPEN_RANGE_PATTERN.test(getLineSuffix(text, value.endIndex))));
+  // A history of inspections or renewals also lists expiries that have been replaced.
+  const futureExpiryValues = expiryValues.filter((value) => value && futureValues.includes(value));
+  const currentExpiryValues = futureExpiryValues.length > 0 ? futureExpiryValues : expiryValues;
   const unlabelledRanges = futureUngroupedValues.filter((value) => isLongRange(value, likeliestOrder));
+  const hasExpiryHeader = labels.some(
+    ({ role, endIndex }) => role === 'expiry' && isFiller(getLineSuffix(text, endIndex)),
+  );
+  const detachedExpiry = hasExpiryHeader ? findDetachedExpiry(text, futureValues, groups) : undefined;
+  const detachedDates = listReadings([detachedExpiry?.first]).filter(
+    (date) => date > addMonths(today, MIN_DETACHED_EXPIRY_MONTH_COUNT),
+  );
   return {
-    expiryDates: listReadings(expiryValues.map((value) => value?.rangeEnd ?? value?.first)),
+    expiryDates: listReadings(currentExpiryValues.map((value) => value?.rangeEnd ?? value?.first)),
     dueDates: listRoleReadings(
       'due',
       values.find((value) => TRAILING_DUE_PATTERN.test(getLineSuffix(text, value.endIndex))),
     ),
     startDates: listRoleReadings('start'),
     issueDates: listRoleReadings('issue'),
-    unlabelledRangeEndDates: listReadings(unlabelledRanges.map((value) => value.rangeEnd)),
+    unlabelledEndDates: [...listReadings(unlabelledRanges.map((value) => value.rangeEnd)), ...detachedDates],
   };
 }

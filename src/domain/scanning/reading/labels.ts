@@ -95,7 +95,9 @@ function isHeader(text: string, label: Span, nextToken: Span | undefined): boole
   const suffix = getLineSuffix(text, label.endIndex).slice(0, (nextToken?.startIndex ?? Infinity) - label.endIndex);
   if (isFiller(suffix)) return true;
   // After a colon stands the label's own value, unless that is another header with a colon.
-  return suffix.trim().split(' ').length <= MAX_HEADER_SUFFIX_WORD_COUNT && !/\d|^ ?:[^:]*$/.test(suffix);
+  const [beforeColon = '', ...afterColons] = suffix.split(':');
+  const hasOwnValue = /\d/.test(suffix) || (afterColons.length === 1 && isFiller(beforeColon));
+  return suffix.trim().split(' ').length <= MAX_HEADER_SUFFIX_WORD_COUNT && !hasOwnValue;
 }
 
 /** Text before a value is a label of its own, unless the header stands in a later column too. */

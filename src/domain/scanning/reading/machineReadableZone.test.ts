@@ -102,3 +102,13 @@ test('reads the single line of a French driving licence', () => {
     documentNumber: '13AA00002',
   });
 });
+
+test.each([
+  ['in one line', ['P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<< L898902C36UTO7408122F1204159ZE184226B<<<<<10']],
+  [
+    'in reverse order',
+    ['L898902C36UTO7408122F1204159ZE184226B<<<<<10', 'P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<<'],
+  ],
+])('reads a zone whose lines were recognized %s', (_, lines) => {
+  expect(readMachineReadableZone(lines)).toMatchObject({ category: 'passport', holderName: 'Anna Maria Eriksson' });
+});

@@ -9,6 +9,7 @@ import type { IdentityFields } from './types';
 /** A two-digit expiry year from this value on lies in the last century. */
 const CENTURY_PIVOT_YEAR = 80;
 const MIN_LINE_LENGTH = 8;
+const LINE_LENGTH_BY_ZONE_LENGTH: Record<number, number> = { 72: 36, 88: 44, 90: 30 };
 
 /** A date and its check digit, with the letters that a recognizer mistakes for digits. */
 const DATE = '[0-9OQDILZSBG]{7}';
@@ -25,6 +26,16 @@ const LETTER_BY_DIGIT: Record<string, string> = { 0: 'O', 1: 'I', 2: 'Z', 5: 'S'
 
 function normalizeLine(line: string): string {
   return line.toUpperCase().replace(/\s/g, '').replace(/«/g, '<<').replace(/‹/g, '<');
+}
+
+/** A recognizer can return a whole zone as one line. */
+function splitJoinedLines(line: string): string[] {
+  const lineLength = LINE_LENGTH_BY_ZONE_LENGTH[line.length];
+  return lineLength ? (line.match(new RegExp(`.{${lineLength}}`, 'g')) ?? []) : [line];
+}
+
+function isNameLine(line: string): boolean {
+  return line.includes('<<') && HEADER_PATTERN.test(line) && !TWO_LINE_DATA_PATTERN.test(line);
 }
 
 function fitLine(line: string, lineLength: number): string {
@@ -78,7 +89,7 @@ function getCheckedFields(fields: ParseResult['fields'], header: string, nameFie
 function readTwoLineZone(nameLine: string, dataLine: string): IdentityFields | null {
   const [data] = TWO_LINE_DATA_PATTERN.exec(dataLine) ?? [];
   if (!data) return null;
-  const header = nameLine.includes('<<') && HEADER_PATTERN.test(nameLine) ? nameLine : '';
+  const header = isNameLine(nameLine) ? nameLine : '';
   return getCheckedFields(parseZone(['P', data], 44), header, header.slice(5));
 }
 
@@ -119,12 +130,18 @@ function readFrenchLicenceZone(line: string): IdentityFields | null {
 
 /** Returns the values of the page's machine-readable zone whose check digits are valid, or null without a zone. */
 export function readMachineReadableZone(pageLines: string[]): IdentityFields | null {
-  const lines = pageLines.map(normalizeLine).filter((line) => line.length >= MIN_LINE_LENGTH);
+  const lines = pageLines
+    .map(normalizeLine)
+    .flatMap(splitJoinedLines)
+    .filter((line) => line.length >= MIN_LINE_LENGTH);
+  // The only name line belongs to the zone wherever it was read.
+  const nameLines = lines.filter(isNameLine);
+  const onlyNameLine = nameLines.length === 1 ? nameLines[0] : undefined;
   for (const [index, line] of lines.entries()) {
     const previousLine = lines[index - 1] ?? '';
     const fields =
       readFrenchCardZone(previousLine, line) ??
-      readTwoLineZone(previousLine, line) ??
+      readTwoLineZone(onlyNameLine ?? previousLine, line) ??
       readCardZone(previousLine, line, lines[index + 1] ?? '') ??
       readFrenchLicenceZone(line);
     if (fields) return fields;

@@ -45,6 +45,44 @@ describe('a bill', () => {
     expect(readText(text).amount?.amountMinor).toBe(128_700);
   });
 
+  test.each([
+    ['follows a total to its sum with tax', 'Importe total 60,00 €|IVA 12,60 €|Total 72,60 €', 7260],
+    ['follows a total to its sum with a fee', 'Rechnungsbetrag 49,90 €|Mahngebühr 5,00 €|Summe 54,90 €', 5490],
+    ['takes a sum whose label has further words', 'Gas 20.00|Power 31.50|Total for your home 51.50', 5150],
+    ['takes the sum that ends a column', 'Hosting|Domain|Amount due|$60.00|$16.00|$76.00', 7600],
+    ['repairs a letter among the digits', 'Amount due $4I2.37', 41_237],
+    ['skips a remark on tax', 'Gesamtbetrag inkl. 19 % MwSt 23,80 €', 2380],
+    ['skips an amount for late payment', 'Amount due after 01/25/2027 $96.25|Amount due $87.50', 8750],
+    ['takes the instalment of a total', 'Total amount payable £1,890.00|10 monthly payments of £189.00', 18_900],
+  ])('%s', (_, text, expectedAmountMinor) => {
+    expect(readText(text).amount?.amountMinor).toBe(expectedAmountMinor);
+  });
+
+  test.each([
+    ['two amounts to pay differ', 'Amount due $40.00|Please pay $55.00'],
+    ['the result of a deduction has no label', 'Invoice total 119.00|Voucher 50.00|Left 69.00'],
+    ['a larger amount follows a total', 'Total 40.00|With delivery 47.50'],
+    ['the balance is a credit', 'Your new balance is £108.15 in credit'],
+    ['a label with further words may name a part', 'Total for gas 20.00'],
+    ['an unconfirmed amount to pay differs from the total', 'Bill amount 1,870.40|Amount payable rounded 1,870.00'],
+  ])('has no amount when %s', (_, text) => {
+    expect(readText(text).amount).toBeUndefined();
+  });
+
+  test.each(['Datum: 05.01.2027|Zahlbar innerhalb von 14 Tagen', 'Invoice date: 5 Jan 2027|Terms: Net 14'])(
+    'counts the due date from the day of issue in "%s"',
+    (text) => {
+      expect(readText(text).dueDates).toEqual(['2027-01-19']);
+    },
+  );
+
+  test('reads "płatne do" beside złoty as a due date', () => {
+    expect(readText('Opłata miesięczna 84,55 zł|Płatne do 10.02.2027')).toMatchObject({
+      dueDates: ['2027-02-10'],
+      expiryDates: [],
+    });
+  });
+
   test('takes the currency of "$" from a tax identifier', () => {
     expect(readText('RFC ABC840315KT6|Total a pagar: $ 549.00', { defaultCurrency: 'USD' }).amount?.currency).toBe(
       'MXN',
@@ -119,6 +157,35 @@ describe('a contract', () => {
     ['Pojistná smlouva|Pojistná částka celkem 4 500 000 Kč', undefined],
   ])('has its price and not its total in "%s"', (text, expectedAmountMinor) => {
     expect(readText(text).amount?.amountMinor).toBe(expectedAmountMinor);
+  });
+
+  test.each([
+    [
+      'a rent with its service charges',
+      'Mietvertrag|Monatsmiete 820,00 €|Nebenkosten 140,00 €|Gesamt 960,00 €',
+      96_000,
+    ],
+    ['the new one of two prices', 'Your price changes from £11.99/month to £12.99/month', 1299],
+    ['the price without a joining fee', 'Gym contract|Joining fee £25.00|Monthly fee £39.90|Total due £64.90', 3990],
+    ['the twelfth of a yearly price', 'Roční pojistné 4 800 Kč|Výše splátky 400 Kč', 40_000],
+    ["this year's price", "Last month's rent £431.20|Monthly rent £468.90", 46_890],
+  ])('has %s as its monthly price', (_, text, expectedAmountMinor) => {
+    expect(readText(text)).toMatchObject({ amount: { amountMinor: expectedAmountMinor }, cycle: 'monthly' });
+  });
+
+  test.each([
+    ['service charges are not added up', 'Nájemné činí 15 000 Kč měsíčně|Zálohy na služby 3 500 Kč'],
+    ['an offer has two prices', '£28.00 a month for 18 months|then £54.00 a month'],
+    ['it offers two ways to pay', 'Annual premium £468.90|Monthly instalments of £42.10'],
+  ])('has no price when %s', (_, text) => {
+    expect(readText(text).amount).toBeUndefined();
+  });
+
+  test.each([
+    ['Die Kündigungsfrist beträgt drei Monate', { count: 3, unit: 'month' }],
+    ["Either party may give 60 days' written notice", { count: 60, unit: 'day' }],
+  ])('has the notice period of "%s"', (text, expectedNoticePeriod) => {
+    expect(readText(text).noticePeriod).toEqual(expectedNoticePeriod);
   });
 
   test('has the instalment that is due before its yearly price', () => {

@@ -6,9 +6,10 @@ import { getCategoryKind } from '@/domain/item';
 
 import { readBillAmount } from './billAmount';
 import { hasContractTitle, readCategory } from './category';
-import { readContractNumber, readNoticePeriod, readTermMonthCount } from './contractTerms';
-import { readLabelledDates, type LabelledDates } from './labelledDates';
+import { readContractNumber, readNoticePeriod, readPaymentDayCount, readTermMonthCount } from './contractTerms';
+import { readLabelledDates, type LabelledDates, type PaperType } from './labelledDates';
 import { readMachineReadableZone } from './machineReadableZone';
+import { repairDateDigits } from './recognitionErrors';
 import { compileTerms } from './termPattern';
 import type { DocumentReading, ReadingContext } from './types';
 import { THIRD_PARTY_TERMS } from './vocabulary/titles';
@@ -16,8 +17,6 @@ import { THIRD_PARTY_TERMS } from './vocabulary/titles';
 /** The values stand at the start of a paper. The limit bounds the time that pages of terms and conditions can take. */
 const MAX_TEXT_LENGTH = 12_000;
 const LETTERHEAD_LINE_COUNT = 10;
-/** A numeric date in which the recognizer read a 0 or a 1 as a letter. */
-const MISREAD_DATE_PATTERN = /\b[\dol]{2}([./-])[\dol]{2}\1[\dol]{4}\b/g;
 const THIRD_PARTY_PATTERN = compileTerms(THIRD_PARTY_TERMS);
 
 function normalizePages(pages: string[][]): string {
@@ -28,8 +27,8 @@ function normalizePages(pages: string[][]): string {
     .split('\n')
     .map(normalizeDateText)
     .filter(Boolean)
-    .join('\n')
-    .replace(MISREAD_DATE_PATTERN, (date) => date.replaceAll('o', '0').replaceAll('l', '1'));
+    .map(repairDateDigits)
+    .join('\n');
 }
 
 /** The first service in the letterhead is the sender. One mention further down is more often an advertisement. */
@@ -39,14 +38,25 @@ function findProvider(text: string): CatalogueService | undefined {
   return services.slice(0, LETTERHEAD_LINE_COUNT).find(Boolean) ?? repeatedService ?? undefined;
 }
 
-function listExpiryDates(text: string, dates: LabelledDates, isBill: boolean): DocumentReading['expiryDates'] {
+function listExpiryDates(
+  text: string,
+  dates: LabelledDates,
+  { category, isBill }: PaperType,
+): DocumentReading['expiryDates'] {
   if (dates.expiryDates.length > 0) return dates.expiryDates;
   const monthCount = readTermMonthCount(text);
   if (monthCount && dates.startDates.length > 0) {
-    return dates.startDates.map((startDate) => addDays(addMonths(startDate, monthCount), -1));
+    // A licence is valid on the anniversary of its start, and a contract ends the day before.
+    const dayOffset = category === 'driving_licence' ? 0 : -1;
+    return dates.startDates.map((startDate) => addDays(addMonths(startDate, monthCount), dayOffset));
   }
   // On a bill, a range is the period that it charges for.
-  return isBill ? [] : dates.unlabelledRangeEndDates;
+  return isBill ? [] : dates.unlabelledEndDates;
+}
+
+function listDueDates(text: string, { dueDates, issueDates }: LabelledDates): DocumentReading['dueDates'] {
+  const dayCount = dueDates.length === 0 && readPaymentDayCount(text);
+  return dayCount ? issueDates.map((issueDate) => addDays(issueDate, dayCount)) : dueDates;
 }
 
 /** Reads the recognized lines of each page. It leaves out whatever it cannot read with confidence. */
@@ -58,8 +68,9 @@ export function readDocument(pages: string[][], context: ReadingContext): Docume
   const billAmount = zone ? null : readBillAmount(text, hasContractTitle(text), context.defaultCurrency);
   const isBill = billAmount !== null && billAmount.cycle === undefined;
   const category = zone?.category ?? readCategory(text, isBill);
-  const dates = readLabelledDates(text, { category, hasAmount: billAmount !== null, isBill }, context);
-  const expiryDates = zone?.expiryDate ? [zone.expiryDate] : listExpiryDates(text, dates, isBill);
+  const paperType = { category, hasAmount: billAmount !== null, isBill };
+  const dates = readLabelledDates(text, paperType, context);
+  const expiryDates = zone?.expiryDate ? [zone.expiryDate] : listExpiryDates(text, dates, paperType);
 
   if (zone || (category && getCategoryKind(category) === 'document')) {
     const { documentNumber, holderName } = zone ?? {};
@@ -79,7 +90,7 @@ export function readDocument(pages: string[][], context: ReadingContext): Docume
     contractNumber,
     noticePeriod,
     expiryDates,
-    dueDates: dates.dueDates,
+    dueDates: listDueDates(text, dates),
     issueDates: dates.issueDates,
   };
 }

@@ -6,14 +6,14 @@ import type { LabelTerms } from '../labels';
  */
 export type DateRole = 'expiry' | 'due' | 'maturity' | 'period' | 'start' | 'issue' | 'past' | 'unrelated';
 
-/** A few words between the two parts of a label: "valid in all states until". */
-const WORDS = String.raw`[^\d\n.:]{0,40}?(?<![a-z])`;
+/** A few words between the two parts of a label: "valid in all states until", "runs for 24 months until". */
+const WORDS = String.raw`(?:[^\d\n.:]|(?<= )\d\d(?= [a-z])){0,40}?(?<![a-z])`;
 
 export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
   expiry: {
     english: `(?<![a-z] )4 b, 4 b(?=[.] ?[0-9]), exp, exp[.]? dt, expires?, expired, expiring, expiry, expiration, date of exp(?:iry|iration)?, doe,
       validity, valid(?=[ :]*[0-9]), thru, (?:val(?:id|idity|[.])|good|covered|cover|insured|effective|warranty|guaranteed?|runs|in force|taxed)${WORDS}(?:until|till|to|thru|through|up to),
-      (?<=^|\n|/ ?)until, not valid after, use by, end date, ends, (?:contract|term|cover|policy|warranty|lease) end, end of (?:contract|term|cover|warranty),
+      (?<=^|\n|/ ?)until, not valid after, use by, enter before, (?:fitness|tax|permit) up to, (?:end|finish) date, ends, (?:contract|term|cover|policy|warranty|lease) end, end of (?:contract|term|cover|warranty),
       renewal date, renewal due, renew (?:by|before), next (?:inspection|test|mot|service)(?: date)?(?: is)?(?: due)?(?: before)?,
       (?:mot|inspection|service|tax) due`,
     translations: `platnost, (?:plat(?:nost|nosti|í|n[ýáé])|záruka|sjednán[ao]?|pojištění|určitou)${WORDS}do, konec platnosti, datum konce platnosti,
@@ -32,12 +32,12 @@ export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
       वैधता(?: तिथि)?, समाप्ति(?: की)?(?: तिथि| तारीख)?, मान्यता`,
   },
   due: {
-    english: `due, due date, payment due, pay(?:able)?(?: on or)? (?:by|before), (?:payment|debit|collection) date, next (?:payment|billing|charge)(?: date)?,
-      we(?:['’]ll| will) (?:take|collect)${WORDS}on(?: or (?:after|around|about))?, (?:will be|to be) (?:collected|debited|charged|taken|paid)(?:${WORDS}(?:on|by))?(?: or (?:after|around|about))?, auto pay date, renews, last date (?:of|for) payment`,
+    english: `due, due (?:date|till|until), payment due, pay(?:able)?(?: [^ ]*[0-9][^ ]*)?(?: on or)? (?:by|before), (?:payment|debit|collection) date, next (?:payment|billing|charge)(?: date)?,
+      we(?:['’]ll| will) (?:take|collect)${WORDS}on(?: or (?:just |shortly )?(?:after|around|about))?, (?:will be|to be) (?:collected|debited|charged|taken|paid)(?:${WORDS}(?:on|by))?(?: or (?:just |shortly )?(?:after|around|about))?, auto pay date, renews, last date (?:of|for) payment`,
     translations: `splatnosti?, splatn[éáý](?: do)?, (?:uhraďte|zaplaťte)${WORDS}do,
-      fällig(?:keit(?:sdatum|stag|stermin)?)?(?: bis)?, (?:zahlbar|überweisen|zahlen|zahlung)${WORDS}bis, zahlungs(?:ziel|termin), abbuchung(?:sdatum)?, buchen${WORDS}am,
-      date limite de (?:paiement|règlement), (?:payer|régler|payable)${WORDS}avant, avant(?<=(?:payer|régler)[^\n]*\n?avant), (?:date de )?prélèvement, prélevée?(?: à partir)?,
-      fecha (?:límite |prevista )?de (?:pago|cargo|cobro), pagar antes del?, se cargará${WORDS}(?:el|del),
+      fällig(?:keit(?:sdatum|stag|stermin)?)?(?: bis)?, (?:zahlbar|überweisen|zahlen|zahlung)${WORDS}(?:bis|spätestens), zahlungs(?:ziel|termin), abbuchung(?:sdatum)?, buchen${WORDS}am,
+      date limite de (?:paiement|règlement), (?:payer|régler|payable)${WORDS}avant, avant(?<=(?:payer|régler)[^\n]*\n?avant), exigible, (?:date de )?prélèvement, prélevée?(?: à partir)?,
+      fecha (?:límite |prevista )?de (?:pago|cargo|cobro), límite de pago, pagar antes del?, se cargará${WORDS}(?:el|del),
       termin (?:płatności|zapłaty), płatn[ey] do, (?:zapłać|zapłacić)${WORDS}do,
       (?:缴费|付款|还款|支付)(?:截止|到期)(?:日期?|时间)?, 最[后迟晚](?:缴费|付款|还款)日期?, 到期还款日, 缴费期限, 扣款日期,
       देय (?:तिथि|दिनांक), नियत तिथि, (?:भुगतान की )?अंतिम तिथि`,
@@ -60,7 +60,7 @@ export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
   },
   issue: {
     english: `(?:invoice|bill|billing|statement|receipt) date, date of invoice, (?<=^|\n)date(?= ?:)`,
-    translations: `datum vystavení, rechnungsdatum, date de (?:la )?factur(?:e|ation), facture${WORDS}du, fecha de (?:la )?factura, data wystawienia,
+    translations: `datum vystavení, rechnungsdatum, (?<=^|\n)(?:datum|fecha|data)(?= ?:), date de (?:la )?factur(?:e|ation), facture[^\n]{0,40} du, fecha de (?:la )?factura, data wystawienia,
       账单日期?, 开票日期, बिल (?:तिथि|दिनांक)`,
   },
   past: {

@@ -82,6 +82,9 @@ export const TITLE_TERMS: [Category, string][] = [
   ['gym', 'gym membership, fitnessstudio, salle de sport, gimnasio, siłownia, posilovna, 健身'],
 ];
 
+/** Names any contract in its heading. */
+export const CONTRACT_TERMS = 'contract, agreement, smlouva, [a-z]*vertrag, contrat, contrato, umowa, 合同, 协议, अनुबंध';
+
 /** A company on a line with one of these is a social network, an app store, a bank or a means of payment, not the sender. */
 export const THIRD_PARTY_TERMS = `facebook, instagram, twitter, tiktok, app store, (?:follow|find|watch) us, pa(?:y|id) (?:with|via|using), payment method, iban, bic,
   sledujte nás, způsob (?:platby|úhrady), folgen sie uns, bankverbindung, zahlungsart, (?:suivez|retrouvez)-nous, mode de (?:paiement|règlement),
