@@ -2,6 +2,7 @@ import { buildPaymentPatch } from '@/domain/chargePatches';
 import type { Item } from '@/domain/item';
 import { getUndoPatch, type ItemPatch } from '@/domain/itemPatch';
 import { getOutstandingDate } from '@/domain/schedule';
+import { isStaleEdit, StaleEditError } from '@/domain/staleEdits';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -13,7 +14,10 @@ import type { ItemUpdate } from '@/services/items/types';
 import { useSheets, useSnackbar } from '../design-system';
 
 interface ItemCommands {
-  /** Saves `update` and shows `message` with Undo. Rejects when the save fails, for a sheet to show why. */
+  /**
+   * Saves `update` and shows `message` with Undo. Rejects, for a sheet to show why, when the save fails or would
+   * overwrite a change that `item` does not have yet.
+   */
   commitChanges: (item: Item, update: ItemUpdate, message: string) => Promise<void>;
   /** Like `commitChanges`, with a message that names the item's next date. */
   commitRenewal: (item: Item, update: ItemUpdate) => Promise<void>;
@@ -48,6 +52,9 @@ export function useItemCommands(): ItemCommands {
     let buildUndoPatch: (current: Item) => ItemPatch;
     const saved = await updateItem(item.id, (before) => {
       const patch = typeof update === 'function' ? update(before) : update;
+      if (isStaleEdit(item, before, patch)) {
+        throw new StaleEditError(`itemId=${item.id} has changed since updatedAt=${item.updatedAt}`);
+      }
       buildUndoPatch = (current) => getUndoPatch(before, patch, current);
       return patch;
     });

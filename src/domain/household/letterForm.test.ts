@@ -35,8 +35,14 @@ test('refuses an end date in the past', () => {
 });
 
 test('stores only the fields that are filled in and valid', () => {
-  expect(buildProviderPatch({ ...VALUES, contractNumber: 'KD-204', providerEmail: 'help' })).toEqual({
+  expect(buildProviderPatch({ ...VALUES, contractNumber: 'KD-204', providerEmail: 'help' }, buildItem())).toEqual({
     providerName: 'City Gym',
     contractNumber: 'KD-204',
   });
+});
+
+test('does not write back a value that the user left as it was, which another phone may have changed', () => {
+  const item = buildItem({ providerName: 'City Gym', contractNumber: 'KD-204' });
+
+  expect(buildProviderPatch(getLetterDefaults(item, USER, TODAY), item)).toEqual({});
 });

@@ -68,14 +68,12 @@ export function getLetterDefaults(
   };
 }
 
-/** Keeps on the item what the user entered for the letter. An empty field erases nothing. */
-export function buildProviderPatch({
-  providerName,
-  providerAddress,
-  providerEmail,
-  contractNumber,
-}: LetterValues): ItemPatch {
+/** Keeps what the user entered for the letter. A field that is empty, or as in `openedItem`, changes nothing. */
+export function buildProviderPatch(values: LetterValues, openedItem: ItemFields): ItemPatch {
+  const { providerName, providerAddress, providerEmail, contractNumber } = values;
   const validEmail = getMailUrl(providerEmail) === null ? '' : providerEmail;
   const fields = { providerName, providerAddress, providerEmail: validEmail, contractNumber };
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== '' && value !== openedItem[name as keyof typeof fields]),
+  );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { DateField } from '@/components/DateField';
 import {
@@ -68,12 +68,13 @@ function LetterForm({ item }: { item: Item }): ReactElement {
   const updateItems = useBulkUpdate();
   const { buildAddition } = useTaskPatches();
   const { writeLetter, sendLetter } = useCancellationLetter(item);
+  const [openedItem] = useState(item);
   const form = useForm({
     schema: createLetterSchema(today),
     defaultValues: getLetterDefaults(item, { name: user?.displayName ?? '', address: postalAddress ?? '' }, today),
     describeIssue: (code) => t(`household.letter.${code as LetterErrorCode}`),
     async onSubmit(values) {
-      await updateItem(item.id, buildProviderPatch(values));
+      await updateItem(item.id, buildProviderPatch(values, openedItem));
       if (values.senderAddress !== '') await updateSettings({ postalAddress: values.senderAddress });
       await sendLetter(values);
       const task = {

@@ -14,7 +14,6 @@ import {
   useSheets,
 } from '@/components/design-system';
 import { SUBJECT_ICONS } from '@/components/household/SubjectLinks';
-import { SubjectNameSheet } from '@/components/household/SubjectNameSheet';
 import { useBulkUpdate } from '@/components/household/useBulkUpdate';
 import { ItemRow } from '@/components/items/ItemRow';
 import { LoadedItems } from '@/components/items/LoadedItems';
@@ -35,6 +34,7 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { Checklist, describeProgress, useChecklistStart } from './Checklist';
+import { RenameSheet } from './RenameSheet';
 import { SubjectCard } from './SubjectCard';
 
 export function SubjectScreen({ route: { params } }: ScreenProps<'Subject'>): ReactElement {
@@ -48,25 +48,13 @@ export function SubjectScreen({ route: { params } }: ScreenProps<'Subject'>): Re
     subjects.filter(({ key }) => key === subjectKey),
   );
 
-  function openRenameSheet({ kind, name: currentName, items }: Subject<Item>): void {
-    function saveName(name: string): Promise<void> {
-      setRenamedKeys((keys) => [...keys, getSubjectKey(name)]);
-      return updateItems(
-        items,
-        (item) => buildRenamePatch(item, kind, name),
-        t('household.selection.changed', { count: items.length }),
-      );
-    }
-    void openSheet((close) => (
-      <SubjectNameSheet
-        kind={kind}
-        title={t('household.subjects.rename')}
-        subtitle={currentName}
-        currentName={currentName}
-        onSave={saveName}
-        close={close}
-      />
-    ));
+  function saveName(items: Item[], name: string): Promise<void> {
+    setRenamedKeys((keys) => [...keys, getSubjectKey(name)]);
+    return updateItems(
+      items,
+      (item) => buildRenamePatch(item, params.kind, name),
+      t('household.selection.changed', { count: items.length }),
+    );
   }
 
   return (
@@ -79,7 +67,7 @@ export function SubjectScreen({ route: { params } }: ScreenProps<'Subject'>): Re
               <IconButton
                 icon="pencil-outline"
                 label={t('household.subjects.rename')}
-                onPress={() => openRenameSheet(subject)}
+                onPress={() => openSheet((close) => <RenameSheet subject={subject} onSave={saveName} close={close} />)}
               />
             }
           >

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressControl, renderApp, type RenderedApp } from '../../../dev/testing/renderApp';
 
@@ -104,4 +104,21 @@ test('the overview prints only the ticked items', async () => {
   await waitFor(() => expect(platform.share.records[0]?.file?.name).toBe('Household overview.pdf'));
   expect(platform.printer.getLastHtml()).toContain('C01X00T47');
   expect(platform.printer.getLastHtml()).not.toContain('Netflix');
+});
+
+test('renaming applies to the items that the person has when it is saved', async () => {
+  const { userServices, createdItems } = await openHousehold(/^Granny, /);
+  const [passport, healthCard] = createdItems.slice(-2);
+  await renameSubject('Nana');
+  await act(async () => {
+    await userServices.items.updateItem(passport!.id, { holderName: 'Granny' });
+    await userServices.items.updateItem(healthCard!.id, { holderName: 'Ben' });
+  });
+  await screen.findByRole('radio', { name: 'Ben' });
+
+  await pressControl('Save');
+
+  await screen.findByText('1 item changed');
+  const items = await userServices.items.listItems();
+  expect(items.filter(({ holderName }) => holderName === 'Nana')).toMatchObject([{ name: 'Passport' }]);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCharge } from '@/domain/chargePatches';
 
@@ -212,4 +212,16 @@ test('refuses an extra charge of zero', async () => {
   await pressControl('Save');
 
   await expectText(/^Enter an amount/);
+});
+
+test('a renewal does not overwrite one that arrived while its sheet was open', async () => {
+  const { userServices, createdItems, getItem } = await openItemDetail(MANUAL_GYM);
+  const charges = { '2026-12-20': buildCharge({ amountMinor: 4500, currency: 'EUR' }) };
+  await pressControl('Mark renewed');
+  await act(() => userServices.items.updateItem(createdItems[0]!.id, { charges }));
+
+  await pressControl('Mark renewed');
+
+  await expectText(/^This item was just changed on another phone/);
+  expect((await getItem())?.charges).toEqual(charges);
 });
