@@ -1,16 +1,16 @@
 import { defineConfig } from '@hey-api/openapi-ts';
 
 /** The objects that a pull sends without their default values. */
-const COMPACT_SCHEMA_NAMES = ['ItemResponse', 'AttachmentResponse', 'Charge', 'PriceChange', 'Task'];
+const COMPACT_SCHEMA_NAMES = ['ItemResponse', 'AttachmentResponse', 'Charge', 'PriceChange', 'EarlierAmount', 'Task'];
 
 interface ObjectSchema {
-  required: string[];
+  required?: string[];
   properties: Record<string, { default?: unknown }>;
 }
 
 /** FastAPI drops `default: null` from the document. */
 function restoreNullDefaults(schema: unknown): void {
-  const { required, properties } = schema as ObjectSchema;
+  const { required = [], properties } = schema as ObjectSchema;
   for (const [name, property] of Object.entries(properties)) {
     if (!required.includes(name)) property.default ??= null;
   }

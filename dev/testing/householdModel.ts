@@ -9,7 +9,7 @@ interface ModelItem {
   deletedBy: string | null;
 }
 
-const MAP_NAMES = ['charges', 'priceChanges', 'pauses', 'tasks'];
+const MAP_NAMES = ['charges', 'priceChanges', 'earlierDueDates', 'earlierReimbursements', 'pauses', 'tasks'];
 
 const isAssumed = (value: unknown): boolean => (value as { source?: string } | null)?.source === 'assumed';
 

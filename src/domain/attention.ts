@@ -1,9 +1,9 @@
 import { getCancellationOption } from './cancellation';
-import { compareDates, getDaysBetween } from './dates';
+import { compareDates, getDaysBetween, MAX_DATE } from './dates';
 import type { IsoDate, ItemFields } from './item';
 import { isPriceRise, listPriceSteps } from './prices';
 import { isAutoRenewing } from './recurrence';
-import { getOutstandingDate } from './schedule';
+import { getOutstandingDate, listScheduledDates } from './schedule';
 import { countsInTotals } from './totals';
 import { getPendingTrialEndDate } from './trial';
 
@@ -73,8 +73,9 @@ export function findAttention(item: ItemFields, today: IsoDate): Attention | nul
 
 /** Returns the date of an automatic item's next charge when it is within `ATTENTION_DAYS`. */
 export function findComingChargeDate(item: ItemFields, today: IsoDate): IsoDate | null {
-  const date = isAutoRenewing(item) ? getOutstandingDate(item, today) : null;
-  return date !== null && getDaysBetween(today, date) <= ATTENTION_DAYS ? date : null;
+  if (!isAutoRenewing(item) || item.cancelled) return null;
+  const [date] = listScheduledDates(item, { from: today, to: MAX_DATE }, 1);
+  return date !== undefined && getDaysBetween(today, date) <= ATTENTION_DAYS ? date : null;
 }
 
 /** Lists the items that need a person, by date, with those that only have open tasks last. */

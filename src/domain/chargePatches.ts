@@ -4,7 +4,7 @@ import type { Charge, IsoDate, ItemFields } from './item';
 import type { ItemPatch } from './itemPatch';
 import { getPrice } from './prices';
 import { getDateAtIndex, getRecurrence, isAutoRenewing } from './recurrence';
-import { getAnchorAt, listUnrecordedOccurrences, type ScheduleAnchor } from './schedule';
+import { getAnchorAt, listScheduledDates, type ScheduleAnchor } from './schedule';
 
 export interface RecordContext {
   today: IsoDate;
@@ -51,7 +51,7 @@ export function buildSkipPatch(item: ItemFields, dueDates: readonly IsoDate[], c
 /** Records an automatic item's occurrences up to `to`, so that an edit of its schedule cannot change them. */
 export function buildAssumedChargesPatch(item: ItemFields, to: IsoDate): ItemPatch {
   if (!isAutoRenewing(item)) return {};
-  const dates = listUnrecordedOccurrences({ ...item, deleted: false }, { ...ALL_DATES, to });
+  const dates = listScheduledDates({ ...item, deleted: false }, { ...ALL_DATES, to });
   const context = { today: to, userId: null };
   return dates.length === 0 ? {} : buildPaymentPatch(item, dates, context, { source: 'assumed', paidDate: null });
 }

@@ -1,12 +1,7 @@
 import { buildCharge, buildPaymentPatch, buildRenewalPatch, getAnchorAfterPayment } from './chargePatches';
-import {
-  getOwnShareMinor,
-  listAvoidedCharges,
-  listChargeEvents,
-  listOutstandingCharges,
-  listSettledCharges,
-} from './charges';
+import { listAvoidedCharges, listChargeEvents, listOutstandingCharges, listSettledCharges } from './charges';
 import { applyItemPatch } from './itemPatch';
+import { getOwnShareMinor } from './reimbursements';
 import { buildDocument, buildItem } from './testing/buildItem';
 
 const TODAY = '2027-01-11';

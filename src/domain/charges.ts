@@ -4,7 +4,14 @@ import type { Money } from './money';
 import { isPaused } from './pauses';
 import { getPrice } from './prices';
 import { isAutoRenewing, isRecurring, isRenewedWithNewDate } from './recurrence';
-import { getLastPaymentDate, listOutstandingDates, listUnrecordedOccurrences, NO_END } from './schedule';
+import {
+  getLastPaymentDate,
+  listOutstandingDates,
+  listOwedEarlierDates,
+  listScheduledDates,
+  listUnrecordedOccurrences,
+  NO_END,
+} from './schedule';
 
 /** One payment of an item: recorded, or derived from its schedule. */
 export interface ChargeEvent {
@@ -38,11 +45,13 @@ function toDerivedEvent(item: ItemFields, date: IsoDate): ChargeEvent {
 }
 
 /** A phone that was offline can assume a charge that another phone had already cancelled or paused. */
-function isWronglyAssumed(item: ItemFields, date: IsoDate, { source }: Charge): boolean {
+export function isWronglyAssumed(item: ItemFields, date: IsoDate, { source }: Charge): boolean {
   return source === 'assumed' && (date > (item.cancellationDate ?? date) || isPaused(item, date));
 }
 
-function listRecordedEvents(item: ItemFields, { from, to }: DateRange): ChargeEvent[] {
+/** Lists the entries of `charges` that count in `range`, in no particular order. */
+export function listRecordedEvents(item: ItemFields, { from, to }: DateRange): ChargeEvent[] {
+  if (item.deleted) return [];
   const { charges } = item;
   // An expiry date that is set again is open again, so the record of its renewal does not count.
   const openKey = isRenewedWithNewDate(item) ? item.nextDate : null;
@@ -70,7 +79,7 @@ export function listChargeEvents(item: ItemFields, range: DateRange): ChargeEven
 export function listOutstandingCharges(item: ItemFields, today: IsoDate, to: IsoDate): ChargeEvent[] {
   if (item.kind === 'document') return [];
   const dates = isAutoRenewing(item)
-    ? listUnrecordedOccurrences(item, { from: today, to })
+    ? [...listOwedEarlierDates(item, to), ...listScheduledDates(item, { from: today, to })]
     : listOutstandingDates(item, today, to);
   return dates.map((date) => toDerivedEvent(item, date));
 }
@@ -79,7 +88,7 @@ export function listOutstandingCharges(item: ItemFields, today: IsoDate, to: Iso
 export function getChargeState(item: ItemFields, event: ChargeEvent, today: IsoDate): ChargeState {
   if (event.charge !== null) return event.charge.state;
   if (event.date >= today) return 'upcoming';
-  return isAutoRenewing(item) ? 'paid' : 'overdue';
+  return isAutoRenewing(item) && !(event.date in item.earlierDueDates) ? 'paid' : 'overdue';
 }
 
 export function isSettled(state: ChargeState): boolean {
@@ -104,17 +113,6 @@ export function sumCharges(events: readonly ChargeEvent[]): Money[] {
     if (amount) sums.set(amount.currency, (sums.get(amount.currency) ?? 0) + amount.amountMinor);
   }
   return [...sums].map(([currency, amountMinor]) => ({ currency, amountMinor }));
-}
-
-/** Returns the part of a charge that stays with the household after others have paid back theirs. */
-export function getOwnShareMinor(
-  item: Pick<ItemFields, 'currency' | 'reimbursementMinor'>,
-  event: ChargeEvent,
-): number {
-  if (event.amount === null) return 0;
-  const { amountMinor, currency } = event.amount;
-  const isShared = isDueDateKey(event.key) && amountMinor > 0 && currency === item.currency;
-  return isShared ? Math.max(0, amountMinor - (item.reimbursementMinor ?? 0)) : amountMinor;
 }
 
 /** Lists the charges in `range` that a cancellation has avoided. Those after a natural last payment are no saving. */

@@ -84,6 +84,15 @@ export const OPTIONAL_TEXT_FIELD_NAMES = Object.entries(CONTENT_LIMITS)
   .filter(([name, limits]) => 'maxLength' in limits && name !== 'name' && name !== 'notes')
   .map(([name]) => name as OptionalTextFieldName);
 
+export const PROVIDER_FIELD_NAMES = [
+  'providerName',
+  'contractNumber',
+  'providerPhone',
+  'providerEmail',
+  'providerWebsite',
+  'providerAddress',
+] as const satisfies OptionalTextFieldName[];
+
 export const DEFAULT_REMINDER_DAYS = CONTENT_DEFAULTS.reminderDays;
 
 /** The value of each optional field in a new item. */

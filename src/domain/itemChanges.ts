@@ -1,6 +1,6 @@
 // The patches that change an item's schedule and price from now on, and leave its past months as they are.
 import { buildAssumedChargesPatch, buildSkipPatch, type RecordContext } from './chargePatches';
-import { isDueDateKey } from './charges';
+import { isDueDateKey, isWronglyAssumed } from './charges';
 import {
   addDays,
   ALL_DATES,
@@ -11,16 +11,20 @@ import {
   getMonthRange,
   MAX_DATE,
 } from './dates';
-import type { IsoDate, ItemFields, PriceChange } from './item';
+import type { Charge, IsoDate, ItemFields, PriceChange } from './item';
 import { applyItemPatch, combinePatches, type ItemPatch } from './itemPatch';
+import type { Money } from './money';
+import { buildEarlierDueDatesPatch, listDisplacedOverdueDates } from './overdueCharges';
 import { listPauses } from './pauses';
 import { findPriceChangeDate, getPrice, hasSameBasis, listPriceChanges } from './prices';
 import { getDateAtIndex, getRecurrence, isAutoRenewing, isOneTimePayment, isRecurring } from './recurrence';
+import { buildEarlierReimbursementPatch } from './reimbursements';
 import {
   getAnchorAt,
   getContinuationDate,
   listOutstandingDates,
-  listUnrecordedOccurrences,
+  listOwedEarlierDates,
+  listScheduledDates,
   type ScheduleAnchor,
 } from './schedule';
 
@@ -46,8 +50,11 @@ function getRequiredAnchor(item: ItemFields, edited: ItemFields, today: IsoDate)
   if (dueDate === null || dueDate === item.nextDate) return {};
   const hasSameCycle =
     item.kind === edited.kind && item.cycle === edited.cycle && item.cycleInterval === edited.cycleInterval;
-  const hasEarlierDate = listUnrecordedOccurrences(edited, { ...ALL_DATES, to: addDays(dueDate, -1) }, 1).length > 0;
-  return hasSameCycle && !hasEarlierDate ? {} : getAnchorAt(item, dueDate);
+  // A month that the edit adds is charged even if it comes before the due date.
+  const hasNewMonths = hasSameCycle && String(item.billingMonths) !== String(edited.billingMonths);
+  const [firstDate = dueDate] = hasNewMonths ? listScheduledDates(edited, { from: today, to: dueDate }, 1) : [];
+  const hasEarlierDate = listScheduledDates(edited, { ...ALL_DATES, to: addDays(firstDate, -1) }, 1).length > 0;
+  return hasSameCycle && !hasEarlierDate ? {} : getAnchorAt(item, firstDate);
 }
 
 /** A new currency or cycle starts a new series of prices at `amountMinor`; steps of the old one remain as history. */
@@ -82,23 +89,53 @@ function buildMovedPaymentPatch(item: ItemFields, edited: ItemFields, today: Iso
   return { charges: { [oldDate]: null, [newDate]: charge } };
 }
 
+/** A charge that was wrongly assumed after the cancellation would count again once `edited` has none. */
+function buildRevivedChargesRemovalPatch(item: ItemFields, edited: ItemFields): ItemPatch {
+  const entries = Object.entries(item.charges).filter(
+    ([date, charge]) => isWronglyAssumed(item, date, charge) && !isWronglyAssumed(edited, date, charge),
+  );
+  return entries.length === 0 ? {} : { charges: Object.fromEntries(entries.map(([date]) => [date, null])) };
+}
+
+export interface EditOptions {
+  /** The old schedule was a mistake, so its overdue charges follow the new one. By default they stay owed. */
+  replacesOverdueCharges?: boolean;
+}
+
 /**
  * Completes `changes` with what keeps the past as it is. Every edit of a schedule, a cycle or a currency goes through
  * this. The anchor is written only if `changes` has it or cannot do without it, so another phone's date survives.
  */
-export function buildEditPatch(item: ItemFields, changes: ItemPatch, today: IsoDate): ItemPatch {
-  const seriesPatch = buildNewSeriesPatch(item, changes, today);
+export function buildEditPatch(
+  item: ItemFields,
+  changes: ItemPatch,
+  today: IsoDate,
+  options: EditOptions = {},
+): ItemPatch {
+  const amountsPatch = combinePatches(
+    buildNewSeriesPatch(item, changes, today),
+    buildEarlierReimbursementPatch(item, applyItemPatch(item, changes), today),
+  );
   // A first amount is a correction: it applies to the past too.
   const names = SCHEDULE_FIELD_NAMES.filter((name) => name !== 'currency' || item.currency !== null);
   const isScheduleChanged = names.some(
     (name) => changes[name] !== undefined && String(changes[name]) !== String(item[name]),
   );
-  if (!isScheduleChanged) return combinePatches(seriesPatch, changes);
+  if (!isScheduleChanged) return combinePatches(amountsPatch, changes);
 
   const assumedCharges = buildAssumedChargesPatch(item, getLastChargedDate(item, changes, today));
-  const edited = applyItemPatch(item, combinePatches(assumedCharges, changes));
-  const anchor = changes.nextDate === undefined ? getRequiredAnchor(item, edited, today) : {};
-  return combinePatches(assumedCharges, buildMovedPaymentPatch(item, edited, today), seriesPatch, anchor, changes);
+  const owedDates = options.replacesOverdueCharges ? [] : listDisplacedOverdueDates(item, changes, today);
+  const pastPatch = combinePatches(assumedCharges, buildEarlierDueDatesPatch(item, owedDates));
+  const recordedItem = applyItemPatch(item, pastPatch);
+  const edited = applyItemPatch(recordedItem, changes);
+  return combinePatches(
+    pastPatch,
+    buildMovedPaymentPatch(item, edited, today),
+    buildRevivedChargesRemovalPatch(item, edited),
+    amountsPatch,
+    changes.nextDate === undefined ? getRequiredAnchor(recordedItem, edited, today) : {},
+    changes,
+  );
 }
 
 function buildPriceChange(item: ItemFields, amountMinor: number): PriceChange {
@@ -118,24 +155,42 @@ export function buildPriceCorrectionPatch(item: ItemFields, amountMinor: number,
   return changeDate === null ? { amountMinor } : buildPricePatch(item, amountMinor, changeDate);
 }
 
+/** Returns the price that `edited` has on `date`, if it is new and `amount` was the price that `item` had. */
+function findNewPrice(
+  item: ItemFields,
+  edited: ItemFields,
+  date: IsoDate,
+  amount: Pick<Charge, 'amountMinor' | 'currency'>,
+): Money | null {
+  const oldPrice = getPrice({ ...item, earlierDueDates: {} }, date) ?? { amountMinor: null, currency: null };
+  const price = getPrice({ ...edited, earlierDueDates: {} }, date);
+  const hasOldPrice = amount.amountMinor === oldPrice.amountMinor && amount.currency === oldPrice.currency;
+  return hasOldPrice && price?.amountMinor !== amount.amountMinor ? price : null;
+}
+
 /**
- * Adds to `pricePatch` the new amounts of the automatic charges that a schedule edit recorded at the old price, so that
- * they follow a correction or a backdated price as unrecorded ones do.
+ * Adds to `pricePatch` the new amounts of the automatic and overdue charges that a schedule edit recorded at the old
+ * price, so that they follow a correction or a backdated price as unrecorded ones do.
  */
 export function addRepricedCharges(item: ItemFields, pricePatch: ItemPatch): ItemPatch {
   const edited = applyItemPatch(item, pricePatch);
   const charges: ItemFields['charges'] = {};
   for (const [date, charge] of Object.entries(item.charges)) {
     if (charge.state !== 'paid' || charge.paidDate !== null || !isDueDateKey(date)) continue;
-    const oldPrice = getPrice(item, date) ?? { amountMinor: null, currency: null };
-    const price = getPrice(edited, date);
-    const hasOldPrice = charge.amountMinor === oldPrice.amountMinor && charge.currency === oldPrice.currency;
+    const price = findNewPrice(item, edited, date, charge);
     // An assumed charge could not replace the stored one.
-    if (hasOldPrice && price && price.amountMinor !== charge.amountMinor) {
-      charges[date] = { ...charge, ...price, source: 'user' };
-    }
+    if (price) charges[date] = { ...charge, ...price, source: 'user' };
   }
-  return Object.keys(charges).length === 0 ? pricePatch : { ...pricePatch, charges };
+  const earlierDueDates: ItemFields['earlierDueDates'] = {};
+  for (const [date, amount] of Object.entries(item.earlierDueDates)) {
+    const price = findNewPrice(item, edited, date, amount);
+    if (price) earlierDueDates[date] = price;
+  }
+  return {
+    ...pricePatch,
+    ...(Object.keys(charges).length > 0 && { charges }),
+    ...(Object.keys(earlierDueDates).length > 0 && { earlierDueDates }),
+  };
 }
 
 /** `pause.to` is `MAX_DATE` for a pause that lasts until the user resumes. */
@@ -159,7 +214,7 @@ export function buildCancellationPatch(item: ItemFields, context: RecordContext,
   const openDates = listChargesOpenAtCancellation(item, context.today);
   const patch = { cancelled: true, cancellationDate: getEarlierDate(context.today, item.cancellationDate ?? MAX_DATE) };
   if (openDates.length === 0) return patch;
-  if (owesOpenCharges) return { ...patch, cancelled: isAutoRenewing(item) };
+  if (owesOpenCharges) return { ...patch, cancelled: isAutoRenewing(item) && listOwedEarlierDates(item).length === 0 };
   return { ...patch, ...buildSkipPatch(item, openDates, context) };
 }
 

@@ -2,7 +2,14 @@ import isEqual from 'fast-deep-equal';
 
 import type { Charge, ItemFields } from './item';
 
-export const MAP_FIELD_NAMES = ['charges', 'priceChanges', 'pauses', 'tasks'] as const;
+export const MAP_FIELD_NAMES = [
+  'charges',
+  'priceChanges',
+  'earlierDueDates',
+  'earlierReimbursements',
+  'pauses',
+  'tasks',
+] as const;
 export type MapFieldName = (typeof MAP_FIELD_NAMES)[number];
 
 /** An edit. A map field lists only the keys that change, and null removes a key. */

@@ -4,7 +4,7 @@ import type { Money } from './money';
 
 export type PriceFields = Pick<
   ItemFields,
-  'kind' | 'amountMinor' | 'currency' | 'cycle' | 'cycleInterval' | 'priceChanges'
+  'kind' | 'amountMinor' | 'currency' | 'cycle' | 'cycleInterval' | 'priceChanges' | 'earlierDueDates'
 >;
 type PriceBasis = Pick<ItemFields, 'currency' | 'cycle' | 'cycleInterval'>;
 
@@ -31,13 +31,19 @@ export function findPriceChangeDate(item: PriceFields, date: IsoDate): IsoDate |
   return latestDate;
 }
 
+function toMoney({ amountMinor, currency }: Pick<ItemFields, 'amountMinor' | 'currency'>): Money | null {
+  return amountMinor === null || currency === null ? null : { amountMinor, currency };
+}
+
 /** Returns the amount of one charge on `date`, or null for a document or an item without an amount. */
 export function getPrice(item: PriceFields, date: IsoDate): Money | null {
   const { kind, currency } = item;
-  if (kind === 'document' || currency === null) return null;
+  if (kind === 'document') return null;
+  const earlierPrice = item.earlierDueDates[date];
+  if (earlierPrice) return toMoney(earlierPrice);
   const changeDate = findPriceChangeDate(item, date);
   const amountMinor = changeDate === null ? item.amountMinor : (item.priceChanges[changeDate]?.amountMinor ?? null);
-  return amountMinor === null ? null : { amountMinor, currency };
+  return toMoney({ amountMinor, currency });
 }
 
 /** Lists the changes that apply to the item's currency and cycle and alter the amount, oldest first. */

@@ -26,7 +26,8 @@ const MIN_RENEWAL_LEAD_DAYS = 30;
 /** Returns whether a person has to renew or pay the item now, or soon enough to have been reminded. */
 export function needsRenewal(item: ItemFields, today: IsoDate): boolean {
   const dueDate = getOutstandingDate(item, today);
-  if (dueDate === null || isAutoRenewing(item)) return false;
+  if (dueDate === null) return false;
+  if (isAutoRenewing(item)) return dueDate < today;
   const leadDays = Math.max(MIN_RENEWAL_LEAD_DAYS, item.reminderDays, ...item.extraReminderDays);
   return isOneTimePayment(item) || getDaysBetween(today, dueDate) <= leadDays;
 }

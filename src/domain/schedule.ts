@@ -1,6 +1,7 @@
 import {
   addDays,
   ALL_DATES,
+  compareDates,
   type DateRange,
   getEarlierDate,
   getLaterDate,
@@ -38,6 +39,7 @@ export type ScheduleFields = Pick<
   | 'cancelled'
   | 'deleted'
   | 'charges'
+  | 'earlierDueDates'
   | 'pauses'
 >;
 
@@ -68,7 +70,7 @@ export function getEndDate(item: Pick<ItemFields, 'kind' | 'lastPaymentDate' | '
     : (lastPaymentDate ?? cancellationDate);
 }
 
-function collectOccurrences(
+function collectScheduledDates(
   item: ScheduleFields,
   range: DateRange,
   maxCount: number,
@@ -78,9 +80,10 @@ function collectOccurrences(
   const isClosed = item.cancelled && (item.cancellationDate === null || !isAutoRenewing(item));
   const to = getEarlierDate(range.to, getEndDate(item) ?? MAX_DATE);
   if (isClosed || item.deleted || item.nextDate === null || item.nextDate > to) return [];
+  const isExcluded = (date: IsoDate): boolean => date in excludedDates || date in item.earlierDueDates;
   const recurrence = getRecurrence(item);
   if (recurrence === null) {
-    return isInRange(item.nextDate, range) && !(item.nextDate in excludedDates) ? [item.nextDate] : [];
+    return isInRange(item.nextDate, range) && !isExcluded(item.nextDate) ? [item.nextDate] : [];
   }
 
   const months = getBillingMonths(item);
@@ -89,7 +92,7 @@ function collectOccurrences(
   while (dates.length < maxCount) {
     const date = getDateAtIndex(recurrence, index++);
     if (date > to || date === MAX_DATE) break;
-    if (date in excludedDates || (months.length > 0 && !months.includes(getMonthOfYear(date)))) continue;
+    if (isExcluded(date) || (months.length > 0 && !months.includes(getMonthOfYear(date)))) continue;
     const pauseEndDate = getPauseEndDate(item, date);
     if (pauseEndDate === null) dates.push(date);
     else index = findIndexFrom(recurrence, addDays(pauseEndDate, 1));
@@ -97,9 +100,31 @@ function collectOccurrences(
   return dates;
 }
 
+function collectEarlierDueDates(
+  item: ScheduleFields,
+  range: DateRange,
+  excludedDates: Record<IsoDate, unknown>,
+): IsoDate[] {
+  if (item.cancelled || item.deleted || isRenewedWithNewDate(item)) return [];
+  return Object.keys(item.earlierDueDates)
+    .filter((date) => isInRange(date, range) && !(date in excludedDates))
+    .sort(compareDates);
+}
+
+function collectOccurrences(
+  item: ScheduleFields,
+  range: DateRange,
+  maxCount: number,
+  excludedDates: Record<IsoDate, unknown>,
+): IsoDate[] {
+  const dates = collectScheduledDates(item, range, maxCount, excludedDates);
+  const earlierDates = collectEarlierDueDates(item, range, excludedDates);
+  return earlierDates.length === 0 ? dates : [...earlierDates, ...dates].sort(compareDates).slice(0, maxCount);
+}
+
 /**
- * Lists the schedule's dates in `range`, in order: the anchor and its repeats, without those before a trial's last
- * day, in a pause, outside the billing months or after the item's end.
+ * Lists the item's dates in `range`, in order: its `earlierDueDates`, and the anchor and its repeats, without those
+ * before a trial's last day, in a pause, outside the billing months or after the item's end.
  */
 export function listOccurrences(item: ScheduleFields, range: DateRange, maxCount: number = Infinity): IsoDate[] {
   return collectOccurrences(item, range, maxCount, {});
@@ -112,6 +137,16 @@ export function listUnrecordedOccurrences(
   maxCount: number = Infinity,
 ): IsoDate[] {
   return collectOccurrences(item, range, maxCount, isRenewedWithNewDate(item) ? {} : item.charges);
+}
+
+/** Like `listUnrecordedOccurrences`, without `earlierDueDates`. */
+export function listScheduledDates(item: ScheduleFields, range: DateRange, maxCount: number = Infinity): IsoDate[] {
+  return collectScheduledDates(item, range, maxCount, isRenewedWithNewDate(item) ? {} : item.charges);
+}
+
+/** Lists the `earlierDueDates` up to `to` that are neither paid nor skipped. Even an automatic item owes them. */
+export function listOwedEarlierDates(item: ScheduleFields, to: IsoDate = MAX_DATE): IsoDate[] {
+  return collectEarlierDueDates(item, { from: MIN_DATE, to }, item.charges);
 }
 
 function getFirstUnpaidDate(item: ScheduleFields): IsoDate | null {
@@ -132,13 +167,15 @@ export function isExpiredWarranty({ category, nextDate }: ScheduleFields, today:
 export function getOutstandingDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
   if (item.cancelled || isExpiredWarranty(item, today)) return null;
   if (!isAutoRenewing(item)) return getFirstUnpaidDate(item);
-  return listUnrecordedOccurrences(item, { from: today, to: MAX_DATE }, 1)[0] ?? null;
+  return listOwedEarlierDates(item)[0] ?? listScheduledDates(item, { from: today, to: MAX_DATE }, 1)[0] ?? null;
 }
 
 /** Lists the unsettled dates up to `to`: a manual item's from its first unpaid one, an automatic item's from today. */
 export function listOutstandingDates(item: ScheduleFields, today: IsoDate, to: IsoDate): IsoDate[] {
   const from = getOutstandingDate(item, today);
-  return from === null || from > to ? [] : listUnrecordedOccurrences(item, { from, to });
+  if (from === null || from > to) return [];
+  if (!isAutoRenewing(item)) return listUnrecordedOccurrences(item, { from, to });
+  return [...listOwedEarlierDates(item, to), ...listScheduledDates(item, { from: today, to })];
 }
 
 /**
@@ -156,7 +193,8 @@ export function getNextDueDate(item: ScheduleFields, today: IsoDate): IsoDate {
 export function getRenewedDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
   const dueDate = getOutstandingDate(item, today);
   if (dueDate === null || !isRecurring(item)) return null;
-  return listUnrecordedOccurrences({ ...item, ...NO_END }, { from: addDays(dueDate, 1), to: MAX_DATE }, 1)[0] ?? null;
+  const from = isAutoRenewing(item) ? getLaterDate(today, addDays(dueDate, 1)) : addDays(dueDate, 1);
+  return listUnrecordedOccurrences({ ...item, ...NO_END }, { from, to: MAX_DATE }, 1)[0] ?? null;
 }
 
 /** Returns the anchor that continues the item's schedule from `date`, with the billing day made explicit. */
@@ -165,13 +203,14 @@ export function getAnchorAt(item: ScheduleFields, date: IsoDate | null): Schedul
   return { nextDate: date, billingDay: recurrence?.unit === 'month' ? recurrence.dayOfMonth : null };
 }
 
-/** Returns the outstanding date, or the one on which a cancelled, ended or paused item would continue. */
+/** Returns the current schedule's outstanding date, or the one on which a cancelled, ended or paused item would continue. */
 export function getContinuationDate(item: ScheduleFields, today: IsoDate): IsoDate | null {
   if (!isRecurring(item)) return item.nextDate;
   const runningItem = { ...item, ...NO_END, deleted: false, pauses: {} };
+  const from = isAutoRenewing(item) ? today : (getOutstandingDate(item, today) ?? today);
   return (
-    getOutstandingDate(item, today) ??
-    listUnrecordedOccurrences(runningItem, { from: today, to: MAX_DATE }, 1)[0] ??
+    listScheduledDates(item, { from, to: MAX_DATE }, 1)[0] ??
+    listScheduledDates(runningItem, { from: today, to: MAX_DATE }, 1)[0] ??
     null
   );
 }

@@ -152,6 +152,11 @@ class PriceChange(MapValue):
     cycle_interval: CycleInterval = 1
 
 
+class EarlierAmount(MapValue):
+    amount_minor: AmountMinor | None = None
+    currency: CurrencyCode | None = None
+
+
 class Task(MapValue):
     title: Annotated[str, limit_text(200)]
     kind: TaskKind = TaskKind.CUSTOM
@@ -186,6 +191,9 @@ class ItemContent(Schema):
     payment_method: ShortText | None = None
     statement_descriptors: list[Annotated[str, limit_text(140)]] = Field(
         [], max_length=10, description="Normalized payee keys that a statement matched."
+    )
+    dismissed_findings: list[Annotated[str, limit_text(60)]] = Field(
+        [], max_length=20, description="Keys of statement findings that are not reported again."
     )
 
     next_date: IsoDate | None = Field(
@@ -230,6 +238,12 @@ class ItemContent(Schema):
     )
     price_changes: dict[IsoDate, PriceChange] = Field(
         {}, max_length=2000, description="By the first date on which the price applies."
+    )
+    earlier_due_dates: dict[IsoDate, EarlierAmount] = Field(
+        {}, max_length=12_000, description="The price by a date that an earlier schedule left owed."
+    )
+    earlier_reimbursements: dict[IsoDate, EarlierAmount] = Field(
+        {}, max_length=2000, description="By the last date on which it was paid back."
     )
     pauses: dict[IsoDate, IsoDate] = Field(
         {}, max_length=2000, description="The last day by the first day."

@@ -34,6 +34,7 @@ EVERY_FIELD = RELEASE_1_0_FIELDS | {
     "reimbursementMinor": 600,
     "paymentMethod": "Visa 4242",
     "statementDescriptors": ["skoda fin"],
+    "dismissedFindings": ["price 1299"],
     "dateEstimated": True,
     "billingMonths": [1, 7],
     "cancellationDate": "2028-01-31",
@@ -59,6 +60,8 @@ EVERY_FIELD = RELEASE_1_0_FIELDS | {
     "priceChanges": {
         "2028-01-01": {"amountMinor": 5, "currency": "CZK", "cycle": "monthly", "cycleInterval": 6}
     },
+    "earlierDueDates": {"2026-12-31": {"amountMinor": 4, "currency": "CZK"}},
+    "earlierReimbursements": {"2026-12-31": {"amountMinor": 3, "currency": "CZK"}},
     "pauses": {"2027-08-01": "9999-12-31"},
     "tasks": {
         USER_ID: {

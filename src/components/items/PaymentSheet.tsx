@@ -29,6 +29,8 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
   const listedDates = payableDates.slice(0, MAX_LISTED_DATE_COUNT);
   const [firstDate = today] = payableDates;
   const price = getPrice(item, firstDate);
+  // An earlier schedule's charge can be for another cycle or currency.
+  const canSetPrice = isRecurring(item) && !(firstDate in item.earlierDueDates);
 
   /** Empty when the prices of `dueDates` differ; each charge is then recorded at its own. */
   function getPriceText(dueDates: IsoDate[]): string {
@@ -53,7 +55,9 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
     },
     async onSubmit({ amount: amountMinor, ...input }) {
       const isNewPrice =
-        input.isNewPrice && input.dueDates.some((date) => getPrice(item, date)?.amountMinor !== amountMinor);
+        canSetPrice &&
+        input.isNewPrice &&
+        input.dueDates.some((date) => getPrice(item, date)?.amountMinor !== amountMinor);
       await commitRenewal(item, (current) => {
         const restartsCycle = input.restartsCycle && canRestartCycle(current, input, today);
         return buildMarkRenewedPatch(current, { ...input, amountMinor, isNewPrice, restartsCycle }, context);
@@ -86,7 +90,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
   function getMessage(): string {
     if (listedDates.length > 1) return t('payments.renew.several');
     const date = formatDate(firstDate);
-    if (isAutoRenewing(item)) return t('payments.renew.automatic', { date });
+    if (isAutoRenewing(item) && firstDate >= today) return t('payments.renew.automatic', { date });
     const nextDate = values.restartsCycle ? null : getRenewedDate(item, today);
     return nextDate === null || nextDate > (getEndDate(item) ?? nextDate)
       ? t('payments.renew.single', { date })
@@ -114,7 +118,7 @@ export function PaymentSheet({ item, close }: SheetProps & { item: Item }): Reac
         />
       )}
       <ListCard>
-        {isRecurring(item) && isAmountEdited && (
+        {canSetPrice && isAmountEdited && (
           <SwitchRow
             title={t('payments.renew.isNewPrice')}
             value={values.isNewPrice}

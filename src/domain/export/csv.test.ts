@@ -134,7 +134,15 @@ describe('the full CSV', () => {
 
     const { items } = await importText(buildCsv([item], 'full'), {}, TODAY);
 
-    expect(item).toMatchObject({ ...items[0], charges: item.charges, tasks: item.tasks });
+    const { charges, earlierDueDates, earlierReimbursements, dismissedFindings, tasks } = item;
+    expect(item).toMatchObject({
+      ...items[0],
+      charges,
+      earlierDueDates,
+      earlierReimbursements,
+      dismissedFindings,
+      tasks,
+    });
     expect(Object.values(items[0]?.tasks ?? {})).toMatchObject([{ title: 'Send the form' }]);
   });
 

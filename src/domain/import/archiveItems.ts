@@ -77,6 +77,8 @@ const isId = (key: string): boolean => z.string().uuid().safeParse(key).success;
 const KEY_TESTS: Record<MapFieldName, (key: string) => boolean> = {
   charges: (key) => isIsoDate(key) || isId(key),
   priceChanges: isIsoDate,
+  earlierDueDates: isIsoDate,
+  earlierReimbursements: isIsoDate,
   pauses: isIsoDate,
   tasks: isId,
 };

@@ -1,6 +1,12 @@
 import type { DateOrder } from '@/domain/dateText/dateText';
 import type { ArchivedAttachment } from '@/domain/export/archiveManifest';
-import { type Cycle, type IsoDate, type ItemFields, OPTIONAL_TEXT_FIELD_NAMES } from '@/domain/item';
+import {
+  type Cycle,
+  type IsoDate,
+  type ItemFields,
+  OPTIONAL_TEXT_FIELD_NAMES,
+  PROVIDER_FIELD_NAMES,
+} from '@/domain/item';
 import type { ItemPatch } from '@/domain/itemPatch';
 import type { Money } from '@/domain/money';
 
@@ -38,12 +44,7 @@ export const SELECTABLE_FIELDS = [
   'vehiclePlate',
   'documentNumber',
   'warrantyLength',
-  'providerName',
-  'contractNumber',
-  'providerPhone',
-  'providerEmail',
-  'providerWebsite',
-  'providerAddress',
+  ...PROVIDER_FIELD_NAMES,
 ] as const;
 export type SelectableField = (typeof SELECTABLE_FIELDS)[number];
 

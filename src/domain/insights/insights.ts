@@ -1,8 +1,9 @@
 import { type CategoryAmount, sumByCategory } from '../categoryCosts';
-import { getOwnShareMinor, listAvoidedCharges } from '../charges';
-import { addDays, getMonth, type IsoMonth } from '../dates';
+import { listAvoidedCharges, listRecordedEvents } from '../charges';
+import { addDays, getMonth, getMonthRange, type IsoMonth, shiftMonth } from '../dates';
 import type { IsoDate, Item } from '../item';
 import { compareCurrencies } from '../money';
+import { getOwnShareMinor, hasReimbursement } from '../reimbursements';
 import {
   collectCharges,
   filterByCurrency,
@@ -57,11 +58,18 @@ function listCurrencies(items: readonly Item[], charges: readonly ItemCharge[], 
 }
 
 function calculateOwnShares(rows: readonly ItemChargeSum[]): ItemChargeSum[] | null {
-  if (!rows.some(({ item }) => item.reimbursementMinor)) return null;
+  if (!rows.some(({ item }) => hasReimbursement(item))) return null;
   return rows.map((row) => ({
     ...row,
     amountMinor: row.charges.reduce((sum, { event }) => sum + getOwnShareMinor(row.item, event), 0),
   }));
+}
+
+/** A charge counts in its due month, so a later month includes what was paid for it in advance. */
+function listFutureCharges(items: readonly Item[], today: IsoDate, to: IsoDate): ItemCharge[] {
+  const { from } = getMonthRange(shiftMonth(getMonth(today), 1));
+  const prepaidCharges = collectCharges(items, (item) => listRecordedEvents(item, { from, to }));
+  return [...listChargesToPay(items, today, to), ...prepaidCharges];
 }
 
 export function calculateInsights(items: readonly Item[], today: IsoDate, options: InsightOptions): Insights {
@@ -71,7 +79,7 @@ export function calculateInsights(items: readonly Item[], today: IsoDate, option
   // Today divides the current month, so that no saving or price rise counts in both periods.
   const range = isPast ? { ...yearRange, to: today } : { ...yearRange, from: addDays(today, 1) };
 
-  const allCharges = isPast ? listPaidCharges(items, today, yearRange) : listChargesToPay(items, today, yearRange.to);
+  const allCharges = isPast ? listPaidCharges(items, today, yearRange) : listFutureCharges(items, today, yearRange.to);
   const currencies = listCurrencies(items, allCharges, options.defaultCurrency);
   const currency = currencies.includes(options.currency) ? options.currency : (currencies[0] ?? options.currency);
   const charges = filterByCurrency(allCharges, currency);

@@ -5,7 +5,7 @@ import { isDueDateKey, listSettledCharges } from '../charges';
 import type { IsoDate, ItemFields } from '../item';
 import { CONTENT_LIMITS } from '../limits';
 import { parseAmount } from '../money';
-import { isRecurring } from '../recurrence';
+import { isRecurring, isRenewedWithNewDate } from '../recurrence';
 import { getAutoRenew, hasDate, type ItemFormValues, TEXT_FIELD_NAMES, toItemFields } from './values';
 
 export type ItemFormErrorCode =
@@ -59,7 +59,9 @@ function findNextDateError(values: ItemFormValues, context: ValidationContext): 
   const { nextDate, trialEndDate } = values;
   const { item, today, initialValues } = context;
   if (nextDate === null) return 'dateRequired';
-  if (!isRecurring(values)) return false;
+  // A date that is renewed is always open, so it would hide the payment that another kind of item has recorded for it.
+  const hidesPayment = item !== null && nextDate in item.charges && !isRenewedWithNewDate(item);
+  if (!isRecurring(values)) return hidesPayment && isRenewedWithNewDate(values) && 'dateBeforePayment';
   if (trialEndDate !== null && nextDate < trialEndDate) return 'dateBeforeTrialEnd';
   if (item === null || (nextDate === initialValues.nextDate && isRecurring(initialValues))) return false;
 

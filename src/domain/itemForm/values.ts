@@ -45,6 +45,8 @@ export type EditableFields = PlainFields &
 export interface ItemFormValues extends PlainFields, Record<TextFieldName, string> {
   amountText: string;
   reimbursementText: string;
+  /** Applies `reimbursementText` to the earlier charges too. */
+  correctsReimbursement: boolean;
   currency: string;
   /** The first day of an edited amount, or null when the edit corrects a typing mistake. */
   priceDate: IsoDate | null;
@@ -95,6 +97,7 @@ export function createItemForm(item: ItemFields, { today, defaultCurrency, local
   return {
     ...(toFormChanges(shownFields, defaultCurrency, locale) as ItemFormValues),
     priceDate: today,
+    correctsReimbursement: false,
     autoRenew: isRecurring(item) ? item.autoRenew : null,
     neverExpires: item.nextDate === null,
     isCategoryChosen: true,

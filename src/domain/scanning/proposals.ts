@@ -205,6 +205,7 @@ export function combineProposals(proposals: readonly Proposal[]): ItemPatch {
 
 /** Returns the fields that accepted proposals give a new item. */
 export function toNewItemFields(reading: DocumentReading, proposals: readonly Proposal[]): Partial<ItemFields> {
-  const { charges, priceChanges, pauses, tasks, ...fields } = combineProposals(proposals);
+  const { charges, priceChanges, earlierDueDates, earlierReimbursements, pauses, tasks, ...fields } =
+    combineProposals(proposals);
   return { ...(reading.kind && { kind: reading.kind }), ...fields };
 }

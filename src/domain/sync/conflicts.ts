@@ -18,6 +18,13 @@ import {
 /** The first field of the group that holds the amount, the currency and the cycle. */
 const PRICE_PATH = 'amountMinor';
 
+const DERIVED_FIELD_NAMES: FieldName[] = [
+  'statementDescriptors',
+  'dismissedFindings',
+  'earlierDueDates',
+  'earlierReimbursements',
+];
+
 interface Conflict {
   path: string;
   isLocalLost: boolean;
@@ -45,8 +52,10 @@ function getComparableValue({ charges, tasks, ...otherValues }: ContentPatch): u
 }
 
 /** The app derives these values, so no user's input is lost with them. */
-function isDerivedValue({ charges, statementDescriptors }: ContentPatch): boolean {
-  return statementDescriptors !== undefined || getOnlyValue<Charge>(charges)?.source === 'assumed';
+function isDerivedValue(values: ContentPatch): boolean {
+  return (
+    DERIVED_FIELD_NAMES.some((name) => name in values) || getOnlyValue<Charge>(values.charges)?.source === 'assumed'
+  );
 }
 
 /** A price step applies only to its own currency and cycle, so it is lost when the other side changes either. */

@@ -19,6 +19,7 @@ export function buildCompleteItem(): ItemFields {
     reimbursementMinor: 5000,
     paymentMethod: 'Joint account',
     statementDescriptors: ['skofin leasing', 'skofin'],
+    dismissedFindings: ['price 22900'],
     nextDate: '2027-02-28',
     dateEstimated: true,
     cycle: 'monthly',
@@ -58,6 +59,8 @@ export function buildCompleteItem(): ItemFields {
       },
     },
     priceChanges: { '2027-07-01': { amountMinor: 23900, currency: 'CZK', cycle: 'monthly', cycleInterval: 1 } },
+    earlierDueDates: { '2026-10-31': { amountMinor: 20900, currency: 'CZK' } },
+    earlierReimbursements: { '2026-12-31': { amountMinor: 4000, currency: 'CZK' } },
     pauses: { '2027-11-01': '2027-12-31' },
     tasks: {
       '00000000-0000-4000-8000-00000000000a': {

@@ -99,3 +99,26 @@ test.each([
   await screen.findByText('€540.00', {}, TIMEOUT);
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
+
+describe('switching auto-renew on with overdue charges', () => {
+  async function saveWithAnswer(answer: RegExp) {
+    await openItemDetail({ ...GYM, autoRenew: false });
+    await pressControl('Edit');
+    await pressControl('Renews automatically');
+    await pressControl('Save');
+    await pressControl(answer);
+    await screen.findByLabelText('Edit', {}, TIMEOUT);
+  }
+
+  test('keeps them overdue when they are still to pay', async () => {
+    await saveWithAnswer(/^Still to pay/);
+
+    expect(await screen.findAllByLabelText(/202\d, Overdue/, {}, TIMEOUT)).toHaveLength(2);
+  });
+
+  test('counts them as paid when they already are', async () => {
+    await saveWithAnswer(/^Already paid/);
+
+    expect(await screen.findAllByLabelText(/Charged automatically/, {}, TIMEOUT)).toHaveLength(2);
+  });
+});

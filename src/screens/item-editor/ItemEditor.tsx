@@ -11,7 +11,7 @@ import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
 import { isScannable } from '@/domain/cardNumbers';
 import type { Item, ItemFields } from '@/domain/item';
 import { buildItemFields } from '@/domain/itemDefaults';
-import { buildFormPatch, type FormEdit, isPriceReplaced } from '@/domain/itemForm/formPatch';
+import { buildFormPatch, canCorrectReimbursement, type FormEdit, isPriceReplaced } from '@/domain/itemForm/formPatch';
 import { getFieldsForNextItem, selectFields } from '@/domain/itemForm/selections';
 import { toItemFields } from '@/domain/itemForm/values';
 import type { ScanResult } from '@/domain/scanning/types';
@@ -29,6 +29,7 @@ import { OptionalFields } from './OptionalFields';
 import { PriceChangeFields } from './PriceChangeFields';
 import { PriceFields } from './PriceFields';
 import { useItemForm } from './useItemForm';
+import { useOverdueQuestion } from './useOverdueQuestion';
 
 interface ItemEditorProps {
   /** Null creates an item. */
@@ -48,6 +49,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
   const { confirmDeletion, deleteItem } = useItemCommands();
   const { attachToItem } = useStagedPdf(scan?.pdf ?? undefined);
   const { allowExit } = useDiscardConfirmation(form.isDirty || scan !== undefined);
+  const askAboutOverdueCharges = useOverdueQuestion(item);
   const showSnackbar = useSnackbar();
   const haptics = useHaptics();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -73,7 +75,9 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
 
   async function saveItem(edit: FormEdit): Promise<void> {
     Keyboard.dismiss();
-    const savedItem = await storeItem(edit);
+    const answeredEdit = await askAboutOverdueCharges(edit);
+    if (answeredEdit === null) return;
+    const savedItem = await storeItem(answeredEdit);
     if (isScannable(savedItem)) await attachToItem(savedItem.id);
     haptics.confirmAction();
     allowExit();
@@ -150,7 +154,7 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
         <MainFields {...form} ownerId={item?.ownerId ?? null} />
       </View>
       {!isDocument && scanCard}
-      <OptionalFields {...form} />
+      <OptionalFields {...form} canCorrectReimbursement={!!item && canCorrectReimbursement(item, form, today)} />
       {item && (
         <Button
           variant="dangerText"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DateField } from '@/components/DateField';
 import { ListCard, SwitchRow, TextField } from '@/components/design-system';
 import { MAX_DAY_OF_MONTH } from '@/domain/dates';
+import { PROVIDER_FIELD_NAMES } from '@/domain/item';
 import { selectLastDayOfMonth, selectTrialEndDate } from '@/domain/itemForm/selections';
 import { isBilledByMonth, isBilledEveryMonth, isRecurring } from '@/domain/recurrence';
 import { SUBJECT_FIELDS, type SubjectKind } from '@/domain/subjects';
@@ -15,14 +16,9 @@ import { NoticePeriodField } from './NoticePeriodField';
 import { ItemTextField, SubjectField } from './TextFields';
 import type { ItemFormProps } from './types';
 
-const PROVIDER_FIELD_NAMES = [
-  'providerName',
-  'contractNumber',
-  'providerPhone',
-  'providerEmail',
-  'providerWebsite',
-  'providerAddress',
-] as const;
+interface OptionalFieldsProps extends ItemFormProps {
+  canCorrectReimbursement: boolean;
+}
 
 function OptionalDateField({
   name,
@@ -72,7 +68,7 @@ function ContractGroup(form: ItemFormProps): ReactElement {
   );
 }
 
-function BillingGroup(form: ItemFormProps): ReactElement {
+function BillingGroup({ canCorrectReimbursement, ...form }: OptionalFieldsProps): ReactElement {
   const { values, errors, onChange } = form;
   const { t } = useLocalizer();
   return (
@@ -92,6 +88,16 @@ function BillingGroup(form: ItemFormProps): ReactElement {
         onChangeText={(reimbursementText) => onChange({ reimbursementText })}
         error={errors.reimbursementText}
       />
+      {canCorrectReimbursement && (
+        <ListCard>
+          <SwitchRow
+            title={t('items.editor.correctReimbursement')}
+            subtitle={t('items.editor.correctReimbursementHint')}
+            value={values.correctsReimbursement}
+            onValueChange={(correctsReimbursement) => onChange({ correctsReimbursement })}
+          />
+        </ListCard>
+      )}
       {isRecurring(values) && (
         <ListCard>
           {isBilledEveryMonth(values) && <BillingMonthsField {...form} />}
@@ -177,14 +183,14 @@ function NotesGroup(form: ItemFormProps): ReactElement {
 }
 
 /** The rarely used fields, in groups that are folded until the user opens them or they have a value. */
-export function OptionalFields(form: ItemFormProps): ReactElement {
+export function OptionalFields({ canCorrectReimbursement, ...form }: OptionalFieldsProps): ReactElement {
   const { kind, category, providerName } = form.values;
   const isDocument = kind === 'document';
   const hasProvider = !isDocument || ['warranty', 'payment_card', 'health_card', 'other'].includes(category);
   return (
     <>
       {!isDocument && <ContractGroup {...form} />}
-      {!isDocument && <BillingGroup {...form} />}
+      {!isDocument && <BillingGroup {...form} canCorrectReimbursement={canCorrectReimbursement} />}
       {(hasProvider || providerName !== '') && <ProviderGroup {...form} />}
       <NotesGroup {...form} />
     </>

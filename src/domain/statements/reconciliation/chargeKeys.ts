@@ -1,6 +1,7 @@
 import { isDueDateKey } from '@/domain/charges';
 import { getDaysBetween } from '@/domain/dates';
 import type { IsoDate, ItemFields } from '@/domain/item';
+import { listOwedEarlierDates } from '@/domain/schedule';
 
 import { findMaximum } from '../collections';
 import type { Debit } from '../types';
@@ -23,7 +24,7 @@ export function assignChargeKeys(item: ItemFields, debits: Debit[], dueDates: Is
   const confirmedEntries = entries.filter(([, charge]) => charge.source === 'statement');
   const keysByPayment = new Map(confirmedEntries.map(([key, { paidDate }]) => [paidDate, key]));
   const usedKeys = new Set(confirmedEntries.map(([key]) => key));
-  const openKeys = entries.map(([key]) => key).filter((key) => !usedKeys.has(key));
+  const openKeys = [...entries.map(([key]) => key), ...listOwedEarlierDates(item)].filter((key) => !usedKeys.has(key));
 
   return debits.map((debit, index) => {
     const recordedKey = keysByPayment.get(debit.date);
