@@ -24,7 +24,7 @@ export interface Statement {
 
 /** What a transaction's words say about it. */
 export type Trait =
-  'mandate' | 'card' | 'cash' | 'incidental' | 'savings' | 'retail' | 'processor' | 'contract' | 'annual';
+  'mandate' | 'sepaDebit' | 'card' | 'cash' | 'incidental' | 'savings' | 'retail' | 'processor' | 'contract' | 'annual';
 
 export interface Payee {
   /** The significant words of the descriptor, normalized. Items store it in `statementDescriptors`. */

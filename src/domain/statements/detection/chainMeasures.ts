@@ -37,3 +37,9 @@ export function isCollectedByMandate(debits: Debit[]): boolean {
 export function isHintedContract(debits: Debit[]): boolean {
   return getShare(debits, (debit) => hasContractHint(debit.payee)) >= 0.5;
 }
+
+/** Shops collect purchases as SEPA direct debits too, so such a mandate proves a contract only where its text names one. */
+export function mayBeShopMandate(debits: Debit[]): boolean {
+  const { traits, category } = debits.at(-1)!.payee;
+  return traits.has('sepaDebit') && !traits.has('contract') && (category === null || category === 'transport');
+}

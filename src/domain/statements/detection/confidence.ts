@@ -10,6 +10,7 @@ import {
   isCollectedByMandate,
   isHintedContract,
   isNearAmount,
+  mayBeShopMandate,
 } from './chainMeasures';
 import { getPunctualShare } from './dueDates';
 
@@ -114,7 +115,15 @@ function rateUnhintedChain(chain: Chain): Confidence {
   return isRegular && debits.length >= minCount ? 'confident' : 'doubtful';
 }
 
+function mayBePurchases(chain: Chain): boolean {
+  const { debits } = chain;
+  if (!mayBeShopMandate(debits) || hasStablePrice(debits)) return false;
+  const isRegular = getMissedShare(chain) <= MAX_MISSED_SHARE && getPunctualShare(chain) >= MIN_PUNCTUAL_SHARE;
+  return debits.length === 2 || !isRegular;
+}
+
 function rateMandateChain(chain: Chain): Confidence {
+  if (mayBePurchases(chain)) return chain.isIsolated ? 'doubtful' : 'none';
   const isRemainder = !chain.isIsolated && chain.debits.length === 2;
   return isRemainder ? rateHintedChain(chain) : 'confident';
 }

@@ -44,6 +44,25 @@ describe('contracts', () => {
     expect(await describeSeries(payments)).toEqual(['ELM Mutual 1936 monthly×1 confident 2']);
   });
 
+  test('includes the latest payment of a transfer that was made late', async () => {
+    const payments: Payment[] = [
+      ...listMonthlyPayments('INKWELL NOTES', '2026-11-28', repeatAmount(8, 8)),
+      ['2027-01-07', 'INKWELL NOTES', 8],
+    ];
+
+    expect(await describeSeries(payments)).toEqual(['Inkwell Notes 800 monthly×1 confident 9']);
+  });
+
+  test('doubts SEPA direct debits whose days and amounts both vary', async () => {
+    const payments: Payment[] = [
+      ['2026-10-06', 'MODEHAUS LINDE', 112.4, 'Lastschrift'],
+      ['2026-11-11', 'MODEHAUS LINDE', 33.1, 'Lastschrift'],
+      ['2026-12-16', 'MODEHAUS LINDE', 74.9, 'Lastschrift'],
+    ];
+
+    expect(await describeSeries(payments)).toEqual(['Modehaus Linde 7490 monthly×1 doubtful 3']);
+  });
+
   test('prices a yearly premium that rises each year at its last charge', async () => {
     const payments = listSpacedPayments('HERITAGE TRUST', '2026-05-09', 365, [84, 91, 98]);
 

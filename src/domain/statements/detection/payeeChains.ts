@@ -5,7 +5,14 @@ import { isSamePayee } from '../payees';
 import type { Chain, Debit } from '../types';
 import { findBestChain } from './bestChain';
 import { countCycles, getDeviationDays, MONTHLY, YEARLY } from './cadences';
-import { getLatestDebit, hasFixedAmount, isCollectedByMandate, isHintedContract, isNearAmount } from './chainMeasures';
+import {
+  getLatestDebit,
+  hasFixedAmount,
+  isCollectedByMandate,
+  isHintedContract,
+  isNearAmount,
+  mayBeShopMandate,
+} from './chainMeasures';
 import { getPunctualShare } from './dueDates';
 
 /** Among more debits than this, some fit every cadence by chance. */
@@ -37,7 +44,7 @@ function listOtherDebits(debits: Debit[], chains: Pick<Chain, 'debits'>[]): Debi
 /** Where a pool has several chains, each needs evidence beyond its gaps. */
 function canShareProvider(chain: Chain, pool: Debit[]): boolean {
   const { debits } = chain;
-  if (isCollectedByMandate(debits)) {
+  if (isCollectedByMandate(debits) && !mayBeShopMandate(debits)) {
     const isRenewal = chain.cadence === YEARLY && isNearAmount(debits[0]!.amountMinor, debits[1]!.amountMinor);
     return debits.length > 2 || chain.cadence === MONTHLY || isRenewal || hasFixedAmount(debits);
   }
@@ -49,7 +56,7 @@ function canShareProvider(chain: Chain, pool: Debit[]): boolean {
 }
 
 function getMinCoveredCount(pool: Debit[], isSameAmountPool: boolean): number {
-  if (isCollectedByMandate(pool)) return MIN_COVERAGE.mandate * pool.length;
+  if (isCollectedByMandate(pool) && !mayBeShopMandate(pool)) return MIN_COVERAGE.mandate * pool.length;
   const minCount = (isSameAmountPool ? MIN_COVERAGE.sameAmount : MIN_COVERAGE.other) * pool.length;
   // A contract's first charge often falls between two billing days.
   return pool.length > 3 ? Math.min(minCount, pool.length - 1) : minCount;
@@ -142,9 +149,9 @@ export async function findPayeeChains(debits: Debit[], pause: Pause): Promise<Ch
   for (const pool of amountPools.values()) chains.push(...(await findCoveringChains(pool, true, pause)));
 
   const joinedChains = joinConsecutiveChains(chains.slice(0, MAX_CHAINS_PER_PAYEE));
-  const hintedChains = joinedChains.filter((chain) => isHintedContract(chain.debits));
-  const others = new Set(hintedChains.length > 0 ? listOtherDebits(debits, joinedChains) : []);
-  for (const chain of hintedChains) {
+  const extensibleChains = joinedChains.filter((chain) => chain.isIsolated || isHintedContract(chain.debits));
+  const others = new Set(extensibleChains.length > 0 ? listOtherDebits(debits, joinedChains) : []);
+  for (const chain of extensibleChains) {
     await pause();
     appendLatestDebits(chain, others);
   }

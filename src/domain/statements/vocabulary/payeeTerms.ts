@@ -9,6 +9,7 @@ export const TERMS_BY_TRAIT: Record<Trait, string> = {
     erstlastschrift, basislastschrift, dauerauftrag, einzug, inkaso, inkasni, sipo, trvaly prikaz, trvala platba,
     trvaleho prikazu, polecenie zaplaty, zlecenie stale, cykliczna, cykliczny, prlv, prelevement, virement permanent,
     vir permanent, recibo, adeudo, domiciliacion, domiciliado, incasso, addebito, sdd, rddt, stdo, 代扣, 自动续费`,
+  sepaDebit: 'lastschrift, folgelastschrift, erstlastschrift, basislastschrift, einzug, sdd, rddt',
   card: `pos, ccrd, checkcard, debit card, card purchase, kartenzahlung, girocard, elv, kartou, karta, karty, carte, tarjeta`,
   cash: `atm, cwdl, lnk, atw, nwd, cashpoint, cash withdrawal, cash wdl, cash advance, cheque, geldautomat, bargeld,
     bargeldauszahlung, bankomat, bankomatu, bankomacie, vyber hotovosti, wyplata gotowki, retrait, cajero, 取款, 取现`,
