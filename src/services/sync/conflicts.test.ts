@@ -124,3 +124,19 @@ test("a conflict's notice leaves the phone with its item", async () => {
 
   expect(phone.sync.store.getState().notices).toEqual([]);
 });
+
+test('a write that arrives between two batches of a push gives a notice', async () => {
+  const { phone, otherPhone, item } = await createSyncFixture();
+  await phone.items.createItems(Array.from({ length: 500 }, () => buildItem()));
+  await phone.items.updateItem(item.id, { notes: 'Mine' });
+  await otherPhone.items.updateItem(item.id, { notes: 'Theirs' });
+  const pushChanges = phone.api.sdk.pushChanges.bind(phone.api.sdk);
+  jest
+    .spyOn(phone.api.sdk, 'pushChanges')
+    .mockImplementationOnce(pushChanges)
+    .mockImplementationOnce((options) => synchronizeInOrder(otherPhone).then(() => pushChanges(options)));
+
+  await synchronizeInOrder(phone);
+
+  expect(phone.sync.store.getState().notices).toMatchObject([{ lostValues: { notes: 'Theirs' } }]);
+});

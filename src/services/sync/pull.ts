@@ -4,13 +4,13 @@ import type { Connection } from '@/database/database';
 import { requeueOrphanedUploads, saveSentDeletions } from '@/database/queries/attachments';
 import { listItemRows, saveItemRows } from '@/database/queries/items';
 import { deleteLostSnapshots } from '@/database/queries/lostItems';
-import { deleteChanges, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
+import { appendChanges, deleteChanges, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
 import { listConflictNotices } from '@/domain/sync/conflicts';
 import { ITEM_SCHEMA_KEY, parsePulledItem } from '@/domain/sync/snapshotFormat';
 import type { VersionedSnapshot } from '@/domain/sync/types';
-import { listUndoneChanges } from '@/domain/sync/undoneChanges';
+import { buildRepeatedPayments, listUndoneChanges } from '@/domain/sync/undoneChanges';
 
 import { saveClockOffset } from './clockOffset';
 import type { SyncDependencies } from './dependencies';
@@ -31,6 +31,22 @@ export interface PullOptions {
   onProgress(progress: SyncProgress): void;
   /** Awaited before the recovery from a restored server changes anything. */
   onServerRestored(): Promise<void>;
+}
+
+/** Queues again the payments that another phone's Undo would remove. */
+async function queueRepeatedPayments(
+  { platform }: SyncDependencies,
+  connection: Connection,
+  pulledRows: PulledRow[],
+): Promise<void> {
+  const itemIds = pulledRows.map(({ row }) => row.id);
+  const changesByItemId = groupChangesByItemId(await listChanges(connection, itemIds));
+  const changes = pulledRows.flatMap(({ row, pulled }) => {
+    const queuedChanges = changesByItemId.get(row.id);
+    const change = queuedChanges && buildRepeatedPayments(row.snapshot, queuedChanges, pulled);
+    return change ? { ...change, id: platform.ids.createId(), deviceTime: null } : [];
+  });
+  await appendChanges(connection, changes);
 }
 
 /** Records what other phones did since `row` was stored: conflicts with queued changes, and deleted PDFs. */
@@ -69,6 +85,7 @@ async function savePulledItems(
   const otherRows = pulledRows.filter(({ row }) => row.state !== 'unverified');
 
   await queueLostChanges(dependencies, connection, unverifiedRows);
+  await queueRepeatedPayments(dependencies, connection, otherRows);
   await saveRemoteEffects(connection, otherRows);
   await queueLostErasures(dependencies, connection, itemIds);
   await saveItemRows(

@@ -121,22 +121,16 @@ async function pushBatch(
   return true;
 }
 
-/** Pushes the outbox, unless an item in its first batch changed since the last pull. Returns whether a pull is due. */
-export async function pushOutbox(
-  dependencies: SyncDependencies,
-  signal: AbortSignal,
-  onBatchSent: () => Promise<void>,
-): Promise<boolean> {
+/**
+ * Pushes one batch, unless one of its items changed since the last pull. Returns whether a pull is due. The batch moves
+ * its items past the cursor, so the next one needs that pull to be guarded too.
+ */
+export async function pushOutboxBatch(dependencies: SyncDependencies, signal: AbortSignal): Promise<boolean> {
   const { cursor } = await dependencies.database.read(getSyncState);
   try {
-    if (!(await pushBatch(dependencies, signal, cursor ?? undefined))) return false;
+    return await pushBatch(dependencies, signal, cursor ?? undefined);
   } catch (error) {
     if (hasApiErrorCode(error, 'pull_required')) return true;
     throw error;
   }
-  // The first batch has moved its items past `cursor`, so the later ones go without it.
-  do {
-    await onBatchSent();
-  } while (await pushBatch(dependencies, signal));
-  return true;
 }

@@ -4,12 +4,12 @@ import { updateSyncState } from '@/database/queries/syncState';
 
 import type { SyncDependencies } from './dependencies';
 import { pullChanges, type PullOptions } from './pull';
-import { pushOutbox } from './push';
+import { pushOutboxBatch } from './push';
 import { readStoredStatus } from './syncStatus';
 import type { SyncStatus, SyncTask, SyncTaskContext } from './types';
 
 /**
- * Pulls, then pushes the outbox and pulls its results, until the outbox is empty. The pull comes first because only
+ * Pulls, then pushes a batch and pulls its results, until the outbox is empty. The pull comes first because only
  * it detects a conflict, a changed clock or a restored server.
  */
 export async function synchronizeItems(
@@ -18,7 +18,6 @@ export async function synchronizeItems(
   { signal, onServerRestored }: Omit<PullOptions, 'onProgress'>,
 ): Promise<void> {
   const { database, platform } = dependencies;
-  const refreshStatus = async (): Promise<void> => store.setState(await database.read(readStoredStatus));
   do {
     await pullChanges(dependencies, {
       signal,
@@ -26,11 +25,11 @@ export async function synchronizeItems(
       onProgress: (progress) => store.setState({ progress }),
     });
     store.setState({ ...(await database.read(readStoredStatus)), isOffline: false, progress: null });
-  } while (await pushOutbox(dependencies, signal, refreshStatus));
+  } while (await pushOutboxBatch(dependencies, signal));
 
   const lastSyncedAt = new Date(platform.clock.getTime()).toISOString();
   await database.write((connection) => updateSyncState(connection, { lastSyncedAt }));
-  await refreshStatus();
+  store.setState(await database.read(readStoredStatus));
 }
 
 /** Runs the tasks in order. One that fails does not hold back the others; the first error is thrown at the end. */

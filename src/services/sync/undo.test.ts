@@ -47,12 +47,34 @@ test("an offline Undo keeps the other phone's new date", async () => {
   expect(await phone.items.getItem(item.id)).toMatchObject(renewal);
 });
 
-test('a payment that loses to an Undo on the server can be restored from a notice', async () => {
-  const { phone, otherPhone } = await createUndoneEdit(buildPayment(1100), buildPayment(1000));
+describe('an Undo that reaches the server first', () => {
+  test("keeps the other phone's payment, without a notice", async () => {
+    const { phone, otherPhone, item } = await createUndoneEdit(buildPayment(1100), buildPayment(1000));
 
-  await synchronizeInOrder(phone, otherPhone);
+    await synchronizeInOrder(phone, otherPhone, phone);
 
-  expect(otherPhone.sync.store.getState().notices).toMatchObject([
-    { kind: 'ownValueLost', lostValues: buildPayment(1100) },
-  ]);
+    expect(await phone.items.getItem(item.id)).toMatchObject(buildPayment(1100));
+    expect(otherPhone.sync.store.getState().notices).toEqual([]);
+  });
+
+  test("keeps the other phone's new date", async () => {
+    const renewal = { ...buildPayment(1100), nextDate: '2028-02-15' };
+    const { phone, otherPhone, item } = await createUndoneEdit(renewal, {
+      ...buildPayment(1000),
+      nextDate: '2029-01-01',
+    });
+
+    await synchronizeInOrder(phone, otherPhone, phone);
+
+    expect(await phone.items.getItem(item.id)).toMatchObject(renewal);
+  });
+
+  test('does not bring back a payment that the other phone has undone too', async () => {
+    const { phone, otherPhone, item } = await createUndoneEdit(buildPayment(1100), buildPayment(1000));
+    await otherPhone.items.updateItem(item.id, { charges: { [DUE_DATE]: null } });
+
+    await synchronizeInOrder(phone, otherPhone, phone);
+
+    expect((await phone.items.getItem(item.id))?.charges).toEqual({});
+  });
 });
