@@ -79,3 +79,14 @@ test('reminds of the cancellation deadline of an automatic contract', () => {
     reminderDates: ['2027-09-23'],
   });
 });
+
+test.each([
+  ['a rise', 1599, ['2027-02-22']],
+  ['a reduction', 999, []],
+])('gives %s of the price the reminder dates of its notification', (_name, amountMinor, reminderDates) => {
+  const priceChanges = { '2027-03-01': { amountMinor, currency: 'EUR', cycle: 'monthly', cycleInterval: 1 } } as const;
+
+  const events = listPublishedEvents(buildItem({ ...MONTHLY, autoRenew: true, priceChanges }), FROM_DATE);
+
+  expect(events.find(({ type }) => type === 'priceChange')?.reminderDates).toEqual(reminderDates);
+});

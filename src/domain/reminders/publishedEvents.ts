@@ -35,8 +35,7 @@ function isOpen(event: ItemEvent): boolean {
 function toPublishedEvent(item: ItemFields, event: ItemEvent): PublishedEvent {
   const amount = getAmount(event);
   const isAutomatic = event.type === 'charge' && isAutoRenewing(item);
-  const regularOffsets = event.type === 'priceChange' ? [] : listReminderOffsets(item, event);
-  const offsets = isAutomatic ? listEarlyReminderDays(item) : regularOffsets;
+  const offsets = isAutomatic ? listEarlyReminderDays(item) : listReminderOffsets(item, event);
   return {
     type: event.type,
     date: event.date,
