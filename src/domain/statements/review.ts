@@ -5,7 +5,7 @@ import { calculateTotals, type CurrencyTotal } from '@/domain/totals';
 
 import type { Finding, ItemFinding, NewFinding } from './reconciliation/types';
 
-/** `dismissed` is an explicit "don't show this again". `disputed` accepts a charge after a cancellation as an error. */
+/** `dismissed` is an explicit "don't show this again". `disputed` accepts an unexpected charge as an error. */
 export type FindingChoice = 'accepted' | 'disputed' | 'skipped' | 'dismissed';
 export type FindingChoices = Readonly<Record<string, FindingChoice>>;
 
@@ -26,7 +26,13 @@ export interface ReviewOutcome {
   updateCount: number;
 }
 
-const DIFFERENCE_ORDER: ItemFinding['type'][] = ['stillCharged', 'priceChanged', 'scheduleChanged', 'stopped'];
+const DIFFERENCE_ORDER: ItemFinding['type'][] = [
+  'stillCharged',
+  'chargedInPause',
+  'priceChanged',
+  'scheduleChanged',
+  'stopped',
+];
 const UNCERTAIN_ORDER: NewFinding['status'][] = ['doubtful', 'ended', 'dismissed'];
 
 export function groupFindings(findings: Finding[]): FindingSections {
@@ -88,7 +94,12 @@ export function summarizeFindings(
   return { paymentCount: payments.size, totals: calculateTotals([...payments.values()], today, defaultCurrency) };
 }
 
+/** Returns whether money was taken after a cancellation or during a pause. */
+export function isUnexpectedCharge(finding: Pick<Finding, 'type'>): boolean {
+  return finding.type === 'stillCharged' || finding.type === 'chargedInPause';
+}
+
 /** These findings need a decision, not a tick. */
-export function isAlert(finding: Finding): boolean {
-  return finding.type === 'stillCharged' || finding.type === 'stopped';
+export function isAlert(finding: Pick<Finding, 'type'>): boolean {
+  return isUnexpectedCharge(finding) || finding.type === 'stopped';
 }

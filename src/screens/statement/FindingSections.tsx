@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PagedListCard, Section } from '@/components/design-system';
 import type { Finding } from '@/domain/statements/reconciliation/types';
-import { groupFindings } from '@/domain/statements/review';
+import { groupFindings, isUnexpectedCharge } from '@/domain/statements/review';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { FoldedFindings } from './FoldedFindings';
@@ -22,8 +22,8 @@ export function FindingSections({ findings, renderRow }: FindingSectionsProps): 
   const newSection = confident.length > 0 && (
     <Section title={t('statements.result.new', { count: confident.length })}>{renderList(confident)}</Section>
   );
-  // A long list of new payments must not push a charge after a cancellation off the screen.
-  const isUrgent = differences[0]?.type === 'stillCharged';
+  // A long list of new payments must not push an unexpected charge off the screen.
+  const isUrgent = differences.some(isUnexpectedCharge);
   return (
     <>
       {!isUrgent && newSection}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button, CompactRow, PagedListCard, Section, Sheet, type SheetProps } from '@/components/design-system';
 import type { Finding } from '@/domain/statements/reconciliation/types';
-import { type FindingChoice, hasChanges, isAlert } from '@/domain/statements/review';
+import { type FindingChoice, hasChanges, isAlert, isUnexpectedCharge } from '@/domain/statements/review';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { describeFinding, getFindingItem } from './describeFinding';
@@ -80,7 +80,7 @@ export function FindingSheet(props: FindingSheetProps): ReactElement {
           />
         </Section>
       )}
-      {finding.type === 'stillCharged' && <SeparateButton close={props.close} />}
+      {isUnexpectedCharge(finding) && <SeparateButton close={props.close} />}
     </Sheet>
   );
 }

@@ -62,6 +62,11 @@ export function describeFinding(finding: Finding, localizer: Localizer): RowText
         subtitle: t('statements.row.ended', { date: formatDate(finding.lastPaidDate, 'dayMonth') }),
         badge: { label: t('statements.row.stopped'), tint: 'amber', icon: 'pause-circle-outline' },
       };
+    case 'chargedInPause':
+      return {
+        subtitle: t('statements.row.paused', { date: formatDate(finding.pauseStartDate, 'dayMonth') }),
+        badge: { label: t('statements.row.stillCharged'), tint: 'red', icon: 'alert-circle-outline' },
+      };
     case 'stillCharged': {
       const key = finding.item.cancellationDate === finding.endDate ? 'cancelled' : 'finished';
       return {

@@ -31,11 +31,14 @@ export function useSaveFindings(onSaved: () => void): Action<ReviewOutcome> {
     return t('statements.result.saved', { newCount: createdCount, updateCount: updatedCount });
   }
 
-  /** Leaves the item cancelled, records its charges, and adds the task of getting them back. */
+  /** Leaves the item cancelled or paused, records its charges, and adds the task of getting them back. */
   function addRefundTask(finding: Finding): Finding {
-    if (finding.type !== 'stillCharged') return finding;
+    if (!('chargesPatch' in finding)) return finding;
     const totalMinor = finding.debits.reduce((sum, debit) => sum + debit.amountMinor, 0);
-    const title = t('statements.refundTask', { amount: formatMoney(totalMinor, finding.debits[0]!.currency) });
+    const amount = formatMoney(totalMinor, finding.debits[0]!.currency);
+    const title = t(finding.type === 'stillCharged' ? 'statements.refundTask' : 'statements.pauseRefundTask', {
+      amount,
+    });
     const taskPatch = buildNewTaskPatch(finding.item, ids.createId(), { title, kind: 'custom', createdDate: today });
     return { ...finding, patch: combinePatches(finding.chargesPatch, taskPatch) };
   }

@@ -2,11 +2,13 @@ import { addDays } from '@/domain/dates';
 import type { Finding } from '@/domain/statements/reconciliation/types';
 
 import { buildDemoStatement, DEMO_CONTRACT_COUNT } from '../../../dev/demo/statement';
-import { createInMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
+import { createInMemoryServer, type InMemoryServer } from '../../../dev/inMemoryServer/createInMemoryServer';
+import { synchronizeInOrder } from '../../../dev/testing/createSyncDevice';
 import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
 
 const TODAY = '2027-01-11';
 
+let server: InMemoryServer;
 let device: TestDevice;
 
 async function readFiles(contents: string[]) {
@@ -24,7 +26,7 @@ async function listPreselectedFindings(today = TODAY): Promise<Finding[]> {
 }
 
 beforeEach(async () => {
-  const server = createInMemoryServer();
+  server = createInMemoryServer();
   device = await createTestDevice({ server, account: server.account });
 });
 
@@ -49,6 +51,26 @@ test('forgets the dismissals of an import that is undone', async () => {
   await receipt.undo();
 
   expect(await listPreselectedFindings()).toHaveLength(DEMO_CONTRACT_COUNT);
+});
+
+test('does not report on a second phone what was dismissed about an item', async () => {
+  const listPriceFindings = async () => (await listPreselectedFindings()).filter(({ type }) => type === 'priceChanged');
+  const firstDevice = device;
+  const { items, statements } = firstDevice.userServices;
+  await statements.applyFindings(await listPreselectedFindings(), []);
+  const item = (await items.listItems()).find(({ cycle, amountVaries }) => cycle === 'monthly' && !amountVaries);
+  await items.updateItem(item.id, {
+    amountMinor: 1,
+    priceChanges: Object.fromEntries(Object.keys(item.priceChanges).map((date) => [date, null])),
+  });
+  const findings = await listPriceFindings();
+  await statements.applyFindings([], findings);
+
+  device = await createTestDevice({ server, account: server.account });
+  await synchronizeInOrder(firstDevice.userServices, device.userServices);
+  await firstDevice.close();
+
+  expect([findings.length, (await listPriceFindings()).length]).toEqual([1, 0]);
 });
 
 test('keeps no text of a dismissed payee', async () => {

@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/groupBy';
 import { ImportError } from '@/domain/import/errors';
 import { type ProgressCallback, scaleProgress } from '@/domain/import/files/progress';
 import type { EncodingPreview, TextEncoding } from '@/domain/import/files/textEncodings';
@@ -8,7 +9,7 @@ import type { StatementAnalysis } from '@/domain/statements/analysis';
 import { MAX_STATEMENT_FILE_COUNT, StatementError } from '@/domain/statements/errors';
 import type { AccountAnalysis } from '@/domain/statements/readers/conventions';
 import type { StatementConventions, StatementSource } from '@/domain/statements/readers/types';
-import { updateMemory } from '@/domain/statements/reconciliation/memory';
+import { buildDismissalPatch, updateMemory } from '@/domain/statements/reconciliation/memory';
 import type { Finding, ReconciliationContext } from '@/domain/statements/reconciliation/types';
 import type { PickedFile } from '@/platform/filePicker/types';
 import type { Platform } from '@/platform/types';
@@ -116,10 +117,22 @@ export function createStatementService(dependencies: Dependencies): StatementSer
     return { type: 'accounts', accounts: await analyzeAccounts(sources, scaleProgress(onProgress, 0.9, 1)) };
   };
 
-  async function saveItems(accepted: Finding[], undoUpdates: Map<string, ItemUpdate>): Promise<Item[]> {
-    const updates = [...collectPatches(accepted)].map(([itemId, patch]): [string, ItemUpdate] => [
+  async function saveItems(
+    accepted: Finding[],
+    dismissed: Finding[],
+    undoUpdates: Map<string, ItemUpdate>,
+  ): Promise<Item[]> {
+    const patchesById = collectPatches(accepted);
+    const dismissalsById = groupBy(
+      dismissed.filter((finding) => finding.type !== 'new'),
+      ({ item }) => item.id,
+    );
+    const itemIds = new Set([...patchesById.keys(), ...dismissalsById.keys()]);
+    const updates = [...itemIds].map((itemId): [string, ItemUpdate] => [
       itemId,
       (before) => {
+        const dismissalKeys = (dismissalsById.get(itemId) ?? []).map(({ dismissalKey }) => dismissalKey);
+        const patch = combinePatches(patchesById.get(itemId) ?? {}, buildDismissalPatch(before, dismissalKeys));
         undoUpdates.set(itemId, (current) => getUndoPatch(before, patch, current));
         return patch;
       },
@@ -138,10 +151,10 @@ export function createStatementService(dependencies: Dependencies): StatementSer
     // The memory comes first: a retry after its failure would otherwise create the items again.
     await memoryStore.write(updateMemory(previousMemory, accepted, dismissed));
     const undoUpdates = new Map<string, ItemUpdate>();
-    const createdItems = await saveItems(accepted, undoUpdates);
+    const createdItems = await saveItems(accepted, dismissed, undoUpdates);
     return {
       createdCount: createdItems.length,
-      updatedCount: undoUpdates.size,
+      updatedCount: collectPatches(accepted).size,
       async undo() {
         const deletions = createdItems.map(({ id }): [string, ItemUpdate] => [id, { deleted: true }]);
         await items.updateItemsById(new Map([...deletions, ...undoUpdates]));

@@ -1,14 +1,16 @@
 // Compares one item with its debits.
 import { addDays, getLaterDate } from '@/domain/dates';
 import type { IsoDate, Item } from '@/domain/item';
-import { buildReactivationPatch } from '@/domain/itemChanges';
+import { buildPausePatch, buildReactivationPatch } from '@/domain/itemChanges';
 import { applyItemPatch, combinePatches, type ItemPatch } from '@/domain/itemPatch';
+import { findPauseFrom, isPaused } from '@/domain/pauses';
 import { isAutoRenewing, isOneTimePayment, isRecurring } from '@/domain/recurrence';
 import { getContinuationDate, getEndDate, listUnrecordedOccurrences } from '@/domain/schedule';
 
 import { isNearAmount } from '../detection/chainMeasures';
 import { getGraceDays } from '../detection/confidence';
 import { MAX_SHIFT_DAYS } from '../detection/dueDates';
+import { isAlert } from '../review';
 import { buildStatementCharge, listDescriptors } from '../seriesFields';
 import type { Account } from '../types';
 import { assignChargeKeys, type KeyedDebit } from './chargeKeys';
@@ -16,16 +18,16 @@ import { findPriceCorrection, findScheduleCorrection, isCurrentEvidence } from '
 import { findScheduledDate, getCycleDays, getLastConfirmedDate, listSettledDates } from './itemSchedule';
 import type { ItemDifference, ItemFinding, ItemMatch, ReconciliationContext } from './types';
 
-function getDismissalKey(item: Item, difference: ItemDifference, debits: KeyedDebit[]): string {
+function getDismissalKey(difference: ItemDifference, debits: KeyedDebit[]): string {
   switch (difference.type) {
     case 'priceChanged':
-      return `price ${item.id} ${difference.amountMinor}`;
+      return `price ${difference.amountMinor}`;
     case 'scheduleChanged':
-      return `schedule ${item.id} ${difference.schedule.cycle} ${difference.schedule.cycleInterval}`;
+      return `schedule ${difference.schedule.cycle} ${difference.schedule.cycleInterval}`;
     case 'stopped':
-      return `stopped ${item.id} ${difference.lastPaidDate}`;
+      return `stopped ${difference.lastPaidDate}`;
     default:
-      return `${difference.type} ${item.id} ${debits.at(-1)?.debit.date}`;
+      return `${difference.type} ${debits.at(-1)?.debit.date}`;
   }
 }
 
@@ -37,9 +39,9 @@ function buildFinding(item: Item, difference: ItemDifference, debits: KeyedDebit
   return {
     ...difference,
     id: `${difference.type} ${item.id}`,
-    dismissalKey: getDismissalKey(item, difference, debits),
+    dismissalKey: getDismissalKey(difference, debits),
     // A very different price at a first match may be another contract with the same provider.
-    isPreselected: difference.type !== 'stopped' && difference.type !== 'stillCharged' && !isLargeChange,
+    isPreselected: !isAlert(difference) && !isLargeChange,
     debits: debits.map(({ debit }) => debit),
     item,
     patch,
@@ -72,7 +74,7 @@ function buildConfirmation(
 function findCorrection(match: ItemMatch, debits: KeyedDebit[], context: ReconciliationContext): ItemFinding {
   const { item } = match;
   const isOpen = (difference: ItemDifference): boolean =>
-    !context.memory.dismissalKeys.includes(getDismissalKey(item, difference, debits));
+    !item.dismissedFindings.includes(getDismissalKey(difference, debits));
   const foundSchedule = findScheduleCorrection(match);
   const schedule = foundSchedule && isOpen(foundSchedule.difference) ? foundSchedule : null;
   const keyedDebits = schedule ? assignChargeKeys(item, match.debits, schedule.dueDates) : debits;
@@ -123,6 +125,24 @@ function findStillCharged(item: Item, debits: KeyedDebit[], context: Reconciliat
   );
 }
 
+/** Accepting this finding records the debits, and ends the last one's pause with it if that pause still runs. */
+function findChargedInPause(item: Item, debits: KeyedDebit[], context: ReconciliationContext): ItemFinding | null {
+  const lastKey = debits.at(-1)?.key;
+  const pause = lastKey === undefined ? undefined : findPauseFrom(item, lastKey);
+  if (!lastKey || !pause) return null;
+  const chargesPatch = buildChargesPatch(item, debits, context.userId);
+  const resumePatch = pause.to >= context.today ? buildPausePatch({ from: pause.from, to: lastKey }) : {};
+  const difference = { type: 'chargedInPause', pauseStartDate: pause.from, chargesPatch } as const;
+  return buildFinding(item, difference, debits, combinePatches(resumePatch, chargesPatch));
+}
+
+/** A debit is expected if it is due or booked outside the pause, or if the user has recorded it as paid. */
+function isUnexpectedInPause(item: Item, { key, debit }: KeyedDebit): boolean {
+  const charge = item.charges[key];
+  const isKnown = charge?.state === 'paid' && charge.source !== 'assumed';
+  return !isKnown && isPaused(item, key) && isPaused(item, debit.date);
+}
+
 /** `account` is the one in the statement that is known to pay the item. */
 export function listItemFindings(
   match: ItemMatch,
@@ -144,14 +164,19 @@ export function listItemFindings(
     debit.date > endDate &&
     (key > endDate || (isAutoRenewing(item) && debit.date > addDays(endDate, MAX_SHIFT_DAYS)));
   const lateDebits = keyedDebits.filter(isAfterEnd);
-  const dueDebits = keyedDebits.filter((keyedDebit) => !isAfterEnd(keyedDebit));
+  const pausedDebits = keyedDebits.filter((entry) => !isAfterEnd(entry) && isUnexpectedInPause(item, entry));
+  const dueDebits = keyedDebits.filter((entry) => !isAfterEnd(entry) && !pausedDebits.includes(entry));
 
-  const alerts = [findStillCharged(item, lateDebits, context), findStoppedPayment(item, dueDebits, account)]
+  const alerts = [
+    findStillCharged(item, lateDebits, context),
+    findChargedInPause(item, pausedDebits, context),
+    findStoppedPayment(item, dueDebits, account),
+  ]
     .filter((finding) => finding !== null)
-    .filter((finding) => !context.memory.dismissalKeys.includes(finding.dismissalKey));
+    .filter((finding) => !item.dismissedFindings.includes(finding.dismissalKey));
   if (dueDebits.length === 0) return alerts;
   const currentMatch = { ...match, debits };
-  const canCorrect = isRecurring(item) && !item.cancelled && lateDebits.length === 0;
+  const canCorrect = isRecurring(item) && !item.cancelled && dueDebits.length === keyedDebits.length;
   const finding =
     canCorrect && isCurrentEvidence(currentMatch, context.today)
       ? findCorrection(currentMatch, dueDebits, context)

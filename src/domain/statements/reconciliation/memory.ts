@@ -1,5 +1,9 @@
 import { str as calculateCrc32 } from 'crc-32';
 
+import type { ItemFields } from '@/domain/item';
+import type { ItemPatch } from '@/domain/itemPatch';
+import { CONTENT_LIMITS } from '@/domain/limits';
+
 import type { Account } from '../types';
 import type { Finding, StatementMemory } from './types';
 
@@ -33,8 +37,15 @@ export function updateMemory(memory: StatementMemory, accepted: Finding[], dismi
   return mergeMemories(
     { ...memory, dismissalKeys: memory.dismissalKeys.filter((key) => !acceptedKeys.has(key)) },
     {
-      dismissalKeys: dismissed.map((finding) => finding.dismissalKey),
+      dismissalKeys: dismissed.flatMap((finding) => (finding.type === 'new' ? finding.dismissalKey : [])),
       accountPayeeKeys: debits.map(({ account, payee }) => getAccountPayeeKey(account, payee.key)),
     },
   );
+}
+
+/** Stores `dismissalKeys` with their item, so that no phone that can read it reports those findings again. */
+export function buildDismissalPatch(item: ItemFields, dismissalKeys: string[]): ItemPatch {
+  if (dismissalKeys.length === 0) return {};
+  const keys = [...new Set([...item.dismissedFindings, ...dismissalKeys])];
+  return { dismissedFindings: keys.slice(-CONTENT_LIMITS.dismissedFindings.maxItems) };
 }

@@ -8,7 +8,7 @@ import { buildItem } from '@/domain/testing/buildItem';
 
 import { buildStatement, listMonthlyPayments, type Payment, repeatAmount } from '../testing/buildStatement';
 import { analyzeFiles, ignoreProgress } from '../testing/readStatements';
-import { EMPTY_MEMORY, updateMemory } from './memory';
+import { buildDismissalPatch, EMPTY_MEMORY, updateMemory } from './memory';
 import { reconcileStatement } from './reconcile';
 import type { Finding, ReconciliationContext } from './types';
 
@@ -345,7 +345,48 @@ describe('a payment that stopped', () => {
   });
 });
 
+describe('a paused item', () => {
+  const pausedItem = buildNetflix({ pauses: { '2026-11-20': '2027-05-31' } });
+
+  test('is reported with the charges in its pause', async () => {
+    expect(await listFindings(NETFLIX_PAYMENTS, [pausedItem])).toMatchObject([
+      { type: 'confirmed', chargeCount: 2 },
+      { type: 'chargedInPause', isPreselected: false, debits: [{ date: '2026-12-03' }, { date: '2027-01-03' }] },
+    ]);
+  });
+
+  test('is not reported for a charge that was due before the pause and booked in it', async () => {
+    const item = buildNetflix({ pauses: { '2027-01-04': '2027-05-31' } });
+
+    expect(await listTypes([['2027-01-05', 'NETFLIX.COM', 10]], [item])).toEqual(['confirmed']);
+  });
+
+  test('runs again when the user accepts the finding', async () => {
+    const item = await applyStatement(NETFLIX_PAYMENTS, pausedItem);
+
+    expect(listChargeDates(item)).toEqual(['2026-10-03', '2026-11-03', '2026-12-03', '2027-01-03', '2027-02-03']);
+  });
+
+  test('is not reported again once the charges are recorded', async () => {
+    const item = await applyStatement(NETFLIX_PAYMENTS, pausedItem);
+
+    expect(await listTypes(NETFLIX_PAYMENTS, [item])).toEqual(['confirmed']);
+  });
+});
+
+test('a late payment settles the charge that an earlier schedule left owed', async () => {
+  const earlierDueDates = { '2026-12-28': { amountMinor: 1000, currency: 'EUR' } };
+  const bill = buildNetflix({ autoRenew: false, nextDate: '2027-02-03', earlierDueDates });
+
+  expect(getOutstandingDate(await applyStatement([['2027-01-04', 'NETFLIX.COM', 10]], bill), TODAY)).toBe('2027-02-03');
+});
+
 describe('dismissals', () => {
+  async function dismissFindings(payments: Payment[], item: Item): Promise<Item> {
+    const dismissalKeys = (await listFindings(payments, [item])).map(({ dismissalKey }) => dismissalKey);
+    return applyItemPatch(item, buildDismissalPatch(item, dismissalKeys));
+  }
+
   test('keep a payment from starting selected again', async () => {
     const memory = updateMemory(EMPTY_MEMORY, [], await listFindings(NETFLIX_PAYMENTS.slice(1), []));
 
@@ -356,16 +397,16 @@ describe('dismissals', () => {
 
   test('leave the charges of a dismissed price change to confirm', async () => {
     const payments: Payment[] = [['2027-01-03', 'NETFLIX.COM', 12]];
-    const memory = updateMemory(EMPTY_MEMORY, [], await listFindings(payments, [buildNetflix()]));
+    const item = await dismissFindings(payments, buildNetflix());
 
-    expect(await listTypes(payments, [buildNetflix()], { memory })).toEqual(['confirmed']);
+    expect(await listTypes(payments, [item])).toEqual(['confirmed']);
   });
 
   test('do not hide a further charge after a cancellation', async () => {
-    const items = [buildNetflix({ cancelled: true, cancellationDate: '2026-11-20' })];
-    const memory = updateMemory(EMPTY_MEMORY, [], await listFindings([NETFLIX_PAYMENTS[2]!], items));
+    const cancelledItem = buildNetflix({ cancelled: true, cancellationDate: '2026-11-20' });
+    const items = [await dismissFindings([NETFLIX_PAYMENTS[2]!], cancelledItem)];
 
-    expect(await listTypes([NETFLIX_PAYMENTS[2]!], items, { memory })).toEqual([]);
-    expect(await listTypes(NETFLIX_PAYMENTS.slice(2), items, { memory })).toEqual(['stillCharged']);
+    expect(await listTypes([NETFLIX_PAYMENTS[2]!], items)).toEqual([]);
+    expect(await listTypes(NETFLIX_PAYMENTS.slice(2), items)).toEqual(['stillCharged']);
   });
 });

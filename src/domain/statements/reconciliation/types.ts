@@ -33,14 +33,17 @@ export type ItemDifference =
   | { type: 'scheduleChanged'; schedule: Pick<ItemFields, 'cycle' | 'cycleInterval'> & { nextDate: IsoDate } }
   | { type: 'stopped'; lastPaidDate: IsoDate }
   /** `chargesPatch` records the charges and leaves the item cancelled. */
-  | { type: 'stillCharged'; endDate: IsoDate; chargesPatch: ItemPatch };
+  | { type: 'stillCharged'; endDate: IsoDate; chargesPatch: ItemPatch }
+  /** `chargesPatch` records the charges and leaves the item paused. */
+  | { type: 'chargedInPause'; pauseStartDate: IsoDate; chargesPatch: ItemPatch };
 
 export type ItemFinding = BaseFinding & ItemDifference & { item: Item; patch: ItemPatch };
 
 export type Finding = NewFinding | ItemFinding;
 
-/** What the phone keeps of earlier statements. */
+/** What the phone keeps of earlier statements. It is not synced, because it describes payees that are no items. */
 export interface StatementMemory {
+  /** Of new payments. An item holds its own in `dismissedFindings`. */
   dismissalKeys: string[];
   /** Which account paid which imported payee, so that another account's statement reports nothing as stopped. */
   accountPayeeKeys: string[];
