@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { hasApiErrorCode } from '@/api/ApiError';
 import type { Feed, FeedOptions } from '@/api/generated';
 import { useAppServices, useUserServices } from '@/context/ServicesContext';
 
@@ -29,22 +30,33 @@ export function useCalendarFeed(): CalendarFeed {
     refetch,
   } = useQuery({ queryKey, queryFn: serverReminders.getFeed, gcTime: 0, retry: false });
 
+  /** A failed request may have taken effect, and another phone may have changed the feed. */
+  function reloadAndRethrow(cause: unknown): never {
+    void refetch();
+    throw cause;
+  }
+
   return {
     feed,
     loadError: error,
     url: created && created.createdAt === feed?.createdAt ? created.url : null,
     reload: refetch,
     async createFeed(options) {
-      const response = await serverReminders.createFeed(options);
+      const response = await serverReminders.createFeed(options).catch(reloadAndRethrow);
       setCreated({ url: response.url, createdAt: response.feed.createdAt });
       queryClient.setQueryData(queryKey, response.feed);
     },
     async updateFeed(options) {
-      await serverReminders.updateFeed(options);
-      queryClient.setQueryData(queryKey, { ...feed, ...options });
+      try {
+        await serverReminders.updateFeed(options);
+        queryClient.setQueryData(queryKey, { ...feed, ...options });
+      } catch (cause) {
+        if (!hasApiErrorCode(cause, 'not_found')) reloadAndRethrow(cause);
+        queryClient.setQueryData(queryKey, null);
+      }
     },
     async deleteFeed() {
-      await serverReminders.deleteFeed();
+      await serverReminders.deleteFeed().catch(reloadAndRethrow);
       queryClient.setQueryData(queryKey, null);
     },
     openInCalendarApp: (url) => links.openUrl(url.replace(/^https?:/, 'webcal:')),
