@@ -1,4 +1,4 @@
-import { ApiError } from './ApiError';
+import { ApiError, hasApiErrorCode } from './ApiError';
 
 /** The limit of a request that checks an outcome, after the request itself may have taken 30 s to fail. */
 export const RECONCILIATION_TIMEOUT_MS = 10_000;
@@ -27,4 +27,20 @@ export async function sendAndReconcile<Result>(
     if (result === null) throw error;
     return result;
   }
+}
+
+/** For an idempotent request. `doneCode` is the error with which the server says that it has already taken effect. */
+export async function repeatAfterLostResponse(
+  send: (options?: { timeout: number }) => Promise<unknown>,
+  doneCode?: string,
+): Promise<void> {
+  async function attempt(options?: { timeout: number }): Promise<true> {
+    await send(options).catch((error: unknown) => {
+      if (doneCode === undefined || !hasApiErrorCode(error, doneCode)) throw error;
+    });
+    return true;
+  }
+  await sendAndReconcile(attempt, async (error) =>
+    isResponseLost(error) ? attempt({ timeout: RECONCILIATION_TIMEOUT_MS }) : null,
+  );
 }

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { hasApiErrorCode } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
 import type {
   ChallengeResponse,
@@ -9,7 +8,7 @@ import type {
   EmailChangeRequest,
   PasswordChangeRequest,
 } from '@/api/generated';
-import { isResponseLost, RECONCILIATION_TIMEOUT_MS, sendAndReconcile } from '@/api/reconcile';
+import { isResponseLost, RECONCILIATION_TIMEOUT_MS, repeatAfterLostResponse, sendAndReconcile } from '@/api/reconcile';
 
 import type { AttachmentService } from '../attachments/types';
 import type { TokenRevoker } from '../auth/tokenRevoker';
@@ -72,22 +71,6 @@ async function waitWithTimeout(operation: Promise<unknown>, timeoutMs: number): 
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
   await Promise.race([operation, timeout]).finally(() => clearTimeout(timer));
-}
-
-/** For an idempotent request. `doneCode` is the error with which the server says that it has already taken effect. */
-async function repeatAfterLostResponse(
-  send: (options?: { timeout: number }) => Promise<unknown>,
-  doneCode?: string,
-): Promise<void> {
-  async function attempt(options?: { timeout: number }): Promise<true> {
-    await send(options).catch((error: unknown) => {
-      if (doneCode === undefined || !hasApiErrorCode(error, doneCode)) throw error;
-    });
-    return true;
-  }
-  await sendAndReconcile(attempt, async (error) =>
-    isResponseLost(error) ? attempt({ timeout: RECONCILIATION_TIMEOUT_MS }) : null,
-  );
 }
 
 export function createAccountService(dependencies: Dependencies): AccountService {

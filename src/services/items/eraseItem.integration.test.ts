@@ -56,6 +56,14 @@ test('succeeds when another phone has erased the item first', async () => {
   expect(await tablet.userServices.items.getItem(item.id)).toBeNull();
 });
 
+test('succeeds when the response is lost', async () => {
+  phone.platform.network.loseNextResponse(`/items/${item.id}`);
+
+  await eraseOn(phone);
+
+  expect(await phone.userServices.items.getItem(item.id)).toBeNull();
+});
+
 test('keeps an item that another phone has restored', async () => {
   await synchronizeBoth();
   await tablet.userServices.items.updateItem(item.id, { deleted: false });

@@ -1,5 +1,5 @@
-import { hasApiErrorCode } from '@/api/ApiError';
 import type { ApiClient } from '@/api/client';
+import { repeatAfterLostResponse } from '@/api/reconcile';
 import type { Database } from '@/database/database';
 import type { Item } from '@/domain/item';
 
@@ -19,12 +19,7 @@ interface Dependencies {
 async function eraseOnServer({ api, sync }: Dependencies, itemId: string): Promise<void> {
   // The server erases only an item whose deletion it has received.
   await sync.synchronize();
-  try {
-    await api.sdk.eraseItem({ path: { itemId } });
-  } catch (error) {
-    // Another phone has erased it already.
-    if (!hasApiErrorCode(error, 'item_not_found')) throw error;
-  }
+  await repeatAfterLostResponse((options) => api.sdk.eraseItem({ path: { itemId }, ...options }), 'item_not_found');
 }
 
 /** Erases a deleted item with its PDFs before its retention period ends. If the server refuses, the phone keeps it. */
