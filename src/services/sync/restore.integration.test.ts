@@ -4,6 +4,7 @@ import { buildItem } from '@/domain/testing/buildItem';
 import { type Account, createSeeder, type Seeder } from '../../../dev/server/seeder';
 import { startServer, type TestServer } from '../../../dev/server/startServer';
 import { attachPdf } from '../../../dev/testing/attachPdf';
+import { listItemNames } from '../../../dev/testing/createSyncDevice';
 import { createTestDevice, synchronizeWithPdfs, type TestDevice } from '../../../dev/testing/createTestDevice';
 import { restoreServerAfter } from '../../../dev/testing/serverBackup';
 
