@@ -40,21 +40,22 @@ function hasOpenPause({ ledger, today }: ActionInput): boolean {
   return ledger.pause !== null && ledger.pause.to >= today;
 }
 
-function isUpToDate(input: ActionInput): boolean {
-  return !input.ledger.isCancelled && input.ledger.unpaidDates.length === 0;
+function takeOutstandingCharge(ledger: Ledger): { date: string; amountMinor: number } {
+  const date = getNextOwedDate(ledger);
+  return ledger.unpaidCharges.shift() ?? { date, amountMinor: getLedgerPrice(ledger, date) };
 }
 
 export const PAYMENT_ACTIONS = {
   payCharge({ ledger, today, value }) {
     if (ledger.isCancelled) return null;
-    const date = ledger.unpaidDates.shift() ?? getNextOwedDate(ledger);
+    const { date, amountMinor } = takeOutstandingCharge(ledger);
     const values = value % 2 === 0 ? {} : { amountMinor: value * 101 };
-    ledger.payments.set(date, values.amountMinor ?? getLedgerPrice(ledger, date));
+    ledger.payments.set(date, values.amountMinor ?? amountMinor);
     return (item) => buildPaymentPatch(item, [getOutstandingDate(item, today) ?? ''], { today, userId: null }, values);
   },
   skipCharge({ ledger, today }) {
     if (ledger.isCancelled) return null;
-    ledger.payments.set(ledger.unpaidDates.shift() ?? getNextOwedDate(ledger), 0);
+    ledger.payments.set(takeOutstandingCharge(ledger).date, 0);
     return (item) => buildSkipPatch(item, [getOutstandingDate(item, today) ?? ''], { today, userId: null });
   },
   changePrice({ ledger, today, value }) {
@@ -64,15 +65,19 @@ export const PAYMENT_ACTIONS = {
     return buildEditorUpdate(today, () => ({ amountText: String(amountMinor / 100), priceDate }));
   },
   moveDate(input) {
-    if (!isUpToDate(input) || hasOpenPause(input)) return null;
+    if (input.ledger.isCancelled || hasOpenPause(input)) return null;
     const { ledger, today, value } = input;
     const nextDate = addMonths(today, 1, value);
-    if (nextDate === getNextOwedDate(ledger)) return null;
+    // A date within half a cycle of an overdue one would correct that charge.
+    const hasRecentUnpaidCharge = ledger.unpaidCharges.some(
+      ({ date }) => addDays(date, 16 * ledger.monthsPerCycle) >= nextDate,
+    );
+    if (nextDate === getNextOwedDate(ledger) || hasRecentUnpaidCharge) return null;
     ledger.dueDate = nextDate;
     return buildEditorUpdate(today, (values) => selectNextDate(values, nextDate));
   },
   changeCycle(input) {
-    if (!isUpToDate(input)) return null;
+    if (input.ledger.isCancelled) return null;
     const { ledger, today, value } = input;
     ledger.dueDate = getNextOwedDate(ledger);
     ledger.monthsPerCycle = ledger.monthsPerCycle === 1 ? 3 : 1;
@@ -81,7 +86,7 @@ export const PAYMENT_ACTIONS = {
     return buildEditorUpdate(today, () => ({ ...selectCycle(cycle, 1), amountText: String(value) }));
   },
   toggleAutoRenew(input) {
-    if (!isUpToDate(input)) return null;
+    if (input.ledger.isCancelled) return null;
     const autoRenew = !input.ledger.isAutomatic;
     input.ledger.isAutomatic = autoRenew;
     return buildEditorUpdate(input.today, () => ({ autoRenew }));
@@ -99,7 +104,7 @@ export const PAYMENT_ACTIONS = {
   },
   toggleCancellation({ ledger, today, value }) {
     ledger.isCancelled = !ledger.isCancelled;
-    ledger.unpaidDates = [];
+    ledger.unpaidCharges = [];
     if (ledger.isCancelled) return (item) => buildCancellationPatch(item, { today, userId: null }, false);
     const nextDate = addMonths(today, 1, value);
     ledger.dueDate = nextDate;

@@ -13,7 +13,7 @@ export interface Ledger {
   /** In order of date; a later entry for the same date replaces an earlier one. */
   prices: { from: string; amountMinor: number }[];
   pause: { from: string; to: string } | null;
-  unpaidDates: string[];
+  unpaidCharges: { date: string; amountMinor: number }[];
   /** What was paid for each due date; 0 when it was skipped. */
   payments: Map<string, number>;
 }
@@ -40,7 +40,7 @@ export function advanceLedger(ledger: Ledger, today: string): void {
   for (; ledger.dueDate < today; ledger.dueDate = getFollowingDate(ledger, ledger.dueDate)) {
     if (ledger.isCancelled || !isOwed(ledger, ledger.dueDate)) continue;
     if (ledger.isAutomatic) ledger.payments.set(ledger.dueDate, getLedgerPrice(ledger, ledger.dueDate));
-    else ledger.unpaidDates.push(ledger.dueDate);
+    else ledger.unpaidCharges.push({ date: ledger.dueDate, amountMinor: getLedgerPrice(ledger, ledger.dueDate) });
   }
 }
 
@@ -57,6 +57,6 @@ export function sumPaidInMonth(ledger: Ledger, month: string): number {
 
 export function sumLeftToPay(ledger: Ledger, month: string): number {
   const nextDate = getNextOwedDate(ledger);
-  const dates = [...ledger.unpaidDates, ...(!ledger.isCancelled && nextDate.startsWith(month) ? [nextDate] : [])];
-  return dates.reduce((sum, date) => sum + getLedgerPrice(ledger, date), 0);
+  const nextMinor = !ledger.isCancelled && nextDate.startsWith(month) ? getLedgerPrice(ledger, nextDate) : 0;
+  return ledger.unpaidCharges.reduce((sum, { amountMinor }) => sum + amountMinor, nextMinor);
 }

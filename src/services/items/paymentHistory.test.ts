@@ -40,7 +40,7 @@ function createLedger(isAutomatic) {
     isCancelled: false,
     prices: [{ from: '', amountMinor: 1000 }],
     pause: null,
-    unpaidDates: [],
+    unpaidCharges: [],
     payments: new Map(),
   };
 }
