@@ -218,3 +218,10 @@ describe('currencies', () => {
     expect(getInsights([item]).currencies).toEqual(['EUR', 'USD']);
   });
 });
+
+test('a charge that is paid in advance counts in its due month among the next twelve', () => {
+  const charges = { '2027-06-05': buildPaidCharge({ amountMinor: 42000, paidDate: TODAY }) };
+  const item = buildItem({ cycle: 'yearly', nextDate: '2027-06-05', charges });
+
+  expect(getInsights([item], 'future').peaks).toMatchObject([{ month: '2027-06', amountMinor: 42000 }]);
+});

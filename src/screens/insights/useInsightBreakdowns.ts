@@ -5,7 +5,7 @@ import { getMonth, type IsoMonth } from '@/domain/dates';
 import type { InsightPeriod, Insights } from '@/domain/insights/insights';
 import type { MonthSpending } from '@/domain/insights/months';
 import type { YearComparison } from '@/domain/insights/yearComparison';
-import { getYearRange, type ItemChargeSum, sumByItem } from '@/domain/spending';
+import { getYearRange, type ItemChargeSum, sumByItem, sumItemCharges } from '@/domain/spending';
 import { formatMonthTitle } from '@/i18n/formatMonthTitle';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -31,8 +31,15 @@ export function useInsightBreakdowns(insights: Insights, period: InsightPeriod):
     `${formatMonthTitle(localizer, month)} – ${formatDate(getYearRange(firstMonth).to, 'monthYear')}`;
   const subtitle = describeMonthsFrom(firstMonth);
 
+  function describeRow(row: ItemChargeSum): string {
+    const charges = describeCharges(localizer, row);
+    const prepaidMinor = period === 'future' ? sumItemCharges(row.charges.filter(({ event }) => event.charge)) : 0;
+    if (prepaidMinor === 0) return charges;
+    return t('insights.future.prepaid', { charges, amount: localizer.formatMoney(prepaidMinor, currency) });
+  }
+
   function showCharges(rows: ItemChargeSum[], header: { title: string; subtitle?: string; message?: string }): void {
-    void showBreakdown({ subtitle, ...header, currency, rows, describeRow: (row) => describeCharges(localizer, row) });
+    void showBreakdown({ subtitle, ...header, currency, rows, describeRow });
   }
 
   return {
