@@ -5,7 +5,7 @@ import { getOutstandingDate } from '@/domain/schedule';
 import { isStaleEdit, StaleEditError } from '@/domain/staleEdits';
 import { useItemWriter } from '@/hooks/items/useItemWriter';
 import { useRecordContext } from '@/hooks/items/useRecordContext';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAction } from '@/hooks/useAction';
 import { useHaptics } from '@/hooks/useHaptics';
 import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -21,12 +21,12 @@ interface ItemCommands {
   commitChanges: (item: Item, update: ItemUpdate, message: string) => Promise<void>;
   /** Like `commitChanges`, with a message that names the item's next date. */
   commitRenewal: (item: Item, update: ItemUpdate) => Promise<void>;
-  /** Like `commitChanges`, but shows a failure in the snackbar and then resolves to false. */
-  applyChanges: (item: Item, update: ItemUpdate, message: string) => Promise<boolean>;
+  /** Like `commitChanges`, but shows a failure in the snackbar. */
+  applyChanges: (item: Item, update: ItemUpdate, message: string, onSaved?: () => void) => void;
   /** Records the outstanding charge as paid today, at its price, with Undo. */
-  markPaid: (item: Item) => Promise<boolean>;
+  markPaid: (item: Item) => void;
   confirmDeletion: (item: Item) => Promise<boolean>;
-  deleteItem: (item: Item) => Promise<boolean>;
+  deleteItem: (item: Item, onDeleted?: () => void) => void;
 }
 
 export function useItemCommands(): ItemCommands {
@@ -35,18 +35,8 @@ export function useItemCommands(): ItemCommands {
   const { updateItem } = useItemWriter();
   const { confirm } = useSheets();
   const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
   const haptics = useHaptics();
-
-  async function reportFailure(write: Promise<unknown>): Promise<boolean> {
-    try {
-      await write;
-      return true;
-    } catch (error) {
-      showSnackbar({ message: getErrorMessage(error) });
-      return false;
-    }
-  }
+  const command = useAction((perform: () => Promise<unknown>) => perform(), showSnackbar);
 
   async function saveWithUndo(item: Item, update: ItemUpdate, getMessage: (saved: Item) => string): Promise<void> {
     let buildUndoPatch: (current: Item) => ItemPatch;
@@ -59,7 +49,7 @@ export function useItemCommands(): ItemCommands {
       return patch;
     });
     haptics.confirmAction();
-    const undoChanges = (): void => void reportFailure(updateItem(item.id, buildUndoPatch));
+    const undoChanges = (): void => command.run(() => updateItem(item.id, buildUndoPatch));
     showSnackbar({ message: getMessage(saved), action: { label: t('common.undo'), onPress: undoChanges } });
   }
 
@@ -71,8 +61,8 @@ export function useItemCommands(): ItemCommands {
   const commitChanges: ItemCommands['commitChanges'] = (item, update, message) =>
     saveWithUndo(item, update, () => message);
   const commitRenewal: ItemCommands['commitRenewal'] = (item, update) => saveWithUndo(item, update, describeRenewal);
-  const applyChanges: ItemCommands['applyChanges'] = (item, update, message) =>
-    reportFailure(commitChanges(item, update, message));
+  const applyChanges: ItemCommands['applyChanges'] = (item, update, message, onSaved) =>
+    command.run(() => commitChanges(item, update, message).then(onSaved));
 
   return {
     commitChanges,
@@ -80,7 +70,7 @@ export function useItemCommands(): ItemCommands {
     applyChanges,
     markPaid(item) {
       const dueDate = getOutstandingDate(item, context.today);
-      return reportFailure(commitRenewal(item, buildPaymentPatch(item, dueDate === null ? [] : [dueDate], context)));
+      command.run(() => commitRenewal(item, buildPaymentPatch(item, dueDate === null ? [] : [dueDate], context)));
     },
     confirmDeletion: (item) =>
       confirm({
@@ -91,6 +81,6 @@ export function useItemCommands(): ItemCommands {
         confirmLabel: t('common.delete'),
         destructive: true,
       }),
-    deleteItem: (item) => applyChanges(item, { deleted: true }, t('items.delete.done')),
+    deleteItem: (item, onDeleted) => applyChanges(item, { deleted: true }, t('items.delete.done'), onDeleted),
   };
 }

@@ -27,7 +27,7 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
     navigation.navigate('ItemDetail', { itemId: item.id });
 
     if (type === 'markRenewed' && isRenewable(item, event, today)) {
-      await markPaid(item);
+      markPaid(item);
     } else if (type === 'snooze' && hasEvent(item, event, today)) {
       if (!isActionableOn(item, event, addDays(today, 1))) {
         return showSnackbar({ message: t('reminders.result.tooLate', { date: formatDate(event.eventDate) }) });

@@ -60,8 +60,8 @@ export function ChargeSheet({ item, event, close }: ChargeSheetProps): ReactElem
   });
   const { state, paidDate } = form.values;
 
-  async function removeCharge(key: string): Promise<void> {
-    if (await applyChanges(item, { charges: { [key]: null } }, t('payments.removed'))) close();
+  function removeCharge(key: string): void {
+    applyChanges(item, { charges: { [key]: null } }, t('payments.removed'), close);
   }
 
   const options = isScheduled

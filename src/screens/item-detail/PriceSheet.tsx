@@ -42,9 +42,8 @@ export function PriceSheet({ item, changeDate, close }: PriceSheetProps): ReactE
     },
   });
 
-  async function removeChange(): Promise<void> {
-    if (await applyChanges(item, (current) => addRepricedCharges(current, removal), t('payments.price.removed')))
-      close();
+  function removeChange(): void {
+    applyChanges(item, (current) => addRepricedCharges(current, removal), t('payments.price.removed'), close);
   }
 
   return (

@@ -18,7 +18,7 @@ export function ScheduleBanners({ item }: { item: Item }): ReactElement | null {
   const pause = findPauseFrom(item, today);
   if (isCancelled(item, today)) return null;
 
-  const keepItem = (): void => void applyChanges(item, { cancellationDate: null }, t('items.cancel.reactivated'));
+  const keepItem = (): void => applyChanges(item, { cancellationDate: null }, t('items.cancel.reactivated'));
   return (
     <>
       {cancellationDate && (

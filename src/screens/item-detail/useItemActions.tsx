@@ -55,13 +55,13 @@ export function useItemActions(item: Item): ItemActions {
 
   function reactivateItem(): void {
     if (isRecurring(item)) return openItemSheet(ReactivateSheet);
-    void applyChanges(item, buildReactivationPatch(item, item.nextDate, today), t('items.cancel.reactivated'));
+    applyChanges(item, buildReactivationPatch(item, item.nextDate, today), t('items.cancel.reactivated'));
   }
 
   async function handleDelete(): Promise<void> {
     if (!(await confirmDeletion(item))) return;
     navigation.goBack();
-    await deleteItem(item);
+    deleteItem(item);
   }
 
   const renew: ItemAction = {
@@ -73,8 +73,7 @@ export function useItemActions(item: Item): ItemActions {
     ? {
         icon: 'play-outline',
         label: t('payments.pause.resume'),
-        onPress: () =>
-          void applyChanges(item, (current) => buildResumePatch(current, today), t('payments.pause.resumed')),
+        onPress: () => applyChanges(item, (current) => buildResumePatch(current, today), t('payments.pause.resumed')),
       }
     : { icon: 'pause', label: t('payments.pause.action'), onPress: () => openItemSheet(PauseSheet) };
   const cancel: ItemAction = {

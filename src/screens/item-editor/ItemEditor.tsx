@@ -106,9 +106,11 @@ export function ItemEditor({ item, initialFields = {}, scan }: ItemEditorProps):
   }
 
   async function handleDelete(existingItem: Item): Promise<void> {
-    if (!(await confirmDeletion(existingItem)) || !(await deleteItem(existingItem))) return;
-    allowExit();
-    navigation.popToTop();
+    if (!(await confirmDeletion(existingItem))) return;
+    deleteItem(existingItem, () => {
+      allowExit();
+      navigation.popToTop();
+    });
   }
 
   // A field in a folded group can be far from the visible part, so its error is repeated above the button.

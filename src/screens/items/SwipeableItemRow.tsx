@@ -27,12 +27,12 @@ export const SwipeableItemRow = memo(function SwipeableItemRow(props: ItemRowPro
     swipeableRef.current?.close();
     const needsInput = !isRecurring(item) || isAutoRenewing(item) || item.amountVaries;
     if (needsInput) void openSheet((close) => <RenewSheet item={item} close={close} />);
-    else void markPaid(item);
+    else markPaid(item);
   }
 
   async function handleDelete(): Promise<void> {
     swipeableRef.current?.close();
-    if (await confirmDeletion(item)) await deleteItem(item);
+    if (await confirmDeletion(item)) deleteItem(item);
   }
 
   return (
