@@ -1,3 +1,5 @@
+import { and, eq } from 'drizzle-orm/sql';
+
 import type { SyncNotice } from '@/domain/sync/types';
 
 import { isInList, splitIntoBatches } from '../batching';
@@ -15,6 +17,12 @@ export async function deleteNotices(connection: Connection, noticeIds?: readonly
 
 export async function deleteNoticesOfItems(connection: Connection, itemIds: readonly string[]): Promise<void> {
   await connection.delete(syncNotices).where(isInList(syncNotices.itemId, itemIds));
+}
+
+export async function deleteDeletionConflicts(connection: Connection, itemIds: readonly string[]): Promise<void> {
+  await connection
+    .delete(syncNotices)
+    .where(and(eq(syncNotices.kind, 'deletionConflict'), isInList(syncNotices.itemId, itemIds)));
 }
 
 /** Replaces any notice with the same id. Among `notices`, the first with each id is kept. */

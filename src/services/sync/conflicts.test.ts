@@ -87,6 +87,17 @@ test.each([
   expect(summarizeNotices(notices)).toEqual([{ kind: 'deletionConflict', lostValues: { deleted: false } }]);
 });
 
+test.each(['phone', 'otherPhone'] as const)('the offer to restore ends when %s restores the item', async (name) => {
+  const fixture = await createConflict({ deleted: true }, { notes: 'Keys' });
+  const { phone, otherPhone, item } = fixture;
+  await synchronizeInOrder(otherPhone);
+
+  await fixture[name].items.updateItem(item.id, { deleted: false });
+  await synchronizeInOrder(otherPhone, phone);
+
+  expect(phone.sync.store.getState().notices).toEqual([]);
+});
+
 test('a charge that one phone paid and the other skipped conflicts', async () => {
   const skipped = { charges: { '2027-02-15': { ...PAID, state: 'skipped' } } } as const;
 

@@ -5,7 +5,7 @@ import { requeueOrphanedUploads, saveSentDeletions } from '@/database/queries/at
 import { listItemRows, saveItemRows } from '@/database/queries/items';
 import { deleteLostSnapshots } from '@/database/queries/lostItems';
 import { appendChanges, deleteChanges, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
-import { saveNotices } from '@/database/queries/syncNotices';
+import { deleteDeletionConflicts, saveNotices } from '@/database/queries/syncNotices';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
 import { listConflictNotices } from '@/domain/sync/conflicts';
 import { ITEM_SCHEMA_KEY, parsePulledItem } from '@/domain/sync/snapshotFormat';
@@ -57,6 +57,13 @@ async function saveRemoteEffects(connection: Connection, pulledRows: PulledRow[]
     const changes = changesByItemId.get(row.id);
     return changes ? listConflictNotices(row.snapshot, changes, pulled) : [];
   });
+  // Such a notice offers to restore an item that has been restored since.
+  await deleteDeletionConflicts(
+    connection,
+    pulledRows
+      .filter(({ row, pulled }) => !pulled.snapshot.deleted && !changesByItemId.has(row.id))
+      .map(({ row }) => row.id),
+  );
   await saveNotices(connection, notices);
   const undoneChanges = pulledRows.flatMap(({ row, pulled }) =>
     listUndoneChanges(row.snapshot, changesByItemId.get(row.id) ?? [], pulled.snapshot),
