@@ -337,6 +337,18 @@ describe('an item that becomes private', () => {
     expect(await memberPhone.attachments.listLostItems()).toEqual([]);
   });
 
+  test('does not offer a scan of which the member has made a private copy', async () => {
+    const itemId = await createSharedItem();
+    await memberPhone.attachPdf(itemId, 'Visa');
+    await memberPhone.synchronize();
+    await createPrivateCopy({ ...memberPhone, ...member }, (await memberPhone.items.getItem(itemId))!);
+    await memberPhone.attachPdf(itemId, 'Stamp');
+
+    await makePrivate(itemId);
+
+    expect(await memberPhone.attachments.listLostItems()).toMatchObject([{ pdfs: [{ name: 'Stamp' }] }]);
+  });
+
   test("does not offer the item's details", async () => {
     const itemId = await createSharedItem({ documentNumber: 'C01X00T47' });
     await memberPhone.attachPdf(itemId);
@@ -345,6 +357,17 @@ describe('an item that becomes private', () => {
 
     expect(await memberPhone.attachments.listLostItems()).toMatchObject([
       { cause: 'accessEnded', fields: { name: 'Passport', documentNumber: null } },
+    ]);
+  });
+
+  test("offers a payment's scan as a document without a date", async () => {
+    const itemId = await createSharedItem({ name: 'Telekom', category: 'phone', nextDate: '2026-11-08' });
+    await memberPhone.attachPdf(itemId);
+
+    await makePrivate(itemId);
+
+    expect(await memberPhone.attachments.listLostItems()).toMatchObject([
+      { fields: { name: 'Telekom', kind: 'document', nextDate: null } },
     ]);
   });
 

@@ -1,6 +1,7 @@
 import type { Connection, Database } from '@/database/database';
-import { deleteUploadsOfItems } from '@/database/queries/attachments';
+import { deleteUploadsOfItems, type UploadRow } from '@/database/queries/attachments';
 import { deleteLostSnapshots, listLostSnapshots } from '@/database/queries/lostItems';
+import type { ItemFields } from '@/domain/item';
 import { buildItemFields } from '@/domain/itemDefaults';
 import { buildPrivateCopyFields } from '@/domain/sync/privateCopy';
 
@@ -17,6 +18,11 @@ interface Dependencies {
 async function deleteLostItems(connection: Connection, itemIds: string[]): Promise<void> {
   await deleteLostSnapshots(connection, itemIds);
   await deleteUploadsOfItems(connection, itemIds);
+}
+
+/** The copy has no cycle or charges, so a payment's date, which is only its schedule's anchor, would be overdue. */
+function buildScanItemFields(fields: UploadRow['itemFields']): ItemFields {
+  return buildItemFields(fields.kind === 'document' ? fields : { kind: 'document', name: fields.name, nextDate: null });
 }
 
 export async function listLostItems({
@@ -37,7 +43,7 @@ export async function listLostItems({
     const lostItem = lostItemsById.get(id) ?? {
       id,
       cause: 'accessEnded',
-      fields: buildItemFields(itemFields),
+      fields: buildScanItemFields(itemFields),
       pdfs: [],
     };
     lostItem.pdfs.push(pdf);

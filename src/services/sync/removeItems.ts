@@ -4,6 +4,7 @@ import {
   deleteUploadsOfItems,
   insertUploads,
   orphanUploads,
+  readAttachmentQueue,
   type UploadRow,
 } from '@/database/queries/attachments';
 import { saveErasedItems } from '@/database/queries/erasedItems';
@@ -11,7 +12,7 @@ import { deleteItemRows, listItemRows, listItems } from '@/database/queries/item
 import { saveLostSnapshots } from '@/database/queries/lostItems';
 import { deleteChangesOfItems, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
 import { deleteNoticesOfItems, saveNotices } from '@/database/queries/syncNotices';
-import type { Item } from '@/domain/item';
+import type { Item, StoredAttachment } from '@/domain/item';
 import { combinePatches } from '@/domain/itemPatch';
 import { DELETED_ITEM_RETENTION_DAYS } from '@/domain/limits';
 import { buildNotice, type SyncNotice } from '@/domain/sync/types';
@@ -31,6 +32,34 @@ async function listDroppedChangeNotices(connection: Connection, items: Item[]): 
   });
 }
 
+/** A copy of a PDF has another key. */
+function getFingerprint({
+  name,
+  pageCount,
+  sizeBytes,
+}: Pick<StoredAttachment, 'name' | 'pageCount' | 'sizeBytes'>): string {
+  return JSON.stringify([name, pageCount, sizeBytes]);
+}
+
+/** Lists the PDFs that the user added to other members' `items`, except those of which an own item holds a copy. */
+async function listUncopiedUploads(connection: Connection, userId: string, items: Item[]): Promise<UploadRow[]> {
+  const uploads = items
+    .filter(({ ownerId }) => ownerId !== userId)
+    .flatMap((item) =>
+      item.attachments
+        .filter(({ uploadedBy }) => uploadedBy === userId)
+        .map((attachment) => buildUploadRow(item, attachment, 'orphaned')),
+    );
+  if (uploads.length === 0) return [];
+  const ownItems = (await listItems(connection)).filter(({ ownerId, deleted }) => ownerId === userId && !deleted);
+  const ownItemIds = new Set(listIds(ownItems));
+  const ownUploads = (await readAttachmentQueue(connection)).uploads.filter(({ itemId }) => ownItemIds.has(itemId));
+  const fingerprints = new Set(
+    [...ownItems.flatMap(({ attachments }) => attachments), ...ownUploads].map(getFingerprint),
+  );
+  return uploads.filter((upload) => !fingerprints.has(getFingerprint(upload)));
+}
+
 /**
  * Deletes the items and their queued changes, and returns the items. What the user would lose is kept for a private
  * copy: a whole item that a restored server took away, and otherwise the PDFs that this user added.
@@ -42,11 +71,10 @@ export async function removeItems(connection: Connection, userId: string, itemId
   const liveItems = items.filter((item) => !item.deleted);
   const lostItems = liveItems.filter((item) => unverifiedIds.has(item.id));
   const deletedItems = items.filter((item) => item.deleted);
-  const uploads = liveItems.flatMap((item): UploadRow[] =>
-    item.attachments
-      .filter(({ uploadedBy }) => unverifiedIds.has(item.id) || (uploadedBy === userId && item.ownerId !== userId))
-      .map((attachment) => buildUploadRow(item, attachment, 'orphaned')),
-  );
+  const uploads = [
+    ...lostItems.flatMap((item) => item.attachments.map((attachment) => buildUploadRow(item, attachment, 'orphaned'))),
+    ...(await listUncopiedUploads(connection, userId, liveItems)),
+  ];
 
   await saveLostSnapshots(
     connection,
