@@ -94,3 +94,39 @@ test('takes the amounts from the one of two amount headers that has numbers', as
 test.each(['by the 21st', '21st-23rd', 'do 21.', '21-go'])('reads "%s" as a day of the month', async (cell) => {
   expect((await importText(`Name;Cost;Due\nRent;€9;${cell}`)).items).toMatchObject([{ nextDate: '2027-01-21' }]);
 });
+
+test('reads "Recurring day" as a day of the month', async () => {
+  const { items } = await importText('Bill,Cost,Recurring day\nGas,€90,22');
+
+  expect(items).toMatchObject([{ cycle: 'monthly', cycleInterval: 1, nextDate: '2027-01-22' }]);
+});
+
+test('takes the cycle from the header of the names', async () => {
+  const { items } = await importText('Yearly subscriptions,Price\nAtlas,€139');
+
+  expect(items).toMatchObject([{ cycle: 'yearly' }]);
+});
+
+test('reads initials in a column of cycles', async () => {
+  const { items } = await importText('Bill,Cost,Frequency\nGas,€90,Q\nClub,€12,Y');
+
+  expect(items).toMatchObject([{ cycle: 'quarterly' }, { cycle: 'yearly' }]);
+});
+
+test('reports the unreadable cycles of a column in which few are readable', async () => {
+  const { problems } = await importText('Bill,Cost,Pay freq\nGas,€90,monthly\nClub,€12,termly\nBus,€5,school days');
+
+  expect(problems).toMatchObject([{ cause: 'invalidCycle' }, { cause: 'invalidCycle' }]);
+});
+
+test('prefers the gross amount to the net one', async () => {
+  const { items } = await importText('Posten;Netto;Brutto;Intervall\nStrom;63,03 €;75,00 €;monatlich');
+
+  expect(items).toMatchObject([{ amountMinor: 7500 }]);
+});
+
+test('takes whole numbers under an unknown header for amounts when the sheet has currencies', async () => {
+  const { items } = await importText('Name,Ouch,Currency,Cycle\nGym,43,PLN,monthly');
+
+  expect(items).toMatchObject([{ amountMinor: 4300, currency: 'PLN' }]);
+});

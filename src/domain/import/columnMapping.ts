@@ -54,12 +54,13 @@ function describeColumn(format: TableFormat, header: string, sample: string[]): 
   const fitting =
     sample.length > 0 ? candidates.filter(({ field }) => fitsField(sample, field)) : candidates.slice(0, 1);
   // Values that fit nothing stay with a field that the header names outright, so that each is reported.
+  const isNamedOutright = ({ field, confidence }: FieldCandidate): boolean =>
+    confidence === CONFIDENCE.wholeHeader ||
+    (field === 'cycle' && confidence === CONFIDENCE.word && sample.some((cell) => fitsField([cell], field)));
   const kept =
     fitting.length > 0
       ? fitting
-      : candidates
-          .filter(({ confidence }) => confidence === CONFIDENCE.wholeHeader)
-          .map(({ field }) => ({ field, confidence: CONFIDENCE.headerOnly }));
+      : candidates.filter(isNamedOutright).map(({ field }) => ({ field, confidence: CONFIDENCE.headerOnly }));
   // A column of few distinct values groups the items rather than names them.
   const isRepetitive = new Set(sample).size * 2 < sample.length;
   return {
@@ -152,11 +153,11 @@ function assignAmountsOverTotal(columns: Column[], mapping: ColumnMapping, month
   if (monthIndex !== undefined && !mapping.includes('amount')) mapping[monthIndex] = 'amount';
 }
 
-/** In a table without a header, whole numbers after the name are amounts; those before it are ids. */
+/** In a table with currencies or without a header, whole numbers after the name are amounts; those before it are ids. */
 function assignWholeAmounts(columns: Column[], mapping: ColumnMapping): void {
   const index = columns.findIndex(
-    ({ header, sample }, columnIndex) =>
-      header === '' &&
+    ({ header, sample, isKnown }, columnIndex) =>
+      (header === '' || (!isKnown && mapping.includes('currency'))) &&
       columnIndex > mapping.indexOf('name') &&
       mapping[columnIndex] === 'appendToNotes' &&
       sample.length > 0 &&

@@ -1,3 +1,5 @@
+import { getEarlierDate, getLaterDate, MIN_DATE } from '@/domain/dates';
+import { groupBy } from '@/domain/groupBy';
 import type { IsoDate, Item, ItemFields } from '@/domain/item';
 import { buildPriceCorrectionPatch, buildPricePatch } from '@/domain/itemChanges';
 import { getPrice } from '@/domain/prices';
@@ -111,5 +113,16 @@ export function listRepeatedEntries(entries: ImportEntry[]): ImportEntry[] {
     const isRepeated = seenKeys.has(key);
     seenKeys.add(key);
     return isRepeated;
+  });
+}
+
+/** Lists the entries of a log with a row per month: the past dates of a recurring payment that a later month repeats. */
+export function listSupersededEntries(entries: ImportEntry[], today: IsoDate): ImportEntry[] {
+  const recurringEntries = entries.filter(({ fields }) => isRecurring(fields));
+  const groups = groupBy(recurringEntries, ({ fields }) => getIdentityKey(fields) + getSubjectsKey(fields));
+  return [...groups.values()].flatMap((group) => {
+    const latestDate = group.reduce((date, { fields }) => getLaterDate(date, fields.nextDate ?? date), MIN_DATE);
+    const latestMonthStart = `${latestDate.slice(0, 7)}-01`;
+    return group.filter(({ fields }) => (fields.nextDate ?? today) < getEarlierDate(today, latestMonthStart));
   });
 }

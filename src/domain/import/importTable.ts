@@ -5,7 +5,9 @@ import { MAX_IMPORT_ROW_COUNT } from '@/domain/limits';
 
 import { ImportError } from './errors';
 import type { FileContent } from './files/fileContent';
+import type { Sheet } from './files/workbookRows';
 import { readJsonTable } from './jsonTable';
+import { splitSheetRegions } from './sheetRegions';
 import { splitHeaderRow } from './tableHeader';
 import type { ImportTable, TableFormat } from './types';
 import { toTermKey } from './vocabulary/termLookup';
@@ -56,18 +58,24 @@ function buildTable({ headers, rows }: Omit<ImportTable, 'format'>): ImportTable
 }
 
 export interface NamedTable {
-  /** The sheet's name in a workbook, else the empty string. */
+  /** The sheet's name in a workbook, and the first header of a table that shares its sheet; else the empty string. */
   sheetName: string;
   table: ImportTable;
+}
+
+function listSheetTables({ name, rows }: Sheet): (Omit<ImportTable, 'format'> & { name: string })[] {
+  const tables = splitSheetRegions(rows).map(splitHeaderRow);
+  return tables.map((table) => ({
+    ...table,
+    name: [name, tables.length > 1 && table.headers[0]].filter(Boolean).join(' · '),
+  }));
 }
 
 /** Lists the tables of a file that have data rows, as plain text. Throws `ImportError` when there is none. */
 export function listImportTables(content: FileContent): NamedTable[] {
   if (content.type === 'markup') throw new ImportError('unknownFormat');
   const sheets =
-    content.type === 'table'
-      ? content.sheets.map(({ name, rows }) => ({ name, ...splitHeaderRow(rows) }))
-      : [{ name: '', ...readJsonTable(content.text) }];
+    content.type === 'table' ? content.sheets.flatMap(listSheetTables) : [{ name: '', ...readJsonTable(content.text) }];
   const tables = sheets
     .filter(({ rows }) => rows.length > 0)
     .map((sheet) => ({ sheetName: sheet.name, table: buildTable(sheet) }));

@@ -95,3 +95,11 @@ test("marks an archive's item as a duplicate when its price has changed since", 
     duplicateRowNumbers: new Set([1]),
   });
 });
+
+test('marks the earlier months of a log as duplicates', async () => {
+  const result = await importText(
+    'Bill,Amount,Cycle,Due\nGas,€88,monthly,2026-11-17\nGas,€95,monthly,2026-12-17\nGas,€91,monthly,2027-01-17',
+  );
+
+  expect(buildTablePreview(result, 'spreadsheet', [], '2027-01-11').duplicateRowNumbers).toEqual(new Set([2, 3]));
+});

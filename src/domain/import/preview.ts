@@ -1,6 +1,12 @@
 import type { IsoDate, Item } from '@/domain/item';
 
-import { findExistingItems, findItemsWithoutUpdate, findPriceUpdates, listRepeatedEntries } from './duplicates';
+import {
+  findExistingItems,
+  findItemsWithoutUpdate,
+  findPriceUpdates,
+  listRepeatedEntries,
+  listSupersededEntries,
+} from './duplicates';
 import type { ConversionResult } from './rowConversion';
 import type { ImportEntry, ImportPreview, TableFormat } from './types';
 
@@ -16,7 +22,8 @@ export function buildTablePreview(
 ): ImportPreview {
   const existingItems = findExistingItems(entries, items, today);
   // In an app's export, equal rows were separate items. In a spreadsheet they are more likely pasted twice.
-  const repeatedEntries = format === 'spreadsheet' ? listRepeatedEntries(entries) : [];
+  const repeatedEntries =
+    format === 'spreadsheet' ? [...listRepeatedEntries(entries), ...listSupersededEntries(entries, today)] : [];
   const duplicateRowNumbers = toRowNumbers([...existingItems.keys(), ...repeatedEntries]);
 
   const matchedItems = new Set(existingItems.values());

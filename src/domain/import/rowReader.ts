@@ -31,6 +31,10 @@ export interface SheetRow extends TableRow {
 }
 
 const FREE_TEXT_FIELDS: ImportField[] = ['name', 'notes'];
+/** Only in a column of cycles, since elsewhere "Y" means yes. */
+const CYCLES_BY_INITIAL = new Map(
+  Object.entries({ w: 'weekly', m: 'monthly', q: 'quarterly', y: 'yearly', a: 'yearly' }),
+);
 const EMPTY_VALUES = Object.fromEntries(IMPORT_FIELDS.map((field) => [field, ''])) as RowValues;
 
 /** Prefers the amount of one charge, then the column for the row's cycle, then the first that is not zero. */
@@ -91,7 +95,7 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
   );
   const hasMonthAmounts = monthColumns.some(({ index }) => mapping[index] === 'amount');
   const hasMonthHeader = MONTH_HEADER_PATTERN.test(normalizeHeaderWords(getHeader('billingMonths')));
-  let sectionCycle = '';
+  let sectionCycle = findSectionCycle([getHeader('name')]) ?? '';
 
   return table.rows.flatMap(({ rowNumber, cells }) => {
     const headingCycle = findSectionCycle(cells);
@@ -107,6 +111,7 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
       values[field] = !isText && isPlaceholder(cell) ? '' : cell;
     }
     if (table.format !== 'foredue') values.name = values.name.replace(/\s+/g, ' ');
+    values.cycle = CYCLES_BY_INITIAL.get(values.cycle.toLowerCase()) ?? values.cycle;
     values.status = readStatus(values.status, getHeader('status'));
     if (hasMonthAmounts) values.amount = findLatestMonthAmount(cells, monthColumns);
     const isByMonth = monthColumns.length > 0 && values.cycle === '' && values.cycleCount === '';

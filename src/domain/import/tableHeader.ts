@@ -7,7 +7,7 @@ import type { ImportTable, TableRow } from './types';
 const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** Counts the fields that a row names. One is not enough, since a value can spell a header. */
-function countNamedFields(cells: string[]): number {
+export function countNamedFields(cells: string[]): number {
   if (cells.some(isDate)) return 0;
   // A row with an amount is a header only if it names its fields outright, as one with a column "2026" can.
   const minConfidence = cells.some(isAmount) ? CONFIDENCE.wholeHeader : CONFIDENCE.genericWord;
@@ -19,7 +19,7 @@ function countNamedFields(cells: string[]): number {
 }
 
 /** Finds the row that names the most fields, else the first of the widest unless it holds values; -1 for none. */
-function findHeaderIndex(rows: TableRow[]): number {
+export function findHeaderIndex(rows: TableRow[]): number {
   const [best] = rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
     .map((row, index) => {

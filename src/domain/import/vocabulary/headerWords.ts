@@ -70,13 +70,18 @@ export const HEADER_RULES: HeaderRule[] = [
     fields: [],
   },
   { pattern: /currenc|\bmena\b|wahrung|devise|moneda|waluta|币|मुद्रा/, fields: ['currency'] },
+  // A price without tax yields to one with it.
+  { pattern: /\b(net|netto|excl?|ht|bez dph|sin iva)\b/, fields: ['amount'], isGeneric: true },
   {
-    pattern: matchWords(String.raw`amount, \bamt\b, price, cost, \bfees?\b, premium, castka, \bcena\b, betrag, preis,
+    pattern:
+      matchWords(String.raw`amount, \bamt\b, \b(gross|brutto|ttc)\b, price, cost, \bfees?\b, premium, castka, \bcena\b, betrag, preis,
       kosten, beitrag, gebuhr, montant, prix, cout, tarif, importe, precio, cuota, monto, kwota, koszt, oplata, 金额, 价,
       费用, राशि, कीमत, (month|year|annual|week)\w* (bill|subscription|expense)s?$`),
     fields: ['amount'],
   },
   { pattern: /\bmethod|paid (with|via|from)|zpusob|zahlungsart|moyen|metod|方式/, fields: ['paymentMethod', 'cycle'] },
+  // "Recurring day" holds a day of the month, and "Recurs every (days)" a count.
+  { pattern: /^(?=.*\bday\b).*(recur|repeat|cycle|schedul)/, fields: ['nextDate', 'billingDay'] },
   {
     pattern: matchWords(String.raw`cycle, frequen, \bfreq\b, interval, period, recurr, repeat, cadence, schedule, often,
       \b(every|unit|term)\b, cykl, frekven, zyklus, turnus, rhythmus, zahlweise, zahlungsweise, haufigkeit, einheit,
@@ -119,7 +124,7 @@ export const HEADER_RULES: HeaderRule[] = [
   { pattern: /notes?\b|comment|remark|memo|poznamk|bemerk|notiz/, fields: ['notes'] },
   {
     pattern: matchWords(String.raw`name\b, title, service, subscription, \b(bills?|expenses?|item|what|app|abo|was)\b,
-      product, document, nazev, vydaj, bezeichnung, ausgabe, posten, position, depense, wydat, rachunek, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
+      product, document, nazev, vydaj, bezeichnung, ausgabe, posten, position, \bposte\b, depense, wydat, rachunek, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
     fields: ['name'],
   },
   {
@@ -129,7 +134,7 @@ export const HEADER_RULES: HeaderRule[] = [
   },
   {
     pattern:
-      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|kolik|zahlung|summe|wert|pago|valor)\b|budget|planned|actual|estimate/,
+      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|kolik|zahlung|summe|wieviel|wert|combien|pago|valor|ile)\b|budget|planned|actual|estimate/,
     fields: ['amount', 'cycle'],
     isGeneric: true,
   },

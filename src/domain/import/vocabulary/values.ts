@@ -99,8 +99,9 @@ export const findKeyword = createTermLookup<'varies' | 'unknown' | 'free' | 'nev
     monatsende, ultimo, fin du mois, fin de mes, ostatni dzień, koniec miesiąca, 月底, 月末, महीने का अंत`,
   income: `income, salary, wages, paycheck, příjem, mzda, výplata, einnahme, einnahmen, einkommen, gehalt, lohn, revenu,
     salaire, ingreso, ingresos, nómina, sueldo, przychód, pensja, wynagrodzenie, 收入, 工资, आय, वेतन`,
-  total: `total, totals, subtotal, sum, celkem, součet, summe, gesamt, insgesamt, gesamtsumme, totaux, suma, razem,
-    łącznie, 合计, 总计, कुल`,
+  total: `total, totals, subtotal, sum, left over, remaining, disposable, celkem, součet, mezisoučet, zbývá, summe, gesamt,
+    insgesamt, gesamtsumme, zwischensumme, übrig, totaux, sous-total, reste à vivre, suma, restante, razem, łącznie,
+    pozostaje, 合计, 总计, 小计, 结余, कुल`,
 });
 
 /** Gives the day's number as `getDayOfWeek` counts it. */
