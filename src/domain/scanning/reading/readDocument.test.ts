@@ -216,6 +216,8 @@ test.each([
   ['PASSPORT / PASSEPORT', 'passport'],
   ['VISA|Passport No. X123|Number of entries MULT', 'visa'],
   ['VISA|4000 1234 5678 9010|VALID THRU 04/29', 'payment_card'],
+  ['Northwind Bank|4000 1234 5678 9010|04/29|EVA NOVAK', 'payment_card'],
+  ['Reference|4000 1234 5678 9010|04/03/2027', undefined],
   ['EUROPEAN HEALTH INSURANCE CARD', 'health_card'],
   ['Geburtsurkunde', 'certificate'],
   ['MOT test certificate', 'vehicle_inspection'],

@@ -37,7 +37,8 @@ export const TITLE_TERMS: [Category, string][] = [
   ],
   [
     'payment_card',
-    `(?:visa|mastercard|maestro|rupay|unionpay|american express|debit|credit)(?=[^]*(?:thru|expires end)), valid thru(?=[^]*(?:visa|mastercard|maestro|rupay|debit))`,
+    `(?:visa|mastercard|maestro|rupay|unionpay|american express|debit|credit)(?=[^]*(?:thru|expires end)), valid thru(?=[^]*(?:visa|mastercard|maestro|rupay|debit)),
+    (?<=^|\n)[2-6]\\d{3} \\d{4} \\d{4} \\d{4}(?=\n(?:.*\n)?(?:.* )?[01]\\d/\\d\\d(?![/\\d]))`,
   ],
   [
     'warranty',
