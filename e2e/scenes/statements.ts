@@ -54,6 +54,7 @@ scene('statements', async ({ openPhone, seeder, capture }) => {
   const cancellation = { cancelled: true, cancellationDate: getDateFromToday(-70) };
   await seeder.createItems(account, [
     { ...payment, name: 'Netflix', category: 'streaming', amountMinor: 1199 },
+    { ...payment, name: 'Spotify', category: 'music', pauses: { [getDateFromToday(-70)]: getDateFromToday(60) } },
     { ...payment, name: 'McFIT', category: 'gym', amountMinor: 2490, ...cancellation },
     { ...payment, name: 'Telekom', category: 'internet', amountMinor: 4495, dateEstimated: true },
   ]);
@@ -65,6 +66,9 @@ scene('statements', async ({ openPhone, seeder, capture }) => {
 
   await pressButton(page, /^McFIT, .*Still charged/);
   await capture(phone, 'statement-still-charged');
+  await closeSheet(page);
+  await pressButton(page, /^Spotify, .*Still charged/);
+  await capture(phone, 'statement-charged-in-pause');
   await closeSheet(page);
   await pressButton(page, /^Vodafone,/);
   await capture(phone, 'statement-evidence');
