@@ -7,7 +7,7 @@ import type { Socket, SocketHandlers } from '@/platform/network/types';
 
 import { createFakeClock, type FakeClock } from '../fakes/clock';
 import { settleResponse, type Transport } from '../fakes/network';
-import { createItemStore, purgeDeletedItems, pushChange, readPage, type ItemStore } from './itemStore';
+import { createItemStore, eraseItem, purgeDeletedItems, pushChange, readPage, type ItemStore } from './itemStore';
 
 /**
  * A stand-in for the sync routes, for one user without a family. It also answers the profile and family requests that
@@ -36,6 +36,7 @@ type Reply = [status: number, body: unknown, headers?: Record<string, string>];
 
 const CLOSE_CODE_NORMAL = 1000;
 const CLOSE_CODE_UNAUTHORIZED = 4401;
+const ERASURE_ROUTE = 'DELETE /items/';
 const NO_FAMILY: FamilyResponse = { group: null, receivedInvites: [], handovers: [] };
 
 function buildUser(): UserResponse {
@@ -92,6 +93,11 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
     return [200, { ...page, cursor: `${epoch}.${revision}` }, cursor ? {} : { 'x-total-count': String(totalCount) }];
   }
 
+  function handleErasure(itemId: string): Reply {
+    const code = eraseItem(store, itemId);
+    return code ? [code === 'item_not_found' ? 404 : 409, { code }] : [204, ''];
+  }
+
   function getRefusalCode(presentedToken: unknown): ErrorCode | null {
     return presentedToken === token ? refusalCode : 'invalid_token';
   }
@@ -107,7 +113,9 @@ export function createInMemoryServer({ pageSize = 2000 } = {}): InMemoryServer {
         { code: 'update_required', outdatedSide: Number(appVersion) < Number(apiVersion) ? 'app' : 'server' },
       ];
     }
-    switch (`${request.method?.toUpperCase()} ${url.pathname}`) {
+    const route = `${request.method?.toUpperCase()} ${url.pathname}`;
+    if (route.startsWith(ERASURE_ROUTE)) return handleErasure(route.slice(ERASURE_ROUTE.length));
+    switch (route) {
       case 'POST /sync/push':
         return handlePush(JSON.parse(request.data).changes, url.searchParams.get('since'));
       case 'GET /sync/pull':

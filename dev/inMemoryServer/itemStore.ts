@@ -78,12 +78,18 @@ export function pushChange(store: ItemStore, userId: string, change: ItemChange,
   return { id: change.id, status: code ? 'rejected' : 'applied', code, message };
 }
 
+/** Returns the code of a refusal, or null. */
+export function eraseItem(store: ItemStore, itemId: string): 'item_not_found' | 'item_not_deleted' | null {
+  const record = store.records[itemId];
+  if (!record?.item) return 'item_not_found';
+  if (!record.item.snapshot.deleted) return 'item_not_deleted';
+  record.item = null;
+  incrementRevision(store, itemId);
+  return null;
+}
+
 export function purgeDeletedItems(store: ItemStore): void {
-  for (const [itemId, record] of Object.entries(store.records)) {
-    if (!record.item?.snapshot.deleted) continue;
-    record.item = null;
-    incrementRevision(store, itemId);
-  }
+  for (const itemId of Object.keys(store.records)) eraseItem(store, itemId);
 }
 
 function toItemResponse({ snapshot, timestamps: { initial, byPath } }: VersionedSnapshot): ItemResponse {

@@ -75,7 +75,7 @@ export const lostItems = sqliteTable('lost_items', {
   snapshot: snapshotColumn('snapshot').notNull(),
 });
 
-/** The user's items that were erased, so that one which a restored server returns is deleted again. */
+/** The user's items that were erased, so that one which a restored server returns is erased again. */
 export const erasedItems = sqliteTable('erased_items', {
   id: text('id').primaryKey(),
   updatedAt: text('updated_at').notNull(),

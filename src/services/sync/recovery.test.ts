@@ -47,18 +47,45 @@ test('a deletion made after the backup returns to the server', async () => {
   expect(server.listItems()).toMatchObject([{ deleted: true }]);
 });
 
-test('an item that was erased after the backup is deleted again', async () => {
-  const fixture = await createSyncFixture();
-  const { server, phone, item } = fixture;
-  await restoreAfter(fixture, async () => {
-    await phone.items.updateItem(item.id, { deleted: true });
-    await synchronizeInOrder(phone);
-    server.purgeDeletedItems();
+describe('an item that was erased after the backup', () => {
+  let fixture: SyncFixture;
+
+  beforeEach(async () => {
+    fixture = await createSyncFixture();
+    const { server, phone, item } = fixture;
+    await restoreAfter(fixture, async () => {
+      await phone.items.updateItem(item.id, { deleted: true });
+      await synchronizeInOrder(phone);
+      server.purgeDeletedItems();
+    });
   });
 
-  await synchronizeInOrder(phone);
+  test('is erased again', async () => {
+    await synchronizeInOrder(fixture.phone);
 
-  expect(server.listItems()).toMatchObject([{ deleted: true }]);
+    expect(fixture.server.listItems()).toEqual([]);
+    expect(await fixture.phone.items.listDeletedItems()).toEqual([]);
+  });
+
+  test('is only deleted if another phone has edited it since the restore', async () => {
+    const { server, phone, otherPhone, item } = fixture;
+    await otherPhone.items.updateItem(item.id, { name: 'Flat' });
+
+    await synchronizeInOrder(otherPhone, phone, phone);
+
+    expect(server.listItems()).toMatchObject([{ name: 'Flat', deleted: true }]);
+  });
+
+  test('stays if another phone has deleted and restored it since the restore', async () => {
+    const { server, phone, otherPhone, item } = fixture;
+    await otherPhone.items.updateItem(item.id, { deleted: true });
+    await synchronizeInOrder(otherPhone);
+    await otherPhone.items.updateItem(item.id, { deleted: false });
+
+    await synchronizeInOrder(otherPhone, phone);
+
+    expect(server.listItems()).toMatchObject([{ deleted: false }]);
+  });
 });
 
 test('a phone that missed an edit does not undo it', async () => {

@@ -2,7 +2,7 @@
 // so it continues after a restart.
 import type { Connection } from '@/database/database';
 import { buildUploadRow, insertUploads, requeueDeletions, type UploadRow } from '@/database/queries/attachments';
-import { deleteErasedItems, listErasedItems } from '@/database/queries/erasedItems';
+import { listErasedItems } from '@/database/queries/erasedItems';
 import { type ItemRow, listItemRows, markStoredItemsUnverified, saveItemRows } from '@/database/queries/items';
 import { appendChanges, deleteChangesOfItems, listChanges } from '@/database/queries/outbox';
 import { saveNotices } from '@/database/queries/syncNotices';
@@ -73,7 +73,7 @@ export async function queueLostChanges(
   );
 }
 
-/** Queues the deletion of each of `pulledIds` that was erased after the backup. */
+/** Queues the deletion of each of `pulledIds` that was erased after the backup, before it gets a row. */
 export async function queueLostErasures(
   dependencies: SyncDependencies,
   connection: Connection,
@@ -81,12 +81,16 @@ export async function queueLostErasures(
 ): Promise<void> {
   const erasedItems = await listErasedItems(connection, pulledIds);
   if (erasedItems.length === 0) return;
+  // An item with a row has had its deletion queued by an earlier pull.
+  const rows = await listItemRows(connection, { itemIds: erasedItems.map(({ id }) => id) });
+  const storedIds = new Set(rows.map(({ id }) => id));
   await queueBeforePendingChanges(
     dependencies,
     connection,
-    erasedItems.map(({ id, updatedAt }) => [id, [{ updatedAt, changedFields: { deleted: true } }]]),
+    erasedItems
+      .filter(({ id }) => !storedIds.has(id))
+      .map(({ id, updatedAt }) => [id, [{ updatedAt, changedFields: { deleted: true } }]]),
   );
-  await deleteErasedItems(connection, pulledIds);
 }
 
 /** After the last page, queues the user's own items that the server lacks, as private. Other owners send theirs. */

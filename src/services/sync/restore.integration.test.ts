@@ -7,6 +7,7 @@ import { attachPdf } from '../../../dev/testing/attachPdf';
 import { listItemNames } from '../../../dev/testing/createSyncDevice';
 import { createTestDevice, synchronizeWithPdfs, type TestDevice } from '../../../dev/testing/createTestDevice';
 import { restoreServerAfter } from '../../../dev/testing/serverBackup';
+import { eraseItem } from '../items/eraseItem';
 
 interface User {
   account: Account;
@@ -62,6 +63,7 @@ beforeAll(async () => {
   const groupId = await seeder.createFamily(owner.account, [member.account]);
   const rentId = await createItemWithPdf(owner, 'Rent', groupId);
   const passportId = await createItemWithPdf(owner, 'Passport', groupId);
+  const erasedId = await createItemWithPdf(owner, 'Old lease');
   await createItemWithPdf(unverifiedUser, 'Visa');
 
   await restoreServerAfter(server, async () => {
@@ -70,6 +72,8 @@ beforeAll(async () => {
     await attachments.deleteAttachment((await attachments.listAttachments(rentId))[0]!);
     await attachPdf(owner.phone, rentId, 'Lease');
     await createItemWithPdf(owner, 'Gym', groupId);
+    await items.updateItem(erasedId, { deleted: true });
+    await eraseItem({ ...owner.phone.services, ...owner.phone.userServices }, (await items.listDeletedItems())[0]!);
     const handoverIds = await offerItem(passportId);
     await member.phone.userServices.family.acceptHandovers(handoverIds);
     await synchronizeWithPdfs(owner.phone, member.phone);
@@ -101,6 +105,14 @@ test('every session ends with the reason that erases nothing', () => {
 
 test("the owner's newer items, edits, PDFs and PDF deletions return to the server", async () => {
   expect(await listServerContent(owner)).toEqual(['Flat: Lease', 'Gym: Gym scan', 'Passport: Passport scan']);
+});
+
+test('an item that was erased after the backup is erased again', async () => {
+  await synchronizeWithPdfs(owner.phone);
+
+  const { items } = (await openPhone(owner.account)).userServices;
+
+  expect(await items.listDeletedItems()).toEqual([]);
 });
 
 test('a member no longer has the shared items', async () => {

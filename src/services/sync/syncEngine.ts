@@ -10,6 +10,7 @@ import { createSerialRunner } from '../serialRunner';
 import { getBackoffDelay } from './backoff';
 import type { SyncDependencies } from './dependencies';
 import { purgeDeletedItems } from './removeItems';
+import { repeatErasures } from './repeatErasures';
 import { runTasks, synchronizeItems } from './syncRun';
 import { INITIAL_SYNC_STATUS, readStoredStatus, toSyncFailure, type SyncFailure } from './syncStatus';
 import { subscribeToTriggers, type TriggerSubscription } from './triggerSources';
@@ -53,7 +54,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     try {
       const onServerRestored = (): Promise<void> => runTasks([...recoveryTasks], { triggers, signal });
       await synchronizeItems(dependencies, store, { signal, onServerRestored });
-      await runTasks([...tasks], { triggers, signal });
+      await runTasks([...tasks, () => repeatErasures(dependencies, signal)], { triggers, signal });
       return null;
     } catch (error) {
       await refreshStatus();
