@@ -27,6 +27,7 @@ class DeletedAttachment(SQLModel, table=True):
 
     item_id: UUID = Field(foreign_key="item.id", ondelete="CASCADE", primary_key=True)
     key: UUID = Field(primary_key=True)
+    deleted_at: datetime = Field(default_factory=get_current_time)
 
 
 class StaleItemDirectory(SQLModel, table=True):

@@ -7,7 +7,7 @@ from uuid import UUID
 import aiofiles.os
 from sqlalchemy import func
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.attachments import storage
@@ -20,6 +20,7 @@ from foredue.items.revisions import publish_item_changes
 from foredue.users.locks import LockedGroup, lock_group_members
 
 MAX_ATTACHMENTS_PER_ITEM = 20
+MAX_DELETED_KEYS_PER_ITEM = 100
 
 
 @dataclass(frozen=True)
@@ -126,9 +127,23 @@ async def delete_attachment(db: AsyncSession, settings: Settings, user_id: UUID,
     attachment, item = await get_readable_attachment(db, user_id, key)
     await db.delete(attachment)
     db.add(DeletedAttachment(item_id=item.id, key=key))
+    await delete_oldest_deleted_keys(db, item.id)
     await publish_item_change(db, locked_group, item)
     # Before the commit: after a crash the client retries, whereas an orphaned file would stay.
     await storage.delete_file(storage.get_file_path(settings, item.owner_id, item.id, key))
+
+
+async def delete_oldest_deleted_keys(db: AsyncSession, item_id: UUID) -> None:
+    is_of_item = col(DeletedAttachment.item_id) == item_id
+    oldest_keys = (
+        select(DeletedAttachment.key)
+        .where(is_of_item)
+        .order_by(col(DeletedAttachment.deleted_at).desc())
+        .offset(MAX_DELETED_KEYS_PER_ITEM)
+    )
+    await db.exec(
+        delete(DeletedAttachment).where(is_of_item, col(DeletedAttachment.key).in_(oldest_keys))
+    )
 
 
 async def get_readable_attachment(

@@ -21,6 +21,7 @@ from foredue.error_handlers import describe_error
 from foredue.family.invites import delete_expired_invites
 from foredue.mail.queue import send_queued_mail
 from foredue.purge.service import purge_deleted_items
+from foredue.purge.tombstones import trim_tombstones
 from foredue.rate_limits.service import delete_expired_windows
 from foredue.reminders.job import send_reminder_mail
 from foredue.sync.push import delete_oldest_applied_changes
@@ -44,6 +45,7 @@ async def remove_due_data(db: AsyncSession, settings: Settings) -> None:
     """One job, so that a purge never waits for the lock of a user who is being erased."""
     await erase_due_accounts(db, settings)
     await purge_deleted_items(db, settings)
+    await trim_tombstones(db)
     await delete_stale_directories(db, settings)
     await delete_oldest_applied_changes(db)
     await db.commit()

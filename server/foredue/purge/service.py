@@ -18,7 +18,7 @@ from foredue.rate_limits.service import DAY, RateLimit, count_request
 from foredue.users.locks import LockedGroup, lock_group_members
 
 PURGE_DELAY = timedelta(days=30)
-# Each erased item leaves a row in `item_revision`.
+# Far below `MAX_TOMBSTONE_COUNT`, so that no member can quickly displace another's tombstones.
 MAX_ERASURES_PER_DAY = 2000
 
 

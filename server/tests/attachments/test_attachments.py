@@ -1,4 +1,4 @@
-from foredue.attachments import storage
+from foredue.attachments import service, storage
 from tests.support.api import PDF, read_error
 
 
@@ -86,3 +86,14 @@ async def test_repeated_upload_does_not_bring_back_a_deleted_attachment(user, it
     await user.delete(f"/attachments/{key}")
 
     assert read_error(await user.upload_file(item_id, key=key)) == (410, "attachment_deleted")
+
+
+async def test_item_keeps_only_its_latest_deleted_keys(user, item_id, run_sql, monkeypatch):
+    monkeypatch.setattr(service, "MAX_DELETED_KEYS_PER_ITEM", 2)
+    keys = [await user.create_attachment(item_id) for _ in range(3)]
+
+    for key in keys:
+        await user.delete(f"/attachments/{key}")
+
+    rows = run_sql("SELECT key::text FROM deleted_attachment WHERE item_id = %s", [item_id])
+    assert {key for (key,) in rows} == set(keys[1:])

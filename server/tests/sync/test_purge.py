@@ -1,6 +1,7 @@
 import pytest
 
 from foredue.jobs.scheduler import remove_due_data
+from foredue.purge import tombstones
 from tests.support.api import read_error
 from tests.support.changes import NEW_ITEM_FIELDS
 
@@ -81,3 +82,29 @@ async def test_erasure_refuses_an_item_that_is_not_deleted(user):
     response = await user.delete(f"/items/{await user.create_item()}")
 
     assert read_error(response) == (409, "item_not_deleted")
+
+
+class TestTombstoneLimit:
+    @pytest.fixture
+    def erase_items(self, user, run_job, monkeypatch):
+        async def erase(item_count):
+            item_ids = [await user.create_item(deleted=True) for _ in range(item_count)]
+            for item_id in item_ids:
+                await user.delete(f"/items/{item_id}")
+            monkeypatch.setattr(tombstones, "MAX_TOMBSTONE_COUNT", 2)
+            await run_job(remove_due_data)
+            return item_ids
+
+        return erase
+
+    async def test_job_keeps_only_the_latest_tombstones(self, user, erase_items):
+        item_ids = await erase_items(3)
+
+        assert (await user.pull_changes())["removedIds"] == item_ids[1:]
+
+    async def test_job_keeps_an_older_stored_item(self, user, erase_items):
+        item_id = await user.create_item()
+
+        await erase_items(3)
+
+        assert await user.list_item_ids() == [item_id]
