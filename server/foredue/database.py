@@ -6,7 +6,7 @@ from functools import cache
 from typing import Any
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, CursorResult, Enum, make_url, text
+from sqlalchemy import URL, CursorResult, Enum, event, make_url, text
 from sqlalchemy.ext.asyncio import (
     AsyncConnection,
     AsyncEngine,
@@ -17,6 +17,7 @@ from sqlmodel import SQLModel
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.config import DatabaseSettings
+from foredue.pool import FairPool, reject_closed_connection
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -34,15 +35,24 @@ def build_driver_url(database_url: str) -> URL:
 
 
 def create_request_engine(settings: DatabaseSettings) -> AsyncEngine:
-    """No ping on checkout: after a restart of PostgreSQL, one 503 replaces every connection."""
+    """Its connections autocommit, which saves a short read the round trips of BEGIN and COMMIT."""
     timeouts = {
         "lock_timeout": "10s",
         "statement_timeout": "15s",
         "idle_in_transaction_session_timeout": "60s",
     }
-    return create_engine(
-        settings, timeouts, pool_size=settings.database_pool_size, max_overflow=0, pool_timeout=15
+    engine = create_engine(
+        settings,
+        timeouts,
+        poolclass=FairPool,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=15,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_job_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -52,7 +62,7 @@ def create_job_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 
 def create_engine(
-    settings: DatabaseSettings, timeouts: dict[str, str], **pool_options: int
+    settings: DatabaseSettings, timeouts: dict[str, str], **engine_options: object
 ) -> AsyncEngine:
     # JIT compilation of a pull takes longer than the pull itself.
     parameters = {"timezone": "UTC", "jit": "off", **timeouts}
@@ -62,12 +72,14 @@ def create_engine(
         hide_parameters=True,
         json_deserializer=from_json,
         connect_args={"connect_timeout": 5, "keepalives_idle": 60, "options": options},
-        **pool_options,
+        **engine_options,
     )
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+    """Sessions always run in a transaction, also on an engine that autocommits."""
+    transactional_engine = engine.execution_options(isolation_level="READ COMMITTED")
+    return async_sessionmaker(transactional_engine, class_=AsyncSession, expire_on_commit=False)
 
 
 def build_enum_type(enum_class: type[StrEnum], constraint_name: str) -> Any:
@@ -82,20 +94,15 @@ def build_enum_type(enum_class: type[StrEnum], constraint_name: str) -> Any:
     )
 
 
-async def enable_autocommit(db: AsyncSession) -> AsyncConnection:
-    """Save the round trips of BEGIN and COMMIT. Call it before the session's first statement."""
-    return await db.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-
-
 # Statements hold no values, so there is a fixed number of them.
 parse_sql = cache(text)
 
 
 async def execute_sql(
-    db: AsyncSession, statement: str, **parameters: object
+    db: AsyncSession | AsyncConnection, statement: str, **parameters: object
 ) -> CursorResult[*tuple[Any, ...]]:
-    """Run SQL text with `:name` parameters in the session's transaction, without a flush."""
-    connection = await db.connection()
+    """Run SQL text with `:name` parameters. A session is not flushed first."""
+    connection = await db.connection() if isinstance(db, AsyncSession) else db
     return await connection.execute(parse_sql(statement), parameters)
 
 

@@ -6,6 +6,7 @@ from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.config import Settings
@@ -15,6 +16,11 @@ from foredue.database import SessionFactory
 async def get_settings(request: Request) -> Settings:
     settings: Settings = request.app.state.settings
     return settings
+
+
+async def get_engine(request: Request) -> AsyncEngine:
+    engine: AsyncEngine = request.app.state.engine
+    return engine
 
 
 async def get_session_factory(request: Request) -> SessionFactory:
@@ -40,6 +46,7 @@ async def get_client_address(request: Request) -> str:
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
+AutocommitEngine = Annotated[AsyncEngine, Depends(get_engine)]
 AppSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]
 # The function scope commits before the response is sent, so an acknowledged write is durable.
 Database = Annotated[AsyncSession, Depends(open_database, scope="function")]

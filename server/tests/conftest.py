@@ -1,13 +1,17 @@
 """Most tests share one server, on one migrated database, and create users of their own."""
 
 import asyncio
+from datetime import timedelta
 from functools import partial
 
 import pytest
 import uvicorn
+import uvloop
 
 from foredue.auth.passwords import password_context
 from foredue.config import Settings
+from foredue.jobs.scheduler import INTERVAL_BY_JOB
+from foredue.mail.queue import send_queued_mail
 from foredue.main import create_app
 from tests.support import databases
 from tests.support.api import Api
@@ -15,6 +19,14 @@ from tests.support.mailbox import Mailbox
 from tests.support.ports import find_free_port
 from tests.support.server_process import build_environment, create_http_client
 from tests.support.waiting import wait_until
+
+
+def pytest_collection_modifyitems(items):
+    items.sort(key=lambda item: item.get_closest_marker("slow") is None)
+
+
+def pytest_asyncio_loop_factories():
+    return {"uvloop": uvloop.new_event_loop}
 
 
 @pytest.fixture(scope="session")
@@ -45,6 +57,8 @@ def settings(database_url, mailbox, tmp_path_factory):
 def app(settings):
     # The suite signs up about a thousand users, so it uses the cheapest Argon2 parameters.
     password_context.update(argon2__memory_cost=8, argon2__rounds=1)
+    # Many tests wait for a queued mail.
+    INTERVAL_BY_JOB[send_queued_mail] = timedelta(seconds=0.3)
     return create_app(settings)
 
 

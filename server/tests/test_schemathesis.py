@@ -31,6 +31,7 @@ CHECKS = [
 EXAMPLE_COUNT = 30
 
 
+@pytest.mark.slow
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 async def test_responses_conform_to_the_schema(api, owner, member, operation):
     item_id = await owner.create_family_item()

@@ -19,7 +19,7 @@ async def authenticate_request(request: Request) -> sessions.Caller:
     if not hasattr(request.state, "caller"):
         state = request.app.state
         request.state.caller = await sessions.authenticate_token(
-            state.session_factory, state.settings, get_bearer_token(request)
+            state.engine, state.settings, get_bearer_token(request)
         )
     caller: sessions.Caller = request.state.caller
     return caller

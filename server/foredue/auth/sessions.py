@@ -2,27 +2,27 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from functools import cache, lru_cache
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, Select, bindparam, func, true
+from sqlalchemy import ColumnElement, func, true
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from foredue.auth.models import ErasedAccount, UserSession
 from foredue.auth.schemas import Device, SessionResponse
 from foredue.config import Settings
-from foredue.database import SessionFactory, enable_autocommit, get_current_time
+from foredue.database import execute_sql, get_current_time
 from foredue.digests import compute_digest
-from foredue.epoch import SyncEpoch, get_epoch
+from foredue.epoch import get_epoch
 from foredue.errors import ApiError, ErrorCode, build_session_error
 from foredue.event_publisher import publish_revocation
 from foredue.users.models import PushToken, User
 from foredue.users.schemas import DeviceSession, UserResponse
-from foredue.users.service import get_user
 
 SESSION_LIFETIME = timedelta(days=90)
 LAST_USE_PRECISION = timedelta(minutes=5)
@@ -42,6 +42,8 @@ class Caller:
     user_id: UUID
     session_id: UUID
     epoch: str
+    # Read with the session, so that a pull without changes needs no statement of its own.
+    latest_revision: int
 
 
 def load_signing_key(secret: SecretStr) -> jwt.Key:
@@ -83,56 +85,61 @@ def verify_token(secret: SecretStr, token: str) -> TokenClaims:
     return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["epoch"])
 
 
-async def authenticate_token(
-    session_factory: SessionFactory, settings: Settings, token: str
-) -> Caller:
+async def authenticate_token(engine: AsyncEngine, settings: Settings, token: str) -> Caller:
     """Return the caller and extend the session's life, or raise 401.
 
     The connection is its own, so that the extension holds no lock while the route runs.
     """
     claims = decode_token(settings, token)
-    async with session_factory() as db:
-        connection = await enable_autocommit(db)
-        result = await connection.execute(select_session(), {"session_id": claims.session_id})
-        epoch, last_used_at, revoked_at = result.one()
+    async with engine.connect() as connection:
+        epoch, latest_revision, last_used_at, revoked_at = await select_session(connection, claims)
         if last_used_at is None:
-            raise build_session_error(await explain_missing_session(db, settings, claims, epoch))
+            code = await explain_missing_session(connection, settings, claims, epoch)
+            raise build_session_error(code)
         if revoked_at is not None:
-            raise build_session_error(await explain_revocation(db, claims.user_id))
+            raise build_session_error(await explain_revocation(connection, claims.user_id))
 
         now = get_current_time()
         if now - last_used_at > SESSION_LIFETIME:
             raise build_session_error(ErrorCode.SESSION_EXPIRED)
         if now - last_used_at > LAST_USE_PRECISION:
-            is_this_session = col(UserSession.id) == claims.session_id
-            await db.exec(update(UserSession).where(is_this_session).values(last_used_at=now))
-    return Caller(claims.user_id, claims.session_id, epoch)
+            statement = update(UserSession).where(col(UserSession.id) == claims.session_id)
+            await connection.execute(statement.values(last_used_at=now))
+    return Caller(claims.user_id, claims.session_id, epoch, latest_revision)
 
 
-@cache
-def select_session() -> Select[str, datetime, datetime | None]:
-    """Always one row: the epoch, with nulls if `session_id` does not exist."""
-    return (
-        select(col(SyncEpoch.value), col(UserSession.last_used_at), col(UserSession.revoked_at))
-        .select_from(SyncEpoch)
-        .outerjoin(UserSession, col(UserSession.id) == bindparam("session_id"))
+async def select_session(
+    connection: AsyncConnection, claims: TokenClaims
+) -> tuple[str, int, datetime | None, datetime | None]:
+    """The last two values are null if the session does not exist."""
+    statement = """
+        SELECT sync_epoch.value,
+            (SELECT coalesce(max(revision), 0) FROM item_revision WHERE user_id = :user_id),
+            last_used_at, revoked_at
+        FROM sync_epoch LEFT JOIN user_session ON user_session.id = :session_id
+    """
+    result = await execute_sql(
+        connection, statement, user_id=claims.user_id, session_id=claims.session_id
     )
+    return tuple(result.one())
 
 
 async def explain_missing_session(
-    db: AsyncSession, settings: Settings, claims: TokenClaims, epoch: str
+    connection: AsyncConnection, settings: Settings, claims: TokenClaims, epoch: str
 ) -> ErrorCode:
     """Only a recorded erasure makes a phone erase its data, which may be the last copy."""
-    if await db.get(ErasedAccount, compute_erasure_digest(settings, claims.user_id)):
+    digest = compute_erasure_digest(settings, claims.user_id)
+    if await connection.scalar(select(ErasedAccount).where(ErasedAccount.user_id_digest == digest)):
         return ErrorCode.ACCOUNT_ERASED
     if claims.epoch_at_issue != epoch:
         return ErrorCode.SERVER_RESTORED
     return ErrorCode.SESSION_EXPIRED
 
 
-async def explain_revocation(db: AsyncSession, user_id: UUID) -> ErrorCode:
-    user = await get_user(db, user_id)
-    return ErrorCode.DELETION_REQUESTED if user.deletion_requested_at else ErrorCode.SESSION_REVOKED
+async def explain_revocation(connection: AsyncConnection, user_id: UUID) -> ErrorCode:
+    if await connection.scalar(select(User.deletion_requested_at).where(User.id == user_id)):
+        return ErrorCode.DELETION_REQUESTED
+    return ErrorCode.SESSION_REVOKED
 
 
 def compute_erasure_digest(settings: Settings, user_id: UUID) -> str:

@@ -75,7 +75,7 @@ async def receive_token(websocket: WebSocket) -> str:
 
 async def check_session(websocket: WebSocket, token: str) -> None:
     state = websocket.app.state
-    await authenticate_token(state.session_factory, state.settings, token)
+    await authenticate_token(state.engine, state.settings, token)
 
 
 async def answer_pings(websocket: WebSocket) -> None:

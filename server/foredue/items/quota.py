@@ -1,5 +1,6 @@
 """What one owner may store, PDFs aside."""
 
+import operator
 from collections import defaultdict
 from collections.abc import Collection
 from typing import NamedTuple
@@ -35,7 +36,7 @@ async def get_usage_by_owner(
 
 def check_item_quota(usage: ItemUsage, increase: ItemUsage) -> ItemUsage:
     """Return the sum, or raise 409 if `increase` takes a figure past its limit."""
-    total = ItemUsage(*(used + added for used, added in zip(usage, increase, strict=True)))
+    total = ItemUsage(*map(operator.add, usage, increase))
     if increase.live_count > 0 and total.live_count > MAX_LIVE_ITEM_COUNT:
         message = f"an owner has at most {MAX_LIVE_ITEM_COUNT} items"
         raise ApiError(409, ErrorCode.ITEM_LIMIT_REACHED, message)

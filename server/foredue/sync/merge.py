@@ -1,6 +1,6 @@
 """The rules that apply one change to one item. They do no I/O, and reject with an `ApiError`."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -39,6 +39,11 @@ class ItemRow:
     deleted_at: datetime | None = None
     deleted_by: UUID | None = None
 
+    def copy(self) -> "ItemRow":
+        item = ItemRow(**vars(self))
+        item.content, item.field_timestamps = {**self.content}, {**self.field_timestamps}
+        return item
+
 
 def merge_change(
     stored: ItemRow | None, change: Change, locked_group: LockedGroup, now: datetime
@@ -51,10 +56,9 @@ def merge_change(
             message = f"item {change.item_id} does not exist; a new one needs {min(missing_names)}"
             raise ApiError(404, ErrorCode.ITEM_NOT_FOUND, message)
         item = ItemRow(change.item_id, locked_group.user_id, UNIX_EPOCH, timestamp, {}, {})
+        fields = {name: value for name, value in fields.items() if not is_default(name, value)}
     else:
-        item = replace(
-            stored, content={**stored.content}, field_timestamps={**stored.field_timestamps}
-        )
+        item = stored.copy()
 
     # An outdated share must not lose a new item, so that item is stored as private.
     if "visibility" in fields and (stored or not is_outdated_share(item, change, locked_group)):
@@ -87,8 +91,12 @@ def set_timestamp(item: ItemRow, path: str, timestamp: int) -> None:
         item.updated_at = max(item.updated_at, UNIX_EPOCH + timestamp * MILLISECOND)
 
 
+def is_default(name: str, value: object) -> bool:
+    return name in CONTENT_DEFAULTS and value == CONTENT_DEFAULTS[name]
+
+
 def set_field(item: ItemRow, name: str, value: Any) -> None:
-    if name in CONTENT_DEFAULTS and value == CONTENT_DEFAULTS[name]:
+    if is_default(name, value):
         item.content.pop(name, None)
     else:
         item.content[name] = value

@@ -3,10 +3,12 @@
 import json
 import logging
 import re
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine
 
+from foredue.auth.sessions import Caller
 from foredue.database import execute_sql
 from foredue.errors import ApiError, ErrorCode
 from foredue.items.access import build_read_condition
@@ -22,6 +24,14 @@ CURSOR_PATTERN = re.compile(r"([0-9a-f]+)\.([0-9]{1,18})")
 TIMESTAMP_FORMAT = """'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'"""
 
 
+class Page(NamedTuple):
+    # JSON text: objects that are joined by commas, and an array.
+    items: str
+    removed_ids: str
+    last_revision: int
+    has_more: bool
+
+
 def parse_cursor(cursor: str, epoch: str) -> int:
     match = CURSOR_PATTERN.fullmatch(cursor)
     if match is None:
@@ -32,27 +42,27 @@ def parse_cursor(cursor: str, epoch: str) -> int:
     return int(match[2])
 
 
-async def read_page(db: AsyncSession, user_id: UUID, epoch: str, since: str | None) -> str:
+async def read_page(engine: AsyncEngine, caller: Caller, since: str | None) -> str:
     """Return a `PullResponse` as JSON text."""
-    since_revision = 0 if since is None else parse_cursor(since, epoch)
-    items, removed_ids, last_revision, latest_revision = await select_page(
-        db, user_id, since_revision
-    )
-    if since_revision > latest_revision:
+    since_revision = 0 if since is None else parse_cursor(since, caller.epoch)
+    if since_revision > caller.latest_revision:
         logger.error("A cursor is ahead of the database; after a restore, run rotate-epoch")
-        message = f"since has revision {since_revision}, but the latest is {latest_revision}"
+        message = f"since has revision {since_revision}, but the latest is {caller.latest_revision}"
         raise ApiError(409, ErrorCode.CURSOR_EPOCH_MISMATCH, message)
+    page = Page(items="", removed_ids="[]", last_revision=since_revision, has_more=False)
+    if since_revision < caller.latest_revision:
+        page = await select_page(engine, caller.user_id, since_revision)
     return (
-        f'{{"items":[{items}],"removedIds":{removed_ids},"cursor":"{epoch}.{last_revision}",'
-        f'"hasMore":{json.dumps(last_revision < latest_revision)}}}'
+        f'{{"items":[{page.items}],"removedIds":{page.removed_ids},'
+        f'"cursor":"{caller.epoch}.{page.last_revision}","hasMore":{json.dumps(page.has_more)}}}'
     )
 
 
-async def select_page(db: AsyncSession, user_id: UUID, since: int) -> tuple[str, str, int, int]:
-    """Return the items, the removed ids, and the page's last and the user's latest revision.
+async def select_page(engine: AsyncEngine, user_id: UUID, since: int) -> Page:
+    """One statement, so that the whole page comes from one snapshot.
 
-    It is one statement, so that all four come from one snapshot. PostgreSQL writes each
-    `ItemResponse`, several times faster than Python can; `concat` skips the null members.
+    PostgreSQL writes each `ItemResponse`, several times faster than Python can; `concat` skips the
+    null members.
     """
     statement = f"""
         WITH entry AS (
@@ -90,12 +100,15 @@ async def select_page(db: AsyncSession, user_id: UUID, since: int) -> tuple[str,
             ), ',') FILTER (WHERE id IS NOT NULL), ''),
             CAST(coalesce(json_agg(item_id) FILTER (WHERE id IS NULL), '[]') AS text),
             coalesce(max(revision), :since),
-            (SELECT coalesce(max(revision), 0) FROM item_revision WHERE user_id = :user_id)
+            max(revision) < (SELECT max(revision) FROM item_revision WHERE user_id = :user_id)
+                IS TRUE
         FROM entry WHERE position = 1 OR total_bytes <= {MAX_PAGE_BYTES}
     """
-    return tuple((await execute_sql(db, statement, user_id=user_id, since=since)).one())
+    async with engine.connect() as connection:
+        return Page(*(await execute_sql(connection, statement, user_id=user_id, since=since)).one())
 
 
-async def count_entries(db: AsyncSession, user_id: UUID) -> int:
+async def count_entries(engine: AsyncEngine, user_id: UUID) -> int:
     statement = "SELECT count(*) FROM item_revision WHERE user_id = :user_id"
-    return int((await execute_sql(db, statement, user_id=user_id)).scalar_one())
+    async with engine.connect() as connection:
+        return int((await execute_sql(connection, statement, user_id=user_id)).scalar_one())

@@ -4,8 +4,7 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from foredue.api_version import check_api_version
 from foredue.auth.dependencies import CurrentCaller
-from foredue.database import enable_autocommit
-from foredue.dependencies import Database
+from foredue.dependencies import AutocommitEngine, Database
 from foredue.sync import pull, push
 from foredue.sync.schemas import PullResponse, PushRequest, PushResponse
 
@@ -48,15 +47,14 @@ async def push_changes(
     responses={200: {"headers": {TOTAL_COUNT_HEADER: TOTAL_COUNT_SCHEMA}}},
 )
 async def pull_changes(
-    db: Database,
+    engine: AutocommitEngine,
     caller: CurrentCaller,
     _: VersionCheck,
     since: Annotated[str | None, Query(description="The cursor of the previous page.")] = None,
 ) -> Response:
     """Errors: `cursor_epoch_mismatch` (409), `invalid_cursor`, `update_required` (426)."""
-    await enable_autocommit(db)
-    page = await pull.read_page(db, caller.user_id, caller.epoch, since)
+    page = await pull.read_page(engine, caller, since)
     headers = {}
     if since is None:
-        headers[TOTAL_COUNT_HEADER] = str(await pull.count_entries(db, caller.user_id))
+        headers[TOTAL_COUNT_HEADER] = str(await pull.count_entries(engine, caller.user_id))
     return Response(page, media_type="application/json", headers=headers)

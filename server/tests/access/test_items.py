@@ -17,6 +17,10 @@ EXPIRY = build_event("2099-01-01", event_type="expiry")
 
 @pytest.mark.parametrize("visibility", READERS)
 class TestItemAccess:
+    @pytest.fixture
+    def scenario(self, shared_scenario):
+        return shared_scenario
+
     @covers("pullChanges")
     async def test_pull(self, scenario, visibility):
         item_id = await scenario.create_item(visibility)

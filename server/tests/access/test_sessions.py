@@ -16,6 +16,11 @@ OPERATIONS = [
 PROTECTED_ROUTES = [(method, path) for method, path, is_protected in OPERATIONS if is_protected]
 
 
+@pytest.fixture
+def scenario(shared_scenario):
+    return shared_scenario
+
+
 def test_only_these_routes_need_no_session():
     assert {path for _, path, is_protected in OPERATIONS if not is_protected} == {
         "/auth/sign-up",

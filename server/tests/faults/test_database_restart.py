@@ -42,6 +42,15 @@ async def test_everything_answers_unavailable_while_the_database_is_down(user, c
         assert await wait_for_close(websocket) == (1013, "service_unavailable")
 
 
+async def test_first_request_after_a_restart_succeeds(user, cluster):
+    item_id = await user.create_item()
+
+    cluster.crash()
+    cluster.start()
+
+    assert await user.list_item_ids() == [item_id]
+
+
 async def test_acknowledged_and_retried_changes_are_each_stored_once(user, crash_database):
     acknowledged_id = await user.create_item()
     creation = build_creation()
@@ -66,7 +75,8 @@ async def test_open_websocket_is_told_to_sync_and_gets_later_events(user, crash_
 
 async def test_health_answers_while_the_database_is_frozen(cluster, server, anonymous_client):
     with cluster.freeze():
-        response = await anonymous_client.get("/health", timeout=10)
+        response = await anonymous_client.get("/health")
 
     assert read_error(response) == (503, "service_unavailable")
+    assert response.json()["message"] == "database did not respond within 3 s"
     await server.wait_until_healthy()

@@ -23,6 +23,12 @@ def slow_address(mailbox):
     mailbox.acknowledgement_events[address].set()
 
 
+@pytest.fixture
+def is_queued(run_sql):
+    statement = "SELECT EXISTS (SELECT FROM queued_mail WHERE recipient = %s)"
+    return lambda address: run_sql(statement, [address])[0][0]
+
+
 async def test_address_with_an_encoded_word_cannot_be_invited(owner):
     response = await owner.post("/family/invites", email="=?utf-8?q?=0d=0a?=@example.com")
 
@@ -41,19 +47,21 @@ async def test_malformed_message_does_not_block_the_queue(owner, mailbox, run_sq
     await asyncio.to_thread(run_sql, "DELETE FROM queued_mail WHERE recipient = %s", [recipient])
 
 
-async def test_unacknowledged_message_does_not_delay_later_ones(owner, mailbox, slow_address):
+async def test_unacknowledged_message_does_not_delay_later_ones(
+    owner, mailbox, slow_address, is_queued
+):
     await owner.create_invite(slow_address)
     await mailbox.wait_for_message(slow_address)
     email = generate_email()
 
     await owner.create_invite(email)
 
-    async with asyncio.timeout(20):
-        assert (await mailbox.wait_for_message(email))["To"] == email
+    await mailbox.wait_for_message(email)
+    assert is_queued(slow_address)
 
 
 async def test_message_acknowledged_after_the_command_timeout_is_sent_once(
-    owner, mailbox, slow_address, run_sql, monkeypatch
+    owner, mailbox, slow_address, is_queued, monkeypatch
 ):
     monkeypatch.setattr(smtp, "COMMAND_TIMEOUT_SECONDS", 1)
     await owner.create_invite(slow_address)
@@ -62,7 +70,7 @@ async def test_message_acknowledged_after_the_command_timeout_is_sent_once(
     await asyncio.sleep(1.5)
     mailbox.acknowledgement_events[slow_address].set()
 
-    await wait_until(lambda: not run_sql("SELECT id FROM queued_mail"))
+    await wait_until(lambda: not is_queued(slow_address))
     assert len(mailbox.list_messages(slow_address)) == 1
 
 
@@ -78,14 +86,15 @@ async def test_four_senders_without_the_job_lock_send_each_mail_once(run_job, ow
 
 
 async def test_undeliverable_mail_is_dropped_after_its_last_attempt(
-    owner, settings, run_sql, monkeypatch, caplog
+    owner, settings, is_queued, monkeypatch, caplog
 ):
     monkeypatch.setattr(settings, "smtp_port", find_free_port())
     monkeypatch.setattr(queue, "MAX_ATTEMPTS", 1)
+    email = generate_email()
 
-    await owner.create_invite(generate_email())
+    await owner.create_invite(email)
 
-    await wait_until(lambda: not run_sql("SELECT id FROM queued_mail"))
+    await wait_until(lambda: not is_queued(email))
     assert "dropped after 1 attempts" in caplog.text
 
 

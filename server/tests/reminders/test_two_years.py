@@ -7,6 +7,8 @@ from datetime import UTC, datetime, timedelta
 from unittest.mock import patch
 from zoneinfo import ZoneInfo
 
+import pytest
+
 from foredue.reminders import job
 from tests.support.item_events import build_event, create_item_with_events, report_device
 
@@ -37,6 +39,7 @@ def list_expected_mail():
     return sorted(monthly_mail + passport_mail)
 
 
+@pytest.mark.slow
 async def test_each_reminder_is_mailed_once_on_its_local_day(
     owner, member, session_factory, settings, take_queued_mail
 ):

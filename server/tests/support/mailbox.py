@@ -75,4 +75,5 @@ class Mailbox:
                     return match[1]
             return None
 
-        return await wait_until(find_code)
+        # Every sign-up waits here.
+        return await wait_until(find_code, interval_seconds=0.002)
