@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview/fonts.css';
 import './preview/fontScale';
 import './preview/frame';
 

@@ -1,5 +1,7 @@
 import type { Device } from '@/platform/device/types';
 
+import { version } from '../../package.json';
+
 export function createFakeDevice(): Device {
-  return { name: 'iPhone 15', os: 'ios', appVersion: '1.0.0' };
+  return { name: 'iPhone 15', os: 'ios', appVersion: version };
 }

@@ -26,11 +26,15 @@ scene('household pages', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Select items');
   await page.getByRole('checkbox', { name: /^Netflix, / }).click();
   await capture(phone, 'items-selection');
+  await pressButton(page, 'Change');
+  await capture(phone, 'items-selection-menu');
+  await closeSheet(page);
   await pressButton(page, 'Done');
 
   await pressButton(page, 'Household');
   await capture(phone, 'household');
   await pressButton(page, /^Visa 4242, /);
+  await capture(phone, 'subject-payment-method');
   await pressButton(page, /^New card, /);
   await page.getByRole('checkbox', { name: 'Netflix' }).click();
   await expect(page.getByText(/^1 of \d+ done$/)).toBeVisible();
@@ -38,6 +42,9 @@ scene('household pages', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Back');
   await pressButton(page, /^We're moving, /);
   await capture(phone, 'moving');
+  await pressButton(page, /^Add a task to /);
+  await expect(page.getByText(/^0 of \d+ done$/).last()).toBeVisible();
+  await capture(phone, 'moving-checklist');
   await pressButton(page, 'Back');
   await pressButton(page, /^Household overview, /);
   await capture(phone, 'overview');
@@ -49,6 +56,8 @@ scene('household pages', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Share as PDF');
   await expect(page.getByText('The letter needs this.').first()).toBeVisible();
   await capture(phone, 'cancellation-letter');
+  await page.getByRole('radio', { name: 'E-mail' }).click();
+  await capture(phone, 'cancellation-email');
 });
 
 scene('getting started', async ({ openPhone, seeder, capture }) => {
@@ -59,6 +68,10 @@ scene('getting started', async ({ openPhone, seeder, capture }) => {
     await page.getByRole('checkbox', { name }).click();
   await page.getByRole('heading', { name: 'What do you pay for?' }).last().scrollIntoViewIfNeeded();
   await capture(phone, 'getting-started', { isMainScreen: true });
+
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('Choir');
+  await capture(phone, 'getting-started-search');
 
   await pressButton(page, 'Add prices for 5');
   await page.getByLabel('Netflix: Price').fill('13.99');

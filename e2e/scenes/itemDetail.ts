@@ -57,4 +57,22 @@ scene('an overdue bill, a contract and a document', async ({ openPhone, seeder, 
   await capture(phone, 'item-detail-document');
   await pressButton(page, 'Mark renewed');
   await capture(phone, 'item-renew-document-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Add a task');
+  await capture(phone, 'item-task-sheet');
+  await closeSheet(page);
+  await pressButton(page, /^Responsible, /);
+  await capture(phone, 'item-responsible-sheet');
+  await closeSheet(page);
+  await pressButton(page, 'Back');
+
+  for (const [name, stateName] of [
+    ['Audible', 'item-detail-trial'],
+    ['Disney+', 'item-detail-paused'],
+    ['Car inspection', 'item-detail-vehicle'],
+  ] as const) {
+    await openItem(page, name);
+    await capture(phone, stateName);
+    await pressButton(page, 'Back');
+  }
 });

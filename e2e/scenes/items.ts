@@ -12,8 +12,6 @@ scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
 
   await openTab(page, 'Items');
   await capture(phone, 'items-list', { isMainScreen: true });
-  await swipeLeft(page.getByRole('button', { name: /^Netflix, / }));
-  await capture(phone, 'items-swiped');
   await pressButton(page, 'Filters');
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Family' }).click();
   await capture(phone, 'items-filter-sheet');
@@ -22,6 +20,9 @@ scene('dashboard and item list', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Search');
   await page.getByRole('searchbox').fill('boat');
   await capture(phone, 'items-no-results');
+  await pressButton(page, 'Show all items');
+  await swipeLeft(page.getByRole('button', { name: /^Netflix, / }));
+  await capture(phone, 'items-swiped');
 });
 
 scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
@@ -62,6 +63,8 @@ scene('empty account and editor', async ({ openPhone, seeder, capture }) => {
   }
   await capture(phone, 'editor-expanded');
 
+  await page.getByRole('radio', { name: 'Vehicle' }).click();
+  await capture(phone, 'editor-vehicle');
   await page.getByRole('radio', { name: 'Document' }).click();
   await capture(phone, 'editor-document');
   await page.getByLabel('Name').fill('Warr');
@@ -85,6 +88,13 @@ scene('extreme values and missing items', async ({ openPhone, seeder, capture })
   ]);
   const phone = await openPhone({ account });
   await capture(phone, 'dashboard-long-values');
+  await openTab(phone.page, 'Items');
+  await phone.page.getByRole('radio', { name: 'Documents' }).click();
+  await capture(phone, 'items-empty-kind');
+  await phone.page.getByRole('radio', { name: 'All' }).click();
+  await pressButton(phone.page, 'Household');
+  await capture(phone, 'household-empty');
+  await pressButton(phone.page, 'Back');
   await openItem(phone.page, LONG_NAME);
   await capture(phone, 'item-detail-long-values');
   await seeder.updateItem(account, itemId, { deleted: true });

@@ -56,12 +56,17 @@ scene('dashboard, insights and calendar', async ({ openPhone, seeder, capture })
   await expect(page.getByText('Coming charges')).toBeVisible();
   await capture(phone, 'dashboard-with-history');
 
+  await pressButton(page, /left this month$/);
+  await capture(phone, 'dashboard-left-to-pay');
+  await closeSheet(page);
+
   await pressButton(page, 'Insights');
   await capture(phone, 'insights-past', { isMainScreen: true });
   await pressButton(page, /the year before$/);
   await capture(phone, 'insights-breakdown');
   await closeSheet(page);
   await page.getByRole('radio', { name: 'Next 12 months' }).click();
+  await capture(phone, 'insights-future');
   await pressButton(page, 'Show list');
   await capture(phone, 'insights-future-list');
 
