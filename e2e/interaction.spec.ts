@@ -1,4 +1,4 @@
-import { expect, getDateFromToday, test } from './support';
+import { expect, getDateFromToday, seedHousehold, test } from './support';
 import { pressButton } from './support/actions';
 import { waitForStableLayout } from './support/layout';
 
@@ -31,6 +31,20 @@ test('a double tap on the plus button does not press the Save button that appear
   await waitForStableLayout(page);
 
   await expect(page.getByText('Enter a name.')).toBeHidden();
+});
+
+test('the category chart is on the first screen when more than three items are expiring soon', async ({
+  openPhone,
+  seeder,
+}) => {
+  const { page } = await openPhone({ account: (await seedHousehold(seeder)).owner });
+  await expect(page.getByRole('heading', { name: 'Expiring soon · 4' })).toBeVisible();
+  await waitForStableLayout(page);
+
+  const firstLegendRow = await page.getByRole('button', { name: /^Rent, \d+%/ }).boundingBox();
+  const plusButton = await page.getByRole('button', { name: 'Add item' }).boundingBox();
+
+  expect(firstLegendRow!.y + firstLegendRow!.height).toBeLessThanOrEqual(plusButton!.y);
 });
 
 test('the "Expiring soon" quick action closes a sheet and scrolls the Dashboard to its top', async ({

@@ -9,17 +9,7 @@ import { getDateOrder } from '@/i18n/getDateOrder';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { useTheme } from '@/theme';
 
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  Column,
-  FieldRow,
-  Sheet,
-  type SheetProps,
-  TextField,
-  useSheets,
-} from './design-system';
+import { Button, ChipGrid, Column, FieldRow, Sheet, type SheetProps, TextField, useSheets } from './design-system';
 
 interface DateFieldProps {
   label: string;
@@ -120,11 +110,7 @@ function DateSheet({ title, initialDate, presets, startsTyping, isClearable, clo
   return (
     <Sheet title={title}>
       {presets !== 'none' && (
-        <ChipGroup>
-          {presetDates.map((preset) => (
-            <Chip key={preset.date} label={preset.label} onPress={() => close(preset.date)} />
-          ))}
-        </ChipGroup>
+        <ChipGrid chips={presetDates.map((preset) => ({ label: preset.label, onPress: () => close(preset.date) }))} />
       )}
       {presets === 'years' && (
         <TextField

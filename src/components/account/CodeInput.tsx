@@ -82,7 +82,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  activeBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  activeBox: { borderColor: colors.heading, boxShadow: `0 0 0 1px ${colors.heading}` },
   invalidBox: { borderColor: colors.danger },
   disabledBox: { borderColor: colors.divider, backgroundColor: colors.inset },
   caret: { width: 2, height: 24, borderRadius: 1, backgroundColor: colors.primary },

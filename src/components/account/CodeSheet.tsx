@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { ChallengeResponse, CodeConfirmation } from '@/api/generated';
 import { Sheet, type SheetProps } from '@/components/design-system';
-import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
@@ -22,11 +21,7 @@ export function CodeSheet({ title, challenge, email, onSubmit, close }: CodeShee
   const entry = useCodeEntry({ challenge, onSubmit: (confirmation) => onSubmit(confirmation).then(close) });
 
   return (
-    <Sheet
-      title={title}
-      message={t('account.code.message', { email: allowEmailWrap(email) })}
-      footer={<CodeConfirmButton entry={entry} />}
-    >
+    <Sheet title={title} message={t('account.code.message', { email })} footer={<CodeConfirmButton entry={entry} />}>
       <CodeField entry={entry} />
     </Sheet>
   );

@@ -36,7 +36,7 @@ export function AttachmentTile({ attachment, width, onOpen, onOpenMenu }: Attach
   return (
     <View style={{ width }}>
       <Touchable
-        label={`${attachment.name}, ${describePdf(localizer, attachment)}, ${statusText}`}
+        label={`${attachment.name}, ${statusText}, ${describePdf(localizer, attachment)}`}
         onPress={() => onOpen()}
       >
         <Column gap="xs">
@@ -67,14 +67,15 @@ export function AttachmentTile({ attachment, width, onOpen, onOpenMenu }: Attach
   );
 }
 
-const useStyles = createStyles(({ colors, shadows }) => ({
+const useStyles = createStyles(({ colors }) => ({
   status: { flex: 1 },
   menu: { position: 'absolute', top: 0, right: 0 },
   menuBackground: {
     position: 'absolute',
     inset: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.inset,
   },
 }));

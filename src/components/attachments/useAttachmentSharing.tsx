@@ -26,8 +26,7 @@ function DownloadSheet({ attachment, close }: SheetProps<boolean> & { attachment
   return (
     <Sheet
       title={t(hasFailed ? 'scanner.viewer.errorTitle' : 'scanner.viewer.downloading')}
-      subtitle={attachment.name}
-      message={describePdf(localizer, attachment)}
+      subtitle={`${attachment.name} · ${describePdf(localizer, attachment)}`}
       footer={
         <>
           {hasFailed && <Button label={t('common.retry')} onPress={refetch} />}

@@ -26,7 +26,12 @@ export function Avatar({ name, tint = 'coral', size = sizes.iconTile }: AvatarPr
         justifyContent: 'center',
       }}
     >
-      <Text variant={size > sizes.iconTile ? 'heading' : 'bodyBold'} tint={tint} allowFontScaling={false}>
+      <Text
+        testID="monogram"
+        variant={size > sizes.iconTile ? 'heading' : 'bodyBold'}
+        tint={tint}
+        allowFontScaling={false}
+      >
         {initial.toUpperCase()}
       </Text>
     </View>

@@ -11,9 +11,10 @@ export interface BadgeProps {
   label: string;
   tint?: TintName;
   icon?: IconName;
+  trailingIcon?: IconName;
 }
 
-export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactElement {
+export function Badge({ label, tint = 'neutral', icon, trailingIcon }: BadgeProps): ReactElement {
   const { tints } = useTheme();
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tints[tint].background }]}>
@@ -21,6 +22,7 @@ export function Badge({ label, tint = 'neutral', icon }: BadgeProps): ReactEleme
       <Text variant="labelBold" tint={tint}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={13} tint={tint} />}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { type IconName, radii, sizes, spacing, type TintName, useTheme } from '@/theme';
@@ -16,6 +16,7 @@ interface BannerProps {
   tint: TintName;
   title?: string;
   message: string;
+  /** The first is the main one. */
   actions?: { label: string; onPress: () => void; disabled?: boolean }[];
   onDismiss?: () => void;
   /** Extra content below the message, such as a progress bar. */
@@ -23,7 +24,7 @@ interface BannerProps {
 }
 
 export function Banner({ icon, tint, title, message, actions = [], onDismiss, children }: BannerProps): ReactElement {
-  const { tints } = useTheme();
+  const { foreground, background } = useTheme().tints[tint];
   const { t } = useLocalizer();
   const isAlert = tint === 'red';
   useAnnouncement(isAlert ? message : undefined);
@@ -31,7 +32,7 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
     <Row
       role={isAlert ? 'alert' : 'status'}
       align="flex-start"
-      style={[styles.banner, { backgroundColor: tints[tint].background }]}
+      style={[styles.banner, { backgroundColor: background }]}
     >
       <Row fill gap="sm" align="flex-start" style={styles.content}>
         <Icon name={icon} size={20} tint={tint} />
@@ -47,7 +48,7 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
           {children}
           {actions.length > 0 && (
             <Row wrap style={styles.actions}>
-              {actions.map(({ label, onPress, disabled }) => (
+              {actions.map(({ label, onPress, disabled }, index) => (
                 <Touchable
                   key={label}
                   label={label}
@@ -55,9 +56,13 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
                   disabled={disabled}
                   style={styles.action}
                 >
-                  <Text variant="smallBold" tint={tint} style={styles.actionLabel}>
-                    {label}
-                  </Text>
+                  <View
+                    style={[styles.pill, { borderColor: foreground }, index === 0 && { backgroundColor: foreground }]}
+                  >
+                    <Text variant="smallBold" align="center" style={{ color: index === 0 ? background : foreground }}>
+                      {label}
+                    </Text>
+                  </View>
                 </Touchable>
               ))}
             </Row>
@@ -72,9 +77,15 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.control },
+  banner: { borderRadius: radii.card },
   content: { padding: spacing.md },
-  actions: { columnGap: spacing.xl, marginTop: -spacing.xs, marginBottom: -spacing.md },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
-  actionLabel: { textDecorationLine: 'underline' },
+  actions: { columnGap: spacing.sm, marginBottom: -spacing.xs },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+  },
+  pill: { paddingHorizontal: spacing.md, paddingVertical: 5, borderRadius: radii.card, borderWidth: 1 },
 });

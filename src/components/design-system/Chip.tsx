@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 
 import { createStyles, type IconName, sizes, spacing } from '@/theme';
 
@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   onPress: () => void;
   selected?: boolean;
@@ -16,10 +16,14 @@ interface ChipProps {
   icon?: IconName;
   accessibilityLabel?: string;
   disabled?: boolean;
+  /** Makes the chip grow from this width, with less padding. */
+  flexBasis?: DimensionValue;
 }
 
 /** Its touch target is taller than the pill, so wrapped rows of chips need only a column gap. */
-export function Chip({ label, onPress, selected, role, icon, accessibilityLabel, disabled }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, onPress, selected, role, icon, accessibilityLabel, disabled, flexBasis } = props;
+  const isStretched = flexBasis !== undefined;
   const styles = useStyles();
   const resolvedRole = role ?? (selected === undefined ? 'button' : 'radio');
   const color = selected ? 'onInverse' : 'body';
@@ -30,9 +34,9 @@ export function Chip({ label, onPress, selected, role, icon, accessibilityLabel,
       label={accessibilityLabel ?? label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={styles.target}
+      style={[styles.target, isStretched && { flexBasis, flexGrow: 1 }]}
     >
-      <View style={[styles.pill, selected && styles.selectedPill]}>
+      <View style={[styles.pill, isStretched && styles.stretchedPill, selected && styles.selectedPill]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="smallMedium" color={color}>
           {label}
@@ -58,5 +62,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  stretchedPill: { paddingHorizontal: spacing.xs },
   selectedPill: { backgroundColor: colors.inverse, borderColor: colors.inverse },
 }));

@@ -4,13 +4,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme';
 
 interface ChipGroupProps {
-  /** `scroll` is one line that runs to the screen's edges; the others wrap. */
-  layout?: 'wrap' | 'center' | 'scroll';
+  /** `scroll` is one line that runs to the screen's edges. */
+  layout?: 'wrap' | 'scroll';
   children: ReactNode;
 }
 
 export function ChipGroup({ layout = 'wrap', children }: ChipGroupProps): ReactElement {
-  if (layout !== 'scroll') return <View style={[styles.wrap, layout === 'center' && styles.center]}>{children}</View>;
+  if (layout === 'wrap') return <View style={styles.wrap}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -26,7 +26,6 @@ export function ChipGroup({ layout = 'wrap', children }: ChipGroupProps): ReactE
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  center: { justifyContent: 'center' },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl },
   scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -4,9 +4,11 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '@/theme';
 
 import { Badge, type BadgeProps } from './Badge';
+import { FittedText } from './FittedText';
 import { Column, Row } from './Layout';
-import { RowFrame } from './RowFrame';
+import { ROW_RESERVED_WIDTH, RowFrame } from './RowFrame';
 import { Text } from './Text';
+import { estimateLongestWordWidth, estimateTextWidth } from './textWidth';
 import { TickCircle } from './TickCircle';
 
 export interface CompactRowProps {
@@ -18,6 +20,8 @@ export interface CompactRowProps {
   value?: string;
   caption?: string;
   badge?: BadgeProps;
+  /** A remark below everything else, across the row. */
+  note?: string;
   /** Makes the row a checkbox, with a tick at its end. */
   checked?: boolean;
   /** Static content at the row's end. */
@@ -35,17 +39,23 @@ export interface CompactRowProps {
 const MIN_TITLE_WIDTH = 104;
 /** In a narrower window, an end of two lines would not fit beside the title. At the normal text size. */
 const MIN_TWO_COLUMN_WIDTH = 360;
+/** A wider title would need three lines beside the row's end. At the normal text size. */
+const MAX_TWO_COLUMN_TITLE_WIDTH = 280;
 
 /** A row of a `ListCard` for an item, a charge or a task. Its end moves below the title when both do not fit. */
 export function CompactRow(props: CompactRowProps): ReactElement {
-  const { leading, title, subtitle, value, caption, badge, checked, trailing, accessory, onPress, disabled } = props;
+  const { leading, title, subtitle, value, caption, badge, note, checked, trailing, accessory, onPress, disabled } =
+    props;
   const { width, fontScale } = useWindowDimensions();
-  const isEndBelow = !!value && (!!caption || !!badge) && width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isEndBelow =
+    estimateTextWidth(title, 'bodyBold') > MAX_TWO_COLUMN_TITLE_WIDTH ||
+    (!!value && (!!caption || !!badge) && width / fontScale < MIN_TWO_COLUMN_WIDTH);
+  const minTitleWidth = Math.max(MIN_TITLE_WIDTH, estimateLongestWordWidth(title, 'bodyBold')) * fontScale;
   return (
     <RowFrame
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
-      label={[title, subtitle, value, caption, badge?.label, props.labelSuffix].filter(Boolean).join(', ')}
+      label={[title, subtitle, value, caption, badge?.label, note, props.labelSuffix].filter(Boolean).join(', ')}
       onPress={onPress && (() => onPress())}
       onLongPress={props.onLongPress}
       disabled={disabled}
@@ -53,8 +63,10 @@ export function CompactRow(props: CompactRowProps): ReactElement {
     >
       {leading}
       <Row fill wrap style={styles.content}>
-        <Column style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text variant="bodyBold">{title}</Text>
+        <Column style={[styles.titles, { flexBasis: minTitleWidth }]}>
+          <FittedText variant="bodyBold" reservedWidth={ROW_RESERVED_WIDTH}>
+            {title}
+          </FittedText>
           {!!subtitle && (
             <Text variant="small" color="muted">
               {subtitle}
@@ -63,7 +75,11 @@ export function CompactRow(props: CompactRowProps): ReactElement {
         </Column>
         {(!!value || !!caption || badge) && (
           <Column style={isEndBelow ? styles.endBelow : [styles.end, !!value && styles.amountEnd]}>
-            {!!value && <Text variant="bodyBold">{value}</Text>}
+            {!!value && (
+              <FittedText variant="bodyBold" reservedWidth={ROW_RESERVED_WIDTH}>
+                {value}
+              </FittedText>
+            )}
             {!!caption && (
               <Text variant="small" color="muted" align="right">
                 {caption}
@@ -71,6 +87,11 @@ export function CompactRow(props: CompactRowProps): ReactElement {
             )}
             {badge && <Badge {...badge} />}
           </Column>
+        )}
+        {!!note && (
+          <Text variant="small" color="body" style={styles.note}>
+            {note}
+          </Text>
         )}
       </Row>
       {trailing}
@@ -84,5 +105,6 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1 },
   end: { maxWidth: '100%', alignItems: 'flex-end' },
   endBelow: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  note: { width: '100%' },
   amountEnd: { marginLeft: 'auto' },
 });

@@ -40,7 +40,7 @@ export function EmptyState({
         </Text>
       </Column>
       {children && (
-        <Column gap="xs" style={styles.actions}>
+        <Column gap="sm" style={styles.actions}>
           {children}
         </Column>
       )}
@@ -64,7 +64,8 @@ export function LoadErrorState({ onRetry }: { onRetry: () => void }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: spacing.lg, paddingHorizontal: spacing.sm },
+  // The automatic margins centre it in the free space of a screen.
+  container: { marginVertical: 'auto', paddingVertical: spacing.lg, paddingHorizontal: spacing.sm },
   text: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -9,8 +9,10 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap="xs" role="alert">
-      <Icon name="alert-circle-outline" size={16} color="danger" />
+    <Row gap="xs" align="flex-start" role="alert">
+      <Column style={{ paddingTop: 2 }}>
+        <Icon name="alert-circle-outline" size={16} color="danger" />
+      </Column>
       <Text variant="small" color="danger">
         {message}
       </Text>

@@ -23,12 +23,12 @@ export function GradientCard(props: GradientCardProps): ReactElement {
       colors={gradients[gradient]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.card, compact && styles.compact, onPress && styles.fill, style]}
+      style={[styles.card, compact && styles.compact, style]}
     />
   );
   if (!onPress) return card;
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.fill}>
+    <Touchable label={label} onPress={() => onPress()}>
       {card}
     </Touchable>
   );
@@ -37,5 +37,4 @@ export function GradientCard(props: GradientCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: spacing.xl, gap: spacing.lg, borderRadius: radii.sheet, overflow: 'hidden' },
   compact: { padding: spacing.md, gap: spacing.sm, borderRadius: radii.card },
-  fill: { flexGrow: 1 },
 });

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { type IconName, spacing, type TintName } from '@/theme';
 
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Column, Row } from './Layout';
-import { RowFrame } from './RowFrame';
+import { ROW_RESERVED_WIDTH, RowFrame } from './RowFrame';
 import { Text } from './Text';
 
 export interface RowContentProps {
@@ -25,9 +26,13 @@ export function RowContent(props: RowContentProps & { value?: string }): ReactEl
       {leading ?? (icon && <IconTile icon={icon} tint={destructive ? 'red' : tint} size={38} />)}
       <Column fill>
         <Row wrap justify="space-between" style={{ columnGap: spacing.md }}>
-          <Text variant="bodyMedium" color={destructive ? 'danger' : 'heading'}>
+          <FittedText
+            variant="bodyMedium"
+            color={destructive ? 'danger' : 'heading'}
+            reservedWidth={ROW_RESERVED_WIDTH}
+          >
             {title}
-          </Text>
+          </FittedText>
           {!!value && (
             <Text variant="small" color="muted">
               {value}
@@ -35,9 +40,9 @@ export function RowContent(props: RowContentProps & { value?: string }): ReactEl
           )}
         </Row>
         {!!subtitle && (
-          <Text variant="small" color="muted">
+          <FittedText variant="small" color="muted" reservedWidth={ROW_RESERVED_WIDTH}>
             {subtitle}
-          </Text>
+          </FittedText>
         )}
       </Column>
     </>
@@ -60,7 +65,7 @@ export function ListRow({ value, trailing, accessory, onPress, disabled, ...cont
   const hasChevron = onPress && trailing === undefined && !accessory && !content.destructive;
   return (
     <RowFrame
-      label={[content.title, content.subtitle, value].filter(Boolean).join(', ')}
+      label={[content.title, value, content.subtitle].filter(Boolean).join(', ')}
       onPress={onPress && (() => onPress())}
       disabled={disabled}
       accessory={accessory}

@@ -10,6 +10,9 @@ interface RowFrameProps extends Omit<TouchableProps, 'feedback' | 'style'> {
   accessory?: ReactNode;
 }
 
+/** The width of a row's padding, its mark and one control at its end. */
+export const ROW_RESERVED_WIDTH = 136;
+
 /** The divider, padding and press feedback of every row in a `ListCard`. Without `onPress` it is static. */
 export function RowFrame({ children, accessory, ...props }: RowFrameProps): ReactElement {
   const styles = useStyles();

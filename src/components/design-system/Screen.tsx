@@ -14,6 +14,7 @@ import { createStyles, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useOverflow } from './useOverflow';
 
 interface ScreenProps {
   title?: string;
@@ -55,6 +56,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const { t } = useLocalizer();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isScrolled, setIsScrolled] = useState(false);
+  const { isOverflowing, scrollViewProps } = useOverflow();
   const title = props.title ?? (isScrolled ? scrollTitle : undefined);
 
   return (
@@ -85,6 +87,7 @@ export function Screen(props: ScreenProps): ReactElement {
       </Row>
       {scroll ? (
         <KeyboardAwareScrollView
+          {...scrollViewProps}
           ref={scrollRef}
           tabIndex={0}
           bottomOffset={footerHeight + spacing.xxxl}
@@ -105,7 +108,11 @@ export function Screen(props: ScreenProps): ReactElement {
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+            style={[
+              styles.footer,
+              (isOverflowing || !scroll) && styles.dividedFooter,
+              { paddingBottom: insets.bottom + spacing.md },
+            ]}
           >
             {footer}
           </View>
@@ -120,6 +127,7 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   header: { paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   trailing: { minWidth: sizes.touchTarget },
-  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, gap: spacing.lg },
-  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, gap: spacing.xs, backgroundColor: colors.page },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingTop: spacing.xs, gap: spacing.lg },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, gap: spacing.sm, backgroundColor: colors.page },
+  dividedFooter: { boxShadow: `0 -1px 0 ${colors.divider}` },
 }));

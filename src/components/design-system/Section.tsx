@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { sizes, spacing } from '@/theme';
+import { sizes, spacing, typography } from '@/theme';
 
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -17,6 +17,9 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, figure, note }: SectionHeaderProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  // The negative margin keeps a full-size touch target from making the header taller than its text.
+  const actionMargin = Math.min(0, (typography.smallBold.lineHeight * fontScale + spacing.xs - sizes.touchTarget) / 2);
   return (
     <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="overline" color="muted">
@@ -36,7 +39,7 @@ export function SectionHeader({ title, action, figure, note }: SectionHeaderProp
         <Touchable
           label={action.accessibilityLabel ?? action.label}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={[styles.action, { marginVertical: actionMargin }]}
         >
           <Text variant="smallBold" color="primary" align="right">
             {action.label}
@@ -70,12 +73,10 @@ export function Section({ footer, children, ...header }: SectionProps): ReactEle
 const styles = StyleSheet.create({
   section: { gap: 6 },
   header: { columnGap: spacing.md, alignContent: 'center', minHeight: spacing.xxl, paddingHorizontal: spacing.xs },
-  // The negative margin keeps a full-size touch target from making the header taller.
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
-    marginVertical: -10,
     justifyContent: 'center',
   },
   footer: { paddingHorizontal: spacing.xs },

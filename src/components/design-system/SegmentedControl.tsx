@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { createStyles, radii, sizes, spacing } from '@/theme';
+import { createStyles, radii, sizes, spacing, typography } from '@/theme';
 
 import { Text } from './Text';
+import { estimateTextWidth, sumWidths } from './textWidth';
 import { Touchable } from './Touchable';
+import { useContentWidth } from './useContentWidth';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -13,6 +15,13 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
 }
 
+const TRACK_PADDING = 3;
+/** The least room around a label, on both sides together. */
+const SEGMENT_PADDING = spacing.md;
+const MIN_LABEL_SCALE = typography.label.fontSize / typography.smallBold.fontSize;
+const MAX_LABEL_SCALE = 1.4;
+
+/** A full-width control. Its labels are sized to stay in one row, and its segments are equal where the labels allow. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -20,6 +29,13 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const trackWidth = useContentWidth() - 2 * TRACK_PADDING;
+  const labelWidths = options.map((option) => estimateTextWidth(option.label, 'smallBold'));
+  const fittingScale = (trackWidth - options.length * SEGMENT_PADDING) / sumWidths(labelWidths);
+  const labelScale = Math.max(MIN_LABEL_SCALE, Math.min(fontScale, MAX_LABEL_SCALE, fittingScale));
+  const hasEqualSegments = (Math.max(...labelWidths) * labelScale + SEGMENT_PADDING) * options.length <= trackWidth;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,13 +47,14 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, hasEqualSegments && styles.equalSegment, isSelected && styles.selectedSegment]}
           >
             <Text
               variant={isSelected ? 'smallBold' : 'smallMedium'}
               color={isSelected ? 'heading' : 'body'}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              allowFontScaling={false}
+              style={{ fontSize: typography.smallBold.fontSize * labelScale }}
             >
               {option.label}
             </Text>
@@ -52,12 +69,11 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: 3,
-    borderRadius: radii.control + 3,
+    padding: TRACK_PADDING,
+    borderRadius: radii.control + TRACK_PADDING,
     backgroundColor: colors.inset,
   },
   segment: {
-    // Sized by its label, so that four long ones wrap to a second line and no word is split.
     flexGrow: 1,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
@@ -67,5 +83,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
+  equalSegment: { flexBasis: 0 },
   selectedSegment: { backgroundColor: colors.raised, boxShadow: shadows.card },
 }));

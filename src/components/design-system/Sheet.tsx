@@ -22,6 +22,7 @@ import { Column, Row } from './Layout';
 import { useCurrentSheet } from './SheetStack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useOverflow } from './useOverflow';
 
 /** What a component that `openSheet` renders receives. */
 export interface SheetProps<Result = void> {
@@ -52,6 +53,7 @@ export function Sheet(props: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { t } = useLocalizer();
   const { dismiss } = useCurrentSheet();
+  const { isOverflowing, scrollViewProps } = useOverflow();
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
@@ -101,7 +103,7 @@ export function Sheet(props: SheetFrameProps): ReactElement {
           <GestureDetector gesture={dragGesture}>
             <View>
               <View style={styles.handle} />
-              <Row gap="sm" style={styles.header}>
+              <Row gap="sm" align="flex-start" style={styles.header}>
                 <Column fill style={styles.titles}>
                   <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
                     {title}
@@ -124,6 +126,7 @@ export function Sheet(props: SheetFrameProps): ReactElement {
           </GestureDetector>
           {scroll ? (
             <ScrollView
+              {...scrollViewProps}
               tabIndex={0}
               bounces={false}
               keyboardShouldPersistTaps="handled"
@@ -135,7 +138,7 @@ export function Sheet(props: SheetFrameProps): ReactElement {
           ) : (
             children
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -159,10 +162,12 @@ const useStyles = createStyles(({ colors }) => ({
     height: 4,
     marginTop: spacing.sm,
     borderRadius: 2,
-    backgroundColor: colors.divider,
+    backgroundColor: colors.inputBorder,
+    opacity: 0.5,
   },
   header: { paddingLeft: spacing.xl, paddingRight: spacing.sm, paddingVertical: spacing.xs },
-  titles: { paddingVertical: spacing.xs },
+  titles: { paddingVertical: spacing.sm },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xl, gap: spacing.lg },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.sm },
+  dividedFooter: { boxShadow: `0 -1px 0 ${colors.divider}` },
 }));

@@ -103,5 +103,5 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { minHeight: 68, paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md },
   titles: { flexShrink: 1 },
-  content: { paddingHorizontal: spacing.xl, paddingTop: 2, gap: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingTop: 2, gap: spacing.lg },
 }));

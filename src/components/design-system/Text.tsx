@@ -16,19 +16,23 @@ export interface TextProps extends NativeTextProps {
 const MAX_SCALED_FONT_SIZE = 36;
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.55;
 
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(2, Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize));
+}
+
 export function Text({ variant = 'body', color = 'heading', tint, align, style, ...props }: TextProps): ReactElement {
   const { colors, tints } = useTheme();
   const { language } = useLocalizer();
   const font = typography[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(2, Math.max(1, MAX_SCALED_FONT_SIZE / font.fontSize))}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...props}
       style={[
         font,
         // Devanagari has marks above and below the line, and letter spacing breaks its headline.
         language === 'hi' && { lineHeight: Math.round(font.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO), letterSpacing: 0 },
-        { color: tint ? tints[tint].foreground : colors[color], textAlign: align, flexShrink: 1 },
+        { color: tint ? tints[tint].foreground : colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
         style,
       ]}
     />

@@ -82,7 +82,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.card,
   },
-  focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  // The primary colour would be mistaken for that of an error.
+  focusedBox: { borderColor: colors.heading, boxShadow: `0 0 0 1px ${colors.heading}` },
   invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,

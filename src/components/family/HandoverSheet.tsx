@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import {
-  Avatar,
   Button,
   ChoiceRow,
   ErrorBanner,
@@ -11,6 +10,7 @@ import {
   type SheetProps,
   useSnackbar,
 } from '@/components/design-system';
+import { PersonAvatar } from '@/components/household/PersonAvatar';
 import type { GroupMember } from '@/domain/family/group';
 import type { Item } from '@/domain/item';
 import { useFamily, useFamilyActions, useOtherMembers } from '@/hooks/family/useFamily';
@@ -76,7 +76,7 @@ export function HandoverSheet({ item, isLeaving = false, removedMember, close }:
           {recipients.map(({ userId, displayName }) => (
             <ChoiceRow
               key={userId}
-              leading={<Avatar name={displayName} size={38} />}
+              leading={<PersonAvatar name={displayName} size={38} />}
               title={displayName}
               selected={userId === recipientId}
               onPress={() => setRecipientId(userId)}

@@ -9,19 +9,33 @@ import {
   shortenWebsite,
 } from '@/domain/household/providerLinks';
 import type { Item } from '@/domain/item';
+import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { isRecurring } from '@/domain/recurrence';
 import { getEndReason } from '@/domain/status';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { IconName } from '@/theme';
 
-import { Column, IconButton, ListCard, ListRow, Row, RowFrame, Section, Text } from '../design-system';
+import {
+  Column,
+  FittedText,
+  ROW_RESERVED_WIDTH,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  RowFrame,
+  Section,
+  Text,
+} from '../design-system';
 import { useCopyText } from '../useCopyText';
 import { useOpenUrl } from './useOpenUrl';
 
 interface ContactRowProps {
   label: string;
   value: string;
+  /** Defaults to `value`, which is what is copied. */
+  displayedValue?: string;
   /** A null `url` means that `value` is no valid link, so it can only be copied. */
   link?: { url: string | null; icon: IconName; label: string };
 }
@@ -44,6 +58,7 @@ export function ProviderSection({ item }: { item: Item }): ReactElement | null {
     email && {
       label: t('common.fields.providerEmail'),
       value: email,
+      displayedValue: allowEmailWrap(email),
       link: { url: getMailUrl(email), icon: 'email-outline', label: t('household.provider.write', { address: email }) },
     },
     website && {
@@ -81,7 +96,7 @@ export function ProviderSection({ item }: { item: Item }): ReactElement | null {
   );
 }
 
-function ContactRow({ label, value, link }: ContactRowProps): ReactElement {
+function ContactRow({ label, value, displayedValue, link }: ContactRowProps): ReactElement {
   const { t } = useLocalizer();
   const copyText = useCopyText();
   const openUrl = useOpenUrl();
@@ -114,7 +129,9 @@ function ContactRow({ label, value, link }: ContactRowProps): ReactElement {
         <Text variant="small" color="muted">
           {label}
         </Text>
-        <Text variant="bodyBold">{value}</Text>
+        <FittedText variant="bodyBold" reservedWidth={ROW_RESERVED_WIDTH}>
+          {displayedValue ?? value}
+        </FittedText>
       </Column>
     </RowFrame>
   );

@@ -10,7 +10,6 @@ import { getQualifiedName } from '@/domain/qualifiedName';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 import {
-  Avatar,
   Column,
   IconButton,
   ListCard,
@@ -22,6 +21,7 @@ import {
   useSheets,
   useSnackbar,
 } from '../design-system';
+import { PersonAvatar } from './PersonAvatar';
 import { describeTask } from '../items/describeItemRow';
 import { TaskSheet } from './TaskSheet';
 import { useBulkUpdate } from './useBulkUpdate';
@@ -119,7 +119,7 @@ function ResponsibleRow({ item }: { item: Item }): ReactElement {
   return (
     <ListRow
       icon="account-multiple-outline"
-      leading={name === null ? undefined : <Avatar name={name} size={38} />}
+      leading={name === null ? undefined : <PersonAvatar name={name} size={38} />}
       title={t('household.tasks.responsible')}
       value={name ?? t('household.tasks.everyone')}
       onPress={change.run}

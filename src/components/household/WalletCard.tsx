@@ -107,20 +107,12 @@ export function SmallWalletCard({ item, checked, onPress, onLongPress }: SmallWa
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
-      label={[item.name, item.holderName, caption, badge?.label, familyText].filter(Boolean).join(', ')}
+      label={[item.name, caption, badge?.label, item.holderName, familyText].filter(Boolean).join(', ')}
       onPress={() => onPress(item)}
       onLongPress={() => onLongPress(item)}
       style={styles.fill}
     >
       <GradientCard compact gradient={getGradient(item)} style={styles.smallCard}>
-        <Row wrap gap="xs" justify="space-between">
-          <Icon name={CATEGORY_STYLES[item.category].icon} color="onGradient" />
-          {checked === undefined ? (
-            badge && <Badge {...badge} />
-          ) : (
-            <Icon name={checked ? 'check-circle' : 'circle-outline'} color="onGradient" />
-          )}
-        </Row>
         <Column>
           <Text variant="bodyBold" color="onGradient" numberOfLines={2}>
             {item.name}
@@ -129,6 +121,14 @@ export function SmallWalletCard({ item, checked, onPress, onLongPress }: SmallWa
             {caption}
           </Text>
         </Column>
+        <Row wrap gap="xs" justify="space-between">
+          <Icon name={CATEGORY_STYLES[item.category].icon} color="onGradient" />
+          {checked === undefined ? (
+            badge && <Badge {...badge} />
+          ) : (
+            <Icon name={checked ? 'check-circle' : 'circle-outline'} color="onGradient" />
+          )}
+        </Row>
       </GradientCard>
     </Touchable>
   );
@@ -136,7 +136,8 @@ export function SmallWalletCard({ item, checked, onPress, onLongPress }: SmallWa
 
 const styles = StyleSheet.create({
   largeCard: { minHeight: 196, justifyContent: 'space-between' },
-  smallCard: { flexGrow: 1, minHeight: 102, justifyContent: 'space-between' },
+  // Reversed, so that the name comes first in reading order.
+  smallCard: { flexDirection: 'column-reverse', flexGrow: 1, minHeight: 102, justifyContent: 'space-between' },
   fill: { flex: 1 },
   title: { flexShrink: 1 },
   subject: {

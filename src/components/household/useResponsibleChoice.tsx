@@ -1,7 +1,8 @@
 import { useFamily } from '@/hooks/family/useFamily';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
-import { Avatar, useSheets } from '../design-system';
+import { useSheets } from '../design-system';
+import { PersonAvatar } from './PersonAvatar';
 
 /** Returns a function that resolves to a member's id, to null for everyone, or to undefined when dismissed. */
 export function useResponsibleChoice(): (
@@ -22,7 +23,7 @@ export function useResponsibleChoice(): (
         ...(group?.members ?? []).map(({ userId, displayName }) => ({
           value: userId,
           title: displayName,
-          leading: <Avatar name={displayName} size={38} />,
+          leading: <PersonAvatar name={displayName} size={38} />,
         })),
       ],
     });

@@ -33,6 +33,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
     attention,
     dateText,
     contractText,
+    chargeDateText,
     badge: stateBadge,
     amount,
     cycle,
@@ -47,8 +48,8 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
 
   /** Returns at most two facts, so that the subtitle stays on one line. Two names side by side would be ambiguous. */
   function listDetails(): (string | null | false)[] {
-    if (plate) return [plate, (attention?.reason !== 'task' && responsibleName) || stateText];
-    return holder ? [holder, stateText] : [contractText ?? stateText, responsibleName];
+    if (plate) return [plate, (attention?.reason !== 'task' && responsibleName) || (chargeDateText ?? stateText)];
+    return holder ? [holder, chargeDateText ?? stateText] : [contractText ?? stateText, responsibleName];
   }
 
   return (

@@ -28,6 +28,8 @@ export interface ItemRowDescription {
   dateText: string | null;
   /** The next date with what ends the contract, for a row that has room for both. */
   contractText: string | null;
+  /** The date alone of a routine automatic charge, for a row that also names a vehicle or a person. */
+  chargeDateText: string | null;
   badge: BadgeProps | undefined;
   amount: string | undefined;
   cycle: string | undefined;
@@ -116,12 +118,14 @@ export function describeItemRow(localizer: Localizer, item: Item, today: IsoDate
   const attention = findAttention(item, today);
   const dueDate = getOutstandingDate(item, today);
   const contractEnd = dueDate && !attention && describeContractEnd(localizer, item, today);
+  const isRoutineCharge = dueDate !== null && !attention && getDateTextKey(item, dueDate, today, null) === 'nextCharge';
   const price = getPrice(item, dueDate ?? today);
   const cycle = getRecurringCycle(item);
   return {
     attention,
     dateText: describeDate(localizer, item, today, attention),
     contractText: contractEnd ? `${formatRowDate(localizer, dueDate, today)} · ${contractEnd}` : null,
+    chargeDateText: isRoutineCharge ? formatRowDate(localizer, dueDate, today) : null,
     badge: attention ? describeAttentionBadge(t, item, attention, today) : describeStateBadge(t, item, today),
     amount: price ? `${item.amountVaries ? '≈ ' : ''}${formatMoney(price.amountMinor, price.currency)}` : undefined,
     cycle: cycle ? describeCycle(t, cycle, item.cycleInterval) : undefined,

@@ -19,6 +19,9 @@ interface CategoryChartProps<Entry extends CategoryAmount> {
 const COLLAPSED_ROW_COUNT = 4;
 const BAR_HEIGHT = 16;
 const SEGMENT_GAP = 2;
+/** A smaller share would be hidden by the gaps around it, so such categories share one grey segment. */
+const MIN_SEGMENT_SHARE = 0.015;
+const SMALL_SEGMENTS_OPACITY = 0.45;
 /** Tells apart the first, second and later categories of one tint. */
 const TINT_OPACITIES = [1, 0.6, 0.35];
 
@@ -43,23 +46,36 @@ export function CategoryChart<Entry extends CategoryAmount>(props: CategoryChart
     return { entry, color: tints[tint].accent, opacity, start: getShare(previousEntries), share: getShare([entry]) };
   });
 
+  const smallSegmentsStart = segments.find(({ share }) => share < MIN_SEGMENT_SHARE)?.start;
+
   return (
     <Card style={styles.card}>
       <GrowingView from="left" style={styles.bar}>
         <Svg width="100%" height={BAR_HEIGHT}>
-          {segments.map(({ entry, color, opacity, start, share }) => (
+          {smallSegmentsStart !== undefined && (
             <Rect
-              key={entry.category}
-              x={`${100 * start}%`}
-              y={-SEGMENT_GAP}
-              width={`${100 * share}%`}
-              height={BAR_HEIGHT + 2 * SEGMENT_GAP}
-              fill={color}
-              fillOpacity={opacity}
-              stroke={colors.card}
-              strokeWidth={SEGMENT_GAP}
+              x={`${100 * smallSegmentsStart}%`}
+              width="100%"
+              height={BAR_HEIGHT}
+              fill={colors.inputBorder}
+              fillOpacity={SMALL_SEGMENTS_OPACITY}
             />
-          ))}
+          )}
+          {segments
+            .filter(({ share }) => share >= MIN_SEGMENT_SHARE)
+            .map(({ entry, color, opacity, start, share }) => (
+              <Rect
+                key={entry.category}
+                x={`${100 * start}%`}
+                y={-SEGMENT_GAP}
+                width={`${100 * share}%`}
+                height={BAR_HEIGHT + 2 * SEGMENT_GAP}
+                fill={color}
+                fillOpacity={opacity}
+                stroke={colors.card}
+                strokeWidth={SEGMENT_GAP}
+              />
+            ))}
         </Svg>
       </GrowingView>
       {segments.slice(0, visibleCount).map(({ entry, color, opacity, share }) => (

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { useAttachmentMenu } from '@/components/attachments/useAttachmentMenu';
 import { Button, Column, EmptyState, IconButton, Screen, Text } from '@/components/design-system';
@@ -8,7 +8,7 @@ import { useAttachments } from '@/hooks/attachments/useAttachments';
 import { useAttachmentUri } from '@/hooks/attachments/useAttachmentUri';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
-import { spacing, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { PdfPages } from './PdfPages';
 
@@ -102,7 +102,7 @@ export function PdfViewerScreen({ navigation, route }: ScreenProps<'PdfViewer'>)
         )
       }
     >
-      {problem ? <View style={{ paddingTop: spacing.xxxl }}>{problem}</View> : renderDocument()}
+      {problem ?? renderDocument()}
     </Screen>
   );
 }

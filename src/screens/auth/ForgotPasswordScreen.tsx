@@ -6,7 +6,6 @@ import { CodeField } from '@/components/account/CodeField';
 import { FormField } from '@/components/account/FormField';
 import { Button, SubmitButton } from '@/components/design-system';
 import { useDiscardConfirmation } from '@/components/useDiscardConfirmation';
-import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { emailSchema, newPasswordSchema } from '@/domain/account/forms';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
@@ -69,7 +68,7 @@ function NewPasswordStep({ challenge, email }: PendingReset): ReactElement {
   return (
     <AuthScreen
       title={t('account.code.title')}
-      message={t('account.reset.codeMessage', { email: allowEmailWrap(email) })}
+      message={t('account.reset.codeMessage', { email })}
       footer={
         <Button
           label={t('account.reset.action')}

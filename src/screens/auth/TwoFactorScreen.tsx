@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { CodeConfirmButton, CodeField } from '@/components/account/CodeField';
 import { Text } from '@/components/design-system';
-import { allowEmailWrap } from '@/domain/account/allowEmailWrap';
 import { useAuth } from '@/hooks/account/useAuth';
 import { useCodeEntry } from '@/hooks/account/useCodeEntry';
 import { useLocalizer } from '@/i18n/useLocalizer';
@@ -19,7 +18,7 @@ export function TwoFactorScreen({ route }: ScreenProps<'TwoFactor'>): ReactEleme
   return (
     <AuthScreen
       title={t('account.code.title')}
-      message={t('account.code.message', { email: allowEmailWrap(email) })}
+      message={t('account.code.message', { email })}
       footer={<CodeConfirmButton entry={entry} />}
     >
       <CodeField entry={entry} />

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { Column, GradientCard, Icon, Row, Text } from '@/components/design-system';
@@ -11,6 +11,9 @@ import { createStyles, type IconName, radii, spacing, type TintName, useTheme } 
 
 /** The drawing has a fixed size, and is scaled to the space that the screen's text leaves. */
 const CANVAS = { width: 340, height: 360 };
+const ROW_HEIGHT = 80;
+/** Rows are left out before their text becomes smaller than this. */
+const MIN_LEGIBLE_SCALE = 0.7;
 const MAX_SCALE = 1.2;
 const BAR_HEIGHTS = [18, 26, 20, 44, 22, 30];
 const MAX_BAR_HEIGHT = Math.max(...BAR_HEIGHTS);
@@ -29,23 +32,26 @@ const SAMPLE_ROWS: SampleRowProps[] = [
   { category: 'passport', dayCount: 180, icon: 'bell-ring-outline', tint: 'coral', offset: -4, angle: -1 },
 ];
 
+function fitCanvas({ width, height }: LayoutRectangle): { rowCount: number; scale: number } {
+  const missingHeight = Math.max(0, CANVAS.height - height / MIN_LEGIBLE_SCALE);
+  const hiddenRowCount = Math.min(SAMPLE_ROWS.length - 1, Math.ceil(missingHeight / ROW_HEIGHT));
+  return {
+    rowCount: SAMPLE_ROWS.length - hiddenRowCount,
+    scale: Math.min(MAX_SCALE, width / CANVAS.width, height / (CANVAS.height - hiddenRowCount * ROW_HEIGHT)),
+  };
+}
+
 /** A picture of the app: a monthly total, and a subscription, a car and a passport that are coming due. */
 export function WelcomeIllustration(): ReactElement {
   const styles = useStyles();
-  const [scale, setScale] = useState<number | null>(null);
+  const [layout, setLayout] = useState<{ rowCount: number; scale: number } | null>(null);
 
   return (
-    <GradientCard
-      aria-hidden
-      style={styles.card}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setScale(Math.min(MAX_SCALE, layout.width / CANVAS.width, layout.height / CANVAS.height))
-      }
-    >
-      {scale !== null && (
-        <Column gap="md" justify="center" style={[styles.canvas, { transform: [{ scale }] }]}>
+    <GradientCard aria-hidden style={styles.card} onLayout={(event) => setLayout(fitCanvas(event.nativeEvent.layout))}>
+      {layout && (
+        <Column gap="md" justify="center" style={[styles.canvas, { transform: [{ scale: layout.scale }] }]}>
           <SampleTotal />
-          {SAMPLE_ROWS.map((row, index) => (
+          {SAMPLE_ROWS.slice(0, layout.rowCount).map((row, index) => (
             <Animated.View key={row.category} entering={FadeInDown.delay(120 * (index + 1)).duration(400)}>
               <SampleRow {...row} />
             </Animated.View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { ChipGroup, Column, IconTile, Row, Section, Text, Touchable } from '@/components/design-system';
+import { ChipGroup, IconTile, ListCard, ListRow, Row, Section, Text, Touchable } from '@/components/design-system';
 import { ItemMark } from '@/components/items/ItemMark';
 import { useOpenItem } from '@/components/items/useOpenItem';
 import { describeCharges } from '@/components/spending/describeCharges';
@@ -23,7 +23,7 @@ interface ComingChargesSectionProps {
 }
 
 const MAX_CARD_COUNT = 10;
-const MARK_SIZE = 28;
+const MARK_SIZE = 24;
 const MAX_NAME_WIDTH = 104;
 
 export function ComingChargesSection({
@@ -52,21 +52,26 @@ export function ComingChargesSection({
   };
   const moreLabel = t('dashboard.moreItems', { count: charges.length - MAX_CARD_COUNT });
 
+  if (charges.length === 0) {
+    return (
+      <ListCard>
+        <ListRow icon="wallet-outline" tint="coral" title={leftToPayAction.label} onPress={leftToPayAction.onPress} />
+      </ListCard>
+    );
+  }
   return (
     <Section title={t('dashboard.comingCharges')} action={leftToPayMinor > 0 ? leftToPayAction : undefined}>
-      {charges.length > 0 && (
-        <ChipGroup layout="scroll">
-          {charges.slice(0, MAX_CARD_COUNT).map((charge) => (
-            <ChargeCard key={charge.item.id} charge={charge} today={today} />
-          ))}
-          {charges.length > MAX_CARD_COUNT && (
-            <Touchable label={moreLabel} onPress={onSeeAll} style={styles.card}>
-              <IconTile icon="arrow-right" size={MARK_SIZE} />
-              <Text variant="smallBold">{moreLabel}</Text>
-            </Touchable>
-          )}
-        </ChipGroup>
-      )}
+      <ChipGroup layout="scroll">
+        {charges.slice(0, MAX_CARD_COUNT).map((charge) => (
+          <ChargeCard key={charge.item.id} charge={charge} today={today} />
+        ))}
+        {charges.length > MAX_CARD_COUNT && (
+          <Touchable label={moreLabel} onPress={onSeeAll} style={styles.card}>
+            <IconTile icon="arrow-right" size={MARK_SIZE} />
+            <Text variant="smallBold">{moreLabel}</Text>
+          </Touchable>
+        )}
+      </ChipGroup>
     </Section>
   );
 }
@@ -84,23 +89,24 @@ function ChargeCard({ charge: { item, date, price }, today }: { charge: ComingCh
       onPress={() => openItem(item)}
       style={styles.card}
     >
-      <Row gap="sm" justify="space-between">
+      <Row style={styles.line}>
         <ItemMark item={item} size={MARK_SIZE} />
+        <Text variant="label" numberOfLines={1} style={{ maxWidth: MAX_NAME_WIDTH * fontScale }}>
+          {item.name}
+        </Text>
+      </Row>
+      <Row align="baseline" style={styles.line}>
+        <Text variant="bodyBold">{amount ?? '–'}</Text>
         <Text variant="label" color="muted">
           {day}
         </Text>
       </Row>
-      <Column>
-        <Text variant="bodyBold">{amount ?? '–'}</Text>
-        <Text variant="label" color="muted" numberOfLines={1} style={{ maxWidth: MAX_NAME_WIDTH * fontScale }}>
-          {item.name}
-        </Text>
-      </Column>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  line: { gap: 6 },
   card: {
     minWidth: 104,
     gap: spacing.xs,

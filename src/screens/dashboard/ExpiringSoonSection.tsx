@@ -14,18 +14,17 @@ interface ExpiringSoonSectionProps {
   onSeeAll?: () => void;
 }
 
-/** More rows would push the coming charges off the first screen. */
-const MAX_ROW_COUNT = 5;
+/** More rows would push the category chart off the first screen. */
+const MAX_ROW_COUNT = 3;
 
 export function ExpiringSoonSection({ items, today, onSeeAll }: ExpiringSoonSectionProps): ReactElement {
-  const { t } = useLocalizer();
+  const { t, formatNumber } = useLocalizer();
   const openItem = useOpenItem();
-  const visibleItems = items.length > MAX_ROW_COUNT ? items.slice(0, MAX_ROW_COUNT - 1) : items;
-  const hiddenCount = items.length - visibleItems.length;
+  const title = t('dashboard.expiringSoon');
 
   return (
     <Section
-      title={t('dashboard.expiringSoon')}
+      title={items.length > MAX_ROW_COUNT ? `${title} · ${formatNumber(items.length)}` : title}
       action={onSeeAll && { label: t('dashboard.seeAll'), onPress: onSeeAll }}
     >
       <ListCard>
@@ -37,10 +36,9 @@ export function ExpiringSoonSection({ items, today, onSeeAll }: ExpiringSoonSect
             subtitle={t('dashboard.nothingDueMessage')}
           />
         )}
-        {visibleItems.map((item) => (
+        {items.slice(0, MAX_ROW_COUNT).map((item) => (
           <ItemRow key={item.id} item={item} today={today} onPress={openItem} />
         ))}
-        {hiddenCount > 0 && <ListRow title={t('dashboard.moreItems', { count: hiddenCount })} onPress={onSeeAll} />}
       </ListCard>
     </Section>
   );

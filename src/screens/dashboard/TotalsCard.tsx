@@ -5,15 +5,19 @@ import { useWindowDimensions } from 'react-native';
 import {
   Column,
   EmphasizedText,
+  estimateTextWidth,
   FittedFigure,
   GradientCard,
   Icon,
   Row,
+  sumWidths,
   Text,
   Touchable,
+  useContentWidth,
 } from '@/components/design-system';
 import type { DashboardTotal } from '@/domain/dashboardTotals';
 import type { IsoDate, Item } from '@/domain/item';
+import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { createStyles, sizes, spacing } from '@/theme';
 
@@ -29,15 +33,29 @@ interface TotalsCardProps {
 
 /** The bars' share of the window's width. */
 const TREND_WIDTH_RATIO = 0.27;
+/** A longer total would be too small to read beside the bars. */
+const MAX_TOTAL_LENGTH_BESIDE_TREND = 13;
+const CHEVRON_SIZE = 18;
 
 export function TotalsCard({ items, today, total, otherTotals, onSelectCurrency }: TotalsCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { t, formatMoney } = useLocalizer();
-  const trendWidth = useWindowDimensions().width * TREND_WIDTH_RATIO;
+  const localizer = useLocalizer();
+  const { t, formatMoney } = localizer;
+  const { width, fontScale } = useWindowDimensions();
+  const footerWidth = useContentWidth() - 2 * spacing.xl;
   const { currency } = total;
   const monthlyTotal = formatMoney(total.monthlyMinor, currency);
   const yearlyTotal = formatMoney(total.yearlyMinor, currency);
+  const trendWidth = monthlyTotal.length > MAX_TOTAL_LENGTH_BESIDE_TREND ? 0 : width * TREND_WIDTH_RATIO;
+  const yearlyText = t('dashboard.yearlyTotal', { amount: yearlyTotal });
+  const footerTexts = [
+    yearlyText,
+    ...otherTotals.map((entry) => describeOtherTotal(localizer, entry).text),
+    t('insights.title'),
+  ];
+  const footerTextWidths = footerTexts.map((text) => estimateTextWidth(text, 'smallMedium') * fontScale);
+  const fitsInsightsLabel = sumWidths(footerTextWidths, spacing.sm) + CHEVRON_SIZE <= footerWidth;
   const openInsights = (): void => navigation.navigate('Insights', { currency });
 
   return (
@@ -61,46 +79,53 @@ export function TotalsCard({ items, today, total, otherTotals, onSelectCurrency 
               {monthlyTotal}
             </FittedFigure>
           </Column>
-          <TrendBars items={items} today={today} total={total} width={trendWidth} />
+          {trendWidth > 0 && <TrendBars items={items} today={today} total={total} width={trendWidth} />}
         </Row>
       </Touchable>
-      <Row wrap style={styles.footer}>
-        <EmphasizedText testID="yearly-total" emphasis={yearlyTotal} color="onGradient" style={styles.yearlyTotal}>
-          {t('dashboard.yearlyTotal', { amount: yearlyTotal })}
-        </EmphasizedText>
-        {otherTotals.map((otherTotal) => (
-          <CurrencyButton
-            key={otherTotal.currency}
-            total={otherTotal}
-            onPress={() => onSelectCurrency(otherTotal.currency)}
-          />
-        ))}
+      <Row style={styles.footer}>
+        <Row fill wrap style={styles.totals}>
+          <EmphasizedText testID="yearly-total" emphasis={yearlyTotal} color="onGradient" style={styles.yearlyTotal}>
+            {yearlyText}
+          </EmphasizedText>
+          {otherTotals.map((otherTotal) => (
+            <CurrencyButton
+              key={otherTotal.currency}
+              total={otherTotal}
+              onPress={() => onSelectCurrency(otherTotal.currency)}
+            />
+          ))}
+        </Row>
         <Touchable label={t('insights.title')} onPress={openInsights} style={[styles.button, styles.insightsButton]}>
-          <Text variant="smallBold" color="onGradient">
-            {t('insights.title')}
-          </Text>
-          <Icon name="chevron-right" size={18} color="onGradient" />
+          {fitsInsightsLabel && (
+            <Text variant="smallBold" color="onGradient">
+              {t('insights.title')}
+            </Text>
+          )}
+          <Icon name="chevron-right" size={CHEVRON_SIZE} color="onGradient" />
         </Touchable>
       </Row>
     </GradientCard>
   );
 }
 
-/** Shows another currency's yearly total, or what is left to pay in one that has only one-time charges. */
-function CurrencyButton({ total, onPress }: { total: DashboardTotal; onPress: () => void }): ReactElement {
-  const styles = useStyles();
-  const { t, formatMoney } = useLocalizer();
+/** Describes another currency's yearly total, or what is left to pay in one that has only one-time charges. */
+function describeOtherTotal({ t, formatMoney }: Localizer, total: DashboardTotal): { text: string; label: string } {
   const { currency, yearlyMinor, leftToPayMinor } = total;
   const amount = formatMoney(yearlyMinor || leftToPayMinor, currency);
   const description = t(yearlyMinor ? 'dashboard.yearlyTotal' : 'dashboard.leftThisMonth', { amount });
+  return {
+    text: `+ ${yearlyMinor ? amount : description}`,
+    label: t('dashboard.showCurrency', { currency, totals: description }),
+  };
+}
+
+function CurrencyButton({ total, onPress }: { total: DashboardTotal; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const { text, label } = describeOtherTotal(useLocalizer(), total);
   return (
-    <Touchable
-      label={t('dashboard.showCurrency', { currency, totals: description })}
-      onPress={onPress}
-      style={styles.button}
-    >
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       <Text variant="small" color="onGradientMuted" style={styles.currencyText}>
-        {`+ ${yearlyMinor ? amount : description}`}
+        {text}
       </Text>
     </Touchable>
   );
@@ -110,7 +135,8 @@ const useStyles = createStyles(({ colors }) => ({
   card: { gap: 0, paddingTop: spacing.lg, paddingBottom: 2 },
   summary: { paddingBottom: spacing.sm },
   labels: { columnGap: 6 },
-  footer: { columnGap: spacing.sm, borderTopWidth: 1, borderTopColor: colors.gradientPanel },
+  totals: { columnGap: spacing.sm },
+  footer: { borderTopWidth: 1, borderTopColor: colors.gradientPanel },
   yearlyTotal: { paddingVertical: spacing.md },
   button: {
     minHeight: sizes.touchTarget,
@@ -120,5 +146,5 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
   },
   currencyText: { textDecorationLine: 'underline' },
-  insightsButton: { marginLeft: 'auto', marginRight: -spacing.xs },
+  insightsButton: { justifyContent: 'flex-end', marginRight: -spacing.xs },
 }));

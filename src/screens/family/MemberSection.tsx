@@ -39,7 +39,7 @@ export function MemberSection({ members, onRemove }: MemberSectionProps): ReactE
               <Column fill>
                 <Row wrap style={{ columnGap: spacing.sm }}>
                   <Text variant="bodyBold">{userId === user.id ? t('family.members.you', { name }) : name}</Text>
-                  {role === 'owner' && <Badge tint="amber" icon="crown-outline" label={t('family.members.owner')} />}
+                  {role === 'owner' && <Badge icon="crown-outline" label={t('family.members.owner')} />}
                 </Row>
                 <Text variant="small" color="muted">
                   {email && allowEmailWrap(email)}

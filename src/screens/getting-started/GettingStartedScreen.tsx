@@ -92,28 +92,30 @@ export function GettingStartedScreen({ navigation }: ScreenProps<'GettingStarted
           onPress: () => setQuery(query === null ? '' : null),
         }}
       >
-        {query !== null && (
-          <SearchField
-            autoFocus
-            maxLength={MAX_NAME_LENGTH}
-            label={t('household.mark.search')}
-            value={query}
-            onChangeText={setQuery}
+        <Column gap="md">
+          {query !== null && (
+            <SearchField
+              autoFocus
+              maxLength={MAX_NAME_LENGTH}
+              label={t('household.mark.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          )}
+          <SuggestionGrid
+            suggestions={[...foundSuggestions, ...suggestions]}
+            isSelected={(suggestion) => includesSuggestion(selection, suggestion)}
+            onToggle={toggleSuggestion}
           />
-        )}
-        <SuggestionGrid
-          suggestions={[...foundSuggestions, ...suggestions]}
-          isSelected={(suggestion) => includesSuggestion(selection, suggestion)}
-          onToggle={toggleSuggestion}
-        />
-        {text !== '' && (
-          <Button
-            variant="secondary"
-            icon="plus"
-            label={t('household.start.addCustom', { name: text })}
-            onPress={addCustomItem}
-          />
-        )}
+          {text !== '' && (
+            <Button
+              variant="secondary"
+              icon="plus"
+              label={t('household.start.addCustom', { name: text })}
+              onPress={addCustomItem}
+            />
+          )}
+        </Column>
         {hasMoreServices && (
           <Button
             compact
@@ -153,7 +155,11 @@ function StatementCard({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useLocalizer();
   const styles = useStyles();
   return (
-    <GradientCard label={t('household.start.statement')} onPress={onPress} style={styles.card}>
+    <GradientCard
+      label={`${t('household.start.statement')}, ${t('household.start.statementHint')}`}
+      onPress={onPress}
+      style={styles.card}
+    >
       <Row gap="md">
         <Row style={styles.iconTile}>
           <Icon name="bank-outline" size={24} color="onGradient" />

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { DateField } from '@/components/DateField';
 import {
   Card,
+  Column,
   EmptyState,
   FormTextField,
   ListCard,
@@ -131,56 +132,60 @@ function AddressFields({ form }: { form: Form<LetterValues> }): ReactElement {
   return (
     <>
       <Section title={t('household.letter.to')}>
-        {form.values.format === 'pdf' ? (
-          <>
+        <Column gap="lg">
+          {form.values.format === 'pdf' ? (
+            <>
+              <FormTextField
+                {...lineProps}
+                name="providerName"
+                nextName="providerAddress"
+                label={t('common.fields.providerName')}
+              />
+              <FormTextField
+                {...addressProps}
+                name="providerAddress"
+                autoComplete="off"
+                label={t('common.fields.providerAddress')}
+              />
+            </>
+          ) : (
             <FormTextField
               {...lineProps}
-              name="providerName"
-              nextName="providerAddress"
-              label={t('common.fields.providerName')}
-            />
-            <FormTextField
-              {...addressProps}
-              name="providerAddress"
+              name="providerEmail"
+              nextName="contractNumber"
+              maxLength={LETTER_LIMITS.email}
+              inputMode="email"
+              autoCapitalize="none"
               autoComplete="off"
-              label={t('common.fields.providerAddress')}
+              label={t('common.fields.providerEmail')}
             />
-          </>
-        ) : (
+          )}
           <FormTextField
             {...lineProps}
-            name="providerEmail"
-            nextName="contractNumber"
-            maxLength={LETTER_LIMITS.email}
-            inputMode="email"
-            autoCapitalize="none"
-            autoComplete="off"
-            label={t('common.fields.providerEmail')}
+            name="contractNumber"
+            nextName="senderName"
+            autoCapitalize="characters"
+            label={t('common.fields.contractNumber')}
           />
-        )}
-        <FormTextField
-          {...lineProps}
-          name="contractNumber"
-          nextName="senderName"
-          autoCapitalize="characters"
-          label={t('common.fields.contractNumber')}
-        />
+        </Column>
       </Section>
       <Section title={t('household.letter.from')}>
-        <FormTextField
-          {...lineProps}
-          name="senderName"
-          nextName="senderAddress"
-          autoCapitalize="words"
-          autoComplete="name"
-          label={t('household.letter.senderName')}
-        />
-        <FormTextField
-          {...addressProps}
-          name="senderAddress"
-          autoComplete="street-address"
-          label={t('household.letter.senderAddress')}
-        />
+        <Column gap="lg">
+          <FormTextField
+            {...lineProps}
+            name="senderName"
+            nextName="senderAddress"
+            autoCapitalize="words"
+            autoComplete="name"
+            label={t('household.letter.senderName')}
+          />
+          <FormTextField
+            {...addressProps}
+            name="senderAddress"
+            autoComplete="street-address"
+            label={t('household.letter.senderAddress')}
+          />
+        </Column>
       </Section>
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import {
   Button,
+  Column,
   CompactRow,
   IconButton,
   PagedListCard,
@@ -75,12 +76,14 @@ export function Checklist({ kind, entries }: { kind: ChecklistKind; entries: Che
 
   return (
     <Section title={t(`household.tasks.kinds.${kind}`)} figure={progressText}>
-      <ProgressBar
-        label={progressText}
-        progress={1 - openItems.length / entries.length}
-        tint={openItems.length > 0 ? 'coral' : 'green'}
-      />
-      <PagedListCard rows={entries} renderRow={(entry) => <ChecklistRow key={entry.item.id} entry={entry} />} />
+      <Column gap="md">
+        <ProgressBar
+          label={progressText}
+          progress={1 - openItems.length / entries.length}
+          tint={openItems.length > 0 ? 'coral' : 'green'}
+        />
+        <PagedListCard rows={entries} renderRow={(entry) => <ChecklistRow key={entry.item.id} entry={entry} />} />
+      </Column>
       {openItems.length > 0 && (
         <Button compact variant="text" label={t('household.checklist.stop')} onPress={removal.run} />
       )}

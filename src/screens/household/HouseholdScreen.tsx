@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import {
+  Card,
   CompactRow,
   Icon,
   IconTile,
   ListCard,
   ListRow,
   PagedListCard,
+  Row,
   Screen,
   Section,
   Text,
@@ -24,7 +26,6 @@ import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import type { ScreenProps } from '@/navigation/routes';
-import { spacing } from '@/theme';
 
 import { describeProgress } from './Checklist';
 import { describeMonthlyCosts } from './describeCosts';
@@ -76,9 +77,14 @@ function SubjectSection({ kind }: { kind: SubjectKind }): ReactElement {
       {subjects.length > 0 ? (
         <PagedListCard rows={subjects} renderRow={(subject) => <SubjectRow key={subject.key} subject={subject} />} />
       ) : (
-        <Text variant="small" color="muted" style={{ paddingHorizontal: spacing.xs }}>
-          {t(`household.subjects.hints.${kind}`)}
-        </Text>
+        <Card>
+          <Row gap="md">
+            <IconTile icon={SUBJECT_ICONS[kind]} />
+            <Text variant="small" color="muted">
+              {t(`household.subjects.hints.${kind}`)}
+            </Text>
+          </Row>
+        </Card>
       )}
     </Section>
   );

@@ -83,7 +83,11 @@ export function ImportMapping({ flow, step }: { flow: ImportFlow; step: MappingS
           const selectableTarget = TARGETS.find((option) => option === target);
           const targetLabel = selectableTarget ? getTargetLabel(t, selectableTarget) : title;
           return (
-            <RowFrame key={index} label={`${title}, ${targetLabel}`} onPress={() => void chooseTarget(index, title)}>
+            <RowFrame
+              key={index}
+              label={[title, targetLabel, example].filter(Boolean).join(', ')}
+              onPress={() => void chooseTarget(index, title)}
+            >
               <Column fill gap="xs">
                 <Row wrap gap="xs" justify="space-between">
                   <Text variant="bodyMedium">{title}</Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Banner, Button, EmptyState, ListCard, ListRow, Screen, useSnackbar } from '@/components/design-system';
+import { Banner, Button, Column, EmptyState, ListCard, ListRow, Screen, useSnackbar } from '@/components/design-system';
 import { ITEM_KINDS } from '@/domain/item';
 import { useHasAccount } from '@/hooks/account/useCurrentUser';
 import type { ResultStep } from '@/hooks/import-export/importSteps';
@@ -51,12 +51,14 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
       }
     >
       {flow.error && <Banner icon="alert-circle-outline" tint="red" message={getErrorMessage(flow.error)} />}
-      <EmptyState
-        icon="check"
-        tint="green"
-        title={t('transfer.import.result.title', { count: entries.length })}
-        message={t(hasAccount ? 'transfer.import.result.message' : 'sync.local.title')}
-      />
+      <Column>
+        <EmptyState
+          icon="check"
+          tint="green"
+          title={t('transfer.import.result.title', { count: entries.length })}
+          message={t(hasAccount ? 'transfer.import.result.message' : 'sync.local.title')}
+        />
+      </Column>
       <ListCard>
         {ITEM_KINDS.map((kind) => {
           const count = entries.filter(({ fields, update }) => !update && fields.kind === kind).length;
@@ -65,7 +67,7 @@ export function ImportResult({ flow, step }: { flow: ImportFlow; step: ResultSte
               <ListRow
                 key={kind}
                 {...KIND_STYLES[kind]}
-                title={t(`common.kinds.${kind}`)}
+                title={t(`household.list.kinds.${kind}`)}
                 value={t('common.itemCount', { count })}
               />
             )

@@ -42,24 +42,26 @@ export function EntryRow({ entry, isSelected, onToggle }: EntryRowProps): ReactE
   const [amount, previousAmount] = [getPrice(fields, today), update?.previousPrice].map(
     (price) => price && formatMoney(price.amountMinor, price.currency),
   );
-  const lines = [
-    [fields.holderName, fields.vehiclePlate],
-    [
-      previousAmount
-        ? t('transfer.import.preview.previousPrice', { amount: previousAmount })
-        : describeDate(fields, today, localizer),
-      attachments.length > 0 && t('transfer.pdfCount', { count: attachments.length }),
-    ],
-    [describeBillingMonths(localizer, getBillingMonths(fields))],
-    [entry.mayBeIncome && t('transfer.import.preview.mayBeIncome')],
-    ...unreadValues.map((value) => [t('transfer.import.preview.keptInNotes', { value: shortenText(value) })]),
-  ].map((parts) => parts.filter(Boolean).join(' · '));
+  const details = [
+    fields.holderName,
+    fields.vehiclePlate,
+    previousAmount
+      ? t('transfer.import.preview.previousPrice', { amount: previousAmount })
+      : describeDate(fields, today, localizer),
+    attachments.length > 0 && t('transfer.pdfCount', { count: attachments.length }),
+  ];
+  const notes = [
+    describeBillingMonths(localizer, getBillingMonths(fields)),
+    entry.mayBeIncome && t('transfer.import.preview.mayBeIncome'),
+    ...unreadValues.map((value) => t('transfer.import.preview.keptInNotes', { value: shortenText(value) })),
+  ];
 
   return (
     <CompactRow
       leading={<ItemMark item={fields} />}
       title={fields.name}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={details.filter(Boolean).join(' · ')}
+      note={notes.filter(Boolean).join('\n')}
       value={amount ?? undefined}
       caption={fields.cycle ? describeCycle(t, fields.cycle, fields.cycleInterval) : undefined}
       checked={isSelected}

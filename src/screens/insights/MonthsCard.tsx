@@ -20,12 +20,13 @@ interface MonthsCardProps {
 export function MonthsCard({ insights, onSelectMonth }: MonthsCardProps): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate, formatMoney } = localizer;
+  const { colors } = useTheme();
   const [showsList, setShowsList] = useState(false);
   const { currency, firstRecordMonth, peaks } = insights;
   const months = insights.months.filter(({ month }) => firstRecordMonth === null || month >= firstRecordMonth);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, showsList && styles.listCard]}>
       {showsList ? (
         <Column>
           {months.map((entry) => {
@@ -36,7 +37,7 @@ export function MonthsCard({ insights, onSelectMonth }: MonthsCardProps): ReactE
                 key={entry.month}
                 label={`${title}, ${amount}`}
                 onPress={() => onSelectMonth(entry)}
-                style={styles.listRow}
+                style={[styles.listRow, { borderBottomColor: colors.divider }]}
               >
                 <Text variant="smallMedium">{title}</Text>
                 <Text variant="smallBold" style={styles.amount}>
@@ -102,6 +103,7 @@ function LegendEntry({ tint, label }: { tint: TintName; label: string }): ReactE
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: 2 },
+  listCard: { gap: 0, paddingTop: spacing.xs },
   listRow: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
@@ -109,6 +111,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: spacing.md,
+    borderBottomWidth: 1,
   },
   amount: { marginLeft: 'auto' },
   swatch: { width: 10, height: 10, borderRadius: 5 },

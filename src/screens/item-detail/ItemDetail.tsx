@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
-import { ActionTile, ActionTiles, Banner, Button, Screen, useSheets } from '@/components/design-system';
+import { ActionTiles, Banner, Button, Screen, useSheets } from '@/components/design-system';
 import { ItemOwnershipCard } from '@/components/family/ItemOwnershipCard';
 import { ProviderSection } from '@/components/household/ProviderSection';
 import { SubjectLinks } from '@/components/household/SubjectLinks';
@@ -46,12 +46,8 @@ export function ItemDetail({ item }: { item: Item }): ReactElement {
       )}
       <PendingPrivacyBanner itemId={item.id} />
       {isDocument ? <WalletCard item={item} /> : <ItemHeader item={item} />}
-      <SubjectLinks item={item} />
-      <ActionTiles>
-        {tileActions.map((action) => (
-          <ActionTile key={action.label} {...action} />
-        ))}
-      </ActionTiles>
+      {isDocument && <SubjectLinks item={item} />}
+      <ActionTiles actions={tileActions} />
       <ScheduleBanners item={item} />
       <ContractCard item={item} />
       <PriceSection item={item} />

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Badge, type BadgeProps, Column, Row, Text } from '@/components/design-system';
+import { Badge, type BadgeProps, Column, FittedText, Row, Text } from '@/components/design-system';
+import { listLinkedSubjects, SubjectBadge } from '@/components/household/SubjectLinks';
+import { formatRowDate } from '@/components/items/describeItemRow';
 import { ItemMark } from '@/components/items/ItemMark';
 import { getDaysBetween, MAX_DATE } from '@/domain/dates';
 import type { IsoDate, Item } from '@/domain/item';
@@ -17,8 +19,14 @@ import type { Localizer } from '@/i18n/localizer';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { spacing } from '@/theme';
 
+const MARK_SIZE = 64;
+const RESERVED_WIDTH = MARK_SIZE + spacing.xl;
+/** A longer name is set smaller, so that it does not outweigh the price. */
+const MAX_HEADING_LENGTH = 24;
+
 /** Only what needs a person has a warning colour. */
-function describeStatus({ t, formatDate }: Localizer, item: Item, today: IsoDate): BadgeProps {
+function describeStatus(localizer: Localizer, item: Item, today: IsoDate): BadgeProps {
+  const { t } = localizer;
   const endReason = getEndReason(item, today);
   if (endReason === 'cancelled') return { label: t('common.statuses.cancelled'), icon: 'cancel' };
   const dueDate = getOutstandingDate(item, today);
@@ -29,7 +37,10 @@ function describeStatus({ t, formatDate }: Localizer, item: Item, today: IsoDate
   const pauseEndDate = endReason === null ? getPauseEndDate(item, today) : null;
   if (pauseEndDate === MAX_DATE) return { label: t('payments.status.paused'), icon: 'pause' };
   if (pauseEndDate)
-    return { label: t('payments.status.pausedUntil', { date: formatDate(pauseEndDate) }), icon: 'pause' };
+    return {
+      label: t('payments.status.pausedUntil', { date: formatRowDate(localizer, pauseEndDate, today) }),
+      icon: 'pause',
+    };
   if (dueDate === null) {
     const isSkipped = isOneTimePayment(item) && item.charges[item.nextDate ?? '']?.state === 'skipped';
     if (isSkipped) return { label: t('payments.states.skipped'), icon: 'minus-circle-outline' };
@@ -40,7 +51,7 @@ function describeStatus({ t, formatDate }: Localizer, item: Item, today: IsoDate
   const event = isAutoRenewing(item) ? 'renews' : 'due';
   return {
     label: count === 0 ? t(`items.detail.${event}.today`) : t(`items.detail.${event}.later`, { count }),
-    icon: 'clock-outline',
+    icon: event === 'renews' ? 'autorenew' : 'clock-outline',
     tint:
       needsRenewal(item, today) && count <= Math.max(item.reminderDays, ...item.extraReminderDays)
         ? 'amber'
@@ -51,12 +62,13 @@ function describeStatus({ t, formatDate }: Localizer, item: Item, today: IsoDate
 /** The top of a payment's or a vehicle item's screen: what it is, what it costs and when it is due. */
 export function ItemHeader({ item }: { item: Item }): ReactElement {
   const localizer = useLocalizer();
-  const { t, formatMoney, formatDate } = localizer;
+  const { t, formatMoney } = localizer;
   const today = useToday();
   const price = getPrice(item, today);
   const dueDate = getOutstandingDate(item, today);
   const isRunning = getEndReason(item, today) === null;
-  const dateText = dueDate && formatDate(dueDate, dueDate.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium');
+  const status = describeStatus(localizer, item, today);
+  const dateText = dueDate && formatRowDate(localizer, dueDate, today);
   const dateLabel = isRecurring(item) && dueDate !== null && dueDate >= today ? 'next' : 'due';
   const schedule = [
     item.cycle && describeCycle(t, item.cycle, item.cycleInterval),
@@ -65,32 +77,44 @@ export function ItemHeader({ item }: { item: Item }): ReactElement {
 
   return (
     <Column gap="md">
-      <Row gap="lg">
-        <ItemMark item={item} size={64} />
-        <Column fill>
-          <Text role="heading" variant="heading" selectable>
+      <Row gap="lg" align="flex-start">
+        <ItemMark item={item} size={MARK_SIZE} />
+        <Column fill justify="center" style={{ minHeight: MARK_SIZE }}>
+          <FittedText
+            role="heading"
+            variant={item.name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+            reservedWidth={RESERVED_WIDTH}
+            selectable
+          >
             {item.name}
-          </Text>
+          </FittedText>
           <Row wrap align="baseline" style={{ columnGap: spacing.sm }}>
-            {price && <Text variant="heading">{formatMoney(price.amountMinor, price.currency)}</Text>}
+            {price && (
+              <FittedText variant="heading" reservedWidth={RESERVED_WIDTH}>
+                {formatMoney(price.amountMinor, price.currency)}
+              </FittedText>
+            )}
             <Text variant="small" color="muted">
               {schedule.filter(Boolean).join(' · ')}
             </Text>
           </Row>
         </Column>
       </Row>
-      <Row wrap gap="xs">
-        <Badge {...describeStatus(localizer, item, today)} />
+      <Row wrap style={{ gap: 6 }}>
+        <Badge {...status} />
         {isRunning && isInTrial(item, today) && (
           <Badge label={t('payments.status.trial')} tint="violet" icon="gift-outline" />
         )}
-        {isRunning && isRecurring(item) && (
+        {isRunning && isRecurring(item) && status.icon !== 'autorenew' && (
           <Badge
             label={t(item.autoRenew ? 'payments.header.automatic' : 'payments.header.manual')}
             icon={item.autoRenew ? 'autorenew' : 'hand-coin-outline'}
           />
         )}
         {item.amountVaries && <Badge label={t('payments.amountVaries')} icon="swap-vertical" />}
+        {listLinkedSubjects(item).map((subject) => (
+          <SubjectBadge key={subject.kind} subject={subject} />
+        ))}
         <VisibilityBadge item={item} />
       </Row>
     </Column>

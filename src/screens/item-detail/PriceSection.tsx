@@ -29,6 +29,7 @@ export function PriceSection({ item }: { item: Item }): ReactElement | null {
         ...(price ? [{ value: null, title: t('payments.price.add'), icon: 'plus', tint: 'coral' } as const] : []),
         ...[...changes].reverse().map(([date, { amountMinor, currency, cycle, cycleInterval }]) => ({
           value: date,
+          icon: date > today ? ('clock-outline' as const) : ('pencil-outline' as const),
           title: t('payments.price.amountFrom', { amount: formatMoney(amountMinor, currency), date: formatDate(date) }),
           subtitle: cycle ? describeCycle(t, cycle, cycleInterval) : undefined,
         })),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 
-import { Chip, ChipGroup, FieldRow, FormSheet, type SheetProps, useSheets } from '@/components/design-system';
+import { ChipGrid, FieldRow, FormSheet, type SheetProps, useSheets } from '@/components/design-system';
 import { MONTHS_PER_YEAR } from '@/domain/dates';
 import { useForm } from '@/hooks/useForm';
 import { describeBillingMonths, describeMonthOfYear } from '@/i18n/describeMonths';
@@ -48,19 +48,15 @@ function MonthsSheet({ initialMonths, close }: SheetProps<number[]> & { initialM
       message={t('items.editor.billingMonthsHint')}
       submitLabel={t('common.done')}
     >
-      <ChipGroup>
-        {MONTHS.map((month) => (
-          <Chip
-            key={month}
-            role="checkbox"
-            label={describeMonthOfYear(localizer, month)}
-            selected={months.includes(month)}
-            onPress={() =>
-              form.onChange({ months: MONTHS.filter((entry) => months.includes(entry) !== (entry === month)) })
-            }
-          />
-        ))}
-      </ChipGroup>
+      <ChipGrid
+        chips={MONTHS.map((month) => ({
+          role: 'checkbox',
+          label: describeMonthOfYear(localizer, month),
+          selected: months.includes(month),
+          onPress: () =>
+            form.onChange({ months: MONTHS.filter((entry) => months.includes(entry) !== (entry === month)) }),
+        }))}
+      />
     </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip, ChipGroup, Sheet, type SheetProps } from '@/components/design-system';
+import { ChipGrid, Sheet, type SheetProps } from '@/components/design-system';
 import type { Cycle } from '@/domain/item';
 import { selectCycle } from '@/domain/itemForm/selections';
 import type { ItemFormChanges } from '@/domain/itemForm/values';
@@ -35,16 +35,13 @@ export function CycleSheet({ values, close }: CycleSheetProps): ReactElement {
 
   return (
     <Sheet title={t('common.fields.cycle')}>
-      <ChipGroup>
-        {PRESETS.map(([cycle, cycleInterval]) => (
-          <Chip
-            key={cycle}
-            label={describeCycle(t, cycle, cycleInterval)}
-            selected={cycle === values.cycle && cycleInterval === values.cycleInterval}
-            onPress={() => submitCycle(cycle, cycleInterval)}
-          />
-        ))}
-      </ChipGroup>
+      <ChipGrid
+        chips={PRESETS.map(([cycle, cycleInterval]) => ({
+          label: describeCycle(t, cycle, cycleInterval),
+          selected: cycle === values.cycle && cycleInterval === values.cycleInterval,
+          onPress: () => submitCycle(cycle, cycleInterval),
+        }))}
+      />
       <PeriodForm
         label={t('items.editor.customCycle')}
         units={UNITS}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { CurrencySheet } from '@/components/CurrencySheet';
-import { Button, Chip, ChipGroup, Column, FieldError, Row, Text, useSheets } from '@/components/design-system';
+import { Button, ChipGrid, Column, FieldError, Row, Text, useSheets } from '@/components/design-system';
 import { selectCycle } from '@/domain/itemForm/selections';
 import type { ItemFormChanges } from '@/domain/itemForm/values';
 import { formatAmountText } from '@/domain/money';
@@ -39,7 +39,7 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
   }
 
   return (
-    <Column gap="sm" align="center">
+    <Column gap="sm">
       <Row gap="md" justify="center" style={styles.amountRow}>
         <Button
           compact
@@ -69,29 +69,32 @@ export function PriceFields({ values, errors, onChange }: ItemFormProps): ReactE
           />
         </View>
       </Row>
-      <FieldError message={errors.amountText} />
-      <ChipGroup layout="center">
-        {COMMON_CYCLES.map((entry) => (
-          <Chip
-            key={entry}
-            label={t(`common.cycles.${entry}`)}
-            selected={entry === commonCycle}
-            onPress={() => onChange(selectCycle(entry, 1))}
-          />
-        ))}
-        <Chip
-          role="button"
-          label={customCycleLabel ?? t('items.editor.moreCycles')}
-          selected={customCycleLabel !== null}
-          onPress={chooseCycle}
-        />
-      </ChipGroup>
+      {!!errors.amountText && (
+        <Column align="center">
+          <FieldError message={errors.amountText} />
+        </Column>
+      )}
+      <ChipGrid
+        chips={[
+          ...COMMON_CYCLES.map((entry) => ({
+            label: t(`common.cycles.${entry}`),
+            selected: entry === commonCycle,
+            onPress: () => onChange(selectCycle(entry, 1)),
+          })),
+          {
+            role: 'button',
+            label: customCycleLabel ?? t('items.editor.moreCycles'),
+            selected: customCycleLabel !== null,
+            onPress: chooseCycle,
+          },
+        ]}
+      />
     </Column>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  amountRow: { alignSelf: 'stretch', paddingVertical: spacing.xs },
+  amountRow: { paddingVertical: spacing.xs },
   amountBox: { flexShrink: 1, minWidth: 64, height: 64 },
   amount: { fontFamily: fontFamilies.bold, fontSize: 46, color: colors.heading },
   longAmount: { fontSize: 28 },

@@ -36,7 +36,7 @@ test('an expired passport is a card that reads "Expired"', async () => {
 
   await pressControl('Documents');
 
-  expect(await screen.findByLabelText('Passport, Anna, Expired 1 Feb, Expired')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Passport, Expired 1 Feb, Expired, Anna')).toBeOnTheScreen();
 });
 
 test('an expired passport is not listed as overdue', async () => {

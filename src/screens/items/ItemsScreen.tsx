@@ -105,7 +105,7 @@ function ItemBrowser({ items, linkedFilter }: { items: Item[]; linkedFilter?: Pa
     <Row gap={isNarrow ? undefined : 'sm'}>
       <IconButton
         variant={buttonVariant}
-        icon={query === null ? 'magnify' : 'magnify-close'}
+        icon={query === null ? 'magnify' : 'close'}
         label={t(query === null ? 'household.list.search' : 'household.list.closeSearch')}
         onPress={() => setQuery(query === null ? '' : null)}
       />

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ActionTile, ActionTiles, Button, IconButton, Row, useSnackbar } from '@/components/design-system';
+import { ActionTiles, Button, IconButton, Row, type TileAction, useSnackbar } from '@/components/design-system';
 import { useFamily } from '@/hooks/family/useFamily';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import type { IconName } from '@/theme';
 
 import type { Selection } from './useSelection';
 import { type SelectionCommand, useSelectionCommands } from './useSelectionCommands';
@@ -34,25 +35,18 @@ export function SelectionActions({ selection }: { selection: Selection }): React
     await command(selection.selectedItems);
   }, showSnackbar);
 
+  const buildAction = (icon: IconName, label: string, command: SelectionCommand): TileAction => ({
+    icon,
+    label,
+    onPress: () => runCommand(command),
+  });
   return (
-    <ActionTiles>
-      {group && (
-        <ActionTile
-          icon="account-multiple-outline"
-          label={t('common.share')}
-          onPress={() => runCommand(commands.shareItems)}
-        />
-      )}
-      <ActionTile
-        icon="pencil-outline"
-        label={t('household.selection.change')}
-        onPress={() => runCommand(commands.changeField)}
-      />
-      <ActionTile
-        icon="trash-can-outline"
-        label={t('common.delete')}
-        onPress={() => runCommand(commands.deleteItems)}
-      />
-    </ActionTiles>
+    <ActionTiles
+      actions={[
+        ...(group ? [buildAction('account-multiple-outline', t('common.share'), commands.shareItems)] : []),
+        buildAction('pencil-outline', t('household.selection.change'), commands.changeField),
+        buildAction('trash-can-outline', t('common.delete'), commands.deleteItems),
+      ]}
+    />
   );
 }

@@ -4,6 +4,7 @@ import type { FeedOptions } from '@/api/generated';
 import {
   Button,
   Card,
+  Column,
   EmptyState,
   ErrorBanner,
   ListCard,
@@ -21,6 +22,7 @@ import { type CalendarFeed, useCalendarFeed } from '@/hooks/reminders/useCalenda
 import { useAction } from '@/hooks/useAction';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLocalizer } from '@/i18n/useLocalizer';
+import { radii, spacing, useTheme } from '@/theme';
 
 const INITIAL_OPTIONS: FeedOptions = { includesPrivateItems: true, includesAmounts: false };
 
@@ -88,6 +90,7 @@ function FeedSetup({ createFeed }: CalendarFeed): ReactElement {
 
 function AddressCard({ url, openInCalendarApp }: CalendarFeed): ReactElement {
   const { t } = useLocalizer();
+  const { colors } = useTheme();
   const copyText = useCopyText();
   const opening = useAction(openInCalendarApp, useSnackbar());
   return (
@@ -100,9 +103,11 @@ function AddressCard({ url, openInCalendarApp }: CalendarFeed): ReactElement {
       </Text>
       {url && (
         <>
-          <Text selectable variant="smallMedium" numberOfLines={1} ellipsizeMode="middle">
-            {url}
-          </Text>
+          <Column style={{ padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.inset }}>
+            <Text selectable variant="smallMedium" numberOfLines={1} ellipsizeMode="middle">
+              {url}
+            </Text>
+          </Column>
           <Button icon="content-copy" label={t('reminders.feed.copy')} onPress={() => copyText(url)} />
           <Button variant="secondary" label={t('reminders.feed.open')} onPress={() => opening.run(url)} />
         </>

@@ -30,7 +30,7 @@ export function EmailRemindersRow(): ReactElement {
       icon="email-outline"
       tint="blue"
       title={t('reminders.email.title')}
-      subtitle={t(`reminders.email.modes.${emailReminders}.text`)}
+      subtitle={t(`reminders.email.modes.${emailReminders}.title`)}
       onPress={selection.run}
     />
   );

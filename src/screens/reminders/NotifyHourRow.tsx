@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 
-import { Chip, ChipGroup, ListRow, Sheet, type SheetProps, useSheets, useSnackbar } from '@/components/design-system';
+import { ChipGrid, ListRow, Sheet, type SheetProps, useSheets, useSnackbar } from '@/components/design-system';
 import { useAction } from '@/hooks/useAction';
 import { useSettings } from '@/hooks/useSettings';
 import { useLocalizer } from '@/i18n/useLocalizer';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-/** The width, at the normal text size, in which three 12-hour labels fit side by side. */
-const MIN_THREE_COLUMN_WIDTH = 360;
 
 export function NotifyHourRow(): ReactElement {
   const { t, formatTime } = useLocalizer();
@@ -32,17 +29,11 @@ export function NotifyHourRow(): ReactElement {
 
 function HourSheet({ value, close }: SheetProps<number> & { value: number }): ReactElement {
   const { t, formatTime } = useLocalizer();
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%';
   return (
     <Sheet title={t('reminders.screen.time')} message={t('reminders.screen.timeMessage')}>
-      <ChipGroup>
-        {HOURS.map((hour) => (
-          <View key={hour} style={{ flexBasis: cellWidth, flexGrow: 1 }}>
-            <Chip label={formatTime(hour)} selected={hour === value} onPress={() => close(hour)} />
-          </View>
-        ))}
-      </ChipGroup>
+      <ChipGrid
+        chips={HOURS.map((hour) => ({ label: formatTime(hour), selected: hour === value, onPress: () => close(hour) }))}
+      />
     </Sheet>
   );
 }

@@ -30,14 +30,16 @@ export function PageReview({ scan, onAdd, onDelete }: PageReviewProps): ReactEle
   }
 
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Column>
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Text role="heading" aria-live="polite" variant="subheading">
           {t('scanner.pageCounter', { count: pages.length, max: MAX_PDF_PAGE_COUNT })}
         </Text>
-        <Text variant="small" color="muted">
-          {t('scanner.reorderHint')}
-        </Text>
+        {pages.length > 1 && (
+          <Text variant="small" color="muted">
+            {t('scanner.reorderHint')}
+          </Text>
+        )}
       </Column>
       <PageGrid
         pages={pages}

@@ -64,17 +64,19 @@ export function ProposalSection({ scan, selection }: ProposalSectionProps): Reac
     <>
       {proposals.length > 0 && (
         <Section title={t('scanner.proposal.title')} footer={t('scanner.proposal.hint')}>
-          {hasQuestion && <Banner icon="help-circle-outline" tint="blue" message={t('scanner.proposal.question')} />}
-          <ListCard>
-            {proposals.map((proposal, index) => (
-              <ProposalRow
-                key={`${proposal.name}/${index}`}
-                proposal={proposal}
-                isAccepted={acceptedProposals.includes(proposal)}
-                onToggle={() => toggleProposal(proposal)}
-              />
-            ))}
-          </ListCard>
+          <Column gap="md">
+            {hasQuestion && <Banner icon="help-circle-outline" tint="blue" message={t('scanner.proposal.question')} />}
+            <ListCard>
+              {proposals.map((proposal, index) => (
+                <ProposalRow
+                  key={`${proposal.name}/${index}`}
+                  proposal={proposal}
+                  isAccepted={acceptedProposals.includes(proposal)}
+                  onToggle={() => toggleProposal(proposal)}
+                />
+              ))}
+            </ListCard>
+          </Column>
         </Section>
       )}
       {scan.readingStatus === 'reading' && (
