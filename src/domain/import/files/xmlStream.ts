@@ -21,27 +21,30 @@ export interface XmlListener {
   isDone?(): boolean;
 }
 
-function removePrefix(name: string): string {
-  return name.slice(name.indexOf(':') + 1);
-}
-
 /** Both methods throw `ImportError`. */
 function createXmlWriter(listener: XmlListener): { write(chunk: string): void; end(): void } {
   let tokenSizeBytes = 0;
-  let depth = 0;
+  const openNames: string[] = [];
+  let getAttributes = (): Record<string, string> => ({});
+  let decodeEntities = (text: string): string => text;
+
+  function getAttribute(name: string): string | undefined {
+    const value = getAttributes()[name];
+    return value && decodeEntities(value);
+  }
+
   const parser = new Parser()
-    .on('openTag', (name, getAttributes, decode) => {
+    .on('openTag', (prefixedName, getTagAttributes, decode) => {
       tokenSizeBytes = 0;
-      depth += 1;
-      if (depth > MAX_DEPTH) throw new ImportError('damagedFile');
-      listener.onOpen(removePrefix(name), (attributeName) => {
-        const value = getAttributes()[attributeName];
-        return value && decode(value);
-      });
+      getAttributes = getTagAttributes;
+      decodeEntities = decode;
+      const name = prefixedName.slice(prefixedName.indexOf(':') + 1);
+      if (openNames.push(name) > MAX_DEPTH) throw new ImportError('damagedFile');
+      listener.onOpen(name, getAttribute);
     })
-    .on('closeTag', (name) => {
-      depth -= 1;
-      listener.onClose?.(removePrefix(name));
+    .on('closeTag', () => {
+      const name = openNames.pop() ?? '';
+      listener.onClose?.(name);
     })
     .on('text', (text, decode) => listener.onText?.(decode(text)))
     .on('cdata', (text) => listener.onText?.(text))

@@ -15,7 +15,8 @@ export function createMarkupCollector(): MarkupCollector {
   const sourcesByAccount = new Map<string, StatementSource>();
   let rowNumber = 0;
 
-  function addEntry(accountKey: string, { amountText, currency, ...entry }: MarkupEntry): void {
+  function addEntry(accountKey: string, entry: MarkupEntry): void {
+    const { dateText, amountText, currency, direction, descriptor, details, typeText } = entry;
     rowNumber += 1;
     if (rowNumber > MAX_TRANSACTION_COUNT) throw new StatementError('tooManyTransactions');
     const source = sourcesByAccount.get(accountKey) ?? {
@@ -27,8 +28,12 @@ export function createMarkupCollector(): MarkupCollector {
     sourcesByAccount.set(accountKey, source);
     // OFX allows a decimal comma and no thousands separator.
     const amount = splitAmount(amountText.includes('.') ? amountText : amountText.replace(',', '.'));
-    if (amount) source.records.push({ ...entry, rowNumber, amount: { ...amount, symbol: currency } });
-    else source.unreadRows.push({ rowNumber, value: amountText });
+    if (!amount) {
+      source.unreadRows.push({ rowNumber, value: amountText });
+      return;
+    }
+    amount.symbol = currency;
+    source.records.push({ rowNumber, dateText, amount, direction, descriptor, details, typeText });
   }
 
   return { addEntry, listSources: () => [...sourcesByAccount.values()] };

@@ -208,6 +208,7 @@ describe('refusals', () => {
     ['plain text', 'Dear customer,\nthank you.', 'notStatement'],
     ['a web page', '<html><body>Please sign in</body></html>', 'notStatement'],
     ['a list of subscriptions', 'Name,Amount,Next date,Cycle\nGym,30,2027-02-01,monthly', 'notStatement'],
+    ['a table without payees', 'Booking date,Payee,Amount\n2027-01-13,,-5', 'notStatement'],
     ['a header without rows', 'Booking date,Payee,Amount', 'noTransactions'],
     ['only pending entries', buildCamt(buildCamtEntry('2027-01-04', '35', '', 'PDNG')), 'noTransactions'],
     ['a truncated OFX file', buildOfx(buildOfxTransaction('20270113', '-5', 'Gym')).slice(0, -40), 'damagedFile'],

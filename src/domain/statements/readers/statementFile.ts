@@ -53,5 +53,9 @@ export async function readStatementFile(
   const sources = await readSources(bytes, encoding, onProgress);
   const usedSources = sources.filter(({ records, unreadRows }) => records.length + unreadRows.length > 0);
   if (usedSources.length === 0) throw new StatementError('noTransactions');
+  const hasPayees = usedSources.some(
+    ({ records }) => records.length === 0 || records.some(({ descriptor }) => descriptor),
+  );
+  if (!hasPayees) throw new StatementError('notStatement');
   return usedSources;
 }
