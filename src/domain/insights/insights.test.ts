@@ -79,6 +79,12 @@ describe('the comparison with the year before', () => {
     });
   });
 
+  test('counts no charge of a cancelled item whose day has not come yet this year', () => {
+    const item = buildSubscription({ nextDate: '2025-01-20', cancelled: true, cancellationDate: '2026-12-31' });
+
+    expect(getInsights([item]).comparison).toMatchObject({ changeMinor: 0 });
+  });
+
   test('leaves out the days before the first record in its month', () => {
     const items = [buildSubscription({ nextDate: '2025-10-20' }), buildSubscription({ nextDate: '2025-11-01' })];
 

@@ -52,10 +52,13 @@ export function findFirstRecordMonth(items: readonly Item[], today: IsoDate, cur
 }
 
 /** Last year's counterpart of a charge that is not paid yet is left out, so that both periods have the same length. */
-function getPreviousYearEnd(item: Item, today: IsoDate): IsoDate {
+function getPreviousYearEnd(item: Item, paidCharges: readonly ItemCharge[], today: IsoDate): IsoDate {
   const monthEnd = getMonthRange(shiftMonth(getMonth(today), -MONTHS_PER_YEAR)).to;
   const outstandingDate = getOutstandingDate(item, today);
-  if (outstandingDate === null) return monthEnd;
+  if (outstandingDate === null) {
+    const lastDate = paidCharges.map(({ event }) => event.date).reduce(getLaterDate, today);
+    return addMonths(lastDate, -MONTHS_PER_YEAR);
+  }
   return getEarlierDate(monthEnd, addDays(addMonths(outstandingDate, -MONTHS_PER_YEAR), -1));
 }
 
@@ -87,9 +90,11 @@ export function compareWithPreviousYear(
 
   const rows = items
     .map((item): ItemChange => {
-      const previousCharges = listPaidCharges([item], today, { from, to: getPreviousYearEnd(item, today) });
+      const currentCharges = chargesByItem.get(item) ?? [];
+      const to = getPreviousYearEnd(item, currentCharges, today);
+      const previousCharges = listPaidCharges([item], today, { from, to });
       const previousMinor = sumItemCharges(filterByCurrency(previousCharges, currency));
-      const currentMinor = sumItemCharges(chargesByItem.get(item) ?? []);
+      const currentMinor = sumItemCharges(currentCharges);
       return { item, previousMinor, currentMinor, amountMinor: currentMinor - previousMinor };
     })
     .filter(({ amountMinor }) => amountMinor !== 0);
