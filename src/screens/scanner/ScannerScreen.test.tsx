@@ -169,6 +169,15 @@ describe('a payment card', () => {
     expect(app.platform.printer.getLastHtml()).toBeUndefined();
   });
 
+  test('on a later page holds back the PDF until that page is deleted', async () => {
+    await scanNewPaper(await renderApp(), [PASSPORT_PAGE, CARD_PAGE]);
+    await screen.findByLabelText('Continue without a PDF', {}, TIMEOUT);
+
+    await pressControl('Delete page 2');
+
+    expect(await screen.findByLabelText('Save PDF', {}, TIMEOUT)).toBeOnTheScreen();
+  });
+
   test('loses its staged scan when the category is chosen in the editor', async () => {
     const app = await renderApp();
     await scanNewPaper(app, [{ lines: ['Valid until 30 April 2029'] }]);

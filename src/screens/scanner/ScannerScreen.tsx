@@ -39,7 +39,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   const sources = useScanSources(scan, sharedFiles, savePdfWithoutProposals);
   const [deletion, setDeletion] = useState<PageDeletion | null>(null);
   const targetItemId = target.item?.id ?? itemId;
-  const keepsPdf = isScannable(scan.reading ?? {}) && isScannable(target.item ?? {});
+  const keepsPdf = !scan.hasPaymentCard && isScannable(target.item ?? {});
   const isBusy = saving.isSaving || sources.pendingSource !== undefined;
   const isDenied = scan.captureOutcome === 'permissionDenied';
   const title = t(sharedFiles ? 'scanner.target.screenTitle' : 'scanner.title');

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSheets, useSnackbar } from '@/components/design-system';
-import { isScannable } from '@/domain/cardNumbers';
 import { MAX_PDF_SIZE_BYTES } from '@/domain/limits';
 import { PdfError } from '@/domain/scanning/PdfError';
 import { combineProposals, toNewItemFields } from '@/domain/scanning/proposals';
@@ -75,11 +74,10 @@ export function useScanSaving(draft: ScanDraft, params: StackParamList['Scanner'
     else navigation.replace('ItemEditor', { kind: scan.fields.kind ?? 'document', scan });
   }
 
-  /** Waits for text recognition if the first page has no text yet. */
+  /** Waits for the recognition of the pages that have no text yet. */
   async function detectPaymentCard(): Promise<boolean> {
-    const { pages, reading } = draft.store.getState();
-    if (reading === null || pages[0]?.textLines === null) await draft.readText();
-    return !isScannable(draft.store.getState().reading ?? {});
+    await draft.readText();
+    return draft.store.getState().hasPaymentCard;
   }
 
   async function saveScan({ itemId, acceptedProposals, keepsPdf }: SaveRequest): Promise<void> {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isScannable } from '@/domain/cardNumbers';
 import { MAX_PDF_PAGE_COUNT } from '@/domain/limits';
 import { toAttachmentName } from '@/domain/scanning/attachmentName';
 import type { DocumentReading, ReadingContext } from '@/domain/scanning/reading/types';
@@ -28,6 +29,8 @@ export interface ScanDraftContent {
   pdf: (StagedPdf & { textLines: string[] }) | null;
   /** Null until the first text has been read. */
   reading: DocumentReading | null;
+  /** True when the paper, or any one of its pages, is a payment card. */
+  hasPaymentCard: boolean;
   /** `failed`: recognition failed for a page, and `readText` can try again. */
   readingStatus: 'idle' | 'reading' | 'failed';
 }
@@ -63,6 +66,8 @@ export interface ScanDraftDependencies extends FileExchangeDependencies {
     Pick<Platform, 'camera' | 'photoLibrary' | 'images' | 'printer' | 'textRecognizer' | 'logger'>;
 }
 
+/** A longer page is no card, and reading each of 25 dense pages again would be slow. */
+const MAX_CARD_LINE_COUNT = 20;
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 /** Above the best PDF quality, so that small print stays legible to the recognizer. */
 const PHOTO_OPTIONS = { maxSidePixels: 3000, quality: 0.9 };
@@ -72,7 +77,13 @@ export function createScanDraft(dependencies: ScanDraftDependencies, context: Re
   const { files, camera, logger } = platform;
   const fileExchange = createFileExchange(dependencies);
   const directory = createTemporaryPath(platform);
-  const store = createStore<ScanDraftContent>(() => ({ pages: [], pdf: null, reading: null, readingStatus: 'idle' }));
+  const store = createStore<ScanDraftContent>(() => ({
+    pages: [],
+    pdf: null,
+    reading: null,
+    hasPaymentCard: false,
+    readingStatus: 'idle',
+  }));
   const readingMutex = new Mutex();
   let abandonCapture: (() => void) | undefined;
 
@@ -83,9 +94,11 @@ export function createScanDraft(dependencies: ScanDraftDependencies, context: Re
   async function updateReading(): Promise<void> {
     const { readDocument } = await import('@/domain/scanning/reading/readDocument');
     const { pages, pdf } = store.getState();
-    store.setState({
-      reading: readDocument(pdf ? [pdf.textLines] : pages.map((page) => page.textLines ?? []), context),
-    });
+    const pageTexts = pdf ? [pdf.textLines] : pages.map((page) => page.textLines ?? []);
+    const reading = readDocument(pageTexts, context);
+    const isCardPage = (lines: string[]): boolean =>
+      lines.length <= MAX_CARD_LINE_COUNT && !isScannable(readDocument([lines], context));
+    store.setState({ reading, hasPaymentCard: !isScannable(reading) || pageTexts.some(isCardPage) });
   }
 
   function readText(): Promise<void> {
@@ -211,7 +224,7 @@ export function createScanDraft(dependencies: ScanDraftDependencies, context: Re
           ...getPages().slice(index),
         ]);
     },
-    removePdf: () => store.setState({ pdf: null, reading: null }),
+    removePdf: () => store.setState({ pdf: null, reading: null, hasPaymentCard: false }),
     async buildPdf(options) {
       const { pages, pdf } = store.getState();
       if (pdf) {
