@@ -23,6 +23,10 @@ test('lists a document with its holder, number and expiry, and no empty column',
   );
 });
 
+test('marks a paused item, which the totals leave out', () => {
+  expect(writeHtml([buildItem({ pauses: { '2027-01-01': '2027-03-31' } })])).toContain('<small>Paused</small>');
+});
+
 test('leaves out the numbers on request', () => {
   expect(writeHtml([PASSPORT], false)).not.toContain('47120593');
 });

@@ -1,6 +1,7 @@
 import { getCancellationDeadline } from '@/domain/cancellation';
 import { shortenWebsite } from '@/domain/household/providerLinks';
 import { type IsoDate, type Item, ITEM_KINDS, type ItemKind } from '@/domain/item';
+import { isPaused } from '@/domain/pauses';
 import { getPrice } from '@/domain/prices';
 import { getOutstandingDate, neverExpires } from '@/domain/schedule';
 import { calculateTotals } from '@/domain/totals';
@@ -73,6 +74,7 @@ function listColumns(kind: ItemKind, { includesNumbers, today }: OverviewRequest
       return [
         price && formatMoney(price.amountMinor, price.currency),
         item.cycle && describeCycle(t, item.cycle, item.cycleInterval),
+        isPaused(item, today) && t('household.row.paused'),
         item.paymentMethod,
       ];
     },
