@@ -130,3 +130,27 @@ test('takes whole numbers under an unknown header for amounts when the sheet has
 
   expect(items).toMatchObject([{ amountMinor: 4300, currency: 'PLN' }]);
 });
+
+test('takes no column of days for the names', async () => {
+  const { items } = await importText('Xx;€;Frecuencia;Yy\nHipoteca;610;mensual;5 de mayo\nSeguro;34;anual;18 de mayo');
+
+  expect(items).toMatchObject([{ name: 'Hipoteca' }, { name: 'Seguro' }]);
+});
+
+test('reads purchases with a length of warranty as warranties', async () => {
+  const { items } = await importText('Product,Purchase date,Price,Warranty (years)\nLaptop,2026-03-14,€999,2');
+
+  expect(items).toMatchObject([{ category: 'warranty', nextDate: '2028-03-14' }]);
+});
+
+test('keeps the amount of a bill whose category is "Credit card"', async () => {
+  const { items } = await importText('Name,Category,Amount,Due\nHarbor Bank,Credit card,€75,22nd');
+
+  expect(items).toMatchObject([{ kind: 'payment', amountMinor: 7500, notes: 'Category: Credit card' }]);
+});
+
+test('takes the expiry from "Valid to" and not from "Valid from"', async () => {
+  const { items } = await importText('Document,Valid from,Valid to\nPassport,2020-01-31,2030-01-30');
+
+  expect(items).toMatchObject([{ nextDate: '2030-01-30' }]);
+});

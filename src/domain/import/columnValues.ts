@@ -38,7 +38,7 @@ function isDueDate(cell: string): boolean {
 }
 
 function isLabel(cell: string): boolean {
-  return !isAmount(cell.replace(/%$/, '')) && !isDate(cell) && !isCycle(cell) && !isAnswer(cell);
+  return !isAmount(cell.replace(/%$/, '')) && !isDueDate(cell) && !isCycle(cell) && !isAnswer(cell);
 }
 
 /** A field that is not listed takes any text. */

@@ -47,9 +47,9 @@ const findCountWord = createTermLookup<string>({
 // "Bimonthly" and "biannual" are left out, because each has two meanings.
 const findFrequency = createTermLookup<Cycle | keyof typeof MULTIPLE_CYCLES>({
   daily: `daily, denně, denní, täglich, quotidien, diario, codziennie, dziennie, दैनिक, रोज़ाना`,
-  weekly: `weekly, wkly, týdně, týdenní, wöchentlich, wöchentl, wtl, hebdomadaire, semanal, tygodniowo, 周付, साप्ताहिक`,
+  weekly: `weekly, wkly, pw, p/w, týdně, týdenní, wöchentlich, wöchentl, wtl, hebdomadaire, semanal, tygodniowo, 周付, साप्ताहिक`,
   fortnightly: `fortnightly, fortnight, f/n, biweekly, biwkly, 14-tägig, čtrnáctidenně, zweiwöchentlich, vierzehntägig`,
-  monthly: `monthly, měsíčně, měsíční, monatlich, monatl, mtl, mthly, mnthly, pcm, mensuellement, mensualmente, mensuel, mensuelle, mensual, miesięcznie, miesięczny,
+  monthly: `monthly, měsíčně, měsíční, monatlich, monatl, mtl, mthly, mnthly, month-to-month, pm, p/m, pcm, mensuellement, mensualmente, mensuel, mensuelle, mensual, miesięcznie, miesięczny,
     月付, 月度, मासिक, maandelijks, mensal, mensile`,
   everyTwoMonths: `dvouměsíčně, zweimonatlich, bimestriel, bimestrielle, bimestral, dwumiesięczny, द्विमासिक`,
   quarterly: `quarterly, čtvrtletně, čtvrtletní, vierteljährlich, vierteljährl, 1/4 jährlich, 1/4 jährl, qtrly, quartalsweise, trimestriel, trimestrielle,

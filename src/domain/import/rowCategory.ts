@@ -21,10 +21,14 @@ function findNameCategory(name: string): Category | undefined {
 }
 
 /** Returns the kind and category that the row's cells state. A "Type" column may hold either. */
-export function getStatedClassification({ values }: SheetRow): Partial<Classification> {
-  const category = findCategory(values.category) ?? findCategory(values.kind);
+export function getStatedClassification({ values, price, cycleText }: SheetRow): Partial<Classification> {
+  // A purchase with a warranty is not a recurring cost.
+  const impliedCategory = values.warrantyLength !== '' && cycleText === '' ? 'warranty' : undefined;
+  const category = findCategory(values.category) ?? findCategory(values.kind) ?? impliedCategory;
   const kind = findKind(values.kind);
-  if (!category) return { kind };
+  // Beside an amount, "Visa" and "Credit card" name a bill or a means of payment, and not a document.
+  const isCardPayment = !kind && price !== null && (category === 'visa' || category === 'payment_card');
+  if (!category || isCardPayment) return { kind };
   const kindCategories: readonly Category[] = kind ? CATEGORIES_BY_KIND[kind] : [];
   if (kindCategories.includes(category)) return { kind, category };
   return category === 'other' ? {} : { kind: getCategoryKind(category), category };

@@ -55,7 +55,7 @@ function listUnusedFields(row: SheetRow, { kind, category, cycle }: ItemFields):
   const fields: ImportField[] = kind === 'document' ? [...DOCUMENT_IGNORED_FIELDS] : [];
   fields.push(...CYCLE_AMOUNT_FIELDS.filter((field) => field !== amountField || field !== `${cycle}Amount`));
   if (values.nextDate !== '') fields.push('previousDate');
-  if (!findCategory(values.category)) fields.push('category');
+  if (findCategory(values.category) !== category) fields.push('category');
   if (findKind(values.kind) !== kind && findCategory(values.kind) !== category) fields.push('kind');
   return fields;
 }

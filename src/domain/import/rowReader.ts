@@ -90,6 +90,7 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
     (['amount', ...CYCLE_AMOUNT_FIELDS] as const).map((field) => [field, findHeaderSymbol(getHeader(field))]),
   );
   const headerUnit = readCountUnit(getHeader('cycleCount'));
+  const warrantyUnit = readCountUnit(getHeader('warrantyLength'));
   const monthColumns = listMonthColumns(table).filter(
     ({ index }) => mapping[index] !== 'skip' && table.rows.some(({ cells }) => cells[index]),
   );
@@ -112,6 +113,7 @@ export function readSheetRows(table: ImportTable, mapping: ColumnMapping): Sheet
     }
     if (table.format !== 'foredue') values.name = values.name.replace(/\s+/g, ' ');
     values.cycle = CYCLES_BY_INITIAL.get(values.cycle.toLowerCase()) ?? values.cycle;
+    if (/^\d+$/.test(values.warrantyLength)) values.warrantyLength = `${values.warrantyLength} ${warrantyUnit}`.trim();
     values.status = readStatus(values.status, getHeader('status'));
     if (hasMonthAmounts) values.amount = findLatestMonthAmount(cells, monthColumns);
     const isByMonth = monthColumns.length > 0 && values.cycle === '' && values.cycleCount === '';

@@ -53,14 +53,15 @@ export const HEADER_RULES: HeaderRule[] = [
     fields: ['previousDate'],
   },
   {
-    pattern: matchWords(String.raw`start, since, \bfirst\b, sign(ed)? ?up, joined, subscribed, subscription date,
-      purchase[d ]?(date|on|$), issued?\b, zacatek, zahajeni, \bod\b, \bseit\b, beginn, \berste, debut, depuis, inicio,
+    pattern:
+      matchWords(String.raw`start, since, valid from, gultig (ab|von), \bfirst\b, sign(ed)? ?up, joined, subscribed, subscription date,
+      purchase[d ]?(date|on|$), issued?\b, zacatek, zahajeni, \bod\b, \bseit\b, abgeschlossen, abschluss, beginn, \berste, debut, depuis, inicio,
       desde, poczat, rozpocz, 开始, 起始, शुरू`),
     fields: ['startDate'],
   },
   { pattern: /expir|valid|platnost|ablauf|gultig|caduc|wazn|有效期|समाप्ति/, fields: ['nextDate', 'termEndDate'] },
   {
-    pattern: /\bends?\b|until|konec|\b(vertrags|laufzeit|abo)?ende\b|\bbis\b|\bfin\b|hasta|koniec|结束/,
+    pattern: /\bends?\b|until|konec|\b(vertrags|laufzeit|abo)?ende\b|kundbar|\bbis\b|\bfin\b|hasta|koniec|结束/,
     fields: ['termEndDate'],
   },
   // A contract's length reads like a cycle.
@@ -90,7 +91,7 @@ export const HEADER_RULES: HeaderRule[] = [
   },
   {
     pattern: matchWords(String.raw`next, \bdue\b, renew, (bill|billing|payment|charge|pay|debit) (date|day), dalsi,
-      pristi, splatn, nachste, fallig, abbuch, prochain, echeance, proxim, vencim, nastepn, termin, 下次, 到期, अगल, देय`),
+      pristi, splatn, nachste, fallig, abbuch, prochain, echeance, proxim, \bvenc, nastepn, termin, 下次, 到期, अगल, देय`),
     fields: ['nextDate', 'billingDay', 'amount', 'cycle'],
   },
   {
@@ -134,7 +135,7 @@ export const HEADER_RULES: HeaderRule[] = [
   },
   {
     pattern:
-      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|kolik|zahlung|summe|wieviel|wert|combien|pago|valor|ile)\b|budget|planned|actual|estimate/,
+      /\b(payment|billing|billed|charge|rate|value|sum|total|much|plan|platba|kolik|zahlung|summe|wieviel|wert|combien|pago|valor|ile)\b|budget|planned|actual|estimate|average|typical/,
     fields: ['amount', 'cycle'],
     isGeneric: true,
   },

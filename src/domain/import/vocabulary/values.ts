@@ -96,7 +96,7 @@ export const findKeyword = createTermLookup<'varies' | 'unknown' | 'free' | 'nev
   never: `never, no expiry, never expires, lifetime, permanent, unlimited, nikdy, neomezeně, nie, unbefristet, jamais,
     illimité, nunca, indefinido, bezterminowo, 长期, 永久, आजीवन`,
   lastDay: `last, last day, last day of month, last day of the month, end of month, eom, poslední den, konec měsíce,
-    monatsende, ultimo, fin du mois, fin de mes, ostatni dzień, koniec miesiąca, 月底, 月末, महीने का अंत`,
+    monatsende, ultimo, fin du mois, fin de mes, último día, ostatni dzień, koniec miesiąca, 月底, 月末, महीने का अंत`,
   income: `income, salary, wages, paycheck, příjem, mzda, výplata, einnahme, einnahmen, einkommen, gehalt, lohn, revenu,
     salaire, ingreso, ingresos, nómina, sueldo, przychód, pensja, wynagrodzenie, 收入, 工资, आय, वेतन`,
   total: `total, totals, subtotal, sum, left over, remaining, disposable, celkem, součet, mezisoučet, zbývá, summe, gesamt,

@@ -4,6 +4,7 @@ import type { Cycle } from '@/domain/item';
 
 import { findAmountValues, type AmountValue } from './amountValues';
 import {
+  countLineBreaks,
   createLabelFinder,
   getAlignedValue,
   getLinePrefix,
@@ -35,6 +36,8 @@ export interface LabelledAmount extends AmountValue {
 
 type AmountGroup = LabelGroup<AmountRole, AmountValue>;
 
+/** Decides a phrase of several labels, such as "premium to pay". */
+const ROLES_BY_PRECEDENCE: AmountRole[] = ['unrelated', 'deduction', 'payable', 'gross', 'price', 'total'];
 const MAX_SUMMAND_COUNT = 12;
 const MAX_LABEL_GAP_WORD_COUNT = 4;
 
@@ -75,11 +78,13 @@ function countSummands(values: AmountValue[], value: AmountValue): number {
 }
 
 /** A row or column that ends with its own sum belongs to the last label there, whatever labels were not recognized. */
-function getGroupRole(group: AmountGroup, value: AmountValue): AmountRole | undefined {
+function getGroupRole(text: string, group: AmountGroup, value: AmountValue): AmountRole | undefined {
   const { roles, values } = group;
   if (roles.length !== values.length && countSummands(values, values.at(-1) ?? value) > 0) {
     return value === values.at(-1) ? roles.at(-1) : undefined;
   }
+  const isOnePhrase = values.length === 1 && countLineBreaks(text, group.labels[0] ?? value, value) === 0;
+  if (isOnePhrase) return ROLES_BY_PRECEDENCE.find((role) => roles.includes(role));
   const isOneCurrency = new Set(values.flatMap(({ currencies }) => currencies.slice(0, 1))).size <= 1;
   // Every value of one label is a candidate, so that differing values conflict.
   if (roles.length === 1 && isOneCurrency) return roles[0];
@@ -116,7 +121,7 @@ export function listLabelledAmounts(text: string): LabelledAmount[] {
     const { prefix, suffix } = getContext(text, value, values);
     const group = groups.find((candidate) => candidate.values.includes(value));
     const summandCount = countSummands(values, value);
-    const groupRole = group && getGroupRole(group, value);
+    const groupRole = group && getGroupRole(text, group, value);
     const label = group?.labels.findLast(({ role }) => role === groupRole);
     const cycle =
       findCycle(suffix) ?? findCycle(`${label ? text.slice(label.startIndex, label.endIndex) : ''} ${prefix}`);

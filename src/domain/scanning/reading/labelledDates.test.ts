@@ -122,6 +122,10 @@ test.each([
   ['digits for letters in the label', 'Expirat1on 13.10.2030', '2030-10-13'],
   ['a comma for a point', 'Gültig bis 13,10.2030', '2030-10-13'],
   ['the value above its label', '22 JAN 2022|Date of issue|22 JAN 2032|Date of expiration', '2032-01-22'],
+  ['a start that has no year', 'Valid from 1st January to 31 December 2027', '2027-12-31'],
+  ['a translated range', 'OD / FROM 03-02-27 DO / UNTIL 22-08-27', '2027-08-22'],
+  ['an unknown label that ends in "until"', 'Technická způsobilost do 12/2028', '2028-12-31'],
+  ['a short range on a visa', 'VISUM|10-04-27 - 19-10-27', '2027-10-19'],
   ['a replaced expiry', 'Expiry date 7 Dec 2026|Expiry date 7 Dec 2027', '2027-12-07'],
   ['a start and a number of years', '机动车驾驶证|有效起始日期 2024-03-27|有效期限 6年', '2030-03-27'],
 ])('reads the expiry with %s', (_, text, expectedDate) => {

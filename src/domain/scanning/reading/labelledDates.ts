@@ -25,6 +25,7 @@ import {
   RANGE_CONNECTOR_TERMS,
   START_TERMS,
   UNLIMITED_TERMS,
+  UNTIL_TERMS,
   type DateRole,
 } from './vocabulary/dateLabels';
 
@@ -34,7 +35,7 @@ export interface LabelledDates {
   dueDates: IsoDate[];
   startDates: IsoDate[];
   issueDates: IsoDate[];
-  /** The future end of a range of a year or more that has no known label, or else a date apart from its expiry label. */
+  /** The future end of a visa's or a year-long range that has no known label, or else a date apart from its expiry label. */
   unlabelledEndDates: IsoDate[];
 }
 
@@ -73,6 +74,7 @@ const OPEN_RANGE_PATTERN = new RegExp(
   `^ ?(?:(?:${RANGE_CONNECTOR_PATTERN.source}) ?(?:$|\\S?\\d|${compileTerms(UNLIMITED_TERMS).source})|onwards|起|से)`,
 );
 const UNLIMITED_PATTERN = compileTerms(UNLIMITED_TERMS, 'g');
+const UNTIL_PREFIX_PATTERN = new RegExp(`${compileTerms(UNTIL_TERMS).source}[ :]*$`);
 const START_PATTERN = compileTerms(START_TERMS);
 /** The rest of one sentence, without another number. */
 const SENTENCE_GAP_PATTERN = /^[^\d\n.;]{0,50}$/;
@@ -175,13 +177,21 @@ function isLongRange({ first, rangeEnd }: DateValue, order: DateOrder): boolean 
   return !!from && !!to && getDaysBetween(from, to) >= MIN_UNLABELLED_RANGE_DAY_COUNT;
 }
 
-/** Where lines are out of order, the only future date is the expiry, unless a label or its own line says otherwise. */
-function findDetachedExpiry(text: string, futureValues: DateValue[], groups: DateGroup[]): DateValue | undefined {
+/** A page's only future date is its expiry after "until", or on a line of its own that was read apart from its label. */
+function findDetachedExpiry(
+  text: string,
+  futureValues: DateValue[],
+  labels: Label<DateRole>[],
+  groups: DateGroup[],
+): DateValue | undefined {
   const [value, ...otherValues] = futureValues;
-  if (!value?.first.hasDay || value.rangeEnd || otherValues.length > 0) return undefined;
+  if (!value || value.rangeEnd || otherValues.length > 0) return undefined;
   const roles = groups.find((group) => group.values.includes(value))?.roles ?? [];
-  const isAlone = isFiller(getLinePrefix(text, value.startIndex) + getLineSuffix(text, value.endIndex));
-  return isAlone && roles.every((role) => role === 'past') ? value : undefined;
+  if (roles.some((role) => role !== 'past')) return undefined;
+  const prefix = getLinePrefix(text, value.startIndex);
+  const isAlone = value.first.hasDay && isFiller(prefix + getLineSuffix(text, value.endIndex));
+  const hasHeader = labels.some(({ role, endIndex }) => role === 'expiry' && isFiller(getLineSuffix(text, endIndex)));
+  return UNTIL_PREFIX_PATTERN.test(prefix) || (isAlone && hasHeader) ? value : undefined;
 }
 
 function resolveRole(text: string, label: Label<DateRole>, { category, hasAmount, isBill }: PaperType): DateRole {
@@ -248,11 +258,10 @@ export function readLabelledDates(
   // A history of inspections or renewals also lists expiries that have been replaced.
   const futureExpiryValues = expiryValues.filter((value) => value && futureValues.includes(value));
   const currentExpiryValues = futureExpiryValues.length > 0 ? futureExpiryValues : expiryValues;
-  const unlabelledRanges = futureUngroupedValues.filter((value) => isLongRange(value, likeliestOrder));
-  const hasExpiryHeader = labels.some(
-    ({ role, endIndex }) => role === 'expiry' && isFiller(getLineSuffix(text, endIndex)),
+  const unlabelledRanges = futureUngroupedValues.filter(
+    (value) => paperType.category === 'visa' || isLongRange(value, likeliestOrder),
   );
-  const detachedExpiry = hasExpiryHeader ? findDetachedExpiry(text, futureValues, groups) : undefined;
+  const detachedExpiry = findDetachedExpiry(text, futureValues, labels, groups);
   const detachedDates = listReadings([detachedExpiry?.first]).filter(
     (date) => date > addMonths(today, MIN_DETACHED_EXPIRY_MONTH_COUNT),
   );

@@ -51,6 +51,7 @@ describe('a bill', () => {
     ['takes a sum whose label has further words', 'Gas 20.00|Power 31.50|Total for your home 51.50', 5150],
     ['takes the sum that ends a column', 'Hosting|Domain|Amount due|$60.00|$16.00|$76.00', 7600],
     ['repairs a letter among the digits', 'Amount due $4I2.37', 41_237],
+    ['reads two labels as one phrase', 'Pojistné 5 700 Kč|Pojistné k úhradě 4 560 Kč', 456_000],
     ['skips a remark on tax', 'Gesamtbetrag inkl. 19 % MwSt 23,80 €', 2380],
     ['skips an amount for late payment', 'Amount due after 01/25/2027 $96.25|Amount due $87.50', 8750],
     ['takes the instalment of a total', 'Total amount payable £1,890.00|10 monthly payments of £189.00', 18_900],
@@ -175,6 +176,8 @@ describe('a contract', () => {
 
   test.each([
     ['service charges are not added up', 'Nájemné činí 15 000 Kč měsíčně|Zálohy na služby 3 500 Kč'],
+    ['a discount follows it', 'Monthly fee £40.00|Discount £5.00'],
+    ['an instalment has no label', 'Jahresbeitrag 395,04 €|15.02.2027 98,76 €'],
     ['an offer has two prices', '£28.00 a month for 18 months|then £54.00 a month'],
     ['it offers two ways to pay', 'Annual premium £468.90|Monthly instalments of £42.10'],
   ])('has no price when %s', (_, text) => {

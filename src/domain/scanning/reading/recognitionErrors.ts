@@ -58,7 +58,7 @@ export function repairDateDigits(line: string): string {
 export function isDateFragment(text: string, match: DateMatch): boolean {
   const prefix = getLinePrefix(text, match.startIndex);
   const suffix = getLineSuffix(text, match.endIndex);
-  if (!/\d{4}/.test(match.text) && /^(?:[a-z?]|\S\d(?!\d)| \d\d?$)/.test(suffix)) return true;
+  if (match.hasDay && !/\d{4}/.test(match.text) && /^(?:[a-z?]|\S\d(?!\d)| \d\d?$)/.test(suffix)) return true;
   if (/\D\d$/.test(match.text) && /^[a-qsu-z?]/.test(suffix)) return true;
   if (match.hasDay) return /^\d\D/.test(match.text) && UNREAD_DIGIT_PATTERN.test(prefix);
   if (/^[a-z]/.test(match.text)) return UNREAD_DAY_PATTERN.test(prefix);

@@ -47,6 +47,14 @@ function findInstalment(prices: LabelledAmount[]): LabelledAmount | undefined {
   return cycle && { ...instalment, cycle };
 }
 
+/** True for a surcharge, a later discount, or what may be an unlabelled instalment of a yearly price. */
+function changesPrice(amount: LabelledAmount, price: LabelledAmount): boolean {
+  if (SURCHARGE_PATTERN.test(amount.prefix)) return true;
+  if (amount.startIndex < price.startIndex) return false;
+  const isInstalment = price.cycle === 'yearly' && price.hundredths / amount.hundredths in CYCLE_BY_INSTALMENT_COUNT;
+  return amount.role === 'deduction' || (amount.role === undefined && isInstalment);
+}
+
 /** Returns the sum of a price's parts, or the only price, or its instalment. Other prices conflict and give nothing. */
 export function selectPrice(prices: LabelledAmount[], amounts: LabelledAmount[]): LabelledAmount | undefined {
   const [firstPrice] = prices;
@@ -56,7 +64,7 @@ export function selectPrice(prices: LabelledAmount[], amounts: LabelledAmount[])
       startIndex >= firstPrice.startIndex && summandCount > 0 && role !== 'unrelated',
   );
   if (sum) return sum.role || sum.cycle ? { ...sum, cycle: sum.cycle ?? firstPrice.cycle } : undefined;
-  if (amounts.some(({ prefix }) => SURCHARGE_PATTERN.test(prefix))) return undefined;
+  if (amounts.some((amount) => changesPrice(amount, firstPrice))) return undefined;
   const isUnanimous = prices.every(({ hundredths }) => hundredths === firstPrice.hundredths);
   return isUnanimous ? (prices.find(({ cycle }) => cycle) ?? firstPrice) : findInstalment(prices);
 }

@@ -12,16 +12,16 @@ export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
   payable: {
     english: `(?!total amount payable)(?:total )?(?:amount|balance|payment) (?:now )?(?:due|payable|to pay)(?: (?:by|before|on or before|within) due date)?, total (?:due|payable|to pay), (?:please|you) pay, to pay, net (?:amount )?payable,
       (?:new|outstanding|remaining) balance, amount outstanding`,
-    translations: `(?:celkem |částka |zbývá )?k (?:úhradě|platbě|zaplacení)(?: celkem)?, zbývá uhradit, nedoplatek, doplatek,
-      (?:zahl|rest|abbuchungs|nachzahlungs)betrag, nachzahlung, offener (?:gesamt)?betrag, noch offen, gesamtforderung, zu zahlen(?:der betrag)?, (?:zahlen|überweisen) sie(?: den betrag)?,
+    translations: `(?:celkem |částka |zbývá )?k (?:úhradě|platbě|zaplacení|doplacení)(?: celkem)?, zbývá uhradit, nedoplatek, doplatek,
+      (?:zahl|rest|abbuchungs|nachzahlungs)betrag, nachzahlung, offener (?:gesamt)?betrag, noch offen, (?:gesamt|rest|nach)forderung, zu zahlen(?:der betrag)?, (?:zahlen|überweisen) sie(?: den betrag)?,
       (?:net |total |montant |somme |reste |solde )?à (?:payer|régler|prélever)(?: ttc)?, (?:montant|solde|reste) dû, montant (?:prélevé|du prélèvement), restant dû,
-      (?:total |importe )?a pagar, (?:importe|saldo) pendiente, (?:razem |kwota |pozostało )?do (?:za|do)płaty, niedopłata,
+      (?:total |importe )?a (?:pagar|ingresar), (?:importe|saldo) pendiente, (?:razem |kwota |pozostało )?do (?:za|do)płaty, niedopłata,
       (?:本期)?应[付缴交还](?:金额|总额|费用|合计)?, 实付金额, (?:कुल )?देय राशि, कुल देय`,
   },
   gross: {
     english: `grand total, total amount (?:re)?payable(?: (?:by|before) due date)?, (?:invoice|bill) (?:total|amount), total (?:bill|invoice)(?: amount)?, amount (?:charged|paid),
       total for this (?:bill|invoice)`,
-    translations: `(?:rechnungs|end|brutto|gesamt)betrag(?: brutto)?, (?:rechnungs|end)summe, (?:gesamt|summe) brutto,
+    translations: `(?:rechnungs|end|brutto|gesamt)betrag(?: brutto)?, (?:rechnungs|end|brutto)summe, (?:gesamt|summe) brutto,
       (?:montant|total|montant total)(?: facture)? ttc, montant de (?:la|votre) facture, importe total, total (?:importe )?(?:factura|recibo), importe de la factura,
       należność(?: ogółem)?, (?:razem|wartość|kwota) brutto, 价税合计(?:[^\n]{0,30}小写[)])?, 本期(?:[电水话]费|费用), बिल राशि`,
   },
@@ -44,7 +44,7 @@ export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
   },
   unrelated: {
     english: `sub[- ]?total, (?:total )?(?:vat|tax|gst)(?: amount| total)?, net(?: total| amount)?, total (?:net|excl?[.]?|excluding|before|savings|discount|paid|credits)(?: vat| tax)?,
-      (?:previous|last)(?: (?:month|year)['’]s [a-z]+| bill| month)?(?: balance| total| amount)?(?: due)?, minimum (?:amount|payment)(?: due)?, (?:(?:total )?amount )?(?:payable |due )?after(?: due date)?, late fee, deposit, excess`,
+      (?:previous|last)(?: (?:month|year)['’]s [a-z]+| bill| month)?(?: balance| total| amount)?(?: due)?, minimum (?:amount|payment)(?: due)?, (?:(?:total )?amount )?(?:payable |due )?after(?: due date)?, (?:by|in) instalments, late fee, deposit, excess`,
     translations: `mezisoučet, (?:celkem )?bez dph, dph(?: celkem)?, základ(?: daně)?, zwischensumme, (?:gesamt|summe|gesamtbetrag|rechnungsbetrag) netto, netto(?:betrag|summe)?, mwst, ust, umsatzsteuer,
       sous[- ]total, (?:total |montant )?(?:ht|tva), base imponible, (?:total |importe )?iva, (?:razem |wartość )?netto, 小计, 税额, 上期(?:应[付缴交还])?(?:金额|余额)?, पिछला बकाया,
       (?:देय|नियत) तिथि के (?:बाद|पश्चात)(?: कुल)?(?: देय)?(?: राशि)?`,
@@ -52,16 +52,16 @@ export const AMOUNT_LABEL_TERMS: Record<AmountRole, LabelTerms> = {
 };
 
 /** Paid once, at the start of a contract. */
-export const SINGLE_PAYMENT_TERMS = `deposit, one[- ](?:off|time), (?:set|start|sign)[- ]?up, joining, enroll?ment, activation, installation, signing, upfront, jistota, kauce, jednorázov[a-z]+, aktivační,
-  [a-z]*kaution, einmalig[a-z]*, (?:anmelde|aufnahme)gebühr, dépôt, frais (?:de dossier|d['’ ]inscription), fianza, matrícula, kaucja, jednorazow[a-z]+, aktywacyjna, 押金, 保证金, 一次性, जमा`;
+export const SINGLE_PAYMENT_TERMS = `deposit, one[- ](?:off|time), (?:set|start|sign)[- ]?up, joining, enroll?ment, activation, installation, signing, upfront, first payment, jistota, kauce, jednorázov[a-z]+, aktivační,
+  [a-z]*kaution, einmalig[a-z]*, (?:anmelde|aufnahme)gebühr, dépôt, frais (?:de dossier|d['’ ]inscription), fianza, matrícula, kaucja, jednorazow[a-z]+, aktywacyjna, 押金, 保证金, 一次性, 首期, जमा`;
 
 /** Beside any label these make its amount another one: an earlier, conditional, estimated, untaxed, single or insured one. */
 export const OTHER_AMOUNT_TERMS = `${SINGLE_PAYMENT_TERMS},
-  previous(?:ly)?, prior, last, old, was, currently, forward, past due, overdue, late, after, if, minimum, maximum, up to, estimated?, projected, average, to date, sav(?:ings?|ed?),
+  previous(?:ly)?, instead of, prior, last, old, was, currently, forward, past due, overdue, late, after, if, minimum, maximum, up to, estimated?, projected, average, to date, sav(?:ings?|ed?),
   excl?, excluding, before (?:tax|vat|discounts?), limit, insured, assured, deductible, of payments, financed,
-  předchozí[a-z]*, minul[a-z]+, původní, dosavadní, bez (?:dph|slevy), pojistná částka, spoluúčast,
-  bisher[a-z]*, vorjahr[a-z]*, letzte[nrs]?, alte[nrs]?, voraussichtlich[a-z]*, skonto, zzgl, ohne, (?:deckungs|versicherungs)summe, selbstbeteiligung,
-  précédente?, ancien(?:ne)?, estimée?, hors (?:taxes?|tva|assurance), franchise, plafond,
+  předchozí[a-z]*, minul[a-z]+, původní, místo, před slevou, dosavadní, bez (?:dph|slevy), pojistná částka, spoluúčast,
+  bisher[a-z]*, statt, vorjahr[a-z]*, letzte[nrs]?, alte[nrs]?, voraussichtlich[a-z]*, skonto, zzgl, ohne, (?:deckungs|versicherungs)summe, selbstbeteiligung,
+  précédente?, au lieu de, ancien(?:ne)?, estimée?, hors (?:taxes?|tva|assurance), franchise, plafond,
   anterior, estimad[oa], sin (?:iva|impuestos), neta, asegurad[oa], franquicia,
   poprzedni[a-z]*, dotychczasow[a-z]+, bez (?:vat|rabat[a-z]+), suma (?:ubezpieczenia|gwarancyjna),
   上[期月年], 原价, 最低, 保[险]?金?额, 不含税, पिछल[ाे], न्यूनतम, बीमित`;
@@ -87,12 +87,12 @@ export const CYCLE_TERMS: [Cycle, string][] = [
   ],
   [
     'monthly',
-    `monthly, (?:per|a|each|every|/) (?:calendar )?month, / mo, pcm, měsíčn[íě], / měs(?:íc)?, monatliche?[rs]?, monats[a-z]+, (?:pro|im|/) monat, mtl, mensuel(?:le)?, mensualité, (?:par|/) mois,
+    `monthly, (?:per|a|each|every|/) (?:calendar )?month, / mo, pcm, měsíčn[íě], (?:/|za) měs(?:íc)?, monatliche?[rs]?, monats[a-z]+, (?:pro|im|/) monat, mtl, mensuel(?:le)?, mensualité, (?:par|/) mois,
     mensuels, mensual(?:es)?, (?:al|por|/) mes, miesięczn(?:[ay]|ie), / mies(?:iąc)?, 每月, /月, 月[租费], मासिक, प्रति माह`,
   ],
   [
     'yearly',
-    `annual(?:ly)?, yearly, (?:per|a|/) year, ročn[íě], jährliche?[rs]?, jahres[a-z]+, (?:pro|im|/) jahr, annuel(?:le)?, (?:par|/) an, anual(?:es)?, (?:al|por|/) año,
+    `annual(?:ly)?, yearly, (?:per|a|/) year, ročn[íě], (?:/|za) rok, jährliche?[rs]?, jahres[a-z]+, (?:pro|im|/) jahr, annuel(?:le)?, (?:par|/) an, anual(?:es)?, (?:al|por|/) año,
     roczn(?:[ay]|ie), 每年, /年, 年费, वार्षिक`,
   ],
 ];
@@ -109,4 +109,4 @@ export const TAX_TERMS: [currency: string, terms: string][] = [
 ];
 
 /** A refund is not an amount to pay. */
-export const CREDIT_NOTE_TERMS = `credit note, dobropis, gutschrift, facture d['’ ]avoir, factura rectificativa, faktura korygująca`;
+export const CREDIT_NOTE_TERMS = `credit (?:note|memo), refund (?:confirmation|receipt|notice), dobropis, gutschrift, rechnungskorrektur, facture d['’ ]avoir, factura rectificativa, faktura korygująca`;

@@ -13,7 +13,7 @@ export const TITLE_TERMS: [Category, string][] = [
   ],
   [
     'visa',
-    `(?:e-|schengen |tourist |entry |student |work )visa, visa(?=[^]*(?:entries|duration of stay|visa type|type of visa)), residence permit, vízum, povolení k pobytu, visum, aufenthaltstitel, titre de séjour,
+    `(?:e-|schengen |tourist |entry |student |work )visa, visa(?=[^]*(?:entries|schengen|duration of stay|visa type|type of visa)), residence permit, vízum, povolení k pobytu, visum, aufenthaltstitel, titre de séjour,
     visado, permiso de residencia, wiza, karta pobytu, 签证, 居留许可, वीज़ा`,
   ],
   [
