@@ -34,6 +34,11 @@ export async function listChanges(connection: Connection, itemIds?: readonly str
     .orderBy(asc(outbox.sequence));
 }
 
+export async function listQueuedItemIds(connection: Connection): Promise<string[]> {
+  const rows = await connection.selectDistinct({ itemId: outbox.itemId }).from(outbox);
+  return rows.map((row) => row.itemId);
+}
+
 export function groupChangesByItemId<Change extends ItemChange>(changes: readonly Change[]): Map<string, Change[]> {
   const changesByItemId = new Map<string, Change[]>();
   for (const change of changes) {

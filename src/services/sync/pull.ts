@@ -1,12 +1,21 @@
+import isEqual from 'fast-deep-equal';
+
 import { hasApiErrorCode } from '@/api/ApiError';
 import type { PullResponse } from '@/api/generated';
 import type { Connection } from '@/database/database';
 import { requeueOrphanedUploads, saveSentDeletions } from '@/database/queries/attachments';
 import { listItemRows, saveItemRows } from '@/database/queries/items';
 import { deleteLostSnapshots } from '@/database/queries/lostItems';
-import { appendChanges, deleteChanges, groupChangesByItemId, listChanges } from '@/database/queries/outbox';
+import {
+  appendChanges,
+  deleteChanges,
+  groupChangesByItemId,
+  listChanges,
+  listQueuedItemIds,
+} from '@/database/queries/outbox';
 import { deleteDeletionConflicts, saveNotices } from '@/database/queries/syncNotices';
 import { getSyncState, updateSyncState } from '@/database/queries/syncState';
+import { diffContentFields } from '@/domain/sync/changedFields';
 import { listConflictNotices } from '@/domain/sync/conflicts';
 import { ITEM_SCHEMA_KEY, parsePulledItem } from '@/domain/sync/snapshotFormat';
 import type { VersionedSnapshot } from '@/domain/sync/types';
@@ -33,45 +42,43 @@ export interface PullOptions {
   onServerRestored(): Promise<void>;
 }
 
-/** Queues again the payments that another phone's Undo would remove. */
-async function queueRepeatedPayments(
+/** The pull after a push returns this phone's own writes, which cannot conflict with the rest of its outbox. */
+function hasRemoteWrites({ row, pulled }: PulledRow): boolean {
+  return !isEqual(row.timestamps, pulled.timestamps) || diffContentFields(row.snapshot, pulled.snapshot) !== null;
+}
+
+/** Compares the queued changes with what other phones wrote since `row` was stored. */
+async function resolveConflicts(
   { platform }: SyncDependencies,
   connection: Connection,
   pulledRows: PulledRow[],
 ): Promise<void> {
   const itemIds = pulledRows.map(({ row }) => row.id);
   const changesByItemId = groupChangesByItemId(await listChanges(connection, itemIds));
-  const changes = pulledRows.flatMap(({ row, pulled }) => {
-    const queuedChanges = changesByItemId.get(row.id);
-    const change = queuedChanges && buildRepeatedPayments(row.snapshot, queuedChanges, pulled);
-    return change ? { ...change, id: platform.ids.createId(), deviceTime: null } : [];
-  });
-  await appendChanges(connection, changes);
+  for (const { row, pulled } of pulledRows) {
+    const changes = changesByItemId.get(row.id);
+    if (!changes) continue;
+    const payments = buildRepeatedPayments(row.snapshot, changes, pulled);
+    const repeatedChanges = payments ? [{ ...payments, id: platform.ids.createId(), deviceTime: null }] : [];
+    const undoneIds = listUndoneChanges(row.snapshot, changes, pulled.snapshot).map(({ id }) => id);
+    await appendChanges(connection, repeatedChanges);
+    await saveNotices(connection, listConflictNotices(row.snapshot, [...changes, ...repeatedChanges], pulled));
+    await deleteChanges(connection, undoneIds);
+  }
 }
 
-/** Records what other phones did since `row` was stored: conflicts with queued changes, and deleted PDFs. */
-async function saveRemoteEffects(connection: Connection, pulledRows: PulledRow[]): Promise<void> {
-  const itemIds = pulledRows.map(({ row }) => row.id);
-  const changesByItemId = groupChangesByItemId(await listChanges(connection, itemIds));
-  const notices = pulledRows.flatMap(({ row, pulled }) => {
-    const changes = changesByItemId.get(row.id);
-    return changes ? listConflictNotices(row.snapshot, changes, pulled) : [];
-  });
-  // Such a notice offers to restore an item that has been restored since.
+/** Deletes the notices that offer to restore an item which has been restored since. */
+async function deleteOutdatedNotices(connection: Connection, pulledRows: PulledRow[]): Promise<void> {
+  const queuedItemIds = new Set(await listQueuedItemIds(connection));
+  const liveRows = pulledRows.filter(({ row, pulled }) => !pulled.snapshot.deleted && !queuedItemIds.has(row.id));
   await deleteDeletionConflicts(
     connection,
-    pulledRows
-      .filter(({ row, pulled }) => !pulled.snapshot.deleted && !changesByItemId.has(row.id))
-      .map(({ row }) => row.id),
+    liveRows.map(({ row }) => row.id),
   );
-  await saveNotices(connection, notices);
-  const undoneChanges = pulledRows.flatMap(({ row, pulled }) =>
-    listUndoneChanges(row.snapshot, changesByItemId.get(row.id) ?? [], pulled.snapshot),
-  );
-  await deleteChanges(
-    connection,
-    undoneChanges.map(({ id }) => id),
-  );
+}
+
+/** Records the PDFs that other phones deleted since `row` was stored. */
+async function saveRemoteDeletions(connection: Connection, pulledRows: PulledRow[]): Promise<void> {
   const deletedAttachments = pulledRows.flatMap(listMissingAttachments);
   await saveSentDeletions(
     connection,
@@ -92,8 +99,9 @@ async function savePulledItems(
   const otherRows = pulledRows.filter(({ row }) => row.state !== 'unverified');
 
   await queueLostChanges(dependencies, connection, unverifiedRows);
-  await queueRepeatedPayments(dependencies, connection, otherRows);
-  await saveRemoteEffects(connection, otherRows);
+  await deleteOutdatedNotices(connection, otherRows);
+  await resolveConflicts(dependencies, connection, otherRows.filter(hasRemoteWrites));
+  await saveRemoteDeletions(connection, otherRows);
   await queueLostErasures(dependencies, connection, itemIds);
   await saveItemRows(
     connection,
