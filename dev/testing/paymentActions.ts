@@ -108,6 +108,7 @@ export const PAYMENT_ACTIONS = {
     if (ledger.isCancelled) return (item) => buildCancellationPatch(item, { today, userId: null }, false);
     const nextDate = addMonths(today, 1, value);
     ledger.dueDate = nextDate;
+    ledger.pause = null;
     return (item) => buildReactivationPatch(item, nextDate, today);
   },
 } satisfies Record<string, PaymentAction>;

@@ -47,7 +47,14 @@ scene('an overdue bill, a contract and a document', async ({ openPhone, seeder, 
   await pressButton(page, 'Edit');
   await page.getByLabel('Amount').fill('85');
   await capture(phone, 'editor-price-change');
+  await pressButton(page, /^Billing/);
+  await page.getByLabel('Others pay back').fill('20');
+  await page.getByRole('switch', { name: /^Also for earlier charges/ }).scrollIntoViewIfNeeded();
+  await capture(phone, 'editor-reimbursement-change');
+  await page.getByRole('switch', { name: 'Renews automatically' }).click();
   await pressButton(page, 'Save');
+  await capture(phone, 'editor-overdue-question');
+  await pressButton(page, /^Still to pay/);
   await pressButton(page, 'Back');
 
   await openItem(page, 'City Gym');
