@@ -41,10 +41,13 @@ test('the category chart is on the first screen when more than three items are e
   await expect(page.getByRole('heading', { name: 'Expiring soon · 4' })).toBeVisible();
   await waitForStableLayout(page);
 
-  const firstLegendRow = await page.getByRole('button', { name: /^Rent, \d+%/ }).boundingBox();
+  const firstLegendLabel = await page
+    .getByRole('button', { name: /^Rent, \d+%/ })
+    .getByText('Rent')
+    .boundingBox();
   const plusButton = await page.getByRole('button', { name: 'Add item' }).boundingBox();
 
-  expect(firstLegendRow!.y + firstLegendRow!.height).toBeLessThanOrEqual(plusButton!.y);
+  expect(firstLegendLabel!.y + firstLegendLabel!.height).toBeLessThanOrEqual(plusButton!.y);
 });
 
 test('the "Expiring soon" quick action closes a sheet and scrolls the Dashboard to its top', async ({

@@ -31,19 +31,22 @@ export function AttachmentTile({ attachment, width, onOpen, onOpenMenu }: Attach
   const styles = useStyles();
   const status = attachment.status === 'stored' && !attachment.isOnDevice ? 'remote' : attachment.status;
   const statusStyle = STATUS_STYLES[status];
+  const description = describePdf(localizer, attachment);
   const statusText = t(`scanner.status.${status}`);
 
   return (
     <View style={{ width }}>
-      <Touchable
-        label={`${attachment.name}, ${statusText}, ${describePdf(localizer, attachment)}`}
-        onPress={() => onOpen()}
-      >
+      <Touchable label={`${attachment.name}, ${description}, ${statusText}`} onPress={() => onOpen()}>
         <Column gap="xs">
           <AttachmentThumbnail attachment={attachment} width={width} />
-          <Text variant="label" numberOfLines={2}>
-            {attachment.name}
-          </Text>
+          <Column>
+            <Text variant="label" numberOfLines={2}>
+              {attachment.name}
+            </Text>
+            <Text variant="label" color="muted">
+              {description}
+            </Text>
+          </Column>
           {statusStyle && (
             <Row gap="xs" align="flex-start">
               <Icon name={statusStyle.icon} size={16} tint={statusStyle.tint} />
