@@ -36,7 +36,7 @@ test('Mark renewed records every ticked charge', async () => {
   await openItemDetail(MANUAL_GYM);
 
   await pressControl('Mark renewed');
-  await pressControl('Tick all');
+  await pressControl('Select all');
   await pressControl('Mark renewed');
 
   await expectText('Due in 10 days');
@@ -58,7 +58,7 @@ describe('overdue charges at two prices', () => {
     await openItemDetail(ITEM);
 
     await pressControl('Mark renewed');
-    await pressControl('Tick all');
+    await pressControl('Select all');
     await pressControl('Mark renewed');
 
     await expectText('€84.00 so far');
@@ -68,7 +68,7 @@ describe('overdue charges at two prices', () => {
     await openItemDetail(ITEM);
 
     await pressControl('Mark renewed');
-    await pressControl('Tick all');
+    await pressControl('Select all');
     await enterText('Amount of each', '39');
     await pressControl('Mark renewed');
 
