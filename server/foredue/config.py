@@ -1,6 +1,7 @@
 """Configuration, read from environment variables of the same names in upper case."""
 
 import re
+from email.utils import unquote
 from pathlib import Path
 from typing import Annotated, Literal, NamedTuple
 
@@ -9,6 +10,7 @@ from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_DISTINCT_SECRET_CHARACTERS = 8
 SENDER_PATTERN = re.compile(r"(?:(?P<name>.*)<)?(?P<address>[\w.+'-]+@[\w.-]+)>?", re.ASCII)
+QUOTED_STRING_PATTERN = re.compile(r'"(?:[^"\\]|\\.)*"')
 
 
 class MailSender(NamedTuple):
@@ -77,7 +79,9 @@ class Settings(DatabaseSettings):
         match = SENDER_PATTERN.fullmatch(sender.strip())
         if match is None:
             raise ValueError("must be `address@example.com` or `Name <address@example.com>`")
-        name = re.sub(r'^"([^"]*)"$', r"\1", (match["name"] or "").strip())
+        name = (match["name"] or "").strip()
+        if QUOTED_STRING_PATTERN.fullmatch(name):
+            name = unquote(name)
         return MailSender(name, match["address"])
 
     def get_smtp_port(self) -> int:

@@ -21,6 +21,8 @@ password_context = CryptContext(
 )
 # Hashing is slow by design: keep it off the event loop, and bound its memory.
 hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password")
+# An action that needs the password also queues a mail, to an address that may be unverified.
+MAX_CONFIRMATIONS_PER_HOUR = 20
 
 
 async def hash_password(password: str) -> str:
@@ -42,9 +44,15 @@ def build_password_limit(settings: Settings, *requester: object) -> rate_limits.
     )
 
 
+def build_confirmation_limit(settings: Settings, user_id: UUID) -> rate_limits.RateLimit:
+    key = compute_digest(settings, "password_confirmation", user_id)
+    return rate_limits.RateLimit(key, MAX_CONFIRMATIONS_PER_HOUR, rate_limits.HOUR)
+
+
 async def confirm_password(context: AuthContext, user_id: UUID, *passwords: str) -> User:
     """Return a detached copy of the user if one of `passwords` is theirs, or raise 403."""
     limit = build_password_limit(context.settings, user_id)
+    confirmation_limit = build_confirmation_limit(context.settings, user_id)
     async with context.session_factory.begin() as db:
         await rate_limits.count_request(db, limit)
         user = await get_user(db, user_id)
@@ -52,6 +60,7 @@ async def confirm_password(context: AuthContext, user_id: UUID, *passwords: str)
         if await verify_password(password, user.password_hash):
             async with context.session_factory.begin() as db:
                 await rate_limits.reset_window(db, limit.key)
+                await rate_limits.count_request(db, confirmation_limit)
             return user
     raise ApiError(403, ErrorCode.WRONG_PASSWORD, "password is wrong")
 

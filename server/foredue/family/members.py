@@ -90,11 +90,11 @@ async def end_membership(
     await unshare_items(db, locked_group, group_id, [member_id])
     remaining_ids = await db.exec(select(Item.id).where(Item.group_id == group_id))
     await increment_revisions(db, {member_id: remaining_ids.all()})
-    await db.exec(
-        update(Membership)
-        .where(col(Membership.group_id) == group_id, col(Membership.user_id) == member_id)
-        .values(status=MembershipStatus.REMOVED)
-    )
+    is_of_member = col(Membership.user_id) == member_id
+    # Only the latest ended membership is kept, or joining and leaving would add rows for ever.
+    has_ended = col(Membership.status) == MembershipStatus.REMOVED
+    await db.exec(delete(Membership).where(is_of_member, has_ended))
+    await db.exec(update(Membership).where(is_of_member).values(status=MembershipStatus.REMOVED))
     is_party = (col(Handover.sender_id) == member_id) | (col(Handover.recipient_id) == member_id)
     await db.exec(delete(Handover).where(is_party))
 

@@ -100,6 +100,14 @@ async def test_signed_in_password_guesses_are_limited(user):
     assert await count_statuses(requests) == {403: 10, 429: 1}
 
 
+async def test_password_changes_stop_at_twenty_an_hour(user):
+    body = {"currentPassword": PASSWORD, "newPassword": PASSWORD}
+
+    responses = [await user.post("/users/me/password", **body) for _ in range(21)]
+
+    assert [response.status_code for response in responses] == [204] * 20 + [429]
+
+
 @pytest.mark.parametrize(
     ("path", "expected_statuses"),
     [

@@ -86,3 +86,14 @@ async def test_removed_member_is_told(owner, member, mailbox):
     message = await mailbox.wait_for_message(member.email, "no longer in a Foredue family")
 
     assert message.get_content().startswith("Olga removed you")
+
+
+async def test_repeated_departures_leave_one_membership_row(owner, member, run_sql):
+    await member.post("/family/leave")
+    await owner.add_member(member)
+
+    await member.post("/family/leave")
+
+    assert run_sql("SELECT status FROM membership WHERE user_id = %s", [member.id]) == [
+        ("removed",)
+    ]

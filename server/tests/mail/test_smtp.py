@@ -119,6 +119,7 @@ def test_default_port_follows_the_security(load_settings, security, expected_por
         ("Foredue, Inc. <mail@example.com>", "Foredue, Inc."),
         ('"Foredue, Inc." <mail@example.com>', "Foredue, Inc."),
         ('The "Foredue" app <mail@example.com>', 'The "Foredue" app'),
+        (r'"The \"Foredue\" app" <mail@example.com>', 'The "Foredue" app'),
         ("Rodina Nováků, z. s. <mail@example.com>", "Rodina Nováků, z. s."),
     ],
 )
