@@ -154,3 +154,9 @@ test('takes the expiry from "Valid to" and not from "Valid from"', async () => {
 
   expect(items).toMatchObject([{ nextDate: '2030-01-30' }]);
 });
+
+test('takes the names from "Account" when it stands before "Type"', async () => {
+  const { items } = await importText('Account,Type,Amount,Due\nHarbor Bank,Loan,€75,22nd\nElm Court,Housing,€900,1st');
+
+  expect(items).toMatchObject([{ name: 'Harbor Bank' }, { name: 'Elm Court' }]);
+});

@@ -22,8 +22,8 @@ const SKIPPED_HEADER_KEYS: Partial<Record<TableFormat, string[]>> = {
 };
 
 const AMOUNT_FIELDS: ImportField[] = ['amount', ...CYCLE_AMOUNT_FIELDS];
-/** The columns that can name the items of a table that has no better one, in order of preference. */
-const NAME_SUBSTITUTES: ColumnTarget[] = ['appendToNotes', 'category', 'kind', 'paymentMethod', 'notes'];
+/** The columns that can name the items of a table that has no better one, by preference and then from the left. */
+const NAME_SUBSTITUTES: ColumnTarget[][] = [['appendToNotes'], ['category', 'kind', 'paymentMethod'], ['notes']];
 
 /** The days from 2020 to 2036. */
 const RECENT_SERIAL_NUMBER_PATTERN = /^4[4-9]\d{3}$/;
@@ -113,8 +113,8 @@ function assignByValues(columns: Column[], mapping: ColumnMapping): void {
 }
 
 function assignName(columns: Column[], mapping: ColumnMapping): void {
-  const indexes = NAME_SUBSTITUTES.flatMap((target) =>
-    [...mapping.keys()].filter((index) => mapping[index] === target),
+  const indexes = NAME_SUBSTITUTES.flatMap((targets) =>
+    mapping.flatMap((target, index) => (targets.includes(target) ? [index] : [])),
   );
   const index = indexes.find((candidateIndex) => {
     const { sample = [], isExcluded } = columns[candidateIndex] ?? {};

@@ -84,7 +84,8 @@ export const HEADER_RULES: HeaderRule[] = [
   // "Recurring day" holds a day of the month, and "Recurs every (days)" a count.
   { pattern: /^(?=.*\bday\b).*(recur|repeat|cycle|schedul)/, fields: ['nextDate', 'billingDay'] },
   {
-    pattern: matchWords(String.raw`cycle, frequen, \bfreq\b, interval, period, recurr, repeat, cadence, schedule, often,
+    pattern:
+      matchWords(String.raw`cycle, frequen, \bfreq\b, interval, period, recurr, repeat, cadence, schedule, often, (days|weeks|months) between,
       \b(every|unit|term)\b, cykl, frekven, zyklus, turnus, rhythmus, zahlweise, zahlungsweise, haufigkeit, einheit,
       ciclo, frecuen, czestotl, okres, 周期, 频率`),
     fields: ['cycle', 'cycleCount'],
@@ -104,7 +105,7 @@ export const HEADER_RULES: HeaderRule[] = [
   { pattern: /\b(account|card|bank|ucet|konto|compte|cuenta)\b/, fields: ['paymentMethod'], isGeneric: true },
   {
     pattern: matchWords(String.raw`holder, \b(owner|person|who|whose|user|customer|member)\b, username, drzitel, osoba,
-      inhaber, personne, titula, persona, posiadacz, 持有人, 姓名`),
+      inhaber, personne, titula, persona, posiadacz, wlasciciel, 持有人, 姓名`),
     fields: ['holderName'],
     isGeneric: true,
   },
@@ -125,7 +126,7 @@ export const HEADER_RULES: HeaderRule[] = [
   { pattern: /notes?\b|comment|remark|memo|poznamk|bemerk|notiz/, fields: ['notes'] },
   {
     pattern: matchWords(String.raw`name\b, title, service, subscription, \b(bills?|expenses?|item|what|app|abo|was)\b,
-      product, document, nazev, vydaj, bezeichnung, ausgabe, posten, position, \bposte\b, depense, wydat, rachunek, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
+      product, do[ck]ument, nazev, vydaj, bezeichnung, ausgabe, posten, position, \bposte\b, depense, wydat, rachunek, \bnom\b, nombre, gasto, nazwa, 名称, नाम`),
     fields: ['name'],
   },
   {

@@ -22,7 +22,7 @@ export const DATE_LABEL_TERMS: Record<DateRole, LabelTerms> = {
       (?:gue?lt(?:ig|igkeit|[.])|befristet|garantie|läuft|laufzeit|versichert|gilt|mindest(?:vertrags)?laufzeit|vertragslaufzeit)${WORDS}bis, gültigkeit, ablauf(?:datum)?,
       (?:vertrags|laufzeit|versicherungs|garantie)(?:ende|ablauf), ende der (?:mindest)?(?:vertrags)?laufzeit, endet, läuft (?:ab )?am, verfällt,
       nächste[nr]? (?:hu(?:-termin)?|hauptuntersuchung|untersuchung|prüfung|inspektion)(?:(?: ist)? fällig)?(?: im| bis)?, hu(?: fällig| bis|(?= ?:)),
-      expire le, valable du${WORDS}au, date d['’ ]expiration, (?:val(?:able|ide|idité)|garantie?|engagée?|engagement)${WORDS}jusqu['’ ](?:au|en|à), (?:date de )?fin de (?:validité|contrat|garantie),
+      expire le, valable du${WORDS}au, date d['’ ]expir(?:ation)?, (?:val(?:able|ide|idité)|garantie?|engagée?|engagement)${WORDS}jusqu['’ ](?:au|en|à), (?:date de )?fin de (?:validité|contrat|garantie),
       fin d['’ ]engagement, (?:date )?limite de validité, validité, date de fin, prend fin, prochaine? (?:contrôle|visite)(?: technique)?(?: avant)?, visite avant,
       (?:válid[oa]|validez|vigente|vigencia|garantía|permanencia)${WORDS}hasta, caducidad, caduca, validez, vigencia, expira, expiración,
       fin de (?:validez|contrato|vigencia|permanencia), fecha de fin(?:alización)?, próxima (?:inspección|itv|revisión)(?: antes del?| hasta)?,
