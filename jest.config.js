@@ -6,6 +6,8 @@ const ES_MODULE_PACKAGES = ['mrz', 'make-plural', '@shopify/flash-list', '@exodu
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // Reading a global is slow in Jest's sandbox, and the query builder reads these in its inner loops.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Symbol'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/dev/jest/mockNativeLibraries.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
@@ -39,7 +41,8 @@ module.exports = {
       testMatch: ['**/*.integration.test.ts?(x)'],
     },
   ],
-  testTimeout: 60_000,
+  // A screen's first test also compiles the modules that the screen loads on demand.
+  testTimeout: 120_000,
   collectCoverageFrom: ['src/{domain,services}/**/*.ts', '!**/testing/**', '!**/*.test.ts'],
   coverageReporters: ['text-summary', 'json-summary', 'lcov'],
   coverageThreshold: {
