@@ -1,5 +1,5 @@
 export type StatementErrorCode =
-  'notStatement' | 'noTransactions' | 'tooManyTransactions' | 'tooManyFiles' | 'unreadableRows';
+  'notStatement' | 'noTransactions' | 'tooManyTransactions' | 'tooManyFiles' | 'unreadableRows' | 'itemChanged';
 
 export interface StatementErrorDetails {
   rowNumber?: number;

@@ -53,6 +53,15 @@ test('forgets the dismissals of an import that is undone', async () => {
   expect(await listPreselectedFindings()).toHaveLength(DEMO_CONTRACT_COUNT);
 });
 
+test('refuses the findings of an item whose currency changed during the review', async () => {
+  const { items, statements } = device.userServices;
+  await statements.applyFindings(await listPreselectedFindings(), []);
+  const findings = await listPreselectedFindings(addDays(TODAY, 31));
+  await items.updateItem(findings.find(({ patch }) => patch?.charges).item.id, { currency: 'CHF' });
+
+  await expect(statements.applyFindings(findings, [])).rejects.toMatchObject({ code: 'itemChanged' });
+});
+
 test('does not report on a second phone what was dismissed about an item', async () => {
   const listPriceFindings = async () => (await listPreselectedFindings()).filter(({ type }) => type === 'priceChanged');
   const firstDevice = device;

@@ -5,6 +5,7 @@ import type { EncodingPreview, TextEncoding } from '@/domain/import/files/textEn
 import type { Item } from '@/domain/item';
 import { combinePatches, getUndoPatch, type ItemPatch } from '@/domain/itemPatch';
 import { MAX_IMPORT_SIZE_BYTES } from '@/domain/limits';
+import { isStaleEdit } from '@/domain/staleEdits';
 import type { StatementAnalysis } from '@/domain/statements/analysis';
 import { MAX_STATEMENT_FILE_COUNT, StatementError } from '@/domain/statements/errors';
 import type { AccountAnalysis } from '@/domain/statements/readers/conventions';
@@ -75,6 +76,15 @@ function collectPatches(findings: Finding[]): Map<string, ItemPatch> {
   return patchesById;
 }
 
+/** A finding's patch was built for the item as the review showed it, which another phone can have changed since. */
+function checkFindingsAreCurrent(findings: Finding[], item: Item): void {
+  for (const finding of findings) {
+    if (finding.type !== 'new' && finding.item.id === item.id && isStaleEdit(finding.item, item, finding.patch)) {
+      throw new StatementError('itemChanged');
+    }
+  }
+}
+
 export function createStatementService(dependencies: Dependencies): StatementService {
   const { userId, platform, jsonStore, items } = dependencies;
   const memoryStore = createStatementMemoryStore(jsonStore, userId);
@@ -131,6 +141,7 @@ export function createStatementService(dependencies: Dependencies): StatementSer
     const updates = [...itemIds].map((itemId): [string, ItemUpdate] => [
       itemId,
       (before) => {
+        checkFindingsAreCurrent(accepted, before);
         const dismissalKeys = (dismissalsById.get(itemId) ?? []).map(({ dismissalKey }) => dismissalKey);
         const patch = combinePatches(patchesById.get(itemId) ?? {}, buildDismissalPatch(before, dismissalKeys));
         undoUpdates.set(itemId, (current) => getUndoPatch(before, patch, current));
