@@ -5,8 +5,6 @@ import type { FamilyGroupResponse, FamilyResponse } from '@/api/generated';
 import { settleResponse } from '../../../dev/fakes/network';
 import { pressControl, renderApp, type RenderedApp, TIMEOUT } from '../../../dev/testing/renderApp';
 
-jest.setTimeout(60_000);
-
 function buildGroup(ownerId: string, memberIds: string[]): FamilyGroupResponse {
   const members = [ownerId, ...memberIds].map((userId) => ({
     userId,

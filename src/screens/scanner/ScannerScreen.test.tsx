@@ -6,8 +6,6 @@ import { type FakePage, PASSPORT_PAGE } from '../../../dev/fakes/pageImages';
 import { buildPdf } from '../../../dev/testing/buildPdf';
 import { enterText, pressControl, renderApp, type RenderedApp, TIMEOUT } from '../../../dev/testing/renderApp';
 
-jest.setTimeout(60_000);
-
 const PLAN = {
   name: 'Vodafone',
   category: 'phone',
@@ -189,6 +187,19 @@ describe('a payment card', () => {
     await pressControl('Payment card');
 
     await expectCardWithoutPdf(app);
+  });
+
+  test('keeps its PDF when the user says that it is another kind of card', async () => {
+    const app = await renderApp();
+    await scanNewPaper(app, [{ lines: ['FitX', '6011 2233 4455 6677', 'VALID THRU 12/27'] }]);
+
+    await pressControl("This isn't a payment card");
+    await pressControl('Save PDF');
+    await enterText('Name', 'Gym card');
+    await pressControl('Save');
+
+    await screen.findByLabelText('Edit', {}, TIMEOUT);
+    expect(await app.userServices.attachments.listAllAttachments()).toHaveLength(1);
   });
 
   test('takes no shared PDF', async () => {

@@ -39,7 +39,8 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
   const sources = useScanSources(scan, sharedFiles, savePdfWithoutProposals);
   const [deletion, setDeletion] = useState<PageDeletion | null>(null);
   const targetItemId = target.item?.id ?? itemId;
-  const keepsPdf = !scan.hasPaymentCard && isScannable(target.item ?? {});
+  const isTargetScannable = isScannable(target.item ?? {});
+  const keepsPdf = isTargetScannable && !scan.hasPaymentCard;
   const isBusy = saving.isSaving || sources.pendingSource !== undefined;
   const isDenied = scan.captureOutcome === 'permissionDenied';
   const title = t(sharedFiles ? 'scanner.target.screenTitle' : 'scanner.title');
@@ -144,7 +145,7 @@ export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): Re
         <Column gap="lg" style={{ pointerEvents: saving.isSaving ? 'none' : 'auto' }}>
           {pdf && <StagedPdfRow pdf={pdf} accessory={removeButton} />}
           {sharedFiles && <TargetSection target={target} />}
-          {!keepsPdf && <PaymentCardBanner />}
+          {!keepsPdf && <PaymentCardBanner onOverride={isTargetScannable ? draft.ignorePaymentCard : undefined} />}
           <ProposalSection scan={scan} selection={selection} />
           {!pdf && <PageReview scan={scan} onAdd={capturePages} onDelete={deletePage} />}
           {!pdf && sourceButtons}

@@ -55,6 +55,8 @@ export interface ScanDraft {
   /** Returns a function that undoes the deletion. */
   deletePage(index: number): () => void;
   removePdf(): void;
+  /** Overrides the recognition for this draft: a membership card can have a payment card's layout. */
+  ignorePaymentCard(): Promise<void>;
   /** Returns a PDF that belongs to the caller. The draft keeps its content, so that a failed save can be repeated. */
   buildPdf(options: BuildOptions): Promise<StagedPdf>;
   /** Deletes every file of the draft. */
@@ -86,6 +88,7 @@ export function createScanDraft(dependencies: ScanDraftDependencies, context: Re
   }));
   const readingMutex = new Mutex();
   let abandonCapture: (() => void) | undefined;
+  let isPaymentCardIgnored = false;
 
   const getPages = (): ScanPage[] => store.getState().pages;
   const countFreePages = (): number => MAX_PDF_PAGE_COUNT - getPages().length;
@@ -96,6 +99,10 @@ export function createScanDraft(dependencies: ScanDraftDependencies, context: Re
     const { pages, pdf } = store.getState();
     const pageTexts = pdf ? [pdf.textLines] : pages.map((page) => page.textLines ?? []);
     const reading = readDocument(pageTexts, context);
+    if (isPaymentCardIgnored) {
+      const category = isScannable(reading) ? reading.category : undefined;
+      return store.setState({ reading: { ...reading, category }, hasPaymentCard: false });
+    }
     const isCardPage = (lines: string[]): boolean =>
       lines.length <= MAX_CARD_LINE_COUNT && !isScannable(readDocument([lines], context));
     store.setState({ reading, hasPaymentCard: !isScannable(reading) || pageTexts.some(isCardPage) });
@@ -225,6 +232,10 @@ export function createScanDraft(dependencies: ScanDraftDependencies, context: Re
         ]);
     },
     removePdf: () => store.setState({ pdf: null, reading: null, hasPaymentCard: false }),
+    ignorePaymentCard() {
+      isPaymentCardIgnored = true;
+      return updateReading();
+    },
     async buildPdf(options) {
       const { pages, pdf } = store.getState();
       if (pdf) {
