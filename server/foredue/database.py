@@ -78,8 +78,12 @@ def create_engine(
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     """Sessions always run in a transaction, also on an engine that autocommits."""
-    transactional_engine = engine.execution_options(isolation_level="READ COMMITTED")
-    return async_sessionmaker(transactional_engine, class_=AsyncSession, expire_on_commit=False)
+    return async_sessionmaker(
+        engine,
+        class_=AsyncSession,
+        expire_on_commit=False,
+        execution_options={"isolation_level": "READ COMMITTED"},
+    )
 
 
 def build_enum_type(enum_class: type[StrEnum], constraint_name: str) -> Any:

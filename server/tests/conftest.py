@@ -32,6 +32,7 @@ def pytest_asyncio_loop_factories():
 @pytest.fixture(scope="session")
 def database_url():
     with databases.create_migrated_database() as url:
+        databases.disable_synchronous_commit(url)
         yield url
 
 

@@ -8,7 +8,7 @@ import pytest
 from foredue.config import Settings
 from foredue.database import create_job_engine, create_session_factory, execute_sql
 from foredue.reminders.job import queue_reminder_mail
-from tests.support.databases import create_migrated_database, run_sql
+from tests.support.databases import create_migrated_database, disable_synchronous_commit, run_sql
 from tests.support.mailbox import Mailbox
 from tests.support.server_process import build_environment, run_server_process
 
@@ -24,6 +24,7 @@ COPY_QUEUED_MAIL = """
 @pytest.fixture(scope="package")
 def database_url():
     with create_migrated_database() as url:
+        disable_synchronous_commit(url)
         yield url
 
 

@@ -49,6 +49,12 @@ def create_migrated_database():
         yield database_url
 
 
+def disable_synchronous_commit(database_url):
+    """For tests that neither crash PostgreSQL nor measure time."""
+    name = make_url(database_url).database
+    run_sql(database_url, f"ALTER DATABASE {name} SET synchronous_commit = off")
+
+
 def dump_tables(database_url):
     """Return every row of every table as one text."""
     tables = run_sql(database_url, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
