@@ -10,6 +10,16 @@ import { useLocalizer } from '@/i18n/useLocalizer';
 
 import { describeEntry } from './describeEntry';
 
+const INITIAL_ROW_COUNT = 12;
+/** One item that is months behind must not push the month's own charges off the screen. */
+const INITIAL_OVERDUE_ROW_COUNT = 2;
+
+interface EntryGroup {
+  title: string;
+  entries: CalendarEntry[];
+  initialCount?: number;
+}
+
 interface MonthAgendaProps {
   calendarMonth: CalendarMonth;
   /** Absent in the current month. */
@@ -18,8 +28,12 @@ interface MonthAgendaProps {
 
 export function MonthAgenda({ calendarMonth: { entries }, onShowToday }: MonthAgendaProps): ReactElement {
   const { t } = useLocalizer();
-  const groups = [
-    { title: t('common.statuses.overdue'), entries: entries.filter(({ state }) => state === 'overdue') },
+  const groups: EntryGroup[] = [
+    {
+      title: t('common.statuses.overdue'),
+      entries: entries.filter(({ state }) => state === 'overdue'),
+      initialCount: INITIAL_OVERDUE_ROW_COUNT,
+    },
     { title: t('calendar.stillToCome'), entries: entries.filter(({ state }) => state === 'upcoming') },
     { title: t('calendar.settled'), entries: entries.filter(({ state }) => isSettled(state)) },
   ].filter((group) => group.entries.length > 0);
@@ -29,7 +43,7 @@ export function MonthAgenda({ calendarMonth: { entries }, onShowToday }: MonthAg
     <>
       {(groups.length > 0 ? groups : [{ title: t('calendar.wholeMonth'), entries }]).map((group, index) => (
         <Section key={group.title} title={group.title} action={index === 0 ? todayAction : undefined}>
-          <EntryList entries={group.entries} emptyText={t('calendar.emptyMonth')} />
+          <EntryList entries={group.entries} initialCount={group.initialCount} emptyText={t('calendar.emptyMonth')} />
         </Section>
       ))}
     </>
@@ -54,9 +68,13 @@ export function DayAgenda({ calendarMonth, date, onShowMonth }: DayAgendaProps):
   );
 }
 
-const INITIAL_ROW_COUNT = 12;
+interface EntryListProps {
+  entries: CalendarEntry[];
+  initialCount?: number;
+  emptyText: string;
+}
 
-function EntryList({ entries, emptyText }: { entries: CalendarEntry[]; emptyText: string }): ReactElement {
+function EntryList({ entries, initialCount = INITIAL_ROW_COUNT, emptyText }: EntryListProps): ReactElement {
   const localizer = useLocalizer();
   const openItem = useOpenItem();
   if (entries.length === 0) {
@@ -69,7 +87,7 @@ function EntryList({ entries, emptyText }: { entries: CalendarEntry[]; emptyText
   return (
     <PagedListCard
       rows={entries}
-      initialCount={INITIAL_ROW_COUNT}
+      initialCount={initialCount}
       renderRow={(entry) => {
         const { item, event } = entry;
         const key = `${item.id}:${event.type}:${event.type === 'charge' ? event.key : event.date}`;
