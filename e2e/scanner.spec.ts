@@ -46,7 +46,7 @@ test('acceptance check 5: page 26 is refused, and saving attaches a PDF of 25 de
   await expect(page.getByText('A PDF holds at most 25 pages')).toBeVisible();
   await pressButton(page, 'Save PDF');
 
-  await expect(page.getByRole('button', { name: /Stored, 25 pages · 1[45]\.\d MB/ })).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('button', { name: /25 pages · 1[45]\.\d MB, Stored/ })).toBeVisible({ timeout: 60_000 });
   const [item] = (await account.http.get('/sync/pull')).data.items;
   const response = await account.http.get(`/attachments/${item.attachments[0].key}`, { responseType: 'arraybuffer' });
   expect((await PDFDocument.load(response.data)).getPageCount()).toBe(25);
@@ -70,7 +70,7 @@ test('acceptance check 12: the Scan document quick action opens the Scanner for 
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Travel papers');
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /Stored, 1 page/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /1 page.*Stored/ })).toBeVisible();
   await expect(
     page
       .getByText(/2 Feb(ruary)? 2032/)
@@ -91,7 +91,7 @@ test('a photo of a passport becomes a passport', async ({ openPhone, seeder }) =
   await pressButton(page, 'Save PDF');
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /Stored, 1 page/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /1 page.*Stored/ })).toBeVisible();
   expect((await account.http.get('/sync/pull')).data.items).toMatchObject([
     {
       name: 'Passport',
@@ -117,7 +117,7 @@ test('an invoice that is shared before sign-in becomes a payment afterwards', as
   await pressButton(page, 'Save PDF');
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /Stored, 1 page/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /1 page.*Stored/ })).toBeVisible();
   expect((await account.http.get('/sync/pull')).data.items).toMatchObject([
     {
       name: 'Vodafone',
@@ -217,7 +217,7 @@ test("a scan made offline opens on a member's phone, and leaves it once the item
 
   await ownerPhone.setOffline(false);
   await openItem(memberPage, 'Passport');
-  await pressButton(memberPage, /Stored, 2 pages/);
+  await pressButton(memberPage, /2 pages.*Stored$/);
   const viewedBytes = await memberPage
     .getByTitle('PDF')
     .evaluate(async (frame: HTMLIFrameElement) => [...new Uint8Array(await (await fetch(frame.src)).arrayBuffer())]);

@@ -120,7 +120,7 @@ scene('attachments', async ({ openPhone, seeder, capture }) => {
   await pressButton(page, 'Scan');
   await capturePages(page, 3);
   await pressButton(page, 'Save PDF');
-  await pressButton(page, /Stored.*3 pages/);
+  await pressButton(page, /3 pages.*Stored/);
   await expect(page.getByTitle('PDF')).toBeVisible();
   await expect(page.getByText('PDF attached')).toBeHidden();
   await capture(phone, 'attachments-viewer');
