@@ -1,5 +1,6 @@
-// Guards patches/@shopify+flash-list: the race that it fixes cannot be timed through the component.
+// Guards patches/@shopify+flash-list: the races that it fixes cannot be timed through the component.
 import { RecyclerViewManager } from '@shopify/flash-list/dist/recyclerview/RecyclerViewManager';
+import { RenderStackManager } from '@shopify/flash-list/dist/recyclerview/RenderStackManager';
 
 test('ignores the measurement of a row that the data no longer has', () => {
   const props = { renderItem: null, getItemType: (row: { type: string }) => row.type };
@@ -12,4 +13,22 @@ test('ignores the measurement of a row that the data no longer has', () => {
   manager.modifyChildrenLayout(measurements, 1);
 
   expect(manager.getChildContainerDimensions().height).toBe(60);
+});
+
+test('renders no index that the data no longer has', () => {
+  const manager = new RenderStackManager();
+  const getType = (id: string) => (id.startsWith('header') ? 'header' : 'item');
+  function renderRows(ids: string[], visibleIndices: number[]) {
+    manager.sync(
+      (index) => ids[index],
+      (index) => getType(ids[index]),
+      visibleIndices,
+      ids.length,
+    );
+  }
+  renderRows(['header 2', 'header 3', 'rent', 'gym'], [1, 2, 3]);
+
+  renderRows(['header 1', 'gym'], [0]);
+
+  expect([...manager.getRenderStack().values()].map(({ index }) => index).sort()).toEqual([0, 1]);
 });
