@@ -33,14 +33,11 @@ interface SceneFixtures {
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
-  // A monogram is a picture. axe would take its letter for a word of the label of the control that contains it.
-  const monogramStyle = await page.addStyleTag({ content: '[data-testid="monogram"] { visibility: hidden; }' });
   const { violations } = await new AxeBuilder({ page })
     // The preview has no frames, and this mode saves opening a second page for each analysis.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
-  await monogramStyle.evaluate((element: Element) => element.remove());
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>

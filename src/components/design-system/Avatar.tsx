@@ -26,12 +26,7 @@ export function Avatar({ name, tint = 'coral', size = sizes.iconTile }: AvatarPr
         justifyContent: 'center',
       }}
     >
-      <Text
-        testID="monogram"
-        variant={size > sizes.iconTile ? 'heading' : 'bodyBold'}
-        tint={tint}
-        allowFontScaling={false}
-      >
+      <Text variant={size > sizes.iconTile ? 'heading' : 'bodyBold'} tint={tint} allowFontScaling={false}>
         {initial.toUpperCase()}
       </Text>
     </View>

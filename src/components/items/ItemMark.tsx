@@ -38,7 +38,6 @@ export function ItemMark({ item, size = sizes.iconTile }: { item: MarkedItem; si
         </Svg>
       ) : (
         <Text
-          testID="monogram"
           variant="bodyBold"
           allowFontScaling={false}
           style={{ color: foreground, fontSize: size * 0.46, lineHeight: size * 0.7 }}
