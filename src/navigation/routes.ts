@@ -13,7 +13,7 @@ import type { PickedFile } from '@/platform/filePicker/types';
 
 export type TabParamList = {
   /** A new `scrollResetKey` scrolls to the top. */
-  Dashboard: { scrollResetKey: number } | undefined;
+  Dashboard: { scrollResetKey: number; expandsExpiringSoon: boolean } | undefined;
   Items: { filter: Partial<ItemFilter> } | undefined;
   Calendar: undefined;
   Settings: undefined;

@@ -49,7 +49,7 @@ export function useLaunchIntentHandler(): (intent: LaunchIntent) => Promise<void
       case 'expiringSoon':
         return navigation.navigate(
           'Tabs',
-          { screen: 'Dashboard', params: { scrollResetKey: Date.now() } },
+          { screen: 'Dashboard', params: { scrollResetKey: Date.now(), expandsExpiringSoon: true } },
           { pop: true },
         );
       default:

@@ -18,12 +18,13 @@ interface DashboardContentProps {
   today: IsoDate;
   /** While false, an empty "Expiring soon" is hidden, because a missing item may be due. */
   hasAllItems: boolean;
+  expandsExpiringSoon: boolean;
 }
 
 /** Memoized, so that a change of the sync status does not render it again. */
 export const DashboardContent = memo(function DashboardContent(props: DashboardContentProps): ReactElement {
   // The Dashboard stays mounted under every screen. Its totals must not delay the paint of a save made there.
-  const { items, today, hasAllItems } = useDeferredValue(props);
+  const { items, today, hasAllItems, expandsExpiringSoon } = useDeferredValue(props);
   const navigation = useNavigation();
   const { defaultCurrency } = useSettings();
   const [selectedCurrency, setSelectedCurrency] = useState<string | null>(null);
@@ -51,6 +52,7 @@ export const DashboardContent = memo(function DashboardContent(props: DashboardC
       {items.length > 0 && (hasAllItems || attentionItems.length > 0) && (
         <ExpiringSoonSection
           items={attentionItems}
+          isExpanded={expandsExpiringSoon}
           today={today}
           onSeeAll={attentionItems.length + comingCharges.length > 0 ? openDueItems : undefined}
         />

@@ -46,6 +46,17 @@ test('a passport is expiring soon once its 180-day reminder has fired', async ()
   expect(await findControl(/^Passport, /)).toBeOnTheScreen();
 });
 
+test('a grouped notification lists a passport that three more urgent items precede', async () => {
+  const bills = ['Gas', 'Power', 'Water'].map((name) => ({ ...MONTHLY, name, autoRenew: false }));
+  const passport = { kind: 'document', category: 'passport', name: 'Passport', nextDate: '2027-08-01' };
+  const { platform } = await renderApp([...bills, passport]);
+  await screen.findByText('Expiring soon · 4', {}, TIMEOUT);
+
+  await act(() => platform.notifications.respond({ id: 'group', data: {} }));
+
+  expect(await findControl(/^Passport, /)).toBeOnTheScreen();
+});
+
 test("a category's rows add up to its amount", async () => {
   await renderApp([MONTHLY, YEARLY]);
 

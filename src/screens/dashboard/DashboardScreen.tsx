@@ -39,7 +39,12 @@ export function DashboardScreen({ navigation, route }: TabScreenProps<'Dashboard
       <>
         <IncompleteItemsNotice isEmpty={items.length === 0} />
         {(hasAllItems || items.length > 0) && (
-          <DashboardContent items={items} today={today} hasAllItems={hasAllItems} />
+          <DashboardContent
+            items={items}
+            today={today}
+            hasAllItems={hasAllItems}
+            expandsExpiringSoon={route.params?.expandsExpiringSoon ?? false}
+          />
         )}
       </>
     );
