@@ -62,6 +62,8 @@ async def send_queued_mail(db: AsyncSession, settings: Settings) -> None:
         )
         for delivery in finished_deliveries:
             await record_attempt(db, queued_by_delivery.pop(delivery), is_sent=delivery.result())
+            # Holding one row's lock while waiting for another's deadlocks with an account erasure.
+            await db.commit()
 
 
 async def lease_due_mail(db: AsyncSession, max_count: int) -> Sequence[QueuedMail]:

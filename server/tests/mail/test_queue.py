@@ -1,6 +1,7 @@
 import asyncio
 import threading
 from datetime import timedelta
+from unittest.mock import AsyncMock
 
 import pytest
 
@@ -11,7 +12,7 @@ from tests.support.waiting import wait_until
 
 INSERT_MAIL = """
     INSERT INTO queued_mail (id, actor_id, recipient, subject, body, attempts, next_attempt_at)
-    VALUES (gen_random_uuid(), %s, %s, 'Subject', 'Body', 0, now() - interval '1 hour')
+    SELECT gen_random_uuid(), %s, %s, 'Subject', 'Body', 0, now() - interval '1 hour'
 """
 
 
@@ -45,6 +46,26 @@ async def test_malformed_message_does_not_block_the_queue(owner, mailbox, run_sq
     assert (await mailbox.wait_for_message(email))["To"] == email
     # The server shares this event loop, and may hold the row's lock for a retry.
     await asyncio.to_thread(run_sql, "DELETE FROM queued_mail WHERE recipient = %s", [recipient])
+
+
+async def test_holds_no_row_lock_when_it_starts_to_record_a_delivery(
+    owner, run_sql, is_queued, monkeypatch
+):
+    transaction_states = []
+    record_attempt = queue.record_attempt
+
+    async def observe_and_record(db, queued, **options):
+        transaction_states.append(db.in_transaction())
+        await record_attempt(db, queued, **options)
+
+    monkeypatch.setattr(queue, "record_attempt", observe_and_record)
+    monkeypatch.setattr(queue, "try_send_mail", AsyncMock(return_value=True))
+    email = generate_email()
+
+    run_sql(f"{INSERT_MAIL} FROM generate_series(1, 2)", [owner.id, email])
+    await wait_until(lambda: not is_queued(email))
+
+    assert set(transaction_states) == {False}
 
 
 async def test_unacknowledged_message_does_not_delay_later_ones(
