@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalizer } from '@/i18n/useLocalizer';
 import { type IconName, radii, sizes, spacing, type TintName, useTheme } from '@/theme';
 
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -22,6 +23,9 @@ interface BannerProps {
   /** Extra content below the message, such as a progress bar. */
   children?: ReactNode;
 }
+
+/** The width of the padding, the icon and the close button beside an action's label. */
+const ACTION_RESERVED_WIDTH = 136;
 
 export function Banner({ icon, tint, title, message, actions = [], onDismiss, children }: BannerProps): ReactElement {
   const { foreground, background } = useTheme().tints[tint];
@@ -59,9 +63,14 @@ export function Banner({ icon, tint, title, message, actions = [], onDismiss, ch
                   <View
                     style={[styles.pill, { borderColor: foreground }, index === 0 && { backgroundColor: foreground }]}
                   >
-                    <Text variant="smallBold" align="center" style={{ color: index === 0 ? background : foreground }}>
+                    <FittedText
+                      variant="smallBold"
+                      align="center"
+                      reservedWidth={ACTION_RESERVED_WIDTH}
+                      style={{ color: index === 0 ? background : foreground }}
+                    >
                       {label}
-                    </Text>
+                    </FittedText>
                   </View>
                 </Touchable>
               ))}

@@ -11,7 +11,7 @@ interface RowFrameProps extends Omit<TouchableProps, 'feedback' | 'style'> {
 }
 
 /** The width of a row's padding, its mark and one control at its end. */
-export const ROW_RESERVED_WIDTH = 136;
+export const ROW_RESERVED_WIDTH = 146;
 
 /** The divider, padding and press feedback of every row in a `ListCard`. Without `onPress` it is static. */
 export function RowFrame({ children, accessory, ...props }: RowFrameProps): ReactElement {

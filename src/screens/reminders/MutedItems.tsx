@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button, ListCard, ListRow, Section, useSnackbar } from '@/components/design-system';
+import { IconButton, ListCard, ListRow, Section, useSnackbar } from '@/components/design-system';
 import { ItemMark } from '@/components/items/ItemMark';
 import { getQualifiedName } from '@/domain/qualifiedName';
 import { useItems } from '@/hooks/items/useItems';
 import { useMutedItems } from '@/hooks/reminders/useMutedItems';
 import { useAction } from '@/hooks/useAction';
 import { useLocalizer } from '@/i18n/useLocalizer';
-import { spacing } from '@/theme';
 
 export function MutedItems(): ReactElement | null {
   const { t } = useLocalizer();
@@ -25,12 +24,10 @@ export function MutedItems(): ReactElement | null {
             leading={<ItemMark item={item} size={38} />}
             title={getQualifiedName(item)}
             accessory={
-              <Button
-                compact
-                style={{ marginRight: spacing.sm }}
-                variant="secondary"
-                label={t('reminders.screen.unmute')}
-                accessibilityLabel={t('reminders.screen.unmuteItem', { name: getQualifiedName(item) })}
+              <IconButton
+                icon="bell-ring-outline"
+                tint="coral"
+                label={t('reminders.screen.unmuteItem', { name: getQualifiedName(item) })}
                 onPress={() => unmute.run(item.id)}
               />
             }
