@@ -3,8 +3,7 @@ import { buildItem } from '@/domain/testing/buildItem';
 import { createSeeder, type Seeder } from '../../../dev/server/seeder';
 import { startServer } from '../../../dev/server/startServer';
 import { buildPdf } from '../../../dev/testing/buildPdf';
-import { synchronizeInOrder } from '../../../dev/testing/createSyncDevice';
-import { createTestDevice, type TestDevice } from '../../../dev/testing/createTestDevice';
+import { createTestDevice, synchronizeWithPdfs, type TestDevice } from '../../../dev/testing/createTestDevice';
 import { attachPdf, exportArchive, importArchive, readPdfs } from '../../../dev/testing/importExportActions';
 import type { TestAccount } from '../../../dev/testing/transport';
 
@@ -33,7 +32,7 @@ async function openMemberDevice(): Promise<TestDevice> {
     buildItem({ name: 'Rent', visibility: 'family', groupId }),
   );
   await attachPdf(ownerDevice, item, 'Lease', pdf);
-  await synchronizeInOrder(ownerDevice.userServices);
+  await synchronizeWithPdfs(ownerDevice);
   return openDevice(member);
 }
 
@@ -53,7 +52,7 @@ test('restores a shared item and its PDF as private on every phone of an empty a
   const firstDevice = await openDevice(account);
 
   await importArchive(firstDevice, archive);
-  await synchronizeInOrder(firstDevice.userServices);
+  await synchronizeWithPdfs(firstDevice);
 
   const secondDevice = await openDevice(account);
   expect(await secondDevice.userServices.items.listItems()).toMatchObject([
@@ -75,13 +74,13 @@ test('restores a deleted item with its PDF on another phone', async () => {
   const firstDevice = await openDevice(account);
   const item = await firstDevice.userServices.items.createItem(buildItem());
   await attachPdf(firstDevice, item, 'Lease', pdf);
-  await synchronizeInOrder(firstDevice.userServices);
+  await synchronizeWithPdfs(firstDevice);
   await firstDevice.userServices.items.updateItem(item.id, { deleted: true });
-  await synchronizeInOrder(firstDevice.userServices);
+  await synchronizeWithPdfs(firstDevice);
   const secondDevice = await openDevice(account);
 
   await secondDevice.userServices.items.updateItem(item.id, { deleted: false });
-  await synchronizeInOrder(secondDevice.userServices);
+  await synchronizeWithPdfs(secondDevice);
 
   expect(await readPdfs(secondDevice)).toEqual([{ name: 'Lease', bytes: pdf }]);
 });
